@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Ledger: undefined;
+  Cheques: undefined;
+  Assistant: undefined;
+  Activity: undefined;
+  Settings: undefined;
+};
+
+/** `rejectedClientId` opens a form on a refused write, to correct it under the same client id. */
+export type StackParamList = {
+  SignIn: undefined;
+  BusinessSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  CustomerDetail: { customerId: string };
+  CustomerForm: { customerId?: string; initialName?: string; rejectedClientId?: string };
+  QuickEntry: { customerId: string; type: 'debt' | 'payment'; rejectedClientId?: string };
+  EntryDetail: { customerId: string; entryId: string };
+  ChequeForm: { customerId?: string; rejectedClientId?: string };
+  ChequeDetail: { chequeId: string };
+  Sync: undefined;
+  Paywall: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation() by declaration merging
+    interface RootParamList extends StackParamList {}
+  }
+}

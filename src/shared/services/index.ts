@@ -1,0 +1,2 @@
+export { ServicesContext, useServices } from './ServicesContext';
+export type * from './types';

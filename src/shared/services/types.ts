@@ -1,0 +1,73 @@
+import type { ComponentType } from 'react';
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface ToastOptions {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Toast {
+  /** Replaces the visible toast. A modal hides it on Android, so close any sheet first. */
+  show(options: ToastOptions): void;
+}
+
+export interface AlertOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+}
+
+export interface ConfirmOptions extends AlertOptions {
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface Dialogs {
+  /** Resolves to false when the user cancels or dismisses the dialog. */
+  confirm(options: ConfirmOptions): Promise<boolean>;
+  alert(options: AlertOptions): Promise<void>;
+}
+
+/** The picker is open for as long as it is mounted. Dates are `YYYY-MM-DD` strings. */
+export interface DatePickerProps {
+  title: string;
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onSelect: (date: string) => void;
+  onDismiss: () => void;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: ArrayBuffer;
+}
+
+export interface Sharing {
+  /** Android does not report a dismissal, so there the result is always `shared`. */
+  shareText(text: string): Promise<'shared' | 'dismissed'>;
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export type LayoutDirection = 'ltr' | 'rtl';
+
+/** What an entry point passes to the app: every dependency that can have a fake. */
+export interface Services {
+  apiUrl: string;
+  fetch: typeof fetch;
+  /** Returns a random UUID. */
+  createId(): string;
+  secureStorage: SecureStorage;
+  toast: Toast;
+  dialogs: Dialogs;
+  DatePicker: ComponentType<DatePickerProps>;
+  sharing: Sharing;
+  /** A phone reloads the app when `direction` differs from the current one. */
+  setLayoutDirection(direction: LayoutDirection): Promise<void>;
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Services } from '@/shared/services';
+
+/** Services whose calls a test can inspect. Dialogs confirm unless the test overrides them. */
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  const secrets = new Map<string, string>();
+  return {
+    apiUrl: 'https://api.dueleaf.example',
+    fetch: jest.fn().mockRejectedValue(new TypeError('Network request failed')),
+    createId: randomUUID,
+    secureStorage: {
+      getItem: async (key) => secrets.get(key) ?? null,
+      setItem: async (key, value) => void secrets.set(key, value),
+      removeItem: async (key) => void secrets.delete(key),
+    },
+    toast: { show: jest.fn() },
+    dialogs: {
+      confirm: jest.fn().mockResolvedValue(true),
+      alert: jest.fn().mockResolvedValue(undefined),
+    },
+    DatePicker: jest.fn(() => null),
+    sharing: {
+      shareText: jest.fn().mockResolvedValue('shared'),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+    },
+    setLayoutDirection: jest.fn().mockResolvedValue(undefined),
+    ...overrides,
+  };
+}
