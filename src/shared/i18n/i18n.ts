@@ -1,0 +1,41 @@
+// Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { hasRightToLeftText, isolateText } from '@/shared/lib/bidi';
+
+import { isLanguage, isRightToLeft, LANGUAGES } from './languages';
+import { ar } from './locales/ar';
+import { en } from './locales/en';
+import { he } from './locales/he';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+/** Keeps an interpolated name, amount or date from reordering the sentence around it. */
+function isolateValue(value: unknown): string {
+  if (typeof value !== 'string') {
+    return String(value);
+  }
+  const isSentenceRightToLeft = isLanguage(i18n.language) && isRightToLeft(i18n.language);
+  return isSentenceRightToLeft || hasRightToLeftText(value) ? isolateText(value) : value;
+}
+
+void i18n.use(initReactI18next).init({
+  resources: { en, ar, he },
+  lng: 'en',
+  fallbackLng: 'en',
+  supportedLngs: LANGUAGES,
+  defaultNS: 'common',
+  initAsync: false,
+  // `escape` runs on every interpolated value. React Native renders no HTML, so none is escaped.
+  interpolation: { escape: isolateValue, useRawValueToEscape: true },
+});

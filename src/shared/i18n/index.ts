@@ -1,0 +1,4 @@
+export { getDeviceLanguage } from './deviceLanguage';
+export { i18n } from './i18n';
+export { isRightToLeft, LANGUAGE_ENDONYMS, LANGUAGES, type Language } from './languages';
+export { useLanguage } from './useLanguage';

@@ -1,0 +1,41 @@
+import activity from './activity';
+import assistant from './assistant';
+import auth from './auth';
+import backups from './backups';
+import billing from './billing';
+import business from './business';
+import cheques from './cheques';
+import common from './common';
+import errors from './errors';
+import imports from './imports';
+import insights from './insights';
+import ledger from './ledger';
+import media from './media';
+import navigation from './navigation';
+import reminders from './reminders';
+import settings from './settings';
+import sync from './sync';
+import team from './team';
+import ui from './ui';
+
+export const he = {
+  activity,
+  assistant,
+  auth,
+  backups,
+  billing,
+  business,
+  cheques,
+  common,
+  errors,
+  imports,
+  insights,
+  ledger,
+  media,
+  navigation,
+  reminders,
+  settings,
+  sync,
+  team,
+  ui,
+};

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { i18n } from '@/shared/i18n';
+
+import { parseAmount, type ParsedAmount } from './amountParser';
+import type { MinorUnits } from './money';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 500;
+
+function unwrapAmount(parsed: ParsedAmount, context: z.RefinementCtx): MinorUnits {
+  if (parsed.error !== null) {
+    context.addIssue({ code: 'custom', message: i18n.t(`amountErrors.${parsed.error}`) });
+    return z.NEVER;
+  }
+  return parsed.amount;
+}
+
+/** A text input whose value is an amount. Pass `parseBalance` to allow zero and negatives. */
+export function createAmountField(currency: string, parse = parseAmount) {
+  return z.string().transform((text, context) => unwrapAmount(parse(text, currency), context));
+}
+
+/** A text input whose value is an amount, or `null` when it is left empty. */
+export function createOptionalAmountField(currency: string) {
+  return z.string().transform((text, context) => {
+    const parsed = parseAmount(text, currency);
+    return parsed.error === 'empty' ? null : unwrapAmount(parsed, context);
+  });
+}
+
+/** A trimmed text input that may be empty. */
+export function createTextField(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, { error: () => i18n.t('validation.tooLong', { max: maxLength }) });
+}
+
+export function createRequiredTextField(maxLength: number) {
+  return createTextField(maxLength).min(1, { error: () => i18n.t('validation.required') });
+}

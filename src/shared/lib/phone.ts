@@ -1,0 +1,83 @@
+import { getLocales } from 'expo-localization';
+import {
+  getCountries,
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js/min';
+
+import type { Language } from '@/shared/i18n';
+
+import { isolateLeftToRight, removeInvisibleMarks } from './bidi';
+import countryData from './data/countries.json';
+import { normalizeDigits } from './digits';
+
+export type { CountryCode };
+
+export interface Country {
+  /** The ISO 3166-1 alpha-2 code. */
+  code: CountryCode;
+  name: string;
+  /** With its plus sign: `+962`. */
+  callingCode: string;
+  flag: string;
+}
+
+const COUNTRY_NAMES: Record<string, Record<Language, string>> = countryData;
+
+/** A flag emoji is the country's code in regional indicator symbols. */
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+export function getCountry(code: CountryCode, language: Language): Country {
+  const flagCodePoints = [...code].map(
+    (letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
+  );
+  return {
+    code,
+    name: COUNTRY_NAMES[code]?.[language] ?? code,
+    callingCode: `+${getCountryCallingCode(code)}`,
+    flag: String.fromCodePoint(...flagCodePoints),
+  };
+}
+
+/** Lists every country that has a calling code, sorted by its name in `language`. */
+export function listCountries(language: Language): Country[] {
+  const collator = new Intl.Collator(language);
+  return getCountries()
+    .map((code) => getCountry(code, language))
+    .sort((first, second) => collator.compare(first.name, second.name));
+}
+
+export function getDeviceCountry(): CountryCode {
+  const regionCode = getLocales()[0]?.regionCode ?? '';
+  return isSupportedCountry(regionCode) ? regionCode : 'US';
+}
+
+/**
+ * Returns a typed phone number in E.164 form, or `null` if it cannot be one.
+ * `country` applies only when `input` starts with neither `+` nor `00`.
+ */
+export function parsePhone(input: string, country: CountryCode): string | null {
+  const text = normalizeDigits(removeInvisibleMarks(input))
+    .replace(/[\s()]/g, '')
+    .replace(/^00/, '+');
+  const phone = parsePhoneNumberFromString(text, { defaultCountry: country, extract: false });
+  // Only the length is checked: an installed app's table of valid prefixes goes out of date.
+  return phone?.isPossible() ? phone.number : null;
+}
+
+/** Formats a number for display. It reads left to right in every layout. */
+export function formatPhone(phoneE164: string): string {
+  const phone = parsePhoneNumberFromString(phoneE164);
+  return isolateLeftToRight(phone?.formatInternational() ?? phoneE164);
+}
+
+/** Splits a stored number into the initial values of a country picker and its text input. */
+export function splitPhone(phoneE164: string): { country: CountryCode; text: string } {
+  const phone = parsePhoneNumberFromString(phoneE164);
+  if (phone?.country === undefined) {
+    return { country: getDeviceCountry(), text: phoneE164 };
+  }
+  return { country: phone.country, text: phone.formatNational() };
+}

@@ -1,0 +1,7 @@
+export {
+  APPEARANCES,
+  restorePreferences,
+  updatePreferences,
+  usePreferences,
+  type Appearance,
+} from './preferencesStore';
