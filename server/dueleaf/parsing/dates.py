@@ -1,0 +1,133 @@
+"""Reads day-first, ISO and relative dates in English, Arabic and Hebrew."""
+
+import calendar
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from dueleaf.parsing.tokens import Token, get_token_text, tokenize
+from dueleaf.parsing.vocabulary import match_phrase
+
+_DAY_FIRST_DATE = re.compile(
+    r"(?P<day>\d\d?)([-./\\])(?P<month>\d\d?)(?:\2(?P<year>(?:19|20)?\d\d))?"
+)
+_YEAR_FIRST_DATE = re.compile(r"(?P<year>(?:19|20)\d\d)([-./\\])(?P<month>\d\d?)\2(?P<day>\d\d?)")
+_DAY = re.compile(r"\d\d?")
+# A due date without a year that passed this recently is overdue, not almost a year away.
+_MAX_OVERDUE_PERIOD = timedelta(days=30)
+# After a month name, a number further than this from the current year is not a year.
+_MAX_YEAR_DISTANCE = 10
+
+
+@dataclass(frozen=True)
+class DateMatch:
+    """The two readings of a date such as "Friday" or "5/3". Both are None for "31/2"."""
+
+    past_date: date | None
+    due_date: date | None
+    end_index: int
+    is_relative: bool = False
+
+
+def parse_past_date(text: str, today: date) -> date | None:
+    """Return the date in `text`. Without a year, it is the latest that is not after `today`."""
+    match = _match_whole_text(text, today)
+    return match.past_date if match else None
+
+
+def parse_due_date(text: str, today: date) -> date | None:
+    """Return the date in `text`. Without a year, it is the coming one."""
+    match = _match_whole_text(text, today)
+    return match.due_date if match else None
+
+
+def match_date(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
+    """Return the date that starts at `tokens[index]`."""
+    return (
+        _match_numeric_date(tokens, index, today)
+        or _match_named_month(tokens, index, today)
+        or _match_named_day(tokens, index, today)
+        or _match_weekday(tokens, index, today)
+    )
+
+
+def _match_whole_text(text: str, today: date) -> DateMatch | None:
+    tokens = tokenize(text.strip())
+    match = match_date(tokens, 0, today)
+    return match if match and match.end_index == len(tokens) else None
+
+
+def _match_numeric_date(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
+    text = get_token_text(tokens, index)
+    parts = _DAY_FIRST_DATE.fullmatch(text) or _YEAR_FIRST_DATE.fullmatch(text)
+    if parts is None:
+        return None
+    year = int(f"20{parts['year']}"[-4:]) if parts["year"] else None
+    return _resolve_year(int(parts["day"]), int(parts["month"]), year, today, index + 1)
+
+
+def _match_named_month(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
+    """Match "5th of March 2027" and "March 5, 2027"."""
+    month = match_phrase("months", tokens, index)
+    day_index = month.end_index if month else index
+    if not _DAY.fullmatch(get_token_text(tokens, day_index)):
+        return None
+    end_index = _skip_date_word("ordinal_suffix", tokens, day_index + 1)
+    if month is None:
+        month = match_phrase("months", tokens, _skip_date_word("month_link", tokens, end_index))
+        if month is None:
+            return None
+        end_index = month.end_index
+
+    year = None
+    year_index = end_index + (get_token_text(tokens, end_index) in {",", "-", "/"})
+    year_text = get_token_text(tokens, year_index)
+    if re.fullmatch(r"\d{4}", year_text) and abs(int(year_text) - today.year) <= _MAX_YEAR_DISTANCE:
+        year, end_index = int(year_text), year_index + 1
+    return _resolve_year(int(tokens[day_index].text), int(month.meaning), year, today, end_index)
+
+
+def _match_named_day(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
+    if offset := match_phrase("day_offsets", tokens, index):
+        day = today + timedelta(days=int(offset.meaning))
+        return DateMatch(day, day, offset.end_index, is_relative=True)
+    end_index = _skip_date_word("end_of_month", tokens, index)
+    if end_index == index:
+        return None
+    day = today.replace(day=calendar.monthrange(today.year, today.month)[1])
+    return DateMatch(day, day, end_index)
+
+
+def _match_weekday(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
+    """Match "Friday", "last Friday", and the Arabic and Hebrew order "Friday last"."""
+    start_index = _skip_date_word("future", tokens, _skip_date_word("past", tokens, index))
+    weekday = match_phrase("weekdays", tokens, start_index)
+    if weekday is None:
+        return None
+    days_since = (today.weekday() - int(weekday.meaning)) % 7
+    previous_day = today - timedelta(days=days_since or 7)
+    next_day = today + timedelta(days=7 - days_since)
+    tense = match_phrase("date_words", tokens, index if start_index > index else weekday.end_index)
+    if tense and tense.meaning in {"past", "future"}:
+        day = previous_day if tense.meaning == "past" else next_day
+        return DateMatch(day, day, max(tense.end_index, weekday.end_index), is_relative=True)
+    return DateMatch(today - timedelta(days=days_since), next_day, weekday.end_index)
+
+
+def _skip_date_word(meaning: str, tokens: Sequence[Token], index: int) -> int:
+    match = match_phrase("date_words", tokens, index)
+    return match.end_index if match and match.meaning == meaning else index
+
+
+def _resolve_year(day: int, month: int, year: int | None, today: date, end_index: int) -> DateMatch:
+    candidates = [
+        date(candidate_year, month, day)
+        for candidate_year in ([year] if year else range(today.year - 1, today.year + 2))
+        if 1 <= month <= 12 and 1 <= day <= calendar.monthrange(candidate_year, month)[1]
+    ]
+    past_dates = [candidate for candidate in candidates if year or candidate <= today]
+    due_dates = [
+        candidate for candidate in candidates if year or candidate >= today - _MAX_OVERDUE_PERIOD
+    ]
+    return DateMatch(max(past_dates, default=None), min(due_dates, default=None), end_index)

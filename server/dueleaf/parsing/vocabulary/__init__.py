@@ -1,0 +1,52 @@
+"""Loads the word lists of this directory.
+
+Each language has one TOML file. A section maps a meaning to its comma-separated phrases. The
+languages are merged, because people mix them in one message.
+"""
+
+import tomllib
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from importlib.resources import files
+
+from dueleaf.parsing.tokens import Token, tokenize
+
+LANGUAGES = ("en", "ar", "he")
+_MAX_PHRASE_TOKEN_COUNT = 6
+
+
+@dataclass(frozen=True)
+class PhraseMatch:
+    meaning: str
+    end_index: int
+
+
+@cache
+def _load_sections(language: str) -> dict[str, dict[str, str]]:
+    return tomllib.loads(files(__name__).joinpath(f"{language}.toml").read_text(encoding="utf-8"))
+
+
+def list_phrases(section: str) -> list[tuple[tuple[str, ...], str]]:
+    """Return the token texts and the meaning of each phrase of `section`, in all languages."""
+    return [
+        (tuple(token.text for token in tokenize(" ".join(phrase.split()))), meaning)
+        for language in LANGUAGES
+        for meaning, phrases in _load_sections(language)[section].items()
+        for phrase in phrases.split(",")
+    ]
+
+
+@cache
+def _index_phrases(section: str) -> dict[tuple[str, ...], str]:
+    return dict(list_phrases(section))
+
+
+def match_phrase(section: str, tokens: Sequence[Token], index: int) -> PhraseMatch | None:
+    """Return the longest phrase of `section` that starts at `tokens[index]`."""
+    meanings = _index_phrases(section)
+    texts = tuple(token.text for token in tokens[index : index + _MAX_PHRASE_TOKEN_COUNT])
+    for token_count in range(len(texts), 0, -1):
+        if meaning := meanings.get(texts[:token_count]):
+            return PhraseMatch(meaning, index + token_count)
+    return None
