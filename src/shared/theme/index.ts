@@ -1,0 +1,8 @@
+export type { ColorName, Tone } from './colors';
+export { createStyles } from './createStyles';
+export { useAppFonts } from './fonts';
+export { motion, radii, sizes, spacing } from './metrics';
+export type { Theme } from './themes';
+export { MAX_FONT_SCALE, selectTypeface } from './typography';
+export type { FontWeight, TextVariant } from './typography';
+export { useTheme } from './useTheme';
