@@ -1,0 +1,51 @@
+import { createStyles } from '@/shared/theme';
+
+import { Icon } from '../display/Icon';
+import { Text } from '../text/Text';
+import type { ButtonAction } from './Button';
+import { PressableScale } from './PressableScale';
+
+interface ChipProps extends ButtonAction {
+  /** Makes the chip a checkable option. Without it the chip is a button, such as a suggestion. */
+  isSelected?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+}
+
+export function Chip({ label, icon, onPress, isSelected, accessibilityLabel = label }: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'brand' : 'text';
+
+  return (
+    <PressableScale
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  chip: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
+  label: { flexShrink: 1 },
+}));

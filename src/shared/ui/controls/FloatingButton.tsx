@@ -1,0 +1,40 @@
+import { createStyles } from '@/shared/theme';
+
+import { Icon, type IconName } from '../display/Icon';
+import { PressableScale } from './PressableScale';
+
+interface FloatingButtonProps {
+  accessibilityLabel: string;
+  onPress: () => void;
+  icon?: IconName;
+}
+
+/** For tab screens: it relies on the tab bar to clear the bottom safe area. */
+export function FloatingButton({ accessibilityLabel, onPress, icon = 'add' }: FloatingButtonProps) {
+  const styles = useStyles();
+
+  return (
+    <PressableScale
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon name={icon} size={30} color="onBrand" />
+    </PressableScale>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  button: {
+    position: 'absolute',
+    end: spacing.gutter,
+    bottom: spacing.gutter,
+    width: sizes.floatingButton,
+    height: sizes.floatingButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.brand,
+    boxShadow: shadows.floating,
+  },
+}));

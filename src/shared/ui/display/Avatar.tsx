@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, useTheme } from '@/shared/theme';
+
+import { Text } from '../text/Text';
+import { getInitials } from './getInitials';
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+}
+
+function hashName(name: string): number {
+  return [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+}
+
+export function Avatar({ name, size = sizes.avatar }: AvatarProps) {
+  const { avatarColors } = useTheme();
+  const colors = avatarColors[hashName(name) % avatarColors.length];
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors?.background }]}
+    >
+      <Text
+        weight="bold"
+        align="center"
+        allowFontScaling={false}
+        style={{ color: colors?.text, fontSize: size * 0.35, lineHeight: size * 0.6 }}
+      >
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { justifyContent: 'center', borderRadius: radii.full },
+});

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { createStyles, useTheme, type Tone } from '@/shared/theme';
+
+import { Button, type ButtonAction } from '../controls/Button';
+import { Icon, type IconName } from '../display/Icon';
+import { Text } from '../text/Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'brand',
+  action,
+  secondaryAction,
+}: EmptyStateProps) {
+  const styles = useStyles();
+  const backgroundColor = useTheme().colors[tone];
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.illustration}>
+        <View style={[styles.circle, { backgroundColor }]} />
+        <View style={[styles.circle, styles.innerCircle, { backgroundColor }]} />
+        <Icon name={icon} size={34} color={tone} />
+      </View>
+      <Text role="heading" variant="section" align="center" style={styles.text}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" align="center" style={styles.text}>
+          {message}
+        </Text>
+      ) : null}
+      <View style={styles.actions}>
+        {action && <Button {...action} style={styles.button} />}
+        {secondaryAction && <Button {...secondaryAction} variant="plain" style={styles.button} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+  },
+  illustration: {
+    width: 112,
+    height: 112,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.xs,
+  },
+  circle: { position: 'absolute', inset: 0, borderRadius: radii.full, opacity: 0.07 },
+  innerCircle: { inset: spacing.md, opacity: 0.1 },
+  text: { width: '100%', maxWidth: 320 },
+  actions: { maxWidth: '100%', gap: spacing.xxs, marginTop: spacing.sm },
+  button: { paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SelectOption } from '../sheets/OptionList';
+import { PickerSheet } from '../sheets/PickerSheet';
+import { PickerField, type PickerFieldProps } from './PickerField';
+
+interface SelectFieldProps<Value extends string> extends PickerFieldProps {
+  options: readonly SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  isSearchable?: boolean;
+}
+
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  isSearchable,
+  ...field
+}: SelectFieldProps<Value>) {
+  const { t } = useTranslation('ui');
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <PickerField
+        placeholder={t('choose')}
+        {...field}
+        valueText={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        title={field.label}
+        options={options}
+        value={value}
+        isSearchable={isSearchable}
+        isVisible={isOpen}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

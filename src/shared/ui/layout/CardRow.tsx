@@ -1,0 +1,48 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, sizes, spacing } from '@/shared/theme';
+
+import { SurfaceContext } from './SurfaceContext';
+
+const DIVIDER_INSETS = {
+  avatar: spacing.md + sizes.avatar + spacing.sm,
+  icon: spacing.md + sizes.iconBadge + spacing.sm,
+  text: spacing.md,
+};
+
+interface CardRowProps extends PropsWithChildren {
+  index: number;
+  rowCount: number;
+  /** The row's leading element, after which the divider starts. */
+  dividerInset?: keyof typeof DIVIDER_INSETS;
+}
+
+/** Draws consecutive rows of a virtualised list as one rounded card. It adds no height. */
+export function CardRow({ index, rowCount, dividerInset = 'avatar', children }: CardRowProps) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.row, index === 0 && styles.first, index === rowCount - 1 && styles.last]}>
+      <SurfaceContext value="card">{children}</SurfaceContext>
+      {index > 0 && <View style={[styles.divider, { start: DIVIDER_INSETS[dividerInset] }]} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows }) => ({
+  row: { overflow: 'hidden', backgroundColor: colors.card },
+  first: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
+  last: {
+    borderBottomStartRadius: radii.card,
+    borderBottomEndRadius: radii.card,
+    boxShadow: shadows.lastRow,
+  },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    end: spacing.md,
+    height: 1,
+    backgroundColor: colors.divider,
+  },
+}));

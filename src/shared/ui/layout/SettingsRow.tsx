@@ -1,0 +1,55 @@
+import type { Tone } from '@/shared/theme';
+
+import type { IconName } from '../display/Icon';
+import { IconBadge } from '../display/IconBadge';
+import { Text } from '../text/Text';
+import { ListRow } from './ListRow';
+
+interface SettingsRowProps {
+  label: string;
+  description?: string;
+  value?: string;
+  icon?: IconName;
+  /** Colours the icon. `error` marks a destructive row and colours the label too. */
+  tone?: Tone;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function SettingsRow({
+  label,
+  description,
+  value,
+  icon,
+  tone,
+  isDisabled,
+  onPress,
+}: SettingsRowProps) {
+  const isDestructive = tone === 'error';
+
+  return (
+    <ListRow
+      isCompact
+      title={label}
+      titleColor={isDestructive ? 'error' : 'text'}
+      subtitle={description}
+      leading={icon && <IconBadge icon={icon} tone={tone} />}
+      trailing={
+        value && (
+          <Text
+            variant="control"
+            weight="regular"
+            color="textSecondary"
+            align="end"
+            numberOfLines={2}
+          >
+            {value}
+          </Text>
+        )
+      }
+      hasChevron={onPress && !isDestructive}
+      isDisabled={isDisabled}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { Modal } from 'react-native';
+
+import { Sheet, type SheetProps } from './Sheet';
+
+interface ModalSheetProps extends SheetProps {
+  isVisible: boolean;
+  animationType?: 'fade' | 'none';
+}
+
+/** A Sheet that is opened by component state instead of a route. */
+export function ModalSheet({ isVisible, animationType = 'fade', ...sheetProps }: ModalSheetProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isVisible}
+      animationType={animationType}
+      onRequestClose={() => sheetProps.onClose()}
+    >
+      <Sheet {...sheetProps} />
+    </Modal>
+  );
+}

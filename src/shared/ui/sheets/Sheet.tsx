@@ -1,0 +1,83 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '@/shared/theme';
+
+import { SurfaceContext } from '../layout/SurfaceContext';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { useSheetMotion } from './useSheetMotion';
+
+export interface SheetProps extends SheetHeaderProps, PropsWithChildren {
+  footer?: ReactNode;
+  /**
+   * `content` pads and scrolls the children. `list` and `fullHeightList` do neither, for children
+   * that include their own list.
+   */
+  layout?: 'content' | 'list' | 'fullHeightList';
+}
+
+/** A bottom panel over a scrim. It fills a `transparentModal` route or a ModalSheet. */
+export function Sheet({ footer, layout = 'content', children, ...headerProps }: SheetProps) {
+  const styles = useStyles();
+  const { dragGesture, panelStyle } = useSheetMotion(headerProps.onClose);
+  // A modal covers the banner that may have consumed the context's top inset.
+  const topInset = Math.max(useSafeAreaInsets().top, initialWindowMetrics?.insets.top ?? 0);
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + spacing.sm }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => headerProps.onClose()}
+        style={styles.scrim}
+      />
+      <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={headerProps.onClose}
+        style={[styles.panel, layout === 'fullHeightList' && styles.fullHeight, panelStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <SheetHeader {...headerProps} />
+          </View>
+        </GestureDetector>
+        <SurfaceContext value="card">
+          {layout === 'content' ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </SurfaceContext>
+      </Animated.View>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  root: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  fullHeight: { flex: 1 },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '@/shared/theme';
+
+import { PressableScale } from '../controls/PressableScale';
+import { IconBadge } from '../display/IconBadge';
+import { Text } from '../text/Text';
+
+export interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  onClose: () => void;
+}
+
+export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.handle} />
+      <View style={styles.row}>
+        {leading}
+        <View style={styles.texts}>
+          <Text role="heading" variant={leading ? 'row' : 'section'} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <PressableScale
+          accessibilityLabel={t('close')}
+          onPress={() => onClose()}
+          style={styles.closeButton}
+        >
+          <IconBadge icon="close" tone="neutral" />
+        </PressableScale>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  header: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+  closeButton: { padding: spacing.xxs, marginEnd: -spacing.xxs },
+}));

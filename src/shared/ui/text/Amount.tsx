@@ -1,0 +1,18 @@
+import { formatMoney, formatMoneyChange, type MinorUnits } from '@/shared/lib/money';
+
+import { NumericText, type NumericTextProps } from './NumericText';
+
+interface AmountProps extends Omit<NumericTextProps, 'children'> {
+  amount: MinorUnits;
+  currency: string;
+  /** Shows a plus sign on a positive amount. */
+  isSigned?: boolean;
+}
+
+export function Amount({ amount, currency, isSigned, ...textProps }: AmountProps) {
+  return (
+    <NumericText weight={textProps.variant ? undefined : 'bold'} {...textProps}>
+      {isSigned ? formatMoneyChange(amount, currency) : formatMoney(amount, currency)}
+    </NumericText>
+  );
+}

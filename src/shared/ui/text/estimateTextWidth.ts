@@ -1,0 +1,21 @@
+import { removeInvisibleMarks } from '@/shared/lib/bidi';
+
+// Upper bounds of the tabular glyph advances in the bundled fonts, in em.
+const DIGIT_WIDTH = 0.67;
+const SEPARATOR_WIDTH = 0.29;
+const SYMBOL_WIDTH = 1;
+
+function getCharacterWidth(character: string): number {
+  if (/[\d+−$]/.test(character)) return DIGIT_WIDTH;
+  if (/[.,\s]/.test(character)) return SEPARATOR_WIDTH;
+  return SYMBOL_WIDTH;
+}
+
+/** Returns an upper bound of the width of numeric `text`, in points. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  const widthInEm = [...removeInvisibleMarks(text)].reduce(
+    (sum, character) => sum + getCharacterWidth(character),
+    0,
+  );
+  return Math.ceil(widthInEm * fontSize);
+}
