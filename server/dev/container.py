@@ -1,0 +1,21 @@
+from dev.fakes.clock import FakeClock
+from dev.fakes.messages import MessageLog
+from dev.fakes.receipts import FakeReceiptVerifier
+from dev.fakes.senders import FakeCodeSender, FakeEmailSender
+from dueleaf.core.container import Container
+from dueleaf.core.database import Database
+from dueleaf.core.process_pool import ProcessPool
+from dueleaf.core.settings import Settings
+
+
+def create_dev_container(settings: Settings, clock: FakeClock, messages: MessageLog) -> Container:
+    """Build the container of the dev server and the tests: a real database, and fakes."""
+    return Container(
+        settings=settings,
+        clock=clock,
+        database=Database(settings),
+        process_pool=ProcessPool(settings.process_pool_size),
+        email_sender=FakeEmailSender(messages),
+        code_sender=FakeCodeSender(messages),
+        receipt_verifier=FakeReceiptVerifier(),
+    )

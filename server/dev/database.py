@@ -1,0 +1,41 @@
+"""Creates and drops the databases of the dev server and the tests."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from typing import LiteralString
+from uuid import uuid4
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+from dev.settings import DevSettings
+from dueleaf.admin import migrate_database
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it is missing, and migrate it."""
+    with suppress(psycopg.errors.DuplicateDatabase):
+        _execute_on_server(database_url, "CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+    migrate_database(database_url)
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of DATABASE_URL."""
+    url = make_url(str(DevSettings().database_url)).set(database=f"dueleaf_test_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        _execute_on_server(database_url, "DROP DATABASE IF EXISTS {} WITH (FORCE)")
+
+
+def _execute_on_server(database_url: str, statement: LiteralString) -> None:
+    """Execute `statement`, with the database's name for `{}`, from the maintenance database."""
+    name = sql.Identifier(str(make_url(database_url).database))
+    with psycopg.connect(
+        database_url, dbname="postgres", autocommit=True, connect_timeout=5
+    ) as connection:
+        connection.execute(sql.SQL(statement).format(name))

@@ -1,0 +1,31 @@
+from datetime import datetime
+from uuid import UUID
+
+from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
+from dueleaf.core.pagination import Page
+from dueleaf.core.schemas import ResponseSchema
+from dueleaf.ledger.schemas import ChequeRead, EntryRead
+
+
+class ActivityItem(ResponseSchema):
+    id: UUID
+    action: ActivityAction
+    parameters: ActivityParameters
+    member_id: UUID
+    member_name: str
+    target_type: TargetType
+    target_id: UUID
+    at: datetime
+    client_id: UUID | None
+    """The queued write that added the row."""
+    revision: int
+    can_undo: bool
+    """Whether the caller may now undo `entry`, whose id is `targetId`."""
+    entry: EntryRead | None
+    """The current state of the target entry, or of the target cheque's payment entry."""
+    cheque: ChequeRead | None
+    """The current state of the cheque of `entry`."""
+
+
+class ActivityPage(Page[ActivityItem]):
+    pass

@@ -1,0 +1,58 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from dueleaf.activity.routes import router as activity_router
+from dueleaf.auth.routes import router as auth_router
+from dueleaf.businesses.routes import router as businesses_router
+from dueleaf.cheques.routes import router as cheques_router
+from dueleaf.core.container import Container
+from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
+from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from dueleaf.ledger.routes import router as ledger_router
+from dueleaf.system.routes import router as system_router
+
+MAX_BODY_BYTES = 8 * 1024 * 1024
+# The default level, 9, takes several times as long for a few percent fewer bytes.
+GZIP_LEVEL = 3
+
+ROUTERS = [
+    activity_router,
+    auth_router,
+    businesses_router,
+    cheques_router,
+    ledger_router,
+    system_router,
+]
+
+
+def create_app(container: Container) -> FastAPI:
+    @asynccontextmanager
+    async def close_database_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await container.database.close()
+
+    app = FastAPI(
+        title="Dueleaf",
+        lifespan=close_database_on_shutdown,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+            "5XX": {"model": ErrorResponse, "description": "The request can be retried."},
+        },
+        # These pages would load scripts from a CDN on the origin of the public statements.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.container = container
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    # The middleware that is added last runs first.
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(RequestLogMiddleware)
+    return app

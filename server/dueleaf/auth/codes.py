@@ -1,0 +1,134 @@
+"""One-time sign-in codes. No database connection is held during bcrypt or delivery."""
+
+import asyncio
+import secrets
+from datetime import timedelta
+
+import bcrypt
+from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.auth import texts
+from dueleaf.auth.models import IdentityProvider, SignInCode
+from dueleaf.auth.sessions import create_session
+from dueleaf.auth.users import get_or_create_user_id
+from dueleaf.core.contacts import is_email_address
+from dueleaf.core.container import Container
+from dueleaf.core.errors import CodeInvalidError, RateLimitedError, ValidationFailedError
+from dueleaf.core.i18n import Language
+from dueleaf.core.locks import acquire_advisory_lock
+from dueleaf.core.protocols import Email
+
+CODE_LIFETIME = timedelta(minutes=10)
+RATE_LIMIT_WINDOW = timedelta(hours=1)
+MAX_ATTEMPT_COUNT = 5
+BCRYPT_COST = 10
+
+
+async def send_code(
+    container: Container, contact: str, language: Language, ip_address: str
+) -> None:
+    code = f"{secrets.randbelow(1_000_000):06d}"
+    code_id = await _store_code(container, contact, code, ip_address)
+    try:
+        await _deliver_code(container, contact, code, language)
+    except Exception:
+        # An outage of the sender must not use up the contact's rate limit.
+        async with container.database.begin() as session:
+            await _consume_code(session, code_id)
+        raise
+
+
+async def verify_code(container: Container, contact: str, code: str) -> str:
+    """Exchange the newest code of `contact` for a session token."""
+    stored_code = await _count_attempt(container, contact)
+    if stored_code is None or not await asyncio.to_thread(
+        bcrypt.checkpw, code.encode(), stored_code.code_hash.encode()
+    ):
+        raise CodeInvalidError("code is wrong, expired, used or out of attempts")
+
+    now = container.clock.now()
+    provider = IdentityProvider.EMAIL if is_email_address(contact) else IdentityProvider.PHONE
+    async with container.database.begin() as session:
+        if not await _consume_code(session, stored_code.id):
+            raise CodeInvalidError("code was used by a concurrent request")
+        user_id = await get_or_create_user_id(session, provider, contact, now)
+        return create_session(session, user_id, now)
+
+
+async def _store_code(container: Container, contact: str, code: str, ip_address: str) -> int:
+    # The first check spares a refused request the cost of bcrypt; the second one decides.
+    async with container.database.begin() as session:
+        await _check_rate_limits(container, session, contact, ip_address)
+    code_hash = await asyncio.to_thread(bcrypt.hashpw, code.encode(), bcrypt.gensalt(BCRYPT_COST))
+    stored_code = SignInCode(
+        contact=contact,
+        ip_address=ip_address,
+        code_hash=code_hash.decode(),
+        created_at=container.clock.now(),
+    )
+    async with container.database.begin() as session:
+        await acquire_advisory_lock(session, f"code-contact:{contact}")
+        await acquire_advisory_lock(session, f"code-address:{ip_address}")
+        await _check_rate_limits(container, session, contact, ip_address)
+        session.add(stored_code)
+    return stored_code.id
+
+
+async def _check_rate_limits(
+    container: Container, session: AsyncSession, contact: str, ip_address: str
+) -> None:
+    is_recent = SignInCode.created_at > container.clock.now() - RATE_LIMIT_WINDOW
+
+    async def check_limit(scope: str, condition: ColumnElement[bool], limit: int) -> None:
+        result = await session.execute(select(func.count()).where(is_recent, condition))
+        if result.scalar_one() >= limit:
+            raise RateLimitedError(f"reached limit={limit} codes per {scope} and hour")
+
+    settings = container.settings
+    is_unused_by_contact = (SignInCode.contact == contact) & ~SignInCode.is_consumed
+    await check_limit("contact", is_unused_by_contact, settings.hourly_codes_per_contact)
+    is_from_address = SignInCode.ip_address == ip_address
+    await check_limit("IP address", is_from_address, settings.hourly_codes_per_address)
+
+
+async def _deliver_code(container: Container, contact: str, code: str, language: Language) -> None:
+    if is_email_address(contact):
+        email = Email(
+            recipient=contact,
+            subject=texts.CODE_EMAIL_SUBJECT.render(language),
+            text=texts.CODE_EMAIL_TEXT.render(language, code=code),
+        )
+        await container.email_sender.send_email(email)
+    elif container.code_sender is not None:
+        await container.code_sender.send_code(contact, code, language)
+    else:
+        raise ValidationFailedError("contact is a phone number, and no CodeSender is configured")
+
+
+async def _count_attempt(container: Container, contact: str) -> SignInCode | None:
+    """Commit an attempt before it is checked, so that concurrent guesses share the limit."""
+    newest_id = select(func.max(SignInCode.id)).where(SignInCode.contact == contact)
+    async with container.database.begin() as session:
+        return await session.scalar(
+            update(SignInCode)
+            .where(
+                SignInCode.id == newest_id.scalar_subquery(),
+                SignInCode.created_at > container.clock.now() - CODE_LIFETIME,
+                SignInCode.attempt_count < MAX_ATTEMPT_COUNT,
+                ~SignInCode.is_consumed,
+            )
+            .values(attempt_count=SignInCode.attempt_count + 1)
+            .returning(SignInCode)
+        )
+
+
+async def _consume_code(session: AsyncSession, code_id: int) -> bool:
+    """Return False if the code was already consumed."""
+    consumed_id = await session.scalar(
+        update(SignInCode)
+        .where(SignInCode.id == code_id, ~SignInCode.is_consumed)
+        .values(is_consumed=True)
+        .returning(SignInCode.id)
+    )
+    return consumed_id is not None

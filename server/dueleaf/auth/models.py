@@ -1,0 +1,59 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from dueleaf.core.models import Base
+
+
+class IdentityProvider(StrEnum):
+    EMAIL = auto()
+    PHONE = auto()
+    APPLE = auto()
+    GOOGLE = auto()
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime]
+
+
+class UserIdentity(Base):
+    """A verified way to sign in as a user."""
+
+    __tablename__ = "user_identities"
+
+    provider: Mapped[IdentityProvider] = mapped_column(primary_key=True)
+    # A normalized contact, or the `sub` claim of the provider's identity token.
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+
+
+class UserSession(Base):
+    __tablename__ = "user_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    token_hash: Mapped[bytes] = mapped_column(unique=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime]
+    last_used_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class SignInCode(Base):
+    """A code that was requested. Only the newest code of a contact can be verified."""
+
+    __tablename__ = "sign_in_codes"
+    __table_args__ = (Index(None, "contact", "id"), Index(None, "ip_address", "created_at"))
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    contact: Mapped[str]
+    ip_address: Mapped[str]
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    # True once the code has been used, or could not be delivered.
+    is_consumed: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]

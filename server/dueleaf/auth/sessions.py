@@ -1,0 +1,66 @@
+import hashlib
+import secrets
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.auth.models import UserSession
+from dueleaf.core.errors import UnauthenticatedError
+from dueleaf.team.models import Member, MemberStatus
+
+SESSION_IDLE_TIMEOUT = timedelta(days=180)
+# `last_used_at` is rewritten at most this often, so that nearly every read stays a read.
+LAST_USED_PRECISION = timedelta(hours=1)
+
+
+def create_session(session: AsyncSession, user_id: UUID, now: datetime) -> str:
+    """Return a new session token. Only its hash is stored."""
+    token = secrets.token_urlsafe(32)
+    session.add(
+        UserSession(
+            id=uuid4(),
+            token_hash=_hash_token(token),
+            user_id=user_id,
+            created_at=now,
+            last_used_at=now,
+        )
+    )
+    return token
+
+
+@dataclass(frozen=True)
+class Caller:
+    """A signed-in user. `member` is None unless the user is an active member of a business."""
+
+    user_id: UUID
+    session_id: UUID
+    member: Member | None
+
+
+async def authenticate_token(session: AsyncSession, token: str, now: datetime) -> Caller:
+    is_active = Member.status == MemberStatus.ACTIVE
+    result = await session.execute(
+        select(UserSession, Member)
+        .outerjoin(Member, (Member.user_id == UserSession.user_id) & is_active)
+        .where(UserSession.token_hash == _hash_token(token))
+    )
+    user_session, member = result.one_or_none() or (None, None)
+    if user_session is None or now - user_session.last_used_at >= SESSION_IDLE_TIMEOUT:
+        raise UnauthenticatedError("the session token is unknown, revoked or expired")
+    if now - user_session.last_used_at >= LAST_USED_PRECISION:
+        await session.execute(
+            update(UserSession).where(UserSession.id == user_session.id).values(last_used_at=now)
+        )
+    return Caller(user_session.user_id, user_session.id, member)
+
+
+async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+def _hash_token(token: str) -> bytes:
+    # A token has 256 random bits, so it needs neither a salt nor a slow hash.
+    return hashlib.sha256(token.encode()).digest()

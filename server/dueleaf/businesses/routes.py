@@ -1,0 +1,32 @@
+from fastapi import APIRouter
+
+from dueleaf.auth.dependencies import CallerDep
+from dueleaf.businesses import service
+from dueleaf.businesses.schemas import Account, BusinessCreate, BusinessRead, BusinessUpdate
+from dueleaf.core.dependencies import ContainerDep, SnapshotDep, TransactionDep
+from dueleaf.team.dependencies import OwnerDep
+from dueleaf.writes.service import begin_write
+
+router = APIRouter(tags=["businesses"])
+
+
+@router.get("/me")
+async def get_account(caller: CallerDep, container: ContainerDep, session: SnapshotDep) -> Account:
+    return await service.get_account(container, session, caller)
+
+
+@router.post("/business")
+async def create_business(
+    body: BusinessCreate, caller: CallerDep, container: ContainerDep, session: TransactionDep
+) -> BusinessRead:
+    business = await service.create_business(session, caller.user_id, body, container.clock.now())
+    return service.serialize_business(container, business)
+
+
+@router.patch("/business")
+async def update_business(
+    body: BusinessUpdate, owner: OwnerDep, container: ContainerDep
+) -> BusinessRead:
+    async with begin_write(container, owner) as write:
+        await service.update_business(write, body)
+    return service.serialize_business(container, write.business)

@@ -1,0 +1,87 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from babel.numbers import is_currency
+from pydantic import MISSING, AfterValidator, StringConstraints
+
+from dueleaf.businesses.models import BackupFrequency
+from dueleaf.businesses.subscription import SubscriptionStatus
+from dueleaf.core.contacts import EmailAddress
+from dueleaf.core.fields import Name
+from dueleaf.core.i18n import Language
+from dueleaf.core.schemas import RequestSchema, ResponseSchema
+from dueleaf.team.models import Role
+
+# These two files of the system's database name no place, and phones do not know them.
+TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
+
+
+def _check_currency(currency: str) -> str:
+    if not is_currency(currency):
+        raise ValueError(f"currency={currency} is not an ISO 4217 code")
+    return currency
+
+
+def _check_timezone(timezone: str) -> str:
+    if timezone not in TIMEZONE_NAMES:
+        raise ValueError("expected an IANA time zone name")
+    return timezone
+
+
+Currency = Annotated[
+    str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{3}$"), AfterValidator(_check_currency)
+]
+Timezone = Annotated[str, AfterValidator(_check_timezone)]
+
+
+class BusinessCreate(RequestSchema):
+    name: Name
+    currency: Currency
+    timezone: Timezone
+    language: Language
+    display_name: Name
+    """The owner's name, as entries and activity show it."""
+
+
+class BusinessUpdate(RequestSchema):
+    name: Name | MISSING = MISSING
+    currency: Currency | MISSING = MISSING
+    timezone: Timezone | MISSING = MISSING
+    language: Language | MISSING = MISSING
+    backup_frequency: BackupFrequency | MISSING = MISSING
+    backup_email: EmailAddress | MISSING | None = MISSING
+
+
+class BusinessRead(ResponseSchema):
+    id: UUID
+    name: str
+    currency: str
+    timezone: str
+    language: Language
+    backup_frequency: BackupFrequency
+    backup_email: str | None
+    subscription_status: SubscriptionStatus
+    setup_ends_at: datetime
+    """Has no effect unless the server has the `billing` capability."""
+    paid_until: date | None
+    created_at: datetime
+
+
+class Membership(ResponseSchema):
+    id: UUID
+    role: Role
+    display_name: str
+
+
+class Invitation(ResponseSchema):
+    id: UUID
+    business_name: str
+
+
+class Account(ResponseSchema):
+    user_id: UUID
+    member: Membership | None
+    business: BusinessRead | None
+    invitations: list[Invitation]

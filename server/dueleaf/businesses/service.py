@@ -1,0 +1,117 @@
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
+from dueleaf.activity.service import NewActivity, log_activity
+from dueleaf.auth.models import IdentityProvider, UserIdentity
+from dueleaf.auth.sessions import Caller
+from dueleaf.businesses.models import BackupFrequency, Business
+from dueleaf.businesses.schemas import (
+    Account,
+    BusinessCreate,
+    BusinessRead,
+    BusinessUpdate,
+    Invitation,
+    Membership,
+)
+from dueleaf.businesses.subscription import get_subscription_status
+from dueleaf.core.container import Container
+from dueleaf.core.errors import AlreadyMemberError, ValidationFailedError
+from dueleaf.team.models import Member, MemberStatus, Role
+from dueleaf.writes.service import Write
+
+SETUP_PERIOD = timedelta(days=14)
+
+
+async def create_business(
+    session: AsyncSession, user_id: UUID, body: BusinessCreate, now: datetime
+) -> Business:
+    business = Business(
+        id=uuid4(),
+        name=body.name,
+        currency=body.currency,
+        timezone=body.timezone,
+        language=body.language,
+        setup_ends_at=now + SETUP_PERIOD,
+        created_at=now,
+    )
+    session.add(business)
+    await session.flush()
+    session.add(
+        Member(
+            business_id=business.id,
+            id=uuid4(),
+            user_id=user_id,
+            role=Role.OWNER,
+            display_name=body.display_name,
+            status=MemberStatus.ACTIVE,
+            created_at=now,
+        )
+    )
+    await flush_membership(session, user_id)
+    return business
+
+
+async def flush_membership(session: AsyncSession, user_id: UUID) -> None:
+    """Flush a member who became active. A unique index refuses a user's second business."""
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise AlreadyMemberError(f"user_id={user_id} already has a business") from error
+        raise
+
+
+async def update_business(write: Write, body: BusinessUpdate) -> None:
+    business = write.business
+    changed_fields = business.apply_changes(body.model_dump())
+    if business.backup_frequency is not BackupFrequency.OFF and business.backup_email is None:
+        raise ValidationFailedError(
+            f"backup_frequency={business.backup_frequency} requires backup_email"
+        )
+    if changed_fields:
+        parameters = ActivityParameters(name=business.name, changed_fields=changed_fields)
+        await log_activity(
+            write,
+            NewActivity(
+                ActivityAction.BUSINESS_UPDATED, TargetType.BUSINESS, business.id, parameters
+            ),
+        )
+
+
+def serialize_business(container: Container, business: Business) -> BusinessRead:
+    return BusinessRead.from_entity(
+        business, subscription_status=get_subscription_status(container, business)
+    )
+
+
+async def get_account(container: Container, session: AsyncSession, caller: Caller) -> Account:
+    member = caller.member
+    business = await session.get(Business, member.business_id) if member else None
+    return Account(
+        user_id=caller.user_id,
+        member=Membership.from_entity(member) if member else None,
+        business=serialize_business(container, business) if business else None,
+        invitations=await list_invitations(session, caller.user_id),
+    )
+
+
+async def list_invitations(session: AsyncSession, user_id: UUID) -> list[Invitation]:
+    """Return the open invitations to any contact that the user has verified."""
+    rows = await session.execute(
+        select(Member.id, Business.name)
+        .join(Business, Business.id == Member.business_id)
+        .join(UserIdentity, UserIdentity.subject == Member.invited_contact)
+        .where(
+            UserIdentity.user_id == user_id,
+            UserIdentity.provider.in_([IdentityProvider.EMAIL, IdentityProvider.PHONE]),
+            Member.status == MemberStatus.INVITED,
+        )
+        .order_by(Member.created_at.desc())
+    )
+    return [Invitation(id=member_id, business_name=name) for member_id, name in rows]

@@ -1,0 +1,21 @@
+from enum import StrEnum, auto
+
+from dueleaf.businesses.models import Business
+from dueleaf.core.container import Container
+
+
+class SubscriptionStatus(StrEnum):
+    SETUP = auto()
+    ACTIVE = auto()
+    EXPIRED = auto()
+
+
+def get_subscription_status(container: Container, business: Business) -> SubscriptionStatus:
+    """Derive the status from the clock, so that no job has to expire it."""
+    now = container.clock.now()
+    if business.paid_until and business.to_local_time(now).date() <= business.paid_until:
+        return SubscriptionStatus.ACTIVE
+    # Without a verifier nobody could pay, so the setup period does not end.
+    if container.receipt_verifier is None or now < business.setup_ends_at:
+        return SubscriptionStatus.SETUP
+    return SubscriptionStatus.EXPIRED

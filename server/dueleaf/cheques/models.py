@@ -1,0 +1,59 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, synonym
+
+from dueleaf.core.models import BusinessRecord, build_foreign_key
+
+
+class ChequeStatus(StrEnum):
+    PENDING = auto()
+    CLEARED = auto()
+    BOUNCED = auto()
+
+
+class Cheque(BusinessRecord):
+    __tablename__ = "cheques"
+    __table_args__ = (
+        build_foreign_key("id", "entries"),
+        build_foreign_key("bounce_entry_id", "entries"),
+        build_foreign_key("customer_id", "customers"),
+        build_foreign_key("created_by", "members"),
+        UniqueConstraint("business_id", "bounce_entry_id"),
+        CheckConstraint("amount > 0", name="amount_positive"),
+        CheckConstraint("(status = 'pending') = (settled_on IS NULL)", name="settled_has_date"),
+        CheckConstraint(
+            "(status = 'bounced') = (bounce_entry_id IS NOT NULL)", name="bounced_has_entry"
+        ),
+        Index(None, "business_id", "revision", "id"),
+        Index(None, "business_id", "status", "revision", "id"),
+        Index(None, "business_id", "customer_id"),
+        Index(None, "business_id", "number_key"),
+    )
+
+    customer_id: Mapped[UUID]
+    amount: Mapped[Decimal]
+    bank: Mapped[str]
+    number: Mapped[str]
+    # `bank` and `number` as search and the duplicate check compare them.
+    bank_key: Mapped[str]
+    number_key: Mapped[str]
+    due_date: Mapped[date]
+    occurred_on: Mapped[date]
+    already_deducted: Mapped[bool]
+    status: Mapped[ChequeStatus]
+    settled_on: Mapped[date | None]
+    # True once the payment entry is undone. `status` then keeps its last value.
+    is_cancelled: Mapped[bool] = mapped_column(server_default="false")
+    payment_entry_id: Mapped[UUID] = synonym("id")
+    bounce_entry_id: Mapped[UUID | None]
+    created_by: Mapped[UUID]
+    created_at: Mapped[datetime]
+    notified_at: Mapped[datetime | None]
+    revision: Mapped[int] = mapped_column(BigInteger)
+
+
+IS_OPEN_CHEQUE = (Cheque.status == ChequeStatus.PENDING) & ~Cheque.is_cancelled

@@ -1,0 +1,22 @@
+from dataclasses import dataclass, field
+
+from dueleaf.core.clock import Clock
+from dueleaf.core.database import Database
+from dueleaf.core.locks import KeyedLock
+from dueleaf.core.process_pool import ProcessPool
+from dueleaf.core.protocols import CodeSender, EmailSender, ReceiptVerifier
+from dueleaf.core.settings import Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class Container:
+    """All that an entry point hands to the routes and jobs. None means not configured."""
+
+    settings: Settings
+    clock: Clock
+    database: Database
+    process_pool: ProcessPool
+    business_locks: KeyedLock = field(default_factory=KeyedLock)
+    email_sender: EmailSender
+    code_sender: CodeSender | None = None
+    receipt_verifier: ReceiptVerifier | None = None

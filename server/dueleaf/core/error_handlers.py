@@ -1,0 +1,74 @@
+"""Turns every error, the framework's own too, into a `{code, message}` response."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from pydantic import MISSING
+from sqlalchemy import exc
+from starlette.exceptions import HTTPException
+
+from dueleaf.core.errors import (
+    ApiError,
+    ErrorCode,
+    MethodNotAllowedError,
+    NotFoundError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+    UnauthenticatedError,
+    ValidationFailedError,
+)
+from dueleaf.core.logs import logger
+from dueleaf.core.schemas import ResponseSchema
+
+MAX_REPORTED_FIELD_ERRORS = 5
+
+ERROR_CLASS_BY_FRAMEWORK_STATUS: dict[int, type[ApiError]] = {
+    401: UnauthenticatedError,
+    404: NotFoundError,
+    405: MethodNotAllowedError,
+    413: PayloadTooLargeError,
+}
+
+
+class ErrorResponse(ResponseSchema):
+    code: ErrorCode
+    message: str
+    record_id: UUID | MISSING = MISSING
+    """The record that was refused, where one write can hold several."""
+
+
+def build_error_response(error: ApiError, headers: Mapping[str, str] | None = None) -> Response:
+    body = ErrorResponse(code=error.code, message=str(error), record_id=error.record_id or MISSING)
+    return Response(
+        body.model_dump_json(by_alias=True), error.status_code, headers, "application/json"
+    )
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> Response:
+        if isinstance(error, ServiceUnavailableError):
+            logger.warning("service_unavailable", exc_info=error)
+        return build_error_response(error)
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(_request: Request, error: HTTPException) -> Response:
+        error_class = ERROR_CLASS_BY_FRAMEWORK_STATUS.get(error.status_code, ValidationFailedError)
+        return build_error_response(error_class(error.detail), error.headers)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
+        message = "; ".join(
+            f"{'.'.join(map(str, field_error['loc']))}: {field_error['msg']}"
+            for field_error in error.errors()[:MAX_REPORTED_FIELD_ERRORS]
+        )
+        return build_error_response(ValidationFailedError(message))
+
+    # A lost connection, a statement or lock timeout, or an exhausted pool: a retry can succeed.
+    @app.exception_handler(exc.OperationalError)
+    @app.exception_handler(exc.TimeoutError)
+    async def handle_database_error(_request: Request, error: Exception) -> Response:
+        logger.warning("database_unavailable", exc_info=error)
+        return build_error_response(ServiceUnavailableError("the database did not answer"))

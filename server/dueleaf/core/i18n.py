@@ -1,0 +1,41 @@
+"""Text that the server sends to people. Each domain keeps its texts in its own `texts.py`."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum, auto
+
+from babel import dates, numbers
+
+
+class Language(StrEnum):
+    EN = auto()
+    AR = auto()
+    HE = auto()
+
+    @property
+    def is_right_to_left(self) -> bool:
+        return self is not Language.EN
+
+
+@dataclass(frozen=True, kw_only=True)
+class LocalizedText:
+    """One `str.format` template per language, so that a missing translation is a type error."""
+
+    en: str
+    ar: str
+    he: str
+
+    def render(self, language: Language, /, **parameters: object) -> str:
+        template: str = getattr(self, language)
+        return template.format(**parameters)
+
+
+def format_money(amount: Decimal, currency: str, language: Language) -> str:
+    """Format with Western digits and two decimals, whatever the currency's own precision."""
+    return numbers.format_currency(amount, currency, locale=language.value, currency_digits=False)
+
+
+def format_date(value: date, language: Language) -> str:
+    """Format day first, with Western digits and the month's name."""
+    return dates.format_date(value, "long", "en_GB" if language is Language.EN else language.value)

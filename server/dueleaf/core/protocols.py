@@ -1,0 +1,43 @@
+"""Interfaces of outside services. `dueleaf.adapters` implements them for production."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from typing import Protocol
+
+from dueleaf.core.errors import ServiceUnavailableError
+from dueleaf.core.i18n import Language
+
+
+class DeliveryError(ServiceUnavailableError):
+    """An outside service did not accept a message."""
+
+
+@dataclass(frozen=True, kw_only=True)
+class Attachment:
+    filename: str
+    media_type: str
+    content: bytes
+
+
+@dataclass(frozen=True, kw_only=True)
+class Email:
+    recipient: str
+    subject: str
+    text: str
+    attachments: Sequence[Attachment] = ()
+
+
+class EmailSender(Protocol):
+    async def send_email(self, email: Email) -> None:
+        """Return once `email` is accepted for delivery, or raise `DeliveryError`."""
+
+
+class CodeSender(Protocol):
+    async def send_code(self, phone_e164: str, code: str, language: Language) -> None:
+        """Send a sign-in code to a messaging number, or raise `DeliveryError`."""
+
+
+class ReceiptVerifier(Protocol):
+    async def verify_receipt(self, receipt: str) -> date | None:
+        """Return the last day that `receipt` pays for, or None if the store refuses it."""

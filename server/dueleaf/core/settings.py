@@ -1,0 +1,27 @@
+from pydantic import HttpUrl, PositiveInt, PostgresDsn
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    """Base class of settings that are read from environment variables."""
+
+    # The input of a validation error can hold a password.
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: PostgresDsn
+    database_pool_size: PositiveInt = 10
+    statement_timeout_ms: PositiveInt = 30_000
+    lock_timeout_ms: PositiveInt = 15_000
+
+
+class Settings(DatabaseSettings):
+    """Settings of the API and the worker. An adapter declares its own in its module."""
+
+    host: str = "127.0.0.1"
+    port: int = 8000
+    public_base_url: HttpUrl
+    process_pool_size: PositiveInt = 2
+    hourly_codes_per_contact: PositiveInt = 5
+    hourly_codes_per_address: PositiveInt = 60

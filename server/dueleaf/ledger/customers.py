@@ -1,0 +1,64 @@
+import secrets
+from collections.abc import Sequence
+from uuid import UUID
+
+from dueleaf.activity.actions import ActivityAction
+from dueleaf.activity.service import log_activity
+from dueleaf.core.database import insert_rows
+from dueleaf.ledger.activities import build_customer_activity
+from dueleaf.ledger.models import Customer
+from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate
+from dueleaf.parsing.names import normalize_name
+from dueleaf.writes.service import Write
+
+STATEMENT_TOKEN_BYTES = 18
+
+
+def generate_statement_token() -> str:
+    return secrets.token_urlsafe(STATEMENT_TOKEN_BYTES)
+
+
+async def create_customers(write: Write, bodies: Sequence[CustomerCreate]) -> None:
+    """Create a customer per body, with its `client_id` as the id."""
+    if any(body.limit_amount is not None for body in bodies):
+        write.member.require_owner()
+    rows = [
+        {
+            **body.model_dump(exclude={"client_id"}),
+            "business_id": write.business.id,
+            "id": body.client_id,
+            "name_key": normalize_name(body.name),
+            "language": body.language or write.business.language,
+            "statement_token": generate_statement_token(),
+            "created_at": write.now,
+            "revision": write.revision,
+        }
+        for body in bodies
+    ]
+    await insert_rows(write.session, Customer, rows)
+    activities = [
+        build_customer_activity(ActivityAction.CUSTOMER_CREATED, body.client_id, body.name)
+        for body in bodies
+    ]
+    await log_activity(write, *activities)
+
+
+async def update_customer(write: Write, customer_id: UUID, body: CustomerUpdate) -> None:
+    """Change only the fields that `body` has, so that edits from two phones both survive."""
+    customer = await write.get_record(Customer, customer_id)
+    changed_fields = customer.apply_changes(body.model_dump(exclude={"client_id"}))
+    customer.name_key = normalize_name(customer.name)
+    customer.revision = write.revision
+
+    if edited_fields := [name for name in changed_fields if name != "archived"]:
+        action = ActivityAction.CUSTOMER_UPDATED
+        await log_activity(
+            write, build_customer_activity(action, customer.id, customer.name, edited_fields)
+        )
+    if "archived" in changed_fields:
+        action = (
+            ActivityAction.CUSTOMER_ARCHIVED
+            if customer.archived
+            else ActivityAction.CUSTOMER_RESTORED
+        )
+        await log_activity(write, build_customer_activity(action, customer.id, customer.name))

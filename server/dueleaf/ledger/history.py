@@ -1,0 +1,95 @@
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import Row, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from dueleaf.businesses.models import Business
+from dueleaf.cheques.models import Cheque
+from dueleaf.core.database import get_record
+from dueleaf.core.errors import NotFoundError
+from dueleaf.core.fields import Counter
+from dueleaf.core.models import build_join_condition
+from dueleaf.core.pagination import Cursor, fetch_page
+from dueleaf.ledger.models import Customer, Entry
+from dueleaf.ledger.schemas import EntryDetail, HistoryItem, HistoryPage
+from dueleaf.ledger.undo import can_undo
+from dueleaf.team.models import Member
+
+UndoAuthor = aliased(Member)
+
+ENTRY_DETAIL_QUERY = (
+    select(Entry, Member.display_name, UndoAuthor.display_name, Cheque)
+    .select_from(Entry)
+    .join(Member, build_join_condition(Member, Entry.created_by))
+    .outerjoin(UndoAuthor, build_join_condition(UndoAuthor, Entry.undone_by))
+    .outerjoin(Cheque, build_join_condition(Cheque, Entry.cheque_id))
+)
+
+
+class HistoryCursor(Cursor):
+    occurred_on: date
+    sequence: Counter
+    # The balance before the last entry of the previous page, as of `revision`.
+    balance: Annotated[Decimal, Field(max_digits=24, decimal_places=2)]
+    revision: Counter
+
+
+async def get_entry_detail(
+    session: AsyncSession, member: Member, entry_id: UUID, now: datetime
+) -> EntryDetail:
+    query = ENTRY_DETAIL_QUERY.where(Entry.business_id == member.business_id, Entry.id == entry_id)
+    row = (await session.execute(query)).one_or_none()
+    if row is None:
+        raise NotFoundError(f"entries has no id={entry_id}")
+    return EntryDetail.from_entity(row.Entry, **_get_detail_fields(row, member, now))
+
+
+async def list_history(
+    session: AsyncSession, member: Member, customer_id: UUID, cursor: str | None, now: datetime
+) -> HistoryPage:
+    """Return a page of entries, with running balances computed backwards from the stored one."""
+    position = HistoryCursor.decode(cursor)
+    customer = await get_record(session, Customer, member.business_id, customer_id)
+    if position is None:
+        business = await session.get_one(Business, member.business_id)
+        balance, revision = customer.balance, business.revision
+    else:
+        balance, revision = position.balance, position.revision
+
+    query = ENTRY_DETAIL_QUERY.where(
+        Entry.business_id == member.business_id, Entry.customer_id == customer_id
+    )
+    rows, has_more = await fetch_page(session, query, [Entry.occurred_on, Entry.sequence], position)
+    items = []
+    for row in rows:
+        detail_fields = _get_detail_fields(row, member, now)
+        items.append(HistoryItem.from_entity(row.Entry, balance_after=balance, **detail_fields))
+        balance -= row.Entry.balance_change
+
+    if not has_more:
+        return HistoryPage(items=items, next_cursor=None, revision=revision)
+    last_entry = rows[-1].Entry
+    next_cursor = HistoryCursor(
+        occurred_on=last_entry.occurred_on,
+        sequence=last_entry.sequence,
+        balance=balance,
+        revision=revision,
+    )
+    return HistoryPage(items=items, next_cursor=next_cursor.encode(), revision=revision)
+
+
+def _get_detail_fields(
+    row: Row[Entry, str, str, Cheque], member: Member, now: datetime
+) -> dict[str, object]:
+    entry, author_name, undone_by_name, cheque = row
+    return {
+        "author_name": author_name,
+        "undone_by_name": undone_by_name,
+        "can_undo": can_undo(member, entry, now),
+        "cheque": cheque,
+    }

@@ -1,0 +1,52 @@
+"""Builds the body of `GET /ledger` in PostgreSQL, which is several times faster than the ORM."""
+
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, Numeric, Select, Text, bindparam, cast, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.businesses.models import Business
+from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
+from dueleaf.core.models import BusinessRecord
+from dueleaf.ledger.models import Customer
+from dueleaf.ledger.schemas import ChequeRead, CustomerRead
+
+
+def _select_json_items(
+    model: type[BusinessRecord], schema: type[BaseModel], condition: ColumnElement[bool]
+) -> ColumnElement[str]:
+    """Select the business's matching rows as comma-separated JSON objects of `schema`."""
+    columns = []
+    for name, field in schema.model_fields.items():
+        column = getattr(model, name)
+        value = cast(column, Text) if isinstance(column.type, Numeric) else column
+        columns.append(value.label(field.alias))
+    rows = select(*columns).where(model.business_id == bindparam("business_id"), condition)
+    json_object = cast(func.row_to_json(rows.subquery().table_valued()), Text)
+    return select(func.coalesce(func.string_agg(json_object, ","), "")).scalar_subquery()
+
+
+def _select_ledger(
+    customer_condition: ColumnElement[bool], cheque_condition: ColumnElement[bool]
+) -> Select[int, str, str]:
+    # One statement, so the revision and the rows come from one database snapshot.
+    return select(
+        Business.revision,
+        _select_json_items(Customer, CustomerRead, customer_condition),
+        _select_json_items(Cheque, ChequeRead, cheque_condition),
+    ).where(Business.id == bindparam("business_id"))
+
+
+FULL_QUERY = _select_ledger(true(), IS_OPEN_CHEQUE)
+DELTA_QUERY = _select_ledger(
+    Customer.revision > bindparam("since"), Cheque.revision > bindparam("since")
+)
+
+
+async def get_ledger_json(session: AsyncSession, business_id: UUID, since: int | None) -> str:
+    """Return every customer and open cheque or, with `since`, the rows changed after it."""
+    query = FULL_QUERY if since is None else DELTA_QUERY
+    result = await session.execute(query, {"business_id": business_id, "since": since})
+    revision, customers, cheques = result.one()
+    return f'{{"revision":{revision},"customers":[{customers}],"cheques":[{cheques}]}}'

@@ -1,0 +1,34 @@
+"""The production API process."""
+
+import uvicorn
+from fastapi import FastAPI
+
+from dueleaf.app import create_app
+from dueleaf.core.logs import configure_logging
+from dueleaf.production import create_production_container
+
+SHUTDOWN_TIMEOUT_SECONDS = 25
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(create_production_container())
+
+
+def main() -> None:
+    configure_logging()
+    # A missing setting must stop this process, before uvicorn starts any child process.
+    settings = create_production_container().settings
+    # uvicorn itself reads WEB_CONCURRENCY and FORWARDED_ALLOW_IPS.
+    uvicorn.run(
+        "dueleaf.main:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        log_config=None,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+
+
+if __name__ == "__main__":
+    main()

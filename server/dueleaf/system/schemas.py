@@ -1,0 +1,19 @@
+from enum import StrEnum, auto
+from typing import Literal
+
+from dueleaf.core.schemas import ResponseSchema
+
+
+class Health(ResponseSchema):
+    status: Literal["ok"] = "ok"
+
+
+class Capability(StrEnum):
+    EMAIL_SIGN_IN = auto()
+    PHONE_SIGN_IN = auto()
+    BILLING = auto()
+
+
+class Capabilities(ResponseSchema):
+    services: list[Capability]
+    """The configured services. The app offers no other."""

@@ -1,0 +1,34 @@
+"""The production job process. Any number of them can run at once."""
+
+import asyncio
+import signal
+
+from dueleaf.core.jobs import create_scheduler
+from dueleaf.core.logs import configure_logging, logger
+from dueleaf.production import create_production_container
+from dueleaf.schedule import JOBS
+from dueleaf.tables import load_metadata
+
+
+async def run_worker() -> None:
+    load_metadata()
+    container = create_production_container()
+    stop_requested = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
+
+    scheduler = create_scheduler(container, JOBS)
+    scheduler.start()
+    logger.info("worker_started", job_count=len(JOBS))
+    await stop_requested.wait()
+    scheduler.shutdown()
+    await container.database.close()
+
+
+def main() -> None:
+    configure_logging()
+    asyncio.run(run_worker())
+
+
+if __name__ == "__main__":
+    main()

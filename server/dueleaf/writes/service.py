@@ -1,0 +1,149 @@
+"""The one path of every change to a business: lock, replay, checks, change, commit."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.businesses.models import Business
+from dueleaf.businesses.subscription import SubscriptionStatus, get_subscription_status
+from dueleaf.core.container import Container
+from dueleaf.core.database import RecordT, get_record
+from dueleaf.core.errors import (
+    ClientIdReusedError,
+    MembershipRequiredError,
+    SubscriptionExpiredError,
+)
+from dueleaf.team.models import Member, MemberStatus
+from dueleaf.writes.models import AppliedWrite
+from dueleaf.writes.schemas import WriteResult
+
+
+@dataclass(frozen=True)
+class Write:
+    """A transaction that holds the business lock. Its session loaded nothing before the lock."""
+
+    session: AsyncSession
+    business: Business
+    member: Member
+    now: datetime
+    client_id: UUID | None
+
+    @property
+    def revision(self) -> int:
+        """The revision with which to stamp each changed customer and cheque."""
+        return self.business.revision
+
+    @property
+    def today(self) -> date:
+        return self.business.to_local_time(self.now).date()
+
+    async def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
+        return await get_record(self.session, model, self.business.id, record_id)
+
+
+@asynccontextmanager
+async def lock_business(
+    container: Container, business_id: UUID
+) -> AsyncIterator[tuple[AsyncSession, Business]]:
+    """Begin a transaction that holds the business lock, at the business's next revision.
+
+    A job calls this directly. A member's change goes through `begin_write` or `Writer`.
+    """
+    # Writers queue in the process first: waiting in PostgreSQL, they would exhaust the pool.
+    async with (
+        container.business_locks.acquire(business_id, container.settings.lock_timeout_ms),
+        container.database.begin() as session,
+    ):
+        business = await session.scalar(
+            update(Business)
+            .where(Business.id == business_id)
+            .values(revision=Business.revision + 1)
+            .returning(Business)
+        )
+        if business is None:
+            raise MembershipRequiredError(f"business_id={business_id} was deleted")
+        yield session, business
+
+
+@asynccontextmanager
+async def begin_write(
+    container: Container, member: Member, *, allow_expired: bool = False
+) -> AsyncIterator[Write]:
+    """Begin a change that has no `clientId`. It commits on exit, and a refusal rolls it back."""
+    async with _begin_member_write(container, member, client_id=None) as write:
+        if not allow_expired:
+            _require_subscription(container, write.business)
+        yield write
+
+
+@dataclass(frozen=True)
+class Writer:
+    """Applies the queued write of one request."""
+
+    container: Container
+    member: Member
+    request_hash: bytes
+
+    async def apply_once(
+        self,
+        client_id: UUID,
+        operation: Callable[[Write], Awaitable[object]],
+        *,
+        record_id: UUID | None = None,
+        owner_only: bool = False,
+    ) -> WriteResult:
+        """Run and commit `operation`, or return the first result if `client_id` is a replay.
+
+        `record_id` is the result's id, and defaults to `client_id`. A refusal rolls everything
+        back, and leaves `client_id` unused.
+        """
+        async with _begin_member_write(self.container, self.member, client_id) as write:
+            applied = await write.session.get(AppliedWrite, (write.business.id, client_id))
+            if applied is not None:
+                result = self._replay(applied)
+                # A replay changes nothing, so it must not advance the revision.
+                await write.session.rollback()
+                return result
+
+            _require_subscription(self.container, write.business)
+            if owner_only:
+                write.member.require_owner()
+            await operation(write)
+            result = WriteResult(id=record_id or client_id, revision=write.revision)
+            write.session.add(
+                AppliedWrite(
+                    business_id=write.business.id,
+                    client_id=client_id,
+                    request_hash=self.request_hash,
+                    record_id=result.id,
+                    revision=result.revision,
+                )
+            )
+        return result
+
+    def _replay(self, applied: AppliedWrite) -> WriteResult:
+        if applied.request_hash != self.request_hash:
+            raise ClientIdReusedError(f"client_id={applied.client_id} belongs to another request")
+        return WriteResult(id=applied.record_id, revision=applied.revision)
+
+
+@asynccontextmanager
+async def _begin_member_write(
+    container: Container, member: Member, client_id: UUID | None
+) -> AsyncIterator[Write]:
+    async with lock_business(container, member.business_id) as (session, business):
+        # The member may have been removed while this write waited for the lock.
+        current_member = await session.get_one(Member, (business.id, member.id))
+        if current_member.status is not MemberStatus.ACTIVE:
+            raise MembershipRequiredError(f"member_id={member.id} is not active")
+        yield Write(session, business, current_member, container.clock.now(), client_id)
+
+
+def _require_subscription(container: Container, business: Business) -> None:
+    if get_subscription_status(container, business) is SubscriptionStatus.EXPIRED:
+        raise SubscriptionExpiredError(f"business_id={business.id} has no active subscription")

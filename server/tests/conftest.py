@@ -1,0 +1,101 @@
+from dataclasses import replace
+from datetime import UTC, datetime
+
+import pytest
+
+from dev.container import create_dev_container
+from dev.database import create_temporary_database
+from dev.fakes.clock import FakeClock
+from dev.fakes.messages import MessageLog
+from dev.settings import DevSettings
+from dueleaf.app import create_app
+from dueleaf.core.database import Database
+from dueleaf.tables import load_metadata
+from tests.support.accounts import create_client, create_owner, create_recorder
+from tests.support.ledger import create_customer
+
+# 10:00 on 15 March 2027 in the test business's time zone.
+START_TIME = datetime(2027, 3, 15, 8, 0, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session")
+def settings():
+    with create_temporary_database() as database_url:
+        yield DevSettings(database_url=database_url, public_base_url="https://dueleaf.example")
+
+
+@pytest.fixture(scope="session")
+async def database(settings):
+    database = Database(settings)
+    yield database
+    await database.close()
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(START_TIME)
+
+
+@pytest.fixture
+def messages():
+    return MessageLog()
+
+
+@pytest.fixture
+async def container(settings, database, clock, messages):
+    """Fresh fakes on an empty database."""
+    async with database.begin() as session:
+        for table in reversed(load_metadata().sorted_tables):
+            # The rows of a business go with it, whatever refers to what among them.
+            if "business_id" not in table.primary_key.columns:
+                await session.execute(table.delete())
+    return replace(create_dev_container(settings, clock, messages), database=database)
+
+
+@pytest.fixture(scope="session")
+def shared_app(settings):
+    """Building the routes takes longer than most tests, so it is done once."""
+    return create_app(create_dev_container(settings, FakeClock(), MessageLog()))
+
+
+@pytest.fixture
+def app(shared_app, container):
+    shared_app.state.container = container
+    return shared_app
+
+
+@pytest.fixture
+def override_container(app):
+    """Return a function that replaces fields of the app's container, and returns the new one."""
+
+    def override(**fields):
+        app.state.container = replace(app.state.container, **fields)
+        return app.state.container
+
+    return override
+
+
+@pytest.fixture
+def anonymous(app):
+    return create_client(app)
+
+
+@pytest.fixture
+async def owner(app):
+    return await create_owner(app)
+
+
+@pytest.fixture
+async def recorder(app, owner):
+    return await create_recorder(app, owner)
+
+
+@pytest.fixture
+async def other_owner(app):
+    """The owner of another business."""
+    return await create_owner(app, name="Other Shop", displayName="Omar")
+
+
+@pytest.fixture
+async def customer_id(owner):
+    return await create_customer(owner)
