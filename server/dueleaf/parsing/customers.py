@@ -49,6 +49,18 @@ class CustomerMatcher:
         for key in dict.fromkeys(keys):
             self._ids_by_consecutive_words[key].append(customer_id)
 
+    def has_full_name(self, words: Sequence[str]) -> bool:
+        """Whether the normalised `words` are a customer's whole name."""
+        return "".join(words) in self._ids_by_full_name
+
+    def has_leading_words(self, words: Sequence[str]) -> bool:
+        """Whether a customer's name starts with the normalised `words`."""
+        ids = self._ids_by_leading_words.get("".join(words), [])
+        if ids and len(words) > 1 and len(words[-1]) == 1:
+            # "Shop A" is a name, but "Sam I" is not a spelling of "Sami".
+            return ids[0] in self._ids_by_leading_words.get("".join(words[:-1]), [])
+        return bool(ids)
+
     def match_full_names(self, names: Sequence[str]) -> list[CustomerMatch]:
         """Match the rows of a list. Only a whole name that one customer has is preselected."""
         keys = [normalize_name(name) for name in names]

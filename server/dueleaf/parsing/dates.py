@@ -13,7 +13,7 @@ _DAY_FIRST_DATE = re.compile(
     r"(?P<day>\d\d?)([-./\\])(?P<month>\d\d?)(?:\2(?P<year>(?:19|20)?\d\d))?"
 )
 _YEAR_FIRST_DATE = re.compile(r"(?P<year>(?:19|20)\d\d)([-./\\])(?P<month>\d\d?)\2(?P<day>\d\d?)")
-_DAY = re.compile(r"\d\d?")
+_DAY = re.compile(r"[0-2]?\d|3[01]")
 # A due date without a year that passed this recently is overdue, not almost a year away.
 _MAX_OVERDUE_PERIOD = timedelta(days=30)
 # After a month name, a number further than this from the current year is not a year.

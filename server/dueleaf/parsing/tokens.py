@@ -53,6 +53,9 @@ def get_token_text(tokens: Sequence[Token], index: int) -> str:
 
 
 def _normalize_token(text: str) -> str:
+    if text == "على":
+        # Normalised, this preposition would equal the name علي.
+        return text
     normalized_text = normalize_text(text)
     if text[0].isalpha():
         return normalized_text.replace("'", "").replace('"', "")

@@ -14,6 +14,7 @@ from dueleaf.parsing.tokens import Token, tokenize
 
 LANGUAGES = ("en", "ar", "he")
 _MAX_PHRASE_TOKEN_COUNT = 6
+_MAX_PREFIXED_WORD_LENGTH = 20
 
 
 @dataclass(frozen=True)
@@ -32,7 +33,7 @@ def list_phrases(section: str) -> list[tuple[tuple[str, ...], str]]:
     return [
         (tuple(token.text for token in tokenize(" ".join(phrase.split()))), meaning)
         for language in LANGUAGES
-        for meaning, phrases in _load_sections(language)[section].items()
+        for meaning, phrases in _load_sections(language).get(section, {}).items()
         for phrase in phrases.split(",")
     ]
 
@@ -49,4 +50,15 @@ def match_phrase(section: str, tokens: Sequence[Token], index: int) -> PhraseMat
     for token_count in range(len(texts), 0, -1):
         if meaning := meanings.get(texts[:token_count]):
             return PhraseMatch(meaning, index + token_count)
+    return None
+
+
+def split_prefix(token: Token) -> tuple[str, Token] | None:
+    """Return the meaning of the prefix that may be attached to `token`, and the rest of it."""
+    for (prefix,), meaning in _index_phrases("prefixes").items():
+        rest = token.text.removeprefix(prefix)
+        if 1 < len(rest) < len(token.text) <= _MAX_PREFIXED_WORD_LENGTH:
+            # After ل, the Arabic article loses its alef: للحاج is ل + الحاج.
+            text = f"ا{rest}" if token.text.startswith("لل") else rest
+            return meaning, Token(text, token.start + len(prefix), token.end)
     return None

@@ -1,0 +1,138 @@
+"""Tells the amount of a clause from its quantities, unit prices and reference numbers."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+
+from dueleaf.parsing.messages.tags import (
+    Tag,
+    TagKind,
+    find_indexes,
+    get_kind,
+    get_previous_kind,
+    has_kind,
+)
+from dueleaf.parsing.text import normalize_digits
+
+# Before a word that is not a unit, a whole number up to this is a count: "4 tyres".
+_MAX_IMPLIED_QUANTITY = 20
+# Cheque and phone numbers: a leading zero, or nine digits or more without a separator.
+_IDENTIFIER = re.compile(r"0\d[\d-]*|\d{9,}")
+_GOODS = (TagKind.WORD, TagKind.DETAIL)
+
+
+@dataclass(frozen=True)
+class Amount:
+    value: Decimal | None = None
+    tags: Sequence[Tag] = ()
+
+
+def find_amount(tags: Sequence[Tag]) -> Amount:
+    """Return the clause's amount. It is empty unless exactly one number can be the amount."""
+    indexes = find_amount_indexes(tags)
+    total_indexes = [index for index in indexes if _is_total(tags, index)]
+    if total_indexes:
+        indexes = total_indexes
+    elif any(_is_unit_price(tags, index) for index in indexes):
+        return Amount()
+    if len(indexes) > 1 and not has_kind(tags, TagKind.ALTERNATIVE):
+        indexes = _drop_descriptions(tags, indexes)
+    if len(indexes) != 1 or _has_neighbour(tags, indexes[0], TagKind.FOREIGN_CURRENCY):
+        return Amount()
+    return _add_minor_units(tags, tags[indexes[0]])
+
+
+def find_amount_indexes(tags: Sequence[Tag]) -> list[int]:
+    """Return the indexes of the numbers that may be money."""
+    return [
+        index
+        for index in find_indexes(tags, TagKind.NUMBER)
+        if get_kind(tags, index + 1) is TagKind.CURRENCY
+        or not (_is_quantity(tags, index) or _is_reference(tags, index))
+    ]
+
+
+def is_identifier(tag: Tag) -> bool:
+    return _IDENTIFIER.fullmatch(normalize_digits(tag.text)) is not None
+
+
+def is_marked_as_money(tags: Sequence[Tag], index: int) -> bool:
+    """Whether the number has a currency or, as in "for 250", ends a price."""
+    is_price = get_previous_kind(tags, index) in (TagKind.PRICE, TagKind.ON)
+    return _has_neighbour(tags, index, TagKind.CURRENCY) or (
+        is_price and get_kind(tags, index + 1) not in _GOODS
+    )
+
+
+def _has_neighbour(tags: Sequence[Tag], index: int, kind: TagKind) -> bool:
+    return kind in (get_kind(tags, index - 1), get_kind(tags, index + 1))
+
+
+def _is_quantity(tags: Sequence[Tag], index: int) -> bool:
+    next_kind, value = get_kind(tags, index + 1), tags[index].value
+    if (
+        get_kind(tags, index - 1) is TagKind.CURRENCY
+        and get_kind(tags, index - 2) is not TagKind.NUMBER
+    ):
+        return False
+    if next_kind in (TagKind.UNIT, TagKind.MINOR_UNIT):
+        return True
+    is_small = value is not None and value <= _MAX_IMPLIED_QUANTITY and value % 1 == 0
+    return is_small and next_kind in _GOODS and tags[index].end < tags[index + 1].start
+
+
+def _is_reference(tags: Sequence[Tag], index: int) -> bool:
+    is_labelled = get_kind(tags, index - 1) in (TagKind.REFERENCE, TagKind.NUMBER_MARKER)
+    # "250 no 200" may be a correction.
+    is_correction = [tag.kind for tag in tags[index - 2 : index]] == [
+        TagKind.NUMBER,
+        TagKind.NUMBER_MARKER,
+    ]
+    return (is_labelled and not is_correction) or is_identifier(tags[index])
+
+
+def _is_total(tags: Sequence[Tag], index: int) -> bool:
+    index -= get_kind(tags, index - 1) is TagKind.CURRENCY
+    return get_previous_kind(tags, index) is TagKind.TOTAL
+
+
+def _is_unit_price(tags: Sequence[Tag], index: int) -> bool:
+    """Match "at $45", "45 dollars each" and "3 x 45"."""
+    return (
+        has_kind(tags[max(index - 2, 0) : index], TagKind.RATE)
+        or has_kind(tags[index + 1 : index + 3], TagKind.EACH)
+        or _has_neighbour(tags, index, TagKind.TIMES)
+    )
+
+
+def _drop_descriptions(tags: Sequence[Tag], indexes: list[int]) -> list[int]:
+    """In "50 bricks for 300" and "iPhone 13 $900", drop the number that describes the goods."""
+    if not any(is_marked_as_money(tags, index) for index in indexes):
+        return indexes
+    return [
+        index
+        for index in indexes
+        if _is_only_money(tags, index)
+        or not any(_has_neighbour(tags, index, kind) for kind in _GOODS)
+    ]
+
+
+def _is_only_money(tags: Sequence[Tag], index: int) -> bool:
+    """Also match a further sum, as in "$250 cement and 100 sand"."""
+    is_listed = get_kind(tags, index - 1) in (TagKind.CONJUNCTION, TagKind.SEPARATOR)
+    return is_listed or is_marked_as_money(tags, index)
+
+
+def _add_minor_units(tags: Sequence[Tag], number: Tag) -> Amount:
+    """Add the cents of "12 dollars and 50 cents"."""
+    if number.value is None:
+        return Amount()
+    for index in find_indexes(tags[1:], TagKind.MINOR_UNIT):
+        minor_units = tags[index].value
+        if minor_units is None or minor_units >= 100 or minor_units % 1 or number.value % 1:
+            return Amount()
+        return Amount(
+            round(number.value + minor_units / 100, 2), [number, *tags[index : index + 2]]
+        )
+    return Amount(number.value, [number])

@@ -1,0 +1,133 @@
+"""Reads the bank, the cheque number, the dates and the note of a clause."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import date
+from itertools import groupby, takewhile
+
+from dueleaf.parsing.messages.amount import find_amount_indexes, is_identifier, is_marked_as_money
+from dueleaf.parsing.messages.clauses import Clause
+from dueleaf.parsing.messages.tags import (
+    VERBS,
+    Tag,
+    TagKind,
+    find_indexes,
+    get_kind,
+    get_previous_kind,
+    get_typed_text,
+    has_kind,
+)
+
+# Beside another number, one of this many digits that is not round is the cheque's number.
+_MIN_UNLABELLED_NUMBER_LENGTH = 6
+# A note starts and ends with one of these, so "for the cement," gives "cement".
+_NOTE_KINDS = (
+    TagKind.WORD,
+    TagKind.DETAIL,
+    TagKind.NUMBER,
+    TagKind.UNIT,
+    TagKind.EACH,
+    TagKind.FOREIGN_CURRENCY,
+    TagKind.REFERENCE,
+    TagKind.CUSTOMER,
+    TagKind.RELATIVE,
+    TagKind.DATE,
+    TagKind.BANK_NAME,
+)
+
+
+@dataclass(frozen=True)
+class Dates:
+    occurred_on: date | None
+    due_date: date | None
+    tags: Sequence[Tag]
+
+
+def find_bank_tags(tags: Sequence[Tag]) -> Sequence[Tag]:
+    """Return a listed bank, or the word "bank" with the unknown words beside it."""
+    if name_indexes := find_indexes(tags, TagKind.BANK_NAME):
+        return [tags[name_indexes[-1]]]
+    for index in find_indexes(tags, TagKind.BANK):
+        # "Bank of Cyprus"
+        start = index + 1 + (get_kind(tags, index + 1) is TagKind.PRICE)
+        if word_count := _count_leading_words(tags[start:]):
+            return tags[index : start + word_count]
+        if word_count := _count_leading_words(tags[:index][::-1]):
+            return tags[index - word_count : index + 1]
+    return []
+
+
+def find_cheque_number_tag(tags: Sequence[Tag]) -> Tag | None:
+    amount_indexes = find_amount_indexes(tags)
+    numbers = [
+        tags[index]
+        for index in find_indexes(tags, TagKind.NUMBER)
+        if tags[index].text.isdecimal() and _is_cheque_number(tags, index, amount_indexes)
+    ]
+    return numbers[0] if len(numbers) == 1 else None
+
+
+def find_dates(tags: Sequence[Tag], today: date, is_cheque: bool) -> Dates:
+    """Return the day of the transaction and a cheque's due date, each only if stated once."""
+    past_dates: dict[Tag, date | None] = {}
+    due_dates: dict[Tag, date | None] = {}
+    for index, tag in enumerate(tags):
+        if tag.kind is not TagKind.DATE or tag.date is None:
+            continue
+        if has_kind(tags, TagKind.DUE):
+            is_due = has_kind(tags[max(index - 2, 0) : index], TagKind.DUE)
+        else:
+            has_passed = tag.date.is_relative and (tag.date.past_date or today) <= today
+            is_due = (is_cheque and not has_passed) or get_kind(tags, index - 1) is TagKind.TO
+        if not is_due:
+            past_dates[tag] = tag.date.past_date
+        elif is_cheque:
+            due_dates[tag] = tag.date.due_date
+
+    occurred_on, due_date = _get_only_date(past_dates), _get_only_date(due_dates)
+    return Dates(
+        occurred_on,
+        due_date,
+        [*(past_dates if occurred_on else ()), *(due_dates if due_date else ())],
+    )
+
+
+def build_note(message: str, clause: Clause, used_tags: Collection[Tag]) -> str | None:
+    """Return, as typed, the parts of the clause that no other field holds."""
+    first_verbs = [tag for tag in clause.tags if tag.kind in VERBS][:1]
+    parts = []
+    for is_used, group in groupby(clause.tags, lambda tag: tag in used_tags or tag in first_verbs):
+        tags = list(group)
+        if not is_used and (indexes := find_indexes(tags, *_NOTE_KINDS)):
+            start = indexes[0] - (
+                get_kind(tags, indexes[0] - 1) in (TagKind.DUE, TagKind.FROM, TagKind.TO)
+            )
+            parts.append(get_typed_text(message, tags[start : indexes[-1] + 1]))
+    if clause.remark:
+        parts.append(get_typed_text(message, clause.remark))
+    return ", ".join(parts) or None
+
+
+def _count_leading_words(tags: Sequence[Tag]) -> int:
+    return len(list(takewhile(lambda tag: tag.kind is TagKind.WORD, tags)))
+
+
+def _is_cheque_number(tags: Sequence[Tag], index: int, amount_indexes: list[int]) -> bool:
+    if has_kind(tags[max(index - 2, 0) : index], TagKind.REFERENCE):
+        return False
+    if get_kind(tags, index - 1) is TagKind.NUMBER_MARKER or is_identifier(tags[index]):
+        return True
+    if len(amount_indexes) != 2 or index not in amount_indexes or is_marked_as_money(tags, index):
+        return False
+    if len(tags[index].text) >= _MIN_UNLABELLED_NUMBER_LENGTH and int(tags[index].text) % 100:
+        return True
+    # In "cheque 1088 for 500" and "paid 500 cheque 1088", the other number is clearly the amount.
+    [other_index] = set(amount_indexes) - {index}
+    return get_kind(tags, index - 1) is TagKind.CHEQUE and (
+        is_marked_as_money(tags, other_index) or get_previous_kind(tags, other_index) in VERBS
+    )
+
+
+def _get_only_date(dates: dict[Tag, date | None]) -> date | None:
+    distinct_dates = set(dates.values())
+    return distinct_dates.pop() if len(distinct_dates) == 1 else None

@@ -1,0 +1,76 @@
+"""Decides whether a clause records a debt, a payment, a cheque or nothing."""
+
+from collections.abc import Sequence
+
+from dueleaf.parsing.messages.clauses import Clause
+from dueleaf.parsing.messages.mention import Role
+from dueleaf.parsing.messages.tags import (
+    QUALIFIERS,
+    VERBS,
+    Tag,
+    TagKind,
+    find_indexes,
+    get_kind,
+    get_previous_kind,
+    has_kind,
+)
+from dueleaf.parsing.transaction import TransactionType
+
+# What each word records, by the customer's role. A missing role, as in "I paid Sam" or "bought
+# from Sam", records nothing: the ledger has no entry for what the business owes.
+_TYPES: dict[TagKind, dict[Role, TransactionType]] = {
+    TagKind.TAKE: {Role.SUBJECT: "debt", Role.SOURCE: "payment"},
+    TagKind.BUY: {Role.SUBJECT: "debt"},
+    TagKind.OWE: {Role.SUBJECT: "debt"},
+    TagKind.PAY: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
+    TagKind.RETURN: {Role.SUBJECT: "payment"},
+    TagKind.GIVE: {Role.SUBJECT: "payment", Role.RECIPIENT: "debt"},
+    TagKind.SELL: {Role.RECIPIENT: "debt", Role.DEBTOR: "debt"},
+    TagKind.RECEIVE: {Role.SOURCE: "payment"},
+    TagKind.OWNER_GIVE: {Role.SUBJECT: "debt", Role.RECIPIENT: "debt"},
+    TagKind.OWNER_RECEIVE: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
+    TagKind.OTHER_VERB: {},
+    TagKind.DEBT: {Role.SUBJECT: "debt", Role.RECIPIENT: "debt", Role.DEBTOR: "debt"},
+    TagKind.PAYMENT: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
+    TagKind.CHEQUE: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
+}
+
+
+def is_statement(clause: Clause) -> bool:
+    """Whether the clause reports a fact: it is no question, denial, promise or reversal."""
+    is_withdrawn = has_kind(clause.tags + clause.remark, TagKind.QUESTION, TagKind.REVERSAL)
+    return not is_withdrawn and not has_kind(clause.tags, *QUALIFIERS)
+
+
+def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
+    """Return the type on which all direction words agree."""
+    role = _apply_pronouns(tags, name_role)
+    kinds = {
+        tags[index].kind for index in find_indexes(tags, *_TYPES) if not _names_purpose(tags, index)
+    }
+    if not kinds:
+        return "debt" if role is Role.DEBTOR else None
+    # In "paid 100 of his debt", the noun only says what was paid.
+    types = {_TYPES[kind].get(role) for kind in kinds - {TagKind.DEBT} or kinds}
+    if TagKind.CHEQUE in kinds:
+        # A returned cheque has bounced.
+        return "cheque" if types == {"payment"} and TagKind.RETURN not in kinds else None
+    return types.pop() if len(types) == 1 else None
+
+
+def _names_purpose(tags: Sequence[Tag], index: int) -> bool:
+    """Match "check" in "paid 80 for brake check", and "payment" in "took 80 for car payment"."""
+    return (
+        get_kind(tags, index - 1) in (TagKind.WORD, TagKind.DETAIL)
+        and get_previous_kind(tags, index - 1) is TagKind.PRICE
+        and has_kind(tags[:index], *VERBS)
+    )
+
+
+def _apply_pronouns(tags: Sequence[Tag], name_role: Role) -> Role:
+    """Read "Sam, I took 200 from him" as "took 200 from Sam"."""
+    if name_role not in (Role.SUBJECT, Role.UNKNOWN):
+        return name_role
+    if has_kind(tags, TagKind.FROM_PRONOUN):
+        return Role.SOURCE
+    return Role.RECIPIENT if has_kind(tags, TagKind.TO_PRONOUN, TagKind.OWNER) else name_role

@@ -1,0 +1,129 @@
+"""Builds one transaction from each clause of a message."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+from itertools import takewhile
+
+from dueleaf.parsing.customers import CustomerMatcher, KnownCustomer
+from dueleaf.parsing.messages.amount import Amount, find_amount, find_amount_indexes
+from dueleaf.parsing.messages.clauses import Clause, split_clauses
+from dueleaf.parsing.messages.details import (
+    build_note,
+    find_bank_tags,
+    find_cheque_number_tag,
+    find_dates,
+)
+from dueleaf.parsing.messages.direction import find_type, is_statement
+from dueleaf.parsing.messages.mention import Mention, Role, find_mention
+from dueleaf.parsing.messages.tagging import Tagger
+from dueleaf.parsing.messages.tags import DIRECTIONS, Tag, TagKind, get_typed_text, has_kind
+from dueleaf.parsing.text import normalize_digits, remove_format_characters
+from dueleaf.parsing.transaction import ParsedTransaction, TransactionType
+
+_MAX_NAME_LENGTH = 120
+_MAX_NOTE_LENGTH = 500
+
+
+@dataclass(frozen=True)
+class _Defaults:
+    """What a clause may leave out because an earlier one said it."""
+
+    mention: Mention
+    type: TransactionType | None = None
+    occurred_on: date | None = None
+
+
+def parse_message(
+    text: str, customers: Sequence[KnownCustomer], currency: str, today: date
+) -> list[ParsedTransaction]:
+    """Return one result per transaction in `text`, and always at least one.
+
+    `today` is the day of the message in the business's time zone.
+    """
+    message = remove_format_characters(text).strip()
+    matcher = CustomerMatcher(customers)
+    tags = Tagger(message, matcher, currency, today).tag_message()
+    names = {customer.id: customer.name for customer in customers}
+    has_heading = _has_heading(tags)
+
+    transactions = []
+    defaults = _Defaults(Mention())
+    for clause in split_clauses(tags):
+        if has_kind(clause.tags[:1], TagKind.NEWLINE) and not has_heading:
+            defaults = _Defaults(defaults.mention)
+        transaction, mention = _parse_clause(message, clause, matcher, today, defaults)
+        if transaction.customer_id:
+            transaction = replace(transaction, customer_name=names[transaction.customer_id])
+        transactions.append(transaction)
+        # Only a date that opens the message applies to the clauses after it.
+        shared_date = (
+            transaction.occurred_on if has_heading or tags[0].kind is TagKind.DATE else None
+        )
+        defaults = _Defaults(mention, transaction.type, shared_date)
+    return transactions
+
+
+def _has_heading(tags: Sequence[Tag]) -> bool:
+    """Whether the first line, like "Payments yesterday:", applies to the lines below it."""
+    first_line = list(takewhile(lambda tag: tag.kind is not TagKind.NEWLINE, tags))
+    return not has_kind(first_line, TagKind.NUMBER, TagKind.CUSTOMER)
+
+
+def _parse_clause(
+    message: str, clause: Clause, matcher: CustomerMatcher, today: date, defaults: _Defaults
+) -> tuple[ParsedTransaction, Mention]:
+    is_cheque = has_kind(clause.tags, TagKind.CHEQUE) or (
+        defaults.type == "cheque" and not has_kind(clause.tags, *DIRECTIONS)
+    )
+    bank_tags = find_bank_tags(clause.tags) if is_cheque else []
+    number_tag = find_cheque_number_tag(clause.tags) if is_cheque else None
+    cheque_tags = {*bank_tags, *filter(None, [number_tag])}
+    tags = [replace(tag, kind=TagKind.BANK) if tag in cheque_tags else tag for tag in clause.tags]
+
+    mention = find_mention(message, tags, matcher) or _repeat_mention(defaults.mention)
+    amount = Amount() if _is_correction(clause.remark) else find_amount(tags)
+    dates = find_dates(tags, today, is_cheque)
+    is_future = dates.occurred_on is not None and dates.occurred_on > today
+    has_happened = is_statement(clause) and not is_future
+    note = build_note(message, clause, {*cheque_tags, *mention.tags, *amount.tags, *dates.tags})
+
+    transaction = ParsedTransaction(
+        customer_name=mention.name and mention.name[:_MAX_NAME_LENGTH],
+        customer_id=mention.match.customer_id,
+        type=_find_or_repeat_type(tags, mention, defaults) if has_happened else None,
+        amount=amount.value,
+        note=note and note[:_MAX_NOTE_LENGTH],
+        occurred_on=(dates.occurred_on or defaults.occurred_on) if has_happened else None,
+        bank=get_typed_text(message, bank_tags)[:_MAX_NAME_LENGTH] if bank_tags else None,
+        number=normalize_digits(number_tag.text) if number_tag else None,
+        due_date=dates.due_date,
+        suggested_customer_ids=mention.match.suggested_customer_ids,
+    )
+    return transaction, mention
+
+
+def _repeat_mention(mention: Mention) -> Mention:
+    """In "Sam took 500 and paid 200" Sam pays; in "I gave Sam 500 and took 200" he may not take."""
+    return mention if mention.role is Role.SUBJECT else replace(mention, role=Role.UNKNOWN)
+
+
+def _find_or_repeat_type(
+    tags: list[Tag], mention: Mention, defaults: _Defaults
+) -> TransactionType | None:
+    """Give "Maria 100" the type of the clause before it, unless an unknown word may be a verb."""
+    other_tags = [tag for tag in tags if tag not in mention.tags]
+    is_elliptical = not has_kind(other_tags, TagKind.WORD, *DIRECTIONS) and mention.role in (
+        Role.SUBJECT,
+        defaults.mention.role,
+    )
+    has_unknown_word = has_kind(mention.tags, TagKind.CUSTOMER) and len(mention.tags) > 1
+    return find_type(tags, mention.role) or (
+        defaults.type if is_elliptical and not has_unknown_word else None
+    )
+
+
+def _is_correction(remark: list[Tag]) -> bool:
+    """Match the end of "Sam took 250, not 200", which in Arabic and Hebrew is also "no, 200"."""
+    is_denial = has_kind(remark[:1], TagKind.NEGATION) and not has_kind(remark, *DIRECTIONS)
+    return is_denial and bool(find_amount_indexes(remark))

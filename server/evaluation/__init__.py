@@ -1,0 +1,1 @@
+"""Commands that measure how well text and speech are understood."""
