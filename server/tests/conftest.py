@@ -10,8 +10,8 @@ from dev.fakes.messages import MessageLog
 from dev.settings import DevSettings
 from dueleaf.app import create_app
 from dueleaf.core.database import Database
-from dueleaf.tables import load_metadata
 from tests.support.accounts import create_client, create_owner, create_recorder
+from tests.support.database import delete_all_rows
 from tests.support.ledger import create_customer
 
 # 10:00 on 15 March 2027 in the test business's time zone.
@@ -44,11 +44,7 @@ def messages():
 @pytest.fixture
 async def container(settings, database, clock, messages):
     """Fresh fakes on an empty database."""
-    async with database.begin() as session:
-        for table in reversed(load_metadata().sorted_tables):
-            # The rows of a business go with it, whatever refers to what among them.
-            if "business_id" not in table.primary_key.columns:
-                await session.execute(table.delete())
+    await delete_all_rows(database)
     return replace(create_dev_container(settings, clock, messages), database=database)
 
 

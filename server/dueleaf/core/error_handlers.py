@@ -20,7 +20,7 @@ from dueleaf.core.errors import (
     ValidationFailedError,
 )
 from dueleaf.core.logs import logger
-from dueleaf.core.schemas import ResponseSchema
+from dueleaf.core.schemas import Schema
 
 MAX_REPORTED_FIELD_ERRORS = 5
 
@@ -32,7 +32,7 @@ ERROR_CLASS_BY_FRAMEWORK_STATUS: dict[int, type[ApiError]] = {
 }
 
 
-class ErrorResponse(ResponseSchema):
+class ErrorResponse(Schema):
     code: ErrorCode
     message: str
     record_id: UUID | MISSING = MISSING

@@ -1,0 +1,58 @@
+"""The dev server: the API and the jobs in one process, with fakes and a demo shop."""
+
+import asyncio
+import sys
+from contextlib import suppress
+
+import psycopg
+import structlog
+import uvicorn
+from sqlalchemy import make_url
+
+from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL
+from dev.app import create_dev_app
+from dev.database import prepare_database
+from dev.demo.seed import seed_demo_shop
+from dev.settings import DevSettings
+
+
+def configure_console_logging() -> None:
+    """Log readable lines. Unlike production's, they include exception messages."""
+    structlog.configure(
+        processors=[
+            structlog.processors.add_log_level,
+            structlog.dev.ConsoleRenderer(
+                colors=sys.stdout.isatty(),
+                pad_event_to=0,
+                sort_keys=False,
+                exception_formatter=structlog.dev.plain_traceback,
+            ),
+        ]
+    )
+
+
+def main() -> None:
+    configure_console_logging()
+    settings = DevSettings()
+    database_url = str(settings.database_url)
+    try:
+        prepare_database(database_url)
+    except psycopg.OperationalError as error:
+        reason = str(error).splitlines()[0].rpartition("failed: ")[2]
+        sys.exit(f"Cannot reach PostgreSQL at DATABASE_URL={make_url(database_url)} ({reason}).")
+    asyncio.run(seed_demo_shop(settings))
+
+    print(f"API: http://{settings.host}:{settings.port}")
+    print(f"Test logins: {OWNER_EMAIL} and {RECORDER_EMAIL}. Codes appear here.", flush=True)
+    uvicorn.run(
+        create_dev_app(settings),
+        host=settings.host,
+        port=settings.port,
+        log_level="warning",
+        timeout_graceful_shutdown=2,
+    )
+
+
+if __name__ == "__main__":
+    with suppress(KeyboardInterrupt):
+        main()

@@ -1,0 +1,107 @@
+"""The demo shop's customers, their cheques, and what they buy. All of them are invented."""
+
+from dataclasses import dataclass
+from typing import Literal
+
+from dueleaf.core.i18n import Language
+from dueleaf.ledger.models import LimitMode
+
+EN, AR, HE = Language.EN, Language.AR, Language.HE
+
+
+@dataclass(frozen=True)
+class DemoCustomer:
+    name: str
+    language: Language
+    typical_debt: int
+    # The number of days since the last debt or cash payment.
+    idle_days: int
+    # The balance that a last payment leaves: 0 settles the account, and less leaves credit.
+    final_balance: int | None = None
+    # The debt limit as a percentage of the final balance, or 0 for no limit.
+    limit_percent: int = 0
+    limit_mode: LimitMode = LimitMode.WARN
+
+
+@dataclass(frozen=True)
+class DemoCheque:
+    customer_name: str
+    amount: int
+    bank: str
+    number: str
+    age_days: int
+    due_in_days: int
+    outcome: Literal["cleared", "bounced", "cancelled"] | None = None
+
+
+CUSTOMERS = [
+    DemoCustomer("Mansour Contracting", EN, 7800, 2, limit_percent=130),
+    DemoCustomer("Galilee Builders", EN, 6200, 5, limit_percent=85),
+    DemoCustomer("Sam Carter", EN, 900, 0),
+    DemoCustomer("Daniel Levy", EN, 1500, 74),
+    DemoCustomer("Northside Roofing", EN, 3400, 11, limit_percent=106, limit_mode=LimitMode.BLOCK),
+    DemoCustomer("José Álvarez", EN, 650, 19),
+    DemoCustomer("Maya Interiors", EN, 2100, 1),
+    DemoCustomer("Nur & Sons", EN, 2800, 8),
+    DemoCustomer("St. Joseph School", EN, 1200, 33, final_balance=0),
+    DemoCustomer("Alex Petrov", EN, 480, 96),
+    DemoCustomer("Carmel Pools", EN, 1900, 14, limit_percent=200),
+    DemoCustomer("Tony the Tiler", EN, 720, 3, final_balance=-150),
+    DemoCustomer("Olive Grove Guesthouse", EN, 860, 41),
+    DemoCustomer("Elias Sabbagh", EN, 540, 26),
+    DemoCustomer("أبو خالد للمقاولات", AR, 7000, 0, limit_percent=150, limit_mode=LimitMode.BLOCK),
+    DemoCustomer("أُسامة زعبي", AR, 1300, 6),
+    DemoCustomer("مصطفى عودة", AR, 2600, 67),
+    DemoCustomer("عبد الله ناصر", AR, 980, 4),
+    DemoCustomer("حسين دراوشة", AR, 1700, 22, limit_percent=90),
+    DemoCustomer("منجرة الأمل", AR, 2200, 9),
+    DemoCustomer("ورشة السلام للألمنيوم", AR, 3100, 16),
+    DemoCustomer("ليلى خوري", AR, 420, 12, final_balance=0),
+    DemoCustomer("يوسف حمدان", AR, 760, 118),
+    DemoCustomer("سامر أبو أحمد", AR, 1100, 1),
+    DemoCustomer("شركة البناء الحديث", AR, 5200, 7),
+    DemoCustomer("رنا سليمان", AR, 350, 37),
+    DemoCustomer("محمود الدهّان", AR, 640, 28),
+    DemoCustomer("כהן שיפוצים", HE, 4600, 3, limit_percent=115),
+    DemoCustomer("יוסי מזרחי", HE, 1250, 0),
+    DemoCustomer("ג׳ורג׳ חנא", HE, 880, 13),
+    DemoCustomer("א.ב. אינסטלציה", HE, 2400, 82, limit_percent=110, limit_mode=LimitMode.BLOCK),
+    DemoCustomer("נועה פרידמן", HE, 390, 21, final_balance=0),
+    DemoCustomer("גינות העמק", HE, 1600, 10),
+    DemoCustomer("משה ביטון", HE, 1050, 48),
+    DemoCustomer("אבני הגליל בע״מ", HE, 5600, 18),
+    DemoCustomer("דוד אזולאי", HE, 700, 2),
+    DemoCustomer("רונית שפירא", HE, 460, 30),
+    DemoCustomer("חשמל פרץ", HE, 1400, 24),
+    DemoCustomer("ועד הבית הרצל 12", HE, 580, 55),
+    DemoCustomer("אבי גבס וצבע", HE, 1850, 15),
+]
+
+CHEQUES = [
+    DemoCheque("Mansour Contracting", 6000, "Leumi", "000417", 62, -29, "cleared"),
+    DemoCheque("Mansour Contracting", 6000, "Leumi", "000418", 62, 1),
+    DemoCheque("Mansour Contracting", 6000, "Leumi", "000419", 62, 32),
+    DemoCheque("Mansour Contracting", 6000, "Leumi", "000420", 62, 62),
+    DemoCheque("أبو خالد للمقاولات", 8500, "Mercantile", "102233", 20, 4),
+    DemoCheque("أبو خالد للمقاولات", 8500, "Mercantile", "102234", 20, 35),
+    DemoCheque("شركة البناء الحديث", 4200, "Arab Bank", "30000871", 45, -2),
+    DemoCheque("منجرة الأمل", 1800, "Mercantile", "005512", 80, -50, "cleared"),
+    DemoCheque("כהן שיפוצים", 3500, "Hapoalim", "0010045", 12, 6),
+    DemoCheque("כהן שיפוצים", 2750, "Hapoalim", "0010031", 70, -12, "cleared"),
+    DemoCheque("אבני הגליל בע״מ", 12000, "Discount", "774102", 9, 81),
+    DemoCheque("Galilee Builders", 5400, "Mizrahi Tefahot", "220918", 40, -6, "bounced"),
+    DemoCheque("مصطفى عودة", 2000, "Leumi", "009310", 110, -79, "bounced"),
+    DemoCheque("Maya Interiors", 1500, "Discount", "600127", 5, 25, "cancelled"),
+    DemoCheque("Nur & Sons", 3200, "Hapoalim", "0004471", 1, 19),
+]
+
+DEBT_NOTES = {
+    EN: ["Cement", "Rebar, 12 mm", "Plasterboard and studs", "Tile adhesive", "Sand, delivered"],
+    AR: ["إسمنت", "حديد بناء 12 ملم", "طوب", "دهان أبيض", "رمل وحصمة مع التوصيل"],
+    HE: ["מלט", "בלוקים", "לוחות גבס וניצבים", "צבע לבן", "חול וחצץ כולל הובלה"],
+}
+PAYMENT_NOTES = {
+    EN: ["Cash", "Bank transfer", ""],
+    AR: ["نقدًا", "حوالة بنكية", ""],
+    HE: ["מזומן", "העברה בנקאית", ""],
+}

@@ -1,0 +1,157 @@
+"""Replays six months of business, day by day, through the real services."""
+
+from collections import defaultdict
+from datetime import timedelta
+from decimal import Decimal
+from random import Random
+from typing import Literal
+from uuid import UUID, uuid4, uuid5
+
+from dev.demo.customers import (
+    CHEQUES,
+    CUSTOMERS,
+    DEBT_NOTES,
+    PAYMENT_NOTES,
+    DemoCheque,
+    DemoCustomer,
+)
+from dev.demo.shop import HISTORY_DAYS, DemoShop
+from dueleaf.cheques.schemas import ChequeCreate, ChequeSettlement
+from dueleaf.cheques.service import bounce_cheque, clear_cheque, create_cheques
+from dueleaf.ledger.customers import create_customers, update_customer
+from dueleaf.ledger.entries import create_entries
+from dueleaf.ledger.models import Customer, EntrySource, Tone
+from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate, EntryCreate
+from dueleaf.ledger.undo import undo_entry
+from dueleaf.writes.service import Write
+
+
+async def seed_ledger(shop: DemoShop) -> None:
+    random = Random(1)
+    await _create_customers(shop, random)
+    customers_by_age = _schedule_entries(random)
+    for age_days in range(HISTORY_DAYS, -1, -1):
+        for cheque in CHEQUES:
+            await _advance_cheque(shop, cheque, age_days)
+        for index, customer in enumerate(customers_by_age[age_days]):
+            member = random.choice([shop.owner, shop.recorder])
+            age = timedelta(days=age_days, minutes=200 / (index + 1))
+            async with shop.begin_write(member, age) as write:
+                customer_id = shop.customer_id_by_name[customer.name]
+                is_last = age_days == customer.idle_days
+                await _record_entries(write, customer_id, customer, random, is_last=is_last)
+            if is_last and customer.limit_percent:
+                async with shop.begin_write(shop.owner, age) as write:
+                    await _set_limit(write, customer_id, customer)
+
+
+async def _create_customers(shop: DemoShop, random: Random) -> None:
+    bodies = [
+        CustomerCreate(
+            client_id=uuid4(),
+            name=customer.name,
+            language=customer.language,
+            phone_e164=None if index % 8 == 7 else f"+9725055501{index:02d}",
+            tone=random.choice(list(Tone)),
+            auto_remind=index % 4 == 0,
+        )
+        for index, customer in enumerate(CUSTOMERS)
+    ]
+    async with shop.begin_write(shop.owner, timedelta(days=HISTORY_DAYS + 1)) as write:
+        await create_customers(write, bodies)
+    shop.customer_id_by_name.update({body.name: body.client_id for body in bodies})
+
+
+def _schedule_entries(random: Random) -> dict[int, list[DemoCustomer]]:
+    """Return the customers who have entries on each day, by the day's age."""
+    customers_by_age = defaultdict(list)
+    for customer in CUSTOMERS:
+        age_days = customer.idle_days
+        while age_days <= HISTORY_DAYS:
+            customers_by_age[age_days].append(customer)
+            age_days += random.randint(15, 55)
+    return customers_by_age
+
+
+async def _record_entries(
+    write: Write, customer_id: UUID, customer: DemoCustomer, random: Random, *, is_last: bool
+) -> None:
+    """Record a purchase, and a payment towards the earlier balance."""
+    balance = (await write.get_record(Customer, customer_id)).balance
+    debt = Decimal(customer.typical_debt * random.randint(80, 320) // 100) / 2
+    payment = round(balance * random.randint(25, 70) / 100, -2)
+    if is_last and customer.final_balance is not None:
+        payment = balance + debt - customer.final_balance
+
+    debt_note = random.choice(DEBT_NOTES[customer.language])
+    entries = [_build_entry(write, customer_id, "debt", debt, debt_note)]
+    if payment > 0:
+        payment_note = random.choice(PAYMENT_NOTES[customer.language])
+        entries.append(_build_entry(write, customer_id, "payment", payment, payment_note))
+    await create_entries(write, entries, EntrySource.MANUAL)
+
+
+def _build_entry(
+    write: Write,
+    customer_id: UUID,
+    entry_type: Literal["debt", "payment"],
+    amount: Decimal,
+    note: str = "",
+) -> EntryCreate:
+    return EntryCreate(
+        client_id=uuid4(),
+        customer_id=customer_id,
+        type=entry_type,
+        amount=amount,
+        occurred_on=write.today,
+        note=note,
+    )
+
+
+async def _set_limit(write: Write, customer_id: UUID, customer: DemoCustomer) -> None:
+    balance = (await write.get_record(Customer, customer_id)).balance
+    body = CustomerUpdate(
+        client_id=uuid4(),
+        limit_amount=round(balance * customer.limit_percent / 100, -2),
+        limit_mode=customer.limit_mode,
+    )
+    await update_customer(write, customer_id, body)
+
+
+async def _advance_cheque(shop: DemoShop, cheque: DemoCheque, age_days: int) -> None:
+    """Record or settle `cheque`, if either happens on the day of `age_days`."""
+    cheque_id = uuid5(shop.business.id, cheque.number)
+    age = timedelta(days=age_days, hours=4)
+    outcome_age_days = cheque.age_days if cheque.outcome == "cancelled" else -cheque.due_in_days
+    if age_days == cheque.age_days:
+        async with shop.begin_write(shop.recorder, age) as write:
+            customer_id = shop.customer_id_by_name[cheque.customer_name]
+            await _record_cheque(write, cheque_id, customer_id, cheque)
+    if cheque.outcome and age_days == outcome_age_days:
+        async with shop.begin_write(shop.owner, age) as write:
+            match cheque.outcome:
+                case "cleared":
+                    await clear_cheque(write, cheque_id, ChequeSettlement(client_id=uuid4()))
+                case "bounced":
+                    await bounce_cheque(write, cheque_id, ChequeSettlement(client_id=uuid4()))
+                case "cancelled":
+                    await undo_entry(write, cheque_id)
+
+
+async def _record_cheque(
+    write: Write, cheque_id: UUID, customer_id: UUID, cheque: DemoCheque
+) -> None:
+    """Record the cheque, after the purchase that it pays for."""
+    amount = Decimal(cheque.amount)
+    debt = _build_entry(write, customer_id, "debt", amount)
+    await create_entries(write, [debt], EntrySource.MANUAL)
+    body = ChequeCreate(
+        client_id=cheque_id,
+        customer_id=customer_id,
+        amount=amount,
+        bank=cheque.bank,
+        number=cheque.number,
+        due_date=write.today + timedelta(days=cheque.age_days + cheque.due_in_days),
+        occurred_on=write.today,
+    )
+    await create_cheques(write, [body], EntrySource.MANUAL)

@@ -1,0 +1,53 @@
+from collections.abc import Awaitable, Callable
+
+from sqlalchemy import delete, select
+
+from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL
+from dev.container import create_dev_container
+from dev.demo.ledger import seed_ledger
+from dev.demo.shop import DemoShop, create_demo_shop
+from dev.fakes.clock import FakeClock
+from dev.fakes.messages import MessageLog
+from dueleaf.auth.models import UserIdentity
+from dueleaf.businesses.models import Business
+from dueleaf.core.container import Container
+from dueleaf.core.settings import Settings
+from dueleaf.team.models import Member, MemberStatus
+
+SEED_STEPS: list[Callable[[DemoShop], Awaitable[None]]] = [
+    seed_ledger,
+]
+
+
+async def seed_demo_shop(settings: Settings) -> None:
+    """Create the demo shop, unless a test login already has a business."""
+    container = create_dev_container(settings, FakeClock(), MessageLog())
+    try:
+        if not await _is_seeded(container):
+            await _run_steps(await create_demo_shop(container))
+    finally:
+        await container.database.close()
+
+
+async def _is_seeded(container: Container) -> bool:
+    async with container.database.begin() as session:
+        member_id = await session.scalar(
+            select(Member.id)
+            .join(UserIdentity, UserIdentity.user_id == Member.user_id)
+            .where(
+                UserIdentity.subject.in_([OWNER_EMAIL, RECORDER_EMAIL]),
+                Member.status == MemberStatus.ACTIVE,
+            )
+        )
+    return member_id is not None
+
+
+async def _run_steps(shop: DemoShop) -> None:
+    try:
+        for run_step in SEED_STEPS:
+            await run_step(shop)
+    except BaseException:
+        # After a failure or Ctrl-C, the next start must not take half a shop for a whole one.
+        async with shop.container.database.begin() as session:
+            await session.execute(delete(Business).where(Business.id == shop.business.id))
+        raise

@@ -1,0 +1,24 @@
+from sqlalchemy import delete, func, select
+
+from dueleaf.businesses.models import Business
+from dueleaf.tables import load_metadata
+
+TABLES = load_metadata().sorted_tables
+
+
+async def delete_all_rows(database):
+    async with database.begin() as session:
+        await session.execute(delete(Business))
+        for table in reversed(TABLES):
+            if "business_id" not in table.primary_key.columns:
+                await session.execute(delete(table))
+
+
+async def count_rows(database, model):
+    async with database.begin() as session:
+        return await session.scalar(select(func.count()).select_from(model))
+
+
+async def list_rows(database, model):
+    async with database.begin() as session:
+        return list(await session.scalars(select(model)))
