@@ -1,1 +1,24 @@
-export default {} as const;
+export default {
+  connection: 'No connection. Check your internet and try again.',
+  storage: 'Could not save on this phone. Free up some space and try again.',
+  server: 'The server has a problem. Try again in a moment.',
+  unknown: 'Something went wrong. Try again.',
+  codes: {
+    unauthenticated: 'Your session has ended. Sign in again.',
+    code_invalid: 'Code invalid',
+    subscription_expired: 'The subscription has ended, so the ledger is read-only.',
+    owner_required: 'Only the owner can do this.',
+    membership_required: 'You no longer have access to this business.',
+    not_found: 'This record was not found.',
+    limit_reached: 'Limit reached',
+    already_undone: 'This entry was already undone.',
+    already_member: 'This person already belongs to a business.',
+    cheque_not_pending: 'This cheque was already cleared, bounced or cancelled.',
+    draft_not_pending: 'This card was already approved or rejected.',
+    client_id_reused: 'This was already saved with other details. Check the history.',
+    payload_too_large: 'This is too large to send.',
+    unsupported_media: 'This file cannot be read. Choose another one.',
+    validation_failed: 'Some details were not accepted. Check them and try again.',
+    rate_limited: 'Too many attempts. Wait a while and try again.',
+  },
+} as const;

@@ -1,1 +1,83 @@
-export default {} as const;
+export default {
+  title: 'Sync',
+  banner: {
+    offline: 'Offline',
+    offlinePending_one: 'Offline · {{count}} change waiting',
+    offlinePending_other: 'Offline · {{count}} changes waiting',
+    sending_one: 'Sending {{count}} change…',
+    sending_other: 'Sending {{count}} changes…',
+    delayed: 'Sync is delayed',
+    notSaved_one: '{{count}} not saved',
+    notSaved_other: '{{count}} not saved',
+    hint: 'Opens the sync details',
+  },
+  status: {
+    synced: 'Everything is synced',
+    syncedMessage: 'Every change made on this phone has reached the server.',
+    checkNow: 'Check for updates',
+    sending: 'Sending',
+    sendingMessage: 'Changes go out in the order they were made.',
+    connection: 'You are offline',
+    connectionMessage:
+      'Keep recording. Changes stay on this phone and are sent when the connection is back.',
+    server: 'The server has a problem',
+    serverMessage:
+      'Keep recording. Changes stay on this phone, and sending is retried automatically.',
+    storage: 'This phone’s storage has a problem',
+    storageMessage:
+      'Free up some space or restart the phone. Changes that were already saved on it are kept.',
+  },
+  sendNow: 'Send now',
+  waiting: 'Waiting to be sent',
+  kinds: {
+    createCustomer: 'New customer',
+    updateCustomer: 'Customer edited',
+    archiveCustomer: 'Customer archived',
+    restoreCustomer: 'Customer restored',
+    createCheque: 'Cheque {{number}}',
+    clearCheque: 'Cheque {{number}} cleared',
+    bounceCheque: 'Cheque {{number}} bounced',
+    undoDebt: 'Debt undone',
+    undoPayment: 'Payment undone',
+    undoCheque: 'Cheque {{number}} undone',
+    undoBounce: 'Bounce of cheque {{number}} undone',
+  },
+  rejected: {
+    toast: 'Not saved for {{name}}: {{reason}}',
+    dependents: 'Waiting for this change',
+    correct: 'Correct',
+    retryAll: 'Retry all',
+    unconfirmed: 'The server did not confirm this change. Retrying cannot record it twice.',
+    dismissTitle_one: 'Dismiss this change?',
+    dismissTitle_other: 'Dismiss these {{count}} changes?',
+    dismissMessage: 'What you dismiss is removed from this phone and is not sent again.',
+  },
+  blocking: {
+    message:
+      'The server keeps failing on this change. Set it aside to send the others. You can retry it later.',
+    action: 'Set aside',
+  },
+  unreadable: {
+    title_one: '{{count}} change cannot be read',
+    title_other: '{{count}} changes cannot be read',
+    message:
+      'The data is kept on this phone as it is. Update the app to try again, or check Activity and record what is missing.',
+  },
+  removal: {
+    title: 'You no longer have access to {{business}}',
+    message:
+      'You were removed from the team, or the business was deleted. Its ledger has been erased from this phone.',
+    unsent_one: '{{count}} change was not sent',
+    unsent_other: '{{count}} changes were not sent',
+    unsentMessage:
+      'Pass this list to the owner to check against the ledger. It is erased when you continue.',
+    share: 'Share the list',
+  },
+  signOut: {
+    title_one: '{{count}} change has not been sent',
+    title_other: '{{count}} changes have not been sent',
+    message:
+      'Unsent changes stay on this phone until you sign in here again. Nobody else sees them until then.',
+    confirm: 'Sign out',
+  },
+} as const;

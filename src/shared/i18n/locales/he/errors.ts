@@ -1,1 +1,24 @@
-export default {} as const;
+export default {
+  connection: 'אין חיבור. יש לבדוק את האינטרנט ולנסות שוב.',
+  storage: 'השמירה בטלפון נכשלה. יש לפנות מקום ולנסות שוב.',
+  server: 'יש תקלה בשרת. אפשר לנסות שוב בעוד רגע.',
+  unknown: 'משהו השתבש. אפשר לנסות שוב.',
+  codes: {
+    unauthenticated: 'תוקף הכניסה פג. יש להיכנס שוב.',
+    code_invalid: 'הקוד שגוי',
+    subscription_expired: 'המינוי הסתיים, והפנקס זמין לקריאה בלבד.',
+    owner_required: 'הפעולה הזו שמורה לבעלים.',
+    membership_required: 'אין לך עוד גישה לעסק הזה.',
+    not_found: 'הרשומה לא נמצאה.',
+    limit_reached: 'המסגרת מלאה',
+    already_undone: 'הרישום הזה כבר בוטל.',
+    already_member: 'החשבון הזה כבר שייך לעסק.',
+    cheque_not_pending: 'הצ׳ק הזה כבר נפרע, חזר או בוטל.',
+    draft_not_pending: 'הכרטיס הזה כבר אושר או נדחה.',
+    client_id_reused: 'זה כבר נשמר עם פרטים אחרים. כדאי לבדוק בהיסטוריה.',
+    payload_too_large: 'זה גדול מדי לשליחה.',
+    unsupported_media: 'אי אפשר לקרוא את הקובץ הזה. יש לבחור קובץ אחר.',
+    validation_failed: 'חלק מהפרטים לא התקבלו. יש לבדוק אותם ולנסות שוב.',
+    rate_limited: 'יותר מדי ניסיונות. יש להמתין מעט ולנסות שוב.',
+  },
+} as const;

@@ -1,0 +1,63 @@
+import createClient, { type Client } from 'openapi-fetch';
+import { z } from 'zod';
+
+import { ignoreError } from '@/shared/async';
+
+import { ApiError, ConnectionError } from './errors';
+import type { paths } from './generated';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+const errorBodySchema = z.object({ code: z.string().regex(/^[a-z_]+$/), message: z.string() });
+
+export interface ApiClient extends Client<paths> {
+  withTimeout(timeoutMs: number): Client<paths>;
+}
+
+interface ApiClientOptions {
+  apiUrl: string;
+  fetch: typeof fetch;
+  token?: string;
+  /** Sees every error answer of the API before the caller does. */
+  onApiError?: (error: ApiError) => void;
+}
+
+/** Creates a client whose calls reject on any status but 2xx. Pass them to `unwrapResponse`. */
+export function createApiClient({ apiUrl, fetch, token, onApiError }: ApiClientOptions): ApiClient {
+  async function sendRequest(request: Request, timeoutMs: number): Promise<Response> {
+    const response = await fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
+    if (response.ok) return response;
+
+    const body = errorBodySchema.safeParse(await response.json().catch(ignoreError));
+    if (!body.success) {
+      throw new ConnectionError(`status=${response.status} came without the API's error body`);
+    }
+    const error = new ApiError(response.status, body.data.code);
+    onApiError?.(error);
+    throw error;
+  }
+
+  function withTimeout(timeoutMs: number): Client<paths> {
+    return createClient<paths>({
+      baseUrl: apiUrl,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      fetch: (request) => sendRequest(request, timeoutMs),
+    });
+  }
+
+  return { ...withTimeout(DEFAULT_TIMEOUT_MS), withTimeout };
+}
+
+/** Resolves to the body of a client call, or rejects with `ApiError` or `ConnectionError`. */
+export async function unwrapResponse<Data>(
+  call: Promise<{ data?: Data; response: Response }>,
+): Promise<Data> {
+  const { data, response } = await call.catch((cause: unknown) => {
+    if (cause instanceof ApiError || cause instanceof ConnectionError) throw cause;
+    throw new ConnectionError('The request failed or its response was not JSON', { cause });
+  });
+  if (data === undefined && response.status !== 204) {
+    throw new ConnectionError(`status=${response.status} came with an empty body`);
+  }
+  return data as Data;
+}

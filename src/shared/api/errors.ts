@@ -1,0 +1,24 @@
+/** The API itself answered, with its `{code, message}` error body. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+
+  constructor(
+    readonly status: number,
+    readonly code: string,
+  ) {
+    // The API's message can hold names and amounts, which must stay out of crash reports.
+    super(`The API answered status=${status} code=${code}`);
+  }
+}
+
+/**
+ * No answer came from the API: a network error, a timeout, a proxy or a captive portal.
+ * The request may or may not have taken effect.
+ */
+export class ConnectionError extends Error {
+  override name = 'ConnectionError';
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}

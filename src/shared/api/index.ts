@@ -1,0 +1,14 @@
+export { ApiContext, useApi } from './ApiContext';
+export { createApiClient, unwrapResponse, type ApiClient } from './client';
+export { ApiError, ConnectionError, hasErrorCode } from './errors';
+export {
+  createQueryClient,
+  LEDGER_QUERY_KEY,
+  refetchFailedQueries,
+  refetchLedgerQueries,
+  removeMemberQueries,
+} from './queryClient';
+export { persistQueries } from './queryPersistence';
+export type { ResponseBody, Schemas } from './types';
+export { useCapabilities } from './useCapabilities';
+export { useErrorMessage } from './useErrorMessage';

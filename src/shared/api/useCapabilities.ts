@@ -1,0 +1,18 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApi } from './ApiContext';
+import { unwrapResponse } from './client';
+import { CAPABILITIES_QUERY_KEY } from './queryClient';
+import type { ResponseBody } from './types';
+
+const STALE_TIME_MS = 60 * 60 * 1000;
+
+/** Returns the services that the server has configured. */
+export function useCapabilities(): UseQueryResult<ResponseBody<'/capabilities'>> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [CAPABILITIES_QUERY_KEY],
+    queryFn: () => unwrapResponse(api.GET('/capabilities')),
+    staleTime: STALE_TIME_MS,
+  });
+}

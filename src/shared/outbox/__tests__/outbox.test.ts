@@ -1,0 +1,171 @@
+import { StorageError } from '@/shared/storage';
+import {
+  buildChequeWrite,
+  buildCustomerUpdate,
+  buildCustomerWrite,
+  buildEntryWrite,
+  buildUndoWrite,
+} from '@/shared/testing/builders';
+import { NETWORK_FAULTS, startDevice } from '@/shared/testing/simulation/testDevice';
+
+describe('enqueue', () => {
+  test('saves a double tap once', async () => {
+    const { device, customerId } = await startDevice();
+    const debt = buildEntryWrite(customerId);
+    device.fault = NETWORK_FAULTS.lostRequest;
+
+    await Promise.all([device.record(debt), device.record(debt)]);
+
+    expect(device.getBalance(customerId)).toBe(100_00);
+  });
+
+  test('ignores a second tap that comes after the write has synced', async () => {
+    const { device, customerId } = await startDevice();
+    const debt = buildEntryWrite(customerId);
+    await device.record(debt);
+    device.fault = NETWORK_FAULTS.lostRequest;
+
+    await device.record(debt);
+
+    expect(device.getBalance(customerId)).toBe(100_00);
+  });
+
+  test('ignores a second undo of one entry', async () => {
+    const { device, customerId } = await startDevice();
+    const debt = buildEntryWrite(customerId);
+    device.fault = NETWORK_FAULTS.lostRequest;
+    await device.record(debt, buildUndoWrite(debt));
+
+    await device.record(buildUndoWrite(debt));
+
+    expect(device.getBalance(customerId)).toBe(0);
+  });
+
+  test('stores a series of cheques in one batch', async () => {
+    const { device, customerId } = await startDevice();
+    device.fault = NETWORK_FAULTS.lostRequest;
+    const multiSet = jest.spyOn(device.store, 'multiSet');
+
+    await device.record(...Array.from({ length: 36 }, () => buildChequeWrite(customerId)));
+
+    expect(multiSet.mock.calls.map(([pairs]) => pairs.length)).toEqual([36]);
+  });
+
+  test('rejects and changes nothing when storage is full', async () => {
+    const { device, customerId } = await startDevice();
+    jest.spyOn(device.store, 'multiSet').mockRejectedValue(new Error('disk is full'));
+
+    await expect(device.record(buildEntryWrite(customerId))).rejects.toThrow(StorageError);
+
+    expect(device.getBalance(customerId)).toBe(0);
+  });
+
+  test('removes a batch that storage kept although it reported a failure', async () => {
+    const { device, customerId } = await startDevice();
+    const { multiSet } = device.store;
+    jest.spyOn(device.store, 'multiSet').mockImplementationOnce(async (pairs) => {
+      await multiSet(pairs);
+      throw new Error('Failed to write manifest file');
+    });
+    await device.record(buildEntryWrite(customerId)).catch(() => undefined);
+
+    await device.restart();
+
+    expect(device.getBalance(customerId)).toBe(0);
+  });
+});
+
+describe('a debt over the hard limit', () => {
+  async function recordRefusedDebt() {
+    const setup = await startDevice();
+    const debt = buildEntryWrite(setup.customerId, { amount: 200_00 });
+    await setup.device.record(
+      buildCustomerUpdate(setup.customerId, { limitAmount: 150_00, limitMode: 'block' }),
+      debt,
+    );
+    return { ...setup, debt };
+  }
+
+  test('stays listed with its reason after a restart, and out of the balance', async () => {
+    const { device, customerId } = await recordRefusedDebt();
+
+    await device.restart();
+
+    expect(device.state.outbox.at(-1).refusal).toEqual({ status: 409, code: 'limit_reached' });
+    expect(device.getBalance(customerId)).toBe(0);
+  });
+
+  test('does not block a later write', async () => {
+    const { server, device, customerId } = await recordRefusedDebt();
+
+    await device.record(buildEntryWrite(customerId, { amount: 40_00 }));
+
+    expect(server.ledger.getBalance(customerId)).toBe(40_00);
+  });
+
+  test('is replaced by a correction with the same client id', async () => {
+    const { server, device, debt } = await recordRefusedDebt();
+
+    await device.record({ ...debt, amount: 150_00 });
+
+    expect(server.log.at(-1)).toMatchObject({
+      clientId: debt.clientId,
+      fields: { amount: 150_00 },
+    });
+    expect(device.listWriteIds('rejected')).toEqual([]);
+  });
+
+  test('is not subtracted by an undo that comes after the refusal', async () => {
+    const { device, customerId, debt } = await recordRefusedDebt();
+    device.fault = NETWORK_FAULTS.lostRequest;
+
+    await device.record(buildUndoWrite(debt));
+
+    expect(device.getBalance(customerId)).toBe(0);
+  });
+});
+
+describe('the writes that depend on a refused customer', () => {
+  async function recordRefusedCustomer() {
+    const setup = await startDevice();
+    const customer = buildCustomerWrite();
+    const debt = buildEntryWrite(customer.clientId);
+    setup.server.isExpired = true;
+    await setup.device.record(customer, debt);
+    setup.server.isExpired = false;
+    return { ...setup, customer, debt };
+  }
+
+  test('are rejected with it and never sent', async () => {
+    const { device, customer, debt } = await recordRefusedCustomer();
+
+    expect(device.listWriteIds('rejected')).toEqual([customer.clientId, debt.clientId]);
+    expect(device.network.getRequests('POST /entries')).toEqual([]);
+  });
+
+  test('are sent when it is retried', async () => {
+    const { server, device, customer } = await recordRefusedCustomer();
+
+    await device.ledger.retry([customer.clientId]);
+    await device.sync();
+
+    expect(server.ledger.getBalance(customer.clientId)).toBe(100_00);
+  });
+
+  test('are sent when it is corrected', async () => {
+    const { server, device, customer } = await recordRefusedCustomer();
+
+    await device.record({ ...customer, fields: { ...customer.fields, name: 'Nour Garage' } });
+
+    expect(server.ledger.getBalance(customer.clientId)).toBe(100_00);
+  });
+
+  test('are dismissed with it', async () => {
+    const { device, customer } = await recordRefusedCustomer();
+
+    await device.ledger.dismiss([customer.clientId]);
+    await device.restart();
+
+    expect(device.listWriteIds('rejected')).toEqual([]);
+  });
+});

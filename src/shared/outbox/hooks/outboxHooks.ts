@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Ledger } from '../ledger';
+import type { OutboxWrite, RejectedWrite } from '../model';
+import { isQueued, isRejected } from '../model/writes';
+import type { SyncStatus } from '../syncLoop';
+import { useLedgerContext, useLedgerState } from './LedgerContext';
+
+/** A form creates its `clientId` once, so that a double tap or a second attempt saves once. */
+export function useEnqueue(): Ledger['enqueue'] {
+  return useLedgerContext().enqueue;
+}
+
+/** Returns the writes that wait to be sent, oldest first. */
+export function usePendingWrites(): OutboxWrite[] {
+  const outbox = useLedgerState((state) => state.outbox);
+  return useMemo(() => outbox.filter(isQueued), [outbox]);
+}
+
+export function useRejectedWrites(): RejectedWrite[] {
+  return useLedgerState(useShallow((state) => state.outbox.filter(isRejected)));
+}
+
+export function useRejectedWrite(clientId: string | undefined): RejectedWrite | undefined {
+  return useRejectedWrites().find((write) => write.clientId === clientId);
+}
+
+export function useUnreadableWriteCount(): number {
+  return useLedgerState((state) => state.unreadableKeys.length);
+}
+
+export function useOutboxActions(): Pick<
+  Ledger,
+  'retry' | 'dismiss' | 'skipBlockingWrite' | 'discardUnreadableWrites'
+> {
+  return useLedgerContext();
+}
+
+export function useSyncNow(): Ledger['syncNow'] {
+  return useLedgerContext().syncNow;
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(
+    useLedgerContext().status,
+    useShallow((status) => status),
+  );
+}
+
+/** Whether the API was reachable at the last attempt. Behind a captive portal it is false. */
+export function useIsOnline(): boolean {
+  return useSyncStatus().failure !== 'connection';
+}

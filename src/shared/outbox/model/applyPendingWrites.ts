@@ -1,0 +1,58 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { applyWrite, type WorkingLedger } from './applyWrite';
+import { isOpenCheque } from './snapshot';
+import type { LedgerView, OutboxWrite, Snapshot } from './types';
+import { getCustomerId, getRecordIds, isPendingAt, isQueued } from './writes';
+
+const UNLOADED_VIEW: LedgerView = {
+  isLoaded: false,
+  customers: [],
+  customersById: new Map(),
+  pendingCheques: [],
+  unsyncedIds: new Set(),
+};
+
+function reuseEqualList<Row>(previous: readonly Row[], next: readonly Row[]): readonly Row[] {
+  const isEqual =
+    previous.length === next.length && next.every((row, index) => shallow(row, previous[index]));
+  return isEqual ? previous : next;
+}
+
+/**
+ * Returns the ledger as it will be once the server has the outbox's writes. A customer or list
+ * that equals the one in `previousView` keeps its identity, so memoised rows do not render again.
+ */
+export function applyPendingWrites(
+  snapshot: Snapshot | null,
+  outbox: readonly OutboxWrite[],
+  previousView: LedgerView = UNLOADED_VIEW,
+): LedgerView {
+  if (!snapshot) return UNLOADED_VIEW;
+
+  const writes = outbox.filter((write) => isPendingAt(write, snapshot.revision));
+  const ledger: WorkingLedger = {
+    customers: new Map(snapshot.customers),
+    cheques: new Map(snapshot.cheques),
+    undoneEntryIds: new Set(
+      writes.filter((write) => write.kind === 'undoEntry').map((write) => write.entry.id),
+    ),
+  };
+  for (const write of writes) applyWrite(ledger, write);
+
+  for (const customerId of new Set(writes.map(getCustomerId))) {
+    const previousCustomer = previousView.customersById.get(customerId);
+    if (previousCustomer && shallow(previousCustomer, ledger.customers.get(customerId))) {
+      ledger.customers.set(customerId, previousCustomer);
+    }
+  }
+
+  const pendingCheques = [...ledger.cheques.values()].filter(isOpenCheque);
+  return {
+    isLoaded: true,
+    customers: reuseEqualList(previousView.customers, [...ledger.customers.values()]),
+    customersById: ledger.customers,
+    pendingCheques: reuseEqualList(previousView.pendingCheques, pendingCheques),
+    unsyncedIds: new Set(outbox.filter(isQueued).flatMap(getRecordIds)),
+  };
+}

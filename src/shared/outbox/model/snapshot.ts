@@ -1,0 +1,25 @@
+import type { Cheque, Customer, Snapshot } from './types';
+
+/** The rows of `GET /ledger`: all of them, or those that changed since a revision. */
+export interface LedgerChanges {
+  revision: number;
+  customers: Customer[];
+  cheques: Cheque[];
+}
+
+export function isOpenCheque(cheque: Cheque): boolean {
+  return cheque.status === 'pending' && !cheque.isCancelled;
+}
+
+/** Rows keep their position, so a change touches few of the stored chunks. */
+export function mergeChanges(snapshot: Snapshot | null, changes: LedgerChanges): Snapshot {
+  const customers = new Map(snapshot?.customers);
+  for (const customer of changes.customers) customers.set(customer.id, customer);
+
+  const cheques = new Map(snapshot?.cheques);
+  for (const cheque of changes.cheques) {
+    if (isOpenCheque(cheque)) cheques.set(cheque.id, cheque);
+    else cheques.delete(cheque.id);
+  }
+  return { revision: changes.revision, customers, cheques };
+}

@@ -1,0 +1,146 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ApiError, ConnectionError, type ApiClient } from '@/shared/api';
+import { createMutex, type ScheduleTimeout } from '@/shared/async';
+import { StorageError } from '@/shared/storage';
+
+import { fetchChanges } from './api/fetchChanges';
+import { sendWrite } from './api/sendWrite';
+import type { LedgerStore } from './ledgerStore';
+import type { OutboxWrite } from './model';
+
+const POLL_INTERVAL_MS = 15_000;
+const MIN_BACKOFF_MS = 1_000;
+const MAX_BACKOFF_MS = 30_000;
+const MAX_SERVER_ERROR_COUNT = 5;
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+export type SyncFailure = 'connection' | 'server' | 'storage';
+
+export interface SyncStatus {
+  /** Why the last attempt stopped, or null if it did not. */
+  failure: SyncFailure | null;
+  /** The write that keeps getting 500 from the API. The user may skip it. */
+  blockingClientId: string | null;
+}
+
+export interface SyncLoop {
+  status: StoreApi<SyncStatus>;
+  /** Resolves when a run that started after the call has ended. It never rejects. */
+  syncNow(): Promise<void>;
+  /** Moves the blocking write to the rejected ones, so that those behind it can be sent. */
+  skipBlockingWrite(): Promise<void>;
+  stop(): void;
+}
+
+interface SyncLoopOptions {
+  api: ApiClient;
+  scheduleTimeout: ScheduleTimeout;
+  random: () => number;
+  isForeground: () => boolean;
+}
+
+/** Whether the API has decided against the write itself, so that sending it again is pointless. */
+function isRefusal({ status, code }: ApiError): boolean {
+  return (
+    status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status) && code !== 'membership_required'
+  );
+}
+
+function classifyFailure(error: unknown): SyncFailure {
+  if (error instanceof ConnectionError) return 'connection';
+  return error instanceof StorageError ? 'storage' : 'server';
+}
+
+/** `jitter` is between 0 and 1, and spreads the delay over the upper half of its range. */
+function getBackoffMs(failureCount: number, jitter: number): number {
+  const maxDelayMs = Math.min(MAX_BACKOFF_MS, MIN_BACKOFF_MS * 2 ** failureCount);
+  return (maxDelayMs * (1 + jitter)) / 2;
+}
+
+export function createSyncLoop(
+  store: LedgerStore,
+  { api, scheduleTimeout, random, isForeground }: SyncLoopOptions,
+): SyncLoop {
+  const status = createStore<SyncStatus>(() => ({ failure: null, blockingClientId: null }));
+  const runExclusive = createMutex();
+  let nextRun: Promise<void> | undefined;
+  let cancelTimeout: (() => void) | undefined;
+  let failureCount = 0;
+  /** The number of 500s that the write at the head of the queue has had. */
+  let serverErrorCount = 0;
+  let isStopped = false;
+
+  function resetServerErrors(): void {
+    serverErrorCount = 0;
+    status.setState({ failure: null, blockingClientId: null });
+  }
+
+  async function deliverWrite(write: OutboxWrite): Promise<void> {
+    try {
+      await store.acknowledge(write, await sendWrite(api, write));
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (error.status === 500) serverErrorCount += 1;
+      if (serverErrorCount >= MAX_SERVER_ERROR_COUNT) {
+        status.setState({ blockingClientId: write.clientId });
+      }
+      if (!isRefusal(error)) throw error;
+      await store.reject(write, error);
+    }
+    resetServerErrors();
+  }
+
+  /**
+   * The pull starts only with an empty queue. Otherwise it could bring in a write whose response
+   * was lost, and the view would count that write twice.
+   */
+  async function sendThenPull(): Promise<void> {
+    for (let write = await store.getNextWrite(); write; write = await store.getNextWrite()) {
+      await deliverWrite(write);
+    }
+    await store.applyChanges(await fetchChanges(api, store.state.getState().snapshot?.revision));
+  }
+
+  function scheduleRun(): void {
+    const delayMs = failureCount === 0 ? POLL_INTERVAL_MS : getBackoffMs(failureCount, random());
+    cancelTimeout = scheduleTimeout(() => {
+      if (isForeground()) void syncNow();
+    }, delayMs);
+  }
+
+  async function runOnce(): Promise<void> {
+    nextRun = undefined;
+    if (isStopped) return;
+    cancelTimeout?.();
+    const failure = await sendThenPull().then(() => null, classifyFailure);
+    if (isStopped) return;
+    failureCount = failure ? failureCount + 1 : 0;
+    status.setState({ failure });
+    scheduleRun();
+  }
+
+  function syncNow(): Promise<void> {
+    // Every call made during a run shares one further run.
+    nextRun ??= runExclusive(runOnce);
+    return nextRun;
+  }
+
+  return {
+    status,
+    syncNow,
+    // Under the mutex, because a write must not leave the queue while its request is in flight.
+    skipBlockingWrite: () =>
+      runExclusive(async () => {
+        const write = await store.getNextWrite();
+        if (write?.clientId !== status.getState().blockingClientId) return;
+        await store.reject(write, { status: 500, code: 'internal_error' });
+        resetServerErrors();
+        void syncNow();
+      }),
+    stop() {
+      isStopped = true;
+      cancelTimeout?.();
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { eraseSyncedData, readUnsentWrites, type OutboxWrite } from '@/shared/outbox';
+import type { RecordStorage } from '@/shared/storage';
+
+import type { Profile } from './profile';
+
+const ROOT_PREFIX = 'ledger/';
+const MEMBERSHIP_KEY = 'membership';
+
+const membershipSchema = z.object({
+  keyPrefix: z.string(),
+  businessName: z.string(),
+  currency: z.string(),
+});
+const MEMBERSHIP_FORMAT = { version: 1, schema: membershipSchema };
+
+/** A membership whose data is on this device although the user no longer has it. */
+export type EndedMembership = z.infer<typeof membershipSchema> & { unsentWrites: OutboxWrite[] };
+
+/** Returns the prefix of every storage key of the profile's member, or null without a member. */
+export function getKeyPrefix(profile: Profile | null): string | null {
+  if (!profile?.member || !profile.business) return null;
+  return `${ROOT_PREFIX}${profile.userId}/${profile.business.id}/${profile.member.id}/`;
+}
+
+/** Stores what is needed to describe the member's unsent writes after the membership has ended. */
+export async function saveMembership(storage: RecordStorage, profile: Profile): Promise<void> {
+  const keyPrefix = getKeyPrefix(profile);
+  if (!keyPrefix || !profile.business) return;
+  const { name: businessName, currency } = profile.business;
+  await storage.write(MEMBERSHIP_FORMAT, [
+    [keyPrefix + MEMBERSHIP_KEY, { keyPrefix, businessName, currency }],
+  ]);
+}
+
+/** Finds a membership that the user has lost, and erases all of its data but the unsent writes. */
+export async function collectEndedMembership(
+  storage: RecordStorage,
+  profile: Profile,
+): Promise<EndedMembership | null> {
+  const keys = await storage.listKeys(`${ROOT_PREFIX}${profile.userId}/`);
+  const memberships = await storage.read(
+    MEMBERSHIP_FORMAT,
+    keys.filter((key) => key.endsWith(MEMBERSHIP_KEY)),
+  );
+  const ended = memberships.find(
+    (membership) => membership && membership.keyPrefix !== getKeyPrefix(profile),
+  );
+  if (!ended) return null;
+
+  await eraseSyncedData(storage, ended.keyPrefix);
+  return { ...ended, unsentWrites: await readUnsentWrites(storage, ended.keyPrefix) };
+}
+
+/** Erases every ledger of the user, and other users' copies of the user's business. */
+export async function eraseAccountLedgers(storage: RecordStorage, profile: Profile): Promise<void> {
+  const keys = await storage.listKeys(ROOT_PREFIX);
+  await storage.remove(
+    keys.filter((key) => {
+      const [, userId, businessId] = key.split('/');
+      return userId === profile.userId || businessId === profile.business?.id;
+    }),
+  );
+}

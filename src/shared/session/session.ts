@@ -1,0 +1,201 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createApiClient, removeMemberQueries, type ApiClient, type ApiError } from '@/shared/api';
+import { createMutex, ignoreError } from '@/shared/async';
+import { eraseSyncedData, openLedger, type Ledger, type LedgerDependencies } from '@/shared/outbox';
+
+import { createCredentialStore, type CredentialDependencies } from './credentials';
+import {
+  collectEndedMembership,
+  eraseAccountLedgers,
+  getKeyPrefix,
+  saveMembership,
+  type EndedMembership,
+} from './memberships';
+import { fetchProfile, type Profile } from './profile';
+
+export interface SessionState {
+  isRestored: boolean;
+  /** The last known `GET /me`, or null when signed out. */
+  profile: Profile | null;
+  /** Whether the server, rather than the user, ended the last session. */
+  hasExpired: boolean;
+  endedMembership: EndedMembership | null;
+  api: ApiClient;
+  ledger: Ledger | null;
+}
+
+export interface SessionActions {
+  signIn(token: string): Promise<void>;
+  signOut(): Promise<void>;
+  refreshProfile(): Promise<void>;
+  /** Signs out and erases the account's data from this device, unsent writes included. */
+  eraseAccount(): Promise<void>;
+  dismissEndedMembership(): Promise<void>;
+}
+
+export interface Session extends SessionActions {
+  state: StoreApi<SessionState>;
+  restore(): Promise<void>;
+  /** Refreshes the profile and completes any offline sign-out. It never rejects. */
+  refreshInBackground(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export function createSession(dependencies: LedgerDependencies & CredentialDependencies): Session {
+  const { apiUrl, fetch, storage, queryClient } = dependencies;
+  const credentials = createCredentialStore(dependencies);
+  const signedOutState = {
+    profile: null,
+    hasExpired: false,
+    endedMembership: null,
+    api: createApiClient({ apiUrl, fetch }),
+    ledger: null,
+  };
+  const state = createStore<SessionState>(() => ({ ...signedOutState, isRestored: false }));
+  /** Guards every change of session. No request is awaited while it is held. */
+  const runExclusive = createMutex();
+  /** Outlives the session, because deleting the account can end that before `eraseAccount`. */
+  let lastProfile: Profile | null = null;
+
+  /** Runs `task` unless the session of `api` has ended, as it may have during a request. */
+  function runInSession(api: ApiClient, task: (profile: Profile) => Promise<void>): Promise<void> {
+    return runExclusive(async () => {
+      const current = state.getState();
+      if (current.api === api && current.profile) await task(current.profile);
+    });
+  }
+
+  async function closeLedger(): Promise<void> {
+    await state.getState().ledger?.close();
+    removeMemberQueries(queryClient);
+  }
+
+  /** Publishes `profile`, with the ledger of its member. */
+  async function activateProfile(api: ApiClient, profile: Profile): Promise<void> {
+    const keyPrefix = getKeyPrefix(profile);
+    const current = state.getState();
+    lastProfile = profile;
+    if (api === current.api && keyPrefix === getKeyPrefix(current.profile)) {
+      state.setState({ profile });
+      return;
+    }
+
+    await closeLedger();
+    const endedMembership = await collectEndedMembership(storage, profile).catch(() => null);
+    const ledger = keyPrefix ? await openLedger(dependencies, api, keyPrefix) : null;
+    state.setState({ api, profile, ledger, endedMembership, hasExpired: false });
+    void ledger?.syncNow();
+  }
+
+  function updateProfile(api: ApiClient, update: (profile: Profile) => Profile): Promise<void> {
+    return runInSession(api, async (current) => {
+      const profile = replaceEqualDeep(current, update(current));
+      if (profile === current) return;
+      await activateProfile(api, profile);
+      await saveMembership(storage, profile);
+      await credentials.saveProfile(profile);
+    });
+  }
+
+  let startedRefreshCount = 0;
+  let appliedRefreshIndex = 0;
+
+  async function refreshProfile(): Promise<void> {
+    const { api, profile } = state.getState();
+    if (!profile) return;
+    const index = ++startedRefreshCount;
+    const fetchedProfile = await fetchProfile(api);
+    // A slow response from before the user joined a business would look like a removal.
+    if (index < appliedRefreshIndex) return;
+    appliedRefreshIndex = index;
+    await updateProfile(api, () => fetchedProfile);
+  }
+
+  async function endSession(profile: Profile, hasExpired: boolean): Promise<void> {
+    await closeLedger();
+    state.setState({ ...signedOutState, hasExpired });
+    await credentials.remove();
+    const keyPrefix = getKeyPrefix(profile);
+    if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
+  }
+
+  async function handleApiError(api: ApiClient, { code }: ApiError): Promise<void> {
+    if (code === 'unauthenticated') {
+      await runInSession(api, (profile) => endSession(profile, true));
+    } else if (code === 'membership_required') {
+      await updateProfile(api, (profile) => ({ ...profile, member: null, business: null }));
+      await refreshProfile();
+    } else if (code === 'subscription_expired') {
+      if (state.getState().profile?.business?.subscriptionStatus !== 'expired')
+        await refreshProfile();
+    }
+  }
+
+  function createSessionClient(token: string): ApiClient {
+    const onApiError = (error: ApiError) => void handleApiError(api, error).catch(ignoreError);
+    const api: ApiClient = createApiClient({ apiUrl, fetch, token, onApiError });
+    return api;
+  }
+
+  async function signIn(token: string): Promise<void> {
+    const api = createSessionClient(token);
+    const profile = await fetchProfile(api);
+    await runExclusive(async () => {
+      await closeLedger();
+      // A restored database reuses revisions, so every session starts from the whole ledger.
+      const keyPrefix = getKeyPrefix(profile);
+      if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
+      await saveMembership(storage, profile);
+      await credentials.save(token, profile);
+      await activateProfile(api, profile);
+    });
+  }
+
+  async function restoreCredentials(): Promise<void> {
+    const stored = await runExclusive(async () => {
+      const loaded = await credentials.load();
+      if (loaded?.profile) await activateProfile(createSessionClient(loaded.token), loaded.profile);
+      return loaded;
+    });
+    if (stored && !stored.profile) await signIn(stored.token);
+  }
+
+  async function refreshInBackground(): Promise<void> {
+    await Promise.allSettled([refreshProfile(), credentials.revokeTokens()]);
+  }
+
+  return {
+    state,
+    signIn,
+    refreshProfile,
+    refreshInBackground,
+    async restore() {
+      await restoreCredentials().catch(ignoreError);
+      state.setState({ isRestored: true });
+      void refreshInBackground();
+    },
+    async signOut() {
+      await runInSession(state.getState().api, async (profile) => {
+        await credentials.markForRevocation().catch(ignoreError);
+        await endSession(profile, false);
+      });
+      void refreshInBackground();
+    },
+    eraseAccount: () =>
+      runExclusive(async () => {
+        if (!lastProfile) return;
+        await endSession(lastProfile, false);
+        await eraseAccountLedgers(storage, lastProfile);
+      }),
+    dismissEndedMembership: () =>
+      runExclusive(async () => {
+        const { endedMembership } = state.getState();
+        if (!endedMembership) return;
+        await storage.remove(await storage.listKeys(endedMembership.keyPrefix));
+        state.setState({ endedMembership: null });
+      }),
+    close: () => runExclusive(closeLedger),
+  };
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useBusiness } from './sessionHooks';
+
+/**
+ * Returns a function that runs `action`, or opens the paywall instead when the subscription has
+ * expired. Call it before opening a form, so that nobody types an entry that cannot be saved.
+ */
+export function useWriteGuard(): <Result>(action: () => Result) => Result | undefined {
+  const navigation = useNavigation();
+  const isExpired = useBusiness().subscriptionStatus === 'expired';
+  return useCallback(
+    (action) => {
+      if (!isExpired) return action();
+      navigation.navigate('Paywall');
+      return undefined;
+    },
+    [isExpired, navigation],
+  );
+}

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ChequeRow, CustomerRow, WriteOfKind } from '@/shared/outbox';
+import type { Business, Member, Profile } from '@/shared/session';
+
+const CREATED_AT = '2027-01-01T08:00:00Z';
+
+export function buildCustomerRow(overrides: Partial<CustomerRow> = {}): CustomerRow {
+  return {
+    id: randomUUID(),
+    name: 'Samir Mansour',
+    phoneE164: null,
+    language: 'en',
+    tone: 'neutral',
+    limitAmount: null,
+    limitMode: 'warn',
+    autoRemind: false,
+    archived: false,
+    createdAt: CREATED_AT,
+    lastRemindedAt: null,
+    balance: '0.00',
+    lastPaymentOn: null,
+    firstDebtOn: null,
+    bouncedChequeCount: 0,
+    ...overrides,
+  };
+}
+
+export function buildChequeRow(overrides: Partial<ChequeRow> = {}): ChequeRow {
+  const id = overrides.id ?? randomUUID();
+  return {
+    id,
+    customerId: randomUUID(),
+    amount: '500.00',
+    bank: 'Arab Bank',
+    number: '000417',
+    dueDate: '2027-03-05',
+    alreadyDeducted: false,
+    status: 'pending',
+    isCancelled: false,
+    paymentEntryId: id,
+    bounceEntryId: null,
+    createdBy: 'member-1',
+    createdAt: CREATED_AT,
+    occurredOn: '2027-01-01',
+    settledOn: null,
+    notifiedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildProfile({
+  role = 'owner',
+  business,
+}: { role?: Member['role']; business?: Partial<Business> } = {}): Profile {
+  return {
+    userId: 'user-1',
+    member: { id: 'member-1', role, displayName: 'Rami' },
+    business: {
+      id: 'business-1',
+      name: 'Haddad Supplies',
+      currency: 'ILS',
+      timezone: 'Asia/Jerusalem',
+      language: 'en',
+      backupFrequency: 'off',
+      backupEmail: null,
+      subscriptionStatus: 'active',
+      setupEndsAt: '2027-01-15T08:00:00Z',
+      paidUntil: null,
+      createdAt: CREATED_AT,
+      ...business,
+    },
+    invitations: [],
+  };
+}
+
+export function buildCustomerWrite(name = 'Nour Auto'): WriteOfKind<'createCustomer'> {
+  return {
+    kind: 'createCustomer',
+    clientId: randomUUID(),
+    fields: {
+      name,
+      phoneE164: null,
+      language: 'en',
+      tone: 'neutral',
+      limitAmount: null,
+      limitMode: 'warn',
+      autoRemind: false,
+    },
+  };
+}
+
+/** A debt of 100.00 unless overridden. */
+export function buildEntryWrite(
+  customerId: string,
+  overrides: Partial<WriteOfKind<'createEntry'>> = {},
+): WriteOfKind<'createEntry'> {
+  return {
+    kind: 'createEntry',
+    clientId: randomUUID(),
+    customerId,
+    type: 'debt',
+    amount: 100_00,
+    occurredOn: '2027-01-08',
+    note: '',
+    ...overrides,
+  };
+}
+
+/** A cheque of 500.00 unless overridden. */
+export function buildChequeWrite(
+  customerId: string,
+  overrides: Partial<WriteOfKind<'createCheque'>> = {},
+): WriteOfKind<'createCheque'> {
+  return {
+    kind: 'createCheque',
+    clientId: randomUUID(),
+    customerId,
+    amount: 500_00,
+    bank: 'Arab Bank',
+    number: '000417',
+    dueDate: '2027-03-05',
+    occurredOn: '2027-01-08',
+    alreadyDeducted: false,
+    ...overrides,
+  };
+}
+
+export function buildUndoWrite({
+  clientId: id,
+  customerId,
+  type,
+  amount,
+}: WriteOfKind<'createEntry'>): WriteOfKind<'undoEntry'> {
+  return {
+    kind: 'undoEntry',
+    clientId: randomUUID(),
+    entry: { id, customerId, type, amount },
+    cheque: null,
+  };
+}
+
+export function buildCustomerUpdate(
+  customerId: string,
+  changes: WriteOfKind<'updateCustomer'>['changes'],
+): WriteOfKind<'updateCustomer'> {
+  return { kind: 'updateCustomer', clientId: randomUUID(), customerId, changes };
+}

@@ -1,0 +1,5 @@
+export * from './builders';
+export { createTestServices } from './createTestServices';
+export { refuse } from './fakeServer';
+export { prepareDevice } from './prepareDevice';
+export { flushUpdates, renderScreen } from './renderScreen';

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { ChequeRow, CustomerRow, Write } from '@/shared/outbox';
+import type { Services } from '@/shared/services';
+import type { Business, Member, Profile } from '@/shared/session';
+
+import { buildProfile } from './builders';
+import { createTestServices } from './createTestServices';
+import { createTestSession } from './createTestSession';
+import { createFakeServer, type FakeServer, type Routes } from './fakeServer';
+
+export interface DeviceOptions {
+  role?: Member['role'];
+  business?: Partial<Business>;
+  /** Overrides parts of `GET /me`, such as `{ member: null, business: null }`. */
+  profile?: Partial<Profile>;
+  isSignedOut?: boolean;
+  customers?: CustomerRow[];
+  cheques?: ChequeRow[];
+  /** Enqueued and sent once before the launch. `routes` decides whether they stay queued. */
+  writes?: Write[];
+  routes?: Routes;
+  isOffline?: boolean;
+  services?: Partial<Services>;
+}
+
+/** Leaves storage as an earlier run of the app would have, so that rendering is a relaunch. */
+export async function prepareDevice(
+  options: DeviceOptions = {},
+): Promise<{ server: FakeServer; services: Services }> {
+  const { customers = [], cheques = [], writes = [] } = options;
+  const routes: Routes = {
+    'GET /me': { ...buildProfile(options), ...options.profile },
+    'GET /ledger': { revision: 1, customers, cheques },
+    'GET /capabilities': { services: [] },
+    'POST /auth/sign-out': () => undefined,
+    ...options.routes,
+  };
+  const server = createFakeServer(routes);
+  server.isOffline = options.isOffline ?? false;
+  const services = createTestServices({ ...options.services, fetch: server.fetch });
+
+  await AsyncStorage.clear();
+  if (!options.isSignedOut) {
+    const session = createTestSession(
+      { ...services, fetch: createFakeServer(routes).fetch },
+      AsyncStorage,
+    );
+    await session.signIn('test-token');
+    const { ledger } = session.state.getState();
+    await ledger?.syncNow();
+    if (writes.length > 0) {
+      await ledger?.enqueue(...writes);
+      await ledger?.syncNow();
+    }
+    await session.close();
+  }
+  return { server, services };
+}

@@ -1,0 +1,104 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { useEffect, type ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { i18n, type Language } from '@/shared/i18n';
+import { ServicesContext } from '@/shared/services';
+import { SessionProvider, useSession } from '@/shared/session';
+import type { Session } from '@/shared/session/session';
+import { useSessionContext } from '@/shared/session/SessionContext';
+
+import { prepareDevice, type DeviceOptions } from './prepareDevice';
+
+const Stack = createNativeStackNavigator();
+
+interface RenderOptions extends DeviceOptions {
+  params?: object;
+  language?: Language;
+}
+
+interface RouteTarget {
+  name: string;
+  params?: object;
+}
+
+function EmptyScreen(): null {
+  return null;
+}
+
+/** Lets pending storage operations, fake requests and their renders finish. */
+export async function flushUpdates(): Promise<void> {
+  await act(() => sleep(5));
+}
+
+/**
+ * Renders `Screen` inside the real providers, as the route `Tested` above an empty route
+ * `Previous`. A navigation to any other route is recorded and leaves the screen mounted.
+ */
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- every screen has its own route props
+export async function renderScreen(Screen: ComponentType<any>, options: RenderOptions = {}) {
+  const { server, services } = await prepareDevice(options);
+  await i18n.changeLanguage(options.language ?? 'en');
+  const navigationRef = createNavigationContainerRef();
+  const routes = [{ name: 'Previous' }, { name: 'Tested', params: options.params }];
+  const needsMember = !options.isSignedOut && options.profile?.member !== null;
+  const onSession = jest.fn<void, [Session]>();
+  const onUnhandledAction = jest.fn();
+
+  function TestNavigator() {
+    const session = useSessionContext();
+    const { profile } = useSession();
+    useEffect(() => onSession(session), [session]);
+
+    // As in the app, a member's screen unmounts when the membership or the session ends.
+    if (needsMember && !profile?.member) return null;
+    return (
+      <NavigationContainer
+        ref={navigationRef}
+        initialState={{ routes }}
+        onUnhandledAction={onUnhandledAction}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Previous" component={EmptyScreen} />
+          <Stack.Screen name="Tested" component={Screen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    );
+  }
+
+  render(
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <SessionProvider>
+            <TestNavigator />
+          </SessionProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>,
+  );
+  // The first restores the session; the second answers the screen's own requests.
+  await flushUpdates();
+  await flushUpdates();
+
+  const getSessionState = () => onSession.mock.lastCall?.[0].state.getState();
+  return {
+    server,
+    services,
+    getProfile: () => getSessionState()?.profile,
+    /** Returns every write in the outbox, whatever its status, oldest first. */
+    getWrites: () => getSessionState()?.ledger?.state.getState().outbox ?? [],
+    syncNow: () => act(async () => getSessionState()?.ledger?.syncNow()),
+    /** Returns `Previous` once the screen has closed, or else the last route that it opened. */
+    getCurrentRoute(): RouteTarget {
+      const route = navigationRef.getCurrentRoute();
+      const openedRoute = route?.name === 'Tested' && onUnhandledAction.mock.lastCall?.[0].payload;
+      const { name, params } = openedRoute || route;
+      return { name, params };
+    },
+  };
+}
