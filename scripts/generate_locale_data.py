@@ -1,14 +1,16 @@
-"""Write the app's country and currency names from the Unicode CLDR data that Babel bundles.
+"""Write the app's country, currency and city names from the Unicode CLDR data in Babel.
 
-Hermes has no Intl.DisplayNames, so the app ships these two tables.
+Hermes has no Intl.DisplayNames, so the app ships these tables.
 Run: poetry -C server run python ../scripts/generate_locale_data.py
 Then: npx prettier --write src/shared/lib/data
 """
 
 import json
+from importlib.resources import files
 from pathlib import Path
 
 from babel import Locale
+from babel.core import get_global
 from babel.numbers import get_currency_name, get_currency_symbol, get_territory_currencies
 from phonenumbers import SUPPORTED_REGIONS
 
@@ -36,6 +38,27 @@ def build_currency_table() -> Table:
     }
 
 
+def get_city_name(time_zone: str, language: str) -> str:
+    # CLDR keeps a renamed zone under its old name, and omits a city that the name spells out.
+    cldr_name = get_global("zone_aliases").get(time_zone, time_zone)
+    default_name = time_zone.rpartition("/")[2].replace("_", " ")
+    return Locale(language).time_zones.get(cldr_name, {}).get("city", default_name)
+
+
+def build_time_zone_table() -> Table:
+    lines = files("tzdata").joinpath("zoneinfo/zone.tab").read_text(encoding="utf-8").splitlines()
+    rows = [line.split("\t") for line in lines if not line.startswith("#")]
+    return {
+        time_zone: {
+            "country": country,
+            "currency": get_territory_currencies(country)[0],
+            **{language: get_city_name(time_zone, language) for language in LANGUAGES},
+        }
+        for country, _coordinates, time_zone, *_comment in sorted(rows, key=lambda row: row[2])
+        if country in SUPPORTED_REGIONS
+    }
+
+
 def write_table(file_name: str, table: Table) -> None:
     """Write one row per line, so that a CLDR update gives a readable diff."""
     rows = [f'  "{code}": {json.dumps(row, ensure_ascii=False)}' for code, row in table.items()]
@@ -45,3 +68,4 @@ def write_table(file_name: str, table: Table) -> None:
 if __name__ == "__main__":
     write_table("countries.json", build_country_table())
     write_table("currencies.json", build_currency_table())
+    write_table("timeZones.json", build_time_zone_table())
