@@ -10,8 +10,7 @@ const MEMBERSHIP_KEY = 'membership';
 
 const membershipSchema = z.object({
   keyPrefix: z.string(),
-  businessName: z.string(),
-  currency: z.string(),
+  business: z.object({ name: z.string(), currency: z.string(), timezone: z.string() }),
 });
 const MEMBERSHIP_FORMAT = { version: 1, schema: membershipSchema };
 
@@ -28,9 +27,9 @@ export function getKeyPrefix(profile: Profile | null): string | null {
 export async function saveMembership(storage: RecordStorage, profile: Profile): Promise<void> {
   const keyPrefix = getKeyPrefix(profile);
   if (!keyPrefix || !profile.business) return;
-  const { name: businessName, currency } = profile.business;
+  const { name, currency, timezone } = profile.business;
   await storage.write(MEMBERSHIP_FORMAT, [
-    [keyPrefix + MEMBERSHIP_KEY, { keyPrefix, businessName, currency }],
+    [keyPrefix + MEMBERSHIP_KEY, { keyPrefix, business: { name, currency, timezone } }],
   ]);
 }
 

@@ -2,4 +2,4 @@ export * from './builders';
 export { createTestServices } from './createTestServices';
 export { refuse } from './fakeServer';
 export { prepareDevice } from './prepareDevice';
-export { flushUpdates, renderScreen } from './renderScreen';
+export { flushUpdates, pressButton, renderScreen } from './renderScreen';

@@ -19,6 +19,8 @@ export interface DeviceOptions {
   cheques?: ChequeRow[];
   /** Enqueued and sent once before the launch. `routes` decides whether they stay queued. */
   writes?: Write[];
+  /** Raw AsyncStorage values by key. */
+  storedValues?: Record<string, string>;
   routes?: Routes;
   isOffline?: boolean;
   services?: Partial<Services>;
@@ -41,6 +43,7 @@ export async function prepareDevice(
   const services = createTestServices({ ...options.services, fetch: server.fetch });
 
   await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(options.storedValues ?? {}));
   if (!options.isSignedOut) {
     const session = createTestSession(
       { ...services, fetch: createFakeServer(routes).fetch },

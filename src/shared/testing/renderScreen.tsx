@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { useEffect, type ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,6 +19,8 @@ const Stack = createNativeStackNavigator();
 interface RenderOptions extends DeviceOptions {
   params?: object;
   language?: Language;
+  /** Pass false to keep the screen mounted after the membership or the session ends. */
+  needsMember?: boolean;
 }
 
 interface RouteTarget {
@@ -35,6 +37,11 @@ export async function flushUpdates(): Promise<void> {
   await act(() => sleep(5));
 }
 
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
+}
+
 /**
  * Renders `Screen` inside the real providers, as the route `Tested` above an empty route
  * `Previous`. A navigation to any other route is recorded and leaves the screen mounted.
@@ -45,7 +52,7 @@ export async function renderScreen(Screen: ComponentType<any>, options: RenderOp
   await i18n.changeLanguage(options.language ?? 'en');
   const navigationRef = createNavigationContainerRef();
   const routes = [{ name: 'Previous' }, { name: 'Tested', params: options.params }];
-  const needsMember = !options.isSignedOut && options.profile?.member !== null;
+  const { needsMember = !options.isSignedOut && options.profile?.member !== null } = options;
   const onSession = jest.fn<void, [Session]>();
   const onUnhandledAction = jest.fn();
 

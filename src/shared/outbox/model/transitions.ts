@@ -48,6 +48,18 @@ function isDuplicate(write: Write, existing: OutboxWrite): boolean {
   return write.clientId === existing.clientId;
 }
 
+/** The view lacks a customer whose creation is rejected, or is being enqueued with `write`. */
+function findCustomerName(
+  write: Write,
+  customersById: ReadonlyMap<string, Customer>,
+  otherWrites: Write[],
+): string {
+  const customerId = getCustomerId(write);
+  const creation = otherWrites.find(({ clientId }) => clientId === customerId);
+  const createdName = creation?.kind === 'createCustomer' ? creation.fields.name : '';
+  return customersById.get(customerId)?.name ?? createdName;
+}
+
 /** Ignores duplicates. A write with the id of a rejected one replaces it and requeues its dependents. */
 export function enqueueWrites(
   outbox: Outbox,
@@ -58,16 +70,12 @@ export function enqueueWrites(
     .filter((write) => !outbox.some((existing) => isDuplicate(write, existing)))
     .map((write): OutboxWrite => {
       const replaced = outbox.find(({ clientId }) => clientId === write.clientId);
-      const customer =
-        write.kind === 'createCustomer'
-          ? write.fields
-          : context.customersById.get(getCustomerId(write));
       return {
         ...write,
         status: 'queued',
         sequence: 0,
         createdAt: context.createdAt,
-        customerName: customer?.name ?? '',
+        customerName: findCustomerName(write, context.customersById, [...writes, ...outbox]),
         mayBeApplied: replaced?.mayBeApplied ?? false,
       };
     });

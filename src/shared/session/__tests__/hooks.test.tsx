@@ -1,16 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState, Button, Text } from 'react-native';
 
 import { useIsOnline } from '@/shared/outbox';
-import { buildCustomerWrite, flushUpdates, renderScreen } from '@/shared/testing';
+import { buildCustomerWrite, flushUpdates, pressButton, renderScreen } from '@/shared/testing';
 
 import { useSignOut, useWriteGuard } from '..';
-
-async function pressButton() {
-  fireEvent.press(screen.getByRole('button'));
-  await flushUpdates();
-}
 
 describe('useWriteGuard', () => {
   const action = jest.fn();
@@ -24,7 +19,7 @@ describe('useWriteGuard', () => {
   test('runs the action while the subscription is active', async () => {
     await renderScreen(GuardedButton);
 
-    await pressButton();
+    await pressButton('Add');
 
     expect(action).toHaveBeenCalledTimes(1);
   });
@@ -34,7 +29,7 @@ describe('useWriteGuard', () => {
       business: { subscriptionStatus: 'expired' },
     });
 
-    await pressButton();
+    await pressButton('Add');
 
     expect(getCurrentRoute().name).toBe('Paywall');
     expect(action).not.toHaveBeenCalled();
@@ -49,7 +44,7 @@ describe('useSignOut', () => {
   test('signs out without a question when everything is sent', async () => {
     const { services, getProfile } = await renderScreen(SignOutButton);
 
-    await pressButton();
+    await pressButton('Sign out');
 
     expect(services.dialogs.confirm).not.toHaveBeenCalled();
     expect(getProfile()).toBeNull();
@@ -61,7 +56,7 @@ describe('useSignOut', () => {
     });
     services.dialogs.confirm.mockResolvedValue(false);
 
-    await pressButton();
+    await pressButton('Sign out');
 
     expect(services.dialogs.confirm.mock.lastCall[0].title).toBe('1 change has not been sent');
     expect(getProfile()).not.toBeNull();

@@ -194,7 +194,7 @@ describe('signing out', () => {
 
 describe('a removed member', () => {
   const expectedNotice = {
-    businessName: 'Haddad Supplies',
+    business: { name: 'Haddad Supplies' },
     unsentWrites: Array(3).fill({ customerName: 'Samir Mansour', amount: 100_00 }),
   };
 

@@ -14,7 +14,6 @@ export default {
     sending_few: 'جارٍ إرسال {{count}} تغييرات…',
     sending_many: 'جارٍ إرسال {{count}} تغييرًا…',
     sending_other: 'جارٍ إرسال {{count}} تغيير…',
-    delayed: 'المزامنة متعثرة',
     notSaved_zero: 'حُفظت كل التغييرات',
     notSaved_one: 'تغيير واحد لم يُحفظ',
     notSaved_two: 'تغييران لم يُحفظا',
@@ -38,6 +37,7 @@ export default {
   },
   sendNow: 'إرسال الآن',
   waiting: 'بانتظار الإرسال',
+  recordedAt: '{{date}}، {{time}}',
   kinds: {
     createCustomer: 'زبون جديد',
     updateCustomer: 'تعديل بيانات الزبون',

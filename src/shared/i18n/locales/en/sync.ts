@@ -6,7 +6,6 @@ export default {
     offlinePending_other: 'Offline · {{count}} changes waiting',
     sending_one: 'Sending {{count}} change…',
     sending_other: 'Sending {{count}} changes…',
-    delayed: 'Sync is delayed',
     notSaved_one: '{{count}} not saved',
     notSaved_other: '{{count}} not saved',
     hint: 'Opens the sync details',
@@ -29,6 +28,7 @@ export default {
   },
   sendNow: 'Send now',
   waiting: 'Waiting to be sent',
+  recordedAt: '{{date}}, {{time}}',
   kinds: {
     createCustomer: 'New customer',
     updateCustomer: 'Customer edited',

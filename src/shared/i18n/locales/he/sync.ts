@@ -8,7 +8,6 @@ export default {
     sending_one: 'שינוי אחד בשליחה…',
     sending_two: 'שני שינויים בשליחה…',
     sending_other: '{{count}} שינויים בשליחה…',
-    delayed: 'הסנכרון מתעכב',
     notSaved_one: 'שינוי אחד לא נשמר',
     notSaved_two: 'שני שינויים לא נשמרו',
     notSaved_other: '{{count}} שינויים לא נשמרו',
@@ -29,6 +28,7 @@ export default {
   },
   sendNow: 'שליחה עכשיו',
   waiting: 'ממתינים לשליחה',
+  recordedAt: '{{date}}, {{time}}',
   kinds: {
     createCustomer: 'לקוח חדש',
     updateCustomer: 'עריכת פרטי לקוח',

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { useSession } from '@/shared/session';
+import {
+  buildCustomerRow,
+  buildEntryWrite,
+  buildProfile,
+  flushUpdates,
+  pressButton,
+  refuse,
+  renderScreen,
+} from '@/shared/testing';
+
+import { RemovalNoticeScreen } from '..';
+
+const TITLE = 'You no longer have access to Haddad Supplies';
+const customer = buildCustomerRow({ name: 'Samir Mansour' });
+const debt = buildEntryWrite(customer.id, { amount: 250_00, note: 'Cement' });
+
+function NoticeWhenRemoved() {
+  const { endedMembership } = useSession();
+  return endedMembership && <RemovalNoticeScreen membership={endedMembership} />;
+}
+
+async function removeMember(writes) {
+  const app = await renderScreen(NoticeWhenRemoved, {
+    customers: [customer],
+    writes,
+    needsMember: false,
+  });
+  Object.assign(app.server.routes, {
+    'GET /me': { ...buildProfile(), member: null, business: null },
+    'GET /ledger': refuse(403, 'membership_required'),
+    'POST /entries': refuse(403, 'membership_required'),
+  });
+  await app.syncNow();
+  await flushUpdates();
+  return app;
+}
+
+test('names the business and lists the unsent writes', async () => {
+  await removeMember([debt]);
+
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  expect(screen.getByText('Samir Mansour')).toBeOnTheScreen();
+});
+
+test('shares the unsent writes as text', async () => {
+  const { services } = await removeMember([debt]);
+
+  await pressButton('Share the list');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    'Samir Mansour · Debt · ₪250.00 · 2027-01-08 · Cement',
+  );
+});
+
+test('offers no list when everything was sent', async () => {
+  await removeMember([]);
+
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+});
+
+test('Continue closes the notice', async () => {
+  await removeMember([debt]);
+
+  await pressButton('Continue');
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});

@@ -1,0 +1,27 @@
+import { useMemo, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBannerContent } from '../hooks/useBannerContent';
+import { useRefusalToast } from '../hooks/useRefusalToast';
+import { SyncBanner } from './SyncBanner';
+
+/** Shows the sync status above `children`. A visible banner takes over the top safe area. */
+export function SyncBannerLayout({ children }: PropsWithChildren) {
+  const content = useBannerContent();
+  const insets = useSafeAreaInsets();
+  const top = content ? 0 : insets.top;
+  const screenInsets = useMemo(() => ({ ...insets, top }), [insets, top]);
+  useRefusalToast();
+
+  return (
+    <View style={styles.layout}>
+      {content && <SyncBanner {...content} />}
+      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/shared/i18n';
+import { formatDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
+import type { OutboxWrite } from '@/shared/outbox';
+import type { Business } from '@/shared/session';
+import { Amount, IconBadge, ListRow, Text } from '@/shared/ui';
+
+import { describeWrite } from '../model/describeWrite';
+
+interface WriteRowProps {
+  write: OutboxWrite;
+  business: Pick<Business, 'currency' | 'timezone'>;
+}
+
+export function WriteRow({ write, business: { currency, timezone } }: WriteRowProps) {
+  const { t } = useTranslation(['sync', 'common']);
+  const language = useLanguage();
+  const { label, icon, tone, amount } = describeWrite(write, t);
+  const date = formatDate(getCalendarDate(write.createdAt, timezone), language, 'dayMonth');
+
+  return (
+    <ListRow
+      accessible
+      leading={<IconBadge icon={icon} tone={tone} />}
+      title={write.customerName}
+      subtitle={label}
+      trailing={
+        <>
+          {amount !== undefined && (
+            <Amount amount={amount} currency={currency} color={tone} align="end" />
+          )}
+          <Text variant="secondary" color="textSecondary" align="end">
+            {t('recordedAt', { date, time: formatTime(write.createdAt, timezone) })}
+          </Text>
+        </>
+      }
+    />
+  );
+}

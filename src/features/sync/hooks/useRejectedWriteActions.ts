@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '@/shared/api';
+import { useOutboxActions } from '@/shared/outbox';
+import { useServices } from '@/shared/services';
+import { useWriteGuard } from '@/shared/session';
+
+import type { RejectedGroup } from '../model/rejectedGroups';
+
+interface RejectedWriteActions {
+  retryGroups(groups: RejectedGroup[]): void;
+  correctGroup(group: RejectedGroup): void;
+  dismissGroup(group: RejectedGroup): Promise<void>;
+  dismissUnreadableWrites(count: number): Promise<void>;
+  skipBlockingWrite(): Promise<void>;
+}
+
+/** The outbox's actions, with their confirmations, the paywall and a toast on failure. */
+export function useRejectedWriteActions(): RejectedWriteActions {
+  const { t } = useTranslation(['sync', 'common']);
+  const navigation = useNavigation();
+  const { dialogs, toast } = useServices();
+  const outbox = useOutboxActions();
+  const guardWrite = useWriteGuard();
+  const getErrorMessage = useErrorMessage();
+
+  function showError(error: unknown): void {
+    toast.show({ message: getErrorMessage(error) });
+  }
+
+  async function confirmDismissal(count: number, dismiss: () => Promise<void>): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('rejected.dismissTitle', { count }),
+      message: t('rejected.dismissMessage'),
+      confirmLabel: t('common:dismiss'),
+      cancelLabel: t('common:cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await dismiss().catch(showError);
+  }
+
+  function openForm({ write }: RejectedGroup): void {
+    const rejectedClientId = write.clientId;
+    const customerId = 'customerId' in write ? write.customerId : undefined;
+    if (write.kind === 'createEntry') {
+      navigation.navigate('QuickEntry', {
+        customerId: write.customerId,
+        type: write.type,
+        rejectedClientId,
+      });
+    } else if (write.kind === 'createCheque') {
+      navigation.navigate('ChequeForm', { customerId, rejectedClientId });
+    } else {
+      navigation.navigate('CustomerForm', { customerId, rejectedClientId });
+    }
+  }
+
+  return {
+    retryGroups: (groups) =>
+      guardWrite(() => outbox.retry(groups.map(({ write }) => write.clientId)).catch(showError)),
+    correctGroup: (group) => guardWrite(() => openForm(group)),
+    dismissGroup: ({ write, dependents }) =>
+      confirmDismissal(1 + dependents.length, () => outbox.dismiss([write.clientId])),
+    dismissUnreadableWrites: (count) => confirmDismissal(count, outbox.discardUnreadableWrites),
+    skipBlockingWrite: () => outbox.skipBlockingWrite().catch(showError),
+  };
+}

@@ -1,0 +1,3 @@
+export { SyncBannerLayout } from './components/SyncBannerLayout';
+export { RemovalNoticeScreen } from './screens/RemovalNoticeScreen';
+export { SyncScreen } from './screens/SyncScreen';

@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+
+import type { SyncFailure } from '@/shared/outbox';
+import type { Tone } from '@/shared/theme';
+import type { IconName } from '@/shared/ui';
+
+export const STATUS_STYLES = {
+  sending: { icon: 'cloud-upload-outline', tone: 'info' },
+  connection: { icon: 'cloud-offline-outline', tone: 'warning' },
+  server: { icon: 'time-outline', tone: 'warning' },
+  storage: { icon: 'alert-circle-outline', tone: 'error' },
+} as const;
+
+interface SyncSummary {
+  failure: SyncFailure | null;
+  pendingCount: number;
+  /** Rejected and unreadable writes. */
+  notSavedCount: number;
+  isSendingSlowly: boolean;
+}
+
+export interface BannerContent {
+  message: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+/** Returns the most urgent state, or null when there is nothing to report. */
+export function getBannerContent(
+  { failure, pendingCount: count, notSavedCount, isSendingSlowly }: SyncSummary,
+  t: TFunction<'sync'>,
+): BannerContent | null {
+  if (notSavedCount > 0) {
+    const message = t('banner.notSaved', { count: notSavedCount });
+    return { icon: 'alert-circle-outline', tone: 'error', message };
+  }
+  if (failure === 'connection') {
+    const message = count > 0 ? t('banner.offlinePending', { count }) : t('banner.offline');
+    return { ...STATUS_STYLES.connection, message };
+  }
+  if (failure) return { ...STATUS_STYLES[failure], message: t(`status.${failure}`) };
+  return isSendingSlowly
+    ? { ...STATUS_STYLES.sending, message: t('banner.sending', { count }) }
+    : null;
+}

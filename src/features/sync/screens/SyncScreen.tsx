@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import type { StackScreenProps } from '@/shared/navigation';
+import {
+  usePendingWrites,
+  useRejectedWrites,
+  useSyncStatus,
+  useUnreadableWriteCount,
+  type OutboxWrite,
+} from '@/shared/outbox';
+import { spacing } from '@/shared/theme';
+import {
+  Banner,
+  CardRow,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  TextLink,
+  useListContentStyle,
+} from '@/shared/ui';
+
+import { QueuedWriteRow } from '../components/QueuedWriteRow';
+import { RejectedGroupCard } from '../components/RejectedGroupCard';
+import { SyncStatusCard } from '../components/SyncStatusCard';
+import { useRejectedWriteActions } from '../hooks/useRejectedWriteActions';
+import { canRetry, groupRejectedWrites, type RejectedGroup } from '../model/rejectedGroups';
+
+interface Section {
+  key: string;
+  title: string;
+  hasRetryAll?: boolean;
+  data: (RejectedGroup | OutboxWrite)[];
+}
+
+export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
+  const { t } = useTranslation(['sync', 'common']);
+  const listContentStyle = useListContentStyle();
+  const { failure } = useSyncStatus();
+  const pendingWrites = usePendingWrites();
+  const groups = groupRejectedWrites(useRejectedWrites());
+  const unreadableCount = useUnreadableWriteCount();
+  const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRejectedWriteActions();
+
+  const hasPendingWrites = pendingWrites.length > 0;
+  const retryableGroups = groups.filter(canRetry);
+  const sections: Section[] = [
+    {
+      key: 'rejected',
+      title: t('common:notSaved'),
+      hasRetryAll: retryableGroups.length > 1,
+      data: groups,
+    },
+    { key: 'queued', title: t('waiting'), data: pendingWrites },
+  ];
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} onBack={navigation.goBack} />
+      <SectionList
+        sections={sections.filter((section) => section.data.length > 0)}
+        keyExtractor={(item) => ('dependents' in item ? item.write : item).clientId}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={listContentStyle}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {(failure !== null || hasPendingWrites) && (
+              <SyncStatusCard status={failure ?? 'sending'} hasPendingWrites={hasPendingWrites} />
+            )}
+            {unreadableCount > 0 && (
+              <Banner
+                tone="error"
+                title={t('unreadable.title', { count: unreadableCount })}
+                message={t('unreadable.message')}
+                action={{
+                  label: t('common:dismiss'),
+                  onPress: () => dismissUnreadableWrites(unreadableCount),
+                }}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          failure || unreadableCount > 0 ? null : (
+            <EmptyState
+              icon="cloud-done-outline"
+              title={t('status.synced')}
+              message={t('status.syncedMessage')}
+              action={{ label: t('common:done'), onPress: navigation.goBack }}
+            />
+          )
+        }
+        renderSectionHeader={({ section }) => (
+          <SectionHeader
+            title={section.title}
+            trailing={
+              section.hasRetryAll && (
+                <TextLink
+                  label={t('rejected.retryAll')}
+                  onPress={() => retryGroups(retryableGroups)}
+                />
+              )
+            }
+          />
+        )}
+        renderItem={({ item, index }) =>
+          'dependents' in item ? (
+            <RejectedGroupCard group={item} />
+          ) : (
+            <CardRow index={index} rowCount={pendingWrites.length} dividerInset="icon">
+              <QueuedWriteRow write={item} onSkip={skipBlockingWrite} />
+            </CardRow>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});
