@@ -1,9 +1,9 @@
 import { createStyles } from '@/shared/theme';
 
-import { Icon } from '../display/Icon';
-import { Text } from '../text/Text';
 import type { ButtonAction } from './Button';
 import { PressableScale } from './PressableScale';
+import { Icon } from '../display/Icon';
+import { Text } from '../text/Text';
 
 interface ActionTileProps extends Required<ButtonAction> {
   isDisabled?: boolean;

@@ -2,9 +2,9 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { radii, sizes, spacing, useTheme, type ColorName, type Tone } from '@/shared/theme';
 
+import { PressableScale } from './PressableScale';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../text/Text';
-import { PressableScale } from './PressableScale';
 
 type ButtonVariant = 'filled' | 'tinted' | 'outlined' | 'plain';
 

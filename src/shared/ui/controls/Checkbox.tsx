@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/shared/theme';
 
-import { Icon } from '../display/Icon';
 import { PressableScale } from './PressableScale';
+import { Icon } from '../display/Icon';
 
 interface CheckboxProps {
   value: boolean;

@@ -1,9 +1,9 @@
 import { createStyles } from '@/shared/theme';
 
-import { Icon } from '../display/Icon';
-import { Text } from '../text/Text';
 import type { ButtonAction } from './Button';
 import { PressableScale } from './PressableScale';
+import { Icon } from '../display/Icon';
+import { Text } from '../text/Text';
 
 interface ChipProps extends ButtonAction {
   /** Makes the chip a checkable option. Without it the chip is a button, such as a suggestion. */

@@ -1,7 +1,7 @@
 import { createStyles } from '@/shared/theme';
 
-import { Icon, type IconName } from '../display/Icon';
 import { PressableScale } from './PressableScale';
+import { Icon, type IconName } from '../display/Icon';
 
 interface FloatingButtonProps {
   accessibilityLabel: string;

@@ -1,8 +1,8 @@
 import { createStyles, type ColorName } from '@/shared/theme';
 
+import { PressableScale } from './PressableScale';
 import { CountBadge } from '../display/CountBadge';
 import { Icon, type IconName } from '../display/Icon';
-import { PressableScale } from './PressableScale';
 
 interface IconButtonProps {
   icon: IconName;

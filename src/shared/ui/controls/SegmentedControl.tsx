@@ -2,9 +2,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, type Tone } from '@/shared/theme';
 
-import { Text } from '../text/Text';
 import { getMinCellWidth } from './getMinCellWidth';
 import { PressableScale } from './PressableScale';
+import { Text } from '../text/Text';
 
 interface SegmentedControlProps<Value extends string> {
   /** `tone` colours an option's label while it is selected. */

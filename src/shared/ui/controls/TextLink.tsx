@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { sizes, type ColorName } from '@/shared/theme';
 
-import { Text } from '../text/Text';
 import { PressableScale } from './PressableScale';
+import { Text } from '../text/Text';
 
 interface TextLinkProps {
   label: string;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, useTheme } from '@/shared/theme';
 
-import { Text } from '../text/Text';
 import { getInitials } from './getInitials';
+import { Text } from '../text/Text';
 
 interface AvatarProps {
   name: string;

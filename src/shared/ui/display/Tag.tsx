@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme, type Tone } from '@/shared/theme';
 
-import { Text } from '../text/Text';
 import { Icon, type IconName } from './Icon';
+import { Text } from '../text/Text';
 
 interface TagProps {
   label: string;

@@ -3,12 +3,12 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/shared/theme';
 
+import { useAnnouncement } from './useAnnouncement';
 import type { ButtonAction } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { TextLink } from '../controls/TextLink';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../text/Text';
-import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   error: 'alert-circle',

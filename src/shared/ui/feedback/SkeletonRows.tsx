@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/shared/theme';
 
-import { CardRow } from '../layout/CardRow';
 import { Skeleton } from './Skeleton';
+import { CardRow } from '../layout/CardRow';
 
 export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
   const { t } = useTranslation('ui');

@@ -1,7 +1,7 @@
 import { getCurrencySymbol } from '@/shared/lib/currencies';
 
-import { Text } from '../text/Text';
 import { TextField, type TextFieldProps } from './TextField';
+import { Text } from '../text/Text';
 
 interface AmountFieldProps extends TextFieldProps {
   currency: string;

@@ -2,11 +2,11 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacing } from '@/shared/theme';
 
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useFieldBoxStyle } from './useFieldBoxStyle';
 import { PressableScale } from '../controls/PressableScale';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../text/Text';
-import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useFieldBoxStyle } from './useFieldBoxStyle';
 
 export interface PickerFieldProps extends FieldProps {
   placeholder?: string;

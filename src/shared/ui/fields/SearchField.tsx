@@ -4,12 +4,12 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { createStyles } from '@/shared/theme';
 
+import { TextInput } from './TextInput';
+import { useFieldBoxStyle } from './useFieldBoxStyle';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/Row';
 import { SurfaceContext } from '../layout/SurfaceContext';
-import { TextInput } from './TextInput';
-import { useFieldBoxStyle } from './useFieldBoxStyle';
 
 interface SearchFieldProps {
   /** The placeholder and the accessibility label. */

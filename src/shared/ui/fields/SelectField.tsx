@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PickerField, type PickerFieldProps } from './PickerField';
 import type { SelectOption } from '../sheets/OptionList';
 import { PickerSheet } from '../sheets/PickerSheet';
-import { PickerField, type PickerFieldProps } from './PickerField';
 
 interface SelectFieldProps<Value extends string> extends PickerFieldProps {
   options: readonly SelectOption<Value>[];

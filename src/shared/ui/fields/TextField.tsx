@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '../display/Icon';
-import { Row } from '../layout/Row';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { TextInput, type TextInputProps } from './TextInput';
 import { useFieldBoxStyle } from './useFieldBoxStyle';
+import { Icon, type IconName } from '../display/Icon';
+import { Row } from '../layout/Row';
 
 export interface TextFieldProps
   extends

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../text/Text';
 import { Row } from './Row';
+import { Text } from '../text/Text';
 
 interface DetailRowProps {
   label: string;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/shared/theme';
 
-import { Text } from '../text/Text';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Section } from './Section';
+import { Text } from '../text/Text';
 
 interface SettingsGroupProps extends PropsWithChildren {
   title?: string;

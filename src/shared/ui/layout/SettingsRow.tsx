@@ -1,9 +1,9 @@
 import type { Tone } from '@/shared/theme';
 
+import { ListRow } from './ListRow';
 import type { IconName } from '../display/Icon';
 import { IconBadge } from '../display/IconBadge';
 import { Text } from '../text/Text';
-import { ListRow } from './ListRow';
 
 interface SettingsRowProps {
   label: string;

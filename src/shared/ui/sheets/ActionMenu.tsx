@@ -2,11 +2,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing, type Tone } from '@/shared/theme';
 
+import { ModalSheet } from './ModalSheet';
+import type { SheetHeaderProps } from './SheetHeader';
 import type { ButtonAction } from '../controls/Button';
 import { IconBadge } from '../display/IconBadge';
 import { ListRow } from '../layout/ListRow';
-import { ModalSheet } from './ModalSheet';
-import type { SheetHeaderProps } from './SheetHeader';
 
 export interface MenuAction extends ButtonAction {
   description?: string;

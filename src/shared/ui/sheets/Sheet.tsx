@@ -6,9 +6,9 @@ import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-
 
 import { createStyles, spacing } from '@/shared/theme';
 
-import { SurfaceContext } from '../layout/SurfaceContext';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useSheetMotion } from './useSheetMotion';
+import { SurfaceContext } from '../layout/SurfaceContext';
 
 export interface SheetProps extends SheetHeaderProps, PropsWithChildren {
   footer?: ReactNode;
