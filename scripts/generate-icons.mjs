@@ -25,7 +25,7 @@ function buildSvg({ size, markSize, backgroundRadius }) {
     <svg id="icon" width="${size}" height="${size}" viewBox="0 0 100 100">
       <rect width="100" height="100" rx="${backgroundRadius ?? 0}" fill="${backgroundColor}" />
       <svg x="${margin}" y="${margin}" width="${markSize}" height="${markSize}" viewBox="${mark.viewBox}">
-        <path d="${mark.path}" fill="white" fill-rule="evenodd" />
+        <path d="${mark.outline}${mark.ruledLines}" fill="white" fill-rule="evenodd" />
       </svg>
     </svg>`;
 }

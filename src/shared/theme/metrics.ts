@@ -22,6 +22,7 @@ export const lightShadows = {
   /** Falls only downwards, so that it does not darken the row above. */
   lastRow: '0 18px 22px -8px #101C3612',
   control: '0 1px 6px #101C3614',
+  selectedSegment: '0 1px 4px #101C3624',
   floating: '0 6px 16px #101C363D',
   bar: '0 -4px 20px #101C360F',
 };
@@ -30,6 +31,7 @@ export const darkShadows: typeof lightShadows = {
   card: '0 6px 24px #00000033',
   lastRow: '0 18px 22px -8px #00000033',
   control: '0 1px 6px #00000033',
+  selectedSegment: '0 0 0 1px #5F708C',
   floating: '0 6px 16px #00000080',
   bar: '0 -4px 20px #00000059',
 };

@@ -47,6 +47,7 @@ export { SettingsGroup } from './layout/SettingsGroup';
 export { SettingsRow } from './layout/SettingsRow';
 export { useListContentStyle } from './layout/useListContentStyle';
 export { useRowHeight } from './layout/useRowHeight';
+export { useRowLayout } from './layout/useRowLayout';
 export { TabBar } from './navigation/TabBar';
 export { useDiscardGuard } from './navigation/useDiscardGuard';
 export { ActionMenu, type MenuAction } from './sheets/ActionMenu';

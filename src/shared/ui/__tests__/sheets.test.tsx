@@ -1,6 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { ActionMenu, ModalSheet, SelectField } from '..';
+import { ActionMenu, ModalSheet, PickerSheet, SelectField } from '..';
 
 const CUSTOMERS = [
   ...Array.from({ length: 5000 }, (_, index) => ({ value: `${index}`, label: `Shop ${index}` })),
@@ -16,6 +16,21 @@ test('a picker mounts only its first rows', () => {
   openCustomerPicker();
 
   expect(screen.getAllByRole('radio').length).toBeLessThan(50);
+});
+
+test('a long picker lists the current value first', () => {
+  render(
+    <PickerSheet
+      isVisible
+      title="Customer"
+      options={CUSTOMERS}
+      value="osama"
+      onSelect={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+
+  expect(screen.getAllByRole('radio')[0]).toBeChecked();
 });
 
 test('a picker finds an option by another spelling', () => {

@@ -9,16 +9,25 @@ interface LeafMarkProps {
   size: number;
   color?: ColorName;
   opacity?: number;
+  /** Omits the ruled lines. */
+  isSilhouette?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function LeafMark({ size, color = 'brand', opacity = 1, style }: LeafMarkProps) {
+export function LeafMark({
+  size,
+  color = 'brand',
+  opacity = 1,
+  isSilhouette,
+  style,
+}: LeafMarkProps) {
   const { colors } = useTheme();
+  const path = isSilhouette ? mark.outline : mark.outline + mark.ruledLines;
 
   return (
     <View aria-hidden style={[{ pointerEvents: 'none' }, style]}>
       <Svg width={size} height={size} viewBox={mark.viewBox}>
-        <Path d={mark.path} fill={colors[color]} fillOpacity={opacity} fillRule="evenodd" />
+        <Path d={path} fill={colors[color]} fillOpacity={opacity} fillRule="evenodd" />
       </Svg>
     </View>
   );

@@ -27,9 +27,10 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps) {
   const pressedScale = useReducedMotion() ? 1 : motion.pressScale;
+  const isDimmed = isDisabled && !pressableProps['aria-busy'];
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: isDisabled ? DISABLED_OPACITY : 1 - progress.get() * (1 - PRESSED_OPACITY),
+    opacity: isDimmed ? DISABLED_OPACITY : 1 - progress.get() * (1 - PRESSED_OPACITY),
     transform: [{ scale: 1 - progress.get() * (1 - pressedScale) }],
   }));
 

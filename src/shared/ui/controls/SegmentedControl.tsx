@@ -78,5 +78,5 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
   },
-  selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.control },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.selectedSegment },
 }));

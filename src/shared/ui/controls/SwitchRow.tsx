@@ -45,7 +45,7 @@ export function SwitchRow({
       title={label}
       subtitle={description}
       leading={icon && <IconBadge icon={icon} />}
-      trailing={
+      accessory={
         <View style={[styles.track, value && styles.checkedTrack]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>

@@ -11,7 +11,7 @@ interface AvatarProps {
 }
 
 function hashName(name: string): number {
-  return [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return [...name].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 65_521, 0);
 }
 
 export function Avatar({ name, size = sizes.avatar }: AvatarProps) {

@@ -18,7 +18,13 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
     <View style={styles.container}>
       <View style={[styles.tag, { backgroundColor }]}>
         {icon && <Icon name={icon} size={12} color={tone} />}
-        <Text variant="tag" color={tone} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="tag"
+          color={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

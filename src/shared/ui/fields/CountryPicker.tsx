@@ -8,6 +8,7 @@ import { getCountry, listCountries, type Country, type CountryCode } from '@/sha
 
 import { PressableScale } from '../controls/PressableScale';
 import { Icon } from '../display/Icon';
+import { Tag } from '../display/Tag';
 import { Row } from '../layout/Row';
 import type { SelectOption } from '../sheets/OptionList';
 import { PickerSheet } from '../sheets/PickerSheet';
@@ -24,11 +25,6 @@ function createOption(country: Country): SelectOption<CountryCode> {
     label: country.name,
     description: isolateLeftToRight(country.callingCode),
     keywords: getCountry(country.code, 'en').name,
-    leading: (
-      <Text aria-hidden variant="section">
-        {country.flag}
-      </Text>
-    ),
   };
 }
 
@@ -50,7 +46,7 @@ export function CountryPicker({ value, onChange }: CountryPickerProps) {
         style={styles.button}
       >
         <Row isLeftToRight gap="xxs">
-          {selectedOption.leading}
+          <Tag label={value} tone="brand" />
           <Text variant="row">{selectedOption.description}</Text>
           <Icon name="chevron-down" size={14} color="textSecondary" />
         </Row>

@@ -36,6 +36,8 @@ export function SearchField({ label, value, onChange, autoFocus, style }: Search
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoComplete="off"

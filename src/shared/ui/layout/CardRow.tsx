@@ -4,11 +4,18 @@ import { View } from 'react-native';
 import { createStyles, sizes, spacing } from '@/shared/theme';
 
 import { SurfaceContext } from './SurfaceContext';
+import { useRowLayout } from './useRowLayout';
 
 const DIVIDER_INSETS = {
   avatar: spacing.md + sizes.avatar + spacing.sm,
   icon: spacing.md + sizes.iconBadge + spacing.sm,
   text: spacing.md,
+};
+
+const NARROW_DIVIDER_INSETS = {
+  avatar: spacing.sm + sizes.avatar + spacing.xs,
+  icon: spacing.sm + sizes.iconBadge + spacing.xs,
+  text: spacing.sm,
 };
 
 interface CardRowProps extends PropsWithChildren {
@@ -21,11 +28,12 @@ interface CardRowProps extends PropsWithChildren {
 /** Draws consecutive rows of a virtualised list as one rounded card. It adds no height. */
 export function CardRow({ index, rowCount, dividerInset = 'avatar', children }: CardRowProps) {
   const styles = useStyles();
+  const insets = useRowLayout() === 'regular' ? DIVIDER_INSETS : NARROW_DIVIDER_INSETS;
 
   return (
     <View style={[styles.row, index === 0 && styles.first, index === rowCount - 1 && styles.last]}>
       <SurfaceContext value="card">{children}</SurfaceContext>
-      {index > 0 && <View style={[styles.divider, { start: DIVIDER_INSETS[dividerInset] }]} />}
+      {index > 0 && <View style={[styles.divider, { start: insets[dividerInset] }]} />}
     </View>
   );
 }

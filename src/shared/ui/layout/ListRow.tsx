@@ -5,13 +5,16 @@ import { createStyles, type ColorName } from '@/shared/theme';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../text/Text';
+import { useRowLayout } from './useRowLayout';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: ReactNode;
   leading?: ReactNode;
-  /** Stacked vertically at the row's end, in at most half of its width. */
+  /** A column at the row's end. It moves below the subtitle when the text is very large. */
   trailing?: ReactNode;
+  /** A fixed-size icon or control that always stays at the row's end. */
+  accessory?: ReactNode;
   titleColor?: ColorName;
   isStruckThrough?: boolean;
   hasChevron?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  accessory,
   isStruckThrough,
   titleColor = isStruckThrough ? 'textSecondary' : 'text',
   hasChevron,
@@ -40,9 +44,12 @@ export function ListRow({
   ...viewProps
 }: ListRowProps) {
   const styles = useStyles();
+  const layout = useRowLayout();
+  const isStacked = layout === 'stacked';
   const lineCount = height ? 1 : undefined;
   const rowStyle = [
     styles.row,
+    layout !== 'regular' && styles.narrow,
     isCompact && styles.compact,
     isDisabled && styles.disabled,
     height !== undefined && { height, paddingVertical: 0 },
@@ -51,24 +58,29 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text
-          variant="row"
-          color={titleColor}
-          isStruckThrough={isStruckThrough}
-          numberOfLines={lineCount}
-        >
-          {title}
-        </Text>
-        {typeof subtitle === 'string' ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={lineCount}>
-            {subtitle}
+      <View style={isStacked ? styles.fill : styles.columns}>
+        <View style={!isStacked && styles.fill}>
+          <Text
+            variant="row"
+            color={titleColor}
+            isStruckThrough={isStruckThrough}
+            numberOfLines={lineCount}
+          >
+            {title}
           </Text>
-        ) : (
-          subtitle
-        )}
+          {typeof subtitle === 'string' ? (
+            <Text variant="secondary" color="textSecondary" numberOfLines={lineCount}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {trailing ? (
+          <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {accessory}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
@@ -103,9 +115,18 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
+  narrow: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   compact: { minHeight: sizes.compactRow },
   pressed: { backgroundColor: colors.inputFill },
   disabled: { opacity: 0.45 },
-  texts: { flex: 1 },
-  trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  trailing: { maxWidth: '51%', alignItems: 'flex-end' },
+  stackedTrailing: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 }));

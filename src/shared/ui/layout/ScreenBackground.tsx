@@ -23,12 +23,12 @@ export const ScreenBackground = memo(function ScreenBackground() {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
-      <LeafMark size={260} opacity={0.035} style={styles.motif} />
+      <LeafMark isSilhouette size={220} opacity={0.04} style={styles.motif} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   background: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  motif: { position: 'absolute', top: -30, end: -50 },
+  motif: { position: 'absolute', top: -8, end: -16 },
 });

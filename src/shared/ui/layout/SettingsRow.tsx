@@ -1,6 +1,7 @@
 import type { Tone } from '@/shared/theme';
 
 import { ListRow } from './ListRow';
+import { useRowLayout } from './useRowLayout';
 import type { IconName } from '../display/Icon';
 import { IconBadge } from '../display/IconBadge';
 import { Text } from '../text/Text';
@@ -26,16 +27,18 @@ export function SettingsRow({
   onPress,
 }: SettingsRowProps) {
   const isDestructive = tone === 'error';
+  const isValueBelowLabel = useRowLayout() !== 'regular' && !description;
 
   return (
     <ListRow
       isCompact
       title={label}
       titleColor={isDestructive ? 'error' : 'text'}
-      subtitle={description}
+      subtitle={isValueBelowLabel ? value : description}
       leading={icon && <IconBadge icon={icon} tone={tone} />}
       trailing={
-        value && (
+        value &&
+        !isValueBelowLabel && (
           <Text
             variant="control"
             weight="regular"

@@ -2,11 +2,14 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE, useTheme } from '@/shared/theme';
 
-/** Returns the height of a two-line ListRow at the current font scale, for `getItemLayout`. */
+import { useRowLayout } from './useRowLayout';
+
+/** Returns the height of a ListRow with a subtitle and trailing content, for `getItemLayout`. */
 export function useRowHeight(): number {
   const { sizes, typography } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const trailingHeight = useRowLayout() === 'stacked' ? typography.row.lineHeight : 0;
   const textHeight = typography.row.lineHeight + typography.secondary.lineHeight;
-  const addedHeight = textHeight * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
-  return sizes.row + Math.max(0, Math.ceil(addedHeight));
+  const verticalPadding = sizes.row - textHeight;
+  return verticalPadding + Math.ceil((textHeight + trailingHeight) * fontScale);
 }

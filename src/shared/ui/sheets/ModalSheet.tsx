@@ -14,6 +14,7 @@ export function ModalSheet({ isVisible, animationType = 'fade', ...sheetProps }:
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      aria-label={sheetProps.title}
       visible={isVisible}
       animationType={animationType}
       onRequestClose={() => sheetProps.onClose()}

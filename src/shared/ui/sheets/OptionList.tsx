@@ -47,6 +47,16 @@ function useMatchingOptions<Option extends SelectOption>(
   }, [options, searchKeys, query]);
 }
 
+function moveToFront<Option extends SelectOption>(
+  options: readonly Option[],
+  value: string | null,
+): Option[] {
+  return [
+    ...options.filter((option) => option.value === value),
+    ...options.filter((option) => option.value !== value),
+  ];
+}
+
 function getSearchKey({ label, description, keywords }: SelectOption): string {
   return normalizeSearchText([label, description, keywords].join(' '));
 }
@@ -62,7 +72,10 @@ export function OptionList<Value extends string>({
   const { t } = useTranslation(['ui', 'common']);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
-  const matchingOptions = useMatchingOptions(options, query);
+  // Captured on opening, so that a selection does not reorder the list while it fades out.
+  const [pinnedValue] = useState(isSearchable ? value : null);
+  const orderedOptions = useMemo(() => moveToFront(options, pinnedValue), [options, pinnedValue]);
+  const matchingOptions = useMatchingOptions(orderedOptions, query);
 
   return (
     <>
@@ -91,7 +104,7 @@ export function OptionList<Value extends string>({
             title={option.label}
             subtitle={option.description}
             leading={option.leading}
-            trailing={option.value === value && <Icon name="checkmark-circle" color="brand" />}
+            accessory={option.value === value && <Icon name="checkmark-circle" color="brand" />}
             onPress={() => onSelect(option.value)}
           />
         )}

@@ -3,11 +3,13 @@ import { removeInvisibleMarks } from '@/shared/lib/bidi';
 // Upper bounds of the tabular glyph advances in the bundled fonts, in em.
 const DIGIT_WIDTH = 0.67;
 const SEPARATOR_WIDTH = 0.29;
-const SYMBOL_WIDTH = 1;
+const LETTER_WIDTH = 0.8;
+const SYMBOL_WIDTH = 1.06;
 
 function getCharacterWidth(character: string): number {
   if (/[\d+−$]/.test(character)) return DIGIT_WIDTH;
   if (/[.,\s]/.test(character)) return SEPARATOR_WIDTH;
+  if (/[A-LN-VX-Z]/.test(character)) return LETTER_WIDTH;
   return SYMBOL_WIDTH;
 }
 
