@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+
+import { getDeviceLanguage, i18n } from '..';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
+afterEach(() => i18n.changeLanguage('en'));
+
+describe('interpolation', () => {
+  test('isolates an amount in a right-to-left sentence', async () => {
+    await i18n.changeLanguage('he');
+
+    expect(i18n.t('creditAmount', { amount: '₪35.00' })).toBe('\u2068₪35.00\u2069 בזכות');
+  });
+
+  test('isolates right-to-left text in an English sentence', () => {
+    expect(i18n.t('creditAmount', { amount: '35 شيكل' })).toBe('\u206835 شيكل\u2069 credit');
+  });
+
+  test.each(['<b>Ali</b> & A/B', '$& {{amount}}', '$t(cancel)'])('shows %s as typed', (text) => {
+    expect(i18n.t('creditAmount', { amount: text })).toBe(`${text} credit`);
+  });
+});
+
+test.each([
+  [['fr', 'ar', 'en'], 'ar'],
+  [['iw'], 'he'],
+  [['fr'], 'en'],
+])('a device set to %j gets the language %s', (languageCodes, expected) => {
+  (getLocales as jest.Mock).mockReturnValue(
+    languageCodes.map((languageCode) => ({ languageCode })),
+  );
+
+  expect(getDeviceLanguage()).toBe(expected);
+});

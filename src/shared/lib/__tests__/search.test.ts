@@ -1,0 +1,15 @@
+import examples from '../../../../fixtures/name-examples.json';
+import { createSearchMatcher, normalizeSearchText } from '../search';
+
+test.each(examples)('"$query" is a spelling of "$name": $isMatch', ({ name, query, isMatch }) => {
+  expect(normalizeSearchText(query) === normalizeSearchText(name)).toBe(isMatch);
+});
+
+test.each([
+  ['', true],
+  ['mans', true],
+  ['mansour sam', true],
+  ['samir haddad', false],
+])('the query "%s" finds Samir Mansour: %s', (query, expected) => {
+  expect(createSearchMatcher(query)(normalizeSearchText('Samir Mansour'))).toBe(expected);
+});
