@@ -1,0 +1,56 @@
+import { createCustomerMatcher, getNameKey } from '@/shared/lib/customerSearch';
+import type { CalendarDate } from '@/shared/lib/dates';
+import type { Customer } from '@/shared/outbox/model';
+
+import { getLimitStatus, getUnpaidSince, isStale } from './customerStatus';
+
+export const CUSTOMER_FILTERS = ['all', 'stale', 'overLimit', 'archived'] as const;
+export type CustomerFilter = (typeof CUSTOMER_FILTERS)[number];
+
+export const CUSTOMER_SORT_ORDERS = ['balance', 'longestUnpaid', 'name'] as const;
+export type CustomerSortOrder = (typeof CUSTOMER_SORT_ORDERS)[number];
+
+interface FilterOptions {
+  filter: CustomerFilter;
+  query: string;
+  today: CalendarDate;
+}
+
+/** Sorts a customer who owes nothing after everyone who does. */
+const MAX_DATE: CalendarDate = '9999-12-31';
+
+/** Compares by code unit: on Hermes, `localeCompare` makes a slow native call for each pair. */
+function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+const COMPARATORS: Record<CustomerSortOrder, (first: Customer, second: Customer) => number> = {
+  balance: (first, second) => second.balance - first.balance,
+  longestUnpaid: (first, second) =>
+    compareStrings(getUnpaidSince(first) ?? MAX_DATE, getUnpaidSince(second) ?? MAX_DATE),
+  name: (first, second) => compareStrings(getNameKey(first), getNameKey(second)),
+};
+
+export function sortCustomers(customers: readonly Customer[], order: CustomerSortOrder): Customer[] {
+  const compare = COMPARATORS[order];
+  return [...customers].sort((first, second) => compare(first, second) || COMPARATORS.name(first, second));
+}
+
+function matchesFilter(customer: Customer, { filter, query, today }: FilterOptions): boolean {
+  switch (filter) {
+    case 'all':
+      // A search finds archived customers too, or they would be added a second time.
+      return !customer.archived || query !== '';
+    case 'stale':
+      return !customer.archived && isStale(customer, today);
+    case 'overLimit':
+      return !customer.archived && getLimitStatus(customer) === 'over';
+    case 'archived':
+      return customer.archived;
+  }
+}
+
+export function filterCustomers(customers: readonly Customer[], options: FilterOptions): Customer[] {
+  const matchesQuery = createCustomerMatcher(options.query);
+  return customers.filter((customer) => matchesFilter(customer, options) && matchesQuery(customer));
+}
