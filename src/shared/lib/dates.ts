@@ -92,6 +92,11 @@ export function listTimeZones(): string[] {
   return [...new Set([...timeZones, 'UTC'])].sort();
 }
 
+/** Lists the ISO 3166-1 codes of the countries that use `timeZone`. */
+export function listTimeZoneCountries(timeZone: string): string[] {
+  return moment.tz.countries().filter((code) => moment.tz.zonesForCountry(code).includes(timeZone));
+}
+
 /** Formats the current offset of `timeZone` as `GMT+02:00`. */
 export function formatUtcOffset(timeZone: string): string {
   return moment.tz(timeZone).locale('en').format('[GMT]Z');

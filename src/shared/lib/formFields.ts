@@ -4,6 +4,7 @@ import { i18n } from '@/shared/i18n';
 
 import { parseAmount, type ParsedAmount } from './amountParser';
 import type { MinorUnits } from './money';
+import { parsePhone, type CountryCode } from './phone';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 500;
@@ -27,6 +28,16 @@ export function createOptionalAmountField(currency: string) {
     const parsed = parseAmount(text, currency);
     return parsed.error === 'empty' ? null : unwrapAmount(parsed, context);
   });
+}
+
+/** A PhoneField whose value is an E.164 number, or `null` when it is left empty. */
+export function createOptionalPhoneField() {
+  return z
+    .object({ country: z.custom<CountryCode>(), text: z.string().trim() })
+    .refine(({ text, country }) => text === '' || parsePhone(text, country) !== null, {
+      error: () => i18n.t('validation.phone'),
+    })
+    .transform(({ text, country }) => parsePhone(text, country));
 }
 
 /** A trimmed text input that may be empty. */

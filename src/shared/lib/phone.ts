@@ -11,6 +11,7 @@ import type { Language } from '@/shared/i18n';
 
 import { isolateLeftToRight, removeInvisibleMarks } from './bidi';
 import countryData from './data/countries.json';
+import { listTimeZoneCountries } from './dates';
 import { normalizeDigits } from './digits';
 
 export type { CountryCode };
@@ -52,6 +53,14 @@ export function listCountries(language: Language): Country[] {
 export function getDeviceCountry(): CountryCode {
   const regionCode = getLocales()[0]?.regionCode ?? '';
   return isSupportedCountry(regionCode) ? regionCode : 'US';
+}
+
+/** Prefers the business's time zone: a phone set to English often reports a foreign region. */
+export function getBusinessCountry(timeZone: string): CountryCode {
+  const [country, ...otherCountries] = listTimeZoneCountries(timeZone).filter((code) =>
+    isSupportedCountry(code),
+  );
+  return country !== undefined && otherCountries.length === 0 ? country : getDeviceCountry();
 }
 
 /**

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+import { findLimitViolation } from '@/features/entries';
 import { i18n, LANGUAGES, type Language } from '@/shared/i18n';
 import { getNameKey } from '@/shared/lib/customerSearch';
 import {
   createOptionalAmountField,
+  createOptionalPhoneField,
   createRequiredTextField,
   MAX_NAME_LENGTH,
 } from '@/shared/lib/formFields';
@@ -19,34 +21,35 @@ export function createCustomerSchema(currency: string) {
   return z
     .object({
       name: createRequiredTextField(MAX_NAME_LENGTH),
-      country: z.custom<CountryCode>(),
-      phone: z.string().trim(),
+      phoneE164: createOptionalPhoneField(),
       language: z.enum(LANGUAGES),
       tone: z.enum(TONES),
       limitAmount: createOptionalAmountField(currency),
       limitMode: z.enum(LIMIT_MODES),
       autoRemind: z.boolean(),
+      openingDebt: createOptionalAmountField(currency),
     })
-    .refine(({ phone, country }) => phone === '' || parsePhone(phone, country) !== null, {
-      path: ['phone'],
-      error: () => i18n.t('validation.phone'),
-      // Report it together with the other fields' errors.
-      when: () => true,
-    })
-    .transform(
-      ({ phone, country, ...fields }): CustomerFields => ({
-        ...fields,
-        phoneE164: parsePhone(phone, country),
-      }),
+    .refine(
+      (values) =>
+        findLimitViolation({ ...values, balance: 0 }, values.openingDebt ?? 0)?.mode !== 'block',
+      { path: ['limitAmount'], error: () => i18n.t('ledger:customerForm.limitBelowDebt') },
     );
 }
 
-export type CustomerFormValues = z.input<ReturnType<typeof createCustomerSchema>>;
+type CustomerSchema = ReturnType<typeof createCustomerSchema>;
+export type CustomerFormInput = z.input<CustomerSchema>;
+export type CustomerFormOutput = z.output<CustomerSchema>;
 
-export function createDefaultFields(name: string, language: Language): CustomerFields {
+/** `searchText` is what the user looked for and did not find: a name, a phone number or nothing. */
+export function createDefaultFields(
+  searchText: string,
+  language: Language,
+  country: CountryCode,
+): CustomerFields {
+  const phoneE164 = parsePhone(searchText, country);
   return {
-    name,
-    phoneE164: null,
+    name: phoneE164 === null ? searchText : '',
+    phoneE164,
     language,
     tone: 'friendly',
     limitAmount: null,
@@ -55,32 +58,38 @@ export function createDefaultFields(name: string, language: Language): CustomerF
   };
 }
 
-export function convertToFormValues(fields: CustomerFields, defaultCountry: CountryCode): CustomerFormValues {
-  const phone = fields.phoneE164 === null ? null : splitPhone(fields.phoneE164);
+export function convertToFormInput(
+  fields: CustomerFields,
+  defaultCountry: CountryCode,
+): CustomerFormInput {
+  const { name, phoneE164, language, tone, limitAmount, limitMode, autoRemind } = fields;
   return {
-    name: fields.name,
-    country: phone?.country ?? defaultCountry,
-    phone: phone?.text ?? '',
-    language: fields.language,
-    tone: fields.tone,
-    limitAmount: fields.limitAmount === null ? '' : formatAmountInput(fields.limitAmount),
-    limitMode: fields.limitMode,
-    autoRemind: fields.autoRemind,
+    name,
+    phoneE164: phoneE164 === null ? { country: defaultCountry, text: '' } : splitPhone(phoneE164),
+    language,
+    tone,
+    limitAmount: limitAmount === null ? '' : formatAmountInput(limitAmount),
+    limitMode,
+    autoRemind,
+    openingDebt: '',
   };
 }
 
-/** An edit sends only these, so that another member's edit of a different field survives. */
-export function getChangedFields(original: CustomerFields, edited: CustomerFields): Partial<CustomerFields> {
-  return Object.fromEntries(
-    Object.entries(edited).filter(([key, value]) => value !== original[key as keyof CustomerFields]),
-  );
-}
-
-export function findCustomerByName(customers: readonly Customer[], name: string): Customer | undefined {
+export function findCustomerByName(
+  customers: readonly Customer[],
+  name: string,
+): Customer | undefined {
   const nameKey = normalizeSearchText(name);
-  return nameKey === '' ? undefined : customers.find((customer) => getNameKey(customer) === nameKey);
+  return nameKey === ''
+    ? undefined
+    : customers.find((customer) => getNameKey(customer) === nameKey);
 }
 
-export function findCustomerByPhone(customers: readonly Customer[], phoneE164: string | null): Customer | undefined {
-  return phoneE164 === null ? undefined : customers.find((customer) => customer.phoneE164 === phoneE164);
+export function findCustomerByPhone(
+  customers: readonly Customer[],
+  phoneE164: string | null,
+): Customer | undefined {
+  return phoneE164 === null
+    ? undefined
+    : customers.find((customer) => customer.phoneE164 === phoneE164);
 }

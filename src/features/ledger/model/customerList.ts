@@ -2,27 +2,29 @@ import { createCustomerMatcher, getNameKey } from '@/shared/lib/customerSearch';
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox/model';
 
+import { compareStrings } from './compareStrings';
 import { getLimitStatus, getUnpaidSince, isStale } from './customerStatus';
 
 export const CUSTOMER_FILTERS = ['all', 'stale', 'overLimit', 'archived'] as const;
-export type CustomerFilter = (typeof CUSTOMER_FILTERS)[number];
+type CustomerFilter = (typeof CUSTOMER_FILTERS)[number];
 
 export const CUSTOMER_SORT_ORDERS = ['balance', 'longestUnpaid', 'name'] as const;
-export type CustomerSortOrder = (typeof CUSTOMER_SORT_ORDERS)[number];
+type CustomerSortOrder = (typeof CUSTOMER_SORT_ORDERS)[number];
 
-interface FilterOptions {
-  filter: CustomerFilter;
+export interface ListOptions {
   query: string;
+  filter: CustomerFilter;
+  sortOrder: CustomerSortOrder;
+}
+
+export const DEFAULT_LIST_OPTIONS: ListOptions = { query: '', filter: 'all', sortOrder: 'balance' };
+
+interface FilterOptions extends Pick<ListOptions, 'filter' | 'query'> {
   today: CalendarDate;
 }
 
 /** Sorts a customer who owes nothing after everyone who does. */
 const MAX_DATE: CalendarDate = '9999-12-31';
-
-/** Compares by code unit: on Hermes, `localeCompare` makes a slow native call for each pair. */
-function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
 
 const COMPARATORS: Record<CustomerSortOrder, (first: Customer, second: Customer) => number> = {
   balance: (first, second) => second.balance - first.balance,
@@ -31,9 +33,14 @@ const COMPARATORS: Record<CustomerSortOrder, (first: Customer, second: Customer)
   name: (first, second) => compareStrings(getNameKey(first), getNameKey(second)),
 };
 
-export function sortCustomers(customers: readonly Customer[], order: CustomerSortOrder): Customer[] {
+export function sortCustomers(
+  customers: readonly Customer[],
+  order: CustomerSortOrder,
+): Customer[] {
   const compare = COMPARATORS[order];
-  return [...customers].sort((first, second) => compare(first, second) || COMPARATORS.name(first, second));
+  return [...customers].sort(
+    (first, second) => compare(first, second) || COMPARATORS.name(first, second),
+  );
 }
 
 function matchesFilter(customer: Customer, { filter, query, today }: FilterOptions): boolean {
@@ -50,7 +57,10 @@ function matchesFilter(customer: Customer, { filter, query, today }: FilterOptio
   }
 }
 
-export function filterCustomers(customers: readonly Customer[], options: FilterOptions): Customer[] {
+export function filterCustomers(
+  customers: readonly Customer[],
+  options: FilterOptions,
+): Customer[] {
   const matchesQuery = createCustomerMatcher(options.query);
   return customers.filter((customer) => matchesFilter(customer, options) && matchesQuery(customer));
 }

@@ -24,10 +24,15 @@ function computeSubtotal(customers: Customer[]): Subtotal {
   };
 }
 
-export function summarizeLedger(customers: readonly Customer[], today: CalendarDate): LedgerSummary {
+export function summarizeLedger(
+  customers: readonly Customer[],
+  today: CalendarDate,
+): LedgerSummary {
   return {
     receivable: computeSubtotal(customers.filter(({ balance }) => balance > 0)),
-    stale: computeSubtotal(customers.filter((customer) => !customer.archived && isStale(customer, today))),
+    stale: computeSubtotal(
+      customers.filter((customer) => !customer.archived && isStale(customer, today)),
+    ),
     archived: computeSubtotal(customers.filter(({ archived }) => archived)),
   };
 }

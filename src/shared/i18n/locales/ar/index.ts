@@ -6,6 +6,7 @@ import billing from './billing';
 import business from './business';
 import cheques from './cheques';
 import common from './common';
+import entries from './entries';
 import errors from './errors';
 import imports from './imports';
 import insights from './insights';
@@ -27,6 +28,7 @@ export const ar = {
   business,
   cheques,
   common,
+  entries,
   errors,
   imports,
   insights,

@@ -1,0 +1,48 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { LANGUAGES } from '@/shared/i18n';
+import { Card, FormField, Section, SwitchRow } from '@/shared/ui';
+
+import { ChoiceField } from './ChoiceField';
+import { TONES, type CustomerFormInput } from '../../model/customerForm';
+
+export function ReminderFields() {
+  const { t } = useTranslation(['ledger', 'common']);
+  const { control } = useFormContext<CustomerFormInput>();
+  const hasPhone = useWatch({ control, name: 'phoneE164' }).text.trim() !== '';
+
+  return (
+    <>
+      <Section title={t('customerForm.reminders')}>
+        <Card>
+          <ChoiceField
+            name="language"
+            label={t('customerForm.language')}
+            options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+          />
+          <ChoiceField
+            name="tone"
+            label={t('customerForm.tone')}
+            options={TONES.map((value) => ({ value, label: t(`common:tones.${value}`) }))}
+          />
+        </Card>
+      </Section>
+      <Card isPadded={false}>
+        <FormField
+          control={control}
+          name="autoRemind"
+          render={(field) => (
+            <SwitchRow
+              {...field}
+              label={t('customerForm.autoRemind')}
+              description={t(
+                hasPhone ? 'customerForm.autoRemindHint' : 'customerForm.autoRemindNeedsPhone',
+              )}
+            />
+          )}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Customer } from '@/shared/outbox';
+import { ButtonRow } from '@/shared/ui';
+
+import { CallTile } from './CallTile';
+
+export function CustomerActions({ customer }: { customer: Customer }) {
+  return (
+    <ButtonRow>
+      {customer.phoneE164 !== null && <CallTile phoneE164={customer.phoneE164} />}
+    </ButtonRow>
+  );
+}

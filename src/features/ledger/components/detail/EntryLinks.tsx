@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ENTRY_APPEARANCES, type Entry } from '@/features/entries';
+import { useLanguage } from '@/shared/i18n';
+import { formatDate } from '@/shared/lib/dates';
+import type { Customer } from '@/shared/outbox';
+import { sizes } from '@/shared/theme';
+import { Avatar, IconBadge, ListRow, SettingsGroup } from '@/shared/ui';
+
+import { useBalanceDescription } from '../../hooks/useBalanceDescription';
+
+interface EntryLinksProps {
+  entry: Entry;
+  customer: Customer;
+}
+
+/** Rows that open the entry's customer and cheque. */
+export function EntryLinks({ entry: { cheque }, customer }: EntryLinksProps) {
+  const { t } = useTranslation('ledger');
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const balanceDescription = useBalanceDescription(customer.balance);
+
+  return (
+    <SettingsGroup>
+      <ListRow
+        hasChevron
+        title={customer.name}
+        subtitle={balanceDescription}
+        leading={<Avatar name={customer.name} />}
+        onPress={() =>
+          navigation.navigate('CustomerDetail', { customerId: customer.id }, { pop: true })
+        }
+      />
+      {cheque && (
+        <ListRow
+          hasChevron
+          title={t('entryKinds.cheque', { number: cheque.number })}
+          subtitle={t('entry.chequeDue', {
+            bank: cheque.bank,
+            dueDate: formatDate(cheque.dueDate, language),
+          })}
+          leading={<IconBadge {...ENTRY_APPEARANCES.cheque} size={sizes.avatar} />}
+          onPress={() => navigation.navigate('ChequeDetail', { chequeId: cheque.id })}
+        />
+      )}
+    </SettingsGroup>
+  );
+}

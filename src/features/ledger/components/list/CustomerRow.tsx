@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { countDaysBetween, type CalendarDate } from '@/shared/lib/dates';
+import type { Customer } from '@/shared/outbox';
+import { spacing } from '@/shared/theme';
+import { Avatar, Text } from '@/shared/ui';
+
+import { useCustomerRowLayout } from '../../hooks/useCustomerRowLayout';
+import { useLedgerNavigation } from '../../hooks/useLedgerNavigation';
+import { BalanceAmount } from '../BalanceAmount';
+import { CustomerTags } from '../CustomerTags';
+import { SwipeableRow } from './SwipeableRow';
+import { dismissSwipeHint } from './SwipeHint';
+
+interface CustomerRowProps {
+  customer: Customer;
+  today: CalendarDate;
+  isPendingSync: boolean;
+}
+
+export const CustomerRow = memo(function CustomerRow({
+  customer,
+  today,
+  isPendingSync,
+}: CustomerRowProps) {
+  const { t } = useTranslation('ledger');
+  const { openCustomer, openQuickEntry } = useLedgerNavigation();
+  const { height, isStacked } = useCustomerRowLayout();
+  const lineStyle = !isStacked && styles.line;
+
+  function describeLastPayment(): string {
+    if (customer.lastPaymentOn === null) return t('lastPayment.never');
+    const dayCount = countDaysBetween(customer.lastPaymentOn, today);
+    return dayCount > 0 ? t('lastPayment.daysAgo', { count: dayCount }) : t('lastPayment.today');
+  }
+
+  return (
+    <SwipeableRow
+      onPress={() => openCustomer(customer.id)}
+      onSwipe={(type) => {
+        dismissSwipeHint();
+        openQuickEntry(customer.id, type);
+      }}
+    >
+      <View style={[styles.row, { height }]}>
+        {!isStacked && <Avatar name={customer.name} />}
+        <View style={styles.lines}>
+          <View style={lineStyle}>
+            <Text variant="row" numberOfLines={1} style={!isStacked && styles.text}>
+              {customer.name}
+            </Text>
+            <View style={!isStacked && styles.balance}>
+              <BalanceAmount balance={customer.balance} align={isStacked ? 'start' : 'end'} />
+            </View>
+          </View>
+          <View style={lineStyle}>
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+              style={!isStacked && styles.text}
+            >
+              {describeLastPayment()}
+            </Text>
+            <CustomerTags customer={customer} today={today} isPendingSync={isPendingSync} />
+          </View>
+        </View>
+      </View>
+    </SwipeableRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  text: { flex: 1 },
+  balance: { maxWidth: '55%' },
+});

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLedger, useSyncNow, useSyncStatus } from '@/shared/outbox';
+import { useIsOwner } from '@/shared/session';
+import { Banner, EmptyState, SkeletonRows } from '@/shared/ui';
+
+import type { ListOptionsProps } from './SearchBar';
+import { useLedgerNavigation } from '../../hooks/useLedgerNavigation';
+
+/** Explains why the list has no rows, and offers the next step. */
+export function LedgerPlaceholder({ options, onChangeOptions }: ListOptionsProps) {
+  const { t } = useTranslation(['ledger', 'common']);
+  const { isLoaded, customers } = useLedger();
+  const { failure } = useSyncStatus();
+  const syncNow = useSyncNow();
+  const isOwner = useIsOwner();
+  const { openCustomerForm } = useLedgerNavigation();
+  const query = options.query.trim();
+
+  if (!isLoaded && failure) {
+    return (
+      <Banner
+        tone="error"
+        message={t('loadFailed')}
+        action={{ label: t('common:retry'), onPress: syncNow }}
+      />
+    );
+  }
+  if (!isLoaded) {
+    return <SkeletonRows />;
+  }
+  if (customers.length === 0) {
+    return (
+      <EmptyState
+        icon="book-outline"
+        title={t('empty.title')}
+        message={t(isOwner ? 'empty.ownerMessage' : 'empty.recorderMessage')}
+        action={{ label: t('addCustomer'), icon: 'add', onPress: openCustomerForm }}
+      />
+    );
+  }
+  if (options.filter !== 'all') {
+    return (
+      <EmptyState
+        icon={query ? 'search-outline' : 'checkmark-done'}
+        title={query ? t('search.noResults', { query }) : t(`emptyFilters.${options.filter}`)}
+        message={t('listOptions.filtered')}
+        action={{
+          label: t('listOptions.showAll'),
+          onPress: () => onChangeOptions({ filter: 'all' }),
+        }}
+      />
+    );
+  }
+  // With no query either, every customer is archived, and the list's last row says so.
+  return query === '' ? null : (
+    <EmptyState
+      icon="search-outline"
+      title={t('search.noResults', { query })}
+      action={{
+        label: t('search.addCustomer'),
+        icon: 'add',
+        onPress: () => openCustomerForm({ initialName: query }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { MinorUnits } from '@/shared/lib/money';
+import { useFormatAmount } from '@/shared/session';
+import { spacing, type Tone } from '@/shared/theme';
+import { IconBadge, NumericText, PressableScale, Text, type IconName } from '@/shared/ui';
+
+interface SummaryCellProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  amount: MinorUnits;
+  onPress: () => void;
+}
+
+const MIN_WINDOW_WIDTH_FOR_ICON = 350;
+
+export function SummaryCell({ icon, tone, label, amount, onPress }: SummaryCellProps) {
+  const amountText = useFormatAmount()(amount);
+  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+
+  return (
+    <PressableScale
+      accessibilityLabel={`${label}, ${amountText}`}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      {hasIcon && <IconBadge icon={icon} tone={tone} size={34} />}
+      <View style={styles.texts}>
+        <Text variant="secondary" color={hasIcon ? 'textSecondary' : tone}>
+          {label}
+        </Text>
+        <NumericText weight="bold">{amountText}</NumericText>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: '42%',
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
+    paddingVertical: 10,
+  },
+  texts: { flexShrink: 1 },
+});

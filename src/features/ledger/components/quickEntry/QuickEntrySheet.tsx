@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { formatAmountInput } from '@/shared/lib/money';
+import { Avatar, Banner, Button, FormField, SegmentedControl, Sheet } from '@/shared/ui';
+
+import { AmountDisplay } from './AmountDisplay';
+import { BalancePreview } from './BalancePreview';
+import { EntryDetailFields } from './EntryDetailFields';
+import { Keypad } from './Keypad';
+import { useBalanceDescription } from '../../hooks/useBalanceDescription';
+import { useEntryForm, type EntryFormOptions } from '../../hooks/useEntryForm';
+import { applyKey, evaluateExpression, type Expression } from '../../model/calculator';
+import { ENTRY_TYPES } from '../../model/entryForm';
+
+export function QuickEntrySheet(options: EntryFormOptions) {
+  const { customer } = options;
+  const { t } = useTranslation(['ledger', 'common']);
+  const navigation = useNavigation();
+  const balanceDescription = useBalanceDescription(customer.balance);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { form, submitForm } = useEntryForm(options);
+  const { errors, isSubmitted } = form.formState;
+  const [type, expression] = useWatch({ control: form.control, name: ['type', 'amount'] });
+
+  function setExpression(value: Expression) {
+    form.setValue('amount', value, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
+
+  return (
+    <Sheet
+      title={customer.name}
+      subtitle={balanceDescription}
+      leading={<Avatar name={customer.name} />}
+      onClose={navigation.goBack}
+      footer={
+        <>
+          {errors.root?.message && <Banner tone="error" message={errors.root.message} />}
+          {!isKeyboardVisible && (
+            <Keypad onPressKey={(key) => setExpression(applyKey(form.getValues('amount'), key))} />
+          )}
+          <Button tone={type} label={t(`quickEntry.save.${type}`)} onPress={submitForm} />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="type"
+        render={(field) => (
+          <SegmentedControl
+            {...field}
+            accessibilityLabel={t('quickEntry.type')}
+            options={ENTRY_TYPES.map((value) => ({
+              value,
+              tone: value,
+              label: t(`common:${value}`),
+            }))}
+          />
+        )}
+      />
+      <AmountDisplay type={type} expression={expression} error={errors.amount?.message}>
+        <BalancePreview
+          customer={customer}
+          type={type}
+          amount={evaluateExpression(expression).amount}
+          onPayInFull={() => setExpression(formatAmountInput(customer.balance))}
+        />
+      </AmountDisplay>
+      <EntryDetailFields control={form.control} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useLimitCheck, useUndoToast } from '@/features/entries';
+import { useErrorMessage } from '@/shared/api';
+import { formatAmountInput } from '@/shared/lib/money';
+import { useSingleFlight } from '@/shared/lib/useSingleFlight';
+import { useEnqueue, useRejectedWrite, type Customer } from '@/shared/outbox';
+import { useServices } from '@/shared/services';
+import { useBusiness, useFormatAmount, useToday } from '@/shared/session';
+import { useDiscardGuard } from '@/shared/ui';
+
+import { createEntrySchema, type EntryFormOutput, type EntryType } from '../model/entryForm';
+
+export interface EntryFormOptions {
+  customer: Customer;
+  initialType: EntryType;
+  /** A refused write to correct. It is queued again under the same id. */
+  rejectedClientId?: string;
+}
+
+export function useEntryForm({ customer, initialType, rejectedClientId }: EntryFormOptions) {
+  const { t } = useTranslation('ledger');
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const { currency } = useBusiness();
+  const today = useToday();
+  const enqueue = useEnqueue();
+  const checkLimit = useLimitCheck();
+  const showUndoToast = useUndoToast();
+  const formatAmount = useFormatAmount();
+  const getErrorMessage = useErrorMessage();
+
+  // One id for the form's lifetime: however often Save is pressed, there is one entry.
+  const [clientId] = useState(() => rejectedClientId ?? createId());
+  const rejected = useRejectedWrite(rejectedClientId);
+  const form = useForm({
+    resolver: zodResolver(createEntrySchema({ currency, balance: customer.balance, today })),
+    defaultValues:
+      rejected?.kind === 'createEntry'
+        ? {
+            type: rejected.type,
+            amount: formatAmountInput(rejected.amount),
+            note: rejected.note,
+            occurredOn: rejected.occurredOn,
+          }
+        : { type: initialType, amount: '', note: '', occurredOn: today },
+  });
+  const { dirtyFields } = form.formState;
+  const allowLeaving = useDiscardGuard(Boolean(dirtyFields.amount || dirtyFields.note));
+
+  async function saveEntry(values: EntryFormOutput) {
+    if (values.type === 'debt' && !(await checkLimit(customer, values.amount))) return;
+    const entry = { ...values, customerId: customer.id };
+    try {
+      await enqueue({ kind: 'createEntry', clientId, ...entry });
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+      return;
+    }
+    allowLeaving();
+    navigation.goBack();
+    const message = t(`quickEntry.saved.${entry.type}`, {
+      amount: formatAmount(entry.amount),
+      name: customer.name,
+    });
+    showUndoToast(message, { ...entry, id: clientId, cheque: null });
+  }
+
+  return { form, submitForm: useSingleFlight(form.handleSubmit(saveEntry)) };
+}

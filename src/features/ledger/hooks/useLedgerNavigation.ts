@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { StackParamList } from '@/shared/navigation';
+import { useWriteGuard } from '@/shared/session';
+
+import type { EntryType } from '../model/entryForm';
+
+/** Opens the ledger's screens. A form gives way to the paywall when the ledger is read-only. */
+export function useLedgerNavigation() {
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+
+  return {
+    openCustomer: (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
+    openCustomerForm: (params: StackParamList['CustomerForm'] = {}) =>
+      guardWrite(() => navigation.navigate('CustomerForm', params)),
+    openQuickEntry: (customerId: string, type: EntryType) =>
+      guardWrite(() => navigation.navigate('QuickEntry', { customerId, type })),
+  };
+}

@@ -1,0 +1,79 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { useRefreshControl } from '@/shared/lists';
+import { useLedger, type Customer } from '@/shared/outbox';
+import { useToday } from '@/shared/session';
+import { CardRow, FloatingButton, Screen, useListContentStyle } from '@/shared/ui';
+
+import { ArchivedRow } from '../components/list/ArchivedRow';
+import { CustomerRow } from '../components/list/CustomerRow';
+import { LedgerHeader } from '../components/list/LedgerHeader';
+import { LedgerPlaceholder } from '../components/list/LedgerPlaceholder';
+import { useCustomerList } from '../hooks/useCustomerList';
+import { useCustomerRowLayout } from '../hooks/useCustomerRowLayout';
+import { useLedgerNavigation } from '../hooks/useLedgerNavigation';
+import { summarizeLedger } from '../model/ledgerSummary';
+
+export function LedgerScreen() {
+  const { t } = useTranslation('ledger');
+  const today = useToday();
+  const { customers, unsyncedIds } = useLedger();
+  const { visibleCustomers, options, updateOptions } = useCustomerList(customers, today);
+  const summary = useMemo(() => summarizeLedger(customers, today), [customers, today]);
+  const { openCustomerForm } = useLedgerNavigation();
+
+  const listRef = useRef<FlatList<Customer>>(null);
+  useScrollToTop(listRef);
+  const contentStyle = useListContentStyle();
+  const refreshControl = useRefreshControl();
+  const rowHeight = useCustomerRowLayout().height;
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  const hasArchivedRow =
+    options.filter === 'all' && options.query === '' && summary.archived.customerCount > 0;
+
+  return (
+    <Screen>
+      <FlatList
+        ref={listRef}
+        data={visibleCustomers}
+        keyExtractor={(customer) => customer.id}
+        renderItem={({ item, index }) => (
+          <CardRow index={index} rowCount={visibleCustomers.length}>
+            <CustomerRow customer={item} today={today} isPendingSync={unsyncedIds.has(item.id)} />
+          </CardRow>
+        )}
+        getItemLayout={(_, index) => ({
+          index,
+          length: rowHeight,
+          offset: headerHeight + rowHeight * index,
+        })}
+        ListHeaderComponent={
+          <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+            <LedgerHeader summary={summary} options={options} onChangeOptions={updateOptions} />
+          </View>
+        }
+        ListEmptyComponent={<LedgerPlaceholder options={options} onChangeOptions={updateOptions} />}
+        ListFooterComponent={
+          hasArchivedRow ? (
+            <ArchivedRow
+              subtotal={summary.archived}
+              onPress={() => updateOptions({ filter: 'archived' })}
+            />
+          ) : null
+        }
+        refreshControl={refreshControl}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      />
+      {customers.length > 0 && (
+        <FloatingButton accessibilityLabel={t('addCustomer')} onPress={openCustomerForm} />
+      )}
+    </Screen>
+  );
+}

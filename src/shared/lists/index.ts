@@ -1,0 +1,3 @@
+export { PagedSectionList } from './PagedSectionList';
+export { QueryErrorBanner } from './QueryErrorBanner';
+export { useRefreshControl } from './useRefreshControl';
