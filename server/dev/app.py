@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.container import create_dev_container
 from dev.controls import DevControls
+from dev.credential_routes import router as credentials_router
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
 from dev.routes import router as controls_router
@@ -15,6 +16,7 @@ from dueleaf.core.settings import Settings
 
 DEV_ROUTERS = [
     controls_router,
+    credentials_router,
 ]
 
 

@@ -1,4 +1,6 @@
+from dev.fakes.apple import FakeAppleIdentityClient
 from dev.fakes.clock import FakeClock
+from dev.fakes.google import FakeGoogleIdentityClient
 from dev.fakes.messages import MessageLog
 from dev.fakes.receipts import FakeReceiptVerifier
 from dev.fakes.senders import FakeCodeSender, FakeEmailSender
@@ -17,5 +19,7 @@ def create_dev_container(settings: Settings, clock: FakeClock, messages: Message
         process_pool=ProcessPool(settings.process_pool_size),
         email_sender=FakeEmailSender(messages),
         code_sender=FakeCodeSender(messages),
+        apple_identity=FakeAppleIdentityClient(),
+        google_identity=FakeGoogleIdentityClient(),
         receipt_verifier=FakeReceiptVerifier(),
     )

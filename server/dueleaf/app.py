@@ -14,6 +14,7 @@ from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
 from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from dueleaf.ledger.routes import router as ledger_router
 from dueleaf.system.routes import router as system_router
+from dueleaf.team.routes import router as team_router
 
 MAX_BODY_BYTES = 8 * 1024 * 1024
 # The default level, 9, takes several times as long for a few percent fewer bytes.
@@ -26,6 +27,7 @@ ROUTERS = [
     cheques_router,
     ledger_router,
     system_router,
+    team_router,
 ]
 
 

@@ -6,6 +6,7 @@ from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL
 from dev.container import create_dev_container
 from dev.demo.ledger import seed_ledger
 from dev.demo.shop import DemoShop, create_demo_shop
+from dev.demo.team import seed_team
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
 from dueleaf.auth.models import UserIdentity
@@ -16,6 +17,7 @@ from dueleaf.team.models import Member, MemberStatus
 
 SEED_STEPS: list[Callable[[DemoShop], Awaitable[None]]] = [
     seed_ledger,
+    seed_team,
 ]
 
 

@@ -9,9 +9,9 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth import texts
-from dueleaf.auth.models import IdentityProvider, SignInCode
+from dueleaf.auth.models import SignInCode
 from dueleaf.auth.sessions import create_session
-from dueleaf.auth.users import get_or_create_user_id
+from dueleaf.auth.users import get_contact_provider, get_or_create_user_id
 from dueleaf.core.contacts import is_email_address
 from dueleaf.core.container import Container
 from dueleaf.core.errors import CodeInvalidError, RateLimitedError, ValidationFailedError
@@ -48,7 +48,7 @@ async def verify_code(container: Container, contact: str, code: str) -> str:
         raise CodeInvalidError("code is wrong, expired, used or out of attempts")
 
     now = container.clock.now()
-    provider = IdentityProvider.EMAIL if is_email_address(contact) else IdentityProvider.PHONE
+    provider = get_contact_provider(contact)
     async with container.database.begin() as session:
         if not await _consume_code(session, stored_code.id):
             raise CodeInvalidError("code was used by a concurrent request")

@@ -19,6 +19,8 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    # From Apple or Google. It is the default of the name that a member goes by.
+    name: Mapped[str | None]
     created_at: Mapped[datetime]
 
 
@@ -31,6 +33,18 @@ class UserIdentity(Base):
     # A normalized contact, or the `sub` claim of the provider's identity token.
     subject: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+
+
+class AppleToken(Base):
+    """Kept only to be revoked when the account is deleted, which Apple requires."""
+
+    __tablename__ = "apple_tokens"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    refresh_token: Mapped[str]
 
 
 class UserSession(Base):

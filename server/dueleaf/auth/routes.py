@@ -1,8 +1,14 @@
 from fastapi import APIRouter, Request, status
 
-from dueleaf.auth import codes, sessions
+from dueleaf.auth import codes, providers, sessions
 from dueleaf.auth.dependencies import CallerDep
-from dueleaf.auth.schemas import CodeRequest, CodeVerification, SessionToken
+from dueleaf.auth.schemas import (
+    AppleCredential,
+    CodeRequest,
+    CodeVerification,
+    IdentityCredential,
+    SessionToken,
+)
 from dueleaf.core.dependencies import ContainerDep, TransactionDep
 
 router = APIRouter(tags=["auth"])
@@ -17,6 +23,16 @@ async def send_code(body: CodeRequest, request: Request, container: ContainerDep
 @router.post("/auth/verify")
 async def verify_code(body: CodeVerification, container: ContainerDep) -> SessionToken:
     return SessionToken(token=await codes.verify_code(container, body.contact, body.code))
+
+
+@router.post("/auth/apple")
+async def sign_in_with_apple(body: AppleCredential, container: ContainerDep) -> SessionToken:
+    return SessionToken(token=await providers.sign_in_with_apple(container, body))
+
+
+@router.post("/auth/google")
+async def sign_in_with_google(body: IdentityCredential, container: ContainerDep) -> SessionToken:
+    return SessionToken(token=await providers.sign_in_with_google(container, body))
 
 
 @router.post("/auth/sign-out", status_code=status.HTTP_204_NO_CONTENT)

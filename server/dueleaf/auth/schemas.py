@@ -3,6 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 
 from dueleaf.core.contacts import Contact
+from dueleaf.core.fields import Name
 from dueleaf.core.i18n import Language
 from dueleaf.core.schemas import RequestSchema, ResponseSchema
 
@@ -12,6 +13,8 @@ Code = Annotated[
     StringConstraints(strip_whitespace=True, pattern=r"^\d{6}$"),
     AfterValidator(lambda code: f"{int(code):06d}"),
 ]
+# A JWT, a nonce or an authorization code: printable ASCII.
+TokenText = Annotated[str, StringConstraints(max_length=8192, pattern=r"^[!-~]+$")]
 
 
 class CodeRequest(RequestSchema):
@@ -22,6 +25,18 @@ class CodeRequest(RequestSchema):
 class CodeVerification(RequestSchema):
     contact: Contact
     code: Code
+
+
+class IdentityCredential(RequestSchema):
+    identity_token: TokenText
+    name: Name | None = None
+    """The user's name. Apple gives it only once, and outside the token."""
+
+
+class AppleCredential(IdentityCredential):
+    nonce: TokenText
+    """The value whose SHA-256, in hexadecimal, was given to Apple."""
+    authorization_code: TokenText
 
 
 class SessionToken(ResponseSchema):

@@ -1,23 +1,48 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.models import IdentityProvider, User, UserIdentity
+from dueleaf.core.contacts import is_email_address
 from dueleaf.core.locks import acquire_advisory_lock
 
 
 async def get_or_create_user_id(
-    session: AsyncSession, provider: IdentityProvider, subject: str, now: datetime
+    session: AsyncSession,
+    provider: IdentityProvider,
+    subject: str,
+    now: datetime,
+    *,
+    linked_email: str | None = None,
 ) -> UUID:
-    """Return the user of a verified identity, creating both at the first sign-in."""
+    """Return the user of a verified identity, creating both at the first sign-in.
+
+    A new identity joins the user of `linked_email`, for which `provider` must be authoritative.
+    """
     await acquire_advisory_lock(session, f"identity:{provider}:{subject}")
     identity = await session.get(UserIdentity, (provider, subject))
     if identity is not None:
         return identity.user_id
 
-    user = User(id=uuid4(), created_at=now)
-    session.add(user)
-    await session.flush()
-    session.add(UserIdentity(provider=provider, subject=subject, user_id=user.id))
-    return user.id
+    if linked_email is None:
+        user_id = uuid4()
+        session.add(User(id=user_id, created_at=now))
+        await session.flush()
+    else:
+        user_id = await get_or_create_user_id(session, IdentityProvider.EMAIL, linked_email, now)
+    session.add(UserIdentity(provider=provider, subject=subject, user_id=user_id))
+    return user_id
+
+
+def get_contact_provider(contact: str) -> IdentityProvider:
+    return IdentityProvider.EMAIL if is_email_address(contact) else IdentityProvider.PHONE
+
+
+def select_contacts(user_id: UUID) -> Select[str]:
+    """Select the email address or phone number that the user has verified, if any."""
+    return select(UserIdentity.subject).where(
+        UserIdentity.user_id == user_id,
+        UserIdentity.provider.in_([IdentityProvider.EMAIL, IdentityProvider.PHONE]),
+    )

@@ -82,6 +82,10 @@ class Invitation(ResponseSchema):
 
 class Account(ResponseSchema):
     user_id: UUID
+    user_name: str | None
+    """The name that Apple or Google gave."""
+    contact: str | None
+    """The verified email address or phone number, to which invitations are addressed."""
     member: Membership | None
     business: BusinessRead | None
     invitations: list[Invitation]

@@ -2,14 +2,14 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
-from dueleaf.auth.models import IdentityProvider, UserIdentity
+from dueleaf.auth.models import User
 from dueleaf.auth.sessions import Caller
+from dueleaf.auth.users import select_contacts
 from dueleaf.businesses.models import BackupFrequency, Business
 from dueleaf.businesses.schemas import (
     Account,
@@ -23,6 +23,7 @@ from dueleaf.businesses.subscription import get_subscription_status
 from dueleaf.core.container import Container
 from dueleaf.core.errors import AlreadyMemberError, ValidationFailedError
 from dueleaf.team.models import Member, MemberStatus, Role
+from dueleaf.team.queries import select_invitations
 from dueleaf.writes.service import Write
 
 SETUP_PERIOD = timedelta(days=14)
@@ -93,8 +94,11 @@ def serialize_business(container: Container, business: Business) -> BusinessRead
 async def get_account(container: Container, session: AsyncSession, caller: Caller) -> Account:
     member = caller.member
     business = await session.get(Business, member.business_id) if member else None
+    user = await session.get(User, caller.user_id)
     return Account(
         user_id=caller.user_id,
+        user_name=user.name if user else None,
+        contact=await session.scalar(select_contacts(caller.user_id)),
         member=Membership.from_entity(member) if member else None,
         business=serialize_business(container, business) if business else None,
         invitations=await list_invitations(session, caller.user_id),
@@ -102,16 +106,10 @@ async def get_account(container: Container, session: AsyncSession, caller: Calle
 
 
 async def list_invitations(session: AsyncSession, user_id: UUID) -> list[Invitation]:
-    """Return the open invitations to any contact that the user has verified."""
     rows = await session.execute(
-        select(Member.id, Business.name)
+        select_invitations(user_id)
         .join(Business, Business.id == Member.business_id)
-        .join(UserIdentity, UserIdentity.subject == Member.invited_contact)
-        .where(
-            UserIdentity.user_id == user_id,
-            UserIdentity.provider.in_([IdentityProvider.EMAIL, IdentityProvider.PHONE]),
-            Member.status == MemberStatus.INVITED,
-        )
+        .with_only_columns(Member.id, Business.name)
         .order_by(Member.created_at.desc())
     )
     return [Invitation(id=member_id, business_name=name) for member_id, name in rows]

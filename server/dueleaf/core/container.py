@@ -4,7 +4,13 @@ from dueleaf.core.clock import Clock
 from dueleaf.core.database import Database
 from dueleaf.core.locks import KeyedLock
 from dueleaf.core.process_pool import ProcessPool
-from dueleaf.core.protocols import CodeSender, EmailSender, ReceiptVerifier
+from dueleaf.core.protocols import (
+    AppleIdentity,
+    CodeSender,
+    EmailSender,
+    GoogleIdentity,
+    ReceiptVerifier,
+)
 from dueleaf.core.settings import Settings
 
 
@@ -19,4 +25,6 @@ class Container:
     business_locks: KeyedLock = field(default_factory=KeyedLock)
     email_sender: EmailSender
     code_sender: CodeSender | None = None
+    apple_identity: AppleIdentity | None = None
+    google_identity: GoogleIdentity | None = None
     receipt_verifier: ReceiptVerifier | None = None

@@ -41,3 +41,26 @@ class CodeSender(Protocol):
 class ReceiptVerifier(Protocol):
     async def verify_receipt(self, receipt: str) -> date | None:
         """Return the last day that `receipt` pays for, or None if the store refuses it."""
+
+
+@dataclass(frozen=True, kw_only=True)
+class VerifiedIdentity:
+    subject: str
+    # Lowercase. None unless the provider is authoritative for the address.
+    email_address: str | None
+
+
+class GoogleIdentity(Protocol):
+    async def verify_token(self, identity_token: str) -> VerifiedIdentity:
+        """Raise `UnauthenticatedError` if the token is not valid."""
+
+
+class AppleIdentity(Protocol):
+    async def verify_token(self, identity_token: str, nonce: str) -> VerifiedIdentity:
+        """Raise `UnauthenticatedError` if the token is not valid, or not issued for `nonce`."""
+
+    async def exchange_code(self, authorization_code: str, subject: str) -> str:
+        """Return a refresh token of `subject`, or raise `UnauthenticatedError`."""
+
+    async def revoke_token(self, refresh_token: str) -> None:
+        """Withdraw the app's authorization, or raise `ApiError`."""

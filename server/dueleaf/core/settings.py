@@ -1,5 +1,7 @@
+from typing import Self
+
 from pydantic import HttpUrl, PositiveInt, PostgresDsn
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, EnvSettingsSource, SettingsConfigDict
 
 
 class EnvironmentSettings(BaseSettings):
@@ -7,6 +9,11 @@ class EnvironmentSettings(BaseSettings):
 
     # The input of a validation error can hold a password.
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    @classmethod
+    def load_if_configured(cls) -> Self | None:
+        """Return None if none of the variables is set. An incomplete set raises."""
+        return cls() if EnvSettingsSource(cls)() else None
 
 
 class DatabaseSettings(EnvironmentSettings):

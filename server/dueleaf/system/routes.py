@@ -19,6 +19,8 @@ async def get_capabilities(container: ContainerDep) -> Capabilities:
     adapters = {
         Capability.EMAIL_SIGN_IN: container.email_sender,
         Capability.PHONE_SIGN_IN: container.code_sender,
+        Capability.APPLE_SIGN_IN: container.apple_identity,
+        Capability.GOOGLE_SIGN_IN: container.google_identity,
         Capability.BILLING: container.receipt_verifier,
     }
     return Capabilities(

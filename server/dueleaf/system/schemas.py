@@ -11,6 +11,8 @@ class Health(ResponseSchema):
 class Capability(StrEnum):
     EMAIL_SIGN_IN = auto()
     PHONE_SIGN_IN = auto()
+    APPLE_SIGN_IN = auto()
+    GOOGLE_SIGN_IN = auto()
     BILLING = auto()
 
 

@@ -31,6 +31,16 @@ class Member(BusinessRecord):
             unique=True,
             postgresql_where=text("status = 'active'"),
         ),
+        Index(
+            "uq_members_open_invitation",
+            "business_id",
+            "invited_contact",
+            unique=True,
+            postgresql_where=text("status = 'invited'"),
+        ),
+        Index(
+            None, "business_id", "created_at", "id", postgresql_where=text("status <> 'removed'")
+        ),
         CheckConstraint("status <> 'active' OR user_id IS NOT NULL", name="active_has_user"),
     )
 
