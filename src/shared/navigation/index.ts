@@ -22,6 +22,9 @@ export type StackParamList = {
   EntryDetail: { customerId: string; entryId: string };
   ChequeForm: { customerId?: string; rejectedClientId?: string };
   ChequeDetail: { chequeId: string };
+  Reminder: { customerId: string };
+  ReminderQueue: undefined;
+  Backup: undefined;
   Sync: undefined;
   Paywall: undefined;
 };

@@ -55,6 +55,11 @@ export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+export interface Links {
+  openUrl(url: string): Promise<unknown>;
+  canOpenUrl(url: string): Promise<boolean>;
+}
+
 export type LayoutDirection = 'ltr' | 'rtl';
 
 /** What an entry point passes to the app: every dependency that can have a fake. */
@@ -68,6 +73,9 @@ export interface Services {
   dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;
   sharing: Sharing;
+  links: Links;
   /** A phone reloads the app when `direction` differs from the current one. */
   setLayoutDirection(direction: LayoutDirection): Promise<void>;
+  /** Rendered below the sign-in buttons. */
+  SignInAccessory?: ComponentType;
 }

@@ -24,6 +24,10 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       shareText: jest.fn().mockResolvedValue('shared'),
       shareFile: jest.fn().mockResolvedValue(undefined),
     },
+    links: {
+      openUrl: jest.fn().mockResolvedValue(true),
+      canOpenUrl: jest.fn().mockResolvedValue(true),
+    },
     setLayoutDirection: jest.fn().mockResolvedValue(undefined),
     ...overrides,
   };

@@ -1,1 +1,7 @@
-export default {} as const;
+export default {
+  ledger: 'الدفتر',
+  cheques: 'الشيكات',
+  assistant: 'المساعد',
+  activity: 'النشاط',
+  settings: 'الإعدادات',
+} as const;

@@ -1,1 +1,7 @@
-export default {} as const;
+export default {
+  ledger: 'Ledger',
+  cheques: 'Cheques',
+  assistant: 'Assistant',
+  activity: 'Activity',
+  settings: 'Settings',
+} as const;

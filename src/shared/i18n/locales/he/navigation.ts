@@ -1,1 +1,7 @@
-export default {} as const;
+export default {
+  ledger: 'פנקס',
+  cheques: 'צ׳קים',
+  assistant: 'עוזר',
+  activity: 'פעילות',
+  settings: 'הגדרות',
+} as const;

@@ -1,0 +1,116 @@
+const { withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
+const path = require('node:path');
+
+const { ios: permissionTexts } = require('./assets/locales/en.json');
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'com.dueleaf.app';
+const BRAND_COLOR = '#15803D';
+const LANGUAGES = ['en', 'ar', 'he'];
+
+/** Paths are absolute because the dev project extends this file from another directory. */
+function resolveAsset(name) {
+  return path.join(__dirname, 'assets', name);
+}
+
+/** Android caps AsyncStorage at 6 MB by default, and a full store cannot take a new entry. */
+function withLargerAsyncStorage(config) {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((property) => property.key !== key),
+      { type: 'property', key, value: '50' },
+    ];
+    return gradleConfig;
+  });
+}
+
+/** Android reports an app as installed only if the manifest asks for it. */
+function withWhatsAppQuery(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const query = {
+      intent: [
+        {
+          action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+          data: [{ $: { 'android:scheme': 'whatsapp' } }],
+        },
+      ],
+    };
+    manifest.queries = [...(manifest.queries ?? []), query];
+    return manifestConfig;
+  });
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Dueleaf',
+  slug: 'dueleaf',
+  scheme: 'dueleaf',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: resolveAsset('icon.png'),
+  primaryColor: BRAND_COLOR,
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, require(`./assets/locales/${language}.json`)]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['whatsapp'] },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would bring back an old outbox and a ledger without its session.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolveAsset('adaptive-icon.png'),
+      monochromeImage: resolveAsset('adaptive-icon-monochrome.png'),
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+    ],
+  },
+  plugins: [
+    withLargerAsyncStorage,
+    withWhatsAppQuery,
+    '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      {
+        microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    ['expo-contacts', { contactsPermission: permissionTexts.NSContactsUsageDescription }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: BRAND_COLOR }],
+    [
+      'expo-secure-store',
+      { configureAndroidBackup: false, faceIDPermission: permissionTexts.NSFaceIDUsageDescription },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: resolveAsset('splash-icon.png'),
+        imageWidth: 120,
+        backgroundColor: '#F5F7FB',
+        dark: { backgroundColor: '#0B1120' },
+      },
+    ],
+  ],
+};

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/app/App';
+import { isRightToLeft, useLanguage } from '@/shared/i18n';
+
+import { DialogHost } from './DialogHost';
+import { createPreviewServices } from './previewServices';
+import { ToastHost } from './ToastHost';
+
+const services = createPreviewServices();
+
+export default function PreviewApp() {
+  const language = useLanguage();
+  // react-native-web resolves start and end from `dir`, which React Native's types lack.
+  const directionProps = { dir: isRightToLeft(language) ? 'rtl' : 'ltr' };
+
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <View {...directionProps} style={styles.root}>
+      <App services={services} />
+      <ToastHost />
+      <DialogHost />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

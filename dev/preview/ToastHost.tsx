@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+import type { Toast, ToastOptions } from '@/shared/services';
+import { radii, sizes, spacing, toastAppearance } from '@/shared/theme';
+import { PressableScale, Text } from '@/shared/ui';
+
+const useVisibleToast = create<{ options: ToastOptions | null }>(() => ({ options: null }));
+
+export const toast: Toast = { show: (options) => useVisibleToast.setState({ options }) };
+
+function hideToast(): void {
+  useVisibleToast.setState({ options: null });
+}
+
+/** Draws the snackbar that a phone draws natively. */
+export function ToastHost() {
+  const { options } = useVisibleToast();
+
+  useEffect(() => {
+    if (!options) return;
+    const timer = setTimeout(hideToast, toastAppearance.durationMs);
+    return () => clearTimeout(timer);
+  }, [options]);
+
+  if (!options) return null;
+  const { message, action } = options;
+
+  function runAction() {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View role="status" testID="toast" style={styles.toast}>
+      <Text variant="control" weight="regular" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <PressableScale accessibilityLabel={action.label} onPress={runAction} style={styles.action}>
+          <Text variant="control" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </PressableScale>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    start: spacing.gutter,
+    end: spacing.gutter,
+    bottom: toastAppearance.marginBottom,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: toastAppearance.backgroundColor,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm, color: toastAppearance.textColor },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  actionLabel: { color: toastAppearance.actionColor },
+});

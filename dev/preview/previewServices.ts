@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '@/shared/services';
+
+import { getDevApiUrl } from '../apiUrl';
+import { createDevServices } from '../devServices';
+import { DatePicker } from './DatePicker';
+import { dialogs } from './DialogHost';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+import { toast } from './ToastHost';
+
+export function createPreviewServices(): Services {
+  // Each end-to-end worker points the same export at its own server.
+  const apiUrl = localStorage.getItem('preview.apiUrl') ?? getDevApiUrl();
+  return {
+    ...createDevServices(apiUrl),
+    fetch: (input, init) => fetch(input, init),
+    createId: randomUUID,
+    secureStorage,
+    toast,
+    dialogs,
+    DatePicker,
+    sharing,
+    // expo-linking would replace the preview's own page.
+    links: { openUrl: async (url) => window.open(url), canOpenUrl: async () => true },
+    async setLayoutDirection(direction) {
+      document.dir = direction;
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Account } from './api';
+
+const SWIPE_STEP_COUNT = 10;
+
+export interface LaunchOptions {
+  /** Signed out when omitted. */
+  account?: Account;
+  /** The device's language preference. */
+  language?: 'en' | 'ar' | 'he';
+}
+
+/** Opens the app against `apiUrl`. A later `page.reload()` restarts it with what it has stored. */
+export async function launchApp(page: Page, apiUrl: string, options: LaunchOptions = {}) {
+  const { account, language } = options;
+  const storedItems = {
+    'preview.apiUrl': apiUrl,
+    ...(language && { preferences: JSON.stringify({ state: { language }, version: 1 }) }),
+    // The app fetches the profile again when the stored one is unreadable.
+    ...(account && { 'preview.secure.sessionToken': account.token, 'session/profile': '{}' }),
+  };
+  await page.addInitScript((items) => {
+    if (!localStorage.getItem('preview.apiUrl')) Object.assign(localStorage, items);
+  }, storedItems);
+  await page.goto('/');
+}
+
+/** Drags a finger across the centre of `target`. A positive `distance` moves it to the right. */
+export async function swipeHorizontally(target: Locator, distance: number) {
+  await target.tap({ trial: true });
+  const box = (await target.boundingBox())!;
+  const startX = box.x + box.width / 2 - distance / 2;
+  const y = box.y + box.height / 2;
+  const cdpSession = await target.page().context().newCDPSession(target.page());
+
+  await cdpSession.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: startX, y }],
+  });
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
+    const x = startX + (distance * step) / SWIPE_STEP_COUNT;
+    await cdpSession.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+  }
+  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await cdpSession.detach();
+}
+
+export async function answerDialog(page: Page, buttonName: string | RegExp) {
+  await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
+}

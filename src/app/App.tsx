@@ -1,0 +1,38 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { restorePreferences } from '@/shared/preferences';
+import { ServicesContext, type Services } from '@/shared/services';
+import { SessionProvider } from '@/shared/session';
+import { useAppFonts } from '@/shared/theme';
+
+import { AppNavigation } from './navigation/AppNavigation';
+
+void preventAutoHideAsync();
+
+/** The splash screen stays until the fonts and the stored data are loaded, with no network. */
+export function App({ services }: { services: Services }) {
+  const areFontsReady = useAppFonts();
+  const [arePreferencesReady, setArePreferencesReady] = useState(false);
+
+  useEffect(() => {
+    void restorePreferences().then(() => setArePreferencesReady(true));
+  }, []);
+
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <SessionProvider>
+              {areFontsReady && arePreferencesReady && <AppNavigation />}
+            </SessionProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,25 @@
+import {
+  CustomerDetailScreen,
+  CustomerFormScreen,
+  EntryDetailScreen,
+  QuickEntryScreen,
+} from '@/features/ledger';
+import { SyncBannerLayout, SyncScreen } from '@/features/sync';
+
+import { SCREEN_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function MemberNavigator() {
+  return (
+    <SyncBannerLayout>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+        <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+        <Stack.Screen name="QuickEntry" component={QuickEntryScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+      </Stack.Navigator>
+    </SyncBannerLayout>
+  );
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityScreen } from '@/features/activity';
+import { LedgerScreen } from '@/features/ledger';
+import type { TabParamList } from '@/shared/navigation';
+import { TabBar } from '@/shared/ui';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_APPEARANCES = {
+  Ledger: { icon: 'book-outline', selectedIcon: 'book' },
+  Cheques: { icon: 'card-outline', selectedIcon: 'card' },
+  Assistant: { icon: 'mic-outline', selectedIcon: 'mic', isRaised: true },
+  Activity: { icon: 'time-outline', selectedIcon: 'time' },
+  Settings: { icon: 'settings-outline', selectedIcon: 'settings' },
+} as const;
+
+export function TabNavigator() {
+  const { t } = useTranslation('navigation');
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={TAB_APPEARANCES} />}
+    >
+      <Tab.Screen name="Ledger" component={LedgerScreen} options={{ title: t('ledger') }} />
+      <Tab.Screen name="Activity" component={ActivityScreen} options={{ title: t('activity') }} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+
+import { getDeviceLanguage, i18n, isRightToLeft } from '@/shared/i18n';
+import { usePreferences } from '@/shared/preferences';
+import { useServices } from '@/shared/services';
+import { useSession } from '@/shared/session';
+
+/**
+ * Applies the language chosen on this device, or else the business's, or else the system's, and
+ * returns true once one is applied. A change waits until `canReload` is true, because a new
+ * layout direction reloads the app.
+ */
+export function useApplyLanguage(canReload: boolean): boolean {
+  const { setLayoutDirection } = useServices();
+  const { profile } = useSession();
+  const preferredLanguage = usePreferences((preferences) => preferences.language);
+  const language = preferredLanguage ?? profile?.business?.language ?? getDeviceLanguage();
+  const [isApplied, setIsApplied] = useState(false);
+
+  useEffect(() => {
+    if (!canReload) return;
+    void Promise.all([
+      i18n.changeLanguage(language),
+      setLayoutDirection(isRightToLeft(language) ? 'rtl' : 'ltr'),
+    ]).finally(() => setIsApplied(true));
+  }, [canReload, language, setLayoutDirection]);
+
+  return isApplied;
+}
