@@ -7,12 +7,15 @@ from pydantic.alias_generators import to_camel
 
 from dueleaf.activity.routes import router as activity_router
 from dueleaf.auth.routes import router as auth_router
+from dueleaf.backups.routes import router as backups_router
 from dueleaf.businesses.routes import router as businesses_router
 from dueleaf.cheques.routes import router as cheques_router
 from dueleaf.core.container import Container
 from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
 from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from dueleaf.ledger.routes import router as ledger_router
+from dueleaf.reminders.routes import router as reminders_router
+from dueleaf.statements.routes import router as statements_router
 from dueleaf.system.routes import router as system_router
 from dueleaf.team.routes import router as team_router
 
@@ -23,9 +26,12 @@ GZIP_LEVEL = 3
 ROUTERS = [
     activity_router,
     auth_router,
+    backups_router,
     businesses_router,
     cheques_router,
     ledger_router,
+    reminders_router,
+    statements_router,
     system_router,
     team_router,
 ]

@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL
 from dev.container import create_dev_container
 from dev.demo.ledger import seed_ledger
+from dev.demo.reminders import seed_reminders
 from dev.demo.shop import DemoShop, create_demo_shop
 from dev.demo.team import seed_team
 from dev.fakes.clock import FakeClock
@@ -17,6 +18,7 @@ from dueleaf.team.models import Member, MemberStatus
 
 SEED_STEPS: list[Callable[[DemoShop], Awaitable[None]]] = [
     seed_ledger,
+    seed_reminders,
     seed_team,
 ]
 

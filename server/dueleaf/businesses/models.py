@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CHAR, BigInteger, CheckConstraint
+from sqlalchemy import CHAR, BigInteger, CheckConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.core.i18n import Language
@@ -37,6 +37,8 @@ class Business(Base):
     paid_until: Mapped[date | None]
     # Counts the writes. Incrementing it takes the row lock that serializes them.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Signs the values that public links carry. It never leaves the server.
+    signing_key: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
     created_at: Mapped[datetime]
 
     def to_local_time(self, instant: datetime) -> datetime:

@@ -18,6 +18,7 @@ class ErrorCode(StrEnum):
     ALREADY_MEMBER = auto()
     CHEQUE_NOT_PENDING = auto()
     DRAFT_NOT_PENDING = auto()
+    NOTHING_OWED = auto()
     CLIENT_ID_REUSED = auto()
     PAYLOAD_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA = auto()
@@ -95,6 +96,11 @@ class ChequeNotPendingError(ApiError):
 class DraftNotPendingError(ApiError):
     status_code = 409
     code = ErrorCode.DRAFT_NOT_PENDING
+
+
+class NothingOwedError(ApiError):
+    status_code = 409
+    code = ErrorCode.NOTHING_OWED
 
 
 class ClientIdReusedError(ApiError):

@@ -1,5 +1,6 @@
 """Text that the server sends to people. Each domain keeps its texts in its own `texts.py`."""
 
+import unicodedata
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -29,6 +30,14 @@ class LocalizedText:
     def render(self, language: Language, /, **parameters: object) -> str:
         template: str = getattr(self, language)
         return template.format(**parameters)
+
+
+def isolate_text(text: str, language: Language) -> str:
+    """Keep users' text of the opposite direction from reordering a plain-text sentence."""
+    opposite_classes = {"L"} if language.is_right_to_left else {"R", "AL"}
+    if opposite_classes.isdisjoint(map(unicodedata.bidirectional, text)):
+        return text
+    return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
 
 
 def format_money(amount: Decimal, currency: str, language: Language) -> str:

@@ -44,11 +44,13 @@ async def fetch_page(
     query: Select[*ColumnTs],
     sort_columns: Sequence[InstrumentedAttribute[Any]],
     cursor: Cursor | None,
+    page_size: int | None = None,
 ) -> tuple[Sequence[Row[*ColumnTs]], bool]:
     """Return the rows after `cursor` in descending order, and whether more rows follow."""
+    page_size = page_size or PAGE_SIZE
     if cursor is not None:
         last_key = tuple(getattr(cursor, column.key) for column in sort_columns)
         query = query.where(tuple_(*sort_columns) < last_key)
-    query = query.order_by(*(column.desc() for column in sort_columns)).limit(PAGE_SIZE + 1)
+    query = query.order_by(*(column.desc() for column in sort_columns)).limit(page_size + 1)
     rows = (await session.execute(query)).all()
-    return rows[:PAGE_SIZE], len(rows) > PAGE_SIZE
+    return rows[:page_size], len(rows) > page_size

@@ -30,5 +30,7 @@ class Settings(DatabaseSettings):
     port: int = 8000
     public_base_url: HttpUrl
     process_pool_size: PositiveInt = 2
+    # Base64 adds 37%, which keeps the email under the common limit of 20 MB.
+    max_attachment_bytes: PositiveInt = 14_000_000
     hourly_codes_per_contact: PositiveInt = 5
     hourly_codes_per_address: PositiveInt = 60

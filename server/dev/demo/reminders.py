@@ -1,0 +1,20 @@
+from datetime import timedelta
+
+from sqlalchemy import update
+
+from dev.demo.shop import DemoShop
+from dueleaf.ledger.models import Customer
+from dueleaf.reminders.jobs import get_month_start
+from dueleaf.reminders.service import IS_REMINDABLE_CUSTOMER, queue_reminders
+
+
+async def seed_reminders(shop: DemoShop) -> None:
+    """Queue this month's reminders, for customers who were last reminded in the previous one."""
+    async with shop.begin_write(shop.owner, age=timedelta(0)) as write:
+        month_start = get_month_start(write.now, shop.business.timezone)
+        await write.session.execute(
+            update(Customer)
+            .where(Customer.business_id == shop.business.id, IS_REMINDABLE_CUSTOMER)
+            .values(last_reminded_at=month_start - timedelta(days=27.5), revision=write.revision)
+        )
+        await queue_reminders(write.session, shop.business.id, month_start)

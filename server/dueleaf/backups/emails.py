@@ -1,0 +1,32 @@
+import anyio
+
+from dueleaf.backups import texts
+from dueleaf.backups.service import WORKBOOK_MEDIA_TYPE, create_workbook
+from dueleaf.businesses.models import Business
+from dueleaf.core.container import Container
+from dueleaf.core.i18n import format_date, isolate_text
+from dueleaf.core.protocols import Attachment, Email
+
+
+async def build_backup_email(container: Container, business: Business, recipient: str) -> Email:
+    """Return an email with the workbook or, if that is too large, one that says so."""
+    attachment = await _create_attachment(container, business)
+    subject = texts.BACKUP_SUBJECT if attachment else texts.TOO_LARGE_SUBJECT
+    text = texts.BACKUP_TEXT if attachment else texts.TOO_LARGE_TEXT
+    language = business.language
+    date = format_date(business.to_local_time(container.clock.now()).date(), language)
+    return Email(
+        recipient=recipient,
+        subject=subject.render(language, date=date),
+        text=text.render(language, business=isolate_text(business.name, language), date=date),
+        attachments=[attachment] if attachment else [],
+    )
+
+
+async def _create_attachment(container: Container, business: Business) -> Attachment | None:
+    async with create_workbook(container, business) as path:
+        file = anyio.Path(path)
+        if (await file.stat()).st_size > container.settings.max_attachment_bytes:
+            return None
+        content = await file.read_bytes()
+    return Attachment(filename=path.name, media_type=WORKBOOK_MEDIA_TYPE, content=content)

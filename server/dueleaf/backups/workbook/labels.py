@@ -1,0 +1,77 @@
+from dataclasses import dataclass
+
+from dueleaf.cheques.models import ChequeStatus
+from dueleaf.core.i18n import Language, LocalizedText
+from dueleaf.ledger.models import EntrySource, LimitMode, Tone
+from dueleaf.statements.texts import ENTRY_TYPES
+
+
+@dataclass(frozen=True, kw_only=True)
+class Column(LocalizedText):
+    # In characters. The default fits an amount of 12 integer digits.
+    width: int = 20
+
+
+SUMMARY = LocalizedText(en="Summary", ar="الملخص", he="סיכום")
+CUSTOMERS = LocalizedText(en="Customers", ar="الزبائن", he="לקוחות")
+ENTRIES = LocalizedText(en="Entries", ar="القيود", he="רישומים")
+CHEQUES = LocalizedText(en="Cheques", ar="الشيكات", he="צ׳קים")
+
+BUSINESS = LocalizedText(en="Business", ar="المنشأة", he="עסק")
+EXPORTED_AT = LocalizedText(en="Exported", ar="وقت التصدير", he="מועד הייצוא")
+TIMEZONE = LocalizedText(en="Time zone", ar="المنطقة الزمنية", he="אזור זמן")
+CURRENCY = LocalizedText(en="Currency", ar="العملة", he="מטבע")
+RECEIVABLE = LocalizedText(en="Owed to you", ar="المستحق لك", he="חייבים לך")
+CREDIT = LocalizedText(en="Customers’ credit", ar="أرصدة الزبائن الدائنة", he="יתרות זכות")
+PENDING_CHEQUES = LocalizedText(en="Pending cheques", ar="شيكات معلّقة", he="צ׳קים ממתינים")
+
+ITEM = Column(en="Item", ar="البند", he="פריט", width=26)
+VALUE = Column(en="Value", ar="القيمة", he="ערך", width=26)
+CUSTOMER_NUMBER = Column(en="Customer no.", ar="رقم الزبون", he="מספר לקוח", width=16)
+CUSTOMER = Column(en="Customer", ar="الزبون", he="לקוח", width=32)
+BALANCE = Column(en="Balance", ar="الرصيد", he="יתרה")
+PHONE = Column(en="Phone", ar="الهاتف", he="טלפון")
+LAST_PAYMENT = Column(en="Last payment", ar="آخر دفعة", he="תשלום אחרון", width=16)
+LIMIT = Column(en="Limit", ar="السقف", he="מסגרת")
+LIMIT_MODE = Column(en="Over the limit", ar="عند تجاوز السقف", he="בחריגה מהמסגרת")
+LANGUAGE = Column(en="Language", ar="اللغة", he="שפה", width=13)
+TONE = Column(en="Reminder tone", ar="أسلوب التذكير", he="סגנון התזכורת")
+AUTO_REMIND = Column(en="Monthly reminder", ar="تذكير شهري", he="תזכורת חודשית")
+LAST_REMINDER = Column(en="Last reminder", ar="آخر تذكير", he="תזכורת אחרונה")
+ARCHIVED = Column(en="Archived", ar="مؤرشف", he="בארכיון", width=13)
+DATE = Column(en="Date", ar="التاريخ", he="תאריך", width=13)
+TYPE = Column(en="Type", ar="النوع", he="סוג", width=16)
+AMOUNT = Column(en="Amount", ar="المبلغ", he="סכום")
+BALANCE_CHANGE = Column(en="Balance change", ar="الأثر على الرصيد", he="שינוי ביתרה")
+NOTE = Column(en="Note", ar="ملاحظة", he="הערה", width=40)
+CHEQUE_NUMBER = Column(en="Cheque number", ar="رقم الشيك", he="מספר צ׳ק")
+AUTHOR = Column(en="Recorded by", ar="سُجّل بواسطة", he="נרשם על ידי")
+RECORDED_AT = Column(en="Recorded at", ar="وقت التسجيل", he="מועד הרישום")
+SOURCE = Column(en="Source", ar="المصدر", he="מקור", width=13)
+UNDONE = Column(en="Undone", ar="ملغى", he="בוטל", width=13)
+UNDONE_BY = Column(en="Undone by", ar="أُلغي بواسطة", he="בוטל על ידי")
+UNDONE_AT = Column(en="Undone at", ar="وقت الإلغاء", he="מועד הביטול")
+DUE_DATE = Column(en="Due date", ar="تاريخ الاستحقاق", he="תאריך פירעון", width=16)
+BANK = Column(en="Bank", ar="البنك", he="בנק")
+STATUS = Column(en="Status", ar="الحالة", he="מצב", width=13)
+SETTLED_ON = Column(en="Status date", ar="تاريخ الحالة", he="תאריך המצב", width=16)
+RECEIVED_ON = Column(en="Received", ar="تاريخ الاستلام", he="תאריך קבלה", width=16)
+
+VALUE_LABELS: dict[object, LocalizedText] = {
+    True: LocalizedText(en="Yes", ar="نعم", he="כן"),
+    False: LocalizedText(en="No", ar="لا", he="לא"),
+    EntrySource.MANUAL: LocalizedText(en="Manual", ar="يدوي", he="ידני"),
+    EntrySource.ASSISTANT: LocalizedText(en="Assistant", ar="المساعد", he="עוזר"),
+    EntrySource.IMPORT: LocalizedText(en="Import", ar="استيراد", he="ייבוא"),
+    ChequeStatus.PENDING: LocalizedText(en="Pending", ar="معلّق", he="ממתין"),
+    ChequeStatus.CLEARED: LocalizedText(en="Cleared", ar="محصَّل", he="נפרע"),
+    ChequeStatus.BOUNCED: LocalizedText(en="Bounced", ar="راجع", he="חזר"),
+    LimitMode.WARN: LocalizedText(en="Warn", ar="تنبيه", he="אזהרה"),
+    LimitMode.BLOCK: LocalizedText(en="Block", ar="منع", he="חסימה"),
+    Tone.FRIENDLY: LocalizedText(en="Friendly", ar="ودّي", he="ידידותי"),
+    Tone.NEUTRAL: LocalizedText(en="Neutral", ar="عادي", he="ענייני"),
+    Tone.FORMAL: LocalizedText(en="Formal", ar="رسمي", he="רשמי"),
+    Language.EN: LocalizedText(en="English", ar="الإنجليزية", he="אנגלית"),
+    Language.AR: LocalizedText(en="Arabic", ar="العربية", he="ערבית"),
+    Language.HE: LocalizedText(en="Hebrew", ar="العبرية", he="עברית"),
+} | ENTRY_TYPES

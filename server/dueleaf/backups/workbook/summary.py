@@ -1,0 +1,44 @@
+from datetime import datetime
+from decimal import Decimal
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from dueleaf.backups.workbook import labels
+from dueleaf.backups.workbook.writer import CellValue
+from dueleaf.businesses.models import Business
+from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
+from dueleaf.core.i18n import LocalizedText
+from dueleaf.ledger.models import Customer, Entry
+
+
+def list_summary_rows(
+    session: Session, business: Business, now: datetime
+) -> list[tuple[str, CellValue]]:
+    customer_count, receivable, credit = session.execute(
+        select(
+            func.count(),
+            func.sum(Customer.balance).filter(Customer.balance > 0),
+            func.sum(-Customer.balance).filter(Customer.balance < 0),
+        ).where(Customer.business_id == business.id)
+    ).one()
+    cheque_count, pending_amount = session.execute(
+        select(func.count(), func.sum(Cheque.amount).filter(IS_OPEN_CHEQUE)).where(
+            Cheque.business_id == business.id
+        )
+    ).one()
+    entry_count = session.scalar(select(func.count()).where(Entry.business_id == business.id))
+
+    values: dict[LocalizedText, CellValue] = {
+        labels.BUSINESS: business.name,
+        labels.EXPORTED_AT: now,
+        labels.TIMEZONE: business.timezone,
+        labels.CURRENCY: business.currency,
+        labels.CUSTOMERS: customer_count,
+        labels.ENTRIES: entry_count,
+        labels.CHEQUES: cheque_count,
+        labels.RECEIVABLE: receivable or Decimal(0),
+        labels.CREDIT: credit or Decimal(0),
+        labels.PENDING_CHEQUES: pending_amount or Decimal(0),
+    }
+    return [(label.render(business.language), value) for label, value in values.items()]

@@ -1,0 +1,118 @@
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, SQLColumnExpression, Subquery, case, func, select
+from sqlalchemy.orm import aliased
+
+from dueleaf.backups.workbook import labels
+from dueleaf.cheques.models import Cheque
+from dueleaf.core.i18n import LocalizedText
+from dueleaf.core.models import build_join_condition
+from dueleaf.ledger.models import Customer, Entry, EntryType
+from dueleaf.team.models import Member
+
+
+@dataclass(frozen=True)
+class Table:
+    title: LocalizedText
+    columns: dict[labels.Column, SQLColumnExpression[Any]]
+    # Has the joins, the filter and the order, and selects nothing until `columns` are added.
+    query: Select[()]
+
+
+def build_tables(business_id: UUID) -> list[Table]:
+    # The number tells apart two customers with the same name, across the sheets.
+    number = func.row_number().over(order_by=(Customer.created_at, Customer.id))
+    customers = (
+        select(Customer, number.label("number"))
+        .where(Customer.business_id == business_id)
+        .subquery()
+    )
+    return [
+        _build_customer_table(customers),
+        _build_entry_table(business_id, customers),
+        _build_cheque_table(business_id, customers),
+    ]
+
+
+def _build_customer_table(customers: Subquery) -> Table:
+    customer = customers.c
+    return Table(
+        labels.CUSTOMERS,
+        {
+            labels.CUSTOMER_NUMBER: customer.number,
+            labels.CUSTOMER: customer.name,
+            labels.BALANCE: customer.balance,
+            labels.PHONE: customer.phone_e164,
+            labels.LAST_PAYMENT: customer.last_payment_on,
+            labels.LIMIT: customer.limit_amount,
+            labels.LIMIT_MODE: case((customer.limit_amount.is_not(None), customer.limit_mode)),
+            labels.LANGUAGE: customer.language,
+            labels.TONE: customer.tone,
+            labels.AUTO_REMIND: customer.auto_remind,
+            labels.LAST_REMINDER: customer.last_reminded_at,
+            labels.ARCHIVED: customer.archived,
+        },
+        select().order_by(customer.balance.desc(), customer.number),
+    )
+
+
+def _build_entry_table(business_id: UUID, customers: Subquery) -> Table:
+    undo_author = aliased(Member)
+    is_undone = Entry.undone_at.is_not(None)
+    return Table(
+        labels.ENTRIES,
+        {
+            labels.DATE: Entry.occurred_on,
+            labels.CUSTOMER_NUMBER: customers.c.number,
+            labels.CUSTOMER: customers.c.name,
+            labels.TYPE: Entry.type,
+            labels.AMOUNT: Entry.amount,
+            labels.BALANCE_CHANGE: case(
+                (is_undone, 0), (Entry.type == EntryType.PAYMENT, -Entry.amount), else_=Entry.amount
+            ),
+            labels.NOTE: Entry.note,
+            labels.CHEQUE_NUMBER: Cheque.number,
+            labels.AUTHOR: Member.display_name,
+            labels.RECORDED_AT: Entry.created_at,
+            labels.SOURCE: Entry.source,
+            labels.UNDONE: is_undone,
+            labels.UNDONE_BY: undo_author.display_name,
+            labels.UNDONE_AT: Entry.undone_at,
+        },
+        select()
+        .select_from(Entry)
+        .join(customers, customers.c.id == Entry.customer_id)
+        .join(Member, build_join_condition(Member, Entry.created_by))
+        .outerjoin(undo_author, build_join_condition(undo_author, Entry.undone_by))
+        .outerjoin(Cheque, build_join_condition(Cheque, Entry.cheque_id))
+        .where(Entry.business_id == business_id)
+        .order_by(Entry.occurred_on, Entry.sequence),
+    )
+
+
+def _build_cheque_table(business_id: UUID, customers: Subquery) -> Table:
+    return Table(
+        labels.CHEQUES,
+        {
+            labels.DUE_DATE: Cheque.due_date,
+            labels.CUSTOMER_NUMBER: customers.c.number,
+            labels.CUSTOMER: customers.c.name,
+            labels.AMOUNT: Cheque.amount,
+            labels.BANK: Cheque.bank,
+            labels.CHEQUE_NUMBER: Cheque.number,
+            # Blank once cancelled, so that a filter on Pending adds up to the summary's figure.
+            labels.STATUS: case((~Cheque.is_cancelled, Cheque.status)),
+            labels.SETTLED_ON: Cheque.settled_on,
+            labels.UNDONE: Cheque.is_cancelled,
+            labels.RECEIVED_ON: Cheque.occurred_on,
+            labels.AUTHOR: Member.display_name,
+        },
+        select()
+        .select_from(Cheque)
+        .join(customers, customers.c.id == Cheque.customer_id)
+        .join(Member, build_join_condition(Member, Cheque.created_by))
+        .where(Cheque.business_id == business_id)
+        .order_by(Cheque.due_date, Cheque.number),
+    )

@@ -1,0 +1,54 @@
+from datetime import date, datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, select
+
+from dueleaf.businesses.models import Business
+from dueleaf.core.container import Container
+from dueleaf.core.logs import logger
+from dueleaf.reminders.models import ReminderQueue
+from dueleaf.reminders.service import queue_reminders
+from dueleaf.writes.service import lock_business
+
+# A month starts here before it starts anywhere else.
+EARLIEST_TIMEZONE = "Pacific/Kiritimati"
+
+
+async def queue_monthly_reminders(container: Container) -> None:
+    now = container.clock.now()
+    for business_id in await _list_due_business_ids(container, now):
+        try:
+            # The lock serializes workers, and its new revision makes phones fetch the queue.
+            async with lock_business(container, business_id) as (session, business):
+                month_start = get_month_start(now, business.timezone)
+                await queue_reminders(session, business_id, month_start)
+        except Exception:
+            logger.exception("reminder_queue_failed", business_id=str(business_id))
+
+
+def get_month_start(now: datetime, timezone: str) -> datetime:
+    local_time = now.astimezone(ZoneInfo(timezone))
+    return datetime(local_time.year, local_time.month, 1, tzinfo=local_time.tzinfo)
+
+
+async def _list_due_business_ids(container: Container, now: datetime) -> list[UUID]:
+    """Return the businesses that existed on the first of their month and have no queue for it.
+
+    Time zones are applied in Python: one name that PostgreSQL lacks would fail the whole query.
+    """
+    queued_month = func.coalesce(ReminderQueue.month, date.min)
+    query = (
+        select(Business.id, Business.timezone, Business.created_at, queued_month)
+        .outerjoin(ReminderQueue)
+        .where(queued_month < get_month_start(now, EARLIEST_TIMEZONE).date())
+    )
+    async with container.database.begin() as session:
+        rows = await session.execute(query)
+
+    business_ids = []
+    for business_id, timezone, created_at, last_month in rows:
+        month = get_month_start(now, timezone).date()
+        if last_month < month and created_at.astimezone(ZoneInfo(timezone)).date() <= month:
+            business_ids.append(business_id)
+    return business_ids

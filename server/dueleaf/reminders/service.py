@@ -1,0 +1,62 @@
+"""The monthly queue. The server sends nothing: a member sends each reminder from a phone."""
+
+from collections.abc import Sequence
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import and_, delete, func, insert, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.activity.actions import ActivityAction
+from dueleaf.activity.service import log_activity
+from dueleaf.core.models import build_join_condition
+from dueleaf.ledger.activities import build_customer_activity
+from dueleaf.ledger.models import Customer
+from dueleaf.reminders.models import QueuedReminder, ReminderQueue
+from dueleaf.writes.service import Write
+
+IS_REMINDABLE_CUSTOMER = and_(
+    Customer.auto_remind, Customer.balance > 0, Customer.phone_e164.is_not(None), ~Customer.archived
+)
+
+
+async def queue_reminders(session: AsyncSession, business_id: UUID, month_start: datetime) -> None:
+    """Replace the queue, unless it is already that month's. The caller holds the business lock."""
+    queue = await session.get(ReminderQueue, business_id)
+    if queue is not None and queue.month >= month_start.date():
+        return
+    await session.merge(ReminderQueue(business_id=business_id, month=month_start.date()))
+
+    customers = select(Customer.business_id, Customer.id, Customer.last_payment_on).where(
+        Customer.business_id == business_id,
+        IS_REMINDABLE_CUSTOMER,
+        Customer.last_reminded_at.is_(None) | (Customer.last_reminded_at < month_start),
+    )
+    column_names = ["business_id", "customer_id", "last_payment_on"]
+    await session.execute(delete(QueuedReminder).where(QueuedReminder.business_id == business_id))
+    await session.execute(insert(QueuedReminder).from_select(column_names, customers))
+
+
+async def list_queued_customer_ids(session: AsyncSession, business_id: UUID) -> Sequence[UUID]:
+    """Filter on read, so that undoing a payment or an archiving brings the customer back."""
+    last_payment_on = func.coalesce(Customer.last_payment_on, date.min)
+    has_paid = last_payment_on > func.coalesce(QueuedReminder.last_payment_on, date.min)
+    customer_ids = await session.scalars(
+        select(QueuedReminder.customer_id)
+        .join(Customer, build_join_condition(Customer, QueuedReminder.customer_id))
+        .where(QueuedReminder.business_id == business_id, IS_REMINDABLE_CUSTOMER, ~has_paid)
+        .order_by(Customer.balance.desc(), Customer.id)
+    )
+    return customer_ids.all()
+
+
+async def record_reminder(write: Write, customer_id: UUID) -> None:
+    """The message has already been sent, so no state of the customer refuses this."""
+    customer = await write.get_record(Customer, customer_id)
+    customer.last_reminded_at = write.now
+    customer.revision = write.revision
+    await write.session.execute(
+        delete(QueuedReminder).filter_by(business_id=write.business.id, customer_id=customer_id)
+    )
+    activity = build_customer_activity(ActivityAction.REMINDER_SENT, customer.id, customer.name)
+    await log_activity(write, activity)

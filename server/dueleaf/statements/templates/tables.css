@@ -1,0 +1,175 @@
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+}
+
+tbody tr {
+  border-top: 1px solid var(--divider);
+  break-inside: avoid;
+}
+
+th,
+td {
+  padding: 0.5rem;
+  text-align: start;
+  vertical-align: baseline;
+}
+
+b,
+th,
+.amount {
+  font-weight: 600;
+}
+
+thead {
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+}
+
+.date,
+.amount,
+.balance {
+  width: 8rem;
+  white-space: nowrap;
+}
+
+/* Decimal points line up at the right in every language. */
+.amount,
+.balance {
+  text-align: right;
+}
+
+.details b {
+  margin-inline-end: 0.25rem;
+}
+
+.note {
+  white-space: pre-line;
+}
+
+.badge,
+.label {
+  display: none;
+}
+
+.debt {
+  --tint: var(--debt-tint);
+  color: var(--debt);
+}
+
+.payment {
+  --tint: var(--brand-tint);
+  color: var(--brand);
+}
+
+.cheque {
+  --tint: var(--cheque-tint);
+  color: var(--cheque);
+}
+
+.subtotal {
+  background: var(--input-fill);
+  print-color-adjust: exact;
+}
+
+.empty {
+  padding-block: 1.5rem;
+  color: var(--text-secondary);
+  text-align: center;
+}
+
+/* On a phone, a table row takes the shape of a history row of the app. */
+@media screen and (max-width: 40rem) {
+  table,
+  tbody,
+  .note {
+    display: block;
+  }
+
+  /* Screen readers still get the column names. */
+  thead {
+    position: absolute;
+    overflow: hidden;
+    width: 1px;
+    clip-path: inset(50%);
+  }
+
+  tbody tr {
+    position: relative;
+    display: grid;
+    grid-template: "details amount" "date balance" / minmax(5rem, 1fr) auto;
+    column-gap: 0.75rem;
+    padding-block: 0.625rem;
+    padding-inline-start: 3rem;
+    line-height: 1.375;
+  }
+
+  th,
+  td {
+    padding: 0;
+  }
+
+  .details {
+    grid-area: details;
+  }
+
+  .note {
+    font-size: 0.875rem;
+  }
+
+  .date,
+  .balance {
+    width: auto;
+    color: var(--text-secondary);
+    font-size: 0.8125rem;
+    white-space: normal;
+  }
+
+  .date {
+    grid-area: date;
+  }
+
+  .amount {
+    grid-area: amount;
+    width: auto;
+    text-align: end;
+  }
+
+  .balance {
+    grid-area: balance;
+    text-align: end;
+  }
+
+  .label {
+    display: inline;
+  }
+
+  .badge {
+    position: absolute;
+    inset-block-start: 0.75rem;
+    inset-inline-start: 0;
+    display: grid;
+    place-items: center;
+    width: 2.25rem;
+    height: 2.25rem;
+    border-radius: 50%;
+    background: var(--tint);
+  }
+
+  .subtotal {
+    padding-inline: 0.75rem;
+    border-radius: 0.75rem;
+    font-size: 0.875rem;
+  }
+
+  .subtotal,
+  .subtotal + tr {
+    border-top: 0;
+  }
+
+  td.empty {
+    grid-column: 1 / -1;
+    margin-inline-start: -3rem;
+  }
+}

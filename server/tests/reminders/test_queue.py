@@ -1,0 +1,191 @@
+import asyncio
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from dueleaf.reminders.jobs import queue_monthly_reminders
+from tests.support.http import build_payload, get_json, list_items
+from tests.support.ledger import (
+    create_customer,
+    create_debt,
+    create_payment,
+    get_revision,
+    patch_customer,
+    post_undo,
+)
+
+# Midnight in Asia/Jerusalem.
+APRIL_START = datetime(2027, 3, 31, 21, tzinfo=UTC)
+MAY_START = datetime(2027, 4, 30, 21, tzinfo=UTC)
+
+
+@pytest.fixture
+def run_job(override_container, clock):
+    """Return a function that runs the job at a given time. The setup period does not end."""
+    container = override_container(receipt_verifier=None)
+
+    async def run_job_at(now):
+        clock.freeze(now)
+        await queue_monthly_reminders(container)
+
+    return run_job_at
+
+
+@pytest.fixture
+async def customer_id(owner):
+    return await create_debtor(owner)
+
+
+async def create_debtor(client, amount="100.00"):
+    customer_id = await create_customer(client, phoneE164="+972523456789", autoRemind=True)
+    await create_debt(client, customer_id, amount)
+    return customer_id
+
+
+async def list_queue(client):
+    return [item["customerId"] for item in (await get_json(client, "/reminders"))["items"]]
+
+
+async def post_reminder(client, customer_id, payload=None):
+    return await client.post(f"/customers/{customer_id}/reminders", json=payload or build_payload())
+
+
+async def test_customers_are_queued_on_the_first_by_balance(owner, customer_id, run_job):
+    larger_debtor_id = await create_debtor(owner, "500.00")
+
+    await run_job(APRIL_START)
+
+    assert await list_queue(owner) == [larger_debtor_id, customer_id]
+
+
+@pytest.mark.usefixtures("customer_id")
+async def test_nobody_is_queued_before_midnight_in_business_time(owner, run_job):
+    await run_job(APRIL_START - timedelta(minutes=1))
+
+    assert await list_queue(owner) == []
+
+
+async def test_run_after_downtime_queues_the_month(owner, customer_id, run_job):
+    await run_job(APRIL_START + timedelta(days=4))
+
+    assert await list_queue(owner) == [customer_id]
+
+
+async def test_month_is_queued_once(owner, customer_id, run_job):
+    await run_job(APRIL_START)
+    await create_debtor(owner)
+
+    await run_job(APRIL_START + timedelta(hours=1))
+
+    assert await list_queue(owner) == [customer_id]
+
+
+async def test_two_workers_queue_a_customer_once(owner, customer_id, run_job):
+    await asyncio.gather(run_job(APRIL_START), run_job(APRIL_START))
+
+    assert await list_queue(owner) == [customer_id]
+
+
+async def test_only_the_first_run_of_a_month_advances_the_revision(owner, run_job):
+    revision = await get_revision(owner)
+
+    await run_job(APRIL_START)
+    await run_job(APRIL_START)
+
+    assert await get_revision(owner) == revision + 1
+
+
+@pytest.mark.parametrize("fields", [{"autoRemind": False}, {"phoneE164": None}, {"archived": True}])
+async def test_ineligible_customer_is_not_queued(owner, customer_id, run_job, fields):
+    await patch_customer(owner, customer_id, **fields)
+
+    await run_job(APRIL_START)
+
+    assert await list_queue(owner) == []
+
+
+async def test_customer_who_owes_nothing_is_not_queued(owner, customer_id, run_job):
+    await create_payment(owner, customer_id, "100.00")
+
+    await run_job(APRIL_START)
+
+    assert await list_queue(owner) == []
+
+
+async def test_customer_reminded_in_the_same_month_is_skipped(owner, customer_id, clock, run_job):
+    clock.freeze(APRIL_START)
+    await post_reminder(owner, customer_id)
+
+    await run_job(APRIL_START + timedelta(days=1))
+
+    assert await list_queue(owner) == []
+
+
+async def test_reminded_customer_leaves_the_list(recorder, customer_id, run_job):
+    await run_job(APRIL_START)
+
+    await post_reminder(recorder, customer_id)
+
+    assert await list_queue(recorder) == []
+
+
+async def test_reminded_customer_is_queued_the_next_month(owner, customer_id, run_job):
+    await run_job(APRIL_START)
+    await post_reminder(owner, customer_id)
+
+    await run_job(MAY_START)
+
+    assert await list_queue(owner) == [customer_id]
+
+
+@pytest.mark.parametrize("amount", ["100.00", "40.00"])
+async def test_customer_who_pays_leaves_the_list(owner, customer_id, run_job, amount):
+    await run_job(APRIL_START)
+
+    await create_payment(owner, customer_id, amount, occurredOn="2027-04-01")
+
+    assert await list_queue(owner) == []
+
+
+async def test_undoing_the_payment_brings_the_customer_back(owner, customer_id, run_job):
+    await run_job(APRIL_START)
+
+    await post_undo(owner, await create_payment(owner, customer_id, occurredOn="2027-04-01"))
+
+    assert await list_queue(owner) == [customer_id]
+
+
+async def test_archived_customer_leaves_the_list(owner, customer_id, run_job):
+    await run_job(APRIL_START)
+
+    await patch_customer(owner, customer_id, archived=True)
+
+    assert await list_queue(owner) == []
+
+
+@pytest.mark.usefixtures("customer_id")
+async def test_list_has_no_customer_of_another_business(other_owner, run_job):
+    await run_job(APRIL_START)
+
+    assert await list_queue(other_owner) == []
+
+
+async def test_reminder_time_reaches_other_phones(owner, customer_id):
+    revision = await get_revision(owner)
+
+    await post_reminder(owner, customer_id)
+
+    [customer] = (await get_json(owner, "/ledger", since=revision))["customers"]
+    assert datetime.fromisoformat(customer["lastRemindedAt"]) == datetime(
+        2027, 3, 15, 8, tzinfo=UTC
+    )
+
+
+async def test_replayed_reminder_is_logged_once(owner, customer_id):
+    payload = build_payload()
+    await post_reminder(owner, customer_id, payload)
+
+    await post_reminder(owner, customer_id, payload)
+
+    actions = [item["action"] for item in await list_items(owner, "/activity")]
+    assert actions.count("reminder_sent") == 1
