@@ -6,14 +6,8 @@ import type { RecordStorage } from '@/shared/storage';
 import type { LedgerView, OutboxWrite, Refusal, Snapshot, Write } from './model';
 import { applyPendingWrites } from './model/applyPendingWrites';
 import { mergeChanges, type LedgerChanges } from './model/snapshot';
-import {
-  enqueueWrites,
-  findObsoleteWrites,
-  findRejectedWithDependents,
-  rejectWrite,
-  retryWrites,
-} from './model/transitions';
-import { isQueued } from './model/writes';
+import { enqueueWrites, findObsoleteWrites, rejectWrite, retryWrites } from './model/transitions';
+import { isQueued, isRejected } from './model/writes';
 import { createOutboxStorage } from './storage/outboxStorage';
 import { createSnapshotStorage } from './storage/snapshotStorage';
 
@@ -31,7 +25,9 @@ export interface LedgerState {
 export interface LedgerStore {
   state: StoreApi<LedgerState>;
   enqueue(writes: Write[]): Promise<void>;
+  /** Requeues these rejected writes and their dependents. */
   retry(clientIds: string[]): Promise<void>;
+  /** Removes only these, so that a dependent which the user has not seen listed survives. */
   dismiss(clientIds: string[]): Promise<void>;
   discardUnreadableWrites(): Promise<void>;
   getNextWrite(): Promise<OutboxWrite | undefined>;
@@ -135,7 +131,11 @@ export async function openLedgerStore({
     enqueue: (writes) => runOperation((current) => enqueue(current, writes)),
     retry: (clientIds) => runOperation(({ outbox }) => saveWrites(retryWrites(outbox, clientIds))),
     dismiss: (clientIds) =>
-      runOperation(({ outbox }) => removeWrites(findRejectedWithDependents(outbox, clientIds))),
+      runOperation(({ outbox }) =>
+        removeWrites(
+          outbox.filter((write) => isRejected(write) && clientIds.includes(write.clientId)),
+        ),
+      ),
     discardUnreadableWrites: () =>
       runOperation(async ({ unreadableKeys }) => {
         await storage.remove(unreadableKeys);

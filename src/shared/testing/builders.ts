@@ -55,6 +55,8 @@ export function buildProfile({
 }: { role?: Member['role']; business?: Partial<Business> } = {}): Profile {
   return {
     userId: 'user-1',
+    userName: null,
+    contact: 'rami@dueleaf.example',
     member: { id: 'member-1', role, displayName: 'Rami' },
     business: {
       id: 'business-1',

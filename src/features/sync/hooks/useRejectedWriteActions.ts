@@ -60,8 +60,10 @@ export function useRejectedWriteActions(): RejectedWriteActions {
     retryGroups: (groups) =>
       guardWrite(() => outbox.retry(groups.map(({ write }) => write.clientId)).catch(showError)),
     correctGroup: (group) => guardWrite(() => openForm(group)),
-    dismissGroup: ({ write, dependents }) =>
-      confirmDismissal(1 + dependents.length, () => outbox.dismiss([write.clientId])),
+    dismissGroup({ write, dependents }) {
+      const clientIds = [write, ...dependents].map(({ clientId }) => clientId);
+      return confirmDismissal(clientIds.length, () => outbox.dismiss(clientIds));
+    },
     dismissUnreadableWrites: (count) => confirmDismissal(count, outbox.discardUnreadableWrites),
     skipBlockingWrite: () => outbox.skipBlockingWrite().catch(showError),
   };

@@ -160,12 +160,26 @@ describe('the writes that depend on a refused customer', () => {
     expect(server.ledger.getBalance(customer.clientId)).toBe(100_00);
   });
 
-  test('are dismissed with it', async () => {
-    const { device, customer } = await recordRefusedCustomer();
+  test('survive a dismissal that does not name them', async () => {
+    const { device, customer, debt } = await recordRefusedCustomer();
 
     await device.ledger.dismiss([customer.clientId]);
     await device.restart();
 
-    expect(device.listWriteIds('rejected')).toEqual([]);
+    expect(device.listWriteIds('rejected')).toEqual([debt.clientId]);
   });
+});
+
+test('a customer who was saved although the write was set aside accepts new entries', async () => {
+  const { server, device } = await startDevice();
+  const customer = buildCustomerWrite();
+  device.fault = NETWORK_FAULTS.serverErrorAfterCommit;
+  await device.record(customer);
+  for (let attempt = 1; attempt < 5; attempt += 1) await device.sync();
+  device.fault = NETWORK_FAULTS.none;
+  await device.ledger.skipBlockingWrite();
+
+  await device.record(buildEntryWrite(customer.clientId));
+
+  expect(server.ledger.getBalance(customer.clientId)).toBe(100_00);
 });

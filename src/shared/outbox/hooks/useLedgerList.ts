@@ -31,7 +31,6 @@ export interface LedgerList<Item> {
 export function useLedgerList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-  { enabled = true }: { enabled?: boolean } = {},
 ): LedgerList<Item> {
   const { state } = useLedgerContext();
   const outbox = useLedgerState((current) => current.outbox);
@@ -42,7 +41,6 @@ export function useLedgerList<Item>(
       const minRevision = state.getState().snapshot?.revision ?? 0;
       return { ...(await fetchPage(pageParam ?? undefined)), minRevision };
     },
-    enabled,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });

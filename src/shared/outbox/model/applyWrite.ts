@@ -54,6 +54,7 @@ function addEntry(ledger: WorkingLedger, entry: Entry): void {
 
 function addCheque(ledger: WorkingLedger, write: WriteOfKind<'createCheque'>): void {
   const { clientId: id, customerId, amount, occurredOn } = write;
+  if (!ledger.customers.has(customerId)) return;
   ledger.cheques.set(id, buildCheque(write));
   addEntry(ledger, { id, customerId, type: 'payment', amount, occurredOn });
   if (write.alreadyDeducted) addEntry(ledger, { id, customerId, type: 'debt', amount, occurredOn });

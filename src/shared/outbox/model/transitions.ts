@@ -15,7 +15,7 @@ function markRejected(write: OutboxWrite, { status, code }: Refusal): OutboxWrit
 }
 
 /** Returns the rejected writes with these ids, and those that depend on them, in outbox order. */
-export function findRejectedWithDependents(outbox: Outbox, clientIds: string[]): OutboxWrite[] {
+function findRejectedWithDependents(outbox: Outbox, clientIds: string[]): OutboxWrite[] {
   const rejectedWrites = outbox.filter(isRejected);
   const targets = rejectedWrites.filter((write) => clientIds.includes(write.clientId));
   return rejectedWrites.filter(
@@ -27,13 +27,13 @@ export function findRejectedWithDependents(outbox: Outbox, clientIds: string[]):
 function appendToQueue(outbox: Outbox, writes: OutboxWrite[]): OutboxWrite[] {
   const firstSequence = (outbox.at(-1)?.sequence ?? 0) + 1;
   const clientIds = new Set(writes.map((write) => write.clientId));
-  const rejectedWrites = outbox
+  const unappliedWrites = outbox
     .filter(isRejected)
-    .filter(({ clientId }) => !clientIds.has(clientId));
+    .filter((write) => !write.mayBeApplied && !clientIds.has(write.clientId));
 
   return writes.map((write, index) => {
     const sequence = firstSequence + index;
-    const dependency = rejectedWrites.find((rejectedWrite) => dependsOn(write, rejectedWrite));
+    const dependency = unappliedWrites.find((other) => dependsOn(write, other));
     return dependency
       ? markRejected({ ...write, sequence }, dependency.refusal)
       : { ...write, sequence, status: 'queued' };
@@ -92,6 +92,9 @@ export function retryWrites(outbox: Outbox, clientIds: string[]): OutboxWrite[] 
 
 /** Takes `write` out of the queue, together with the queued writes that depend on it. */
 export function rejectWrite(outbox: Outbox, write: OutboxWrite, refusal: Refusal): OutboxWrite[] {
+  // The record exists, from an earlier request with this id, so its dependents can be sent.
+  if (refusal.code === 'client_id_reused') return [markRejected(write, refusal)];
+
   const dependents = outbox.filter((other) => isQueued(other) && dependsOn(other, write));
   // Another member may have undone the entry by the time this undo is retried.
   const mayBeApplied = write.mayBeApplied || write.kind === 'undoEntry';

@@ -1,0 +1,145 @@
+import fc from 'fast-check';
+
+import { ReferenceServer } from '@/shared/testing/simulation/referenceServer';
+import { INTENTS, RESOLUTIONS, SimulatedMember } from '@/shared/testing/simulation/simulatedMember';
+import { NETWORK_FAULTS } from '@/shared/testing/simulation/testDevice';
+
+const SEED = Number(process.env.SYNC_MODEL_SEED ?? 1);
+const RUN_COUNT = Number(process.env.SYNC_MODEL_RUN_COUNT ?? 100);
+
+const index = fc.nat(20);
+const stepCount = fc.integer({ min: 1, max: 16 });
+const fault = fc.constantFrom('fullStorage', ...Object.keys(NETWORK_FAULTS));
+
+/** Each command has a weight, arbitraries for its arguments, and its effect. */
+const COMMANDS = {
+  record: [
+    12,
+    [fc.constantFrom(...INTENTS), index, fc.integer({ min: 1, max: 900_00 })],
+    (member, _, ...args) => member.record(...args),
+  ],
+  resolve: [
+    4,
+    [fc.constantFrom(...RESOLUTIONS), index],
+    (member, _, ...args) => member.resolve(...args),
+  ],
+  advance: [14, [stepCount], ({ device }, _, count) => device.advance(count)],
+  advanceWithFault: [8, [stepCount, fault], ({ device }, _, ...args) => device.advance(...args)],
+  advanceUntilIdle: [3, [], ({ device }) => device.advance()],
+  poll: [4, [], ({ device }) => void device.ledger?.syncNow()],
+  crash: [2, [], ({ device }) => device.crash()],
+  signIn: [6, [], (member) => member.signInIfSignedOut()],
+  signOut: [0.25, [], ({ device }) => void device.session.signOut()],
+  revokeSessions: [0.25, [], (_, server) => server.userIdsByToken.clear()],
+  expireSubscription: [0.5, [], (_, server) => (server.isExpired = true)],
+  renewSubscription: [2, [], (_, server) => (server.isExpired = false)],
+  failFiveTimes: [
+    1,
+    [fc.constantFrom('serverError', 'serverErrorAfterCommit')],
+    async (member, _, serverFault) => {
+      for (let attempt = 0; attempt < 5; attempt += 1) {
+        void member.device.ledger?.syncNow();
+        await member.device.advance(Infinity, serverFault);
+      }
+      member.resolve('skip');
+    },
+  ],
+};
+
+const command = fc.oneof(
+  ...Object.entries(COMMANDS).map(([name, [weight, args]]) => ({
+    weight: weight * 4,
+    arbitrary: fc.tuple(fc.constant(name), fc.nat(1), ...args),
+  })),
+);
+
+function summarizeView({ customers, pendingCheques }) {
+  return {
+    customers: customers
+      .map(({ id, balance, bouncedChequeCount }) => `${id} ${balance} ${bouncedChequeCount}`)
+      .sort(),
+    pendingChequeIds: pendingCheques.map(({ id }) => id).sort(),
+  };
+}
+
+function summarizeLedger(ledger) {
+  return summarizeView({
+    customers: [...ledger.customers.keys()].map((id) => ({
+      id,
+      balance: ledger.getBalance(id),
+      bouncedChequeCount: ledger.countBounces(id),
+    })),
+    pendingCheques: [...ledger.cheques.values()].filter(
+      (cheque) => cheque.status === 'pending' && !cheque.isCancelled,
+    ),
+  });
+}
+
+function listClientIds(writes) {
+  return writes.map(({ clientId }) => clientId);
+}
+
+/** No state that a screen could have shown omits a confirmed write or counts one twice. */
+function checkObservations(server, member) {
+  for (const { state, confirmedIds } of member.observations.filter(({ state }) => state.snapshot)) {
+    const knownIds = listClientIds([
+      ...server.log.slice(0, state.snapshot.revision),
+      ...state.outbox,
+    ]);
+    expect(confirmedIds.filter((id) => !knownIds.includes(id))).toEqual([]);
+    expect(summarizeView(state.view)).toEqual(summarizeLedger(member.getExpectedLedger(state)));
+  }
+}
+
+function checkOutcome(server, member) {
+  const { outbox, view } = member.device.ledger.state.getState();
+  const appliedIds = listClientIds(server.log);
+  const rejectedWrites = outbox.filter(({ status }) => status === 'rejected');
+  const settledIds = [...appliedIds, ...listClientIds(rejectedWrites)];
+  const unsavedIds = [
+    ...member.failedIds,
+    ...listClientIds(rejectedWrites.filter((write) => !write.mayBeApplied)),
+  ];
+
+  expect([...member.confirmedIds].filter((id) => !settledIds.includes(id))).toEqual([]);
+  expect(unsavedIds.filter((id) => appliedIds.includes(id))).toEqual([]);
+  expect(rejectedWrites.filter(({ refusal }) => [401, 408, 429].includes(refusal.status))).toEqual(
+    [],
+  );
+  expect(summarizeView(view)).toEqual(summarizeLedger(server.ledger));
+}
+
+async function syncWithoutFaults(members) {
+  for (const member of [...members, ...members]) {
+    await member.device.advance();
+    member.signInIfSignedOut();
+    void member.device.ledger?.syncNow();
+    await member.device.advance();
+  }
+}
+
+async function runCommands(commands) {
+  const server = new ReferenceServer();
+  const members = ['owner', 'recorder'].map((userId) => new SimulatedMember(server, userId));
+  await syncWithoutFaults(members);
+
+  for (const [name, memberIndex, ...args] of commands) {
+    const [, , runCommand] = COMMANDS[name];
+    await runCommand(members[memberIndex], server, ...args);
+    await members[memberIndex].device.advance(0);
+  }
+  // The first round may only discover that a session was revoked.
+  await syncWithoutFaults(members);
+  await syncWithoutFaults(members);
+
+  for (const member of members) {
+    checkObservations(server, member);
+    checkOutcome(server, member);
+  }
+}
+
+test('under any faults on two devices, each write is applied once or listed as refused', async () => {
+  const commands = fc.array(command, { maxLength: 250, size: 'max' });
+
+  await fc.assert(fc.asyncProperty(commands, runCommands), { seed: SEED, numRuns: RUN_COUNT });
+});

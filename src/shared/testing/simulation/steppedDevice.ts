@@ -1,0 +1,91 @@
+import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
+
+import type { Ledger } from '@/shared/outbox';
+import type { LedgerState } from '@/shared/outbox/ledgerStore';
+import type { Session } from '@/shared/session/session';
+import type { KeyValueStore } from '@/shared/storage';
+
+import { createTestServices } from '../createTestServices';
+import { createTestSession } from '../createTestSession';
+import { createFakeServer } from '../fakeServer';
+import { createMemoryStore } from '../memoryStore';
+import type { ReferenceServer } from './referenceServer';
+import { NETWORK_FAULTS } from './testDevice';
+
+export type Fault = keyof typeof NETWORK_FAULTS | 'fullStorage';
+
+/**
+ * A phone on which each storage write, request and response is a step that waits for `advance`.
+ * A test can therefore act, or kill the process, between any two of them.
+ */
+export class SteppedDevice {
+  session: Session;
+  private store = createMemoryStore();
+  private services = createTestServices();
+  private waitingSteps: ((fault: Fault) => void)[] = [];
+
+  constructor(
+    private server: ReferenceServer,
+    private onLedgerState: (state: LedgerState) => void,
+  ) {
+    this.session = this.launch();
+  }
+
+  get ledger(): Ledger | null {
+    return this.session.state.getState().ledger;
+  }
+
+  /** Runs up to `stepCount` steps. `fault` affects those that it applies to. */
+  async advance(stepCount = Infinity, fault: Fault = 'none'): Promise<void> {
+    await waitForMicrotasks();
+    for (let index = 0; index < stepCount && this.waitingSteps.length > 0; index += 1) {
+      this.waitingSteps.shift()?.(fault);
+      await waitForMicrotasks();
+    }
+  }
+
+  /** Starts the app again. The waiting steps of the killed process never resume. */
+  crash(): void {
+    this.waitingSteps = [];
+    this.session = this.launch();
+  }
+
+  private launch(): Session {
+    const { store, waitingSteps } = this;
+    const waitForStep = () => new Promise<Fault>((resolve) => waitingSteps.push(resolve));
+
+    const steppedStore: KeyValueStore = {
+      ...store,
+      async multiSet(pairs) {
+        if ((await waitForStep()) === 'fullStorage') throw new Error('disk is full');
+        await store.multiSet(pairs);
+        await waitForStep();
+      },
+      async multiRemove(keys) {
+        await waitForStep();
+        await store.multiRemove(keys);
+      },
+    };
+
+    const { fetch } = createFakeServer({
+      '*': async (request) => {
+        const fault = await waitForStep();
+        try {
+          const applyFault = NETWORK_FAULTS[fault === 'fullStorage' ? 'none' : fault];
+          return applyFault(() => this.server.handleRequest(request));
+        } finally {
+          await waitForStep();
+        }
+      },
+    });
+
+    const session = createTestSession({ ...this.services, fetch }, steppedStore);
+    session.state.subscribe(({ ledger }, previous) => {
+      if (!ledger || ledger === previous.ledger) return;
+      this.onLedgerState(ledger.state.getState());
+      ledger.state.subscribe(this.onLedgerState);
+    });
+    void session.restore();
+    return session;
+  }
+}
