@@ -3,9 +3,9 @@ import { Pressable, View, type AccessibilityProps } from 'react-native';
 
 import { createStyles, type ColorName } from '@/shared/theme';
 
+import { useRowLayout } from './useRowLayout';
 import { Icon } from '../display/Icon';
 import { Text } from '../text/Text';
-import { useRowLayout } from './useRowLayout';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
