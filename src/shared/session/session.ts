@@ -143,7 +143,8 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
     const api = createSessionClient(token);
     const profile = await fetchProfile(api);
     await runExclusive(async () => {
-      await closeLedger();
+      const previousProfile = state.getState().profile;
+      if (previousProfile) await endSession(previousProfile, false);
       // A restored database reuses revisions, so every session starts from the whole ledger.
       const keyPrefix = getKeyPrefix(profile);
       if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
