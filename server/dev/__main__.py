@@ -5,7 +5,6 @@ import sys
 from contextlib import suppress
 
 import psycopg
-import structlog
 import uvicorn
 from sqlalchemy import make_url
 
@@ -13,22 +12,8 @@ from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL
 from dev.app import create_dev_app
 from dev.database import prepare_database
 from dev.demo.seed import seed_demo_shop
+from dev.logs import configure_console_logging
 from dev.settings import DevSettings
-
-
-def configure_console_logging() -> None:
-    """Log readable lines. Unlike production's, they include exception messages."""
-    structlog.configure(
-        processors=[
-            structlog.processors.add_log_level,
-            structlog.dev.ConsoleRenderer(
-                colors=sys.stdout.isatty(),
-                pad_event_to=0,
-                sort_keys=False,
-                exception_formatter=structlog.dev.plain_traceback,
-            ),
-        ]
-    )
 
 
 def main() -> None:

@@ -7,6 +7,7 @@ from dev.container import create_dev_container
 from dev.database import create_temporary_database
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
+from dev.logs import configure_console_logging
 from dev.settings import DevSettings
 from dueleaf.app import create_app
 from dueleaf.core.database import Database
@@ -16,6 +17,10 @@ from tests.support.ledger import create_customer
 
 # 10:00 on 15 March 2027 in the test business's time zone.
 START_TIME = datetime(2027, 3, 15, 8, 0, tzinfo=UTC)
+
+
+def pytest_configure():
+    configure_console_logging()
 
 
 @pytest.fixture(scope="session")

@@ -6,7 +6,9 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import update
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.businesses.models import Business
@@ -44,6 +46,9 @@ class Write:
 
     async def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
         return await get_record(self.session, model, self.business.id, record_id)
+
+
+Operation = Callable[[Write], Awaitable[object]]
 
 
 @asynccontextmanager
@@ -92,7 +97,7 @@ class Writer:
     async def apply_once(
         self,
         client_id: UUID,
-        operation: Callable[[Write], Awaitable[object]],
+        operation: Operation,
         *,
         record_id: UUID | None = None,
         owner_only: bool = False,
@@ -113,7 +118,7 @@ class Writer:
             _require_subscription(self.container, write.business)
             if owner_only:
                 write.member.require_owner()
-            await operation(write)
+            await _run_operation(operation, write)
             result = WriteResult(id=record_id or client_id, revision=write.revision)
             write.session.add(
                 AppliedWrite(
@@ -142,6 +147,17 @@ async def _begin_member_write(
         if current_member.status is not MemberStatus.ACTIVE:
             raise MembershipRequiredError(f"member_id={member.id} is not active")
         yield Write(session, business, current_member, container.clock.now(), client_id)
+
+
+async def _run_operation(operation: Operation, write: Write) -> None:
+    try:
+        await operation(write)
+    except IntegrityError as error:
+        # An id that the server derived is taken, although no applied write has it as `client_id`.
+        cause = error.orig
+        if isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).startswith("pk_"):
+            raise ClientIdReusedError(f"client_id={write.client_id} is a record's id") from error
+        raise
 
 
 def _require_subscription(container: Container, business: Business) -> None:

@@ -1,0 +1,54 @@
+"""Several records in one write, as an import creates them."""
+
+from uuid import uuid4
+
+import pytest
+
+from dueleaf.core.errors import LimitReachedError
+from dueleaf.ledger.customers import create_customers
+from dueleaf.ledger.entries import create_entries
+from dueleaf.ledger.models import EntrySource
+from dueleaf.ledger.schemas import CustomerCreate, EntryCreate
+from dueleaf.writes.service import begin_write
+from tests.support.http import list_items
+from tests.support.ledger import build_entry_payload, create_customer, get_balance, list_history
+
+
+def build_debt(customer_id, amount):
+    return EntryCreate.model_validate(build_entry_payload(customer_id, amount))
+
+
+async def test_one_write_creates_customers_and_their_entries(container, owner):
+    customers = [CustomerCreate(client_id=uuid4(), name=name) for name in ["Sam", "Lina"]]
+    sam_id, lina_id = (customer.client_id for customer in customers)
+    debts = [build_debt(sam_id, "1"), build_debt(lina_id, "20"), build_debt(sam_id, "300")]
+
+    async with begin_write(container, owner.member) as write:
+        await create_customers(write, customers)
+        await create_entries(write, debts, EntrySource.IMPORT)
+
+    history = await list_history(owner, sam_id)
+    assert [(entry["balanceAfter"], entry["source"]) for entry in history] == [
+        ("301.00", "import"),
+        ("1.00", "import"),
+    ]
+
+
+async def test_batch_over_a_limit_names_the_entry_and_records_nothing(container, owner):
+    customer_id = await create_customer(owner, limitAmount="100", limitMode="block")
+    debts = [build_debt(customer_id, "60") for _ in range(3)]
+
+    with pytest.raises(LimitReachedError) as error_info:
+        async with begin_write(container, owner.member) as write:
+            await create_entries(write, debts, EntrySource.IMPORT)
+
+    assert error_info.value.record_id == debts[1].client_id
+    assert await get_balance(owner, customer_id) == "0.00"
+
+
+async def test_empty_batches_record_nothing(container, owner):
+    async with begin_write(container, owner.member) as write:
+        await create_customers(write, [])
+        await create_entries(write, [], EntrySource.IMPORT)
+
+    assert await list_items(owner, "/activity") == []

@@ -1,0 +1,69 @@
+import pytest
+
+from dueleaf.cheques.models import Cheque
+from dueleaf.ledger.models import Customer
+from dueleaf.ledger.schemas import Ledger
+from tests.support.database import list_rows
+from tests.support.http import get_json, read_error, read_json
+from tests.support.ledger import (
+    create_cheque,
+    create_customer,
+    create_debt,
+    get_revision,
+    post_bounce,
+    post_cheque,
+    post_clear,
+    post_undo,
+)
+
+
+async def test_empty_business_has_an_empty_ledger(owner):
+    assert await get_json(owner, "/ledger") == {"revision": 0, "customers": [], "cheques": []}
+
+
+async def test_json_built_in_sql_equals_the_rows_serialized_by_pydantic(owner, database):
+    customer_id = await create_customer(owner, limitAmount="5", phoneE164="+972523456789")
+    await create_cheque(owner, customer_id)
+
+    response = await owner.get("/ledger")
+
+    assert Ledger.model_validate_json(response.content, by_name=False) == Ledger(
+        revision=2,
+        customers=await list_rows(database, Customer),
+        cheques=await list_rows(database, Cheque),
+    )
+
+
+async def test_delta_has_only_the_changed_customers(owner, customer_id):
+    await create_customer(owner, "Lina")
+    revision = await get_revision(owner)
+    await create_debt(owner, customer_id)
+
+    delta = await get_json(owner, "/ledger", since=revision)
+
+    assert [customer["id"] for customer in delta["customers"]] == [customer_id]
+
+
+async def test_delta_since_the_revision_of_the_last_write_is_empty(owner, customer_id):
+    revision = read_json(await post_cheque(owner, customer_id))["revision"]
+
+    delta = await get_json(owner, "/ledger", since=revision)
+
+    assert delta == {"revision": revision, "customers": [], "cheques": []}
+
+
+@pytest.mark.parametrize("post_change", [post_clear, post_bounce, post_undo])
+async def test_cheque_that_leaves_the_ledger_is_in_the_delta(owner, customer_id, post_change):
+    cheque_id = await create_cheque(owner, customer_id)
+    revision = await get_revision(owner)
+
+    await post_change(owner, cheque_id)
+
+    delta = await get_json(owner, "/ledger", since=revision)
+    assert [cheque["id"] for cheque in delta["cheques"]] == [cheque_id]
+    assert (await get_json(owner, "/ledger"))["cheques"] == []
+
+
+@pytest.mark.parametrize("since", ["-1", "x", str(2**63)])
+async def test_invalid_revision_is_refused(owner, since):
+    assert read_error(await owner.get(f"/ledger?since={since}")) == (422, "validation_failed")

@@ -1,0 +1,41 @@
+import asyncio
+from collections import Counter
+from contextlib import nullcontext
+
+from sqlalchemy import text
+
+
+class NullKeyedLock:
+    """Lets every request reach PostgreSQL at once, as if each came from another API process."""
+
+    def acquire(self, _key, _timeout_ms):
+        return nullcontext()
+
+
+def count_statuses(responses):
+    return Counter(response.status_code for response in responses)
+
+
+async def wait_until_blocked(database):
+    """Wait until a connection to this database waits for a lock."""
+    query = text("""
+        SELECT count(*) FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'
+    """)
+    async with asyncio.timeout(20):
+        while True:
+            async with database.begin() as session:
+                if await session.scalar(query):
+                    return
+            await asyncio.sleep(0.01)
+
+
+async def drop_connections(database):
+    """End every other connection to this database, and none to any other database."""
+    query = text("""
+        SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND backend_type = 'client backend'
+            AND pid <> pg_backend_pid()
+    """)
+    async with database.begin() as session:
+        await session.execute(query)
