@@ -1,4 +1,9 @@
-const { withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
+const {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withGradleProperties,
+  withPlugins,
+} = require('expo/config-plugins');
 const path = require('node:path');
 
 const { ios: permissionTexts } = require('./assets/locales/en.json');
@@ -42,6 +47,25 @@ function withWhatsAppQuery(config) {
   });
 }
 
+/** Expo adds this entitlement unasked, and signing fails if the App ID lacks the capability. */
+function withOptionalAppleSignIn(config) {
+  if (process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true') {
+    return withPlugins(config, ['expo-apple-authentication']);
+  }
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['com.apple.developer.applesignin'];
+    return entitlementsConfig;
+  });
+}
+
+/** On iOS, Google's sheet returns to the app through the reversed client id. */
+function withOptionalGoogleSignIn(config) {
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (!iosClientId) return config;
+  const iosUrlScheme = iosClientId.split('.').reverse().join('.');
+  return withPlugins(config, [['@react-native-google-signin/google-signin', { iosUrlScheme }]]);
+}
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Dueleaf',
@@ -77,6 +101,8 @@ module.exports = {
   },
   plugins: [
     withLargerAsyncStorage,
+    withOptionalAppleSignIn,
+    withOptionalGoogleSignIn,
     withWhatsAppQuery,
     '@react-native-community/datetimepicker',
     [

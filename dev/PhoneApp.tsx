@@ -5,7 +5,8 @@ import { getDevApiUrl } from './apiUrl';
 import { createDevServices } from './devServices';
 
 const apiUrl = getDevApiUrl();
-const services = { ...createNativeServices(apiUrl), ...createDevServices(apiUrl) };
+const nativeServices = createNativeServices(apiUrl);
+const services = { ...nativeServices, ...createDevServices(apiUrl, nativeServices.dialogs) };
 
 export default function PhoneApp() {
   return <App services={services} />;

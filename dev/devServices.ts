@@ -1,8 +1,13 @@
-import type { Services } from '@/shared/services';
+import type { Dialogs, Services } from '@/shared/services';
 
+import { createSignInSheets } from './signInSheets';
 import { TestLogins } from './TestLogins';
 
 /** What the dev entry replaces on a phone and in the browser alike. */
-export function createDevServices(apiUrl: string) {
-  return { apiUrl, SignInAccessory: TestLogins } satisfies Partial<Services>;
+export function createDevServices(apiUrl: string, dialogs: Dialogs) {
+  return {
+    apiUrl,
+    ...createSignInSheets(apiUrl, dialogs),
+    SignInAccessory: TestLogins,
+  } satisfies Partial<Services>;
 }

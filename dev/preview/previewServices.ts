@@ -14,7 +14,7 @@ export function createPreviewServices(): Services {
   // Each end-to-end worker points the same export at its own server.
   const apiUrl = localStorage.getItem('preview.apiUrl') ?? getDevApiUrl();
   return {
-    ...createDevServices(apiUrl),
+    ...createDevServices(apiUrl, dialogs),
     fetch: (input, init) => fetch(input, init),
     createId: randomUUID,
     secureStorage,

@@ -3,8 +3,10 @@ import { canOpenURL, openURL } from 'expo-linking';
 
 import type { Services } from '@/shared/services';
 
+import { appleSignIn } from './appleSignIn';
 import { DatePicker } from './datePicker';
 import { dialogs } from './dialogs';
+import { googleSignIn } from './googleSignIn';
 import { setLayoutDirection } from './layoutDirection';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -21,6 +23,8 @@ export function createNativeServices(apiUrl: string): Services {
     DatePicker,
     sharing,
     links: { openUrl: openURL, canOpenUrl: canOpenURL },
+    appleSignIn,
+    googleSignIn,
     setLayoutDirection,
   };
 }

@@ -5,11 +5,15 @@ import {
   QuickEntryScreen,
 } from '@/features/ledger';
 import { SyncBannerLayout, SyncScreen } from '@/features/sync';
+import { InvitationFormScreen, TeamScreen } from '@/features/team';
+import { useIsOwner } from '@/shared/session';
 
 import { SCREEN_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function MemberNavigator() {
+  const isOwner = useIsOwner();
+
   return (
     <SyncBannerLayout>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
@@ -19,6 +23,12 @@ export function MemberNavigator() {
         <Stack.Screen name="QuickEntry" component={QuickEntryScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
+        {isOwner && (
+          <Stack.Group>
+            <Stack.Screen name="Team" component={TeamScreen} />
+            <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
+          </Stack.Group>
+        )}
       </Stack.Navigator>
     </SyncBannerLayout>
   );

@@ -1,18 +1,15 @@
 import { RemovalNoticeScreen } from '@/features/sync';
 import { useSession } from '@/shared/session';
-import { Screen } from '@/shared/ui';
 
 import { MemberNavigator } from './MemberNavigator';
-import { SCREEN_OPTIONS, Stack } from './stack';
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { SignInNavigator } from './SignInNavigator';
 
 export function RootNavigator() {
   const { profile, endedMembership } = useSession();
 
   if (endedMembership) return <RemovalNoticeScreen membership={endedMembership} />;
   if (profile?.member) return <MemberNavigator key={profile.member.id} />;
-  return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="SignIn" component={Screen} />
-    </Stack.Navigator>
-  );
+  if (profile) return <OnboardingNavigator isInvited={profile.invitations.length > 0} />;
+  return <SignInNavigator />;
 }

@@ -13,6 +13,10 @@ export type TabParamList = {
 /** `rejectedClientId` opens a form on a refused write, to correct it under the same client id. */
 export type StackParamList = {
   SignIn: undefined;
+  ContactEntry: { channel: 'email' | 'phone' };
+  CodeEntry: { contact: string };
+
+  Join: undefined;
   BusinessSetup: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -27,6 +31,8 @@ export type StackParamList = {
   Backup: undefined;
   Sync: undefined;
   Paywall: undefined;
+  Team: undefined;
+  InvitationForm: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -60,6 +60,23 @@ export interface Links {
   canOpenUrl(url: string): Promise<boolean>;
 }
 
+export interface IdentityCredential {
+  identityToken: string;
+  name: string | null;
+}
+
+export interface AppleCredential extends IdentityCredential {
+  nonce: string;
+  authorizationCode: string;
+}
+
+export interface SignInSheet<Credential> {
+  /** Whether this build is configured for the provider, and the device supports it. */
+  isAvailable(): Promise<boolean>;
+  /** Resolves to null when the user closes the sheet. */
+  requestCredential(): Promise<Credential | null>;
+}
+
 export type LayoutDirection = 'ltr' | 'rtl';
 
 /** What an entry point passes to the app: every dependency that can have a fake. */
@@ -74,6 +91,8 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   sharing: Sharing;
   links: Links;
+  appleSignIn: SignInSheet<AppleCredential>;
+  googleSignIn: SignInSheet<IdentityCredential>;
   /** A phone reloads the app when `direction` differs from the current one. */
   setLayoutDirection(direction: LayoutDirection): Promise<void>;
   /** Rendered below the sign-in buttons. */

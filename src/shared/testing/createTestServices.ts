@@ -28,6 +28,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       openUrl: jest.fn().mockResolvedValue(true),
       canOpenUrl: jest.fn().mockResolvedValue(true),
     },
+    appleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
+    googleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
     setLayoutDirection: jest.fn().mockResolvedValue(undefined),
     ...overrides,
   };

@@ -1,1 +1,13 @@
-export default {} as const;
+export default {
+  name: 'שם העסק',
+  currency: 'מטבע',
+  timeZone: 'אזור זמן',
+  displayName: 'השם שלך',
+  displayNameHint: 'יופיע ליד כל רישום שלך.',
+  setup: {
+    title: 'הגדרת העסק',
+    message: 'אפשר לשנות הכול אחר כך בהגדרות.',
+    submit: 'פתיחת הפנקס שלי',
+    join: 'הצטרפות לעסק קיים',
+  },
+} as const;

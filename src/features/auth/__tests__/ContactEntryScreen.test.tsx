@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates, pressButton, refuse, renderScreen } from '@/shared/testing';
+
+import { ContactEntryScreen } from '../screens/ContactEntryScreen';
+
+function renderContactEntry(options: Parameters<typeof renderScreen>[1] = {}) {
+  return renderScreen(ContactEntryScreen, {
+    isSignedOut: true,
+    params: { channel: 'email' },
+    routes: { 'POST /auth/code': () => undefined },
+    ...options,
+  });
+}
+
+async function submitContact(text: string, label = 'Email address') {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
+  await flushUpdates();
+}
+
+it('opens the code screen for the normalized address', async () => {
+  const { getCurrentRoute } = await renderContactEntry();
+
+  await submitContact('Nadia@Example.com ');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'CodeEntry',
+    params: { contact: 'nadia@example.com' },
+  });
+});
+
+it('requests a WhatsApp code in the language of the app', async () => {
+  const { server } = await renderContactEntry({ params: { channel: 'phone' }, language: 'ar' });
+
+  await submitContact('+٩٦٢ ٧٩ ١٢٣ ٤٥٦٧', 'رقم واتساب');
+
+  expect(server.getRequests('POST /auth/code')[0]?.body).toEqual({
+    contact: '+962791234567',
+    language: 'ar',
+  });
+});
+
+it('requests one code on a double tap', async () => {
+  const { server } = await renderContactEntry();
+  fireEvent.changeText(screen.getByLabelText('Email address'), 'nadia@example.com');
+  fireEvent.press(screen.getByText('Send code'));
+
+  await pressButton('Send code');
+
+  expect(server.getRequests('POST /auth/code')).toHaveLength(1);
+});
+
+it('explains an incomplete address', async () => {
+  await renderContactEntry();
+
+  await submitContact('nadia@');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/full email address/);
+});
+
+it('explains the rate limit', async () => {
+  await renderContactEntry({ routes: { 'POST /auth/code': refuse(429, 'rate_limited') } });
+
+  await submitContact('nadia@example.com');
+
+  expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+});
+
+it('retries the typed address after a connection failure', async () => {
+  const { server, getCurrentRoute } = await renderContactEntry({ isOffline: true });
+  await submitContact('nadia@example.com');
+  await screen.findByText(/No connection/);
+  server.isOffline = false;
+
+  await pressButton('Retry');
+
+  expect(getCurrentRoute().name).toBe('CodeEntry');
+});

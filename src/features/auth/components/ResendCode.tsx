@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useErrorMessage } from '@/shared/api';
+import { sizes } from '@/shared/theme';
+import { Banner, Button, Text } from '@/shared/ui';
+
+import { useSendCode } from '../api/signInMutations';
+import { useCountdown } from '../hooks/useCountdown';
+
+/** A new code replaces the one on its way, and a contact gets only five an hour. */
+const RESEND_DELAY_SECONDS = 30;
+
+interface ResendCodeProps {
+  contact: string;
+  onSent: () => void;
+}
+
+export function ResendCode({ contact, onSent }: ResendCodeProps) {
+  const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage();
+  const sendCode = useSendCode();
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+
+  function resendCode() {
+    sendCode.mutate(contact, {
+      onSuccess() {
+        restartCountdown();
+        onSent();
+      },
+    });
+  }
+
+  if (remainingSeconds === 0) {
+    return (
+      <>
+        {sendCode.isError && <Banner tone="error" message={getErrorMessage(sendCode.error)} />}
+        <Button
+          variant="outlined"
+          size="small"
+          icon="refresh"
+          label={t('code.resend')}
+          isLoading={sendCode.isPending}
+          onPress={resendCode}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {sendCode.isSuccess && <Banner tone="brand" message={t('code.resent')} />}
+      <View style={styles.countdown}>
+        <Text variant="control" color="textSecondary" align="center" style={styles.time}>
+          {t('code.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  time: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,8 @@
+import type { IconName } from '@/shared/ui';
+
+import type { ContactChannel } from '../model/contact';
+
+export const CHANNEL_ICONS: Record<ContactChannel, IconName> = {
+  email: 'mail-outline',
+  phone: 'logo-whatsapp',
+};

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getLocales } from 'expo-localization';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SignedInAs, StepHeading } from '@/features/auth';
+import { useErrorMessage } from '@/shared/api';
+import { useLanguage } from '@/shared/i18n';
+import { getDeviceTimeZone } from '@/shared/lib/timeZones';
+import type { StackScreenProps } from '@/shared/navigation';
+import { useSession } from '@/shared/session';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  ScreenHeader,
+  ScrollScreen,
+  useDiscardGuard,
+} from '@/shared/ui';
+
+import { useCreateBusiness } from '../api/useCreateBusiness';
+import { BusinessFields } from '../components/BusinessFields';
+import { businessSetupSchema, getDefaultCurrency } from '../model/businessForm';
+
+export function BusinessSetupScreen({ navigation }: StackScreenProps<'BusinessSetup'>) {
+  const { t } = useTranslation('business');
+  const { profile } = useSession();
+  const language = useLanguage();
+  const getErrorMessage = useErrorMessage();
+  const createBusiness = useCreateBusiness();
+  const timezone = getDeviceTimeZone();
+  const form = useForm({
+    resolver: zodResolver(businessSetupSchema),
+    defaultValues: {
+      displayName: profile?.userName ?? '',
+      name: '',
+      currency: getDefaultCurrency(timezone, getLocales()[0].currencyCode),
+      timezone,
+      language,
+    },
+  });
+  useDiscardGuard(form.formState.isDirty);
+
+  return (
+    <ScrollScreen
+      header={navigation.canGoBack() && <ScreenHeader onBack={navigation.goBack} />}
+      footer={
+        <>
+          {createBusiness.isError && (
+            <Banner tone="error" message={getErrorMessage(createBusiness.error)} />
+          )}
+          <Button
+            label={t('setup.submit')}
+            isLoading={createBusiness.isPending}
+            onPress={form.handleSubmit((values) => createBusiness.mutate(values))}
+          />
+        </>
+      }
+    >
+      <StepHeading
+        icon="storefront-outline"
+        title={t('setup.title')}
+        message={t('setup.message')}
+      />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('displayName')}
+        hint={t('displayNameHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormProvider {...form}>
+        <BusinessFields />
+      </FormProvider>
+      <Button
+        variant="plain"
+        size="small"
+        icon="people-outline"
+        label={t('setup.join')}
+        onPress={() => navigation.navigate('Join', undefined, { pop: true })}
+      />
+      <SignedInAs />
+    </ScrollScreen>
+  );
+}

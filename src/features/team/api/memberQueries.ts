@@ -1,0 +1,62 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode, LEDGER_QUERY_KEY, unwrapResponse, useApi, type Schemas } from '@/shared/api';
+import { ignoreError } from '@/shared/async';
+import { useLedgerList } from '@/shared/outbox';
+import { useSessionActions } from '@/shared/session';
+
+const MEMBERS_QUERY_KEY = 'members';
+
+export function useMembers() {
+  const api = useApi();
+  return useLedgerList([MEMBERS_QUERY_KEY], (cursor) =>
+    unwrapResponse(api.GET('/members', { params: { query: { cursor } } })),
+  );
+}
+
+function useRefetchMembers() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: [LEDGER_QUERY_KEY, MEMBERS_QUERY_KEY] });
+}
+
+export function useInviteMember() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: Schemas['InvitationCreate']) =>
+      unwrapResponse(api.POST('/members', { body })),
+    onSuccess: useRefetchMembers(),
+  });
+}
+
+/** Removes a recorder or cancels an invitation. */
+export function useRemoveMember() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (id: string) =>
+      unwrapResponse(api.DELETE('/members/{id}', { params: { path: { id } } })),
+    onSuccess: useRefetchMembers(),
+  });
+}
+
+export function useAcceptInvitation() {
+  const api = useApi();
+  const { refreshProfile } = useSessionActions();
+
+  return useMutation({
+    async mutationFn(id: string) {
+      await unwrapResponse(api.POST('/invitations/{id}/accept', { params: { path: { id } } }));
+      await refreshProfile();
+    },
+    async onError(error) {
+      // The owner cancelled it, or the user joined a business on another phone.
+      if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'already_member')) {
+        await refreshProfile().catch(ignoreError);
+      }
+    },
+  });
+}
+
+export function useRefreshInvitations() {
+  const { refreshProfile } = useSessionActions();
+  return useMutation({ mutationFn: refreshProfile });
+}
