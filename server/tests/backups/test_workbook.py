@@ -26,7 +26,9 @@ async def download_workbook(client):
 
 
 def read_rows(content, sheet_name):
-    sheet = CalamineWorkbook.from_filelike(BytesIO(content)).get_sheet_by_name(sheet_name)
+    sheet = CalamineWorkbook.from_filelike(BytesIO(content)).get_sheet_by_name(
+        sheet_name, load_merged_cells=False
+    )
     header, *rows = sheet.to_python()
     return [dict(zip(header, row, strict=True)) for row in rows]
 

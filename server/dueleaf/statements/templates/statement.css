@@ -85,9 +85,12 @@ form > * {
   flex: 1 1 100%;
 }
 
-form > label,
+form > label {
+  flex-basis: 9rem;
+}
+
 .actions > * {
-  flex: 1 1 9rem;
+  flex: auto;
 }
 
 input {

@@ -82,9 +82,12 @@ thead {
 /* On a phone, a table row takes the shape of a history row of the app. */
 @media screen and (max-width: 40rem) {
   table,
-  tbody,
-  .note {
+  tbody {
     display: block;
+  }
+
+  table:last-child {
+    margin-bottom: -0.375rem;
   }
 
   /* Screen readers still get the column names. */
@@ -98,7 +101,7 @@ thead {
   tbody tr {
     position: relative;
     display: grid;
-    grid-template: "details amount" "date balance" / minmax(5rem, 1fr) auto;
+    grid-template: "title amount" "note note" "date balance" / minmax(5rem, 1fr) auto;
     column-gap: 0.75rem;
     padding-block: 0.625rem;
     padding-inline-start: 3rem;
@@ -111,10 +114,11 @@ thead {
   }
 
   .details {
-    grid-area: details;
+    display: contents;
   }
 
   .note {
+    grid-area: note;
     font-size: 0.875rem;
   }
 
