@@ -1,0 +1,35 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { LEDGER_QUERY_KEY, unwrapResponse, useApi } from '@/shared/api';
+import { useSessionActions, useToday } from '@/shared/session';
+
+import type { BackupSchedule } from '../model/scheduleSchema';
+
+const STATUS_QUERY_KEY = [LEDGER_QUERY_KEY, 'backupStatus'];
+const DUE_POLL_INTERVAL_MS = 10_000;
+
+/** Polls while a backup is due, since sending one does not change the ledger's revision. */
+export function useBackupStatus() {
+  const api = useApi();
+  const today = useToday();
+  return useQuery({
+    queryKey: STATUS_QUERY_KEY,
+    queryFn: () => unwrapResponse(api.GET('/backup/status')),
+    refetchInterval: ({ state }) => state.data?.nextBackupOn === today && DUE_POLL_INTERVAL_MS,
+  });
+}
+
+export function useSaveBackupSchedule() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { refreshProfile } = useSessionActions();
+  return useMutation({
+    async mutationFn(schedule: BackupSchedule) {
+      await unwrapResponse(api.PATCH('/business', { body: schedule }));
+      await Promise.all([
+        refreshProfile(),
+        queryClient.invalidateQueries({ queryKey: STATUS_QUERY_KEY }),
+      ]);
+    },
+  });
+}

@@ -1,0 +1,2 @@
+export { useExportWorkbook } from './api/useExportWorkbook';
+export { BackupScreen } from './screens/BackupScreen';

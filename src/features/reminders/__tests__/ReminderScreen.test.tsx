@@ -1,0 +1,204 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildEntryWrite, flushUpdates, refuse, renderScreen } from '@/shared/testing';
+import type { DeviceOptions } from '@/shared/testing/prepareDevice';
+
+import { buildMessage, DEBTOR, pressButton } from './support';
+import { ReminderScreen } from '../screens/ReminderScreen';
+
+const TEXT_ROUTE = 'GET /customers/{id}/reminder';
+const RECORD_ROUTE = 'POST /customers/{id}/reminders';
+const MESSAGE = buildMessage('You owe 100.00');
+
+function renderReminder({ routes, ...options }: DeviceOptions = {}) {
+  return renderScreen(ReminderScreen, {
+    params: { customerId: DEBTOR.id },
+    customers: [DEBTOR],
+    routes: { [TEXT_ROUTE]: MESSAGE, [RECORD_ROUTE]: { id: DEBTOR.id, revision: 2 }, ...routes },
+    ...options,
+  });
+}
+
+describe('preview', () => {
+  it('shows the text in the chosen tone', async () => {
+    await renderReminder({
+      routes: { [TEXT_ROUTE]: ({ query }) => buildMessage(`A ${query.tone} text`) },
+    });
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Formal' }));
+
+    expect(await screen.findByText('A formal text')).toBeOnTheScreen();
+  });
+
+  it('replaces the text when a sync changes the balance', async () => {
+    const { server, syncNow } = await renderReminder();
+    const customers = [{ ...DEBTOR, balance: '60.00' }];
+    server.routes['GET /ledger'] = { revision: 2, customers, cheques: [] };
+    server.routes[TEXT_ROUTE] = buildMessage('You owe 60.00');
+
+    await syncNow();
+
+    expect(await screen.findByText('You owe 60.00')).toBeOnTheScreen();
+  });
+
+  it('retries a text that failed to load', async () => {
+    const { server } = await renderReminder({
+      routes: { [TEXT_ROUTE]: refuse(500, 'internal_error') },
+    });
+    server.routes[TEXT_ROUTE] = MESSAGE;
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(MESSAGE.text)).toBeOnTheScreen();
+  });
+});
+
+describe('sending', () => {
+  it('opens WhatsApp with a newly fetched text, not the previewed one', async () => {
+    const { server, services } = await renderReminder();
+    const currentMessage = buildMessage('You owe 60.00');
+    server.routes[TEXT_ROUTE] = currentMessage;
+
+    await pressButton('Send');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(currentMessage.whatsappUrl);
+  });
+
+  it('sends nothing when the text cannot be fetched again', async () => {
+    const { server, services } = await renderReminder();
+    server.isOffline = true;
+
+    await pressButton('Send');
+
+    expect(services.links.openUrl).not.toHaveBeenCalled();
+  });
+
+  it('sends nothing when the text arrives after the screen was closed', async () => {
+    const { server, services } = await renderReminder();
+    const onRequest = jest.fn();
+    server.routes[TEXT_ROUTE] = () => new Promise(onRequest);
+    await pressButton('Send');
+    await pressButton('Back');
+    const [respond] = onRequest.mock.lastCall;
+
+    respond(MESSAGE);
+    await flushUpdates();
+
+    expect(services.links.openUrl).not.toHaveBeenCalled();
+  });
+
+  it('records the reminder and closes', async () => {
+    const { server, getCurrentRoute } = await renderReminder();
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+    expect(server.getRequests(RECORD_ROUTE)).toHaveLength(1);
+  });
+
+  it('retries a failed recording under the same client id', async () => {
+    const record = jest.fn().mockRejectedValueOnce(new TypeError()).mockResolvedValue({});
+    const { server } = await renderReminder({ routes: { [RECORD_ROUTE]: record } });
+
+    await pressButton('Send');
+
+    const bodies = server.getRequests(RECORD_ROUTE).map((request) => request.body);
+    expect(bodies).toEqual([bodies[0], bodies[0]]);
+  });
+
+  it('opens the share sheet when WhatsApp is not installed', async () => {
+    const { services } = await renderReminder();
+    jest.mocked(services.links.canOpenUrl).mockResolvedValue(false);
+
+    await pressButton('Send');
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith(MESSAGE.text);
+  });
+
+  it('opens the share sheet for a customer with no phone number', async () => {
+    const { services } = await renderReminder({
+      customers: [{ ...DEBTOR, phoneE164: null }],
+      routes: { [TEXT_ROUTE]: { ...MESSAGE, whatsappUrl: null } },
+    });
+
+    await pressButton('Share');
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith(MESSAGE.text);
+  });
+
+  it('records nothing when the share sheet is dismissed', async () => {
+    const { server, services } = await renderReminder();
+    jest.mocked(services.links.canOpenUrl).mockResolvedValue(false);
+    jest.mocked(services.sharing.shareText).mockResolvedValue('dismissed');
+
+    await pressButton('Send');
+
+    expect(server.getRequests(RECORD_ROUTE)).toEqual([]);
+  });
+
+  it('opens the paywall when the subscription has expired', async () => {
+    const { getCurrentRoute } = await renderReminder({
+      business: { subscriptionStatus: 'expired' },
+    });
+
+    await pressButton('Send');
+
+    expect(getCurrentRoute().name).toBe('Paywall');
+  });
+});
+
+describe('blockers', () => {
+  const writes = [buildEntryWrite(DEBTOR.id)];
+
+  it.each<[string, DeviceOptions]>([
+    ['No connection', { isOffline: true }],
+    ['Changes pending sync', { writes }],
+    [
+      'A change was not saved',
+      { writes, routes: { 'POST /entries': refuse(409, 'limit_reached') } },
+    ],
+    ['Nothing owed', { customers: [{ ...DEBTOR, balance: '0.00' }] }],
+    ['Nothing owed', { customers: [{ ...DEBTOR, balance: '-35.00' }] }],
+  ])('shows "%s" in place of a text that can be sent', async (title, options) => {
+    await renderReminder(options);
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(screen.queryByText(MESSAGE.text)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('ignores the unsent writes of other customers', async () => {
+    await renderReminder({
+      customers: [DEBTOR, { ...DEBTOR, id: 'other' }],
+      writes: [buildEntryWrite('other')],
+    });
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+  });
+});
+
+describe('monthly switch', () => {
+  it('queues the change', async () => {
+    const { getWrites } = await renderReminder();
+
+    fireEvent.press(screen.getByRole('switch'));
+    await flushUpdates();
+
+    expect(getWrites()).toMatchObject([{ customerId: DEBTOR.id, changes: { autoRemind: true } }]);
+  });
+
+  it('does not block sending while its change is unsent', async () => {
+    await renderReminder();
+
+    fireEvent.press(screen.getByRole('switch'));
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+  });
+
+  it('is absent for a recorder', async () => {
+    await renderReminder({ role: 'recorder' });
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+});

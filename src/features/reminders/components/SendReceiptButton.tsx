@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApi, useErrorMessage } from '@/shared/api';
+import { spacing } from '@/shared/theme';
+import { Banner, Button, Text } from '@/shared/ui';
+
+import { fetchReceipt } from '../api/messages';
+import { useSendMessage } from '../hooks/useSendMessage';
+import { useSyncBlocker } from '../hooks/useSyncBlocker';
+
+interface SendReceiptButtonProps {
+  customerId: string;
+  entryId: string;
+}
+
+export function SendReceiptButton({ customerId, entryId }: SendReceiptButtonProps) {
+  const { t } = useTranslation('reminders');
+  const api = useApi();
+  const getErrorMessage = useErrorMessage();
+  const blocker = useSyncBlocker(customerId);
+  const {
+    mutate: sendReceipt,
+    isPending,
+    error,
+  } = useSendMessage(() => fetchReceipt(api, entryId));
+
+  return (
+    <View style={styles.container}>
+      {error && !blocker && <Banner tone="error" message={getErrorMessage(error)} />}
+      <Button
+        variant="tinted"
+        icon="receipt-outline"
+        label={t('sendReceipt')}
+        isLoading={isPending}
+        isDisabled={blocker !== null}
+        onPress={sendReceipt}
+      />
+      {blocker && (
+        <Text variant="secondary" color="textSecondary" align="center">
+          {t(`blockers.${blocker}.message`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+});

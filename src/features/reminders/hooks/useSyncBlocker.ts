@@ -1,0 +1,17 @@
+import {
+  useIsOnline,
+  usePendingWrites,
+  useRejectedWrites,
+  useUnreadableWriteCount,
+} from '@/shared/outbox';
+
+import { findSyncBlocker, type SyncBlocker } from '../model/blockers';
+
+export function useSyncBlocker(customerId: string): SyncBlocker | null {
+  return findSyncBlocker(customerId, {
+    isOnline: useIsOnline(),
+    pendingWrites: usePendingWrites(),
+    rejectedWrites: useRejectedWrites(),
+    unreadableWriteCount: useUnreadableWriteCount(),
+  });
+}
