@@ -13,6 +13,7 @@ from dueleaf.cheques.routes import router as cheques_router
 from dueleaf.core.container import Container
 from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
 from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
 from dueleaf.reminders.routes import router as reminders_router
 from dueleaf.statements.routes import router as statements_router
@@ -29,6 +30,7 @@ ROUTERS = [
     backups_router,
     businesses_router,
     cheques_router,
+    insights_router,
     ledger_router,
     reminders_router,
     statements_router,

@@ -1,3 +1,4 @@
+import { AgeingBucketScreen, InsightsScreen } from '@/features/insights';
 import {
   CustomerDetailScreen,
   CustomerFormScreen,
@@ -25,6 +26,8 @@ export function MemberNavigator() {
         <Stack.Screen name="Sync" component={SyncScreen} />
         {isOwner && (
           <Stack.Group>
+            <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="AgeingBucket" component={AgeingBucketScreen} />
             <Stack.Screen name="Team" component={TeamScreen} />
             <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
           </Stack.Group>

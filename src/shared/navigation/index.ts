@@ -29,6 +29,8 @@ export type StackParamList = {
   Reminder: { customerId: string };
   ReminderQueue: undefined;
   Backup: undefined;
+  Insights: undefined;
+  AgeingBucket: { index: 0 | 1 | 2 | 3 };
   Sync: undefined;
   Paywall: undefined;
   Team: undefined;

@@ -1,0 +1,26 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+
+from dueleaf.core.dependencies import NowDep, SnapshotDep
+from dueleaf.insights import service
+from dueleaf.insights.ageing import BUCKET_COUNT
+from dueleaf.insights.schemas import AgeingBucket, Insights
+from dueleaf.team.dependencies import OwnerDep
+
+router = APIRouter(tags=["insights"])
+
+
+@router.get("/insights")
+async def get_insights(owner: OwnerDep, session: SnapshotDep, now: NowDep) -> Insights:
+    return await service.get_insights(session, owner.business_id, now)
+
+
+@router.get("/insights/ageing/{index}")
+async def get_ageing_bucket(
+    index: Annotated[int, Path(ge=0, lt=BUCKET_COUNT)],
+    owner: OwnerDep,
+    session: SnapshotDep,
+    now: NowDep,
+) -> AgeingBucket:
+    return await service.get_ageing_bucket(session, owner.business_id, now, index)

@@ -1,0 +1,3 @@
+export { InsightsButton } from './components/InsightsButton';
+export { AgeingBucketScreen } from './screens/AgeingBucketScreen';
+export { InsightsScreen } from './screens/InsightsScreen';
