@@ -22,23 +22,15 @@ export interface Country {
   name: string;
   /** With its plus sign: `+962`. */
   callingCode: string;
-  flag: string;
 }
 
 const COUNTRY_NAMES: Record<string, Record<Language, string>> = countryData;
 
-/** A flag emoji is the country's code in regional indicator symbols. */
-const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
-
 export function getCountry(code: CountryCode, language: Language): Country {
-  const flagCodePoints = [...code].map(
-    (letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
-  );
   return {
     code,
     name: COUNTRY_NAMES[code]?.[language] ?? code,
     callingCode: `+${getCountryCallingCode(code)}`,
-    flag: String.fromCodePoint(...flagCodePoints),
   };
 }
 

@@ -13,7 +13,7 @@ import { CustomerRow } from '../components/list/CustomerRow';
 import { LedgerHeader } from '../components/list/LedgerHeader';
 import { LedgerPlaceholder } from '../components/list/LedgerPlaceholder';
 import { useCustomerList } from '../hooks/useCustomerList';
-import { useCustomerRowLayout } from '../hooks/useCustomerRowLayout';
+import { useCustomerRowHeight } from '../hooks/useCustomerRowHeight';
 import { useLedgerNavigation } from '../hooks/useLedgerNavigation';
 import { summarizeLedger } from '../model/ledgerSummary';
 
@@ -29,7 +29,7 @@ export function LedgerScreen() {
   useScrollToTop(listRef);
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl();
-  const rowHeight = useCustomerRowLayout().height;
+  const rowHeight = useCustomerRowHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const hasArchivedRow =

@@ -25,12 +25,12 @@ test.each(['+972523456789', '+970599123456', '+12025550142', '+15555550142', '+5
   },
 );
 
-test('a country has a translated name, a calling code and a flag', () => {
+test('a country has a translated name and a calling code', () => {
   expect(getCountry('JO', 'ar')).toEqual({
     code: 'JO',
     name: 'الأردن',
     callingCode: '+962',
-    flag: '🇯🇴',
+    
   });
 });
 

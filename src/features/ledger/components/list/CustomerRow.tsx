@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { countDaysBetween, type CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
 import { spacing } from '@/shared/theme';
-import { Avatar, Text } from '@/shared/ui';
+import { Avatar, Text, useRowLayout } from '@/shared/ui';
 
-import { useCustomerRowLayout } from '../../hooks/useCustomerRowLayout';
+import { useCustomerRowHeight } from '../../hooks/useCustomerRowHeight';
 import { useLedgerNavigation } from '../../hooks/useLedgerNavigation';
 import { BalanceAmount } from '../BalanceAmount';
 import { CustomerTags } from '../CustomerTags';
@@ -27,7 +27,9 @@ export const CustomerRow = memo(function CustomerRow({
 }: CustomerRowProps) {
   const { t } = useTranslation('ledger');
   const { openCustomer, openQuickEntry } = useLedgerNavigation();
-  const { height, isStacked } = useCustomerRowLayout();
+  const height = useCustomerRowHeight();
+const layout = useRowLayout();
+const isStacked = layout === 'stacked';
   const lineStyle = !isStacked && styles.line;
 
   function describeLastPayment(): string {
@@ -44,7 +46,7 @@ export const CustomerRow = memo(function CustomerRow({
         openQuickEntry(customer.id, type);
       }}
     >
-      <View style={[styles.row, { height }]}>
+      <View style={[styles.row, layout !== 'regular' && styles.narrow, { height }]}>
         {!isStacked && <Avatar name={customer.name} />}
         <View style={styles.lines}>
           <View style={lineStyle}>
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  narrow: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   text: { flex: 1 },

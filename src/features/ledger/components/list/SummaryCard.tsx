@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { sumAmounts } from '@/shared/lib/money';
+import { sumAmounts, type MinorUnits } from '@/shared/lib/money';
 import { usePendingCheques } from '@/shared/outbox';
 import { createStyles } from '@/shared/theme';
-import { Card } from '@/shared/ui';
+import { Card, useRowLayout } from '@/shared/ui';
 
 import { SummaryCell } from './SummaryCell';
-import { useCustomerRowLayout } from '../../hooks/useCustomerRowLayout';
+
 import type { Subtotal } from '../../model/ledgerSummary';
 
 interface SummaryCardProps {
@@ -16,11 +16,14 @@ interface SummaryCardProps {
   onPressStale: () => void;
 }
 
+/** A longer amount would shrink too far to fit half of the card. */
+const MAX_COLUMN_AMOUNT: MinorUnits = 9_999_999_99;
+
 export function SummaryCard({ stale, onPressStale }: SummaryCardProps) {
   const { t } = useTranslation('ledger');
   const navigation = useNavigation();
-  const pendingCheques = usePendingCheques();
-  const { isStacked } = useCustomerRowLayout();
+  const chequeTotal = sumAmounts(usePendingCheques().map((cheque) => cheque.amount));
+const isStacked = useRowLayout() === 'stacked' || Math.max(stale.amount, chequeTotal) > MAX_COLUMN_AMOUNT;
   const styles = useStyles();
 
   return (
@@ -37,7 +40,7 @@ export function SummaryCard({ stale, onPressStale }: SummaryCardProps) {
         icon="card-outline"
         tone="cheque"
         label={t('total.pendingCheques')}
-        amount={sumAmounts(pendingCheques.map((cheque) => cheque.amount))}
+        amount={chequeTotal}
         onPress={() => navigation.navigate('Tabs', { screen: 'Cheques' })}
       />
     </Card>

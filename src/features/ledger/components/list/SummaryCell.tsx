@@ -1,9 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet,  View } from 'react-native';
 
 import type { MinorUnits } from '@/shared/lib/money';
 import { useFormatAmount } from '@/shared/session';
 import { spacing, type Tone } from '@/shared/theme';
-import { IconBadge, NumericText, PressableScale, Text, type IconName } from '@/shared/ui';
+import { IconBadge, NumericText, PressableScale, Text, useRowLayout, type IconName } from '@/shared/ui';
 
 interface SummaryCellProps {
   icon: IconName;
@@ -13,11 +13,11 @@ interface SummaryCellProps {
   onPress: () => void;
 }
 
-const MIN_WINDOW_WIDTH_FOR_ICON = 350;
+
 
 export function SummaryCell({ icon, tone, label, amount, onPress }: SummaryCellProps) {
   const amountText = useFormatAmount()(amount);
-  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+  const hasIcon = useRowLayout() !== 'narrow';
 
   return (
     <PressableScale

@@ -1,0 +1,137 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCustomerRow, buildCustomerWrite, pressButton, refuse, renderScreen } from '@/shared/testing';
+
+import { CustomerFormScreen } from '../CustomerFormScreen';
+
+const OSAMA = buildCustomerRow({ name: 'أُسامة', phoneE164: '+972523456789', limitAmount: '2400.00' });
+
+function renderForm(options: Parameters<typeof renderScreen>[1] = {}) {
+  return renderScreen(CustomerFormScreen, { customers: [OSAMA], params: {}, ...options });
+}
+
+function fillFields(values: Record<string, string>) {
+  for (const [label, text] of Object.entries(values)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+}
+
+function selectOptions(...labels: string[]) {
+  for (const label of labels) fireEvent.press(screen.getByLabelText(label));
+}
+
+test('every field is saved', async () => {
+  const { getWrites } = await renderForm();
+  fillFields({ Name: ' Dana ', Phone: '054-765-4321', 'Debt limit': '١٬٢٠٠' });
+  selectOptions('Block', 'Hebrew', 'Formal', 'Remind every month');
+
+  await pressButton('Save');
+
+  expect(getWrites()).toMatchObject([
+    {
+      kind: 'createCustomer',
+      fields: {
+        name: 'Dana',
+        phoneE164: '+972547654321',
+        limitAmount: 1200_00,
+        limitMode: 'block',
+        language: 'he',
+        tone: 'formal',
+        autoRemind: true,
+      },
+    },
+  ]);
+});
+
+test('what a new customer already owes is saved as a debt', async () => {
+  const { getWrites } = await renderForm();
+  fillFields({ Name: 'Dana', 'Already owes': '47,5' });
+
+  await pressButton('Save');
+
+  const [customer, debt] = getWrites();
+  expect(debt).toMatchObject({ type: 'debt', amount: 47_50, customerId: customer?.clientId });
+});
+
+test.each<[Record<string, string>, RegExp]>([
+  [{ Name: ' ' }, /Fill in this field/],
+  [{ Name: 'x'.repeat(121) }, /120/],
+  [{ Name: 'Dana', Phone: '052' }, /Check the phone number/],
+  [{ Name: 'Dana', 'Debt limit': '18.375' }, /two decimals/],
+])('%j is refused with the cause', async (values, expected) => {
+  await renderForm();
+  fillFields(values);
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expected);
+});
+
+test('a hard limit below the opening debt is refused', async () => {
+  await renderForm();
+  fillFields({ Name: 'Dana', 'Already owes': '200', 'Debt limit': '100' });
+  selectOptions('Block');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/cannot be below what is already owed/);
+});
+
+test.each<[Record<string, string>, RegExp]>([
+  [{ Name: 'اسامه' }, /already have a customer named/],
+  [{ Phone: '+972 052-345-6789' }, /already saved for/],
+])('%j gets a duplicate warning', async (values, expected) => {
+  await renderForm();
+
+  fillFields(values);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a phone number that was searched for fills the phone field', async () => {
+  await renderForm({ params: { initialName: '0547654321' } });
+
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('054-765-4321');
+});
+
+test('a recorder cannot set a limit', async () => {
+  await renderForm({ role: 'recorder' });
+
+  expect(screen.queryByLabelText('Debt limit')).toBeNull();
+});
+
+test('an edit does not revert a field that another member changed meanwhile', async () => {
+  const { getWrites, server, syncNow } = await renderForm({ params: { customerId: OSAMA.id } });
+  server.routes['GET /ledger'] = { revision: 2, customers: [{ ...OSAMA, tone: 'formal' }], cheques: [] };
+  await syncNow();
+  fillFields({ 'Debt limit': '' });
+
+  await pressButton('Save');
+
+  expect(getWrites()[0]).toHaveProperty('changes', { limitAmount: null });
+});
+
+test('an edit that changes nothing queues nothing', async () => {
+  const { getWrites } = await renderForm({ params: { customerId: OSAMA.id } });
+
+  await pressButton('Save');
+
+  expect(getWrites()).toEqual([]);
+});
+
+test('a refused customer is corrected under its original client id', async () => {
+  const write = buildCustomerWrite('Nour Auto');
+  const { getWrites, server } = await renderForm({
+    writes: [write],
+    routes: { 'POST /customers': refuse(422, 'validation_failed') },
+    params: { rejectedClientId: write.clientId },
+  });
+  server.isOffline = true;
+  fillFields({ Phone: '00970 59 912 3456' });
+
+  await pressButton('Save');
+
+  expect(getWrites()).toMatchObject([
+    { clientId: write.clientId, status: 'queued', fields: { name: 'Nour Auto', phoneE164: '+970599123456' } },
+  ]);
+});

@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCustomerRow, buildEntryWrite, pressButton, renderScreen } from '@/shared/testing';
+import { buildHistoryRow } from '@/shared/testing/entryBuilders';
+
+import { EntryDetailScreen } from '../EntryDetailScreen';
+
+const ENTRY = buildHistoryRow({ note: '40 bags of cement' });
+const CUSTOMER = buildCustomerRow({ id: ENTRY.customerId, balance: '300.00' });
+
+function renderEntry(options: Parameters<typeof renderScreen>[1] = {}) {
+  return renderScreen(EntryDetailScreen, {
+    customers: [CUSTOMER],
+    params: { customerId: CUSTOMER.id, entryId: ENTRY.id },
+    routes: { 'GET /customers/{id}/history': { items: [ENTRY], nextCursor: null } },
+    ...options,
+  });
+}
+
+test('Undo states the resulting balance before it acts', async () => {
+  const { services } = await renderEntry();
+
+  await pressButton('Undo');
+
+  expect(services.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ message: 'The balance of Samir Mansour will be ₪200.00.' }),
+  );
+});
+
+test('a confirmed undo shows before it is synced', async () => {
+  await renderEntry();
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Undone')).toBeOnTheScreen();
+});
+
+test('a cancelled undo queues nothing', async () => {
+  const { getWrites, services } = await renderEntry();
+  jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
+
+  await pressButton('Undo');
+
+  expect(getWrites()).toEqual([]);
+});
+
+test("a recorder is told who can undo another member's entry", async () => {
+  await renderEntry({ role: 'recorder' });
+
+  expect(screen.getByText(/ask the owner/)).toBeOnTheScreen();
+});
+
+test('an entry beyond the loaded history is fetched on its own', async () => {
+  await renderEntry({
+    routes: {
+      'GET /customers/{id}/history': { items: [buildHistoryRow()], nextCursor: 'page-2' },
+      'GET /entries/{id}': ENTRY,
+    },
+  });
+
+  expect(await screen.findByText('40 bags of cement')).toBeOnTheScreen();
+});
+
+test('a queued entry opens offline', async () => {
+  const write = buildEntryWrite(CUSTOMER.id, { note: 'Rebar' });
+
+  await renderEntry({ isOffline: true, writes: [write], params: { customerId: CUSTOMER.id, entryId: write.clientId } });
+
+  expect(screen.getByText('Rebar')).toBeOnTheScreen();
+});
+
+test('offline, an entry that is not on the device says that it needs a connection', async () => {
+  await renderEntry({ isOffline: true });
+
+  expect(await screen.findByText(/need a connection/)).toBeOnTheScreen();
+});

@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addDays, getToday } from '@/shared/lib/dates';
+import { updatePreferences } from '@/shared/preferences';
+import {
+  buildChequeRow,
+  buildCustomerRow,
+  buildEntryWrite,
+  pressButton,
+  refuse,
+  renderScreen,
+} from '@/shared/testing';
+
+import { LedgerScreen } from '../LedgerScreen';
+
+const TODAY = getToday('Asia/Jerusalem');
+const SAMIR = buildCustomerRow({ name: 'Samir', balance: '100.00', lastPaymentOn: addDays(TODAY, -74) });
+const NOUR = buildCustomerRow({ name: 'Nour', balance: '500.00', limitAmount: '400.00' });
+const customers = [SAMIR, NOUR];
+
+function getRow(name: RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+function performRowAction(name: RegExp, actionName: string) {
+  fireEvent(getRow(name), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+beforeEach(() => updatePreferences({ hasSeenSwipeHint: false }));
+
+test('the largest balance is listed first', async () => {
+  await renderScreen(LedgerScreen, { customers });
+
+  expect(screen.getAllByText(/^(Samir|Nour)$/)[0]).toHaveTextContent('Nour');
+});
+
+test('a row shows the days since the last payment and the stale badge', async () => {
+  await renderScreen(LedgerScreen, { customers });
+
+  expect(getRow(/Samir/)).toHaveTextContent(/Paid 74 days ago.*Stale/);
+});
+
+test('a row shows the limit badge', async () => {
+  await renderScreen(LedgerScreen, { customers });
+
+  expect(getRow(/Nour/)).toHaveTextContent(/Over limit/);
+});
+
+test('a negative balance is shown as credit in Hebrew', async () => {
+  await renderScreen(LedgerScreen, { customers: [{ ...SAMIR, balance: '-35.00' }], language: 'he' });
+
+  expect(getRow(/Samir/)).toHaveTextContent(/Samir₪35\.00.*יתרת זכות/);
+});
+
+test('a queued debt is in the balance and marked as pending', async () => {
+  await renderScreen(LedgerScreen, { customers, writes: [buildEntryWrite(SAMIR.id)], isOffline: true });
+
+  expect(getRow(/Samir/)).toHaveTextContent(/₪200\.00.*Pending sync/);
+});
+
+test('the summary totals the pending cheques', async () => {
+  const cheques = customers.map(({ id }) => buildChequeRow({ customerId: id, amount: '750.00' }));
+
+  await renderScreen(LedgerScreen, { customers, cheques });
+
+  expect(screen.getByLabelText('Pending cheques, ₪1,500.00')).toBeOnTheScreen();
+});
+
+test('the stale total filters the list', async () => {
+  await renderScreen(LedgerScreen, { customers });
+
+  await pressButton(/^Stale · 1/);
+
+  expect(screen.queryByText('Nour')).toBeNull();
+});
+
+test('the last row opens the archived customers', async () => {
+  await renderScreen(LedgerScreen, { customers: [SAMIR, { ...NOUR, archived: true }] });
+
+  await pressButton(/Archived/);
+
+  expect(screen.getByText('Nour')).toBeOnTheScreen();
+});
+
+test('a search with no result offers to add that customer', async () => {
+  const { getCurrentRoute } = await renderScreen(LedgerScreen, { customers });
+  fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'Dana ');
+
+  await pressButton('Add as a new customer');
+
+  expect(getCurrentRoute()).toEqual({ name: 'CustomerForm', params: { initialName: 'Dana' } });
+});
+
+test.each(['debt', 'payment'])('the swipe for a %s has an accessibility action', async (type) => {
+  const { getCurrentRoute } = await renderScreen(LedgerScreen, { customers });
+
+  performRowAction(/Samir/, type);
+
+  expect(getCurrentRoute()).toEqual({ name: 'QuickEntry', params: { customerId: SAMIR.id, type } });
+});
+
+test('a swipe opens the paywall when the subscription has expired', async () => {
+  const { getCurrentRoute } = await renderScreen(LedgerScreen, { customers, business: { subscriptionStatus: 'expired' } });
+
+  performRowAction(/Samir/, 'debt');
+
+  expect(getCurrentRoute().name).toBe('Paywall');
+});
+
+test('the first swipe removes the swipe hint', async () => {
+  await renderScreen(LedgerScreen, { customers });
+  const hint = screen.getByText(/^Swipe a customer/);
+
+  performRowAction(/Samir/, 'debt');
+
+  expect(hint).not.toBeOnTheScreen();
+});
+
+test('an empty ledger invites the first customer', async () => {
+  await renderScreen(LedgerScreen);
+
+  expect(screen.getByText('Add your first customer or import a notebook page.')).toBeOnTheScreen();
+});
+
+describe('a ledger that failed to load', () => {
+  beforeEach(() => renderScreen(LedgerScreen, { routes: { 'GET /ledger': refuse(503, 'service_unavailable') } }));
+
+  test('shows no zero total', () => {
+    expect(screen.queryByText('₪0.00')).toBeNull();
+  });
+
+  test('offers a retry', () => {
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
