@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createCustomer, createEntry, createOwner, fetchLedger, getDate, type Account } from './support/api';
+import {
+  createCustomer,
+  createEntry,
+  createOwner,
+  fetchLedger,
+  getDate,
+  type Account,
+} from './support/api';
 import { answerDialog, swipeHorizontally } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -31,7 +38,11 @@ async function fetchOnlyCustomer(owner: Account) {
   return (await fetchLedger(owner)).customers[0];
 }
 
-test('the larger debt is listed first, and the total is the sum', async ({ page, owner, openApp }) => {
+test('the larger debt is listed first, and the total is the sum', async ({
+  page,
+  owner,
+  openApp,
+}) => {
   await openApp({ account: owner });
 
   await addCustomerWithDebt(page, 'Adam', '100');
@@ -94,7 +105,11 @@ test('a customer whose only debt is 61 days old is stale', async ({ page, owner,
 });
 
 test('a debt past a hard limit is refused', async ({ page, owner, openApp }) => {
-  const customerId = await createCustomer(owner, { name: 'Adam', limitAmount: '1000.00', limitMode: 'block' });
+  const customerId = await createCustomer(owner, {
+    name: 'Adam',
+    limitAmount: '1000.00',
+    limitMode: 'block',
+  });
   await createEntry(owner, customerId, '900.00');
   await openApp({ account: owner });
 
@@ -106,7 +121,11 @@ test('a debt past a hard limit is refused', async ({ page, owner, openApp }) => 
   await expect(getRow(page, 'Adam')).toContainText('₪900.00');
 });
 
-test('amounts that add up to a hard limit are accepted and settle to exactly zero', async ({ page, owner, openApp }) => {
+test('amounts that add up to a hard limit are accepted and settle to exactly zero', async ({
+  page,
+  owner,
+  openApp,
+}) => {
   await createCustomer(owner, { name: 'Adam', limitAmount: '30.20', limitMode: 'block' });
   await openApp({ account: owner });
   await getRow(page, 'Adam').tap();
@@ -116,10 +135,17 @@ test('amounts that add up to a hard limit are accepted and settle to exactly zer
   await tapButtons(page, 'Add payment', ...'30', 'Decimal point', ...'20', 'Save payment');
 
   await expect(page.getByTestId('customer-card')).toContainText('Nothing owed');
-  await expect.poll(() => fetchOnlyCustomer(owner)).toMatchObject({ balance: '0.00', lastPaymentOn: getDate() });
+  await expect
+    .poll(() => fetchOnlyCustomer(owner))
+    .toMatchObject({ balance: '0.00', lastPaymentOn: getDate() });
 });
 
-test("an entry made offline keeps the business's date when it syncs two days later", async ({ page, apiUrl, openApp, runJobsAt }) => {
+test("an entry made offline keeps the business's date when it syncs two days later", async ({
+  page,
+  apiUrl,
+  openApp,
+  runJobsAt,
+}) => {
   await runJobsAt('2027-06-02T21:30:00Z');
   const owner = await createOwner(apiUrl, { timezone: 'Asia/Amman' });
   await createCustomer(owner, { name: 'Adam' });

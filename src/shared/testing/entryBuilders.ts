@@ -4,7 +4,9 @@ import type { Schemas } from '@/shared/api';
 import type { OutboxWrite, Write } from '@/shared/outbox';
 
 /** A debt of 100.00, recorded just now by another member, unless overridden. */
-export function buildHistoryRow(overrides: Partial<Schemas['HistoryItem']> = {}): Schemas['HistoryItem'] {
+export function buildHistoryRow(
+  overrides: Partial<Schemas['HistoryItem']> = {},
+): Schemas['HistoryItem'] {
   return {
     id: randomUUID(),
     customerId: 'customer-1',

@@ -30,7 +30,6 @@ test('a country has a translated name and a calling code', () => {
     code: 'JO',
     name: 'الأردن',
     callingCode: '+962',
-    
   });
 });
 

@@ -21,7 +21,13 @@ const CUSTOMER = buildCustomerRow({ id: ENTRY.customerId, balance: '60.00' });
 const PAYMENT_ROW: Schemas['ActivityItem'] = {
   id: 'activity-1',
   action: 'payment_recorded',
-  parameters: { customerId: CUSTOMER.id, customerName: CUSTOMER.name, amount: '40.00', name: null, changedFields: [] },
+  parameters: {
+    customerId: CUSTOMER.id,
+    customerName: CUSTOMER.name,
+    amount: '40.00',
+    name: null,
+    changedFields: [],
+  },
   memberId: 'member-2',
   memberName: 'Rana',
   targetType: 'entry',
@@ -34,7 +40,10 @@ const PAYMENT_ROW: Schemas['ActivityItem'] = {
   cheque: null,
 };
 
-function renderActivity(items: Schemas['ActivityItem'][], options: Parameters<typeof renderScreen>[1] = {}) {
+function renderActivity(
+  items: Schemas['ActivityItem'][],
+  options: Parameters<typeof renderScreen>[1] = {},
+) {
   return renderScreen(ActivityScreen, {
     customers: [CUSTOMER],
     routes: { 'GET /activity': { items, nextCursor: null } },
@@ -45,7 +54,9 @@ function renderActivity(items: Schemas['ActivityItem'][], options: Parameters<ty
 test('a row says what was done, by whom and when', async () => {
   await renderActivity([PAYMENT_ROW]);
 
-  expect(screen.getByRole('button', { name: /Rana/ })).toHaveTextContent(/Samir MansourPayment.*₪40\.00.*Rana · 00:30/);
+  expect(screen.getByRole('button', { name: /Rana/ })).toHaveTextContent(
+    /Samir MansourPayment.*₪40\.00.*Rana · 00:30/,
+  );
 });
 
 test("rows are grouped by the day in the business's time zone", async () => {
@@ -77,7 +88,11 @@ test("a recorder has no Undo on another member's entry", async () => {
 });
 
 test('a write whose response was lost is listed once', async () => {
-  const write = buildEntryWrite(CUSTOMER.id, { clientId: ENTRY.id, type: 'payment', amount: 40_00 });
+  const write = buildEntryWrite(CUSTOMER.id, {
+    clientId: ENTRY.id,
+    type: 'payment',
+    amount: 40_00,
+  });
 
   await renderActivity([PAYMENT_ROW], { writes: [write] });
 
@@ -102,7 +117,9 @@ describe('offline', () => {
   ])('the row "%s" is listed as pending', async (expected, write) => {
     await renderActivity([], { writes: [write], isOffline: true });
 
-    expect(screen.getByRole('button', { name: /Pending sync/ })).toContainElement(screen.getByText(expected));
+    expect(screen.getByRole('button', { name: /Pending sync/ })).toContainElement(
+      screen.getByText(expected),
+    );
   });
 });
 
@@ -113,7 +130,9 @@ test('an empty log says what will appear', async () => {
 });
 
 test('a failed load can be retried', async () => {
-  const { server } = await renderActivity([], { routes: { 'GET /activity': refuse(500, 'internal_error') } });
+  const { server } = await renderActivity([], {
+    routes: { 'GET /activity': refuse(500, 'internal_error') },
+  });
   server.routes['GET /activity'] = { items: [PAYMENT_ROW], nextCursor: null };
 
   await pressButton('Retry');

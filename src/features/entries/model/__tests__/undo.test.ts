@@ -10,10 +10,28 @@ describe('canUndoEntry', () => {
   const entry = { createdBy: 'rana', createdAt: '2027-01-07T10:00:00Z', undoneAt: null };
 
   test.each([
-    ["the owner can undo another member's old entry", 'nabil', 'owner', '2027-06-01T10:00:00Z', true],
-    ['a recorder can undo an own entry for 24 hours', 'rana', 'recorder', '2027-01-08T10:00:00Z', true],
+    [
+      "the owner can undo another member's old entry",
+      'nabil',
+      'owner',
+      '2027-06-01T10:00:00Z',
+      true,
+    ],
+    [
+      'a recorder can undo an own entry for 24 hours',
+      'rana',
+      'recorder',
+      '2027-01-08T10:00:00Z',
+      true,
+    ],
     ['a recorder cannot undo it after 24 hours', 'rana', 'recorder', '2027-01-08T10:00:01Z', false],
-    ["a recorder cannot undo another member's entry", 'omar', 'recorder', '2027-01-07T10:05:00Z', false],
+    [
+      "a recorder cannot undo another member's entry",
+      'omar',
+      'recorder',
+      '2027-01-07T10:05:00Z',
+      false,
+    ],
   ] as const)('%s', (_, id, role, now, expected) => {
     expect(canUndoEntry(entry, { id, role }, new Date(now))).toBe(expected);
   });

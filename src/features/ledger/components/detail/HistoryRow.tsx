@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { EntryAmount, EntryBadge, getEntryKind, useFormatBalance } from '@/features/entries';
-import { useLanguage } from '@/shared/i18n';
-import { formatDate, formatShortDate } from '@/shared/lib/dates';
-import { ListRow, Tag, Text } from '@/shared/ui';
+import { ListRow, Text } from '@/shared/ui';
 
+import { HistoryByline } from './HistoryByline';
 import type { HistoryEntry } from '../../model/history';
 
 interface HistoryRowProps {
@@ -15,8 +14,7 @@ interface HistoryRowProps {
 const MAX_TITLE_LENGTH = 60;
 
 export function HistoryRow({ entry, onPress }: HistoryRowProps) {
-  const { t } = useTranslation(['ledger', 'common']);
-  const language = useLanguage();
+  const { t } = useTranslation('ledger');
   const formatBalance = useFormatBalance();
   const { cheque, note, balanceAfter } = entry;
   const kind = getEntryKind(entry);
@@ -30,31 +28,11 @@ export function HistoryRow({ entry, onPress }: HistoryRowProps) {
       : note;
   }
 
-  function getSubtitle(): string {
-    const byline = {
-      date: formatDate(entry.occurredOn, language, 'dayMonth'),
-      name: entry.authorName,
-    };
-    if (entry.undoneByName !== null) {
-      return t('history.undoneByline', { ...byline, name: entry.undoneByName });
-    }
-    if (!cheque || kind !== 'cheque') return t('history.byline', byline);
-    const dueDate = formatShortDate(cheque.dueDate, language, entry.occurredOn);
-    return t(`history.chequeBylines.${cheque.status}`, { ...byline, dueDate });
-  }
-
   return (
     <ListRow
       title={getTitle()}
       isStruckThrough={isUndone}
-      subtitle={
-        <>
-          <Text variant="secondary" color="textSecondary">
-            {getSubtitle()}
-          </Text>
-          {entry.isPendingSync && <Tag icon="time-outline" label={t('common:pendingSync')} />}
-        </>
-      }
+      subtitle={<HistoryByline entry={entry} />}
       leading={<EntryBadge entry={entry} />}
       trailing={
         <>

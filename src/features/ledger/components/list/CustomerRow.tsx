@@ -28,8 +28,8 @@ export const CustomerRow = memo(function CustomerRow({
   const { t } = useTranslation('ledger');
   const { openCustomer, openQuickEntry } = useLedgerNavigation();
   const height = useCustomerRowHeight();
-const layout = useRowLayout();
-const isStacked = layout === 'stacked';
+  const layout = useRowLayout();
+  const isStacked = layout === 'stacked';
   const lineStyle = !isStacked && styles.line;
 
   function describeLastPayment(): string {

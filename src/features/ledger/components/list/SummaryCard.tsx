@@ -23,7 +23,8 @@ export function SummaryCard({ stale, onPressStale }: SummaryCardProps) {
   const { t } = useTranslation('ledger');
   const navigation = useNavigation();
   const chequeTotal = sumAmounts(usePendingCheques().map((cheque) => cheque.amount));
-const isStacked = useRowLayout() === 'stacked' || Math.max(stale.amount, chequeTotal) > MAX_COLUMN_AMOUNT;
+  const isStacked =
+    useRowLayout() === 'stacked' || Math.max(stale.amount, chequeTotal) > MAX_COLUMN_AMOUNT;
   const styles = useStyles();
 
   return (

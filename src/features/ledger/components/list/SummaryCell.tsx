@@ -1,9 +1,16 @@
-import { StyleSheet,  View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MinorUnits } from '@/shared/lib/money';
 import { useFormatAmount } from '@/shared/session';
 import { spacing, type Tone } from '@/shared/theme';
-import { IconBadge, NumericText, PressableScale, Text, useRowLayout, type IconName } from '@/shared/ui';
+import {
+  IconBadge,
+  NumericText,
+  PressableScale,
+  Text,
+  useRowLayout,
+  type IconName,
+} from '@/shared/ui';
 
 interface SummaryCellProps {
   icon: IconName;
@@ -12,8 +19,6 @@ interface SummaryCellProps {
   amount: MinorUnits;
   onPress: () => void;
 }
-
-
 
 export function SummaryCell({ icon, tone, label, amount, onPress }: SummaryCellProps) {
   const amountText = useFormatAmount()(amount);

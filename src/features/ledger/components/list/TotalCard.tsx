@@ -26,7 +26,13 @@ export function TotalCard({ receivable, children }: TotalCardProps) {
         testID="total-receivable"
         style={[styles.card, Boolean(children) && styles.overlapped]}
       >
-        <LeafMark size={132} color="onTotalCard" opacity={0.1} style={styles.watermark} />
+        <LeafMark
+          isSilhouette
+          size={132}
+          color="onTotalCard"
+          opacity={0.1}
+          style={styles.watermark}
+        />
         <Row>
           <Icon name="wallet-outline" size={18} color="onTotalCard" />
           <Text variant="control" color="onTotalCard" style={styles.label}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/shared/theme';
@@ -13,7 +14,11 @@ const KEY_ROWS: CalculatorKey[][] = [
   ['.', '0', 'backspace', '='],
 ];
 
-export function Keypad({ onPressKey }: { onPressKey: (key: CalculatorKey) => void }) {
+interface KeypadProps {
+  onPressKey: (key: CalculatorKey) => void;
+}
+
+export const Keypad = memo(function Keypad({ onPressKey }: KeypadProps) {
   return (
     <View style={styles.keypad}>
       {KEY_ROWS.map((keys) => (
@@ -25,7 +30,7 @@ export function Keypad({ onPressKey }: { onPressKey: (key: CalculatorKey) => voi
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keypad: { gap: spacing.xs, marginBottom: spacing.xxs },

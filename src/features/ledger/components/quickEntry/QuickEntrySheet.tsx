@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,7 +13,12 @@ import { EntryDetailFields } from './EntryDetailFields';
 import { Keypad } from './Keypad';
 import { useBalanceDescription } from '../../hooks/useBalanceDescription';
 import { useEntryForm, type EntryFormOptions } from '../../hooks/useEntryForm';
-import { applyKey, evaluateExpression, type Expression } from '../../model/calculator';
+import {
+  applyKey,
+  evaluateExpression,
+  type CalculatorKey,
+  type Expression,
+} from '../../model/calculator';
 import { ENTRY_TYPES } from '../../model/entryForm';
 
 export function QuickEntrySheet(options: EntryFormOptions) {
@@ -22,12 +28,22 @@ export function QuickEntrySheet(options: EntryFormOptions) {
   const balanceDescription = useBalanceDescription(customer.balance);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { form, submitForm } = useEntryForm(options);
-  const { errors, isSubmitted } = form.formState;
+  const { clearErrors, getValues, setValue } = form;
+  const { errors } = form.formState;
   const [type, expression] = useWatch({ control: form.control, name: ['type', 'amount'] });
 
-  function setExpression(value: Expression) {
-    form.setValue('amount', value, { shouldDirty: true, shouldValidate: isSubmitted });
-  }
+  // Both are stable, so that a key press does not render the 16 keys again.
+  const setExpression = useCallback(
+    (value: Expression) => {
+      setValue('amount', value, { shouldDirty: true });
+      clearErrors('amount');
+    },
+    [clearErrors, setValue],
+  );
+  const handlePressKey = useCallback(
+    (key: CalculatorKey) => setExpression(applyKey(getValues('amount'), key)),
+    [getValues, setExpression],
+  );
 
   return (
     <Sheet
@@ -38,9 +54,7 @@ export function QuickEntrySheet(options: EntryFormOptions) {
       footer={
         <>
           {errors.root?.message && <Banner tone="error" message={errors.root.message} />}
-          {!isKeyboardVisible && (
-            <Keypad onPressKey={(key) => setExpression(applyKey(form.getValues('amount'), key))} />
-          )}
+          {!isKeyboardVisible && <Keypad onPressKey={handlePressKey} />}
           <Button tone={type} label={t(`quickEntry.save.${type}`)} onPress={submitForm} />
         </>
       }

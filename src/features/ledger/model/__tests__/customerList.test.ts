@@ -8,8 +8,18 @@ const TODAY = '2027-06-01';
 const CUSTOMERS = [
   buildCustomerRow({ name: 'Stale', balance: '100.00', firstDebtOn: '2027-02-01' }),
   buildCustomerRow({ name: 'credit', balance: '-35.00', lastPaymentOn: '2026-01-01' }),
-  buildCustomerRow({ name: 'Over', balance: '500.00', limitAmount: '400.00', lastPaymentOn: TODAY }),
-  buildCustomerRow({ name: 'Archived', balance: '20.00', archived: true, firstDebtOn: '2027-01-01' }),
+  buildCustomerRow({
+    name: 'Over',
+    balance: '500.00',
+    limitAmount: '400.00',
+    lastPaymentOn: TODAY,
+  }),
+  buildCustomerRow({
+    name: 'Archived',
+    balance: '20.00',
+    archived: true,
+    firstDebtOn: '2027-01-01',
+  }),
 ].map(parseCustomer);
 
 function getNames(customers: Customer[]) {
@@ -30,7 +40,9 @@ test.each([
   ['overLimit', ['Over']],
   ['archived', ['Archived']],
 ] as const)('the filter %s keeps %j', (filter, expected) => {
-  expect(getNames(filterCustomers(CUSTOMERS, { filter, query: '', today: TODAY }))).toEqual(expected);
+  expect(getNames(filterCustomers(CUSTOMERS, { filter, query: '', today: TODAY }))).toEqual(
+    expected,
+  );
 });
 
 test('a search also finds archived customers', () => {
@@ -40,7 +52,10 @@ test('a search also finds archived customers', () => {
 });
 
 test('the total counts archived debts and leaves out credit', () => {
-  expect(summarizeLedger(CUSTOMERS, TODAY).receivable).toEqual({ customerCount: 3, amount: 620_00 });
+  expect(summarizeLedger(CUSTOMERS, TODAY).receivable).toEqual({
+    customerCount: 3,
+    amount: 620_00,
+  });
 });
 
 test('the stale subtotal covers the customers that the stale filter shows', () => {

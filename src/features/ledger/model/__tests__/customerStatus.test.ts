@@ -4,7 +4,9 @@ import { buildCustomerRow } from '@/shared/testing/builders';
 import { getLimitStatus, isStale } from '../customerStatus';
 
 describe('isStale', () => {
-  const customer = parseCustomer(buildCustomerRow({ balance: '100.00', firstDebtOn: '2027-02-01' }));
+  const customer = parseCustomer(
+    buildCustomerRow({ balance: '100.00', firstDebtOn: '2027-02-01' }),
+  );
 
   test.each([
     ['2027-04-01', false],

@@ -7,14 +7,27 @@ import { buildHistory } from '../history';
 
 const CUSTOMER_ID = 'customer-1';
 const MEMBER = { id: 'member-1', role: 'owner', displayName: 'Rami' } as const;
-const DEBT_ROW = buildHistoryRow({ amount: '800.00', balanceAfter: '800.00', occurredOn: '2027-01-07' });
+const DEBT_ROW = buildHistoryRow({
+  amount: '800.00',
+  balanceAfter: '800.00',
+  occurredOn: '2027-01-07',
+});
 
 function buildTestHistory(rows: Schemas['HistoryItem'][], writes: Write[], isComplete = true) {
-  return buildHistory({ rows, isComplete, localWrites: writes.map(buildQueuedWrite), member: MEMBER });
+  return buildHistory({
+    rows,
+    isComplete,
+    localWrites: writes.map(buildQueuedWrite),
+    member: MEMBER,
+  });
 }
 
 test('a queued entry comes first, with its author and running balance', () => {
-  const payment = buildEntryWrite(CUSTOMER_ID, { type: 'payment', amount: 40_00, occurredOn: '2027-01-07' });
+  const payment = buildEntryWrite(CUSTOMER_ID, {
+    type: 'payment',
+    amount: 40_00,
+    occurredOn: '2027-01-07',
+  });
 
   expect(buildTestHistory([DEBT_ROW], [payment])).toMatchObject([
     { id: payment.clientId, authorName: 'Rami', balanceAfter: 760_00, isPendingSync: true },
@@ -46,7 +59,11 @@ describe('a backdated queued entry', () => {
 test('running balances continue from the pages that are not loaded', () => {
   const row = { ...DEBT_ROW, balanceAfter: '5000.00' };
 
-  const history = buildTestHistory([row], [buildEntryWrite(CUSTOMER_ID, { amount: 100_00 })], false);
+  const history = buildTestHistory(
+    [row],
+    [buildEntryWrite(CUSTOMER_ID, { amount: 100_00 })],
+    false,
+  );
 
   expect(history.map((entry) => entry.balanceAfter)).toEqual([5100_00, 5000_00]);
 });
@@ -71,7 +88,10 @@ describe('a queued cheque of 500.00 against a debt of 800.00', () => {
   }
 
   test('shows as cleared once that is queued', () => {
-    const history = buildTestHistory([DEBT_ROW], [creation, { ...settlement, kind: 'clearCheque' }]);
+    const history = buildTestHistory(
+      [DEBT_ROW],
+      [creation, { ...settlement, kind: 'clearCheque' }],
+    );
 
     expect(history[0]).toMatchObject({ cheque: { status: 'cleared' }, balanceAfter: 300_00 });
   });

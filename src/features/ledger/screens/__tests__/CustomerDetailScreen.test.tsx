@@ -16,10 +16,17 @@ import { CustomerDetailScreen } from '../CustomerDetailScreen';
 
 jest.mock('expo-linking');
 
-const CUSTOMER = buildCustomerRow({ id: 'customer-1', balance: '900.00', phoneE164: '+972523456789' });
+const CUSTOMER = buildCustomerRow({
+  id: 'customer-1',
+  balance: '900.00',
+  phoneE164: '+972523456789',
+});
 const HISTORY_ROUTE = 'GET /customers/{id}/history';
 
-function renderDetail(items: Schemas['HistoryItem'][], options: Parameters<typeof renderScreen>[1] = {}) {
+function renderDetail(
+  items: Schemas['HistoryItem'][],
+  options: Parameters<typeof renderScreen>[1] = {},
+) {
   return renderScreen(CustomerDetailScreen, {
     customers: [CUSTOMER],
     params: { customerId: CUSTOMER.id },
@@ -31,11 +38,15 @@ function renderDetail(items: Schemas['HistoryItem'][], options: Parameters<typeo
 test('a history row shows its author and the running balance', async () => {
   await renderDetail([buildHistoryRow({ note: 'Rebar', balanceAfter: '900.00' })]);
 
-  expect(screen.getByRole('button', { name: /Rebar/ })).toHaveTextContent(/7 Jan · Rana.*\+₪100\.00.*₪900\.00/);
+  expect(screen.getByRole('button', { name: /Rebar/ })).toHaveTextContent(
+    /7 Jan · Rana.*\+₪100\.00.*₪900\.00/,
+  );
 });
 
 test('an undone entry is struck through', async () => {
-  await renderDetail([buildHistoryRow({ note: 'Rebar', undoneAt: '2027-01-08T08:00:00Z', undoneByName: 'Nabil' })]);
+  await renderDetail([
+    buildHistoryRow({ note: 'Rebar', undoneAt: '2027-01-08T08:00:00Z', undoneByName: 'Nabil' }),
+  ]);
 
   expect(screen.getByText('Rebar')).toHaveStyle({ textDecorationLine: 'line-through' });
 });
@@ -52,13 +63,17 @@ test('the card shows pending and bounced cheques', async () => {
     cheques: [buildChequeRow({ customerId: CUSTOMER.id })],
   });
 
-  expect(screen.getByTestId('customer-card')).toHaveTextContent(/₪500\.00 in pending cheques.*2 bounced cheques/);
+  expect(screen.getByTestId('customer-card')).toHaveTextContent(
+    /₪500\.00 in pending cheques.*2 bounced cheques/,
+  );
 });
 
 test('reaching the end of the history loads the next page', async () => {
   const firstPage = { items: [buildHistoryRow({ note: 'Rebar' })], nextCursor: 'page-2' };
   const secondPage = { items: [buildHistoryRow({ note: 'Cement' })], nextCursor: null };
-  await renderDetail([], { routes: { [HISTORY_ROUTE]: ({ query }) => (query.cursor ? secondPage : firstPage) } });
+  await renderDetail([], {
+    routes: { [HISTORY_ROUTE]: ({ query }) => (query.cursor ? secondPage : firstPage) },
+  });
 
   fireEvent(screen.getByText('Rebar'), 'endReached');
 
@@ -80,7 +95,11 @@ describe('offline, a customer who was never opened', () => {
 test('a customer added offline has an empty history, not a missing one', async () => {
   const write = buildCustomerWrite();
 
-  await renderDetail([], { isOffline: true, writes: [write], params: { customerId: write.clientId } });
+  await renderDetail([], {
+    isOffline: true,
+    writes: [write],
+    params: { customerId: write.clientId },
+  });
 
   expect(screen.getByText('No entries yet')).toBeOnTheScreen();
 });
@@ -109,7 +128,9 @@ test('archiving a customer with a balance asks first', async () => {
   await pressButton(/^Archive/);
 
   await waitFor(() =>
-    expect(services.dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ message: expect.stringContaining('₪900.00') })),
+    expect(services.dialogs.confirm).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringContaining('₪900.00') }),
+    ),
   );
 });
 

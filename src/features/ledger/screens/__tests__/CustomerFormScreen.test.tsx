@@ -1,10 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCustomerRow, buildCustomerWrite, pressButton, refuse, renderScreen } from '@/shared/testing';
+import {
+  buildCustomerRow,
+  buildCustomerWrite,
+  pressButton,
+  refuse,
+  renderScreen,
+} from '@/shared/testing';
 
 import { CustomerFormScreen } from '../CustomerFormScreen';
 
-const OSAMA = buildCustomerRow({ name: 'أُسامة', phoneE164: '+972523456789', limitAmount: '2400.00' });
+const OSAMA = buildCustomerRow({
+  name: 'أُسامة',
+  phoneE164: '+972523456789',
+  limitAmount: '2400.00',
+});
 
 function renderForm(options: Parameters<typeof renderScreen>[1] = {}) {
   return renderScreen(CustomerFormScreen, { customers: [OSAMA], params: {}, ...options });
@@ -102,7 +112,11 @@ test('a recorder cannot set a limit', async () => {
 
 test('an edit does not revert a field that another member changed meanwhile', async () => {
   const { getWrites, server, syncNow } = await renderForm({ params: { customerId: OSAMA.id } });
-  server.routes['GET /ledger'] = { revision: 2, customers: [{ ...OSAMA, tone: 'formal' }], cheques: [] };
+  server.routes['GET /ledger'] = {
+    revision: 2,
+    customers: [{ ...OSAMA, tone: 'formal' }],
+    cheques: [],
+  };
   await syncNow();
   fillFields({ 'Debt limit': '' });
 
@@ -132,6 +146,10 @@ test('a refused customer is corrected under its original client id', async () =>
   await pressButton('Save');
 
   expect(getWrites()).toMatchObject([
-    { clientId: write.clientId, status: 'queued', fields: { name: 'Nour Auto', phoneE164: '+970599123456' } },
+    {
+      clientId: write.clientId,
+      status: 'queued',
+      fields: { name: 'Nour Auto', phoneE164: '+970599123456' },
+    },
   ]);
 });

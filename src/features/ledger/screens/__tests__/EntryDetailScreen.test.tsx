@@ -64,7 +64,11 @@ test('an entry beyond the loaded history is fetched on its own', async () => {
 test('a queued entry opens offline', async () => {
   const write = buildEntryWrite(CUSTOMER.id, { note: 'Rebar' });
 
-  await renderEntry({ isOffline: true, writes: [write], params: { customerId: CUSTOMER.id, entryId: write.clientId } });
+  await renderEntry({
+    isOffline: true,
+    writes: [write],
+    params: { customerId: CUSTOMER.id, entryId: write.clientId },
+  });
 
   expect(screen.getByText('Rebar')).toBeOnTheScreen();
 });

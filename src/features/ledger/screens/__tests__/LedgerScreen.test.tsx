@@ -14,7 +14,11 @@ import {
 import { LedgerScreen } from '../LedgerScreen';
 
 const TODAY = getToday('Asia/Jerusalem');
-const SAMIR = buildCustomerRow({ name: 'Samir', balance: '100.00', lastPaymentOn: addDays(TODAY, -74) });
+const SAMIR = buildCustomerRow({
+  name: 'Samir',
+  balance: '100.00',
+  lastPaymentOn: addDays(TODAY, -74),
+});
 const NOUR = buildCustomerRow({ name: 'Nour', balance: '500.00', limitAmount: '400.00' });
 const customers = [SAMIR, NOUR];
 
@@ -47,13 +51,20 @@ test('a row shows the limit badge', async () => {
 });
 
 test('a negative balance is shown as credit in Hebrew', async () => {
-  await renderScreen(LedgerScreen, { customers: [{ ...SAMIR, balance: '-35.00' }], language: 'he' });
+  await renderScreen(LedgerScreen, {
+    customers: [{ ...SAMIR, balance: '-35.00' }],
+    language: 'he',
+  });
 
   expect(getRow(/Samir/)).toHaveTextContent(/Samir₪35\.00.*יתרת זכות/);
 });
 
 test('a queued debt is in the balance and marked as pending', async () => {
-  await renderScreen(LedgerScreen, { customers, writes: [buildEntryWrite(SAMIR.id)], isOffline: true });
+  await renderScreen(LedgerScreen, {
+    customers,
+    writes: [buildEntryWrite(SAMIR.id)],
+    isOffline: true,
+  });
 
   expect(getRow(/Samir/)).toHaveTextContent(/₪200\.00.*Pending sync/);
 });
@@ -100,7 +111,10 @@ test.each(['debt', 'payment'])('the swipe for a %s has an accessibility action',
 });
 
 test('a swipe opens the paywall when the subscription has expired', async () => {
-  const { getCurrentRoute } = await renderScreen(LedgerScreen, { customers, business: { subscriptionStatus: 'expired' } });
+  const { getCurrentRoute } = await renderScreen(LedgerScreen, {
+    customers,
+    business: { subscriptionStatus: 'expired' },
+  });
 
   performRowAction(/Samir/, 'debt');
 
@@ -123,7 +137,9 @@ test('an empty ledger invites the first customer', async () => {
 });
 
 describe('a ledger that failed to load', () => {
-  beforeEach(() => renderScreen(LedgerScreen, { routes: { 'GET /ledger': refuse(503, 'service_unavailable') } }));
+  beforeEach(() =>
+    renderScreen(LedgerScreen, { routes: { 'GET /ledger': refuse(503, 'service_unavailable') } }),
+  );
 
   test('shows no zero total', () => {
     expect(screen.queryByText('₪0.00')).toBeNull();

@@ -41,7 +41,13 @@ test("a payment is queued with its note and the business's date", async () => {
   await pressButton('Save payment');
 
   expect(getWrites()).toMatchObject([
-    { kind: 'createEntry', type: 'payment', amount: 40_00, note: 'Cash', occurredOn: getToday('Asia/Jerusalem') },
+    {
+      kind: 'createEntry',
+      type: 'payment',
+      amount: 40_00,
+      note: 'Cash',
+      occurredOn: getToday('Asia/Jerusalem'),
+    },
   ]);
 });
 
@@ -128,7 +134,10 @@ describe('200.00 on a balance of 900.00 with a limit of 1000.00', () => {
     ['is saved in warn mode once confirmed', 'warn', true, 1],
     ['is not saved in warn mode when cancelled', 'warn', false, 0],
   ] as const)('%s', async (_, limitMode, isConfirmed, expectedWriteCount) => {
-    const { getWrites, services } = await renderQuickEntry('debt', { limitAmount: '1000.00', limitMode });
+    const { getWrites, services } = await renderQuickEntry('debt', {
+      limitAmount: '1000.00',
+      limitMode,
+    });
     jest.mocked(services.dialogs.confirm).mockResolvedValue(isConfirmed);
     pressKeys(...'200');
 
@@ -139,7 +148,10 @@ describe('200.00 on a balance of 900.00 with a limit of 1000.00', () => {
 });
 
 test('a payment is accepted from a customer who is over a hard limit', async () => {
-  const { getWrites } = await renderQuickEntry('payment', { limitAmount: '100.00', limitMode: 'block' });
+  const { getWrites } = await renderQuickEntry('payment', {
+    limitAmount: '100.00',
+    limitMode: 'block',
+  });
   pressKeys('5');
 
   await pressButton('Save payment');
@@ -170,16 +182,26 @@ test('closing with an amount typed asks first', async () => {
 
   await pressButton('Close');
 
-  expect(services.dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ title: 'Discard changes?' }));
+  expect(services.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'Discard changes?' }),
+  );
 });
 
 test('a refused entry is corrected under its original client id', async () => {
-  const write = buildEntryWrite(CUSTOMER.id, { amount: 200_00, note: 'Rebar', occurredOn: '2020-11-08' });
-  const { getWrites, server } = await renderQuickEntry('debt', {}, {
-    writes: [write],
-    routes: { 'POST /entries': refuse(409, 'limit_reached') },
-    params: { rejectedClientId: write.clientId },
+  const write = buildEntryWrite(CUSTOMER.id, {
+    amount: 200_00,
+    note: 'Rebar',
+    occurredOn: '2020-11-08',
   });
+  const { getWrites, server } = await renderQuickEntry(
+    'debt',
+    {},
+    {
+      writes: [write],
+      routes: { 'POST /entries': refuse(409, 'limit_reached') },
+      params: { rejectedClientId: write.clientId },
+    },
+  );
   server.isOffline = true;
   pressKeys('Delete');
 

@@ -112,11 +112,7 @@ export default {
     offline: 'The full history needs a connection.',
     byline: '{{date}} · {{name}}',
     undoneByline: '{{date}} · undone by {{name}}',
-    chequeBylines: {
-      pending: '{{date}} · {{name}} · due {{dueDate}}',
-      cleared: '{{date}} · {{name}} · cleared',
-      bounced: '{{date}} · {{name}} · bounced',
-    },
+    chequeDue: 'Due {{dueDate}}',
   },
   entry: {
     balanceAfter: 'Balance after',

@@ -116,11 +116,7 @@ export default {
     offline: 'להיסטוריה המלאה נדרש חיבור.',
     byline: '{{date}} · {{name}}',
     undoneByline: '{{date}} · בוטל על ידי {{name}}',
-    chequeBylines: {
-      pending: '{{date}} · {{name}} · פירעון {{dueDate}}',
-      cleared: '{{date}} · {{name}} · נפרע',
-      bounced: '{{date}} · {{name}} · חזר',
-    },
+    chequeDue: 'לפירעון ב־{{dueDate}}',
   },
   entry: {
     balanceAfter: 'יתרה אחרי הרישום',
