@@ -59,5 +59,9 @@ export function useCustomerForm({ navigation, route }: StackScreenProps<'Custome
     }
   }
 
-  return { form, submitForm: useSingleFlight(form.handleSubmit(saveCustomer)) };
+  return {
+    form,
+    isCustomerMissing: customerId !== undefined && !originalCustomer,
+    submitForm: useSingleFlight(form.handleSubmit(saveCustomer)),
+  };
 }

@@ -106,5 +106,10 @@ export function buildHistory(sources: HistorySources): HistoryEntry[] {
   const entries = [...localEntries, ...rows.map(parseHistoryEntry)]
     .map((entry) => applyLocalWrites(entry, localWrites, member))
     .sort((first, second) => compareStrings(second.occurredOn, first.occurredOn));
-  return addRunningBalances(entries, sources);
+
+  // An undo carries no date, so it is unknown which balances one of an unloaded entry changes.
+  const undoesUnloadedEntry = localWrites.some(
+    (write) => write.kind === 'undoEntry' && !entries.some((entry) => entry.id === write.entry.id),
+  );
+  return undoesUnloadedEntry ? entries : addRunningBalances(entries, sources);
 }

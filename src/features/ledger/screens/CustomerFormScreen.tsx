@@ -9,16 +9,19 @@ import { ContactFields } from '../components/customerForm/ContactFields';
 import { LimitFields } from '../components/customerForm/LimitFields';
 import { OpeningDebtField } from '../components/customerForm/OpeningDebtField';
 import { ReminderFields } from '../components/customerForm/ReminderFields';
+import { MissingCustomer } from '../components/MissingCustomer';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 
 export function CustomerFormScreen(screenProps: StackScreenProps<'CustomerForm'>) {
   const { customerId, rejectedClientId } = screenProps.route.params;
   const { t } = useTranslation(['ledger', 'common']);
   const isOwner = useIsOwner();
-  const { form, submitForm } = useCustomerForm(screenProps);
+  const { form, isCustomerMissing, submitForm } = useCustomerForm(screenProps);
   const saveError = form.formState.errors.root?.message;
   // A refused customer's opening debt is a write of its own, which is retried with it.
   const hasOpeningDebt = customerId === undefined && rejectedClientId === undefined;
+
+  if (isCustomerMissing) return <MissingCustomer />;
 
   return (
     <FormProvider {...form}>

@@ -1,4 +1,11 @@
-import { formatPhone, getCountry, listCountries, parsePhone, splitPhone } from '../phone';
+import {
+  formatPhone,
+  getBusinessCountry,
+  getCountry,
+  listCountries,
+  parsePhone,
+  splitPhone,
+} from '../phone';
 
 test.each([
   ['052-345-6789', '+972523456789'],
@@ -31,6 +38,10 @@ test('a country has a translated name and a calling code', () => {
     name: 'الأردن',
     callingCode: '+962',
   });
+});
+
+test("a business's country follows its time zone", () => {
+  expect(getBusinessCountry('Asia/Hebron')).toBe('PS');
 });
 
 test('every country that has a calling code has a name', () => {

@@ -16,6 +16,10 @@ export interface ListRowProps extends AccessibilityProps {
   /** A fixed-size icon or control that always stays at the row's end. */
   accessory?: ReactNode;
   titleColor?: ColorName;
+  /** Truncates the title after this many lines. */
+  titleLineCount?: number;
+  /** Moves `trailing` below the subtitle at every text size. */
+  isTrailingBelow?: boolean;
   isStruckThrough?: boolean;
   hasChevron?: boolean;
   isCompact?: boolean;
@@ -33,6 +37,8 @@ export function ListRow({
   leading,
   trailing,
   accessory,
+  titleLineCount,
+  isTrailingBelow,
   isStruckThrough,
   titleColor = isStruckThrough ? 'textSecondary' : 'text',
   hasChevron,
@@ -45,7 +51,7 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const layout = useRowLayout();
-  const isStacked = layout === 'stacked';
+  const isStacked = isTrailingBelow || layout === 'stacked';
   const lineCount = height ? 1 : undefined;
   const rowStyle = [
     styles.row,
@@ -64,7 +70,7 @@ export function ListRow({
             variant="row"
             color={titleColor}
             isStruckThrough={isStruckThrough}
-            numberOfLines={lineCount}
+            numberOfLines={lineCount ?? titleLineCount}
           >
             {title}
           </Text>
@@ -125,8 +131,9 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   stackedTrailing: {
     maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignSelf: 'flex-start',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
 }));

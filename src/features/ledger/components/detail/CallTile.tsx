@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/shared/services';
@@ -6,11 +5,11 @@ import { ActionTile } from '@/shared/ui';
 
 export function CallTile({ phoneE164 }: { phoneE164: string }) {
   const { t } = useTranslation('ledger');
-  const { toast } = useServices();
+  const { links, toast } = useServices();
 
   async function startCall() {
     try {
-      await Linking.openURL(`tel:${phoneE164}`);
+      await links.openUrl(`tel:${phoneE164}`);
     } catch {
       // A tablet has no dialler, and iOS also rejects when its call prompt is cancelled.
       toast.show({ message: t('customer.callNotStarted') });

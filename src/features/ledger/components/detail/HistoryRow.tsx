@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { EntryAmount, EntryBadge, getEntryKind, useFormatBalance } from '@/features/entries';
-import { ListRow, Text } from '@/shared/ui';
+import { useFormatAmount } from '@/shared/session';
+import { ListRow, Text, useRowLayout } from '@/shared/ui';
 
 import { HistoryByline } from './HistoryByline';
 import type { HistoryEntry } from '../../model/history';
@@ -11,32 +12,31 @@ interface HistoryRowProps {
   onPress: () => void;
 }
 
-const MAX_TITLE_LENGTH = 60;
+/** The most characters of an amount that fit beside the title. */
+const MAX_AMOUNT_LENGTHS = { regular: 16, narrow: 13, stacked: 0 };
 
 export function HistoryRow({ entry, onPress }: HistoryRowProps) {
   const { t } = useTranslation('ledger');
+  const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
+  const maxAmountLength = MAX_AMOUNT_LENGTHS[useRowLayout()];
   const { cheque, note, balanceAfter } = entry;
-  const kind = getEntryKind(entry);
+  const kindLabel = t(`entryKinds.${getEntryKind(entry)}`, { number: cheque?.number ?? '' });
+  const largestAmount = Math.max(entry.amount, Math.abs(balanceAfter ?? 0));
+  const isAmountBelow = formatAmount(largestAmount).length > maxAmountLength;
   const isUndone = entry.undoneAt !== null;
-
-  function getTitle(): string {
-    if (cheque || note === '') return t(`entryKinds.${kind}`, { number: cheque?.number ?? '' });
-    const characters = [...note];
-    return characters.length > MAX_TITLE_LENGTH
-      ? `${characters.slice(0, MAX_TITLE_LENGTH).join('')}…`
-      : note;
-  }
 
   return (
     <ListRow
-      title={getTitle()}
+      title={cheque || note === '' ? kindLabel : note}
+      titleLineCount={2}
       isStruckThrough={isUndone}
       subtitle={<HistoryByline entry={entry} />}
       leading={<EntryBadge entry={entry} />}
+      isTrailingBelow={isAmountBelow}
       trailing={
         <>
-          <EntryAmount entry={entry} align="end" />
+          <EntryAmount entry={entry} align={isAmountBelow ? 'start' : 'end'} />
           {!isUndone && balanceAfter !== null && (
             <Text variant="secondary" color="textSecondary" align="end">
               {formatBalance(balanceAfter)}

@@ -8,7 +8,6 @@ import { createStyles } from '@/shared/theme';
 import { Card, useRowLayout } from '@/shared/ui';
 
 import { SummaryCell } from './SummaryCell';
-
 import type { Subtotal } from '../../model/ledgerSummary';
 
 interface SummaryCardProps {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '@/shared/theme';
+import { sizes, spacing } from '@/shared/theme';
 import { Row } from '@/shared/ui';
 
 import { KeypadKey } from './KeypadKey';
@@ -14,15 +14,21 @@ const KEY_ROWS: CalculatorKey[][] = [
   ['.', '0', 'backspace', '='],
 ];
 
+const MIN_WINDOW_HEIGHT_FOR_LARGE_KEYS = 740;
+
 interface KeypadProps {
   onPressKey: (key: CalculatorKey) => void;
 }
 
 export const Keypad = memo(function Keypad({ onPressKey }: KeypadProps) {
+  const isLarge = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LARGE_KEYS;
+  const gap = isLarge ? 'xs' : 'xxs';
+  const height = isLarge ? sizes.button : sizes.touchTarget;
+
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, { gap: spacing[gap] }]}>
       {KEY_ROWS.map((keys) => (
-        <Row key={keys[0]} isLeftToRight align="stretch">
+        <Row key={keys[0]} isLeftToRight align="stretch" gap={gap} style={{ height }}>
           {keys.map((key) => (
             <KeypadKey key={key} value={key} onPress={onPressKey} />
           ))}
@@ -33,5 +39,5 @@ export const Keypad = memo(function Keypad({ onPressKey }: KeypadProps) {
 });
 
 const styles = StyleSheet.create({
-  keypad: { gap: spacing.xs, marginBottom: spacing.xxs },
+  keypad: { marginBottom: spacing.xxs },
 });

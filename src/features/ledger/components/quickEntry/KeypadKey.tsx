@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { createStyles, sizes } from '@/shared/theme';
+import { createStyles } from '@/shared/theme';
 import { Icon, PressableScale, Text } from '@/shared/ui';
 
 import { hasOperator, type CalculatorKey } from '../../model/calculator';
@@ -23,12 +22,9 @@ const KEY_NAMES: Partial<Record<CalculatorKey, KeyName>> = {
   backspace: 'backspace',
 };
 
-const MIN_WINDOW_HEIGHT_FOR_LARGE_KEYS = 740;
-
 export function KeypadKey({ value, onPress }: KeypadKeyProps) {
   const { t } = useTranslation('ledger');
   const styles = useStyles();
-  const isLarge = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LARGE_KEYS;
   const keyName = KEY_NAMES[value];
   const isOperator = value === '=' || hasOperator(value);
 
@@ -37,11 +33,7 @@ export function KeypadKey({ value, onPress }: KeypadKeyProps) {
       accessibilityLabel={keyName ? t(`keypad.${keyName}`) : value}
       onPress={() => onPress(value)}
       onLongPress={value === 'backspace' ? () => onPress('clear') : undefined}
-      style={[
-        styles.key,
-        isOperator && styles.operator,
-        { height: isLarge ? sizes.button : sizes.touchTarget },
-      ]}
+      style={[styles.key, isOperator && styles.operator]}
     >
       {value === 'backspace' ? (
         <Icon name="backspace-outline" size={24} />

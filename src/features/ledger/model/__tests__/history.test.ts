@@ -76,6 +76,12 @@ test('a queued undo marks its entry and takes it out of the balance', () => {
   ]);
 });
 
+test('a queued undo of an entry that is not loaded hides the running balances', () => {
+  const undo = buildUndoWrite(buildEntryWrite(CUSTOMER_ID));
+
+  expect(buildTestHistory([DEBT_ROW], [undo], false)).toMatchObject([{ balanceAfter: null }]);
+});
+
 describe('a queued cheque of 500.00 against a debt of 800.00', () => {
   const creation = buildChequeWrite(CUSTOMER_ID, { amount: 500_00 });
   const cheque = buildCheque(creation);

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
 
 import type { Schemas } from '@/shared/api';
 import {
@@ -13,8 +12,6 @@ import {
 import { buildHistoryRow } from '@/shared/testing/entryBuilders';
 
 import { CustomerDetailScreen } from '../CustomerDetailScreen';
-
-jest.mock('expo-linking');
 
 const CUSTOMER = buildCustomerRow({
   id: 'customer-1',
@@ -54,7 +51,7 @@ test('an undone entry is struck through', async () => {
 test('a cheque row shows its number and due date', async () => {
   await renderDetail([buildHistoryRow({ type: 'payment', cheque: buildChequeRow() })]);
 
-  expect(screen.getByRole('button', { name: /Cheque 000417/ })).toHaveTextContent(/due 5 Mar/);
+  expect(screen.getByRole('button', { name: /Cheque 000417/ })).toHaveTextContent(/Due 5 Mar/);
 });
 
 test('the card shows pending and bounced cheques', async () => {
@@ -105,16 +102,16 @@ test('a customer added offline has an empty history, not a missing one', async (
 });
 
 test('Call opens the dialler', async () => {
-  await renderDetail([]);
+  const { services } = await renderDetail([]);
 
   await pressButton('Call');
 
-  expect(Linking.openURL).toHaveBeenCalledWith('tel:+972523456789');
+  expect(services.links.openUrl).toHaveBeenCalledWith('tel:+972523456789');
 });
 
 test('a device without a dialler says that the call did not start', async () => {
   const { services } = await renderDetail([]);
-  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
+  jest.mocked(services.links.openUrl).mockRejectedValueOnce(new Error('Unable to open URL'));
 
   await pressButton('Call');
 
