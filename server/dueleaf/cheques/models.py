@@ -3,10 +3,10 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column, synonym
 
-from dueleaf.core.models import BusinessRecord, build_foreign_key
+from dueleaf.core.models import BusinessRecord, build_foreign_key, build_index
 
 
 class ChequeStatus(StrEnum):
@@ -22,16 +22,16 @@ class Cheque(BusinessRecord):
         build_foreign_key("bounce_entry_id", "entries"),
         build_foreign_key("customer_id", "customers"),
         build_foreign_key("created_by", "members"),
-        UniqueConstraint("business_id", "bounce_entry_id"),
+        build_index("bounce_entry_id"),
         CheckConstraint("amount > 0", name="amount_positive"),
         CheckConstraint("(status = 'pending') = (settled_on IS NULL)", name="settled_has_date"),
         CheckConstraint(
             "(status = 'bounced') = (bounce_entry_id IS NOT NULL)", name="bounced_has_entry"
         ),
-        Index(None, "business_id", "revision", "id"),
-        Index(None, "business_id", "status", "revision", "id"),
-        Index(None, "business_id", "customer_id"),
-        Index(None, "business_id", "number_key"),
+        build_index("revision", "id"),
+        build_index("status", "revision", "id"),
+        build_index("customer_id"),
+        build_index("number_key"),
     )
 
     customer_id: Mapped[UUID]

@@ -20,6 +20,9 @@ from dueleaf.team.models import Member
 # Bounds the cost of the bank suggestions, however many cheques a business has.
 BANK_SAMPLE_SIZE = 1000
 
+# Every revision is positive. The condition lets PostgreSQL order by the column's partial index.
+IS_LISTED = ~Cheque.is_cancelled & (Cheque.revision > 0)
+
 
 class ChequeCursor(Cursor):
     revision: Counter
@@ -32,7 +35,7 @@ async def list_cheques(
     query = (
         select(Cheque, Customer.name)
         .join(Customer, build_join_condition(Customer, Cheque.customer_id))
-        .where(Cheque.business_id == business_id, ~Cheque.is_cancelled, *_build_conditions(filters))
+        .where(Cheque.business_id == business_id, IS_LISTED, *_build_conditions(filters))
     )
     rows, has_more = await fetch_page(
         session, query, [Cheque.revision, Cheque.id], ChequeCursor.decode(filters.cursor)
@@ -48,7 +51,7 @@ async def list_cheques(
 async def list_banks(session: AsyncSession, business_id: UUID) -> list[str]:
     recent = (
         select(Cheque.bank, Cheque.bank_key)
-        .where(Cheque.business_id == business_id, ~Cheque.is_cancelled)
+        .where(Cheque.business_id == business_id, IS_LISTED)
         .order_by(Cheque.revision.desc())
         .limit(BANK_SAMPLE_SIZE)
         .subquery()

@@ -10,10 +10,12 @@ from sqlalchemy import (
     Enum,
     ForeignKey,
     ForeignKeyConstraint,
+    Index,
     MetaData,
     Numeric,
     Text,
     and_,
+    text,
 )
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Mapped, mapped_column, registry
 
@@ -79,6 +81,17 @@ def build_foreign_key(column_name: str, table_name: str) -> ForeignKeyConstraint
     return ForeignKeyConstraint(
         ["business_id", column_name], [f"{table_name}.business_id", f"{table_name}.id"]
     )
+
+
+def build_index(*column_names: str) -> Index:
+    """Index `column_names` within a business, for queries with a condition on the first of them.
+
+    The predicate holds for every row, and keeps the index from serving `business_id` alone. For a
+    business that the statistics do not know yet, the planner would otherwise choose it over the
+    primary key, and each foreign key check of an import would scan all rows of the business.
+    """
+    predicate = text(f"{column_names[0]} IS NOT NULL")
+    return Index(None, "business_id", *column_names, postgresql_where=predicate)
 
 
 def build_join_condition(

@@ -7,7 +7,7 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKeyConstraint, Identi
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.core.i18n import Language
-from dueleaf.core.models import BusinessRecord, build_foreign_key
+from dueleaf.core.models import BusinessRecord, build_foreign_key, build_index
 
 
 class Tone(StrEnum):
@@ -42,7 +42,7 @@ class Customer(BusinessRecord):
     __tablename__ = "customers"
     __table_args__ = (
         CheckConstraint("limit_amount >= 0", name="limit_not_negative"),
-        Index(None, "business_id", "revision"),
+        build_index("revision"),
     )
 
     name: Mapped[str]
@@ -86,7 +86,7 @@ class Entry(BusinessRecord):
         CheckConstraint(
             "type <> 'cheque_bounce' OR cheque_id IS NOT NULL", name="bounce_has_cheque"
         ),
-        Index("ix_entries_history", "business_id", "customer_id", "occurred_on", "sequence"),
+        build_index("customer_id", "occurred_on", "sequence"),
         Index(
             "ix_entries_dates_by_type",
             "business_id",
@@ -95,7 +95,7 @@ class Entry(BusinessRecord):
             "occurred_on",
             postgresql_where=text("undone_at IS NULL"),
         ),
-        Index(None, "business_id", "cheque_id", postgresql_where=text("cheque_id IS NOT NULL")),
+        build_index("cheque_id"),
     )
 
     # Write order.

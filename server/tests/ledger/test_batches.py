@@ -3,6 +3,7 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
 from dueleaf.core.errors import LimitReachedError
 from dueleaf.ledger.customers import create_customers
@@ -52,3 +53,23 @@ async def test_empty_batches_record_nothing(container, owner):
         await create_entries(write, [], EntrySource.IMPORT)
 
     assert await list_items(owner, "/activity") == []
+
+
+async def count_rows_read(session):
+    query = text("SELECT sum(seq_tup_read + idx_tup_fetch) FROM pg_stat_xact_user_tables")
+    return await session.scalar(query)
+
+
+async def test_first_batch_of_a_business_reads_a_constant_number_of_rows_per_entry(
+    container, owner
+):
+    customers = [CustomerCreate(client_id=uuid4(), name="Sam") for _ in range(300)]
+    debts = [build_debt(customer.client_id, "1") for customer in customers]
+
+    async with begin_write(container, owner.member) as write:
+        initial_count = await count_rows_read(write.session)
+        await create_customers(write, customers)
+        await create_entries(write, debts, EntrySource.IMPORT)
+        read_count = await count_rows_read(write.session) - initial_count
+
+    assert read_count < 20 * len(debts)
