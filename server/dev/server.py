@@ -2,7 +2,6 @@
 
 import asyncio
 import sys
-from contextlib import suppress
 
 import psycopg
 import uvicorn
@@ -16,7 +15,7 @@ from dev.logs import configure_console_logging
 from dev.settings import DevSettings
 
 
-def main() -> None:
+def run_dev_server() -> None:
     configure_console_logging()
     settings = DevSettings()
     database_url = str(settings.database_url)
@@ -36,8 +35,3 @@ def main() -> None:
         log_level="warning",
         timeout_graceful_shutdown=2,
     )
-
-
-if __name__ == "__main__":
-    with suppress(KeyboardInterrupt):
-        main()

@@ -1,21 +1,24 @@
-"""The production API process."""
+"""The production API process. See `ProcessPool` for why its imports are deferred."""
 
 import uvicorn
-from fastapi import FastAPI
+from starlette.types import ASGIApp
 
-from dueleaf.app import create_app
 from dueleaf.core.logs import configure_logging
-from dueleaf.production import create_production_container
 
 SHUTDOWN_TIMEOUT_SECONDS = 25
 
 
-def create_production_app() -> FastAPI:
+def create_production_app() -> ASGIApp:
+    from dueleaf.app import create_app
+    from dueleaf.production import create_production_container
+
     configure_logging()
     return create_app(create_production_container())
 
 
 def main() -> None:
+    from dueleaf.production import create_production_container
+
     configure_logging()
     # A missing setting must stop this process, before uvicorn starts any child process.
     settings = create_production_container().settings

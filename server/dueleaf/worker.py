@@ -1,16 +1,20 @@
-"""The production job process. Any number of them can run at once."""
+"""The production job process. Any number of them can run at once.
+
+See `ProcessPool` for why its imports are deferred.
+"""
 
 import asyncio
 import signal
 
-from dueleaf.core.jobs import create_scheduler
 from dueleaf.core.logs import configure_logging, logger
-from dueleaf.production import create_production_container
-from dueleaf.schedule import JOBS
-from dueleaf.tables import load_metadata
 
 
 async def run_worker() -> None:
+    from dueleaf.core.jobs import create_scheduler
+    from dueleaf.production import create_production_container
+    from dueleaf.schedule import JOBS
+    from dueleaf.tables import load_metadata
+
     load_metadata()
     container = create_production_container()
     stop_requested = asyncio.Event()

@@ -10,7 +10,12 @@ ResultT = TypeVar("ResultT")
 
 
 class ProcessPool:
-    """Runs CPU-bound work in reused child processes. In a thread, it would hold the GIL."""
+    """Runs CPU-bound work in reused child processes. In a thread, it would hold the GIL.
+
+    Each child first imports the program's main module, so an entry point must import the
+    application inside a function. Otherwise every child loads all of it, and on Python 3.11 fails
+    to: Pydantic's attribute docstrings need a `__main__` module, which the child lacks until then.
+    """
 
     def __init__(self, size: int) -> None:
         self._semaphore = asyncio.Semaphore(size)
