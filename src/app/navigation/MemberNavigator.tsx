@@ -1,3 +1,4 @@
+import { BackupScreen } from '@/features/backups';
 import { AgeingBucketScreen, InsightsScreen } from '@/features/insights';
 import {
   CustomerDetailScreen,
@@ -5,6 +6,7 @@ import {
   EntryDetailScreen,
   QuickEntryScreen,
 } from '@/features/ledger';
+import { ReminderQueueScreen, ReminderScreen } from '@/features/reminders';
 import { SyncBannerLayout, SyncScreen } from '@/features/sync';
 import { InvitationFormScreen, TeamScreen } from '@/features/team';
 import { useIsOwner } from '@/shared/session';
@@ -23,11 +25,14 @@ export function MemberNavigator() {
         <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
         <Stack.Screen name="QuickEntry" component={QuickEntryScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="Reminder" component={ReminderScreen} />
+        <Stack.Screen name="ReminderQueue" component={ReminderQueueScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         {isOwner && (
           <Stack.Group>
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="AgeingBucket" component={AgeingBucketScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Team" component={TeamScreen} />
             <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
           </Stack.Group>
