@@ -58,6 +58,8 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
   const runExclusive = createMutex();
   /** Outlives the session, because deleting the account can end that before `eraseAccount`. */
   let lastProfile: Profile | null = null;
+  let startedRefreshCount = 0;
+  let appliedRefreshIndex = 0;
 
   /** Runs `task` unless the session of `api` has ended, as it may have during a request. */
   function runInSession(api: ApiClient, task: (profile: Profile) => Promise<void>): Promise<void> {
@@ -98,9 +100,6 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
       await credentials.saveProfile(profile);
     });
   }
-
-  let startedRefreshCount = 0;
-  let appliedRefreshIndex = 0;
 
   async function refreshProfile(): Promise<void> {
     const { api, profile } = state.getState();

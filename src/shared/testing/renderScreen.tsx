@@ -99,6 +99,7 @@ export async function renderScreen(Screen: ComponentType<any>, options: RenderOp
     getProfile: () => getSessionState()?.profile,
     /** Returns every write in the outbox, whatever its status, oldest first. */
     getWrites: () => getSessionState()?.ledger?.state.getState().outbox ?? [],
+    startSync: () => void getSessionState()?.ledger?.syncNow(),
     syncNow: () => act(async () => getSessionState()?.ledger?.syncNow()),
     /** Returns `Previous` once the screen has closed, or else the last route that it opened. */
     getCurrentRoute(): RouteTarget {

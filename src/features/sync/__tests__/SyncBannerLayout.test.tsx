@@ -37,6 +37,17 @@ test.each([
   expect(getCurrentRoute().name).toBe('Sync');
 });
 
+test('shows the writes that remain while a send is slow', async () => {
+  const { server, startSync } = await renderLayout({ writes });
+  server.routes['POST /entries'] = jest
+    .fn(() => new Promise(() => undefined))
+    .mockResolvedValueOnce({ id: writes[0].clientId, revision: 2 });
+
+  startSync();
+
+  expect(await screen.findByText('Sending 1 change…', {}, { timeout: 20_000 })).toBeOnTheScreen();
+});
+
 test('reports a refusal in a toast as it happens', async () => {
   const { server, services, syncNow } = await renderLayout({ writes: writes.slice(1) });
   Object.assign(server.routes, refusals);

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { ENTRY_APPEARANCES } from '@/features/entries';
 import type { MinorUnits } from '@/shared/lib/money';
 import type { Write, WriteOfKind } from '@/shared/outbox/model';
 import type { Tone } from '@/shared/theme';
@@ -31,19 +32,23 @@ export function describeWrite(write: Write, t: Translate): WriteDescription {
       return { label: t('kinds.createCustomer'), icon: 'person-add-outline', tone: 'neutral' };
     case 'updateCustomer':
       return { label: getUpdateLabel(write, t), icon: 'create-outline', tone: 'neutral' };
-    case 'createEntry': {
-      const { type, amount } = write;
-      const icon = type === 'debt' ? 'arrow-up' : 'arrow-down';
-      return { label: t(`common:${type}`), icon, tone: type, amount };
-    }
-    case 'undoEntry': {
-      const { amount } = write.entry;
-      return { label: getUndoLabel(write, t), icon: 'arrow-undo-outline', tone: 'neutral', amount };
-    }
+    case 'createEntry':
+      return {
+        ...ENTRY_APPEARANCES[write.type],
+        label: t(`common:${write.type}`),
+        amount: write.amount,
+      };
+    case 'undoEntry':
+      return {
+        ...ENTRY_APPEARANCES.undone,
+        label: getUndoLabel(write, t),
+        amount: write.entry.amount,
+      };
     default: {
       const { number, amount } = write.kind === 'createCheque' ? write : write.cheque;
-      const label = t(`kinds.${write.kind}`, { number });
-      return { label, icon: 'card-outline', tone: 'cheque', amount };
+      const appearance =
+        ENTRY_APPEARANCES[write.kind === 'bounceCheque' ? 'bouncedCheque' : 'cheque'];
+      return { ...appearance, label: t(`kinds.${write.kind}`, { number }), amount };
     }
   }
 }

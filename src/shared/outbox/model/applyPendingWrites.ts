@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { applyWrite, type WorkingLedger } from './applyWrite';
 import { isOpenCheque } from './snapshot';
 import type { LedgerView, OutboxWrite, Snapshot } from './types';
@@ -13,9 +11,18 @@ const UNLOADED_VIEW: LedgerView = {
   unsyncedIds: new Set(),
 };
 
+function haveSameFields<Row>(row: Row, other: Row | undefined): boolean {
+  if (row === other) return true;
+  for (const field in row) {
+    if (row[field] !== other?.[field]) return false;
+  }
+  return true;
+}
+
 function reuseEqualList<Row>(previous: readonly Row[], next: readonly Row[]): readonly Row[] {
   const isEqual =
-    previous.length === next.length && next.every((row, index) => shallow(row, previous[index]));
+    previous.length === next.length &&
+    next.every((row, index) => haveSameFields(row, previous[index]));
   return isEqual ? previous : next;
 }
 
@@ -42,7 +49,7 @@ export function applyPendingWrites(
 
   for (const customerId of new Set(writes.map(getCustomerId))) {
     const previousCustomer = previousView.customersById.get(customerId);
-    if (previousCustomer && shallow(previousCustomer, ledger.customers.get(customerId))) {
+    if (previousCustomer && haveSameFields(previousCustomer, ledger.customers.get(customerId))) {
       ledger.customers.set(customerId, previousCustomer);
     }
   }

@@ -67,11 +67,9 @@ test("a captive portal's JSON does not replace the profile", async () => {
 test('a slow profile does not replace one that was requested later', async () => {
   const { device } = await startDevice();
   const { profile } = device.session.state.getState();
-  let laterRefresh;
   device.fault = async () => {
     device.fault = NETWORK_FAULTS.none;
-    laterRefresh = device.session.refreshProfile();
-    await laterRefresh;
+    await device.session.refreshProfile();
     return { ...profile, member: null, business: null };
   };
 

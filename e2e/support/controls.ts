@@ -1,0 +1,10 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** `name` is a regular expression for the start of the row's text. */
+export function getRow(page: Page, name: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${name}`) });
+}
+
+export async function tapButtons(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).tap();
+}
