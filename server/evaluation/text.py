@@ -9,10 +9,10 @@ from pathlib import Path
 from typing import Literal
 from uuid import uuid4
 
+from dueleaf.core.i18n import Language
 from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.parsing.messages import parse_message
 from dueleaf.parsing.transaction import ParsedTransaction
-from dueleaf.parsing.vocabulary import LANGUAGES
 
 MESSAGES_DIRECTORY = Path(__file__).parent / "messages"
 # The labels' relative dates count from this Wednesday.
@@ -82,7 +82,7 @@ def main() -> None:
 
     print(f"{'set':<12}{'language':<10}{'messages':>9}{'right':>7}{'incomplete':>12}{'wrong':>7}")
     for path in sorted(MESSAGES_DIRECTORY.glob("*.jsonl")):
-        for language in LANGUAGES:
+        for language in Language:
             messages = [item for item in load_messages(path.stem) if item.language == language]
             counts = Counter(map(score_message, messages))
             print(

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import date
 from itertools import takewhile
 
+from dueleaf.core.fields import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from dueleaf.parsing.customers import CustomerMatcher, KnownCustomer
 from dueleaf.parsing.messages.amount import Amount, find_amount, find_amount_indexes
 from dueleaf.parsing.messages.clauses import Clause, split_clauses
@@ -20,9 +21,6 @@ from dueleaf.parsing.messages.tagging import Tagger
 from dueleaf.parsing.messages.tags import DIRECTIONS, Tag, TagKind, get_typed_text, has_kind
 from dueleaf.parsing.text import normalize_digits, remove_format_characters
 from dueleaf.parsing.transaction import ParsedTransaction, TransactionType
-
-_MAX_NAME_LENGTH = 120
-_MAX_NOTE_LENGTH = 500
 
 
 @dataclass(frozen=True)
@@ -89,13 +87,13 @@ def _parse_clause(
     note = build_note(message, clause, {*cheque_tags, *mention.tags, *amount.tags, *dates.tags})
 
     transaction = ParsedTransaction(
-        customer_name=mention.name and mention.name[:_MAX_NAME_LENGTH],
+        customer_name=mention.name and mention.name[:MAX_NAME_LENGTH],
         customer_id=mention.match.customer_id,
         type=_find_or_repeat_type(tags, mention, defaults) if has_happened else None,
         amount=amount.value,
-        note=note and note[:_MAX_NOTE_LENGTH],
+        note=note and note[:MAX_NOTE_LENGTH],
         occurred_on=(dates.occurred_on or defaults.occurred_on) if has_happened else None,
-        bank=get_typed_text(message, bank_tags)[:_MAX_NAME_LENGTH] if bank_tags else None,
+        bank=get_typed_text(message, bank_tags)[:MAX_NAME_LENGTH] if bank_tags else None,
         number=normalize_digits(number_tag.text) if number_tag else None,
         due_date=dates.due_date,
         suggested_customer_ids=mention.match.suggested_customer_ids,

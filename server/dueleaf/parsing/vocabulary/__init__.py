@@ -10,9 +10,9 @@ from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
 
+from dueleaf.core.i18n import Language
 from dueleaf.parsing.tokens import Token, tokenize
 
-LANGUAGES = ("en", "ar", "he")
 _MAX_PHRASE_TOKEN_COUNT = 6
 _MAX_PREFIXED_WORD_LENGTH = 20
 
@@ -32,7 +32,7 @@ def list_phrases(section: str) -> list[tuple[tuple[str, ...], str]]:
     """Return the token texts and the meaning of each phrase of `section`, in all languages."""
     return [
         (tuple(token.text for token in tokenize(" ".join(phrase.split()))), meaning)
-        for language in LANGUAGES
+        for language in Language
         for meaning, phrases in _load_sections(language).get(section, {}).items()
         for phrase in phrases.split(",")
     ]

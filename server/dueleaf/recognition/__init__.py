@@ -1,0 +1,1 @@
+"""Reads photos and voice notes on the server itself."""

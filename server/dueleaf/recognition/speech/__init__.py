@@ -1,0 +1,1 @@
+"""Recognises a spoken transaction with pocketsphinx. `recognizer.py` is the entry point."""

@@ -1,0 +1,91 @@
+"""Runs pocketsphinx on a finite-state grammar."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from pocketsphinx import Decoder
+
+from dueleaf.recognition.speech.audio import Samples
+
+START_STATE, FINAL_STATE = 0, 1
+
+_CONFIGURATION = {
+    "lm": None,
+    "dict": None,
+    "loglevel": "FATAL",
+    "bestpath": False,
+    # Makes each score relative to the best of all sounds, so that two decodings can be compared.
+    "compallsen": True,
+    # The default makes a pause cost more than a short word, which is then heard in its place.
+    "silprob": 0.9,
+    # The default beams would prune a path for its costs before its audio is heard.
+    **dict.fromkeys(("beam", "pbeam", "wbeam"), 1e-80),
+}
+# pocketsphinx divides its log-likelihoods by this.
+_SCORE_SCALE = 1024
+
+
+@dataclass(frozen=True)
+class Transition:
+    """`cost` is a negative log-probability. A transition without a phrase consumes no audio."""
+
+    source: int
+    target: int
+    phrase: str = ""
+    pronunciations: Sequence[str] = ()
+    cost: float = 0
+
+
+@dataclass(frozen=True)
+class Segment:
+    """`cost` is the negative log-likelihood of the audio. A pause has no phrase."""
+
+    phrase: str
+    pronunciation: str
+    cost: float
+    frame_count: int
+
+
+def decode_segments(samples: Samples, transitions: Sequence[Transition]) -> list[Segment]:
+    """Return the likeliest path from START_STATE to FINAL_STATE; empty if none fits."""
+    decoder = Decoder(**_CONFIGURATION)
+    entries = _activate_grammar(decoder, transitions)
+    decoder.start_utt()
+    decoder.process_raw(samples.tobytes(), full_utt=True)
+    decoder.end_utt()
+    return [
+        Segment(
+            *entries.get(segment.word, ("", "")),
+            cost=-math.log(segment.ascore) * _SCORE_SCALE,
+            frame_count=segment.end_frame - segment.start_frame + 1,
+        )
+        for segment in decoder.seg() or []
+        if segment.word != "(NULL)"
+    ]
+
+
+def get_cost_per_frame(segments: Sequence[Segment]) -> float:
+    return sum(segment.cost for segment in segments) / sum(
+        segment.frame_count for segment in segments
+    )
+
+
+def _activate_grammar(
+    decoder: Decoder, transitions: Sequence[Transition]
+) -> dict[str, tuple[str, str]]:
+    """Return the phrase and the pronunciation of each word added to the decoder's dictionary."""
+    # The words are numbers, so that no customer's name reaches the decoder.
+    words: dict[tuple[str, str], str] = {}
+    arcs: list[tuple[object, ...]] = []
+    for transition in transitions:
+        arc = (transition.source, transition.target, math.exp(-transition.cost))
+        if not transition.phrase:
+            arcs.append(arc)
+        for phones in transition.pronunciations:
+            arcs.append((*arc, words.setdefault((transition.phrase, phones), str(len(words)))))
+    for (_, phones), word in words.items():
+        decoder.add_word(word, phones, update=False)
+    decoder.add_fsg("grammar", decoder.create_fsg("grammar", START_STATE, FINAL_STATE, arcs))
+    decoder.activate_search("grammar")
+    return {word: entry for entry, word in words.items()}

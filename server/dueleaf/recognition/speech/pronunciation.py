@@ -1,0 +1,103 @@
+"""Writes words and names of any supported script in the phones of the English acoustic model."""
+
+import re
+from collections import defaultdict
+from functools import cache, lru_cache
+from itertools import groupby, islice, product
+from pathlib import Path
+
+from pocketsphinx import Config
+
+from dueleaf.parsing.text import normalize_text
+from dueleaf.recognition.speech.language_data import LanguageData, load_data_file
+
+_WORD = re.compile(r"""[^\W\d_](?:[^\W\d_]|['"])*""")
+# Normalisation writes the final "a" of ليلى as "i".
+_FINAL_ALEF_MAQSURA = re.compile(r"ى\b")
+_UNVOWELLED_SCRIPT = re.compile("[א-תء-ي]")
+_VOWELS = "aeiouEU"
+_MAX_VARIANT_COUNT = 16
+
+
+def pronounce_phrase(phrase: str, language: LanguageData, max_count: int) -> list[str]:
+    """Return up to `max_count` pronunciations; none for a script without a table."""
+    text = re.sub(r"\d+", lambda digits: f" {language.spell_number(digits[0])} ", phrase)
+    words = list(filter(None, map(_pronounce_word, _WORD.findall(_normalize_spelling(text)))))
+    count = min(max(map(len, words), default=0), max_count)
+    # Evenly spaced, so that a short list still spans each word's variants.
+    return [
+        " ".join(variants[index * (len(variants) - 1) // max(count - 1, 1)] for variants in words)
+        for index in range(count)
+    ]
+
+
+def _normalize_spelling(text: str) -> str:
+    return normalize_text(_FINAL_ALEF_MAQSURA.sub("ا", text))
+
+
+@lru_cache(maxsize=20_000)
+def _pronounce_word(word: str) -> list[str]:
+    if word.isascii() and word in _load_english_dictionary():
+        return _load_english_dictionary()[word]
+    spellings = _load_spellings().get(word) or [_transliterate_word(word)]
+    return list(dict.fromkeys(phones for text in spellings for phones in _convert_to_phones(text)))
+
+
+@cache
+def _load_english_dictionary() -> dict[str, list[str]]:
+    pronunciations = defaultdict(list)
+    for line in Path(Config()["dict"]).read_text("utf-8").splitlines():
+        # An alternative pronunciation is listed as "word(2)".
+        entry, phones = line.split(maxsplit=1)
+        pronunciations[entry.partition("(")[0]].append(phones)
+    return dict(pronunciations)
+
+
+@cache
+def _load_spellings() -> dict[str, list[str]]:
+    table = load_data_file("pronunciations")
+    return {_normalize_spelling(word): spellings.split(",") for word, spellings in table.items()}
+
+
+def _transliterate_word(word: str) -> str:
+    tables = load_data_file("spelling")
+    text = word
+    for pattern, replacement in tables["context_rules"]:
+        text = re.sub(pattern, replacement, text)
+    # The spaces keep the letters of two sounds, such as "s" and "h", from reading as one.
+    sounds = _split_sounds(
+        re.sub(r"[^\x00-\x7f]", lambda letter: f" {tables['letters'].get(letter[0], '')} ", text)
+    )
+    return " ".join(_insert_vowels(sounds) if _UNVOWELLED_SCRIPT.search(word) else sounds)
+
+
+def _insert_vowels(sounds: list[str]) -> list[str]:
+    """Guess the unwritten vowels: no word starts or ends with two consonants, or has three."""
+    groups = [list(group) for _, group in groupby(sounds, lambda sound: sound[0] in _VOWELS)]
+    result: list[str] = []
+    for index, group in enumerate(groups):
+        is_consonants = group[0][0] not in _VOWELS
+        head, tail = [], []
+        if is_consonants and index == 0 and len(group) > 1:
+            head = [group.pop(0), "E"]
+        if is_consonants and len(group) > (1 if index == len(groups) - 1 else 2):
+            tail = ["E", group.pop()]
+        result += head + group + tail
+    return result
+
+
+def _split_sounds(spelling: str) -> list[str]:
+    sounds = sorted(load_data_file("spelling")["phones"], key=len, reverse=True)
+    return re.findall("|".join(sounds), spelling)
+
+
+def _convert_to_phones(spelling: str) -> list[str]:
+    """Return one pronunciation per choice of phones. A repeated sound keeps its phone."""
+    table = load_data_file("spelling")["phones"]
+    sounds = _split_sounds(spelling)
+    choices = {sound: table[sound].split("|") for sound in sounds}
+    phone_maps = (
+        dict(zip(choices, phones, strict=True))
+        for phones in islice(product(*choices.values()), _MAX_VARIANT_COUNT)
+    )
+    return [" ".join(phone_map[sound] for sound in sounds) for phone_map in phone_maps if sounds]

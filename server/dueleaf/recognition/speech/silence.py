@@ -1,0 +1,20 @@
+"""Removes long silences, which cost decoding time and skew the decoder's level normalisation."""
+
+import numpy as np
+
+from dueleaf.recognition.speech.audio import SAMPLE_RATE, Samples
+
+_FRAME_LENGTH = SAMPLE_RATE // 50
+# 0.3 s of silence stays on each side of speech.
+_MARGIN_FRAME_COUNT = 15
+# A frame is speech if its level exceeds this share of the loudest frame's.
+_MIN_RELATIVE_LEVEL = 0.05
+
+
+def shorten_silences(samples: Samples) -> Samples:
+    frames = np.pad(samples, (0, -len(samples) % _FRAME_LENGTH)).reshape(-1, _FRAME_LENGTH)
+    levels = frames.std(axis=1)
+    is_speech = levels > _MIN_RELATIVE_LEVEL * levels.max()
+    window = np.ones(2 * _MARGIN_FRAME_COUNT + 1)
+    is_near_speech = np.convolve(is_speech, window)[_MARGIN_FRAME_COUNT:-_MARGIN_FRAME_COUNT] > 0
+    return frames[is_near_speech].ravel()

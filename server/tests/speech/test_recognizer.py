@@ -1,0 +1,92 @@
+import pickle
+from datetime import date
+from decimal import Decimal
+from uuid import uuid4
+
+import numpy as np
+import pytest
+
+from dueleaf.parsing.customers import KnownCustomer
+from dueleaf.parsing.transaction import ParsedTransaction
+from dueleaf.recognition.speech.audio import SAMPLE_RATE, decode_audio
+from dueleaf.recognition.speech.recognizer import recognize_voice_note
+
+SAM = KnownCustomer(uuid4(), "Sam")
+MARIA = KnownCustomer(uuid4(), "Maria Lopez")
+SAM_TOOK_250 = ParsedTransaction("Sam", SAM.id, "debt", Decimal(250))
+
+
+def recognize_content(content, customers=(SAM, MARIA), language="en"):
+    return recognize_voice_note(content, language, customers, "ILS", date(2027, 2, 10))
+
+
+@pytest.fixture
+def sam_took_250(read_voice_note):
+    return read_voice_note("sam-took-250.ogg")
+
+
+@pytest.mark.parametrize("extension", ["ogg", "m4a", "webm", "wav"])
+def test_command_is_recognised_in_each_format(read_voice_note, extension):
+    result = recognize_content(read_voice_note(f"sam-took-250.{extension}"))
+
+    assert result.transaction == SAM_TOOK_250
+
+
+def test_confident_result_has_a_transcript(sam_took_250):
+    assert recognize_content(sam_took_250).transcript == "Sam took two hundred fifty"
+
+
+def test_result_can_be_sent_between_processes(sam_took_250):
+    result = recognize_content(sam_took_250)
+
+    assert pickle.loads(pickle.dumps(result)) == result
+
+
+def test_business_without_customers_gets_type_and_amount(sam_took_250):
+    result = recognize_content(sam_took_250, customers=[])
+
+    assert result.transaction == ParsedTransaction(type="debt", amount=Decimal(250))
+
+
+def test_name_that_only_rhymes_is_not_preselected(sam_took_250):
+    result = recognize_content(sam_took_250, [KnownCustomer(uuid4(), "Pam")])
+
+    assert (result.transaction.customer_id, result.transcript) == (None, None)
+
+
+@pytest.mark.parametrize("names", [("Sam Haddad", "Sam Cohen"), ("Sam", "سام")])
+def test_customers_who_sound_alike_are_only_suggested(sam_took_250, names):
+    customers = [KnownCustomer(uuid4(), name) for name in names]
+
+    transaction = recognize_content(sam_took_250, customers).transaction
+
+    assert set(transaction.suggested_customer_ids) == {customer.id for customer in customers}
+
+
+def test_name_stored_in_another_script_is_heard(sam_took_250):
+    customer = KnownCustomer(uuid4(), "سام")
+
+    assert recognize_content(sam_took_250, [customer, MARIA]).transaction.customer_id == customer.id
+
+
+def test_unpronounceable_names_do_not_disturb_the_others(sam_took_250):
+    names = ["王伟", "🙂", "<b>|(x)*;", "<unknown>", "0", "7" * 120, "a " * 60]
+    customers = [SAM, *(KnownCustomer(uuid4(), name) for name in names)]
+
+    assert recognize_content(sam_took_250, customers).transaction == SAM_TOOK_250
+
+
+def test_long_silence_around_the_command_is_ignored(sam_took_250, encode_wav):
+    content = encode_wav(np.pad(decode_audio(sam_took_250), 30 * SAMPLE_RATE))
+
+    assert recognize_content(content).transaction == SAM_TOOK_250
+
+
+@pytest.mark.parametrize(
+    ("level", "sample_count"),
+    [(0, SAMPLE_RATE), (2000, 10), (2000, SAMPLE_RATE), (2000, 60 * SAMPLE_RATE)],
+)
+def test_silence_or_noise_gives_an_empty_card(encode_wav, level, sample_count):
+    content = encode_wav(np.random.default_rng(0).normal(0, level, sample_count))
+
+    assert recognize_content(content).transaction == ParsedTransaction()
