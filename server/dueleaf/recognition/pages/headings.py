@@ -1,0 +1,111 @@
+"""Recognises the rows of a page that are not debts: titles, column headers and totals."""
+
+import re
+from statistics import median
+
+from rapidfuzz import fuzz, process
+
+from dueleaf.parsing.names import normalize_name
+from dueleaf.parsing.text import normalize_digits
+from dueleaf.parsing.tokens import tokenize
+from dueleaf.parsing.vocabulary import match_phrase
+from dueleaf.recognition.pages.entries import Entry
+
+_TOTAL_LABELS = [
+    normalize_name(label)
+    for label in (
+        *("total", "totals", "sum", "subtotal", "grand total", "total due", "total owed"),
+        *("المجموع", "مجموع", "الإجمالي", "إجمالي", "المجموع الكلي", "مجموع الديون"),
+        *("סהכ", "סך הכל", "סך הכול", "סיכום", "סהכ חובות"),
+    )
+]
+_HEADING_WORDS = [
+    normalize_name(word)
+    for word in (
+        *("page", "week", "date", "name", "amount", "debts", "customers", "accounts", "balances"),
+        *("credit", "ledger", "owes", "owed", "outstanding"),
+        *("صفحة", "شهر", "التاريخ", "الاسم", "المبلغ", "الديون", "ديون", "دفتر", "حسابات", "حساب"),
+        *("الزبائن", "العملاء", "الذمم", "الأرصدة"),
+        *("עמוד", "דף", "תאריך", "שם", "סכום", "חובות", "לקוחות", "יתרות", "חשבונות", "פנקס"),
+    )
+]
+_YEAR = re.compile(r"20[2-4]\d")
+# RapidFuzz's ratio, 0 to 100. "محمود" scores 50 against "المجموع" and 60 against "مجموع".
+_CERTAIN_SIMILARITY = 88
+_POSSIBLE_SIMILARITY = 70
+# In text heights.
+_MAX_COLUMN_OFFSET = 2
+
+
+def _is_similar(text: str, labels: list[str], min_similarity: int) -> bool:
+    key = normalize_name(text)
+    return bool(process.extractOne(key, labels, scorer=fuzz.ratio, score_cutoff=min_similarity))
+
+
+def has_total_label(entry: Entry) -> bool:
+    return _is_similar(entry.name, _TOTAL_LABELS, _CERTAIN_SIMILARITY)
+
+
+def may_have_total_label(entry: Entry) -> bool:
+    return not entry.name or _is_similar(entry.name, _TOTAL_LABELS, _POSSIBLE_SIMILARITY)
+
+
+def remove_headings(entries: list[Entry]) -> list[Entry]:
+    """Drop the rows above the first debt."""
+    for index, entry in enumerate(entries):
+        debts_below = [other for other in entries[index + 1 :] if other.name and other.numbers]
+        if not _is_heading(entry, debts_below):
+            return entries[index:]
+    return []
+
+
+def _is_heading(entry: Entry, debts_below: list[Entry]) -> bool:
+    if not entry.name:
+        return not any(_share_amount_column(entry, debt) for debt in debts_below[:2])
+    if entry.numbers and len(entry.runs) > 1:
+        return _is_month_and_year(entry) and not _is_in_name_column(entry, debts_below)
+    has_heading_word = any(
+        _is_similar(word.text, _HEADING_WORDS, _CERTAIN_SIMILARITY) for word in entry.name_words
+    )
+    if has_heading_word or _is_month_and_year(entry):
+        return True
+    if entry.numbers and _starts_at_margin(entry, debts_below):
+        return False
+    return not _is_in_name_column(entry, debts_below)
+
+
+def _is_month_and_year(entry: Entry) -> bool:
+    tokens = tokenize(entry.name)
+    month = match_phrase("months", tokens, 0)
+    has_only_years = all(_YEAR.fullmatch(normalize_digits(word.text)) for word in entry.numbers)
+    return month is not None and month.end_index == len(tokens) and has_only_years
+
+
+def _share_amount_column(entry: Entry, other: Entry) -> bool:
+    return (
+        entry.numbers[0].left < other.numbers[-1].right
+        and other.numbers[0].left < entry.numbers[-1].right
+    )
+
+
+def _is_in_name_column(entry: Entry, debts: list[Entry]) -> bool:
+    spans = [(row.name_words[0].left, row.name_words[-1].right) for row in [entry, *debts[:3]]]
+    return _is_first_span_aligned(spans, entry.runs[0].box.height)
+
+
+def _starts_at_margin(entry: Entry, debts: list[Entry]) -> bool:
+    spans = [
+        (row.runs[0].words[0].left, row.runs[-1].words[-1].right) for row in [entry, *debts[:3]]
+    ]
+    return _is_first_span_aligned(spans, entry.runs[0].box.height)
+
+
+def _is_first_span_aligned(spans: list[tuple[float, float]], text_height: float) -> bool:
+    """Compare at the edge, left or right, where the other spans agree best."""
+    if len(spans) == 1:
+        return True
+    first_edge, *other_edges = min(
+        zip(*spans, strict=True),
+        key=lambda edges: (max(edges[1:]) - min(edges[1:]), abs(edges[0] - edges[1])),
+    )
+    return bool(abs(first_edge - median(other_edges)) < _MAX_COLUMN_OFFSET * text_height)

@@ -1,0 +1,106 @@
+"""Turns the rows of a notebook page into lines for the owner to check."""
+
+import math
+from collections.abc import Callable, Sequence
+from dataclasses import replace
+from decimal import Decimal
+
+import numpy as np
+
+from dueleaf.parsing.customers import CustomerMatch, KnownCustomer
+from dueleaf.recognition.pages.entries import Entry, extract_entries
+from dueleaf.recognition.pages.headings import (
+    has_total_label,
+    may_have_total_label,
+    remove_headings,
+)
+from dueleaf.recognition.pages.matching import match_customers, score_name
+from dueleaf.recognition.results import BoundingBox, PageLine
+from dueleaf.recognition.text.amounts import list_named_currencies, read_amount
+from dueleaf.recognition.text.scan import Row, list_words
+
+# Below the first probability an amount is left empty; below the second it is flagged.
+_MIN_AMOUNT_PROBABILITY = 0.08
+_CONFIDENT_AMOUNT_PROBABILITY = 0.9
+_CONFIDENT_NAME_PROBABILITY = 0.5
+# Between these logits a line may be struck out: it is kept, and flagged.
+_POSSIBLE_STRIKE_LOGIT = -1.5
+_CERTAIN_STRIKE_LOGIT = 1.0
+_MAX_STRAY_MARK_LENGTH = 2
+
+
+def read_page_lines(
+    rows: list[Row],
+    customers: Sequence[KnownCustomer],
+    currency: str,
+    locate_row: Callable[[Row], BoundingBox],
+) -> list[PageLine]:
+    entries = [entry for entry in extract_entries(rows) if not _is_stray_mark(entry)]
+    entries = [
+        entry
+        for entry in remove_headings(entries)
+        if _compute_strike_logit(entry) < _CERTAIN_STRIKE_LOGIT
+    ]
+    entries = _remove_totals(entries, currency)
+    return [
+        _build_line(entry, match, currency, locate_row(entry.runs))
+        for entry, match in zip(entries, match_customers(entries, customers), strict=True)
+    ]
+
+
+def _is_stray_mark(entry: Entry) -> bool:
+    length = sum(len(word.text) for word in [*entry.name_words, *entry.numbers])
+    return not (entry.name and entry.numbers) and length <= _MAX_STRAY_MARK_LENGTH
+
+
+def _compute_strike_logit(entry: Entry) -> float:
+    logits = [run.strike_logit for run in entry.runs]
+    return float(np.average(logits, weights=[run.box.width for run in entry.runs]))
+
+
+def _read_entry_amount(entry: Entry, currency: str) -> tuple[Decimal | None, float]:
+    if entry.amount_word is None:
+        return None, 0
+    amount, probability = read_amount(entry.amount_word, currency)
+    return amount if probability >= _MIN_AMOUNT_PROBABILITY else None, probability
+
+
+def _remove_totals(entries: list[Entry], currency: str) -> list[Entry]:
+    debts: list[Entry] = []
+    running_total = Decimal(0)
+    for entry in entries:
+        amount, _ = _read_entry_amount(entry, currency)
+        equals_total = len(debts) > 1 and amount == running_total
+        if has_total_label(entry) or (equals_total and may_have_total_label(entry)):
+            continue
+        may_be_total = entry is entries[-1] and (equals_total or may_have_total_label(entry))
+        debts.append(replace(entry, has_uncertain_layout=True) if may_be_total else entry)
+        running_total += amount or 0
+    return debts
+
+
+def _names_other_currency(entry: Entry, currency: str) -> bool:
+    units = [
+        word for word in list_words(entry.runs) if word.has_letters and word not in entry.name_words
+    ]
+    return any(currency not in list_named_currencies(unit.text) for unit in units)
+
+
+def _build_line(entry: Entry, match: CustomerMatch, currency: str, box: BoundingBox) -> PageLine:
+    amount, amount_probability = _read_entry_amount(entry, currency)
+    is_name_certain = match.customer_id is not None or (
+        not match.suggested_customer_ids
+        and math.exp(score_name(entry, entry.name)) >= _CONFIDENT_NAME_PROBABILITY
+    )
+    is_amount_certain = (
+        amount_probability >= _CONFIDENT_AMOUNT_PROBABILITY
+        and len(entry.numbers) == 1
+        and not _names_other_currency(entry, currency)
+    )
+    may_be_struck = any(run.strike_logit > _POSSIBLE_STRIKE_LOGIT for run in entry.runs)
+    needs_review = (
+        not (is_name_certain and is_amount_certain) or may_be_struck or entry.has_uncertain_layout
+    )
+    return PageLine(
+        entry.name, amount, box, match.customer_id, match.suggested_customer_ids, needs_review
+    )

@@ -1,0 +1,51 @@
+"""The arguments and results of photo recognition. All are picklable."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from typing import Literal
+from uuid import UUID
+
+DocumentType = Literal["notebook", "cheque"]
+
+
+@dataclass(frozen=True)
+class BoundingBox:
+    """Fractions of the upright image, measured from its top-left corner."""
+
+    x: float
+    y: float
+    width: float
+    height: float
+
+
+@dataclass(frozen=True)
+class PageLine:
+    """`name` is empty when only an amount was legible. `customer_id` is set only when certain."""
+
+    name: str
+    amount: Decimal | None
+    box: BoundingBox
+    customer_id: UUID | None
+    suggested_customer_ids: tuple[UUID, ...]
+    needs_review: bool
+
+
+@dataclass(frozen=True)
+class NotebookPage:
+    lines: tuple[PageLine, ...]
+
+
+@dataclass(frozen=True)
+class ChequeReading:
+    """A field that could not be read with confidence is None."""
+
+    amount: Decimal | None
+    bank: str | None
+    number: str | None
+    due_date: date | None
+
+
+@dataclass(frozen=True)
+class PhotoRefusal:
+    code: Literal["image_unreadable", "image_too_large", "document_not_recognized"]

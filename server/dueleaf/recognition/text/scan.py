@@ -1,0 +1,46 @@
+"""Reads all the text in an ink image, row by row."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from dueleaf.recognition.text.detection import Detection, detect_text
+from dueleaf.recognition.text.ink import HORIZONTAL_MARGIN, Array, TextBox, crop_text
+from dueleaf.recognition.text.networks import run_network
+from dueleaf.recognition.text.rows import group_rows
+from dueleaf.recognition.text.words import Word, split_words
+
+
+@dataclass(frozen=True, eq=False)
+class TextRun:
+    """Words written close together, left to right. `strike_logit` is positive if crossed out."""
+
+    box: TextBox
+    words: list[Word]
+    strike_logit: float
+
+
+Row = list[TextRun]
+
+
+def scan_rows(ink: Array) -> list[Row]:
+    rows = [
+        [run for detection in row if (run := _read_run(ink, detection)).words]
+        for row in group_rows(detect_text(ink))
+    ]
+    return [row for row in rows if row]
+
+
+def list_words(row: Row) -> list[Word]:
+    return [word for run in row for word in run.words]
+
+
+def _read_run(ink: Array, detection: Detection) -> TextRun:
+    box = detection.box
+    log_probabilities, strike_logits = run_network("reader", crop_text(ink, box))
+    frames = np.exp(log_probabilities.astype(np.float64))
+    half_width = box.width / 2 + HORIZONTAL_MARGIN * box.height
+    frame_edges = box.center_x + np.linspace(-half_width, half_width, len(frames) + 1)
+    # The reader sees the stroke in detail, and the detector sees whether it is a printed rule.
+    strike_logit = (float(strike_logits.mean()) + detection.strike_logit) / 2
+    return TextRun(box, split_words(frames, frame_edges), strike_logit)

@@ -1,0 +1,67 @@
+import json
+from io import BytesIO
+from pathlib import Path
+
+import numpy as np
+from PIL import Image
+
+from dueleaf.recognition.text.alphabet import (
+    ALPHABET,
+    BLANK,
+    encode_text,
+    is_right_to_left,
+    reverse_if_right_to_left,
+)
+from dueleaf.recognition.text.ink import TextBox
+from dueleaf.recognition.text.scan import TextRun
+from dueleaf.recognition.text.words import split_words
+
+PHOTOS_DIRECTORY = Path(__file__).parents[4] / "fixtures" / "photos"
+EXPECTED = json.loads((PHOTOS_DIRECTORY / "expected.json").read_bytes())
+COLUMN_WIDTH = 400
+CHARACTER_WIDTH = 12
+# In `build_rows`, each of these stands for a character that the reader cannot decide on.
+AMBIGUOUS_CHARACTERS = {"?": "17", "_": "ao"}
+
+
+def read_photo(name):
+    return (PHOTOS_DIRECTORY / name).read_bytes()
+
+
+def open_photo(name):
+    return Image.open(BytesIO(read_photo(name)))
+
+
+def encode_image(image, image_format="JPEG", **options):
+    buffer = BytesIO()
+    image.save(buffer, image_format, **options)
+    return buffer.getvalue()
+
+
+def summarize_lines(lines):
+    return [{"name": line.name, "amount": str(line.amount)} for line in lines]
+
+
+def build_rows(*texts):
+    """Stand in for the networks. "|" separates a row's columns."""
+    return [
+        [
+            build_run(cell.strip(), column_index * COLUMN_WIDTH, row_index * 50)
+            for column_index, cell in enumerate(text.split("|"))
+            if cell.strip()
+        ]
+        for row_index, text in enumerate(texts)
+    ]
+
+
+def build_run(text, left, center_y):
+    words = text.split()[::-1] if is_right_to_left(text) else text.split()
+    path = BLANK.join(" ".join(map(reverse_if_right_to_left, words)))
+    frames = np.full((len(path), len(ALPHABET)), 1e-7)
+    for frame, character in zip(frames, path, strict=True):
+        classes = encode_text(AMBIGUOUS_CHARACTERS.get(character, character))
+        frame[classes] = 1 / len(classes)
+    width = len(text) * CHARACTER_WIDTH
+    frame_edges = np.linspace(left, left + width, len(frames) + 1)
+    box = TextBox(left + width / 2, center_y, width, 24, 0)
+    return TextRun(box, split_words(frames, frame_edges), strike_logit=-10)
