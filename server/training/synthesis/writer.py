@@ -1,0 +1,141 @@
+"""Renders text as one person, or one printer, would write it across a page."""
+
+from functools import lru_cache
+from random import Random
+
+import cv2
+import numpy as np
+from PIL import Image, ImageDraw
+from PIL.ImageFont import FreeTypeFont
+from skimage.morphology import skeletonize
+
+from dueleaf.recognition.text import alphabet
+from dueleaf.recognition.text.ink import Array
+from training.synthesis import digits
+from training.synthesis.digits import BASELINE, STRIP_HEIGHT, trim_strip
+from training.synthesis.fonts import CATALOG, LANGUAGES, FontLibrary, Style, get_stem, has_glyph
+
+# Handwriting does not tell the Arabic separators from a comma, so they share its class.
+SEPARATOR_LABELS = str.maketrans("٫٬", ",,")
+
+
+@lru_cache(maxsize=40_000)
+def draw_string(font: FreeTypeFont, text: str) -> Array:
+    image = Image.new("L", (60 * len(text) + 60, STRIP_HEIGHT))
+    direction = "rtl" if alphabet.is_right_to_left(text) else "ltr"
+    ImageDraw.Draw(image).text((20, BASELINE), text, 255, font, "ls", direction=direction)
+    return trim_strip(np.asarray(image)).copy()
+
+
+def join_strips(strips: list[Array], gaps: list[int]) -> Array:
+    """Join strips left to right. A negative gap makes neighbours overlap."""
+    width = sum(strip.shape[1] + abs(gap) for strip, gap in zip(strips, gaps, strict=True))
+    joined = np.zeros((STRIP_HEIGHT, width), np.uint8)
+    left = 0
+    for strip, gap in zip(strips, gaps, strict=True):
+        region = joined[:, left : left + strip.shape[1]]
+        np.maximum(region, strip, out=region)
+        left += max(1, strip.shape[1] + gap)
+    return trim_strip(joined)
+
+
+def detect_language(word: str) -> str:
+    if any("\u0600" <= character <= "\u06ff" for character in word):
+        return "ar"
+    return "he" if alphabet.is_right_to_left(word) else "en"
+
+
+class Writer:
+    def __init__(
+        self, random: Random, library: FontLibrary, style: Style, scanned_digits: dict[str, Array]
+    ) -> None:
+        self.random = random
+        self.library = library
+        self.style: Style = style
+        self.fonts = {code: library.choose_font(random, code, style) for code in LANGUAGES}
+        self.fallback_font = library.get_fallback_font()
+        self.scanned_digits = scanned_digits
+        self.is_handwriting = style == "handwriting"
+        self.irregularity = random.uniform(0.1, 1) if self.is_handwriting else 0
+        self.slant = random.gauss(0, 0.13) if self.is_handwriting else 0
+        self.stretch = random.uniform(0.85, 1.2)
+        self.pen_width = random.choice([2, 2, 3, 3, 4])
+        self.uses_round_pen = self.is_handwriting and random.random() < 0.45
+        self.separates_letters = self.is_handwriting and random.random() < 0.4
+        self.letter_gap = random.uniform(1, 6)
+        self.word_gap = self.letter_gap + random.uniform(8, 20 if self.is_handwriting else 14)
+        sources = ["font", "font", "scan", "stroke"]
+        self.digit_source = (
+            random.choice(sources) if self.is_handwriting and scanned_digits else "font"
+        )
+
+    def write_text(self, text: str) -> tuple[Array, str]:
+        """Return the tightly cropped ink mask of text, and its label in left-to-right order."""
+        if get_stem(self.fonts["en"]) in CATALOG["capitals_only"]:
+            text = "".join(c for c in text.upper() if c in f"{alphabet.ALPHABET}٫٬") or "A"
+        words = text.split()[::-1] if alphabet.is_right_to_left(text) else text.split()
+        gaps = [round(self.word_gap * self.random.uniform(0.8, 1.25)) for _ in words]
+        mask = self.distort_strip(join_strips([self.draw_word(word) for word in words], gaps))
+        left, top, width, height = cv2.boundingRect((mask > 40).astype(np.uint8))
+        label = " ".join(alphabet.reverse_if_right_to_left(word) for word in words)
+        mask = mask[top : top + max(height, 1), left : left + max(width, 1)]
+        return mask, label.translate(SEPARATOR_LABELS)
+
+    def draw_word(self, word: str) -> Array:
+        language = detect_language(word)
+        font = self.fonts[language]
+        is_covered = all(has_glyph(font, character) for character in word)
+        is_number = not any(character.isalpha() for character in word)
+        if language == "ar" and not is_number:
+            return draw_string(font if is_covered else self.find_arabic_font(word), word)
+        has_drawn_digits = is_number and self.digit_source != "font"
+        if is_covered and not self.separates_letters and not has_drawn_digits:
+            return draw_string(font, word)
+        characters = alphabet.reverse_if_right_to_left(word)
+        glyphs = [self.perturb_glyph(self.draw_glyph(font, character)) for character in characters]
+        gaps = [round(self.random.gauss(self.letter_gap, 1.6 * self.irregularity)) for _ in word]
+        # A dot that touches its neighbour would leave the label unreadable.
+        if is_number and any(character in ".,٠٫٬" for character in word):
+            gaps = [max(gap, 3) for gap in gaps]
+        return join_strips(glyphs, gaps)
+
+    def find_arabic_font(self, word: str) -> FreeTypeFont:
+        """Arabic letters join, so one font must have every letter of the word."""
+        fonts = (self.library.choose_font(self.random, "ar", self.style) for _ in range(20))
+        matches = (font for font in fonts if all(has_glyph(font, letter) for letter in word))
+        return next(matches, self.fallback_font)
+
+    def draw_glyph(self, font: FreeTypeFont, character: str) -> Array:
+        if self.digit_source == "scan" and character in self.scanned_digits:
+            return digits.draw_scanned_digit(self.random, self.scanned_digits[character])
+        if self.digit_source != "font" and character in digits.STROKES:
+            return digits.draw_stroked_glyph(self.random, character, min(self.pen_width, 3))
+        return draw_string(font if has_glyph(font, character) else self.fallback_font, character)
+
+    def perturb_glyph(self, glyph: Array) -> Array:
+        angle, log_scale, shift = (self.random.gauss(0, self.irregularity) for _ in range(3))
+        center = (glyph.shape[1] / 2, BASELINE - 12)
+        transform = cv2.getRotationMatrix2D(center, 5 * angle, np.exp(0.09 * log_scale))
+        transform[:, 2] += np.array([12, 1.4 * shift])
+        return trim_strip(cv2.warpAffine(glyph, transform, (glyph.shape[1] + 24, STRIP_HEIGHT)))
+
+    def distort_strip(self, strip: Array) -> Array:
+        if not self.is_handwriting:
+            return strip
+        strip = cv2.copyMakeBorder(strip, 0, 0, 16, 16, cv2.BORDER_CONSTANT)
+        if self.uses_round_pen:
+            # A ballpoint draws a line of constant width, unlike most fonts.
+            skeleton = skeletonize(strip > 70).astype(np.uint8) * 255
+            blurred = cv2.GaussianBlur(skeleton, (0, 0), 0.3 * self.pen_width)
+            dots = cv2.min(cv2.dilate(skeleton, np.ones((3, 3), np.uint8)), strip)
+            strip = cv2.convertScaleAbs(blurred, alpha=self.pen_width)
+            strip = cv2.max(strip, cv2.convertScaleAbs(dots, alpha=0.7))
+        rows, columns = np.mgrid[:STRIP_HEIGHT, : strip.shape[1]].astype(np.float32)
+        columns += self.slant * (rows - BASELINE) + self.create_displacement(strip.shape[1])
+        rows += self.create_displacement(strip.shape[1])
+        return cv2.remap(strip, columns, rows, cv2.INTER_LINEAR)
+
+    def create_displacement(self, width: int) -> Array:
+        generator = np.random.default_rng(self.random.getrandbits(32))
+        grid = generator.normal(0, 1.7 * self.irregularity, (6, width // 15 + 2)).astype(np.float32)
+        return cv2.resize(grid, (width, STRIP_HEIGHT), interpolation=cv2.INTER_CUBIC)

@@ -1,0 +1,78 @@
+"""Train one network on generated shards. An existing checkpoint is resumed."""
+
+import argparse
+import pickle
+from collections.abc import Callable, Iterator
+from pathlib import Path
+from random import Random
+
+import cv2
+import torch
+from torch import Tensor, nn
+
+from training.losses import iterate_detector_losses, iterate_reader_losses
+from training.networks import NETWORKS
+
+WARMUP_STEP_COUNT = 150
+CHECKPOINT_INTERVAL = 500
+SHARD_PATTERNS = {"reader": "*.crops", "detector": "*.patches"}
+EPOCH_ITERATORS: dict[str, Callable[..., Iterator[Tensor]]] = {
+    "reader": iterate_reader_losses,
+    "detector": iterate_detector_losses,
+}
+
+
+def iterate_losses(network: nn.Module, arguments: argparse.Namespace) -> Iterator[Tensor]:
+    """Each epoch lists the shards again, so training can start while they are being generated."""
+    random = Random(arguments.seed)
+    while paths := sorted(arguments.shards_directory.glob(SHARD_PATTERNS[arguments.network])):
+        samples = [sample for path in paths for sample in pickle.loads(path.read_bytes())]
+        yield from EPOCH_ITERATORS[arguments.network](random, network, samples)
+    raise FileNotFoundError(f"shards_directory={arguments.shards_directory} holds no shards")
+
+
+def train_network(network: nn.Module, arguments: argparse.Namespace) -> None:
+    optimizer = torch.optim.AdamW(
+        network.parameters(), betas=(0.9, 0.99), weight_decay=0.04, fused=True
+    )
+    first_rate, last_rate = arguments.learning_rates
+    loss_sum = 0.0
+    steps = range(1, arguments.step_count + 1)
+    for step, loss in zip(steps, iterate_losses(network, arguments), strict=False):
+        rate = first_rate + (last_rate - first_rate) * step / arguments.step_count
+        optimizer.param_groups[0]["lr"] = rate * min(1, step / WARMUP_STEP_COUNT)
+        optimizer.zero_grad()
+        loss.backward()
+        nn.utils.clip_grad_norm_(network.parameters(), 2)
+        optimizer.step()
+        loss_sum += loss.item()
+        if step % CHECKPOINT_INTERVAL == 0 or step == arguments.step_count:
+            print(f"step={step} loss={loss_sum / CHECKPOINT_INTERVAL:.4f}", flush=True)
+            torch.save(network.state_dict(), arguments.checkpoint)
+            loss_sum = 0
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("network", choices=NETWORKS)
+    parser.add_argument("--shards-directory", type=Path, required=True)
+    parser.add_argument("--checkpoint", type=Path, required=True)
+    parser.add_argument("--step-count", type=int, required=True)
+    parser.add_argument(
+        "--learning-rates", type=float, nargs=2, default=[0.003, 0], metavar=("FIRST", "LAST")
+    )
+    parser.add_argument("--seed", type=int, default=0)
+    parser.add_argument("--thread-count", type=int, default=1)
+    arguments = parser.parse_args()
+    cv2.setNumThreads(1)
+    torch.set_num_threads(arguments.thread_count)
+    torch.set_flush_denormal(True)
+    torch.manual_seed(arguments.seed)
+    network = NETWORKS[arguments.network]().to(memory_format=torch.channels_last)
+    if arguments.checkpoint.exists():
+        network.load_state_dict(torch.load(arguments.checkpoint))
+    train_network(network, arguments)
+
+
+if __name__ == "__main__":
+    main()
