@@ -95,6 +95,7 @@ class Entry(BusinessRecord):
             "occurred_on",
             postgresql_where=text("undone_at IS NULL"),
         ),
+        Index(None, "business_id", "occurred_on", postgresql_where=text("undone_at IS NULL")),
         build_index("cheque_id"),
     )
 
