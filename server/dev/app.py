@@ -11,12 +11,14 @@ from dev.credential_routes import router as credentials_router
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
 from dev.routes import router as controls_router
+from dev.whatsapp_routes import router as whatsapp_router
 from dueleaf.app import create_app
 from dueleaf.core.settings import Settings
 
 DEV_ROUTERS = [
     controls_router,
     credentials_router,
+    whatsapp_router,
 ]
 
 

@@ -4,6 +4,8 @@ from dev.fakes.google import FakeGoogleIdentityClient
 from dev.fakes.messages import MessageLog
 from dev.fakes.receipts import FakeReceiptVerifier
 from dev.fakes.senders import FakeCodeSender, FakeEmailSender
+from dev.fakes.whatsapp import FakeChatChannel
+from dueleaf.adapters.media_storage import FsspecMediaStorage
 from dueleaf.core.container import Container
 from dueleaf.core.database import Database
 from dueleaf.core.process_pool import ProcessPool
@@ -17,8 +19,10 @@ def create_dev_container(settings: Settings, clock: FakeClock, messages: Message
         clock=clock,
         database=Database(settings),
         process_pool=ProcessPool(settings.process_pool_size),
+        media_storage=FsspecMediaStorage(settings.media_storage_url),
         email_sender=FakeEmailSender(messages),
         code_sender=FakeCodeSender(messages),
+        chat_channel=FakeChatChannel(messages),
         apple_identity=FakeAppleIdentityClient(),
         google_identity=FakeGoogleIdentityClient(),
         receipt_verifier=FakeReceiptVerifier(),

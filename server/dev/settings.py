@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from pydantic import Field, HttpUrl, PositiveInt, PostgresDsn
 
 from dueleaf.core.settings import Settings
@@ -8,6 +10,7 @@ class DevSettings(Settings):
     public_base_url: HttpUrl = Field(
         default_factory=lambda values: HttpUrl(f"http://{values['host']}:{values['port']}")
     )
+    media_storage_url: str = str(Path(__file__).parents[1] / ".media")
     database_pool_size: PositiveInt = 5
     # The end-to-end tests sign in hundreds of times from one address.
     hourly_codes_per_address: PositiveInt = 100_000

@@ -6,6 +6,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from dueleaf.activity.routes import router as activity_router
+from dueleaf.assistant.routes import router as assistant_router
 from dueleaf.auth.routes import router as auth_router
 from dueleaf.backups.routes import router as backups_router
 from dueleaf.businesses.routes import router as businesses_router
@@ -15,10 +16,12 @@ from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
 from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
+from dueleaf.media.routes import router as media_router
 from dueleaf.reminders.routes import router as reminders_router
 from dueleaf.statements.routes import router as statements_router
 from dueleaf.system.routes import router as system_router
 from dueleaf.team.routes import router as team_router
+from dueleaf.whatsapp.routes import router as whatsapp_router
 
 MAX_BODY_BYTES = 8 * 1024 * 1024
 # The default level, 9, takes several times as long for a few percent fewer bytes.
@@ -26,16 +29,19 @@ GZIP_LEVEL = 3
 
 ROUTERS = [
     activity_router,
+    assistant_router,
     auth_router,
     backups_router,
     businesses_router,
     cheques_router,
     insights_router,
     ledger_router,
+    media_router,
     reminders_router,
     statements_router,
     system_router,
     team_router,
+    whatsapp_router,
 ]
 
 

@@ -1,7 +1,9 @@
 from dueleaf.adapters.apple import AppleIdentityClient, AppleSettings
 from dueleaf.adapters.google import GoogleIdentityClient, GoogleSettings
+from dueleaf.adapters.media_storage import FsspecMediaStorage
 from dueleaf.adapters.smtp import SmtpEmailSender, SmtpSettings
 from dueleaf.adapters.whatsapp import WhatsAppClient, WhatsAppCodeSender, WhatsAppSettings
+from dueleaf.adapters.whatsapp_chat import WhatsAppChatChannel, WhatsAppChatSettings
 from dueleaf.core.clock import SystemClock
 from dueleaf.core.container import Container
 from dueleaf.core.database import Database
@@ -20,8 +22,10 @@ def create_production_container() -> Container:
         clock=SystemClock(),
         database=Database(settings),
         process_pool=ProcessPool(settings.process_pool_size),
+        media_storage=FsspecMediaStorage(settings.media_storage_url),
         email_sender=SmtpEmailSender(SmtpSettings()),
         code_sender=_create_code_sender(whatsapp_settings),
+        chat_channel=_create_chat_channel(WhatsAppChatSettings.load_if_configured()),
         apple_identity=AppleIdentityClient(apple_settings) if apple_settings else None,
         google_identity=GoogleIdentityClient(google_settings) if google_settings else None,
     )
@@ -31,3 +35,7 @@ def _create_code_sender(settings: WhatsAppSettings | None) -> WhatsAppCodeSender
     if settings is None or settings.code_template is None:
         return None
     return WhatsAppCodeSender(WhatsAppClient(settings), settings.code_template)
+
+
+def _create_chat_channel(settings: WhatsAppChatSettings | None) -> WhatsAppChatChannel | None:
+    return WhatsAppChatChannel(WhatsAppClient(WhatsAppSettings()), settings) if settings else None

@@ -1,12 +1,22 @@
 from datetime import timedelta
 
+from dueleaf.assistant.jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.auth.jobs import purge_expired_credentials
 from dueleaf.backups.jobs import send_due_backups
 from dueleaf.core.jobs import Job
+from dueleaf.drafts.jobs import purge_settled_drafts
+from dueleaf.media.jobs import purge_unused_media
 from dueleaf.reminders.jobs import queue_monthly_reminders
+from dueleaf.whatsapp.jobs import process_whatsapp_messages, purge_whatsapp_messages
 
 JOBS = [
     Job(purge_expired_credentials, timedelta(minutes=10)),
     Job(queue_monthly_reminders, timedelta(minutes=1)),
     Job(send_due_backups, timedelta(minutes=1)),
+    Job(process_whatsapp_messages, timedelta(seconds=1)),
+    Job(purge_whatsapp_messages, timedelta(hours=1)),
+    Job(recognize_drafts, timedelta(seconds=1)),
+    Job(fail_abandoned_drafts, timedelta(minutes=1)),
+    Job(purge_settled_drafts, timedelta(hours=1)),
+    Job(purge_unused_media, timedelta(hours=1)),
 ]

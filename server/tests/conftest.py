@@ -26,7 +26,11 @@ def pytest_configure():
 @pytest.fixture(scope="session")
 def settings():
     with create_temporary_database() as database_url:
-        yield DevSettings(database_url=database_url, public_base_url="https://dueleaf.example")
+        yield DevSettings(
+            database_url=database_url,
+            public_base_url="https://dueleaf.example",
+            media_storage_url="memory://media",
+        )
 
 
 @pytest.fixture(scope="session")

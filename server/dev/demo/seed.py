@@ -4,6 +4,7 @@ from sqlalchemy import delete, select
 
 from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL
 from dev.container import create_dev_container
+from dev.demo.drafts import seed_drafts
 from dev.demo.ledger import seed_ledger
 from dev.demo.reminders import seed_reminders
 from dev.demo.shop import DemoShop, create_demo_shop
@@ -20,6 +21,7 @@ SEED_STEPS: list[Callable[[DemoShop], Awaitable[None]]] = [
     seed_ledger,
     seed_reminders,
     seed_team,
+    seed_drafts,
 ]
 
 

@@ -1,14 +1,17 @@
 from collections.abc import Mapping
+from urllib.parse import quote
 
 import httpx
 from pydantic import HttpUrl, SecretStr
 from pydantic_settings import SettingsConfigDict
 
+from dueleaf.core.errors import PayloadTooLargeError, ServiceUnavailableError
 from dueleaf.core.i18n import Language
 from dueleaf.core.protocols import DeliveryError
 from dueleaf.core.settings import EnvironmentSettings
 
 TIMEOUT_SECONDS = 15
+META_HOST_SUFFIXES = (".facebook.com", ".fbcdn.net", ".fbsbx.com", ".whatsapp.com", ".whatsapp.net")
 
 
 class WhatsAppSettings(EnvironmentSettings):
@@ -21,11 +24,18 @@ class WhatsAppSettings(EnvironmentSettings):
     code_template: str | None = None
 
 
+def is_trusted_media_url(url: httpx.URL, api_url: httpx.URL) -> bool:
+    """Whether the access token may go to `url`: the API's own origin, or Meta over HTTPS."""
+    if (url.scheme, url.netloc) == (api_url.scheme, api_url.netloc):
+        return True
+    return url.scheme == "https" and url.host.endswith(META_HOST_SUFFIXES)
+
+
 class WhatsAppClient:
     """A client of the WhatsApp Cloud API."""
 
     def __init__(self, settings: WhatsAppSettings) -> None:
-        self._phone_number_id = settings.phone_number_id
+        self.phone_number_id = settings.phone_number_id
         self._http_client = httpx.AsyncClient(
             base_url=str(settings.api_url),
             headers={"Authorization": f"Bearer {settings.access_token.get_secret_value()}"},
@@ -36,7 +46,7 @@ class WhatsAppClient:
         """Return once the API accepts `message`, or raise `DeliveryError`."""
         try:
             response = await self._http_client.post(
-                f"/{self._phone_number_id}/messages",
+                f"/{self.phone_number_id}/messages",
                 json={"messaging_product": "whatsapp", "recipient_type": "individual", **message},
             )
         except httpx.HTTPError as error:
@@ -45,6 +55,29 @@ class WhatsAppClient:
             raise DeliveryError(
                 f"the WhatsApp Cloud API answered with status_code={response.status_code}"
             )
+
+    async def download_media(self, media_id: str, max_byte_count: int) -> bytes:
+        try:
+            return await self._download_file(await self._fetch_media_url(media_id), max_byte_count)
+        except httpx.HTTPError as error:
+            raise ServiceUnavailableError(f"media_id={media_id} was not downloaded") from error
+
+    async def _fetch_media_url(self, media_id: str) -> httpx.URL:
+        response = await self._http_client.get(f"/{quote(media_id, safe='')}")
+        url = httpx.URL(response.raise_for_status().json()["url"])
+        if not is_trusted_media_url(url, self._http_client.base_url):
+            raise ServiceUnavailableError(f"media_id={media_id} is on untrusted host={url.host}")
+        return url
+
+    async def _download_file(self, url: httpx.URL, max_byte_count: int) -> bytes:
+        content = bytearray()
+        # httpx removes the Authorization header on a redirect to another origin.
+        async with self._http_client.stream("GET", url, follow_redirects=True) as response:
+            async for chunk in response.raise_for_status().aiter_bytes():
+                content += chunk
+                if len(content) > max_byte_count:
+                    raise PayloadTooLargeError(f"file exceeds max_byte_count={max_byte_count}")
+        return bytes(content)
 
 
 class WhatsAppCodeSender:

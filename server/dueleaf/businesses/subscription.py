@@ -2,6 +2,7 @@ from enum import StrEnum, auto
 
 from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
+from dueleaf.core.errors import SubscriptionExpiredError
 
 
 class SubscriptionStatus(StrEnum):
@@ -19,3 +20,8 @@ def get_subscription_status(container: Container, business: Business) -> Subscri
     if container.receipt_verifier is None or now < business.setup_ends_at:
         return SubscriptionStatus.SETUP
     return SubscriptionStatus.EXPIRED
+
+
+def require_subscription(container: Container, business: Business) -> None:
+    if get_subscription_status(container, business) is SubscriptionStatus.EXPIRED:
+        raise SubscriptionExpiredError(f"business_id={business.id} has no active subscription")

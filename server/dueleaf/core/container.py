@@ -1,5 +1,6 @@
 from dataclasses import dataclass, field
 
+from dueleaf.core.chat import ChatChannel
 from dueleaf.core.clock import Clock
 from dueleaf.core.database import Database
 from dueleaf.core.locks import KeyedLock
@@ -9,6 +10,7 @@ from dueleaf.core.protocols import (
     CodeSender,
     EmailSender,
     GoogleIdentity,
+    MediaStorage,
     ReceiptVerifier,
 )
 from dueleaf.core.settings import Settings
@@ -23,8 +25,10 @@ class Container:
     database: Database
     process_pool: ProcessPool
     business_locks: KeyedLock = field(default_factory=KeyedLock)
+    media_storage: MediaStorage
     email_sender: EmailSender
     code_sender: CodeSender | None = None
+    chat_channel: ChatChannel | None = None
     apple_identity: AppleIdentity | None = None
     google_identity: GoogleIdentity | None = None
     receipt_verifier: ReceiptVerifier | None = None

@@ -1,5 +1,6 @@
 """Interval jobs. A job looks for work that is due and not done, so a missed run loses nothing."""
 
+import logging
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -34,6 +35,8 @@ async def run_job(container: Container, job: Job) -> None:
 
 def create_scheduler(container: Container, jobs: Sequence[Job]) -> AsyncIOScheduler:
     """Schedule each job for now and then at its interval. Runs of one job never overlap."""
+    # It warns of each skipped run, which is normal for a job that outlasts a short interval.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )

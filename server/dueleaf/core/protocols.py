@@ -38,6 +38,16 @@ class CodeSender(Protocol):
         """Send a sign-in code to a messaging number, or raise `DeliveryError`."""
 
 
+class MediaStorage(Protocol):
+    async def write_file(self, path: str, content: bytes) -> None: ...
+
+    async def read_file(self, path: str) -> bytes:
+        """Raise `FileNotFoundError` if `path` does not exist."""
+
+    async def delete_path(self, path: str) -> None:
+        """Delete a file, or a directory with its files, if it exists."""
+
+
 class ReceiptVerifier(Protocol):
     async def verify_receipt(self, receipt: str) -> date | None:
         """Return the last day that `receipt` pays for, or None if the store refuses it."""

@@ -29,7 +29,10 @@ class Settings(DatabaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     public_base_url: HttpUrl
+    # Such as file:///var/lib/dueleaf/media or s3://bucket/prefix.
+    media_storage_url: str
     process_pool_size: PositiveInt = 2
+    recognition_timeout_seconds: PositiveInt = 60
     # Base64 adds 37%, which keeps the email under the common limit of 20 MB.
     max_attachment_bytes: PositiveInt = 14_000_000
     hourly_codes_per_contact: PositiveInt = 5

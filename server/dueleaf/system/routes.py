@@ -22,6 +22,7 @@ async def get_capabilities(container: ContainerDep) -> Capabilities:
         Capability.APPLE_SIGN_IN: container.apple_identity,
         Capability.GOOGLE_SIGN_IN: container.google_identity,
         Capability.BILLING: container.receipt_verifier,
+        Capability.WHATSAPP_CHAT: container.chat_channel,
     }
     return Capabilities(
         services=[capability for capability, adapter in adapters.items() if adapter is not None]

@@ -12,13 +12,12 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.businesses.models import Business
-from dueleaf.businesses.subscription import SubscriptionStatus, get_subscription_status
+from dueleaf.businesses.subscription import require_subscription
 from dueleaf.core.container import Container
 from dueleaf.core.database import RecordT, get_record
 from dueleaf.core.errors import (
     ClientIdReusedError,
     MembershipRequiredError,
-    SubscriptionExpiredError,
 )
 from dueleaf.team.models import Member, MemberStatus
 from dueleaf.writes.models import AppliedWrite
@@ -82,7 +81,7 @@ async def begin_write(
     """Begin a change that has no `clientId`. It commits on exit, and a refusal rolls it back."""
     async with _begin_member_write(container, member, client_id=None) as write:
         if not allow_expired:
-            _require_subscription(container, write.business)
+            require_subscription(container, write.business)
         yield write
 
 
@@ -115,7 +114,7 @@ class Writer:
                 await write.session.rollback()
                 return result
 
-            _require_subscription(self.container, write.business)
+            require_subscription(self.container, write.business)
             if owner_only:
                 write.member.require_owner()
             await _run_operation(operation, write)
@@ -158,8 +157,3 @@ async def _run_operation(operation: Operation, write: Write) -> None:
         if isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).startswith("pk_"):
             raise ClientIdReusedError(f"client_id={write.client_id} is a record's id") from error
         raise
-
-
-def _require_subscription(container: Container, business: Business) -> None:
-    if get_subscription_status(container, business) is SubscriptionStatus.EXPIRED:
-        raise SubscriptionExpiredError(f"business_id={business.id} has no active subscription")

@@ -1,0 +1,60 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.assistant.schemas import DraftPage, DraftRead
+from dueleaf.core.fields import Counter
+from dueleaf.core.pagination import Cursor, fetch_page
+from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.imports.lines import list_lines
+from dueleaf.media.models import Media
+from dueleaf.media.schemas import MediaRead
+
+# A spreadsheet can have 10,000 lines, and the app polls the list.
+MAX_LISTED_LINE_COUNT = 100
+
+
+class DraftCursor(Cursor):
+    sequence: Counter
+
+
+async def list_drafts(
+    session: AsyncSession, business_id: UUID, status: DraftStatus | None, cursor: str | None
+) -> DraftPage:
+    query = select(Draft).where(Draft.business_id == business_id)
+    if status is not None:
+        query = query.where(Draft.status == status)
+    rows, has_more = await fetch_page(session, query, [Draft.sequence], DraftCursor.decode(cursor))
+    drafts = [draft for (draft,) in rows]
+    count_query = select(func.count()).where(
+        Draft.business_id == business_id, Draft.status == DraftStatus.PENDING
+    )
+    return DraftPage(
+        items=await describe_drafts(session, business_id, drafts),
+        next_cursor=DraftCursor(sequence=drafts[-1].sequence).encode() if has_more else None,
+        pending_count=(await session.execute(count_query)).scalar_one(),
+    )
+
+
+async def describe_drafts(
+    session: AsyncSession,
+    business_id: UUID,
+    drafts: Sequence[Draft],
+    max_line_count: int | None = MAX_LISTED_LINE_COUNT,
+) -> list[DraftRead]:
+    media_query = select(Media).where(
+        Media.business_id == business_id, Media.id.in_({draft.media_key for draft in drafts})
+    )
+    media_by_key = {row.id: MediaRead.from_media(row) for row in await session.scalars(media_query)}
+    draft_ids = [draft.id for draft in drafts]
+    lines_by_draft_id = await list_lines(session, business_id, draft_ids, max_line_count)
+    return [
+        DraftRead.from_entity(
+            draft,
+            media=media_by_key[draft.media_key] if draft.media_key else None,
+            lines=lines_by_draft_id[draft.id],
+        )
+        for draft in drafts
+    ]

@@ -1,0 +1,92 @@
+"""Reads the file of a draft in another process."""
+
+from dataclasses import dataclass, field
+from typing import Literal
+
+from dueleaf.core.container import Container
+from dueleaf.drafts.context import RecognitionContext, load_context
+from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.drafts.models import DocumentType, Draft, RawKind
+from dueleaf.imports.lines import build_page_lines, read_spreadsheet_lines
+from dueleaf.imports.schemas import Line
+from dueleaf.media.service import read_media
+from dueleaf.parsing.transaction import ParsedTransaction
+from dueleaf.recognition.photo import recognize_photo
+from dueleaf.recognition.results import ChequeReading, NotebookPage
+from dueleaf.recognition.speech.recognizer import recognize_voice_note
+
+PHOTO_TYPES: dict[DocumentType | None, Literal["notebook", "cheque"]] = {
+    DocumentType.NOTEBOOK: "notebook",
+    DocumentType.CHEQUE: "cheque",
+}
+
+
+@dataclass(frozen=True, kw_only=True)
+class RecognitionResult:
+    """A transaction, lines or an error."""
+
+    transaction: ParsedTransaction = field(default_factory=ParsedTransaction)
+    transcript: str | None = None
+    lines: list[Line] = field(default_factory=list)
+    document_type: DocumentType | None = None
+    error_code: DraftErrorCode | None = None
+
+
+async def recognize_file(container: Container, draft: Draft) -> RecognitionResult:
+    """Raises `RecognitionError` and `TimeoutError`."""
+    if draft.media_key is None:
+        raise ValueError(f"draft_id={draft.id} has no media_key")
+    _, content = await read_media(container, draft.business_id, draft.media_key)
+    context = await load_context(container, draft.business_id, draft.created_at)
+    if draft.raw_kind is RawKind.VOICE:
+        return await _recognize_voice(container, content, context)
+    if draft.raw_kind is RawKind.IMAGE:
+        return await _recognize_image(container, content, context, draft.document_type)
+    timeout_seconds = container.settings.recognition_timeout_seconds
+    lines = await read_spreadsheet_lines(container, content, context, timeout_seconds)
+    return RecognitionResult(lines=lines)
+
+
+async def _recognize_voice(
+    container: Container, content: bytes, context: RecognitionContext
+) -> RecognitionResult:
+    result = await container.process_pool.run(
+        recognize_voice_note,
+        content,
+        context.language.value,
+        context.customers,
+        context.currency,
+        context.message_date,
+        timeout_seconds=container.settings.recognition_timeout_seconds,
+    )
+    return RecognitionResult(transaction=result.transaction, transcript=result.transcript)
+
+
+async def _recognize_image(
+    container: Container,
+    content: bytes,
+    context: RecognitionContext,
+    document_type: DocumentType | None,
+) -> RecognitionResult:
+    result = await container.process_pool.run(
+        recognize_photo,
+        content,
+        context.customers,
+        context.currency,
+        PHOTO_TYPES.get(document_type),
+        timeout_seconds=container.settings.recognition_timeout_seconds,
+    )
+    if isinstance(result, NotebookPage):
+        lines = build_page_lines(result)
+        return RecognitionResult(lines=lines, document_type=DocumentType.NOTEBOOK)
+    if isinstance(result, ChequeReading):
+        transaction = ParsedTransaction(
+            type="cheque",
+            amount=result.amount,
+            bank=result.bank,
+            number=result.number,
+            due_date=result.due_date,
+        )
+        return RecognitionResult(transaction=transaction, document_type=DocumentType.CHEQUE)
+    # The upload has refused unreadable and oversized images, which leaves one reason.
+    raise RecognitionError(DraftErrorCode.DOCUMENT_NOT_RECOGNIZED)

@@ -1,0 +1,61 @@
+from fastapi import APIRouter
+
+from dueleaf.assistant import queries, service
+from dueleaf.assistant.schemas import DraftApproval, DraftCreate, DraftList, DraftPage, DraftRead
+from dueleaf.core.database import get_record
+from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
+from dueleaf.drafts import service as draft_service
+from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.team.dependencies import OwnerDep
+from dueleaf.writes.dependencies import WriterDep
+from dueleaf.writes.schemas import WriteRequest, WriteResult
+
+router = APIRouter(tags=["drafts"])
+
+
+@router.post("/drafts")
+async def create_drafts(
+    body: DraftCreate, owner: OwnerDep, writer: WriterDep, container: ContainerDep
+) -> DraftList:
+    """Create a draft per transaction of a text, or one draft that a job reads from a file."""
+    business_id = owner.business_id
+    operation = await service.prepare_drafts(container, business_id, body)
+    await writer.apply_once(body.client_id, operation)
+    async with container.database.begin_snapshot() as session:
+        drafts = await draft_service.list_message_drafts(session, business_id, str(body.client_id))
+        return DraftList(items=await queries.describe_drafts(session, business_id, drafts))
+
+
+@router.get("/drafts")
+async def list_drafts(
+    owner: OwnerDep,
+    session: SnapshotDep,
+    status: DraftStatus | None = None,
+    cursor: str | None = None,
+) -> DraftPage:
+    return await queries.list_drafts(session, owner.business_id, status, cursor)
+
+
+@router.get("/drafts/{id}")
+async def get_draft(draft_id: PathId, owner: OwnerDep, session: SnapshotDep) -> DraftRead:
+    draft = await get_record(session, Draft, owner.business_id, draft_id)
+    [item] = await queries.describe_drafts(session, owner.business_id, [draft], max_line_count=None)
+    return item
+
+
+@router.post("/drafts/{id}/approve")
+async def approve_draft(draft_id: PathId, body: DraftApproval, writer: WriterDep) -> WriteResult:
+    """Record the draft. The entry or cheque of a card takes `clientId` as its id."""
+    return await writer.apply_once(
+        body.client_id, lambda write: service.approve_draft(write, draft_id, body), owner_only=True
+    )
+
+
+@router.post("/drafts/{id}/reject")
+async def reject_draft(draft_id: PathId, body: WriteRequest, writer: WriterDep) -> WriteResult:
+    return await writer.apply_once(
+        body.client_id,
+        lambda write: draft_service.reject_draft(write, draft_id),
+        record_id=draft_id,
+        owner_only=True,
+    )

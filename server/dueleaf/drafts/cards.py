@@ -1,0 +1,81 @@
+"""Records an approved card through the ordinary write path."""
+
+from typing import TypeVar
+from uuid import UUID, uuid5
+
+from pydantic import BaseModel, ValidationError
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.cheques.schemas import ChequeCreate
+from dueleaf.cheques.service import create_cheques
+from dueleaf.core.errors import ValidationFailedError
+from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.drafts.schemas import Card, CardApproval
+from dueleaf.drafts.service import get_message_date
+from dueleaf.ledger.customers import create_customers
+from dueleaf.ledger.entries import create_entries
+from dueleaf.ledger.models import Customer, EntrySource
+from dueleaf.ledger.schemas import CustomerCreate, EntryCreate
+from dueleaf.parsing.names import normalize_name
+from dueleaf.writes.service import Write
+
+BodyT = TypeVar("BodyT", bound=BaseModel)
+
+
+async def record_card(write: Write, draft: Draft, approval: CardApproval) -> UUID:
+    """Record the edited card under `approval.client_id`, and return its customer's id."""
+    edits = approval.parsed.model_dump(exclude_unset=True) if approval.parsed else {}
+    card = Card.model_validate(draft.parsed | edits)
+    card.occurred_on = card.occurred_on or get_message_date(write.business, draft)
+    if card.customer_id is None:
+        if not approval.create_customer:
+            raise ValidationFailedError("customerId is null and createCustomer is false")
+        card.customer_id = await _create_customer(write, approval.client_id, card.customer_name)
+
+    values = card.model_dump() | {"client_id": approval.client_id}
+    if card.type == "cheque":
+        await create_cheques(write, [_build_body(ChequeCreate, values)], EntrySource.ASSISTANT)
+    else:
+        await create_entries(write, [_build_body(EntryCreate, values)], EntrySource.ASSISTANT)
+    draft.parsed = card.to_stored_fields()
+    return card.customer_id
+
+
+async def is_name_taken(session: AsyncSession, business_id: UUID, name: str) -> bool:
+    query = select(Customer.id).where(
+        Customer.business_id == business_id, Customer.name_key == normalize_name(name)
+    )
+    return await session.scalar(query.limit(1)) is not None
+
+
+async def _create_customer(write: Write, client_id: UUID, name: str | None) -> UUID:
+    body = _build_body(CustomerCreate, {"client_id": uuid5(client_id, "customer"), "name": name})
+    if not await is_name_taken(write.session, write.business.id, body.name):
+        await _assign_pending_cards(write, body)
+    await create_customers(write, [body])
+    return body.client_id
+
+
+async def _assign_pending_cards(write: Write, customer: CustomerCreate) -> None:
+    """Otherwise the second card of "Fadi took 100, Fadi paid 40" would create a second Fadi."""
+    drafts = await write.session.scalars(
+        select(Draft).where(
+            Draft.business_id == write.business.id,
+            Draft.status == DraftStatus.PENDING,
+            Draft.parsed.has_key("customer_name"),
+            ~Draft.parsed.has_key("customer_id"),
+        )
+    )
+    for draft in drafts:
+        if normalize_name(draft.parsed["customer_name"]) == normalize_name(customer.name):
+            draft.parsed = draft.parsed | {"customer_id": str(customer.client_id)}
+
+
+def _build_body(schema: type[BodyT], values: dict[str, object]) -> BodyT:
+    """Apply the rules of the request that would record the same thing without a draft."""
+    try:
+        return schema.model_validate(values, extra="ignore")
+    except ValidationError as error:
+        field_names = ", ".join(str(field_error["loc"][0]) for field_error in error.errors())
+        raise ValidationFailedError(f"the card has no valid {field_names}") from error

@@ -1,0 +1,51 @@
+import asyncio
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from dueleaf.businesses.models import Business
+from dueleaf.core.container import Container
+from dueleaf.core.i18n import Language
+from dueleaf.ledger.models import Customer
+from dueleaf.parsing.customers import KnownCustomer
+from dueleaf.parsing.messages import parse_message
+from dueleaf.parsing.transaction import ParsedTransaction
+
+
+@dataclass(frozen=True)
+class RecognitionContext:
+    """What reading a message needs to know about the business."""
+
+    # Archived ones too, since a new entry restores its customer.
+    customers: list[KnownCustomer]
+    currency: str
+    language: Language
+    message_date: date
+
+
+async def load_context(
+    container: Container, business_id: UUID, sent_at: datetime
+) -> RecognitionContext:
+    async with container.database.begin() as session:
+        business = await session.get_one(Business, business_id)
+        rows = await session.execute(
+            select(Customer.id, Customer.name).where(Customer.business_id == business_id)
+        )
+    return RecognitionContext(
+        customers=[KnownCustomer(customer_id, name) for customer_id, name in rows],
+        currency=business.currency,
+        language=business.language,
+        message_date=business.to_local_time(sent_at).date(),
+    )
+
+
+async def parse_text(
+    container: Container, business_id: UUID, text: str, sent_at: datetime
+) -> list[ParsedTransaction]:
+    """Its cost grows with the customer count, so call it outside the business lock."""
+    context = await load_context(container, business_id, sent_at)
+    return await asyncio.to_thread(
+        parse_message, text, context.customers, context.currency, context.message_date
+    )

@@ -1,0 +1,116 @@
+"""Creates and settles drafts. Each change holds the business lock, so a draft settles once."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
+from dueleaf.activity.service import NewActivity, log_activity
+from dueleaf.businesses.models import Business
+from dueleaf.core.errors import DraftNotPendingError, UnsupportedMediaError
+from dueleaf.drafts.models import DocumentType, Draft, DraftChannel, DraftStatus, RawKind
+from dueleaf.drafts.schemas import Card
+from dueleaf.media.content import MediaKind
+from dueleaf.media.models import Media
+from dueleaf.parsing.transaction import ParsedTransaction
+from dueleaf.writes.service import Write
+
+RAW_KIND_BY_MEDIA_KIND = {
+    MediaKind.AUDIO: RawKind.VOICE,
+    MediaKind.IMAGE: RawKind.IMAGE,
+    MediaKind.SPREADSHEET: RawKind.SPREADSHEET,
+}
+MEDIA_KIND_BY_DOCUMENT_TYPE = {
+    DocumentType.NOTEBOOK: MediaKind.IMAGE,
+    DocumentType.CHEQUE: MediaKind.IMAGE,
+    DocumentType.SPREADSHEET: MediaKind.SPREADSHEET,
+}
+
+
+@dataclass(frozen=True)
+class MessageOrigin:
+    channel: DraftChannel
+    message_id: str
+    sent_at: datetime
+
+
+async def create_text_drafts(
+    write: Write, origin: MessageOrigin, text: str, transactions: Sequence[ParsedTransaction]
+) -> None:
+    # Reversed, so that a list with the newest first shows them in the order of the text.
+    for transaction in reversed(transactions):
+        draft = _build_draft(write, origin, RawKind.TEXT)
+        draft.raw_text = text
+        set_transaction(draft, transaction)
+        write.session.add(draft)
+
+
+async def create_media_draft(
+    write: Write, origin: MessageOrigin, media_key: UUID, document_type: DocumentType | None = None
+) -> None:
+    """Queue a file for the recognition job."""
+    media = await write.get_record(Media, media_key)
+    if document_type and MEDIA_KIND_BY_DOCUMENT_TYPE[document_type] is not media.kind:
+        raise UnsupportedMediaError(f"kind={media.kind} cannot be document_type={document_type}")
+    draft = _build_draft(write, origin, RAW_KIND_BY_MEDIA_KIND[media.kind])
+    draft.media_key = media.id
+    is_spreadsheet = media.kind is MediaKind.SPREADSHEET
+    draft.document_type = DocumentType.SPREADSHEET if is_spreadsheet else document_type
+    draft.is_processing = True
+    write.session.add(draft)
+
+
+def set_transaction(draft: Draft, transaction: ParsedTransaction) -> None:
+    draft.parsed = Card.from_entity(transaction).to_stored_fields()
+    draft.suggested_customer_ids = list(transaction.suggested_customer_ids)
+
+
+def get_message_date(business: Business, draft: Draft) -> date:
+    return business.to_local_time(draft.created_at).date()
+
+
+async def list_message_drafts(
+    session: AsyncSession, business_id: UUID, message_id: str
+) -> list[Draft]:
+    """Return the drafts of one message, in the order of its text."""
+    query = select(Draft).where(
+        Draft.business_id == business_id, Draft.channel_message_id == message_id
+    )
+    return list(await session.scalars(query.order_by(Draft.sequence.desc())))
+
+
+async def settle_draft(write: Write, draft_id: UUID, status: DraftStatus) -> Draft:
+    """Give a pending draft its final `status`. A later refusal in the same write reverts this."""
+    draft = await write.get_record(Draft, draft_id)
+    if draft.status is not DraftStatus.PENDING:
+        raise DraftNotPendingError(f"draft_id={draft_id} has status={draft.status}")
+    if draft.is_processing and status is DraftStatus.APPROVED:
+        raise DraftNotPendingError(f"draft_id={draft_id} is still being recognized")
+    draft.status = status
+    draft.settled_at = write.now
+    draft.is_processing = False
+    return draft
+
+
+async def reject_draft(write: Write, draft_id: UUID) -> None:
+    draft = await settle_draft(write, draft_id, DraftStatus.REJECTED)
+    card = Card.model_validate(draft.parsed)
+    parameters = ActivityParameters(customer_id=card.customer_id, customer_name=card.customer_name)
+    await log_activity(
+        write, NewActivity(ActivityAction.DRAFT_REJECTED, TargetType.DRAFT, draft.id, parameters)
+    )
+
+
+def _build_draft(write: Write, origin: MessageOrigin, raw_kind: RawKind) -> Draft:
+    return Draft(
+        business_id=write.business.id,
+        id=uuid4(),
+        channel=origin.channel,
+        channel_message_id=origin.message_id,
+        raw_kind=raw_kind,
+        created_at=origin.sent_at,
+    )

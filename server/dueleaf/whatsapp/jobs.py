@@ -1,0 +1,58 @@
+import json
+from datetime import timedelta
+from functools import partial
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.core.chat import ChatChannel
+from dueleaf.core.container import Container
+from dueleaf.core.jobs import process_due_rows
+from dueleaf.core.logs import logger
+from dueleaf.whatsapp.messages import RecognitionPendingError, handle_message
+from dueleaf.whatsapp.models import WhatsAppMessage
+from dueleaf.whatsapp.webhooks import IncomingMessage
+
+# The delay doubles, so the last attempt follows the first by 11 hours: replies are allowed for 24.
+FIRST_RETRY_DELAY = timedelta(seconds=10)
+MAX_FAILURE_COUNT = 13
+# WhatsApp repeats an event for up to 7 days.
+MESSAGE_ID_RETENTION = timedelta(days=14)
+
+
+async def process_whatsapp_messages(container: Container) -> None:
+    if container.chat_channel is None:
+        return
+    due_query = (
+        select(WhatsAppMessage)
+        .where(WhatsAppMessage.next_attempt_at <= container.clock.now())
+        .order_by(WhatsAppMessage.sequence)
+    )
+    await process_due_rows(container, due_query, partial(_process_message, container.chat_channel))
+
+
+async def purge_whatsapp_messages(container: Container) -> None:
+    cutoff = container.clock.now() - MESSAGE_ID_RETENTION
+    async with container.database.begin() as session:
+        await session.execute(delete(WhatsAppMessage).where(WhatsAppMessage.received_at <= cutoff))
+
+
+async def _process_message(
+    channel: ChatChannel, container: Container, _session: AsyncSession, row: WhatsAppMessage
+) -> None:
+    try:
+        message = IncomingMessage.model_validate(json.loads(row.payload))
+        replies = await handle_message(container, channel, message)
+        for reply in replies[row.sent_reply_count :]:
+            await channel.send_reply(message.sender, reply)
+            row.sent_reply_count += 1
+    except RecognitionPendingError:
+        return
+    except Exception:
+        # A message id encodes the sender's number, so the log has the sequence number.
+        logger.exception("whatsapp_message_failed", sequence=row.sequence)
+        row.next_attempt_at = container.clock.now() + FIRST_RETRY_DELAY * 2**row.failure_count
+        row.failure_count += 1
+        if row.failure_count < MAX_FAILURE_COUNT:
+            return
+    row.mark_processed()
