@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getEntryKind } from '@/features/entries';
+import { SendReceiptButton } from '@/features/reminders';
 import { QueryErrorBanner } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useCustomer } from '@/shared/outbox';
@@ -42,6 +43,7 @@ export function EntryDetailScreen({ navigation, route }: StackScreenProps<'Entry
       <EntryCard entry={entry} />
       <EntryLinks entry={entry} customer={customer} />
       <EntryFacts entry={entry} />
+      {entry.undoneAt === null && <SendReceiptButton customerId={customerId} entryId={entryId} />}
       <UndoEntryButton entry={entry} />
     </ScrollScreen>
   );

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { InsightsButton } from '@/features/insights';
+import { ReminderBell } from '@/features/reminders';
 import { useLedger } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
 import { spacing } from '@/shared/theme';
@@ -24,7 +26,16 @@ export function LedgerHeader({ summary, options, onChangeOptions }: LedgerHeader
 
   return (
     <>
-      <ScreenHeader title={business.name} hasGutter={false} />
+      <ScreenHeader
+        title={business.name}
+        hasGutter={false}
+        actions={
+          <>
+            <InsightsButton />
+            <ReminderBell />
+          </>
+        }
+      />
       <View style={styles.content}>
         {!isSearching && (
           <TotalCard receivable={isLoaded ? summary.receivable : null}>
