@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@/shared/theme';
-import { IconBadge, Text, type IconName } from '@/shared/ui';
+import { createStyles } from '@/shared/theme';
+import { Icon, Text, type IconName } from '@/shared/ui';
 
 interface StepHeadingProps {
   icon: IconName;
@@ -11,9 +11,13 @@ interface StepHeadingProps {
 
 /** Introduces one of the steps between the sign-in screen and the ledger. */
 export function StepHeading({ icon, title, message }: StepHeadingProps) {
+  const styles = useStyles();
+
   return (
     <View style={styles.heading}>
-      <IconBadge icon={icon} size={52} />
+      <View style={styles.badge}>
+        <Icon name={icon} size={26} color="onBrand" />
+      </View>
       <View style={styles.texts}>
         <Text role="heading" variant="title">
           {title}
@@ -24,7 +28,15 @@ export function StepHeading({ icon, title, message }: StepHeadingProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   heading: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  badge: {
+    width: sizes.button,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.brand,
+  },
   texts: { gap: spacing.xxs },
-});
+}));

@@ -1,26 +1,30 @@
 import { useMemo } from 'react';
 
-import { useLanguage } from '@/shared/i18n';
-import { formatUtcOffset, listTimeZones } from '@/shared/lib/dates';
+import { useLanguage, type Language } from '@/shared/i18n';
+import { listTimeZones } from '@/shared/lib/dates';
 import { describeTimeZone } from '@/shared/lib/timeZones';
 import type { SelectOption } from '@/shared/ui';
+
+function createOption(timeZone: string, language: Language): SelectOption {
+  const { city, country } = describeTimeZone(timeZone, language);
+  return {
+    value: timeZone,
+    label: city,
+    description: country,
+    keywords: timeZone.replace(/[/_]/g, ' '),
+  };
+}
 
 /** `currentTimeZone` comes first, also when it is an old alias such as Asia/Calcutta. */
 export function useTimeZoneOptions(currentTimeZone: string): SelectOption[] {
   const language = useLanguage();
 
-  return useMemo(
-    () =>
-      [...new Set([currentTimeZone, ...listTimeZones()])].map((timeZone) => {
-        const { city, country } = describeTimeZone(timeZone, language);
-        const offset = formatUtcOffset(timeZone);
-        return {
-          value: timeZone,
-          label: city,
-          description: country ? `${country} · ${offset}` : offset,
-          keywords: timeZone.replace(/[/_]/g, ' '),
-        };
-      }),
-    [currentTimeZone, language],
-  );
+  return useMemo(() => {
+    const collator = new Intl.Collator(language);
+    const otherOptions = listTimeZones()
+      .filter((timeZone) => timeZone !== currentTimeZone)
+      .map((timeZone) => createOption(timeZone, language))
+      .sort((first, second) => collator.compare(first.label, second.label));
+    return [createOption(currentTimeZone, language), ...otherOptions];
+  }, [currentTimeZone, language]);
 }

@@ -69,6 +69,9 @@ export function BusinessSetupScreen({ navigation }: StackScreenProps<'BusinessSe
         hint={t('displayNameHint')}
         autoCapitalize="words"
         autoComplete="name"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('name')}
       />
       <FormProvider {...form}>
         <BusinessFields />

@@ -12,7 +12,7 @@ export function MemberRow({ member }: { member: TeamMember }) {
   const { displayName, invitedContact, role, status } = member;
   const { t } = useTranslation(['team', 'common']);
   const shareInvitation = useShareInvitation();
-  const confirmRemoval = useConfirmRemoval();
+  const { confirmRemoval, isRemoving } = useConfirmRemoval();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const summary = {
     title: displayName,
@@ -40,7 +40,12 @@ export function MemberRow({ member }: { member: TeamMember }) {
   }
   return (
     <>
-      <ListRow {...summary} hasChevron onPress={() => setIsMenuOpen(true)} />
+      <ListRow
+        {...summary}
+        hasChevron
+        isDisabled={isRemoving}
+        onPress={() => setIsMenuOpen(true)}
+      />
       <ActionMenu
         {...summary}
         isVisible={isMenuOpen}

@@ -6,14 +6,14 @@ import { useServices } from '@/shared/services';
 import { useRemoveMember } from '../api/memberQueries';
 import type { TeamMember } from '../model/members';
 
-/** Returns a function that asks, then removes a recorder or cancels an invitation. */
+/** `confirmRemoval` asks, then removes a recorder or cancels an invitation. */
 export function useConfirmRemoval() {
   const { t } = useTranslation(['team', 'common']);
   const { dialogs, toast } = useServices();
   const getErrorMessage = useErrorMessage();
   const removeMember = useRemoveMember();
 
-  return async ({ id, status, displayName: name }: TeamMember) => {
+  async function confirmRemoval({ id, status, displayName: name }: TeamMember) {
     const kind = status === 'invited' ? 'cancellation' : 'removal';
     const isConfirmed = await dialogs.confirm({
       title: t(`${kind}.title`, { name }),
@@ -34,5 +34,7 @@ export function useConfirmRemoval() {
         confirmLabel: t('common:ok'),
       });
     }
-  };
+  }
+
+  return { confirmRemoval, isRemoving: removeMember.isPending };
 }
