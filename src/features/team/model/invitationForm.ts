@@ -7,3 +7,6 @@ export const invitationSchema = z.object({
   displayName: createRequiredTextField(MAX_NAME_LENGTH),
   contact: contactField,
 });
+
+export type InvitationInput = z.input<typeof invitationSchema>;
+export type InvitationOutput = z.output<typeof invitationSchema>;

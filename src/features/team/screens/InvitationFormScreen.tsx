@@ -21,10 +21,15 @@ import {
 } from '@/shared/ui';
 
 import { useInviteMember } from '../api/memberQueries';
+import { RecorderPermissions } from '../components/RecorderPermissions';
 import { useShareInvitation } from '../hooks/useShareInvitation';
-import { invitationSchema } from '../model/invitationForm';
+import {
+  invitationSchema,
+  type InvitationInput,
+  type InvitationOutput,
+} from '../model/invitationForm';
 
-const CHANNELS: ContactChannel[] = ['phone', 'email'];
+const CHANNELS: ContactChannel[] = ['email', 'phone'];
 
 export function InvitationFormScreen({ navigation }: StackScreenProps<'InvitationForm'>) {
   const { t } = useTranslation(['team', 'common']);
@@ -33,13 +38,12 @@ export function InvitationFormScreen({ navigation }: StackScreenProps<'Invitatio
   const shareInvitation = useShareInvitation();
   const inviteMember = useInviteMember();
   const hasPhoneSignIn = useCapabilities().data?.services.includes('phone_sign_in');
-  const defaultChannel: ContactChannel = hasPhoneSignIn ? 'phone' : 'email';
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm<InvitationInput, unknown, InvitationOutput>({
     resolver: zodResolver(invitationSchema),
     defaultValues: {
       displayName: '',
       contact: {
-        channel: defaultChannel,
+        channel: 'email',
         country: getBusinessCountry(timezone),
         text: '',
       },
@@ -119,6 +123,7 @@ export function InvitationFormScreen({ navigation }: StackScreenProps<'Invitatio
           </>
         )}
       />
+      <RecorderPermissions />
     </ScrollScreen>
   );
 }

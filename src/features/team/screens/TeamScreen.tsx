@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { PagedSectionList } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useWriteGuard } from '@/shared/session';
-import { Button, Screen, ScreenFooter, ScreenHeader, SkeletonRows } from '@/shared/ui';
+import { Button, Screen, ScreenFooter, ScreenHeader, SkeletonRows, Text } from '@/shared/ui';
 
 import { useMembers } from '../api/memberQueries';
 import { MemberRow } from '../components/MemberRow';
-import { RecorderPermissions } from '../components/RecorderPermissions';
 import { sortMembers } from '../model/members';
 
 export function TeamScreen({ navigation }: StackScreenProps<'Team'>) {
@@ -24,7 +23,7 @@ export function TeamScreen({ navigation }: StackScreenProps<'Team'>) {
         getGroup={(member) => member.status}
         formatGroupTitle={(status) => t(status === 'invited' ? 'invitations' : 'members')}
         renderRow={(member) => <MemberRow member={member} />}
-        header={<RecorderPermissions />}
+        header={<Text color="textSecondary">{t('introduction')}</Text>}
         // A loaded list always holds the owner.
         emptyState={<SkeletonRows />}
         offlineMessage={t('offline')}

@@ -1,5 +1,6 @@
 export default {
   title: 'الفريق',
+  introduction: 'يسجّل موظفوك من هواتفهم، ويظهر على كل قيد اسم من سجّله.',
   members: 'الأعضاء',
   invitations: 'بانتظار الانضمام',
   you: 'أنت',

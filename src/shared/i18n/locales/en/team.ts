@@ -1,5 +1,6 @@
 export default {
   title: 'Team',
+  introduction: 'Staff record from their own phones, and every entry shows who made it.',
   members: 'Members',
   invitations: 'Waiting to join',
   you: 'You',

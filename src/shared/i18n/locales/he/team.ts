@@ -1,5 +1,6 @@
 export default {
   title: 'צוות',
+  introduction: 'העובדים רושמים מהטלפון שלהם, וליד כל רישום מופיע מי רשם אותו.',
   members: 'חברי הצוות',
   invitations: 'ממתינים להצטרפות',
   you: 'אני',
