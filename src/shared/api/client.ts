@@ -8,10 +8,17 @@ import type { paths } from './generated';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
-const errorBodySchema = z.object({ code: z.string().regex(/^[a-z_]+$/), message: z.string() });
+const errorBodySchema = z.object({
+  code: z.string().regex(/^[a-z_]+$/),
+  message: z.string(),
+  recordId: z.string().optional(),
+});
+
+type Transport = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
 
 export interface ApiClient extends Client<paths> {
-  withTimeout(timeoutMs: number): Client<paths>;
+  /** `transport` replaces `fetch`, which cannot report the progress of an upload. */
+  withTimeout(timeoutMs: number, transport?: Transport): Client<paths>;
 }
 
 interface ApiClientOptions {
@@ -24,24 +31,28 @@ interface ApiClientOptions {
 
 /** Creates a client whose calls reject on any status but 2xx. Pass them to `unwrapResponse`. */
 export function createApiClient({ apiUrl, fetch, token, onApiError }: ApiClientOptions): ApiClient {
-  async function sendRequest(request: Request, timeoutMs: number): Promise<Response> {
-    const response = await fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
+  async function sendRequest(
+    request: Request,
+    timeoutMs: number,
+    transport: Transport,
+  ): Promise<Response> {
+    const response = await transport(request, { signal: AbortSignal.timeout(timeoutMs) });
     if (response.ok) return response;
 
     const body = errorBodySchema.safeParse(await response.json().catch(ignoreError));
     if (!body.success) {
       throw new ConnectionError(`status=${response.status} came without the API's error body`);
     }
-    const error = new ApiError(response.status, body.data.code);
+    const error = new ApiError(response.status, body.data.code, body.data.recordId);
     onApiError?.(error);
     throw error;
   }
 
-  function withTimeout(timeoutMs: number): Client<paths> {
+  function withTimeout(timeoutMs: number, transport: Transport = fetch): Client<paths> {
     return createClient<paths>({
       baseUrl: apiUrl,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
-      fetch: (request) => sendRequest(request, timeoutMs),
+      fetch: (request) => sendRequest(request, timeoutMs, transport),
     });
   }
 

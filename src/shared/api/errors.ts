@@ -5,6 +5,8 @@ export class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
+    /** The record that was refused, where one request holds several. */
+    readonly recordId?: string,
   ) {
     // The API's message can hold names and amounts, which must stay out of crash reports.
     super(`The API answered status=${status} code=${code}`);

@@ -34,7 +34,11 @@ function EmptyScreen(): null {
 
 /** Lets pending storage operations, fake requests and their renders finish. */
 export async function flushUpdates(): Promise<void> {
-  await act(() => sleep(5));
+  await act(async () => {
+    await sleep(0);
+    // TanStack Query notifies from timers, which the work above has set by now.
+    await sleep(0);
+  });
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

@@ -5,10 +5,10 @@ import { useBusiness } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import { Button, ButtonRow, Card, Divider, Icon, Row, Text } from '@/shared/ui';
 
+import { WriteRow } from './WriteRow';
 import { useRefusalMessage } from '../hooks/useRefusalMessage';
 import { useRejectedWriteActions } from '../hooks/useRejectedWriteActions';
 import { canCorrect, canRetry, type RejectedGroup } from '../model/rejectedGroups';
-import { WriteRow } from './WriteRow';
 
 export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
   const { t } = useTranslation(['sync', 'common']);

@@ -2,9 +2,9 @@ import { useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncBanner } from './SyncBanner';
 import { useBannerContent } from '../hooks/useBannerContent';
 import { useRefusalToast } from '../hooks/useRefusalToast';
-import { SyncBanner } from './SyncBanner';
 
 /** Shows the sync status above `children`. A visible banner takes over the top safe area. */
 export function SyncBannerLayout({ children }: PropsWithChildren) {

@@ -19,7 +19,7 @@ describe('useWriteGuard', () => {
   test('runs the action while the subscription is active', async () => {
     await renderScreen(GuardedButton);
 
-    await pressButton('Add');
+    await pressButton(/add/i);
 
     expect(action).toHaveBeenCalledTimes(1);
   });
@@ -29,7 +29,7 @@ describe('useWriteGuard', () => {
       business: { subscriptionStatus: 'expired' },
     });
 
-    await pressButton('Add');
+    await pressButton(/add/i);
 
     expect(getCurrentRoute().name).toBe('Paywall');
     expect(action).not.toHaveBeenCalled();
@@ -44,7 +44,7 @@ describe('useSignOut', () => {
   test('signs out without a question when everything is sent', async () => {
     const { services, getProfile } = await renderScreen(SignOutButton);
 
-    await pressButton('Sign out');
+    await pressButton(/sign out/i);
 
     expect(services.dialogs.confirm).not.toHaveBeenCalled();
     expect(getProfile()).toBeNull();
@@ -56,7 +56,7 @@ describe('useSignOut', () => {
     });
     services.dialogs.confirm.mockResolvedValue(false);
 
-    await pressButton('Sign out');
+    await pressButton(/sign out/i);
 
     expect(services.dialogs.confirm.mock.lastCall[0].title).toBe('1 change has not been sent');
     expect(getProfile()).not.toBeNull();

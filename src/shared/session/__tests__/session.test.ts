@@ -30,6 +30,15 @@ test('signing in shows the ledger after two requests', async () => {
   expect(device.getBalance(customerId)).toBe(0);
 });
 
+test('a second sign-in that cannot be stored leaves no closed ledger on screen', async () => {
+  const { device } = await startDevice();
+  jest.spyOn(device.store, 'multiSet').mockRejectedValue(new Error('disk is full'));
+
+  await device.signIn().catch(() => undefined);
+
+  expect(device.session.state.getState()).toMatchObject({ profile: null, ledger: null });
+});
+
 test('the token is kept out of unencrypted storage', async () => {
   const { device } = await startDevice();
 
