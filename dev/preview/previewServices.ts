@@ -6,6 +6,7 @@ import { getDevApiUrl } from '../apiUrl';
 import { createDevServices } from '../devServices';
 import { DatePicker } from './DatePicker';
 import { dialogs } from './DialogHost';
+import { camera, mediaFiles, voiceRecorder } from './media';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { toast } from './ToastHost';
@@ -22,8 +23,15 @@ export function createPreviewServices(): Services {
     dialogs,
     DatePicker,
     sharing,
+    camera,
+    useVoiceRecorder: () => voiceRecorder,
+    mediaFiles,
     // expo-linking would replace the preview's own page.
-    links: { openUrl: async (url) => window.open(url), canOpenUrl: async () => true },
+    links: {
+      openUrl: async (url) => window.open(url),
+      canOpenUrl: async () => true,
+      openSettings: () => dialogs.alert({ title: 'System settings', confirmLabel: 'OK' }),
+    },
     async setLayoutDirection(direction) {
       document.dir = direction;
     },

@@ -1,16 +1,19 @@
 import { randomUUID } from 'expo-crypto';
-import { canOpenURL, openURL } from 'expo-linking';
+import { canOpenURL, openSettings, openURL } from 'expo-linking';
 
 import type { Services } from '@/shared/services';
 
 import { appleSignIn } from './appleSignIn';
+import { camera } from './camera';
 import { DatePicker } from './datePicker';
 import { dialogs } from './dialogs';
 import { googleSignIn } from './googleSignIn';
 import { setLayoutDirection } from './layoutDirection';
+import { createMediaFiles } from './mediaFiles';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { toast } from './toast';
+import { useVoiceRecorder } from './useVoiceRecorder';
 
 export function createNativeServices(apiUrl: string): Services {
   return {
@@ -22,7 +25,10 @@ export function createNativeServices(apiUrl: string): Services {
     dialogs,
     DatePicker,
     sharing,
-    links: { openUrl: openURL, canOpenUrl: canOpenURL },
+    links: { openUrl: openURL, canOpenUrl: canOpenURL, openSettings },
+    camera,
+    useVoiceRecorder,
+    mediaFiles: createMediaFiles(),
     appleSignIn,
     googleSignIn,
     setLayoutDirection,

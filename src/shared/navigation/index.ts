@@ -28,6 +28,9 @@ export type StackParamList = {
   ChequeDetail: { chequeId: string };
   Reminder: { customerId: string };
   ReminderQueue: undefined;
+  Import: undefined;
+  ImportReview: { draftId: string };
+  WhatsAppLink: undefined;
   Backup: undefined;
   Insights: undefined;
   AgeingBucket: { index: 0 | 1 | 2 | 3 };

@@ -1,2 +1,3 @@
+export * from './media';
 export { ServicesContext, useServices } from './ServicesContext';
 export type * from './types';

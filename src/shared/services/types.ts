@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Camera, MediaFiles, VoiceRecorder } from './media';
+
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -58,6 +60,8 @@ export interface Sharing {
 export interface Links {
   openUrl(url: string): Promise<unknown>;
   canOpenUrl(url: string): Promise<boolean>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
 }
 
 export interface IdentityCredential {
@@ -91,6 +95,10 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   sharing: Sharing;
   links: Links;
+  camera: Camera;
+  /** A hook, because the native recorder lives as long as the component that uses it. */
+  useVoiceRecorder(): VoiceRecorder;
+  mediaFiles: MediaFiles;
   appleSignIn: SignInSheet<AppleCredential>;
   googleSignIn: SignInSheet<IdentityCredential>;
   /** A phone reloads the app when `direction` differs from the current one. */

@@ -5,7 +5,16 @@ import type { Services } from '@/shared/services';
 /** Services whose calls a test can inspect. Dialogs confirm unless the test overrides them. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   const secrets = new Map<string, string>();
-  return {
+  const photo = { uri: 'file:///photo.jpg', mimeType: 'image/jpeg' };
+  const voiceRecorder = {
+    startRecording: jest.fn().mockResolvedValue(undefined),
+    finishRecording: jest
+      .fn()
+      .mockResolvedValue({ uri: 'file:///note.m4a', mimeType: 'audio/mp4' }),
+    discardRecording: jest.fn().mockResolvedValue(undefined),
+    getInputLevel: () => 0,
+  };
+  const services: Services = {
     apiUrl: 'https://api.dueleaf.example',
     fetch: jest.fn().mockRejectedValue(new TypeError('Network request failed')),
     createId: randomUUID,
@@ -27,10 +36,21 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     links: {
       openUrl: jest.fn().mockResolvedValue(true),
       canOpenUrl: jest.fn().mockResolvedValue(true),
+      openSettings: jest.fn().mockResolvedValue(undefined),
     },
     appleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
     googleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
+    camera: {
+      takePhoto: jest.fn().mockResolvedValue(photo),
+      pickPhoto: jest.fn().mockResolvedValue(photo),
+    },
+    useVoiceRecorder: () => voiceRecorder,
+    mediaFiles: {
+      uploadFile: (request) => services.fetch(request),
+      cacheFile: (name) => `file:///${name}`,
+    },
     setLayoutDirection: jest.fn().mockResolvedValue(undefined),
     ...overrides,
   };
+  return services;
 }

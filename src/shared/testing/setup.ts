@@ -18,3 +18,8 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  useAudioPlayer: jest.fn().mockReturnValue({ play: jest.fn(), seekTo: jest.fn() }),
+  useAudioPlayerStatus: () => ({ playing: false, currentTime: 0 }),
+}));

@@ -1,1 +1,21 @@
-export default {} as const;
+export default {
+  kinds: { text: 'Message', voice: 'Voice note', image: 'Photo', spreadsheet: 'Spreadsheet' },
+  takePhoto: 'Take a photo',
+  pickPhoto: 'Choose from gallery',
+  camera: {
+    denied:
+      'Dueleaf is not allowed to use the camera. Allow it in Settings, or choose a photo from the gallery.',
+    failed: 'Could not get the photo. Try again, or choose another one.',
+  },
+  microphone: {
+    denied: 'Dueleaf is not allowed to use the microphone. Allow it in Settings, or write instead.',
+    failed: 'Could not record. Try again, or write instead.',
+  },
+  sending: 'Sending…',
+  notSent: 'Not sent',
+  openPhoto: 'Open the photo',
+  photoNotLoaded: 'The photo did not load. Tap to try again.',
+  playAudio: 'Play the voice note',
+  stopAudio: 'Stop the voice note',
+  audioNotLoaded: 'The voice note did not load.',
+} as const;
