@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import { useUploadMedia } from '@/features/media';
+import { unwrapResponse, useApi, type Schemas } from '@/shared/api';
+import { useSyncNow } from '@/shared/outbox';
+import { useServices, type LocalFile } from '@/shared/services';
+
+import { usePendingDraftsCache, type Draft } from '../api/draftQueries';
+
+export type DraftContent =
+  | { kind: 'text'; text: string }
+  | {
+      kind: 'voice' | 'image' | 'spreadsheet';
+      file: LocalFile;
+      documentType?: Schemas['DocumentType'];
+    };
+
+/** A message or a file on its way to becoming drafts. */
+export interface Submission {
+  clientId: string;
+  content: DraftContent;
+  /** Set once the file is uploaded, so that a retry repeats the very same request. */
+  mediaKey?: string;
+  progress: number;
+  error: Error | null;
+}
+
+/** `submissions` holds those that are in progress or have failed, newest first. */
+export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
+  const api = useApi();
+  const syncNow = useSyncNow();
+  const uploadMedia = useUploadMedia();
+  const { createId } = useServices();
+  const { addDrafts } = usePendingDraftsCache();
+  const [submissions, setSubmissions] = useState<Submission[]>([]);
+
+  function updateSubmission({ clientId }: Submission, changes: Partial<Submission>) {
+    setSubmissions((current) =>
+      current.map((item) => (item.clientId === clientId ? { ...item, ...changes } : item)),
+    );
+  }
+
+  function removeSubmission({ clientId }: Submission) {
+    setSubmissions((current) => current.filter((item) => item.clientId !== clientId));
+  }
+
+  async function uploadFile(submission: Submission, file: LocalFile): Promise<string> {
+    const { mediaKey } = await uploadMedia(file, (progress) =>
+      updateSubmission(submission, { progress }),
+    );
+    updateSubmission(submission, { mediaKey });
+    return mediaKey;
+  }
+
+  async function prepareBody(submission: Submission): Promise<Schemas['DraftCreate']> {
+    const { clientId, content } = submission;
+    if (content.kind === 'text') return { clientId, text: content.text };
+    const mediaKey = submission.mediaKey ?? (await uploadFile(submission, content.file));
+    return { clientId, mediaKey, documentType: content.documentType };
+  }
+
+  async function sendSubmission(submission: Submission) {
+    updateSubmission(submission, { error: null });
+    try {
+      // The server can match only the customers that it has, so queued writes go first.
+      const [body] = await Promise.all([prepareBody(submission), syncNow()]);
+      const { items } = await unwrapResponse(api.POST('/drafts', { body }));
+      // A replayed request can return drafts that have been settled since.
+      await addDrafts(items.filter((draft) => draft.status === 'pending'));
+      removeSubmission(submission);
+      onCreated?.(items);
+    } catch (error) {
+      updateSubmission(submission, { error: error as Error });
+    }
+  }
+
+  function submitContent(content: DraftContent) {
+    const submission = { clientId: createId(), content, progress: 0, error: null };
+    setSubmissions((current) => [submission, ...current]);
+    void sendSubmission(submission);
+  }
+
+  return { submissions, submitContent, retrySubmission: sendSubmission, removeSubmission };
+}

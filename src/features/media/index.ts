@@ -1,0 +1,10 @@
+// Photos, voice notes and uploads, for any feature. It imports no other feature.
+export { useMediaUri, useUploadMedia } from './api/mediaQueries';
+export { CaptureFailureBanner } from './components/CaptureFailureBanner';
+export { PhotoFailureBanner } from './components/PhotoFailureBanner';
+export { StoredAudio } from './components/StoredAudio';
+export { StoredPhoto } from './components/StoredPhoto';
+export { UploadStatus } from './components/UploadStatus';
+export { classifyCaptureError, type CaptureFailure } from './hooks/captureFailure';
+export { usePhotoPicker, type PhotoPicker } from './hooks/usePhotoPicker';
+export { formatDuration } from './model/formatDuration';
