@@ -1,3 +1,4 @@
+import { WhatsAppLinkScreen } from '@/features/assistant';
 import { BackupScreen } from '@/features/backups';
 import { AgeingBucketScreen, InsightsScreen } from '@/features/insights';
 import {
@@ -32,6 +33,7 @@ export function MemberNavigator() {
           <Stack.Group>
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="AgeingBucket" component={AgeingBucketScreen} />
+            <Stack.Screen name="WhatsAppLink" component={WhatsAppLinkScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Team" component={TeamScreen} />
             <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />

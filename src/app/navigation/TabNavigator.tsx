@@ -2,8 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityScreen } from '@/features/activity';
+import { AssistantScreen } from '@/features/assistant';
+import { usePendingDraftCount } from '@/features/drafts';
 import { LedgerScreen } from '@/features/ledger';
 import type { TabParamList } from '@/shared/navigation';
+import { useIsOwner } from '@/shared/session';
 import { TabBar } from '@/shared/ui';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -18,6 +21,8 @@ const TAB_APPEARANCES = {
 
 export function TabNavigator() {
   const { t } = useTranslation('navigation');
+  const isOwner = useIsOwner();
+  const pendingDraftCount = usePendingDraftCount();
 
   return (
     <Tab.Navigator
@@ -25,6 +30,13 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} tabs={TAB_APPEARANCES} />}
     >
       <Tab.Screen name="Ledger" component={LedgerScreen} options={{ title: t('ledger') }} />
+      {isOwner && (
+        <Tab.Screen
+          name="Assistant"
+          component={AssistantScreen}
+          options={{ title: t('assistant'), tabBarBadge: pendingDraftCount }}
+        />
+      )}
       <Tab.Screen name="Activity" component={ActivityScreen} options={{ title: t('activity') }} />
     </Tab.Navigator>
   );

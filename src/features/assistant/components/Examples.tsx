@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ENTRY_APPEARANCES } from '@/features/entries';
+import { removeInvisibleMarks } from '@/shared/lib/bidi';
+import { useLedger } from '@/shared/outbox';
+import { CardRow, EmptyState, IconBadge, ListRow, SectionHeader } from '@/shared/ui';
+
+import { CARD_TYPES } from '../model/cardForm';
+
+/** The empty state. An example names one of the business's customers, so that it works as it is. */
+export function Examples({ onSelect }: { onSelect: (text: string) => void }) {
+  const { t } = useTranslation('assistant');
+  const { customers } = useLedger();
+  const name = customers.find((customer) => !customer.archived)?.name ?? t('empty.exampleName');
+
+  return (
+    <View style={styles.container}>
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
+      <SectionHeader title={t('empty.examplesTitle')} />
+      {CARD_TYPES.map((type, index) => {
+        const example = t(`empty.examples.${type}`, { name });
+        return (
+          <CardRow key={type} index={index} rowCount={CARD_TYPES.length} dividerInset="icon">
+            <ListRow
+              isCompact
+              leading={<IconBadge {...ENTRY_APPEARANCES[type]} />}
+              title={example}
+              onPress={() => onSelect(removeInvisibleMarks(example))}
+            />
+          </CardRow>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { findLimitViolation, useFormatBalance } from '@/features/entries';
+import type { MinorUnits } from '@/shared/lib/money';
+import type { Customer } from '@/shared/outbox';
+import { useFormatAmount } from '@/shared/session';
+import { Banner, Text } from '@/shared/ui';
+
+interface BalanceChangeProps {
+  /** As this phone shows it, queued writes included. */
+  customer: Customer;
+  /** Positive for a debt. */
+  change: MinorUnits;
+}
+
+export function BalanceChange({ customer, change }: BalanceChangeProps) {
+  const { t } = useTranslation(['assistant', 'entries']);
+  const formatAmount = useFormatAmount();
+  const formatBalance = useFormatBalance();
+  const violation = change > 0 ? findLimitViolation(customer, change) : null;
+
+  return (
+    <>
+      <Text variant="secondary" color="textSecondary">
+        {t('card.balanceChange', {
+          before: formatBalance(customer.balance),
+          after: formatBalance(customer.balance + change),
+        })}
+      </Text>
+      {violation && (
+        <Banner
+          tone={violation.mode === 'block' ? 'error' : 'warning'}
+          title={t(`entries:limit.${violation.mode}Title`)}
+          message={t('card.limitExcess', {
+            excess: formatAmount(violation.excessAmount),
+            limit: formatAmount(violation.limitAmount),
+          })}
+        />
+      )}
+    </>
+  );
+}

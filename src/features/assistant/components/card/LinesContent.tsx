@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Draft } from '@/features/drafts';
+import { isolateText } from '@/shared/lib/bidi';
+import { sizes } from '@/shared/theme';
+import { Button, ButtonRow, IconBadge, Row, Text } from '@/shared/ui';
+
+import { RejectButton } from './RejectButton';
+import type { CardActions } from '../../hooks/useCardActions';
+
+const PREVIEWED_NAME_COUNT = 5;
+
+/** A notebook page or a spreadsheet, whose lines are checked on their own screen. */
+export function LinesContent({ draft, actions }: { draft: Draft; actions: CardActions }) {
+  const { t } = useTranslation('assistant');
+  const navigation = useNavigation();
+  const names = draft.lines.map((line) => line.name).filter(Boolean);
+
+  return (
+    <>
+      <Row gap="sm">
+        <IconBadge icon="list-outline" size={sizes.avatar} />
+        <View style={styles.texts}>
+          <Text variant="row">{t('card.lineCount', { count: draft.lineCount })}</Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {names.slice(0, PREVIEWED_NAME_COUNT).map(isolateText).join(' · ')}
+          </Text>
+        </View>
+      </Row>
+      <ButtonRow>
+        <RejectButton label={t('card.reject')} actions={actions} />
+        <Button
+          label={t('card.reviewLines')}
+          size="small"
+          onPress={() => navigation.navigate('ImportReview', { draftId: draft.id })}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Draft } from '@/features/drafts';
+import { parseAmount } from '@/shared/lib/amountParser';
+import { useLedger } from '@/shared/outbox';
+import { useBusiness } from '@/shared/session';
+import { Banner, Button, ButtonRow, ModalSheet } from '@/shared/ui';
+
+import { BalanceChange } from './BalanceChange';
+import { CardField } from './CardField';
+import { DraftSource } from './DraftSource';
+import { RejectButton } from './RejectButton';
+import { TransactionSummary } from './TransactionSummary';
+import type { CardActions } from '../../hooks/useCardActions';
+import { useCardForm } from '../../hooks/useCardForm';
+import { hasMatchingCheque } from '../../model/cardFacts';
+import { hasEmptyRequiredField, listCardFields } from '../../model/cardForm';
+
+export function TransactionContent({ draft, actions }: { draft: Draft; actions: CardActions }) {
+  const { t } = useTranslation(['assistant', 'common']);
+  const { currency } = useBusiness();
+  const { customersById, pendingCheques } = useLedger();
+  const { form, input, requestedFields, isEditing, startEditing, finishEditing } =
+    useCardForm(draft);
+  const customer = input.customerId === null ? undefined : customersById.get(input.customerId);
+  const { amount } = parseAmount(input.amount, currency);
+
+  return (
+    <>
+      <TransactionSummary input={input} customer={customer} amount={amount} />
+      {!isEditing &&
+        requestedFields.map((name) => (
+          <CardField key={name} isLabelHidden name={name} form={form} draft={draft} />
+        ))}
+      {customer && input.type && amount !== null && (
+        <BalanceChange customer={customer} change={input.type === 'debt' ? amount : -amount} />
+      )}
+      {input.type === 'cheque' && hasMatchingCheque(pendingCheques, input.number, amount) && (
+        <Banner tone="warning" message={t('card.duplicateCheque')} />
+      )}
+      <ButtonRow>
+        <RejectButton label={t('card.reject')} actions={actions} />
+        <Button
+          label={t('common:edit')}
+          variant="tinted"
+          tone="neutral"
+          size="small"
+          isDisabled={actions.runningAction !== null}
+          onPress={startEditing}
+        />
+        <Button
+          label={t('card.approve')}
+          icon="checkmark"
+          size="small"
+          isLoading={actions.runningAction === 'approve'}
+          isDisabled={hasEmptyRequiredField(input) || actions.runningAction === 'reject'}
+          onPress={form.handleSubmit(actions.approveCard)}
+        />
+      </ButtonRow>
+      <ModalSheet
+        isVisible={isEditing}
+        title={t('card.editTitle')}
+        onClose={finishEditing}
+        footer={<Button label={t('common:done')} onPress={form.handleSubmit(finishEditing)} />}
+      >
+        <DraftSource draft={draft} />
+        {listCardFields(input.type).map((name) => (
+          <CardField key={name} name={name} form={form} draft={draft} />
+        ))}
+      </ModalSheet>
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import type { DraftContent } from '@/features/drafts';
+import { CaptureFailureBanner, PhotoFailureBanner, usePhotoPicker } from '@/features/media';
+import { useWriteGuard } from '@/shared/session';
+import { createStyles } from '@/shared/theme';
+import { ActionMenu } from '@/shared/ui';
+
+import { AvailabilityBanner } from './AvailabilityBanner';
+import { MessageInput } from './MessageInput';
+import { RecordingBar } from './RecordingBar';
+import { useVoiceNote } from '../../hooks/useVoiceNote';
+
+/** How far the raised tab button reaches above the tab bar. */
+const RAISED_TAB_CLEARANCE = 20;
+
+interface ComposerProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSend: (content: DraftContent) => void;
+}
+
+export function Composer({ text, onChangeText, onSend }: ComposerProps) {
+  const { t } = useTranslation('assistant');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const photoPicker = usePhotoPicker((file) => onSend({ kind: 'image', file }));
+  const voiceNote = useVoiceNote((file) => onSend({ kind: 'voice', file }));
+  const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
+
+  function sendText() {
+    onSend({ kind: 'text', text: text.trim() });
+    onChangeText('');
+    Keyboard.dismiss();
+  }
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: tabBarHeight + RAISED_TAB_CLEARANCE }}
+      style={styles.composer}
+    >
+      <AvailabilityBanner />
+      <PhotoFailureBanner picker={photoPicker} />
+      {voiceNote.failure && (
+        <CaptureFailureBanner
+          device="microphone"
+          failure={voiceNote.failure}
+          onDismiss={voiceNote.dismissFailure}
+        />
+      )}
+      <View style={styles.bar}>
+        {voiceNote.isRecording ? (
+          <RecordingBar
+            getInputLevel={voiceNote.getInputLevel}
+            onSend={voiceNote.sendRecording}
+            onDiscard={voiceNote.discardRecording}
+          />
+        ) : (
+          <MessageInput
+            text={text}
+            onChangeText={onChangeText}
+            onSend={() => guardWrite(sendText)}
+            onAddPhoto={() => guardWrite(() => setIsPhotoMenuOpen(true))}
+            onRecord={() => guardWrite(voiceNote.startRecording)}
+          />
+        )}
+      </View>
+      <ActionMenu
+        isVisible={isPhotoMenuOpen}
+        title={t('composer.addPhoto')}
+        subtitle={t('composer.photoHint')}
+        onClose={() => setIsPhotoMenuOpen(false)}
+        actions={[
+          photoPicker.cameraAction,
+          photoPicker.galleryAction,
+          {
+            label: t('composer.import'),
+            icon: 'download-outline',
+            onPress: () => navigation.navigate('Import'),
+          },
+        ]}
+      />
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  composer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xs + RAISED_TAB_CLEARANCE,
+    backgroundColor: colors.page,
+  },
+  bar: {
+    padding: spacing.xxs,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+}));

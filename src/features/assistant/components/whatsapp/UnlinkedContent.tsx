@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useErrorMessage } from '@/shared/api';
+import { Banner, Button, CardRow, EmptyState, IconBadge, ListRow } from '@/shared/ui';
+
+import { LinkCodeCard } from './LinkCodeCard';
+import { useCreateLinkCode } from '../../api/whatsAppQueries';
+import { useOpenChat } from '../../hooks/useOpenChat';
+
+const STEPS = [
+  { name: 'link', icon: 'key-outline' },
+  { name: 'send', icon: 'chatbubble-outline' },
+  { name: 'approve', icon: 'checkmark' },
+] as const;
+
+export function UnlinkedContent({ assistantPhone }: { assistantPhone: string }) {
+  const { t } = useTranslation('assistant');
+  const getErrorMessage = useErrorMessage();
+  const openChat = useOpenChat(assistantPhone);
+  const { data: linkCode, error, isPending, mutate, reset } = useCreateLinkCode();
+
+  function sendCode() {
+    if (linkCode) openChat(linkCode.code);
+    else mutate(undefined, { onSuccess: ({ code }) => openChat(code) });
+  }
+
+  return (
+    <>
+      <EmptyState
+        icon="logo-whatsapp"
+        title={t('whatsapp.unlinkedTitle')}
+        message={t('whatsapp.unlinkedMessage')}
+      />
+      {linkCode ? (
+        <LinkCodeCard linkCode={linkCode} assistantPhone={assistantPhone} onExpire={reset} />
+      ) : (
+        <View>
+          {STEPS.map(({ name, icon }, index) => (
+            <CardRow key={name} index={index} rowCount={STEPS.length} dividerInset="icon">
+              <ListRow
+                leading={<IconBadge icon={icon} />}
+                title={t(`whatsapp.steps.${name}.title`)}
+                subtitle={t(`whatsapp.steps.${name}.message`)}
+              />
+            </CardRow>
+          ))}
+        </View>
+      )}
+      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      <Button
+        icon="logo-whatsapp"
+        label={t(linkCode ? 'whatsapp.openChat' : 'whatsapp.link')}
+        isLoading={isPending}
+        onPress={sendCode}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { AssistantScreen } from './screens/AssistantScreen';
+export { WhatsAppLinkScreen } from './screens/WhatsAppLinkScreen';

@@ -1,0 +1,106 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import {
+  SubmissionCard,
+  useDraftSubmissions,
+  usePendingDrafts,
+  type Draft,
+  type DraftContent,
+} from '@/features/drafts';
+import { ConnectionError, useErrorMessage } from '@/shared/api';
+import { useRefreshControl } from '@/shared/lists';
+import { useSyncNow } from '@/shared/outbox';
+import { spacing } from '@/shared/theme';
+import { Banner, Screen, useListContentStyle } from '@/shared/ui';
+
+import { AssistantHeader } from '../components/AssistantHeader';
+import { CardSkeleton } from '../components/card/CardSkeleton';
+import { DraftCard } from '../components/card/DraftCard';
+import { Composer } from '../components/composer/Composer';
+import { Examples } from '../components/Examples';
+
+/** Keeps a card's focused field, and the buttons below it, clear of the composer. */
+const FOCUSED_FIELD_OFFSET = 160;
+
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_FIELD_OFFSET} />;
+}
+
+export function AssistantScreen() {
+  const { t } = useTranslation('common');
+  const getErrorMessage = useErrorMessage();
+  const { drafts, query } = usePendingDrafts();
+  const { submissions, submitContent, retrySubmission, removeSubmission } = useDraftSubmissions();
+  const refreshControl = useRefreshControl(query.refetch);
+  const listContentStyle = useListContentStyle();
+  const listRef = useRef<FlatList<Draft>>(null);
+  const [text, setText] = useState('');
+
+  // Cards also arrive from WhatsApp. A sync fetches the list again only if something has changed.
+  const syncNow = useSyncNow();
+  useFocusEffect(useCallback(() => void syncNow(), [syncNow]));
+
+  function sendContent(content: DraftContent) {
+    submitContent(content);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AssistantHeader />
+      {/* The composer explains a missing connection. */}
+      {query.error && !(query.error instanceof ConnectionError) && (
+        <Banner
+          tone="error"
+          message={getErrorMessage(query.error)}
+          action={{ label: t('retry'), onPress: () => void query.refetch() }}
+        />
+      )}
+      {submissions.map((submission) => (
+        <SubmissionCard
+          key={submission.clientId}
+          submission={submission}
+          onRetry={retrySubmission}
+          onRemove={removeSubmission}
+        />
+      ))}
+    </View>
+  );
+  const isLoading = query.isPending || query.isFetchingNextPage;
+
+  return (
+    <Screen>
+      <FlatList
+        ref={listRef}
+        data={drafts}
+        renderItem={({ item }) => <DraftCard draft={item} />}
+        renderScrollComponent={renderScrollView}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          isLoading || submissions.length > 0 ? null : <Examples onSelect={setText} />
+        }
+        ListFooterComponent={isLoading ? <CardSkeleton /> : null}
+        initialNumToRender={4}
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[listContentStyle, styles.content]}
+      />
+      <Composer text={text} onChangeText={setText} onSend={sendContent} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  content: { gap: spacing.sm, paddingBottom: spacing.lg },
+});
