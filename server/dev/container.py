@@ -2,6 +2,7 @@ from dev.fakes.apple import FakeAppleIdentityClient
 from dev.fakes.clock import FakeClock
 from dev.fakes.google import FakeGoogleIdentityClient
 from dev.fakes.messages import MessageLog
+from dev.fakes.push import FakePushSender
 from dev.fakes.receipts import FakeReceiptVerifier
 from dev.fakes.senders import FakeCodeSender, FakeEmailSender
 from dev.fakes.whatsapp import FakeChatChannel
@@ -23,6 +24,7 @@ def create_dev_container(settings: Settings, clock: FakeClock, messages: Message
         email_sender=FakeEmailSender(messages),
         code_sender=FakeCodeSender(messages),
         chat_channel=FakeChatChannel(messages),
+        push_sender=FakePushSender(messages),
         apple_identity=FakeAppleIdentityClient(),
         google_identity=FakeGoogleIdentityClient(),
         receipt_verifier=FakeReceiptVerifier(),

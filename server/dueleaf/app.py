@@ -17,6 +17,7 @@ from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
 from dueleaf.media.routes import router as media_router
+from dueleaf.notifications.routes import router as notifications_router
 from dueleaf.reminders.routes import router as reminders_router
 from dueleaf.statements.routes import router as statements_router
 from dueleaf.system.routes import router as system_router
@@ -37,6 +38,7 @@ ROUTERS = [
     insights_router,
     ledger_router,
     media_router,
+    notifications_router,
     reminders_router,
     statements_router,
     system_router,

@@ -1,5 +1,6 @@
 from dueleaf.adapters.apple import AppleIdentityClient, AppleSettings
 from dueleaf.adapters.google import GoogleIdentityClient, GoogleSettings
+from dueleaf.adapters.gorush import GorushPushSender, GorushSettings
 from dueleaf.adapters.media_storage import FsspecMediaStorage
 from dueleaf.adapters.smtp import SmtpEmailSender, SmtpSettings
 from dueleaf.adapters.whatsapp import WhatsAppClient, WhatsAppCodeSender, WhatsAppSettings
@@ -14,18 +15,21 @@ from dueleaf.core.settings import Settings
 def create_production_container() -> Container:
     """Build the real adapters from the environment. A missing required setting raises."""
     settings = Settings()
+    clock = SystemClock()
     apple_settings = AppleSettings.load_if_configured()
     google_settings = GoogleSettings.load_if_configured()
+    gorush_settings = GorushSettings.load_if_configured()
     whatsapp_settings = WhatsAppSettings.load_if_configured()
     return Container(
         settings=settings,
-        clock=SystemClock(),
+        clock=clock,
         database=Database(settings),
         process_pool=ProcessPool(settings.process_pool_size),
         media_storage=FsspecMediaStorage(settings.media_storage_url),
         email_sender=SmtpEmailSender(SmtpSettings()),
         code_sender=_create_code_sender(whatsapp_settings),
         chat_channel=_create_chat_channel(WhatsAppChatSettings.load_if_configured()),
+        push_sender=GorushPushSender(gorush_settings, clock) if gorush_settings else None,
         apple_identity=AppleIdentityClient(apple_settings) if apple_settings else None,
         google_identity=GoogleIdentityClient(google_settings) if google_settings else None,
     )

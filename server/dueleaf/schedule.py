@@ -6,11 +6,14 @@ from dueleaf.backups.jobs import send_due_backups
 from dueleaf.core.jobs import Job
 from dueleaf.drafts.jobs import purge_settled_drafts
 from dueleaf.media.jobs import purge_unused_media
+from dueleaf.notifications.jobs import purge_push_deliveries, send_cheque_notifications
 from dueleaf.reminders.jobs import queue_monthly_reminders
 from dueleaf.whatsapp.jobs import process_whatsapp_messages, purge_whatsapp_messages
 
 JOBS = [
     Job(purge_expired_credentials, timedelta(minutes=10)),
+    Job(send_cheque_notifications, timedelta(minutes=1)),
+    Job(purge_push_deliveries, timedelta(hours=1)),
     Job(queue_monthly_reminders, timedelta(minutes=1)),
     Job(send_due_backups, timedelta(minutes=1)),
     Job(process_whatsapp_messages, timedelta(seconds=1)),

@@ -11,6 +11,8 @@ class SentMessage(ResponseSchema):
     recipient: str
     text: str
     attachment_names: list[str] = Field(default_factory=list)
+    # The custom data of a push.
+    data: dict[str, str] = Field(default_factory=dict)
 
 
 class MessageLog:

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint
+from sqlalchemy import BigInteger, CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, synonym
 
 from dueleaf.core.models import BusinessRecord, build_foreign_key, build_index
@@ -32,6 +32,7 @@ class Cheque(BusinessRecord):
         build_index("status", "revision", "id"),
         build_index("customer_id"),
         build_index("number_key"),
+        Index(None, "due_date", postgresql_where=text("notified_at IS NULL")),
     )
 
     customer_id: Mapped[UUID]

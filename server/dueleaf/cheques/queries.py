@@ -95,11 +95,16 @@ def _build_conditions(filters: ChequeFilter) -> list[ColumnElement[bool]]:
     if filters.number:
         conditions.append(Cheque.number_key == build_number_key(filters.number))
     if filters.search:
-        # Punctuation alone has an empty key, which every cheque would match.
-        key = normalize_name(filters.search) or filters.search
-        columns = [Customer.name_key, Cheque.bank_key, Cheque.number, Cheque.number_key]
-        conditions.append(or_(*(column.contains(key, autoescape=True) for column in columns)))
+        conditions += _build_search_conditions(filters.search)
     return conditions
+
+
+def _build_search_conditions(search: str) -> list[ColumnElement[bool]]:
+    """Require each word of `search` in some column, as the app does for pending cheques."""
+    # Punctuation alone has an empty key, which every cheque would match.
+    keys = [key for key in map(normalize_name, search.split()) if key] or [search]
+    columns = [Customer.name_key, Cheque.bank_key, Cheque.number, Cheque.number_key]
+    return [or_(*(column.contains(key, autoescape=True) for column in columns)) for key in keys]
 
 
 async def _list_events(session: AsyncSession, cheque: Cheque) -> list[ChequeEvent]:

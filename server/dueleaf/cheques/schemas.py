@@ -44,7 +44,7 @@ class ChequeFilter(Schema):
     status: ChequeStatus | None = None
     customer_id: UUID | None = None
     search: SearchText | None = None
-    """Part of the customer's name, the bank or the number."""
+    """Words in any order, each a part of the customer's name, the bank or the number."""
     bank: SearchText | None = None
     """The whole name, in any letter case or spelling variant. With `number`, finds a duplicate."""
     number: SearchText | None = None

@@ -13,6 +13,7 @@ from dueleaf.core.protocols import (
     MediaStorage,
     ReceiptVerifier,
 )
+from dueleaf.core.push import PushSender
 from dueleaf.core.settings import Settings
 
 
@@ -29,6 +30,7 @@ class Container:
     email_sender: EmailSender
     code_sender: CodeSender | None = None
     chat_channel: ChatChannel | None = None
+    push_sender: PushSender | None = None
     apple_identity: AppleIdentity | None = None
     google_identity: GoogleIdentity | None = None
     receipt_verifier: ReceiptVerifier | None = None

@@ -22,6 +22,7 @@ async def get_capabilities(container: ContainerDep) -> Capabilities:
         Capability.APPLE_SIGN_IN: container.apple_identity,
         Capability.GOOGLE_SIGN_IN: container.google_identity,
         Capability.BILLING: container.receipt_verifier,
+        Capability.PUSH: container.push_sender,
         Capability.WHATSAPP_CHAT: container.chat_channel,
     }
     return Capabilities(

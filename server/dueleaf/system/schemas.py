@@ -14,6 +14,7 @@ class Capability(StrEnum):
     APPLE_SIGN_IN = auto()
     GOOGLE_SIGN_IN = auto()
     BILLING = auto()
+    PUSH = auto()
     WHATSAPP_CHAT = auto()
 
 

@@ -52,6 +52,13 @@ async def test_search_matches_name_bank_or_number_in_any_spelling(owner, custome
     assert await list_cheque_ids(owner, search=search) == [cheque_id]
 
 
+async def test_search_words_can_match_different_fields(owner, customer_id):
+    await create_cheque(owner, customer_id, bank="Leumi")
+    cheque_id = await create_cheque(owner, customer_id, bank="Discount")
+
+    assert await list_cheque_ids(owner, search="discount - sam") == [cheque_id]
+
+
 async def test_search_follows_a_renamed_customer(owner, customer_id):
     cheque_id = await create_cheque(owner, customer_id)
 
