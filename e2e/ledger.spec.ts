@@ -9,18 +9,11 @@ import {
   type Account,
 } from './support/api';
 import { answerDialog, swipeHorizontally } from './support/app';
+import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const SWIPE_RIGHT = 140;
 const SWIPE_LEFT = -140;
-
-function getRow(page: Page, name: string) {
-  return page.getByRole('button', { name: new RegExp(`^${name}`) });
-}
-
-async function tapButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function addCustomerWithDebt(page: Page, name: string, digits: string) {
   await tapButtons(page, 'Add customer');

@@ -35,6 +35,11 @@ export function getCalendarDate(instant: Instant, timeZone: string): CalendarDat
   return moment.tz(instant, timeZone).locale('en').format(CALENDAR_DATE_FORMAT);
 }
 
+/** Returns the instant at which the clocks of `timeZone` show `hour` on `date`. */
+export function getInstant(date: CalendarDate, hour: number, timeZone: string): Date {
+  return moment.tz(date, CALENDAR_DATE_FORMAT, 'en', timeZone).hour(hour).toDate();
+}
+
 export function getToday(timeZone: string): CalendarDate {
   return getCalendarDate(new Date(), timeZone);
 }
@@ -95,9 +100,4 @@ export function listTimeZones(): string[] {
 /** Lists the ISO 3166-1 codes of the countries that use `timeZone`. */
 export function listTimeZoneCountries(timeZone: string): string[] {
   return moment.tz.countries().filter((code) => moment.tz.zonesForCountry(code).includes(timeZone));
-}
-
-/** Formats the current offset of `timeZone` as `GMT+02:00`. */
-export function formatUtcOffset(timeZone: string): string {
-  return moment.tz(timeZone).locale('en').format('[GMT]Z');
 }

@@ -12,12 +12,14 @@ interface Preferences {
   /** `null` follows the business's language. */
   language: Language | null;
   appearance: Appearance;
+  isAppLockEnabled: boolean;
   hasSeenSwipeHint: boolean;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   language: null,
   appearance: 'system',
+  isAppLockEnabled: false,
   hasSeenSwipeHint: false,
 };
 

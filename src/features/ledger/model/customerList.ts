@@ -1,8 +1,8 @@
+import { compareStrings } from '@/shared/lib/compareStrings';
 import { createCustomerMatcher, getNameKey } from '@/shared/lib/customerSearch';
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox/model';
 
-import { compareStrings } from './compareStrings';
 import { getLimitStatus, getUnpaidSince, isStale } from './customerStatus';
 
 export const CUSTOMER_FILTERS = ['all', 'stale', 'overLimit', 'archived'] as const;

@@ -8,11 +8,18 @@ import {
   formatShortDate,
   formatTime,
   getCalendarDate,
+  getInstant,
   listTimeZones,
 } from '../dates';
 
 test("an instant belongs to the day of the business's time zone", () => {
   expect(getCalendarDate('2027-05-31T21:30:00Z', 'Asia/Amman')).toBe('2027-06-01');
+});
+
+test('09:00 on the day that daylight saving starts uses the new offset', () => {
+  expect(getInstant('2027-03-26', 9, 'Asia/Jerusalem').toISOString()).toBe(
+    '2027-03-26T06:00:00.000Z',
+  );
 });
 
 test('a time follows daylight saving', () => {
