@@ -3,6 +3,8 @@ export interface DevMessage {
   recipient: string;
   text: string;
   attachmentNames: string[];
+  /** The custom data of a push. */
+  data: Record<string, string>;
 }
 
 /** Returns what the dev server's fakes have sent to `recipient`, oldest first. */

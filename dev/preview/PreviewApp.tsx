@@ -5,6 +5,7 @@ import { App } from '@/app/App';
 import { isRightToLeft, useLanguage } from '@/shared/i18n';
 
 import { DialogHost } from './DialogHost';
+import { NotificationHost } from './NotificationHost';
 import { createPreviewServices } from './previewServices';
 import { ToastHost } from './ToastHost';
 
@@ -23,6 +24,7 @@ export default function PreviewApp() {
     <View {...directionProps} style={styles.root}>
       <App services={services} />
       <ToastHost />
+      <NotificationHost />
       <DialogHost />
     </View>
   );

@@ -4,9 +4,11 @@ import type { Services } from '@/shared/services';
 
 import { getDevApiUrl } from '../apiUrl';
 import { createDevServices } from '../devServices';
+import { withFakePushService } from '../fakePushService';
 import { DatePicker } from './DatePicker';
 import { dialogs } from './DialogHost';
 import { camera, mediaFiles, voiceRecorder } from './media';
+import { notifications } from './notifications';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { toast } from './ToastHost';
@@ -23,6 +25,7 @@ export function createPreviewServices(): Services {
     dialogs,
     DatePicker,
     sharing,
+    push: withFakePushService(notifications, apiUrl),
     camera,
     useVoiceRecorder: () => voiceRecorder,
     mediaFiles,

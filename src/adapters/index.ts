@@ -10,6 +10,7 @@ import { dialogs } from './dialogs';
 import { googleSignIn } from './googleSignIn';
 import { setLayoutDirection } from './layoutDirection';
 import { createMediaFiles } from './mediaFiles';
+import { createPush } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { toast } from './toast';
@@ -26,6 +27,7 @@ export function createNativeServices(apiUrl: string): Services {
     DatePicker,
     sharing,
     links: { openUrl: openURL, canOpenUrl: canOpenURL, openSettings },
+    push: createPush(),
     camera,
     useVoiceRecorder,
     mediaFiles: createMediaFiles(),

@@ -1,4 +1,4 @@
-"""The app's `notifications` locale files hold the same texts for local notifications."""
+"""The app's `cheques` locale files hold the same texts for local notifications."""
 
 from dueleaf.core.i18n import LocalizedText
 

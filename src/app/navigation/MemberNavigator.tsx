@@ -1,5 +1,6 @@
 import { WhatsAppLinkScreen } from '@/features/assistant';
 import { BackupScreen } from '@/features/backups';
+import { ChequeDetailScreen, ChequeFormScreen, ChequeSeriesScreen } from '@/features/cheques';
 import { AgeingBucketScreen, InsightsScreen } from '@/features/insights';
 import {
   CustomerDetailScreen,
@@ -26,6 +27,9 @@ export function MemberNavigator() {
         <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
         <Stack.Screen name="QuickEntry" component={QuickEntryScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="ChequeForm" component={ChequeFormScreen} />
+        <Stack.Screen name="ChequeSeries" component={ChequeSeriesScreen} />
+        <Stack.Screen name="ChequeDetail" component={ChequeDetailScreen} />
         <Stack.Screen name="Reminder" component={ReminderScreen} />
         <Stack.Screen name="ReminderQueue" component={ReminderQueueScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />

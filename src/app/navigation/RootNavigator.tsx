@@ -1,3 +1,4 @@
+import { useNotificationCleanup } from '@/features/notifications';
 import { RemovalNoticeScreen } from '@/features/sync';
 import { useSession } from '@/shared/session';
 
@@ -7,6 +8,7 @@ import { SignInNavigator } from './SignInNavigator';
 
 export function RootNavigator() {
   const { profile, endedMembership } = useSession();
+  useNotificationCleanup();
 
   if (endedMembership) return <RemovalNoticeScreen membership={endedMembership} />;
   if (profile?.member) return <MemberNavigator key={profile.member.id} />;

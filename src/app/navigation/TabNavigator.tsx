@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivityScreen } from '@/features/activity';
 import { AssistantScreen } from '@/features/assistant';
+import { ChequesScreen } from '@/features/cheques';
 import { usePendingDraftCount } from '@/features/drafts';
 import { LedgerScreen } from '@/features/ledger';
+import { ChequeNotifications } from '@/features/notifications';
 import type { TabParamList } from '@/shared/navigation';
 import { useIsOwner } from '@/shared/session';
 import { TabBar } from '@/shared/ui';
@@ -25,19 +27,23 @@ export function TabNavigator() {
   const pendingDraftCount = usePendingDraftCount();
 
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={TAB_APPEARANCES} />}
-    >
-      <Tab.Screen name="Ledger" component={LedgerScreen} options={{ title: t('ledger') }} />
-      {isOwner && (
-        <Tab.Screen
-          name="Assistant"
-          component={AssistantScreen}
-          options={{ title: t('assistant'), tabBarBadge: pendingDraftCount }}
-        />
-      )}
-      <Tab.Screen name="Activity" component={ActivityScreen} options={{ title: t('activity') }} />
-    </Tab.Navigator>
+    <>
+      <ChequeNotifications />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} tabs={TAB_APPEARANCES} />}
+      >
+        <Tab.Screen name="Ledger" component={LedgerScreen} options={{ title: t('ledger') }} />
+        <Tab.Screen name="Cheques" component={ChequesScreen} options={{ title: t('cheques') }} />
+        {isOwner && (
+          <Tab.Screen
+            name="Assistant"
+            component={AssistantScreen}
+            options={{ title: t('assistant'), tabBarBadge: pendingDraftCount }}
+          />
+        )}
+        <Tab.Screen name="Activity" component={ActivityScreen} options={{ title: t('activity') }} />
+      </Tab.Navigator>
+    </>
   );
 }

@@ -91,6 +91,8 @@ export function PagedSectionList<Item extends { id: string }>({
       onEndReached={handleEndReached}
       refreshControl={refreshControl}
       stickySectionHeadersEnabled={false}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       windowSize={5}
       contentContainerStyle={contentStyle}
     />

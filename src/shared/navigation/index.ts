@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Cheque, ChequeFields } from '@/shared/outbox/model';
+
 export type TabParamList = {
   Ledger: undefined;
   Cheques: undefined;
@@ -24,8 +26,10 @@ export type StackParamList = {
   CustomerForm: { customerId?: string; initialName?: string; rejectedClientId?: string };
   QuickEntry: { customerId: string; type: 'debt' | 'payment'; rejectedClientId?: string };
   EntryDetail: { customerId: string; entryId: string };
-  ChequeForm: { customerId?: string; rejectedClientId?: string };
-  ChequeDetail: { chequeId: string };
+  ChequeForm: { customerId?: string; bouncedCheque?: Cheque; rejectedClientId?: string };
+  ChequeSeries: { firstCheque: ChequeFields; chequeCount: number };
+  /** `cheque` is the opener's copy, which lets a settled cheque open offline. */
+  ChequeDetail: { chequeId: string; cheque?: Cheque };
   Reminder: { customerId: string };
   ReminderQueue: undefined;
   Import: undefined;

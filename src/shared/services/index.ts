@@ -1,3 +1,4 @@
 export * from './media';
 export { ServicesContext, useServices } from './ServicesContext';
+export type * from './push';
 export type * from './types';

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Camera, MediaFiles, VoiceRecorder } from './media';
+import type { Push } from './push';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -95,6 +96,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   sharing: Sharing;
   links: Links;
+  push: Push;
   camera: Camera;
   /** A hook, because the native recorder lives as long as the component that uses it. */
   useVoiceRecorder(): VoiceRecorder;

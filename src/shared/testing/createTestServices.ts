@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Services } from '@/shared/services';
 
+import { createTestPush } from './createTestPush';
+
 /** Services whose calls a test can inspect. Dialogs confirm unless the test overrides them. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   const secrets = new Map<string, string>();
@@ -38,6 +40,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       canOpenUrl: jest.fn().mockResolvedValue(true),
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
+    push: createTestPush(),
     appleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
     googleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
     camera: {

@@ -1,0 +1,87 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { i18n } from '@/shared/i18n';
+import type { NotificationPermission, Push } from '@/shared/services';
+
+/** The server addresses the same channel in `adapters/gorush.py`. */
+const ANDROID_CHANNEL_ID = 'cheques';
+
+/** Android needs a channel before it prompts or notifies. A later call translates its name. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('cheques:notifications.channelName'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** Android reports `status` as denied before the first prompt too, so `canAskAgain` decides. */
+function parsePermission(
+  status: Notifications.NotificationPermissionsStatus,
+): NotificationPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'requestable' : 'denied';
+}
+
+function subscribeToTaps(listener: (chequeId: string) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse) {
+    // The native module keeps the last tap, and would report it again after a reload.
+    Notifications.clearLastNotificationResponse();
+    const chequeId = response.notification.request.content.data?.chequeId;
+    if (typeof chequeId === 'string') listener(chequeId);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+export function createPush(): Push {
+  // Without a handler, a notification that arrives in the foreground is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
+    async requestPermission() {
+      await createChannel();
+      return parsePermission(await Notifications.requestPermissionsAsync());
+    },
+    async register() {
+      await createChannel();
+      const { data: token } = await Notifications.getDevicePushTokenAsync();
+      return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+    },
+    onReceive(listener) {
+      const subscription = Notifications.addNotificationReceivedListener(() => listener());
+      return () => subscription.remove();
+    },
+    onOpen: subscribeToTaps,
+    async scheduleNotification({ chequeId, title, body, triggerAt }) {
+      await createChannel();
+      const channelId = ANDROID_CHANNEL_ID;
+      await Notifications.scheduleNotificationAsync({
+        identifier: chequeId,
+        content: { title, body, sound: true, data: { chequeId } },
+        // iOS refuses a date in the past. A trigger with only a channel fires at once.
+        trigger:
+          triggerAt > Date.now()
+            ? { channelId, type: Notifications.SchedulableTriggerInputTypes.DATE, date: triggerAt }
+            : { channelId },
+      });
+    },
+    cancelNotification: Notifications.cancelScheduledNotificationAsync,
+    async clearNotifications() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+  };
+}

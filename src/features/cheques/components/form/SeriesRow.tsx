@@ -1,0 +1,70 @@
+import { memo, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { parseAmount } from '@/shared/lib/amountParser';
+import type { Cheque } from '@/shared/outbox';
+import { useBusiness } from '@/shared/session';
+import { spacing } from '@/shared/theme';
+import { Banner, Icon } from '@/shared/ui';
+
+import { SeriesRowFields } from './SeriesRowFields';
+import { useDuplicateWarning } from '../../hooks/useDuplicateWarning';
+import type { SeriesFormInput } from '../../model/chequeForm';
+import { AmountRow } from '../AmountRow';
+import { DateTile } from '../DateTile';
+
+interface SeriesRowProps {
+  index: number;
+  chequeCount: number;
+  knownCheques: readonly Cheque[];
+  isNumberRepeated: boolean;
+}
+
+/** A cheque of the preview, which expands into its fields. */
+export const SeriesRow = memo(function SeriesRow(props: SeriesRowProps) {
+  const { index, chequeCount, knownCheques, isNumberRepeated } = props;
+  const { t } = useTranslation('cheques');
+  const { control, trigger } = useFormContext<SeriesFormInput>();
+  const { currency } = useBusiness();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const cheque = useWatch({ control, name: `cheques.${index}` });
+  const duplicateWarning = useDuplicateWarning({ ...cheque, knownCheques });
+  const warning = isNumberRepeated ? t('series.repeatedNumber') : duplicateWarning;
+
+  /** An invalid row stays expanded, so that no error is ever hidden. */
+  async function collapseIfValid() {
+    setIsExpanded(!(await trigger([`cheques.${index}.amount`, `cheques.${index}.number`])));
+  }
+
+  return (
+    <>
+      <AmountRow
+        aria-expanded={isExpanded}
+        leading={<DateTile date={cheque.dueDate} tone={warning ? 'warning' : 'cheque'} />}
+        title={cheque.number}
+        subtitle={t('series.position', {
+          position: index + 1,
+          total: chequeCount,
+          year: cheque.dueDate.slice(0, 'YYYY'.length),
+        })}
+        amount={parseAmount(cheque.amount, currency).amount}
+        accessory={
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'create-outline'}
+            size={18}
+            color="textSecondary"
+          />
+        }
+        onPress={isExpanded ? collapseIfValid : () => setIsExpanded(true)}
+      />
+      {warning && <Banner tone="warning" message={warning} style={styles.warning} />}
+      {isExpanded && <SeriesRowFields index={index} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  warning: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useSingleFlight } from '@/shared/lib/useSingleFlight';
+import type { StackScreenProps } from '@/shared/navigation';
+import { useRejectedWrite } from '@/shared/outbox';
+import { useServices } from '@/shared/services';
+import { useBusiness, useToday } from '@/shared/session';
+import { useDiscardGuard } from '@/shared/ui';
+
+import { useSaveCheques } from './useSaveCheques';
+import {
+  buildRedeposit,
+  convertToInput,
+  createChequeFormSchema,
+  EMPTY_CHEQUE_FORM,
+  type ChequeFormOutput,
+} from '../model/chequeForm';
+
+export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeForm'>) {
+  const { customerId = '', bouncedCheque, rejectedClientId } = route.params;
+  const { createId } = useServices();
+  const { currency } = useBusiness();
+  const today = useToday();
+  const isFocused = useIsFocused();
+  const rejectedWrite = useRejectedWrite(rejectedClientId);
+  const rejectedCheque = rejectedWrite?.kind === 'createCheque' ? rejectedWrite : undefined;
+  const initialCheque = rejectedCheque ?? (bouncedCheque && buildRedeposit(bouncedCheque, today));
+
+  // One id for the form's lifetime: however often Save is pressed, there is one cheque.
+  const [clientId] = useState(() => rejectedClientId ?? createId());
+  const form = useForm({
+    resolver: zodResolver(createChequeFormSchema(currency)),
+    defaultValues: {
+      ...EMPTY_CHEQUE_FORM,
+      ...(initialCheque ? convertToInput(initialCheque) : { customerId }),
+    },
+  });
+  // The series preview closes this form from above after saving, which must not ask.
+  const allowLeaving = useDiscardGuard(form.formState.isDirty && isFocused);
+  const { saveCheques, saveError } = useSaveCheques(() => {
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  async function submitCheque({ isSeries, chequeCount, ...cheque }: ChequeFormOutput) {
+    if (isSeries) {
+      Keyboard.dismiss();
+      navigation.navigate('ChequeSeries', { firstCheque: cheque, chequeCount });
+      return;
+    }
+    // A correction keeps its day, unless a wrong clock put that in the future.
+    const occurredOn =
+      rejectedCheque && rejectedCheque.occurredOn < today ? rejectedCheque.occurredOn : today;
+    await saveCheques([{ ...cheque, clientId, occurredOn }]);
+  }
+
+  return {
+    form,
+    clientId,
+    saveError,
+    submitForm: useSingleFlight(form.handleSubmit(submitCheque)),
+  };
+}

@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useSingleFlight } from '@/shared/lib/useSingleFlight';
+import type { StackScreenProps } from '@/shared/navigation';
+import { useServices } from '@/shared/services';
+import { useBusiness } from '@/shared/session';
+import { useDiscardGuard } from '@/shared/ui';
+
+import { useSaveCheques } from './useSaveCheques';
+import { convertToInput, createSeriesFormSchema } from '../model/chequeForm';
+import { buildSeries } from '../model/series';
+
+/** The preview and the form below it. */
+const SERIES_SCREEN_COUNT = 2;
+
+export function useSeriesForm({ navigation, route }: StackScreenProps<'ChequeSeries'>) {
+  const { firstCheque, chequeCount } = route.params;
+  const { createId } = useServices();
+  const { currency } = useBusiness();
+
+  // The ids last as long as the form: however often Save is pressed, there is one series.
+  const [defaultValues] = useState(() => ({
+    cheques: buildSeries(firstCheque, chequeCount).map((cheque) => ({
+      ...convertToInput(cheque),
+      clientId: createId(),
+    })),
+  }));
+  const form = useForm({ resolver: zodResolver(createSeriesFormSchema(currency)), defaultValues });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { saveCheques, saveError } = useSaveCheques(() => {
+    allowLeaving();
+    navigation.pop(SERIES_SCREEN_COUNT);
+  });
+  const submitForm = useSingleFlight(form.handleSubmit(({ cheques }) => saveCheques(cheques)));
+
+  return { form, saveError, submitForm };
+}

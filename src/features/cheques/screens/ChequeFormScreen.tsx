@@ -1,0 +1,65 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { StackParamList, StackScreenProps } from '@/shared/navigation';
+import { useCustomer, useLedger } from '@/shared/outbox';
+import { Card, EmptyState, ScreenHeader, ScrollScreen } from '@/shared/ui';
+
+import { CustomerSummaryRow } from '../components/CustomerSummaryRow';
+import { ChequeFieldsCard } from '../components/form/ChequeFieldsCard';
+import { ChequeFormFooter } from '../components/form/ChequeFormFooter';
+import { ChequeOptions } from '../components/form/ChequeOptions';
+import { CustomerField } from '../components/form/CustomerField';
+import { useChequeForm } from '../hooks/useChequeForm';
+
+function getFormMode({ rejectedClientId, bouncedCheque }: StackParamList['ChequeForm']) {
+  if (rejectedClientId) return 'correction';
+  return bouncedCheque ? 'redeposit' : 'new';
+}
+
+export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
+  const { navigation, route } = screenProps;
+  const { t } = useTranslation('cheques');
+  const { isLoaded, customers } = useLedger();
+  const givenCustomer = useCustomer(route.params.customerId);
+  const { form, clientId, saveError, submitForm } = useChequeForm(screenProps);
+  const mode = getFormMode(route.params);
+  const header = <ScreenHeader title={t(`form.titles.${mode}`)} onBack={navigation.goBack} />;
+
+  if (isLoaded && customers.length === 0) {
+    return (
+      <ScrollScreen header={header}>
+        <EmptyState
+          icon="person-add-outline"
+          title={t('form.noCustomersTitle')}
+          message={t('form.noCustomersMessage')}
+          action={{
+            label: t('form.addCustomer'),
+            onPress: () => navigation.replace('CustomerForm', {}),
+          }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      <ScrollScreen
+        header={header}
+        footer={<ChequeFormFooter saveError={saveError} onSubmit={submitForm} />}
+      >
+        {givenCustomer ? (
+          <Card isPadded={false}>
+            <CustomerSummaryRow customer={givenCustomer} />
+          </Card>
+        ) : (
+          <Card>
+            <CustomerField />
+          </Card>
+        )}
+        <ChequeFieldsCard clientId={clientId} isRedeposit={mode === 'redeposit'} />
+        {mode !== 'redeposit' && <ChequeOptions canBeSeries={mode === 'new'} />}
+      </ScrollScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,74 @@
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/shared/navigation';
+import { useCustomer } from '@/shared/outbox';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  ScreenHeader,
+  ScrollScreen,
+  SettingsGroup,
+  Text,
+} from '@/shared/ui';
+
+import { useKnownCheques } from '../api/chequeQueries';
+import { SeriesRow } from '../components/form/SeriesRow';
+import { SeriesTotals } from '../components/form/SeriesTotals';
+import { useSeriesForm } from '../hooks/useSeriesForm';
+import { findDuplicates } from '../model/matching';
+
+export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>) {
+  const { firstCheque, chequeCount } = screenProps.route.params;
+  const { t } = useTranslation('cheques');
+  const customer = useCustomer(firstCheque.customerId);
+  const knownCheques = useKnownCheques();
+  const { form, saveError, submitForm } = useSeriesForm(screenProps);
+  // Copied, because the form mutates its values and `findDuplicates` caches by identity.
+  const cheques = useWatch({ control: form.control, name: 'cheques' }).map((row) => ({ ...row }));
+
+  return (
+    <FormProvider {...form}>
+      <ScrollScreen
+        header={<ScreenHeader title={t('series.title')} onBack={screenProps.navigation.goBack} />}
+        footer={
+          <>
+            {saveError && <Banner tone="error" message={saveError} />}
+            <SeriesTotals
+              firstCheque={firstCheque}
+              amountTexts={cheques.map((cheque) => cheque.amount)}
+            />
+            <Button label={t('series.save', { count: chequeCount })} onPress={submitForm} />
+          </>
+        }
+      >
+        {customer && (
+          <Card isPadded={false}>
+            <ListRow
+              leading={<Avatar name={customer.name} />}
+              title={customer.name}
+              subtitle={firstCheque.bank}
+            />
+          </Card>
+        )}
+        <Text variant="secondary" color="textSecondary" align="center">
+          {t('series.hint')}
+        </Text>
+        <SettingsGroup>
+          {cheques.map((cheque, index) => (
+            <SeriesRow
+              key={cheque.clientId}
+              index={index}
+              chequeCount={chequeCount}
+              knownCheques={knownCheques}
+              isNumberRepeated={findDuplicates(cheques, cheque).length > 1}
+            />
+          ))}
+        </SettingsGroup>
+      </ScrollScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+
+import { ignoreError } from '@/shared/async';
+import { useLanguage } from '@/shared/i18n';
+import { useLedger } from '@/shared/outbox';
+import { useServices } from '@/shared/services';
+import { useBusiness, useToday } from '@/shared/session';
+
+import { createLocalScheduler } from '../localScheduler';
+import { useNotificationMode } from './useNotificationMode';
+
+/** Keeps local notifications in step with the pending cheques. Any other mode cancels them. */
+export function useLocalSchedule(): void {
+  const { push } = useServices();
+  const { timezone, currency } = useBusiness();
+  const { isLoaded, pendingCheques, customersById } = useLedger();
+  const language = useLanguage();
+  const mode = useNotificationMode();
+  // A new day frees capacity for later cheques.
+  const today = useToday();
+  const [updateSchedule] = useState(() => createLocalScheduler(push));
+
+  useEffect(() => {
+    if (!isLoaded || mode === 'unknown') return;
+    // The next change or launch repeats an update that failed.
+    updateSchedule({
+      pendingCheques: mode === 'local' ? pendingCheques : [],
+      customersById,
+      timezone,
+      currency,
+      language,
+    }).catch(ignoreError);
+  }, [
+    updateSchedule,
+    isLoaded,
+    mode,
+    pendingCheques,
+    customersById,
+    timezone,
+    currency,
+    language,
+    today,
+  ]);
+}

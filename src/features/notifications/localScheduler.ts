@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import { createMutex } from '@/shared/async';
+import type { Push } from '@/shared/services';
+import { createRecordStorage } from '@/shared/storage';
+
+import { buildSchedule, type NotificationRecord, type ScheduleInput } from './model/schedule';
+
+const STORAGE_KEY = 'notifications/records';
+const RECORDS_FORMAT = {
+  version: 1,
+  schema: z.array(z.object({ chequeId: z.string(), triggerAt: z.number() })),
+};
+
+const storage = createRecordStorage(AsyncStorage);
+/** Shared with `clearLocalSchedule`, so that an update in progress cannot outlive a sign-out. */
+const runExclusive = createMutex();
+
+async function loadRecords(): Promise<NotificationRecord[]> {
+  const [records] = await storage.read(RECORDS_FORMAT, [STORAGE_KEY]);
+  return records ?? [];
+}
+
+/** Returns a function that makes the system's scheduled notifications match `input`. */
+export function createLocalScheduler(push: Push): (input: ScheduleInput) => Promise<void> {
+  // Also held in memory, so that full storage does not repeat a notification at every update.
+  let records: NotificationRecord[] | undefined;
+  // Empty at launch, so everything is scheduled again: a force stop erases Android's alarms.
+  let scheduledKeys = new Set<string>();
+
+  async function updateSchedule(input: ScheduleInput): Promise<void> {
+    records ??= await loadRecords();
+    const { triggered, upcoming } = buildSchedule(input, records, Date.now());
+    const nextRecords = [...triggered, ...upcoming].map(({ chequeId, triggerAt }) => ({
+      chequeId,
+      triggerAt,
+    }));
+    const nextIds = new Set(nextRecords.map(({ chequeId }) => chequeId));
+    const obsolete = records.filter(({ chequeId }) => !nextIds.has(chequeId));
+    const changed = upcoming.filter((item) => !scheduledKeys.has(JSON.stringify(item)));
+    if (obsolete.length === 0 && changed.length === 0) return;
+
+    for (const { chequeId } of obsolete) await push.cancelNotification(chequeId);
+    // Those that show at once go last, so that a failure before the records are saved repeats none.
+    for (const notification of changed.reverse()) await push.scheduleNotification(notification);
+    records = nextRecords;
+    scheduledKeys = new Set(upcoming.map((item) => JSON.stringify(item)));
+    await storage.write(RECORDS_FORMAT, [[STORAGE_KEY, records]]);
+  }
+
+  return (input) => runExclusive(() => updateSchedule(input));
+}
+
+export function clearLocalSchedule(push: Push): Promise<void> {
+  return runExclusive(async () => {
+    await push.clearNotifications();
+    await storage.remove([STORAGE_KEY]);
+  });
+}
