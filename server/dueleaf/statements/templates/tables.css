@@ -83,6 +83,7 @@ thead {
 @media screen and (max-width: 40rem) {
   table,
   tbody {
+    --row-indent: 3rem;
     display: block;
   }
 
@@ -104,7 +105,7 @@ thead {
     grid-template: "title amount" "note note" "date balance" / minmax(5rem, 1fr) auto;
     column-gap: 0.75rem;
     padding-block: 0.625rem;
-    padding-inline-start: 3rem;
+    padding-inline-start: var(--row-indent);
     line-height: 1.375;
   }
 
@@ -127,6 +128,7 @@ thead {
     width: auto;
     color: var(--text-secondary);
     font-size: 0.8125rem;
+    overflow-wrap: normal;
     white-space: normal;
   }
 
@@ -174,6 +176,17 @@ thead {
 
   td.empty {
     grid-column: 1 / -1;
-    margin-inline-start: -3rem;
+    margin-inline-start: calc(-1 * var(--row-indent));
+  }
+}
+
+/* The narrowest phones have no room for both the badge and a long amount. */
+@media screen and (max-width: 22rem) {
+  tbody {
+    --row-indent: 0rem;
+  }
+
+  .badge {
+    display: none;
   }
 }

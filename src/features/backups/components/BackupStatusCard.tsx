@@ -49,7 +49,7 @@ export function BackupStatusCard() {
       <Card isPadded={false}>
         <ListRow
           leading={
-            nextBackupOn ? (
+            nextBackupOn && !failure ? (
               <IconBadge icon="shield-checkmark-outline" />
             ) : (
               <IconBadge icon="shield-outline" tone="neutral" />
