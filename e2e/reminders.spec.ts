@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createCustomer,
+  createEntry,
+  createOwner,
+  type Account,
+  type Schemas,
+} from './support/api';
+import { expect, test } from './support/fixtures';
+
+// The preview opens a link in a new window, which would request wa.me.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    window.open = (url) => {
+      sessionStorage.setItem('openedUrl', String(url));
+      return null;
+    };
+  }),
+);
+
+async function waitForWhatsApp(page: Page) {
+  const openedUrl = await page.waitForFunction(() => sessionStorage.getItem('openedUrl'));
+  const { origin, pathname, searchParams } = new URL(String(await openedUrl.jsonValue()));
+  return { chatUrl: origin + pathname, text: searchParams.get('text') ?? '' };
+}
+
+async function createDebtor(owner: Account, fields: Partial<Schemas['CustomerCreate']> = {}) {
+  const customerId = await createCustomer(owner, {
+    name: 'Samir',
+    phoneE164: '+972523456789',
+    ...fields,
+  });
+  await createEntry(owner, customerId, '1250.00', { occurredOn: '2025-01-15' });
+  return customerId;
+}
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('a formal Arabic reminder opens in WhatsApp with the balance and a working link', async ({
+  page,
+  request,
+  owner,
+  openApp,
+}) => {
+  await createDebtor(owner, { language: 'ar', tone: 'formal' });
+  await openApp({ account: owner });
+  await getButton(page, /^Samir/).tap();
+  await getButton(page, 'Remind').tap();
+
+  await getButton(page, 'Send').tap();
+
+  const { chatUrl, text } = await waitForWhatsApp(page);
+  const statement = await request.get(String(text.match(/^http.*$/m)));
+  expect(chatUrl).toBe('https://wa.me/972523456789');
+  expect(text).toMatch(/^حضرة .*\n.*1,250\.00/);
+  expect(await statement.text()).toContain('كشف الحساب');
+});
+
+test('a reminder includes a payment that another phone made after the preview', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  const customerId = await createDebtor(owner);
+  await openApp({ account: owner });
+  await getButton(page, /^Samir/).tap();
+  await getButton(page, 'Remind').tap();
+  await page.getByText(/reminder .*₪1,250\.00/).waitFor();
+  await createEntry(owner, customerId, '250.00', { type: 'payment' });
+
+  await getButton(page, 'Send').tap();
+
+  expect((await waitForWhatsApp(page)).text).toContain('₪1,000.00');
+});
+
+test('one tap sends a queued reminder and takes it off the list', async ({
+  page,
+  apiUrl,
+  openApp,
+  runJobsAt,
+}) => {
+  await runJobsAt('2027-03-31T08:00:00Z');
+  const owner = await createOwner(apiUrl);
+  await createDebtor(owner, { autoRemind: true });
+  await runJobsAt('2027-04-01T08:00:00Z');
+  await openApp({ account: owner });
+  await getButton(page, 'Monthly reminders, 1').tap();
+
+  await getButton(page, 'Send reminder to Samir').tap();
+
+  expect((await waitForWhatsApp(page)).text).toContain('₪1,250.00');
+  await expect(page.getByText('No reminders to send')).toBeVisible();
+});
+
+test('a receipt has the amount and the new balance', async ({ page, owner, openApp }) => {
+  await createEntry(owner, await createDebtor(owner), '250.00', { type: 'payment' });
+  await openApp({ account: owner });
+  await getButton(page, /^Samir/).tap();
+  await getButton(page, /^Payment/).tap();
+
+  await getButton(page, 'Send receipt').tap();
+
+  expect((await waitForWhatsApp(page)).text).toMatch(/₪250\.00.*\nBalance now due: ₪1,000\.00/);
+});

@@ -1,0 +1,75 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import {
+  createCheque,
+  createCustomer,
+  createEntry,
+  unwrapResponse,
+  type Account,
+  type Schemas,
+} from './support/api';
+import { expect, test } from './support/fixtures';
+
+/** Returns the link of a customer with debts of 100 in January and 200 in February, and a cheque. */
+async function createStatement(owner: Account, language: Schemas['Language'] = 'en') {
+  const id = await createCustomer(owner, { name: 'Samir', language });
+  await createEntry(owner, id, '100.00', { occurredOn: '2025-01-15', note: 'Cement' });
+  await createEntry(owner, id, '200.00', { occurredOn: '2025-02-15' });
+  await createCheque(owner, id, '50.00');
+  const call = owner.api.GET('/customers/{id}/statement-link', { params: { path: { id } } });
+  return (await unwrapResponse(call)).url;
+}
+
+for (const [language, colorScheme] of [
+  ['en', 'light'],
+  ['ar', 'light'],
+  ['he', 'dark'],
+] as const) {
+  test(`the statement has no axe violation (${language}, ${colorScheme})`, async ({
+    page,
+    owner,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.goto(`${await createStatement(owner, language)}?from=2025-01-01`);
+    await page.locator('summary').tap();
+
+    const { violations } = await new AxeBuilder({ page }).analyze();
+
+    expect(violations).toEqual([]);
+  });
+}
+
+test('the statement is styled with one request, within its content security policy', async ({
+  page,
+  owner,
+}) => {
+  const url = await createStatement(owner);
+  const requestedUrls: string[] = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await page.goto(url);
+
+  expect(requestedUrls).toEqual([url]);
+  await expect(page.getByText('₪250.00')).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
+test('choosing a first date brings the earlier balance forward', async ({ page, owner }) => {
+  await page.goto(await createStatement(owner));
+  await page.getByText('Choose dates').tap();
+  await page.getByLabel('From').fill('2025-02-01');
+
+  await page.getByRole('button', { name: 'Show' }).tap();
+
+  await expect(page.getByRole('row', { name: 'Balance brought forward 100.00' })).toBeVisible();
+});
+
+test('customer detail shares the statement link', async ({ page, owner, openApp }) => {
+  const url = await createStatement(owner);
+  await openApp({ account: owner });
+  await page.getByRole('button', { name: /^Samir/ }).tap();
+  await page.getByRole('button', { name: 'Statement' }).tap();
+
+  await page.getByRole('button', { name: 'Share statement link' }).tap();
+
+  await expect(page.getByRole('alertdialog')).toContainText(url);
+});
