@@ -1,2 +1,2 @@
-export { useExportWorkbook } from './api/useExportWorkbook';
+export { ExportCard } from './components/ExportCard';
 export { BackupScreen } from './screens/BackupScreen';
