@@ -11,6 +11,7 @@ from dev.credential_routes import router as credentials_router
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
 from dev.routes import router as controls_router
+from dev.subscription_routes import router as subscription_router
 from dev.whatsapp_routes import router as whatsapp_router
 from dueleaf.app import create_app
 from dueleaf.core.settings import Settings
@@ -18,6 +19,7 @@ from dueleaf.core.settings import Settings
 DEV_ROUTERS = [
     controls_router,
     credentials_router,
+    subscription_router,
     whatsapp_router,
 ]
 

@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import Field, HttpUrl, PositiveInt, PostgresDsn
+from pydantic import EmailStr, Field, HttpUrl, PositiveInt, PostgresDsn
 
 from dueleaf.core.settings import Settings
 
@@ -11,6 +11,8 @@ class DevSettings(Settings):
         default_factory=lambda values: HttpUrl(f"http://{values['host']}:{values['port']}")
     )
     media_storage_url: str = str(Path(__file__).parents[1] / ".media")
+    operator_name: str = "Example Operator Ltd"
+    operator_email: EmailStr = "support@dueleaf.example"
     database_pool_size: PositiveInt = 5
     # The end-to-end tests sign in hundreds of times from one address.
     hourly_codes_per_address: PositiveInt = 100_000

@@ -1,14 +1,22 @@
 """An operator's commands. They need only DATABASE_URL."""
 
 import argparse
+import asyncio
+from collections.abc import Callable
 
 from alembic import command
 from alembic.config import Config
+from pydantic import TypeAdapter
 from sqlalchemy import NullPool, create_engine, delete
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 
-from dueleaf.auth.models import UserSession
+from dueleaf.auth.models import UserIdentity, UserSession
+from dueleaf.auth.users import get_contact_provider
+from dueleaf.core.clock import SystemClock
+from dueleaf.core.contacts import Contact
 from dueleaf.core.database import build_driver_url
 from dueleaf.core.settings import DatabaseSettings
+from dueleaf.deletion.service import mark_account_deleted
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -28,7 +36,25 @@ def revoke_all_sessions(database_url: str) -> None:
         connection.execute(delete(UserSession))
 
 
-COMMANDS = {"migrate": migrate_database, "revoke-sessions": revoke_all_sessions}
+def delete_account(database_url: str, contact: str) -> None:
+    """Delete the account of an email address or phone number, and a business that it owns."""
+    asyncio.run(_delete_account(database_url, TypeAdapter(Contact).validate_python(contact)))
+
+
+async def _delete_account(database_url: str, contact: str) -> None:
+    engine = create_async_engine(build_driver_url(database_url), poolclass=NullPool)
+    async with async_sessionmaker(engine).begin() as session:
+        identity = await session.get(UserIdentity, (get_contact_provider(contact), contact))
+        if identity is None:
+            raise LookupError(f"no account has contact={contact}")
+        await mark_account_deleted(session, identity.user_id, SystemClock().now())
+
+
+COMMANDS: dict[str, Callable[..., None]] = {
+    "migrate": migrate_database,
+    "revoke-sessions": revoke_all_sessions,
+    "delete-account": delete_account,
+}
 
 
 def main() -> None:
@@ -36,8 +62,10 @@ def main() -> None:
     subparsers = parser.add_subparsers(dest="command", required=True)
     for name, function in COMMANDS.items():
         subparsers.add_parser(name, help=function.__doc__)
-    run_command = COMMANDS[parser.parse_args().command]
-    run_command(str(DatabaseSettings().database_url))
+    subparsers.choices["delete-account"].add_argument("contact")
+    arguments = vars(parser.parse_args())
+    run_command = COMMANDS[arguments.pop("command")]
+    run_command(str(DatabaseSettings().database_url), **arguments)
 
 
 if __name__ == "__main__":

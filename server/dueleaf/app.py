@@ -9,13 +9,16 @@ from dueleaf.activity.routes import router as activity_router
 from dueleaf.assistant.routes import router as assistant_router
 from dueleaf.auth.routes import router as auth_router
 from dueleaf.backups.routes import router as backups_router
+from dueleaf.billing.routes import router as billing_router
 from dueleaf.businesses.routes import router as businesses_router
 from dueleaf.cheques.routes import router as cheques_router
 from dueleaf.core.container import Container
 from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
 from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from dueleaf.deletion.routes import router as deletion_router
 from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
+from dueleaf.legal.routes import router as legal_router
 from dueleaf.media.routes import router as media_router
 from dueleaf.notifications.routes import router as notifications_router
 from dueleaf.reminders.routes import router as reminders_router
@@ -33,10 +36,13 @@ ROUTERS = [
     assistant_router,
     auth_router,
     backups_router,
+    billing_router,
     businesses_router,
     cheques_router,
+    deletion_router,
     insights_router,
     ledger_router,
+    legal_router,
     media_router,
     notifications_router,
     reminders_router,

@@ -3,7 +3,9 @@ from datetime import timedelta
 from dueleaf.assistant.jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.auth.jobs import purge_expired_credentials
 from dueleaf.backups.jobs import send_due_backups
+from dueleaf.billing.jobs import renew_subscriptions
 from dueleaf.core.jobs import Job
+from dueleaf.deletion.jobs import purge_deleted_accounts
 from dueleaf.drafts.jobs import purge_settled_drafts
 from dueleaf.media.jobs import purge_unused_media
 from dueleaf.notifications.jobs import purge_push_deliveries, send_cheque_notifications
@@ -22,4 +24,6 @@ JOBS = [
     Job(fail_abandoned_drafts, timedelta(minutes=1)),
     Job(purge_settled_drafts, timedelta(hours=1)),
     Job(purge_unused_media, timedelta(hours=1)),
+    Job(renew_subscriptions, timedelta(hours=1)),
+    Job(purge_deleted_accounts, timedelta(minutes=1)),
 ]

@@ -3,8 +3,8 @@ from enum import StrEnum, auto
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CHAR, BigInteger, CheckConstraint, func
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CHAR, BigInteger, CheckConstraint, Index, event, func, text
+from sqlalchemy.orm import Mapped, ORMExecuteState, Session, mapped_column, with_loader_criteria
 
 from dueleaf.core.i18n import Language
 from dueleaf.core.models import Base
@@ -23,6 +23,7 @@ class Business(Base):
         CheckConstraint(
             "backup_frequency = 'off' OR backup_email IS NOT NULL", name="backup_has_email"
         ),
+        Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -40,6 +41,22 @@ class Business(Base):
     # Signs the values that public links carry. It never leaves the server.
     signing_key: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
     created_at: Mapped[datetime]
+    # Set from the owner's request until the purge job deletes the row.
+    deleted_at: Mapped[datetime | None]
 
     def to_local_time(self, instant: datetime) -> datetime:
         return instant.astimezone(ZoneInfo(self.timezone))
+
+
+_WITHOUT_DELETED = with_loader_criteria(Business, Business.deleted_at.is_(None))
+
+
+@event.listens_for(Session, "do_orm_execute")
+def _hide_deleted_businesses(state: ORMExecuteState) -> None:
+    """Keep a deleted business out of every SELECT and UPDATE that names or joins `Business`.
+
+    This one rule stops its writes, statement links and jobs. The execution option
+    `include_deleted` lifts it.
+    """
+    if (state.is_select or state.is_update) and not state.execution_options.get("include_deleted"):
+        state.statement = state.statement.options(_WITHOUT_DELETED)

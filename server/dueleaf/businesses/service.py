@@ -99,7 +99,8 @@ async def get_account(container: Container, session: AsyncSession, caller: Calle
         user_id=caller.user_id,
         user_name=user.name if user else None,
         contact=await session.scalar(select_contacts(caller.user_id)),
-        member=Membership.from_entity(member) if member else None,
+        # The business can have been deleted since the caller was authenticated.
+        member=Membership.from_entity(member) if member and business else None,
         business=serialize_business(container, business) if business else None,
         invitations=await list_invitations(session, caller.user_id),
     )

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from typing import Protocol
+from uuid import UUID
 
 from dueleaf.core.errors import ServiceUnavailableError
 from dueleaf.core.i18n import Language
@@ -49,8 +50,12 @@ class MediaStorage(Protocol):
 
 
 class ReceiptVerifier(Protocol):
-    async def verify_receipt(self, receipt: str) -> date | None:
-        """Return the last day that `receipt` pays for, or None if the store refuses it."""
+    async def verify_receipt(self, receipt: str, business_id: UUID) -> date | None:
+        """Return the last paid day of the subscription that `receipt` names, renewals included.
+
+        Return None if the store refuses `receipt` or it was not bought for `business_id`. Raise
+        `ServiceUnavailableError` if the store does not answer.
+        """
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -1,6 +1,6 @@
 from typing import Self
 
-from pydantic import HttpUrl, PositiveInt, PostgresDsn
+from pydantic import EmailStr, HttpUrl, PositiveInt, PostgresDsn
 from pydantic_settings import BaseSettings, EnvSettingsSource, SettingsConfigDict
 
 
@@ -31,6 +31,9 @@ class Settings(DatabaseSettings):
     public_base_url: HttpUrl
     # Such as file:///var/lib/dueleaf/media or s3://bucket/prefix.
     media_storage_url: str
+    # The legal pages name who runs the service, and where to send a deletion request.
+    operator_name: str
+    operator_email: EmailStr
     process_pool_size: PositiveInt = 2
     recognition_timeout_seconds: PositiveInt = 60
     # Base64 adds 37%, which keeps the email under the common limit of 20 MB.

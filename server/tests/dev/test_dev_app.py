@@ -68,3 +68,13 @@ async def test_only_a_local_preview_may_read_responses(client, origin, is_allowe
     response = await client.get("/dev/messages", headers={"Origin": origin})
 
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
+
+
+@pytest.mark.parametrize("status", ["setup", "active", "expired"])
+async def test_subscription_status_can_be_chosen(running_app, client, status):
+    owner = await create_owner(running_app)
+    url = f"/dev/businesses/{owner.member.business_id}/subscription"
+
+    await client.put(url, json={"status": status})
+
+    assert (await get_json(owner, "/me"))["business"]["subscriptionStatus"] == status

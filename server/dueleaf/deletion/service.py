@@ -1,0 +1,41 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.auth.models import SignInCode, UserIdentity, UserSession
+from dueleaf.auth.users import select_contacts
+from dueleaf.businesses.models import Business
+from dueleaf.deletion.models import DeletedUser
+from dueleaf.team.models import Member, MemberStatus, Role
+
+
+async def mark_account_deleted(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    """End all access to the user and to a business that they own. A job purges the data."""
+    business_id = await session.scalar(
+        select(Member.business_id).filter_by(user_id=user_id, role=Role.OWNER)
+    )
+    if business_id is not None:
+        await _mark_business_deleted(session, business_id, now)
+    await session.execute(
+        update(Member)
+        .filter_by(user_id=user_id)
+        .values(status=MemberStatus.REMOVED, invited_contact=None)
+    )
+    contacts = select_contacts(user_id)
+    await session.execute(delete(SignInCode).where(SignInCode.contact.in_(contacts)))
+    # Without its identity, a contact's next sign-in creates a new user.
+    await session.execute(delete(UserIdentity).filter_by(user_id=user_id))
+    await session.execute(delete(UserSession).filter_by(user_id=user_id))
+    await session.execute(insert(DeletedUser).values(user_id=user_id).on_conflict_do_nothing())
+
+
+async def _mark_business_deleted(session: AsyncSession, business_id: UUID, now: datetime) -> None:
+    # This takes the business's row lock. A write that waits for it then finds no business.
+    await session.execute(update(Business).filter_by(id=business_id).values(deleted_at=now))
+    # Recorders keep their sessions: on 401, unlike `membership_required`, a phone keeps its outbox.
+    await session.execute(
+        update(Member).filter_by(business_id=business_id).values(status=MemberStatus.REMOVED)
+    )
