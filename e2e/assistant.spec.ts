@@ -1,0 +1,151 @@
+import type { Page } from '@playwright/test';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { fetchDevMessages } from '../dev/devMessages';
+import { createCustomer, fetchLedger, unwrapResponse, type Account } from './support/api';
+import { chooseFixture } from './support/files';
+import { expect, test as base } from './support/fixtures';
+
+const OWNER_PHONE = '+12025550177';
+/** The first recognition also starts a process and loads its models. */
+const RECOGNITION = { timeout: 60_000 };
+
+const test = base.extend<{ customerId: string }>({
+  customerId: [
+    async ({ owner, openApp, page }, provide) => {
+      const customerId = await createCustomer(owner, { name: 'Sam' });
+      await openApp({ account: owner });
+      await page.getByRole('tab', { name: 'Assistant' }).click();
+      await provide(customerId);
+    },
+    { auto: true },
+  ],
+});
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function sendText(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await getButton(page, 'Send').click();
+}
+
+async function fetchEntries({ api }: Account, id: string) {
+  const page = await unwrapResponse(
+    api.GET('/customers/{id}/history', { params: { path: { id } } }),
+  );
+  return page.items;
+}
+
+/** Posts a signed webhook with the dev command, and returns the assistant's reply. */
+async function sendWhatsAppMessage(
+  apiUrl: string,
+  ...command: string[]
+): Promise<string | undefined> {
+  const fetchReplies = () => fetchDevMessages(apiUrl, OWNER_PHONE);
+  const replyCount = (await fetchReplies()).length;
+  const options = ['--api-url', apiUrl, '--sender', OWNER_PHONE];
+  await promisify(execFile)(
+    'poetry',
+    ['run', 'python', '-m', 'dev.whatsapp', ...options, ...command],
+    { cwd: 'server' },
+  );
+  await expect.poll(fetchReplies).toHaveLength(replyCount + 1);
+  return (await fetchReplies()).at(-1)?.text;
+}
+
+/** Lets the next matching request reach the server, and drops its response. */
+async function dropNextResponse(page: Page, urlPattern: RegExp) {
+  await page.route(
+    urlPattern,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
+const SAM_DEBT = { type: 'debt', amount: '250.00', source: 'assistant' };
+const SAM_DEBT_CARD = /Sam.*₪250\.00.*Debt.*Balance ₪0\.00 → ₪250\.00/;
+
+test('a typed message is recorded only on approval', async ({ page, owner, customerId }) => {
+  await sendText(page, 'Sam took 250');
+  await expect(page.getByTestId('draft-card')).toContainText(SAM_DEBT_CARD);
+  await expect(page.getByRole('tab', { name: 'Assistant, 1' })).toBeVisible();
+  expect(await fetchEntries(owner, customerId)).toEqual([]);
+
+  await getButton(page, 'Approve').click();
+
+  await expect(page.getByTestId('toast')).toContainText('Debt of ₪250.00 saved for Sam');
+  expect(await fetchEntries(owner, customerId)).toMatchObject([SAM_DEBT]);
+});
+
+test('a WhatsApp message is recorded only on approval', async ({
+  page,
+  apiUrl,
+  owner,
+  customerId,
+}) => {
+  await page.evaluate(() => {
+    window.open = () => null;
+  });
+  await getButton(page, 'Assistant on WhatsApp').click();
+  await getButton(page, 'Link WhatsApp').click();
+  await sendWhatsAppMessage(apiUrl, 'text', await page.getByText(/^DL-/).innerText());
+  await expect(page.getByText('WhatsApp is linked')).toBeVisible();
+
+  const reply = await sendWhatsAppMessage(apiUrl, 'text', 'Sam took 250');
+  expect(reply).toContain('Customer: Sam\nType: Debt\nAmount: ₪250.00');
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('draft-card')).toContainText(SAM_DEBT_CARD);
+  expect(await fetchEntries(owner, customerId)).toEqual([]);
+
+  await sendWhatsAppMessage(apiUrl, 'approve');
+
+  expect(await fetchEntries(owner, customerId)).toMatchObject([SAM_DEBT]);
+});
+
+test('retries after lost responses record once', async ({ page, owner, customerId }) => {
+  await dropNextResponse(page, /\/drafts$/);
+  await sendText(page, 'Sam took 250');
+  await getButton(page, 'Retry').click();
+  await dropNextResponse(page, /\/approve$/);
+  await getButton(page, 'Approve').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+
+  await getButton(page, 'Approve').click();
+
+  await expect(page.getByText('Just say what happened')).toBeVisible();
+  expect(await fetchEntries(owner, customerId)).toMatchObject([SAM_DEBT]);
+});
+
+test('a voice note becomes a card that plays it', async ({ page }) => {
+  await getButton(page, 'Record a voice note').click();
+
+  await chooseFixture(getButton(page, 'Send the voice note'), 'voice/sam-took-250.m4a');
+
+  await expect(page.getByTestId('draft-card')).toContainText(SAM_DEBT_CARD, RECOGNITION);
+  await getButton(page, 'Play the voice note').click();
+  await expect(getButton(page, 'Stop the voice note')).toBeVisible();
+});
+
+test('a cheque photo becomes a pending cheque', async ({ page, owner, customerId }) => {
+  await getButton(page, 'Send a photo').click();
+  await chooseFixture(getButton(page, 'Take a photo'), 'photos/cheque.jpg');
+  await page.getByTestId('draft-card').getByRole('button', { name: 'Search' }).click(RECOGNITION);
+  await page.getByRole('radio', { name: 'Sam' }).click();
+  await getButton(page, 'Edit').click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1500');
+  await page.getByRole('textbox', { name: 'Cheque number' }).fill('000417');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Approve').click();
+
+  await expect(page.getByTestId('toast')).toBeVisible();
+  expect((await fetchLedger(owner)).cheques).toMatchObject([
+    { customerId, amount: '1500.00', bank: 'Arab Bank', number: '000417', dueDate: '2027-03-05' },
+  ]);
+});

@@ -1,0 +1,249 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Draft } from '@/features/drafts';
+import {
+  buildChequeRow,
+  buildCustomerRow,
+  buildEntryWrite,
+  flushUpdates,
+  pressButton,
+  refuse,
+  renderScreen,
+} from '@/shared/testing';
+import { buildDraft, buildDraftPage } from '@/shared/testing/draftBuilders';
+
+import { AssistantScreen } from '../screens/AssistantScreen';
+
+const APPROVE_ROUTE = 'POST /drafts/{id}/approve';
+const REJECT_ROUTE = 'POST /drafts/{id}/reject';
+const customer = buildCustomerRow({ name: 'Sam Carter', balance: '100.00', limitAmount: '400.00' });
+const customerId = customer.id;
+
+function renderCard(draft: Draft, options: Parameters<typeof renderScreen>[1] = {}) {
+  let pendingDrafts = [draft];
+  function settleDraft() {
+    pendingDrafts = [];
+    return { id: 'entry-1', revision: 2 };
+  }
+  return renderScreen(AssistantScreen, {
+    customers: [customer],
+    ...options,
+    routes: {
+      'GET /drafts': () => buildDraftPage(pendingDrafts),
+      [APPROVE_ROUTE]: settleDraft,
+      [REJECT_ROUTE]: settleDraft,
+      ...options.routes,
+    },
+  });
+}
+
+async function typeAmount(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Amount'), text);
+  await flushUpdates();
+}
+
+async function selectOption(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await flushUpdates();
+}
+
+describe('a complete card', () => {
+  test('counts queued writes in its balance', async () => {
+    await renderCard(buildDraft({ customerId }), { writes: [buildEntryWrite(customerId)] });
+
+    expect(screen.getByText('Balance ₪200.00 → ₪450.00')).toBeOnTheScreen();
+  });
+
+  test('counts queued writes in its limit warning', async () => {
+    await renderCard(buildDraft({ customerId }), { writes: [buildEntryWrite(customerId)] });
+
+    expect(screen.getByText('₪50.00 over the limit of ₪400.00')).toBeOnTheScreen();
+  });
+
+  test('sends the values that it shows', async () => {
+    const { server } = await renderCard(buildDraft({ customerId }));
+
+    await pressButton('Approve');
+
+    expect(server.getRequests(APPROVE_ROUTE)[0]?.body).toMatchObject({
+      createCustomer: false,
+      parsed: { customerId, type: 'debt', amount: '250.00', occurredOn: '2025-01-01' },
+    });
+  });
+
+  test.each(['Approve', 'Reject'])('leaves the list on %s', async (buttonName) => {
+    await renderCard(buildDraft({ customerId }));
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText('Just say what happened')).toBeOnTheScreen();
+  });
+
+  test('can be undone from its toast', async () => {
+    const { services, getWrites } = await renderCard(buildDraft({ customerId }));
+    await pressButton('Approve');
+
+    jest.mocked(services.toast.show).mock.lastCall?.[0].action?.onPress();
+    await flushUpdates();
+
+    expect(getWrites()).toMatchObject([{ kind: 'undoEntry', entry: { id: 'entry-1' } }]);
+  });
+
+  test('repeats the same request after a lost response', async () => {
+    const routes = { [APPROVE_ROUTE]: () => Promise.reject(new TypeError('Connection lost')) };
+    const { server } = await renderCard(buildDraft({ customerId }), { routes });
+    await pressButton('Approve');
+
+    await pressButton('Approve');
+
+    const [firstRequest, secondRequest] = server.getRequests(APPROVE_ROUTE);
+    expect(secondRequest?.body).toEqual({ ...firstRequest?.body });
+  });
+
+  test('shows a refusal', async () => {
+    const routes = { [APPROVE_ROUTE]: refuse(409, 'limit_reached') };
+    await renderCard(buildDraft({ customerId }), { routes });
+
+    await pressButton('Approve');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Limit reached');
+  });
+
+  test('says so when it was settled elsewhere', async () => {
+    const routes = { [APPROVE_ROUTE]: refuse(409, 'draft_not_pending') };
+    const { services } = await renderCard(buildDraft({ customerId }), { routes });
+
+    await pressButton('Approve');
+
+    expect(services.toast.show).toHaveBeenCalledWith({
+      message: 'This card was already approved or rejected.',
+    });
+  });
+
+  test('is not sent past a hard limit', async () => {
+    const { server } = await renderCard(buildDraft({ customerId, amount: '301.00' }), {
+      customers: [{ ...customer, limitMode: 'block' }],
+    });
+
+    await pressButton('Approve');
+
+    expect(server.getRequests(APPROVE_ROUTE)).toEqual([]);
+  });
+
+  test('opens the paywall when the subscription has expired', async () => {
+    const { getCurrentRoute } = await renderCard(buildDraft({ customerId }), {
+      business: { subscriptionStatus: 'expired' },
+    });
+
+    await pressButton('Approve');
+
+    expect(getCurrentRoute().name).toBe('Paywall');
+  });
+
+  test('shows an edit', async () => {
+    await renderCard(buildDraft({ customerId }));
+    await pressButton('Edit');
+    await selectOption('Payment');
+    await typeAmount('40');
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Balance ₪100.00 → ₪60.00')).toBeOnTheScreen();
+  });
+
+  test('warns of a cheque that is already recorded', async () => {
+    await renderCard(buildDraft({ customerId, type: 'cheque', amount: '500.00', number: '417' }), {
+      cheques: [buildChequeRow({ customerId, amount: '500.00', number: '000417' })],
+    });
+
+    expect(screen.getByText(/already recorded/)).toBeOnTheScreen();
+  });
+});
+
+describe('an incomplete card', () => {
+  test.each([{ customerId: null }, { type: null }, { amount: null }, { type: 'cheque' as const }])(
+    'with %j cannot be approved',
+    async (card) => {
+      await renderCard(buildDraft({ customerId, ...card }));
+
+      expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+    },
+  );
+
+  test('takes its missing amount on the card', async () => {
+    const { server } = await renderCard(buildDraft({ customerId, amount: null }));
+    await typeAmount('٣٧٫٥');
+
+    await pressButton('Approve');
+
+    expect(server.getRequests(APPROVE_ROUTE)[0]?.body.parsed.amount).toBe('37.50');
+  });
+
+  test('explains an ambiguous amount', async () => {
+    await renderCard(buildDraft({ customerId, amount: null }));
+    await typeAmount('18.375');
+
+    await pressButton('Approve');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/two decimals/);
+  });
+
+  test('asks for the cheque fields once it is a cheque', async () => {
+    await renderCard(buildDraft({ type: null, amount: null }));
+
+    await selectOption('Cheque');
+
+    expect(screen.getByLabelText('Cheque number')).toBeOnTheScreen();
+  });
+
+  test('offers near matches', async () => {
+    await renderCard(buildDraft({}, { suggestedCustomerIds: [customerId] }));
+
+    await selectOption('Sam Carter');
+
+    expect(screen.getByText('Balance ₪100.00 → ₪350.00')).toBeOnTheScreen();
+  });
+
+  test('offers a customer who was added after the message', async () => {
+    await renderCard(buildDraft({ customerName: 'sam carter' }));
+
+    expect(screen.getByRole('radio', { name: 'Sam Carter' })).not.toBeChecked();
+  });
+
+  test('can create its customer', async () => {
+    const { server } = await renderCard(buildDraft({ customerName: 'Fadi' }));
+    await selectOption('Create new');
+
+    await pressButton('Approve');
+
+    expect(server.getRequests(APPROVE_ROUTE)[0]?.body).toMatchObject({
+      createCustomer: true,
+      parsed: { customerId: null, customerName: 'Fadi' },
+    });
+  });
+});
+
+describe('the card of a file', () => {
+  test('shows that recognition is in progress', async () => {
+    await renderCard(buildDraft({}, { rawKind: 'voice', isProcessing: true }));
+
+    expect(screen.getByText('Listening…')).toBeOnTheScreen();
+  });
+
+  test('can be filled in after a failure', async () => {
+    await renderCard(buildDraft({ amount: null }, { errorCode: 'recognition_failed' }));
+
+    await pressButton('Fill in by hand');
+
+    expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+  });
+
+  test('opens the review of its lines', async () => {
+    const draft = buildDraft({}, { rawKind: 'image', lineCount: 3 });
+    const { getCurrentRoute } = await renderCard(draft);
+
+    await pressButton('Check the lines');
+
+    expect(getCurrentRoute()).toEqual({ name: 'ImportReview', params: { draftId: draft.id } });
+  });
+});

@@ -1,0 +1,139 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { PermissionDeniedError } from '@/shared/services';
+import { pressButton, refuse, renderScreen } from '@/shared/testing';
+import { buildDraft, buildDraftPage } from '@/shared/testing/draftBuilders';
+
+import { AssistantScreen } from '../screens/AssistantScreen';
+
+const loseResponse = () => Promise.reject(new TypeError('Connection lost'));
+
+function renderComposer(options: Parameters<typeof renderScreen>[1] = {}) {
+  const page = buildDraftPage([]);
+  return renderScreen(AssistantScreen, {
+    ...options,
+    routes: {
+      'GET /drafts': page,
+      'POST /media': { mediaKey: 'media-1' },
+      'POST /drafts': () => Object.assign(page, buildDraftPage([buildDraft()])),
+      ...options.routes,
+    },
+  });
+}
+
+async function sendText(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await pressButton('Send');
+}
+
+async function sendVoiceNote() {
+  await pressButton('Record a voice note');
+  await pressButton('Send the voice note');
+}
+
+test('an example fills the composer', async () => {
+  await renderComposer();
+
+  await pressButton('Sam took 250');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Sam took 250');
+});
+
+test('a sent text becomes a card', async () => {
+  await renderComposer();
+
+  await sendText('Sam took 250');
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
+});
+
+test('a text that was not sent stays on screen', async () => {
+  await renderComposer({ routes: { 'POST /drafts': loseResponse } });
+
+  await sendText('Fadi paid 40');
+
+  expect(screen.getByText('Fadi paid 40')).toBeOnTheScreen();
+});
+
+test.each([
+  ['text', () => sendText('Sam took 250')],
+  ['voice note', sendVoiceNote],
+])('retrying a %s repeats the same request', async (_kind, sendContent) => {
+  const { server } = await renderComposer({ routes: { 'POST /drafts': loseResponse } });
+  await sendContent();
+  server.routes['POST /media'] = { mediaKey: 'media-2' };
+
+  await pressButton('Retry');
+
+  const [firstRequest, secondRequest] = server.getRequests('POST /drafts');
+  expect(secondRequest?.body).toEqual({ ...firstRequest?.body });
+});
+
+test('a failed upload can be retried', async () => {
+  const { server } = await renderComposer({ routes: { 'POST /media': loseResponse } });
+  await sendVoiceNote();
+  server.routes['POST /media'] = { mediaKey: 'media-2' };
+
+  await pressButton('Retry');
+
+  expect(server.getRequests('POST /drafts')[0]?.body.mediaKey).toBe('media-2');
+});
+
+test('an unsupported file offers no retry', async () => {
+  await renderComposer({ routes: { 'POST /media': refuse(415, 'unsupported_media') } });
+
+  await sendVoiceNote();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/cannot be read/);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test.each([
+  ['offline', { isOffline: true }, /needs a connection/],
+  ['expired', { business: { subscriptionStatus: 'expired' as const } }, /needs a subscription/],
+])('when %s, the text stays in the composer', async (_state, options, explanation) => {
+  await renderComposer(options);
+
+  await sendText('Fadi paid 40');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Fadi paid 40');
+  expect(screen.getByText(explanation)).toBeOnTheScreen();
+});
+
+test('a text over 2,000 characters is not sent', async () => {
+  const { server } = await renderComposer();
+
+  await sendText('a'.repeat(2001));
+
+  expect(server.getRequests('POST /drafts')).toEqual([]);
+});
+
+test('a photo is uploaded and becomes a draft', async () => {
+  const { server } = await renderComposer();
+  await pressButton('Send a photo');
+
+  await pressButton('Take a photo');
+
+  await waitFor(() => expect(server.getRequests('POST /drafts')[0]?.body.mediaKey).toBe('media-1'));
+});
+
+test('a deleted recording is not uploaded', async () => {
+  const { server } = await renderComposer();
+  await pressButton('Record a voice note');
+
+  await pressButton('Delete the recording');
+
+  expect(server.getRequests('POST /media')).toEqual([]);
+});
+
+test('a denied microphone leads to the settings', async () => {
+  const { services } = await renderComposer();
+  jest
+    .mocked(services.useVoiceRecorder().startRecording)
+    .mockRejectedValue(new PermissionDeniedError('microphone'));
+  await pressButton('Record a voice note');
+
+  await pressButton('Open settings');
+
+  expect(services.links.openSettings).toHaveBeenCalled();
+});
