@@ -1,0 +1,84 @@
+"""Who may call each route of openapi.json, with a valid request.
+
+A path parameter is filled with a new record of the kind that precedes it, so `/cheques/{id}` takes
+a cheque. Elsewhere, write `<cheques>`. The kinds are in `records.py`, and `<uuid>` is a new UUID.
+For any other path parameter, pass the whole `url`.
+"""
+
+from tests.support.accounts import build_business_payload
+from tests.support.drafts import build_image
+from tests.support.ledger import build_cheque_payload, build_entry_payload
+
+PUBLIC, USER, NON_MEMBER, MEMBER, OWNER = "public", "user", "non-member", "member", "owner"
+
+
+class Rule:
+    def __init__(self, access, *, result="ok", **request_arguments):
+        """`result` is "ok" or the error code for an allowed caller. The rest goes to httpx."""
+        self.access = access
+        self.result = result
+        self.request_arguments = request_arguments
+
+
+WRITE = {"clientId": "<uuid>"}
+CONTACT = {"contact": "sam@dueleaf.example"}
+APPLE_CREDENTIAL = {"identityToken": "x", "nonce": "x", "authorizationCode": "x"}
+
+RULES = {
+    "GET /health": Rule(PUBLIC),
+    "GET /capabilities": Rule(PUBLIC),
+    "POST /auth/code": Rule(PUBLIC, json={"contact": "<uuid>@dueleaf.example"}),
+    "POST /auth/verify": Rule(PUBLIC, json=CONTACT | {"code": "000000"}, result="code_invalid"),
+    "POST /auth/apple": Rule(PUBLIC, json=APPLE_CREDENTIAL, result="unauthenticated"),
+    "POST /auth/google": Rule(PUBLIC, json={"identityToken": "x"}, result="unauthenticated"),
+    "POST /auth/sign-out": Rule(USER),
+    "GET /me": Rule(USER),
+    "PATCH /me": Rule(MEMBER, json={"displayName": "Sam"}),
+    "POST /business": Rule(NON_MEMBER, json=build_business_payload()),
+    "PATCH /business": Rule(OWNER, json={"name": "Nur Hardware"}),
+    "GET /members": Rule(OWNER),
+    "POST /members": Rule(OWNER, json=CONTACT | {"displayName": "Sam"}),
+    "DELETE /members/{id}": Rule(OWNER),
+    # None of the callers is the invitee.
+    "POST /invitations/{id}/accept": Rule(USER, result="not_found"),
+    "GET /ledger": Rule(MEMBER),
+    "GET /activity": Rule(MEMBER),
+    "POST /customers": Rule(MEMBER, json=WRITE | {"name": "Sam"}),
+    "PATCH /customers/{id}": Rule(OWNER, json=WRITE | {"name": "Samir"}),
+    "GET /customers/{id}/history": Rule(MEMBER),
+    "POST /entries": Rule(MEMBER, json=build_entry_payload("<customers>") | WRITE),
+    "GET /entries/{id}": Rule(MEMBER),
+    # The entry is the owner's, and a recorder can undo only their own.
+    "POST /entries/{id}/undo": Rule(OWNER, json=WRITE),
+    "GET /banks": Rule(MEMBER),
+    "GET /cheques": Rule(MEMBER),
+    "POST /cheques": Rule(MEMBER, json=build_cheque_payload("<customers>") | WRITE),
+    "GET /cheques/{id}": Rule(MEMBER),
+    "POST /cheques/{id}/clear": Rule(MEMBER, json=WRITE),
+    "POST /cheques/{id}/bounce": Rule(MEMBER, json=WRITE),
+    "PUT /devices": Rule(MEMBER, json={"token": "<uuid>", "platform": "ios", "language": "en"}),
+    "GET /reminders": Rule(MEMBER),
+    "GET /customers/{id}/reminder": Rule(MEMBER),
+    "POST /customers/{id}/reminders": Rule(MEMBER, json=WRITE),
+    "GET /entries/{id}/receipt": Rule(MEMBER),
+    "GET /customers/{id}/statement-link": Rule(MEMBER),
+    "POST /customers/{id}/statement-link": Rule(OWNER),
+    "GET /s/{token}": Rule(PUBLIC, url="/s/<statements>"),
+    "GET /backup": Rule(OWNER),
+    "GET /backup/status": Rule(OWNER),
+    "GET /insights": Rule(OWNER),
+    "GET /insights/ageing/{index}": Rule(OWNER, url="/insights/ageing/0"),
+    "POST /media": Rule(MEMBER, files={"file": build_image()}),
+    "GET /media/{id}": Rule(MEMBER),
+    "GET /drafts": Rule(OWNER),
+    "POST /drafts": Rule(OWNER, json=WRITE | {"mediaKey": "<media>"}),
+    "GET /drafts/{id}": Rule(OWNER),
+    "POST /drafts/{id}/approve": Rule(OWNER, json=WRITE | {"createCustomer": True}),
+    "POST /drafts/{id}/reject": Rule(OWNER, json=WRITE),
+    "GET /whatsapp/link": Rule(OWNER),
+    "DELETE /whatsapp/link": Rule(OWNER),
+    "POST /whatsapp/link-code": Rule(OWNER),
+    # A session is no substitute for Meta's verify token or signature.
+    "GET /webhooks/whatsapp": Rule(PUBLIC, result="unauthenticated"),
+    "POST /webhooks/whatsapp": Rule(PUBLIC, result="unauthenticated"),
+}
