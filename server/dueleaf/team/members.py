@@ -3,6 +3,7 @@ from uuid import UUID
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
 from dueleaf.core.errors import ValidationFailedError
+from dueleaf.notifications.devices import unregister_devices
 from dueleaf.team.models import Member, MemberStatus, Role
 from dueleaf.writes.service import Write
 
@@ -25,6 +26,7 @@ async def remove_member(write: Write, member_id: UUID) -> None:
     member.status = MemberStatus.REMOVED
     # Entries and activity need only the name.
     member.invited_contact = None
+    await unregister_devices(write.session, member)
     action = ActivityAction.INVITATION_CANCELLED if is_invitation else ActivityAction.MEMBER_REMOVED
     await log_member_activity(write, action, member)
 
