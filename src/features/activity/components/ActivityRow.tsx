@@ -21,12 +21,14 @@ export function ActivityRow({ activity, onUndo }: ActivityRowProps) {
   const navigation = useNavigation();
   const member = useMember();
   const formatAmount = useFormatAmount();
-  const { entry, customerId } = activity;
+  const { entry, cheque, customerId } = activity;
   const actionLabel = t(`actions.${activity.action}`);
   const title = activity.targetName ?? actionLabel;
 
   function openTarget() {
-    if (entry) {
+    if (cheque) {
+      navigation.navigate('ChequeDetail', { chequeId: cheque.id, cheque });
+    } else if (entry) {
       navigation.navigate('EntryDetail', { customerId: entry.customerId, entryId: entry.id });
     } else if (customerId) {
       navigation.navigate('CustomerDetail', { customerId });

@@ -1,7 +1,7 @@
 import { applyWriteToEntry, parseEntry, type Entry } from '@/features/entries';
 import type { Schemas } from '@/shared/api';
 import { parseApiAmount } from '@/shared/lib/money';
-import type { OutboxWrite } from '@/shared/outbox/model';
+import { parseCheque, type OutboxWrite } from '@/shared/outbox/model';
 import type { Member } from '@/shared/session';
 
 import { buildLocalActivity } from './localActivity';
@@ -29,6 +29,7 @@ function parseActivity(row: Schemas['ActivityItem']): Activity {
       row.entry && ENTRY_CREATING_ACTIONS.has(row.action)
         ? parseEntry(row.entry, row.cheque)
         : null,
+    cheque: row.cheque && parseCheque(row.cheque),
     isPendingSync: false,
   };
 }

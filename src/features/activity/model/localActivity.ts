@@ -49,6 +49,7 @@ function describeWrite(write: Write): ActionFields {
 
 /** Returns the row that the server will log for `write`. */
 export function buildLocalActivity(write: OutboxWrite, member: Member): Activity {
+  const [entry = null] = buildEntries(write, member.id);
   return {
     id: write.clientId,
     at: write.createdAt,
@@ -57,7 +58,8 @@ export function buildLocalActivity(write: OutboxWrite, member: Member): Activity
     targetName: write.customerName,
     amount: null,
     changedFields: [],
-    entry: buildEntries(write, member.id)[0] ?? null,
+    entry,
+    cheque: 'cheque' in write ? write.cheque : (entry?.cheque ?? null),
     isPendingSync: write.status === 'queued',
     ...describeWrite(write),
   };

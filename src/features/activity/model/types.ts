@@ -1,6 +1,7 @@
 import type { Entry } from '@/features/entries';
 import type { Schemas } from '@/shared/api';
 import type { MinorUnits } from '@/shared/lib/money';
+import type { Cheque } from '@/shared/outbox/model';
 
 export type ActivityAction = Schemas['ActivityAction'];
 
@@ -16,5 +17,6 @@ export interface Activity {
   changedFields: string[];
   /** The entry that the action created, in its current state. Undo reverses this one. */
   entry: Entry | null;
+  cheque: Cheque | null;
   isPendingSync: boolean;
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
@@ -14,8 +14,7 @@ import {
 export function useCustomerList(customers: readonly Customer[], today: CalendarDate) {
   const [options, setOptions] = useState(DEFAULT_LIST_OPTIONS);
   const { filter, sortOrder } = options;
-  // Deferred, so that a keystroke appears before the rows that it matches are rendered.
-  const query = useDeferredValue(options.query.trim());
+  const query = options.query.trim();
 
   // Sorted first, so that a keystroke costs one pass and no sort.
   const sortedCustomers = useMemo(

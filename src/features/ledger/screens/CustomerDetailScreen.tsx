@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Entry } from '@/features/entries';
 import { useLanguage } from '@/shared/i18n';
 import { formatDate } from '@/shared/lib/dates';
 import { PagedSectionList } from '@/shared/lists';
@@ -27,6 +28,14 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
   const customer = useCustomer(customerId);
   const { entries, query } = useHistory(customerId);
 
+  function openEntry({ id, cheque }: Entry) {
+    if (cheque) {
+      navigation.navigate('ChequeDetail', { chequeId: cheque.id, cheque });
+    } else {
+      navigation.navigate('EntryDetail', { customerId, entryId: id });
+    }
+  }
+
   if (!customer) return <MissingCustomer />;
 
   return (
@@ -40,12 +49,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
         items={entries}
         getGroup={(entry) => `${entry.occurredOn.slice(0, 'YYYY-MM'.length)}-01`}
         formatGroupTitle={(monthStart) => formatDate(monthStart, language, 'monthYear')}
-        renderRow={(entry) => (
-          <HistoryRow
-            entry={entry}
-            onPress={() => navigation.navigate('EntryDetail', { customerId, entryId: entry.id })}
-          />
-        )}
+        renderRow={(entry) => <HistoryRow entry={entry} onPress={() => openEntry(entry)} />}
         header={
           <View style={styles.header}>
             {customer.archived && <ArchivedBanner customer={customer} />}

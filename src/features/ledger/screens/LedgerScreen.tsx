@@ -40,7 +40,8 @@ export function LedgerScreen() {
       <FlatList
         ref={listRef}
         data={visibleCustomers}
-        keyExtractor={(customer) => customer.id}
+        // Keyed by position: a search then updates the mounted rows instead of replacing them.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
           <CardRow index={index} rowCount={visibleCustomers.length}>
             <CustomerRow customer={item} today={today} isPendingSync={unsyncedIds.has(item.id)} />
@@ -66,7 +67,7 @@ export function LedgerScreen() {
           ) : null
         }
         refreshControl={refreshControl}
-        windowSize={5}
+        windowSize={3}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}

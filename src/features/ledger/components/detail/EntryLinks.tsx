@@ -42,7 +42,9 @@ export function EntryLinks({ entry: { cheque }, customer }: EntryLinksProps) {
             dueDate: formatDate(cheque.dueDate, language),
           })}
           leading={<IconBadge {...ENTRY_APPEARANCES.cheque} size={sizes.avatar} />}
-          onPress={() => navigation.navigate('ChequeDetail', { chequeId: cheque.id })}
+          onPress={() =>
+            navigation.navigate('ChequeDetail', { chequeId: cheque.id, cheque }, { pop: true })
+          }
         />
       )}
     </SettingsGroup>
