@@ -95,6 +95,7 @@ module.exports = {
       backgroundColor: BRAND_COLOR,
     },
     blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],

@@ -2,12 +2,22 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { createNativeServices } from '@/adapters';
+import type * as CrashReports from '@/adapters/crashReports';
 import { App } from '@/app/App';
+import type { Services } from '@/shared/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
   throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
 }
-const services = createNativeServices(apiUrl);
+
+let reportError: Services['reportError'];
+if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- unlike an import, it leaves Sentry out of a build with no DSN
+  const { startCrashReports }: typeof CrashReports = require('@/adapters/crashReports');
+  reportError = startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+}
+
+const services = { ...createNativeServices(apiUrl), reportError };
 
 registerRootComponent(() => createElement(App, { services }));

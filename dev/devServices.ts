@@ -1,5 +1,7 @@
 import type { Dialogs, Services } from '@/shared/services';
 
+import { fakeBilling } from './fakeBilling';
+import { FakeStoreControls } from './FakeStoreControls';
 import { createSignInSheets } from './signInSheets';
 import { TestLogins } from './TestLogins';
 
@@ -8,6 +10,8 @@ export function createDevServices(apiUrl: string, dialogs: Dialogs) {
   return {
     apiUrl,
     ...createSignInSheets(apiUrl, dialogs),
+    billing: fakeBilling,
     SignInAccessory: TestLogins,
+    SettingsAccessory: FakeStoreControls,
   } satisfies Partial<Services>;
 }

@@ -6,6 +6,7 @@ import { getDevApiUrl } from '../apiUrl';
 import { createDevServices } from '../devServices';
 import { withFakePushService } from '../fakePushService';
 import { DatePicker } from './DatePicker';
+import { deviceLock } from './deviceLock';
 import { dialogs } from './DialogHost';
 import { camera, mediaFiles, voiceRecorder } from './media';
 import { notifications } from './notifications';
@@ -35,6 +36,9 @@ export function createPreviewServices(): Services {
       canOpenUrl: async () => true,
       openSettings: () => dialogs.alert({ title: 'System settings', confirmLabel: 'OK' }),
     },
+    deviceLock,
+    eraseCachedFiles: async () => undefined,
+    setNativeAppearance: () => undefined,
     async setLayoutDirection(direction) {
       document.dir = direction;
     },

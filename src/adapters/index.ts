@@ -1,11 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { canOpenURL, openSettings, openURL } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import type { Services } from '@/shared/services';
 
 import { appleSignIn } from './appleSignIn';
+import { billing } from './billing';
+import { eraseCachedFiles } from './cachedFiles';
 import { camera } from './camera';
 import { DatePicker } from './datePicker';
+import { deviceLock } from './deviceLock';
 import { dialogs } from './dialogs';
 import { googleSignIn } from './googleSignIn';
 import { setLayoutDirection } from './layoutDirection';
@@ -33,6 +37,11 @@ export function createNativeServices(apiUrl: string): Services {
     mediaFiles: createMediaFiles(),
     appleSignIn,
     googleSignIn,
+    billing,
+    deviceLock,
+    eraseCachedFiles,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     setLayoutDirection,
   };
 }

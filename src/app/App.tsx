@@ -9,6 +9,7 @@ import { ServicesContext, type Services } from '@/shared/services';
 import { SessionProvider } from '@/shared/session';
 import { useAppFonts } from '@/shared/theme';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
 
 void preventAutoHideAsync();
@@ -27,9 +28,11 @@ export function App({ services }: { services: Services }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <SessionProvider>
-              {areFontsReady && arePreferencesReady && <AppNavigation />}
-            </SessionProvider>
+            <ErrorBoundary onError={services.reportError}>
+              <SessionProvider>
+                {areFontsReady && arePreferencesReady && <AppNavigation />}
+              </SessionProvider>
+            </ErrorBoundary>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useTheme } from '@/shared/theme';
 
+import { useApplyAppearance } from '../useApplyAppearance';
 import { useApplyLanguage } from '../useApplyLanguage';
 import { RootNavigator } from './RootNavigator';
 
@@ -13,6 +14,7 @@ export function AppNavigation() {
   // Every form sits above the stack's first screen, so a reload on that screen loses no input.
   const [isOnFirstScreen, setIsOnFirstScreen] = useState(true);
   const isLanguageApplied = useApplyLanguage(isOnFirstScreen);
+  useApplyAppearance();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

@@ -1,5 +1,6 @@
 import { WhatsAppLinkScreen } from '@/features/assistant';
 import { BackupScreen } from '@/features/backups';
+import { PaywallScreen, useReceiptRecovery } from '@/features/billing';
 import { ChequeDetailScreen, ChequeFormScreen, ChequeSeriesScreen } from '@/features/cheques';
 import { AgeingBucketScreen, InsightsScreen } from '@/features/insights';
 import {
@@ -9,6 +10,7 @@ import {
   QuickEntryScreen,
 } from '@/features/ledger';
 import { ReminderQueueScreen, ReminderScreen } from '@/features/reminders';
+import { DeleteAccountScreen, RenameScreen } from '@/features/settings';
 import { SyncBannerLayout, SyncScreen } from '@/features/sync';
 import { InvitationFormScreen, TeamScreen } from '@/features/team';
 import { useIsOwner } from '@/shared/session';
@@ -18,6 +20,7 @@ import { TabNavigator } from './TabNavigator';
 
 export function MemberNavigator() {
   const isOwner = useIsOwner();
+  useReceiptRecovery();
 
   return (
     <SyncBannerLayout>
@@ -33,6 +36,8 @@ export function MemberNavigator() {
         <Stack.Screen name="Reminder" component={ReminderScreen} />
         <Stack.Screen name="ReminderQueue" component={ReminderQueueScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Rename" component={RenameScreen} options={SHEET_OPTIONS} />
         {isOwner && (
           <Stack.Group>
             <Stack.Screen name="Insights" component={InsightsScreen} />
@@ -41,6 +46,7 @@ export function MemberNavigator() {
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Team" component={TeamScreen} />
             <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

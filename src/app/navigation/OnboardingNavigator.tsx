@@ -1,4 +1,5 @@
 import { BusinessSetupScreen } from '@/features/business';
+import { DeleteAccountScreen } from '@/features/settings';
 import { JoinScreen } from '@/features/team';
 
 import { SCREEN_OPTIONS, Stack } from './stack';
@@ -12,6 +13,7 @@ export function OnboardingNavigator({ isInvited }: { isInvited: boolean }) {
     >
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="BusinessSetup" component={BusinessSetupScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

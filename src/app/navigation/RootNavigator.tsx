@@ -1,17 +1,23 @@
+import { AppLock } from '@/features/appLock';
 import { useNotificationCleanup } from '@/features/notifications';
 import { RemovalNoticeScreen } from '@/features/sync';
-import { useSession } from '@/shared/session';
+import { useSession, type Profile } from '@/shared/session';
 
 import { MemberNavigator } from './MemberNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignInNavigator } from './SignInNavigator';
+import { useEraseCachedFiles } from '../useEraseCachedFiles';
 
 export function RootNavigator() {
   const { profile, endedMembership } = useSession();
   useNotificationCleanup();
+  useEraseCachedFiles();
 
-  if (endedMembership) return <RemovalNoticeScreen membership={endedMembership} />;
-  if (profile?.member) return <MemberNavigator key={profile.member.id} />;
-  if (profile) return <OnboardingNavigator isInvited={profile.invitations.length > 0} />;
-  return <SignInNavigator />;
+  function renderScreens({ member, invitations }: Profile) {
+    if (endedMembership) return <RemovalNoticeScreen membership={endedMembership} />;
+    if (member) return <MemberNavigator key={member.id} />;
+    return <OnboardingNavigator isInvited={invitations.length > 0} />;
+  }
+
+  return profile ? <AppLock>{renderScreens(profile)}</AppLock> : <SignInNavigator />;
 }

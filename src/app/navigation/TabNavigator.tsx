@@ -7,6 +7,7 @@ import { ChequesScreen } from '@/features/cheques';
 import { usePendingDraftCount } from '@/features/drafts';
 import { LedgerScreen } from '@/features/ledger';
 import { ChequeNotifications } from '@/features/notifications';
+import { SettingsScreen } from '@/features/settings';
 import type { TabParamList } from '@/shared/navigation';
 import { useIsOwner } from '@/shared/session';
 import { TabBar } from '@/shared/ui';
@@ -43,6 +44,7 @@ export function TabNavigator() {
           />
         )}
         <Tab.Screen name="Activity" component={ActivityScreen} options={{ title: t('activity') }} />
+        <Tab.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings') }} />
       </Tab.Navigator>
     </>
   );

@@ -40,6 +40,8 @@ export type StackParamList = {
   AgeingBucket: { index: 0 | 1 | 2 | 3 };
   Sync: undefined;
   Paywall: undefined;
+  Rename: { target: 'business' | 'member' };
+  DeleteAccount: undefined;
   Team: undefined;
   InvitationForm: undefined;
 };

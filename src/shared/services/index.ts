@@ -1,3 +1,5 @@
+export type * from './billing';
+export type * from './deviceLock';
 export * from './media';
 export { ServicesContext, useServices } from './ServicesContext';
 export type * from './push';

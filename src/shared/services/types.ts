@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '@/shared/preferences';
+
+import type { Billing } from './billing';
+import type { DeviceLock } from './deviceLock';
 import type { Camera, MediaFiles, VoiceRecorder } from './media';
 import type { Push } from './push';
 
@@ -103,8 +107,18 @@ export interface Services {
   mediaFiles: MediaFiles;
   appleSignIn: SignInSheet<AppleCredential>;
   googleSignIn: SignInSheet<IdentityCredential>;
+  billing: Billing;
+  deviceLock: DeviceLock;
+  /** Deletes the photos, voice notes, spreadsheets and exports in the app's cache. */
+  eraseCachedFiles(): Promise<void>;
+  /** Applies `appearance` to what the system draws, such as dialogs and the keyboard. */
+  setNativeAppearance(appearance: Appearance): void;
   /** A phone reloads the app when `direction` differs from the current one. */
   setLayoutDirection(direction: LayoutDirection): Promise<void>;
   /** Rendered below the sign-in buttons. */
   SignInAccessory?: ComponentType;
+  /** Rendered below the last group of Settings. */
+  SettingsAccessory?: ComponentType;
+  /** Absent unless the build has a DSN for crash reports. */
+  reportError?: (error: unknown) => void;
 }

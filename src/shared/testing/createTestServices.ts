@@ -52,6 +52,17 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       uploadFile: (request) => services.fetch(request),
       cacheFile: (name) => `file:///${name}`,
     },
+    billing: {
+      getStatus: jest.fn().mockResolvedValue({ state: 'unavailable' }),
+      purchase: jest.fn(),
+      restore: jest.fn(),
+    },
+    deviceLock: {
+      authenticate: jest.fn().mockResolvedValue('authenticated'),
+      setPreviewHidden: jest.fn().mockResolvedValue(undefined),
+    },
+    eraseCachedFiles: jest.fn().mockResolvedValue(undefined),
+    setNativeAppearance: jest.fn(),
     setLayoutDirection: jest.fn().mockResolvedValue(undefined),
     ...overrides,
   };

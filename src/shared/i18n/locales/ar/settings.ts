@@ -1,1 +1,42 @@
-export default {} as const;
+export default {
+  groups: { business: 'المنشأة', management: 'الإدارة', device: 'هذا الهاتف', account: 'الحساب' },
+  editName: 'لتغيير اسمك',
+  businessLanguage: 'لغة المنشأة',
+  businessLanguageHint: 'هذه هي اللغة الافتراضية لفريقك وللزبائن الجدد.',
+  sameAsBusiness: 'حسب المنشأة',
+  appearance: 'المظهر',
+  appearances: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
+  version: 'الإصدار {{version}}',
+  currencyChange: {
+    title: 'تغيير العملة إلى {{currency}}؟',
+    message: 'لن تُحوَّل المبالغ. دين بقيمة {{before}} سيصبح {{after}}، وفي كشوف الحساب أيضًا.',
+    confirm: 'تغيير العملة',
+  },
+  lock: {
+    label: 'قفل التطبيق',
+    description: 'بالوجه أو البصمة أو رمز الهاتف',
+    title: 'دفترك مقفل',
+    prompt: 'افتح قفل دفترك',
+    unlock: 'فتح القفل',
+    unavailableTitle: 'لا يوجد قفل شاشة على هذا الهاتف',
+    unavailableMessage: 'عيّن رمز قفل من إعدادات الهاتف، ثم فعّل قفل التطبيق.',
+  },
+  deletion: {
+    title: 'حذف الحساب',
+    warning: 'لا يمكن التراجع عن الحذف',
+    businessEffects:
+      'سيُحذف حسابك ومنشأة {{name}} مع كل الزبائن والقيود والشيكات والصور. يفقد فريقك الوصول وتتوقف روابط كشوف الحساب فورًا.',
+    userEffects: 'سيُحذف حسابك وبيانات الدخول إليه. يمكنك إنشاء حساب جديد لاحقًا.',
+    subscription: 'الحذف لا يلغي الاشتراك. ألغِه بنفسك من متجر التطبيقات.',
+    exportFirst: 'احتفظ بنسخة أولًا',
+    confirmation: 'للتأكيد اكتب «حذف» أو DELETE',
+    word: 'حذف',
+    action: 'حذف نهائي',
+    done: 'تم حذف حسابك',
+  },
+  crash: {
+    title: 'حدث خطأ',
+    message: 'كل ما حفظته في أمان، ومعه التغييرات التي بانتظار المزامنة.',
+    action: 'إعادة فتح التطبيق',
+  },
+} as const;

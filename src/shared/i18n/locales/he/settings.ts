@@ -1,1 +1,42 @@
-export default {} as const;
+export default {
+  groups: { business: 'העסק', management: 'ניהול', device: 'הטלפון הזה', account: 'החשבון' },
+  editName: 'לשינוי השם שלך',
+  businessLanguage: 'שפת העסק',
+  businessLanguageHint: 'זו שפת ברירת המחדל של הצוות ושל לקוחות חדשים.',
+  sameAsBusiness: 'לפי העסק',
+  appearance: 'מראה',
+  appearances: { system: 'אוטומטי', light: 'בהיר', dark: 'כהה' },
+  version: 'גרסה {{version}}',
+  currencyChange: {
+    title: 'לשנות את המטבע ל־{{currency}}?',
+    message: 'הסכומים לא יומרו. חוב של {{before}} יהפוך ל־{{after}}, גם בדפי החשבון.',
+    confirm: 'שינוי המטבע',
+  },
+  lock: {
+    label: 'נעילת האפליקציה',
+    description: 'זיהוי פנים, טביעת אצבע או קוד',
+    title: 'הפנקס נעול',
+    prompt: 'ביטול נעילת הפנקס',
+    unlock: 'ביטול הנעילה',
+    unavailableTitle: 'אין נעילת מסך בטלפון הזה',
+    unavailableMessage: 'יש לקבוע קוד בהגדרות הטלפון, ואז להפעיל את נעילת האפליקציה.',
+  },
+  deletion: {
+    title: 'מחיקת החשבון',
+    warning: 'אי אפשר לבטל את המחיקה',
+    businessEffects:
+      'החשבון שלך והעסק {{name}} יימחקו, עם כל הלקוחות, הרישומים, הצ׳קים והתמונות. גישת הצוות והקישורים לדפי החשבון ייחסמו מיד.',
+    userEffects: 'החשבון ופרטי הכניסה שלו יימחקו. אפשר להירשם שוב בהמשך.',
+    subscription: 'המחיקה לא מבטלת מינוי. יש לבטל אותו בנפרד בחנות האפליקציות.',
+    exportFirst: 'כדאי לשמור עותק קודם',
+    confirmation: 'לאישור יש להקליד ״מחיקה״ או DELETE',
+    word: 'מחיקה',
+    action: 'מחיקה לצמיתות',
+    done: 'החשבון נמחק',
+  },
+  crash: {
+    title: 'משהו השתבש',
+    message: 'כל מה ששמרת נשאר, כולל שינויים שממתינים לסנכרון.',
+    action: 'פתיחה מחדש',
+  },
+} as const;

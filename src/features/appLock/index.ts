@@ -1,0 +1,2 @@
+export { AppLock } from './components/AppLock';
+export { AppLockSwitch } from './components/AppLockSwitch';

@@ -1,0 +1,18 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { unwrapResponse, useApi } from '@/shared/api';
+import { useSessionActions } from '@/shared/session';
+
+export function useSubmitReceipt() {
+  const api = useApi();
+  const { refreshProfile } = useSessionActions();
+
+  return useMutation({
+    async mutationFn(receipt: string) {
+      const body = { receipt };
+      const business = await unwrapResponse(api.POST('/subscription/receipts', { body }));
+      await refreshProfile();
+      return business;
+    },
+  });
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { PickerSheet, SettingsRow, type IconName, type SelectOption } from '@/shared/ui';
+
+interface PickerRowProps<Value extends string> {
+  icon: IconName;
+  label: string;
+  options: SelectOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  isDisabled?: boolean;
+  /** Decides whether a press opens the picker. */
+  guardOpening?: (openPicker: () => void) => void;
+}
+
+export function PickerRow<Value extends string>({
+  options,
+  value,
+  onChange,
+  guardOpening = (openPicker) => openPicker(),
+  ...rowProps
+}: PickerRowProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <SettingsRow
+        {...rowProps}
+        value={options.find((option) => option.value === value)?.label ?? value}
+        onPress={() => guardOpening(() => setIsOpen(true))}
+      />
+      <PickerSheet
+        isVisible={isOpen}
+        title={rowProps.label}
+        options={options}
+        value={value}
+        onSelect={(selected) => selected !== value && onChange(selected)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

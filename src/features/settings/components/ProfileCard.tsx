@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatContact } from '@/features/auth';
+import { useMember, useSession } from '@/shared/session';
+import { spacing } from '@/shared/theme';
+import { Avatar, Card, Icon, ListRow, Tag, Text } from '@/shared/ui';
+
+export function ProfileCard() {
+  const { t } = useTranslation(['settings', 'common']);
+  const navigation = useNavigation();
+  const { displayName, role } = useMember();
+  const contact = useSession().profile?.contact;
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<Avatar name={displayName} size={56} />}
+        title={displayName}
+        subtitle={
+          <View style={styles.details}>
+            {contact && (
+              <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+                {formatContact(contact)}
+              </Text>
+            )}
+            <Tag tone="brand" label={t(`common:roles.${role}`)} />
+          </View>
+        }
+        accessory={<Icon name="create-outline" size={20} color="textSecondary" />}
+        accessibilityHint={t('editName')}
+        onPress={() => navigation.navigate('Rename', { target: 'member' })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.xxs, paddingBottom: spacing.xxs },
+});
