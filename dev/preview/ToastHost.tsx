@@ -8,7 +8,10 @@ import { PressableScale, Text } from '@/shared/ui';
 
 const useVisibleToast = create<{ options: ToastOptions | null }>(() => ({ options: null }));
 
-export const toast: Toast = { show: (options) => useVisibleToast.setState({ options }) };
+export const toast: Toast = {
+  show: (options) => useVisibleToast.setState({ options }),
+  dismiss: hideToast,
+};
 
 function hideToast(): void {
   useVisibleToast.setState({ options: null });

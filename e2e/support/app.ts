@@ -3,6 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 import type { Account } from './api';
 
 const SWIPE_STEP_COUNT = 10;
+/** A finger lifted in motion starts a fling, and Chromium drops the tap that stops a fling. */
+const SWIPE_HOLD_MS = 150;
 
 export interface LaunchOptions {
   /** Signed out when omitted. */
@@ -45,6 +47,7 @@ export async function swipeHorizontally(target: Locator, distance: number) {
       touchPoints: [{ x, y }],
     });
   }
+  await target.page().waitForTimeout(SWIPE_HOLD_MS);
   await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await cdpSession.detach();
 }

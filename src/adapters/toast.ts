@@ -7,9 +7,12 @@ import { toastAppearance } from '@/shared/theme';
 /** Android attaches the snackbar to a sheet that is still closing, and removes it with it. */
 const SHEET_CLOSE_DELAY_MS = 300;
 
+let showTimer: ReturnType<typeof setTimeout> | undefined;
+
 export const toast: Toast = {
   show({ message, action }) {
-    setTimeout(() => {
+    clearTimeout(showTimer);
+    showTimer = setTimeout(() => {
       Snackbar.show({
         text: message,
         numberOfLines: 3,
@@ -27,5 +30,10 @@ export const toast: Toast = {
       // Android announces a snackbar by itself.
       if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
     }, SHEET_CLOSE_DELAY_MS);
+  },
+
+  dismiss() {
+    clearTimeout(showTimer);
+    Snackbar.dismiss();
   },
 };

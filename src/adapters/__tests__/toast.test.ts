@@ -2,7 +2,7 @@ import { Snackbar } from 'react-native-snackbar';
 
 import { toast } from '../toast';
 
-jest.mock('react-native-snackbar', () => ({ Snackbar: { show: jest.fn() } }));
+jest.mock('react-native-snackbar', () => ({ Snackbar: { show: jest.fn(), dismiss: jest.fn() } }));
 jest.useFakeTimers();
 
 afterEach(() => {
@@ -25,4 +25,13 @@ test('the snackbar carries the message and the action', () => {
   expect(jest.mocked(Snackbar.show).mock.lastCall).toMatchObject([
     { text: 'Payment saved', action: { text: 'Undo', onPress } },
   ]);
+});
+
+test('a dismissal also cancels a snackbar that has not appeared yet', () => {
+  toast.show({ message: 'Payment saved' });
+
+  toast.dismiss();
+  jest.runAllTimers();
+
+  expect(Snackbar.show).not.toHaveBeenCalled();
 });

@@ -21,6 +21,7 @@ export interface ToastOptions {
 export interface Toast {
   /** Replaces the visible toast. A modal hides it on Android, so close any sheet first. */
   show(options: ToastOptions): void;
+  dismiss(): void;
 }
 
 export interface AlertOptions {

@@ -25,7 +25,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       setItem: async (key, value) => void secrets.set(key, value),
       removeItem: async (key) => void secrets.delete(key),
     },
-    toast: { show: jest.fn() },
+    toast: { show: jest.fn(), dismiss: jest.fn() },
     dialogs: {
       confirm: jest.fn().mockResolvedValue(true),
       alert: jest.fn().mockResolvedValue(undefined),

@@ -16,7 +16,7 @@ interface SummaryCardProps {
 }
 
 /** A longer amount would shrink too far to fit half of the card. */
-const MAX_COLUMN_AMOUNT: MinorUnits = 9_999_999_99;
+const MAX_COLUMN_AMOUNT: MinorUnits = 999_999_99;
 
 export function SummaryCard({ stale, onPressStale }: SummaryCardProps) {
   const { t } = useTranslation('ledger');

@@ -21,7 +21,7 @@ interface AmountDisplayProps extends PropsWithChildren {
   error?: string;
 }
 
-/** The amount that will be saved, under its calculation. An error replaces `children`. */
+/** The amount that will be saved, under its calculation. */
 export function AmountDisplay({ type, expression, error, children }: AmountDisplayProps) {
   const { t } = useTranslation('common');
   const { currency } = useBusiness();
@@ -52,13 +52,12 @@ export function AmountDisplay({ type, expression, error, children }: AmountDispl
           {formatResult()}
         </NumericText>
       </View>
-      {errorMessage ? (
+      {errorMessage && (
         <Text role="alert" variant="label" color="error" align="center">
           {errorMessage}
         </Text>
-      ) : (
-        children
       )}
+      {children}
     </View>
   );
 }
