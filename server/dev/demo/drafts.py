@@ -1,20 +1,42 @@
 from datetime import timedelta
+from pathlib import Path
 from uuid import uuid4
 
 from dev.demo.shop import DemoShop
 from dueleaf.drafts.context import parse_text
 from dueleaf.drafts.models import DraftChannel
-from dueleaf.drafts.service import MessageOrigin, create_text_drafts
+from dueleaf.drafts.service import MessageOrigin, create_media_draft, create_text_drafts
+from dueleaf.media.content import prepare_media
+from dueleaf.media.service import store_media
+
+FIXTURES_DIRECTORY = Path(__file__).parents[3] / "fixtures"
+# The recognition job reads them once the server runs.
+FIXTURE_PATHS = ["photos/cheque.jpg", "voice/sam-took-250.ogg"]
+FILE_AGE = timedelta(hours=2)
 
 # The age in minutes, the channel and the text.
 MESSAGES = [
     (95, DraftChannel.WHATSAPP, "Maya Interiors gave a cheque for 2400 Leumi number 004512"),
     (40, DraftChannel.APP, "Danial paid"),
-    (12, DraftChannel.WHATSAPP, "Sam took 250 sand"),
+    (12, DraftChannel.WHATSAPP, "Elias took 480 cement"),
 ]
 
 
 async def seed_drafts(shop: DemoShop) -> None:
+    await _seed_files(shop)
+    await _seed_texts(shop)
+
+
+async def _seed_files(shop: DemoShop) -> None:
+    for path in FIXTURE_PATHS:
+        prepared = prepare_media((FIXTURES_DIRECTORY / path).read_bytes())
+        media = await store_media(shop.container, shop.business.id, prepared)
+        async with shop.begin_write(shop.owner, FILE_AGE) as write:
+            origin = MessageOrigin(DraftChannel.APP, str(uuid4()), write.now)
+            await create_media_draft(write, origin, media.id)
+
+
+async def _seed_texts(shop: DemoShop) -> None:
     for age_minutes, channel, text in MESSAGES:
         age = timedelta(minutes=age_minutes)
         origin = MessageOrigin(channel, str(uuid4()), shop.container.clock.now() - age)

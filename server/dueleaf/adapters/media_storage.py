@@ -7,7 +7,8 @@ import fsspec
 
 class FsspecMediaStorage:
     def __init__(self, url: str) -> None:
-        self._filesystem, self._root_path = fsspec.url_to_fs(url)
+        # Other processes write to the store too, so a cached listing would miss their files.
+        self._filesystem, self._root_path = fsspec.url_to_fs(url, use_listings_cache=False)
 
     async def write_file(self, path: str, content: bytes) -> None:
         full_path = self._resolve_path(path)

@@ -80,6 +80,8 @@ def _prepare_image(image: Image.Image) -> PreparedMedia:
     pixel_count = image.width * image.height
     if pixel_count > MAX_PIXEL_COUNT:
         raise PayloadTooLargeError(f"pixel_count={pixel_count} exceeds {MAX_PIXEL_COUNT}")
+    # A large JPEG is then decoded at a fraction of its size.
+    image.draft(None, (MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
     upright = ImageOps.exif_transpose(image).convert("RGBA")
     upright.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
     # Only pixels reach the new image, so it has none of the original's metadata.
