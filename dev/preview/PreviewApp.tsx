@@ -11,6 +11,9 @@ import { ToastHost } from './ToastHost';
 
 const services = createPreviewServices();
 
+// On a phone, a multiline TextInput grows with its text.
+const TEXT_INPUT_CSS = 'textarea { field-sizing: content; }';
+
 export default function PreviewApp() {
   const language = useLanguage();
   // react-native-web resolves start and end from `dir`, which React Native's types lack.
@@ -22,6 +25,7 @@ export default function PreviewApp() {
 
   return (
     <View {...directionProps} style={styles.root}>
+      <style>{TEXT_INPUT_CSS}</style>
       <App services={services} />
       <ToastHost />
       <NotificationHost />

@@ -37,6 +37,8 @@ class DraftRead(ResponseSchema):
     id: UUID
     status: DraftStatus
     channel: DraftChannel
+    channel_message_id: str
+    """For a message from the app, its `clientId`."""
     raw_kind: RawKind
     raw_text: str | None
     """The message as typed, or the transcript of a voice note that was heard in full."""

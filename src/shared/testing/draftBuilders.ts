@@ -13,6 +13,7 @@ export function buildDraft(
     id: randomUUID(),
     status: 'pending',
     channel: 'app',
+    channelMessageId: randomUUID(),
     rawKind: 'text',
     rawText: 'Sam took 250',
     media: null,

@@ -69,6 +69,23 @@ test.each([
   expect(secondRequest?.body).toEqual({ ...firstRequest?.body });
 });
 
+test('a text whose response was lost counts as sent once its card arrives', async () => {
+  const { server, syncNow } = await renderComposer({ routes: { 'POST /drafts': loseResponse } });
+  await sendText('Sam took 250');
+  const channelMessageId = server.getRequests('POST /drafts')[0]?.body.clientId;
+  const page = buildDraftPage([buildDraft({}, { channelMessageId })]);
+  const ledger = { revision: 2, customers: [], cheques: [] };
+  Object.assign(server.routes, {
+    'GET /ledger': ledger,
+    'GET /drafts': page,
+    'POST /drafts': page,
+  });
+
+  await syncNow();
+
+  await waitFor(() => expect(screen.queryByText('Sam took 250')).toBeNull());
+});
+
 test('a failed upload can be retried', async () => {
   const { server } = await renderComposer({ routes: { 'POST /media': loseResponse } });
   await sendVoiceNote();

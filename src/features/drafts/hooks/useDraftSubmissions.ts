@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useUploadMedia } from '@/features/media';
 import { unwrapResponse, useApi, type Schemas } from '@/shared/api';
 import { useSyncNow } from '@/shared/outbox';
 import { useServices, type LocalFile } from '@/shared/services';
 
-import { usePendingDraftsCache, type Draft } from '../api/draftQueries';
+import { usePendingDrafts, usePendingDraftsCache, type Draft } from '../api/draftQueries';
 
 export type DraftContent =
   | { kind: 'text'; text: string }
@@ -31,6 +31,7 @@ export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
   const syncNow = useSyncNow();
   const uploadMedia = useUploadMedia();
   const { createId } = useServices();
+  const { drafts: pendingDrafts } = usePendingDrafts();
   const { addDrafts } = usePendingDraftsCache();
   const [submissions, setSubmissions] = useState<Submission[]>([]);
 
@@ -79,6 +80,15 @@ export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
     setSubmissions((current) => [submission, ...current]);
     void sendSubmission(submission);
   }
+
+  // A message whose response was lost must not stay "not sent" beside its own card.
+  const replayReceivedSubmissions = useEffectEvent((drafts: Draft[]) => {
+    const receivedIds = new Set(drafts.map((draft) => draft.channelMessageId));
+    for (const submission of submissions) {
+      if (submission.error && receivedIds.has(submission.clientId)) void sendSubmission(submission);
+    }
+  });
+  useEffect(() => replayReceivedSubmissions(pendingDrafts), [pendingDrafts]);
 
   return { submissions, submitContent, retrySubmission: sendSubmission, removeSubmission };
 }

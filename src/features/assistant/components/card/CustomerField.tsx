@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Draft } from '@/features/drafts';
 import { useLedger } from '@/shared/outbox';
-import { Chip, FieldFrame, FormTextField, Row } from '@/shared/ui';
+import { Chip, FieldFrame, FormTextField, IconButton, Row } from '@/shared/ui';
 
 import { CustomerPicker } from './CustomerPicker';
 import type { CardForm } from '../../hooks/useCardForm';
@@ -57,9 +57,10 @@ export function CustomerField({ form, draft, ...frame }: CustomerFieldProps) {
             onPress={() => selectCustomer(NEW_CUSTOMER_ID)}
           />
           {customers.length > 0 && (
-            <Chip
-              label={t('common:search')}
+            <IconButton
               icon="search-outline"
+              variant="tinted"
+              accessibilityLabel={t('common:search')}
               onPress={() => setIsPickerOpen(true)}
             />
           )}

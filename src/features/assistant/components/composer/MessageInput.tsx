@@ -77,6 +77,11 @@ export function MessageInput({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: sizes.touchTarget, maxHeight: 120, marginStart: spacing.sm },
+  input: {
+    minHeight: sizes.touchTarget,
+    maxHeight: 120,
+    paddingVertical: 10,
+    marginStart: spacing.sm,
+  },
   error: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -14,7 +14,7 @@ export default {
   },
   composer: {
     label: 'الرسالة',
-    placeholder: 'اكتب «سامي أخذ 250»',
+    placeholder: 'مثلًا: سامي أخذ 250',
     addPhoto: 'إرسال صورة',
     photoHint: 'شيك أو صفحة من الدفتر الورقي',
     import: 'استيراد دفتر ورقي أو جدول بيانات',
@@ -80,7 +80,7 @@ export default {
     link: 'ربط واتساب',
     openChat: 'فتح المحادثة',
     notOpened: 'تعذّر فتح واتساب.',
-    sendCode: 'أرسل هذا الرمز إلى {{phone}}',
+    sendCode: 'أرسل هذا الرمز إلى\n{{phone}}',
     codeWarning: 'صالح لمرة واحدة، لمدة 10 دقائق. لا تشاركه: من يرسله يستطيع التسجيل في دفترك.',
     waiting: 'بانتظار رسالتك…',
     linkedTitle: 'تم ربط واتساب',

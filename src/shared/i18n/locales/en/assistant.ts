@@ -79,7 +79,7 @@ export default {
     link: 'Link WhatsApp',
     openChat: 'Open the chat',
     notOpened: 'Could not open WhatsApp.',
-    sendCode: 'Send this code to {{phone}}',
+    sendCode: 'Send this code to\n{{phone}}',
     codeWarning:
       'It works once, for 10 minutes. Don’t share it: whoever sends it can record in your ledger.',
     waiting: 'Waiting for your message…',

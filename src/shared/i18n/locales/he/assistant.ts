@@ -14,7 +14,7 @@ export default {
   },
   composer: {
     label: 'הודעה',
-    placeholder: 'למשל ״דני לקח 250״',
+    placeholder: 'למשל: דני לקח 250',
     addPhoto: 'שליחת תמונה',
     photoHint: 'צ׳ק או דף מחברת',
     import: 'ייבוא מחברת או גיליון',
@@ -77,7 +77,7 @@ export default {
     link: 'קישור וואטסאפ',
     openChat: 'פתיחת השיחה',
     notOpened: 'לא הצלחנו לפתוח את וואטסאפ.',
-    sendCode: 'יש לשלוח את הקוד אל {{phone}}',
+    sendCode: 'יש לשלוח את הקוד אל\n{{phone}}',
     codeWarning: 'הקוד חד־פעמי ותקף ל־10 דקות. אין לשתף אותו: מי ששולח אותו יוכל לרשום בפנקס שלך.',
     waiting: 'מחכים להודעה שלך…',
     linkedTitle: 'וואטסאפ מקושר',
