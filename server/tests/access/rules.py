@@ -9,7 +9,8 @@ from tests.support.accounts import build_business_payload
 from tests.support.drafts import build_image
 from tests.support.ledger import build_cheque_payload, build_entry_payload
 
-PUBLIC, USER, NON_MEMBER, MEMBER, OWNER = "public", "user", "non-member", "member", "owner"
+PUBLIC, USER, MEMBER, OWNER = "public", "user", "member", "owner"
+NON_MEMBER, NON_RECORDER = "non-member", "non-recorder"
 
 
 class Rule:
@@ -27,6 +28,9 @@ APPLE_CREDENTIAL = {"identityToken": "x", "nonce": "x", "authorizationCode": "x"
 RULES = {
     "GET /health": Rule(PUBLIC),
     "GET /capabilities": Rule(PUBLIC),
+    "GET /privacy": Rule(PUBLIC),
+    "GET /terms": Rule(PUBLIC),
+    "GET /account-deletion": Rule(PUBLIC),
     "POST /auth/code": Rule(PUBLIC, json={"contact": "<uuid>@dueleaf.example"}),
     "POST /auth/verify": Rule(PUBLIC, json=CONTACT | {"code": "000000"}, result="code_invalid"),
     "POST /auth/apple": Rule(PUBLIC, json=APPLE_CREDENTIAL, result="unauthenticated"),
@@ -36,6 +40,8 @@ RULES = {
     "PATCH /me": Rule(MEMBER, json={"displayName": "Sam"}),
     "POST /business": Rule(NON_MEMBER, json=build_business_payload()),
     "PATCH /business": Rule(OWNER, json={"name": "Nur Hardware"}),
+    "POST /subscription/receipts": Rule(OWNER, json={"receipt": "dev:2027-12-31"}),
+    "DELETE /account": Rule(NON_RECORDER),
     "GET /members": Rule(OWNER),
     "POST /members": Rule(OWNER, json=CONTACT | {"displayName": "Sam"}),
     "DELETE /members/{id}": Rule(OWNER),

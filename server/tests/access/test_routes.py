@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 
 from tests.access.records import RECORD_FACTORIES
-from tests.access.rules import MEMBER, NON_MEMBER, OWNER, PUBLIC, RULES, USER
+from tests.access.rules import MEMBER, NON_MEMBER, NON_RECORDER, OWNER, PUBLIC, RULES, USER
 from tests.support.accounts import create_recorder, create_user
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
@@ -19,6 +19,7 @@ REFUSALS_BY_ACCESS = {
     PUBLIC: {},
     USER: SIGNED_OUT,
     NON_MEMBER: SIGNED_OUT | dict.fromkeys(["other_owner", "recorder", "owner"], "already_member"),
+    NON_RECORDER: SIGNED_OUT | {"recorder": "owner_required"},
     MEMBER: OUTSIDERS,
     OWNER: OUTSIDERS | {"recorder": "owner_required"},
 }
