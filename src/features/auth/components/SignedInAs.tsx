@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSession, useSignOut } from '@/shared/session';
 import { spacing } from '@/shared/theme';
@@ -9,22 +10,30 @@ import { formatContact } from '../model/contact';
 
 /** Names the signed-in account and offers to leave it, for a user who has no Settings tab yet. */
 export function SignedInAs() {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'settings']);
+  const navigation = useNavigation();
   const contact = useSession().profile?.contact;
   const signOut = useSignOut();
 
   return (
-    <Row justify="center" isWrapping style={styles.row}>
+    <View style={styles.account}>
       {contact && (
         <Text variant="secondary" color="textSecondary" align="center">
           {t('signedInAs', { contact: formatContact(contact) })}
         </Text>
       )}
-      <TextLink label={t('signOut')} onPress={signOut} />
-    </Row>
+      <Row justify="center" gap="lg" isWrapping>
+        <TextLink label={t('signOut')} onPress={signOut} />
+        <TextLink
+          color="textSecondary"
+          label={t('settings:deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: 'auto', paddingTop: spacing.md },
+  account: { gap: spacing.xs, marginTop: 'auto', paddingTop: spacing.md },
 });

@@ -121,3 +121,11 @@ it('lets the user sign out', async () => {
 
   expect(getProfile()).toBeNull();
 });
+
+it('lets the user delete the account', async () => {
+  const { getCurrentRoute } = await renderSetup();
+
+  await pressButton('Delete account');
+
+  expect(getCurrentRoute().name).toBe('DeleteAccount');
+});

@@ -8,7 +8,7 @@ import { useCurrencyOptions } from '../hooks/useCurrencyOptions';
 import { useTimeZoneOptions } from '../hooks/useTimeZoneOptions';
 import type { BusinessValues } from '../model/businessForm';
 
-/** The fields of `businessSchema`, bound to the enclosing FormProvider. */
+/** The fields of `BusinessValues`, bound to the enclosing FormProvider. */
 export function BusinessFields() {
   const { t } = useTranslation(['business', 'common']);
   const { control } = useFormContext<BusinessValues>();

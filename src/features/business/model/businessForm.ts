@@ -4,7 +4,7 @@ import { LANGUAGES } from '@/shared/i18n';
 import { createRequiredTextField, MAX_NAME_LENGTH } from '@/shared/lib/formFields';
 import { getTimeZoneCurrency } from '@/shared/lib/timeZones';
 
-export const businessSchema = z.object({
+const businessSchema = z.object({
   name: createRequiredTextField(MAX_NAME_LENGTH),
   currency: z.string(),
   timezone: z.string(),
