@@ -10,14 +10,18 @@ import {
 } from './support/api';
 import { expect, test } from './support/fixtures';
 
+async function fetchStatementUrl(owner: Account, id: string) {
+  const call = owner.api.GET('/customers/{id}/statement-link', { params: { path: { id } } });
+  return (await unwrapResponse(call)).url;
+}
+
 /** Returns the link of a customer with debts of 100 in January and 200 in February, and a cheque. */
 async function createStatement(owner: Account, language: Schemas['Language'] = 'en') {
   const id = await createCustomer(owner, { name: 'Samir', language });
   await createEntry(owner, id, '100.00', { occurredOn: '2025-01-15', note: 'Cement' });
   await createEntry(owner, id, '200.00', { occurredOn: '2025-02-15' });
   await createCheque(owner, id, '50.00');
-  const call = owner.api.GET('/customers/{id}/statement-link', { params: { path: { id } } });
-  return (await unwrapResponse(call)).url;
+  return fetchStatementUrl(owner, id);
 }
 
 for (const [language, colorScheme] of [
@@ -51,6 +55,16 @@ test('the statement is styled with one request, within its content security poli
 
   expect(requestedUrls).toEqual([url]);
   await expect(page.getByText('₪250.00')).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
+test('a 12-digit amount fits a screen of 320 points', async ({ page, owner }) => {
+  const customerId = await createCustomer(owner, { name: 'Samir' });
+  await createEntry(owner, customerId, '999999999999.99', { note: 'x'.repeat(500) });
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await page.goto(await fetchStatementUrl(owner, customerId));
+
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });
 
 test('choosing a first date brings the earlier balance forward', async ({ page, owner }) => {

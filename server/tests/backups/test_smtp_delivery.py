@@ -2,10 +2,10 @@ from dataclasses import replace
 from io import BytesIO
 
 from openpyxl import load_workbook
-from tests.support.smtp import run_smtp_server
 
 from dueleaf.adapters.smtp import SmtpEmailSender
 from dueleaf.backups.jobs import send_due_backups
+from tests.support.smtp import run_smtp_server
 
 
 async def test_smtp_server_receives_a_workbook_that_opens(owner, container):

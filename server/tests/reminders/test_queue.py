@@ -1,9 +1,11 @@
 import asyncio
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import pytest
 
 from dueleaf.reminders.jobs import queue_monthly_reminders
+from dueleaf.writes.service import lock_business
 from tests.support.http import build_payload, get_json, list_items
 from tests.support.ledger import (
     create_customer,
@@ -189,3 +191,14 @@ async def test_replayed_reminder_is_logged_once(owner, customer_id):
 
     actions = [item["action"] for item in await list_items(owner, "/activity")]
     assert actions.count("reminder_sent") == 1
+
+
+async def test_failure_does_not_block_another_business(owner, other_owner, container, clock):
+    customer_id = await create_debtor(other_owner)
+    settings = container.settings.model_copy(update={"lock_timeout_ms": 1})
+    clock.freeze(APRIL_START)
+
+    async with lock_business(container, owner.member.business_id):
+        await queue_monthly_reminders(replace(container, settings=settings))
+
+    assert await list_queue(other_owner) == [customer_id]
