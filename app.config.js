@@ -87,6 +87,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Only a push token needs Firebase. Local notifications work without it.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A restored backup would bring back an old outbox and a ledger without its session.
     allowBackup: false,
     adaptiveIcon: {

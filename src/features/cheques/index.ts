@@ -1,4 +1,8 @@
+export { useKnownCheques } from './api/chequeQueries';
 export { ChequeTile } from './components/ChequeTile';
+export { useCustomerOptions } from './hooks/useCustomerOptions';
+export { useDuplicateWarning } from './hooks/useDuplicateWarning';
+export { createChequeNumberField } from './model/chequeForm';
 export { ChequeDetailScreen } from './screens/ChequeDetailScreen';
 export { ChequeFormScreen } from './screens/ChequeFormScreen';
 export { ChequeSeriesScreen } from './screens/ChequeSeriesScreen';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
@@ -17,12 +17,13 @@ import {
   convertToInput,
   createChequeFormSchema,
   EMPTY_CHEQUE_FORM,
+  type ChequeFormInput,
   type ChequeFormOutput,
 } from '../model/chequeForm';
 
 export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeForm'>) {
   const { customerId = '', bouncedCheque, rejectedClientId } = route.params;
-  const { createId } = useServices();
+  const { createId, toast } = useServices();
   const { currency } = useBusiness();
   const today = useToday();
   const isFocused = useIsFocused();
@@ -58,10 +59,16 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
     await saveCheques([{ ...cheque, clientId, occurredOn }]);
   }
 
+  /** The form scrolls to an invalid input by focusing it, but a picker can stay out of sight. */
+  function showPickerError(errors: FieldErrors<ChequeFormInput>) {
+    const message = (errors.customerId ?? errors.dueDate)?.message;
+    if (message) toast.show({ message });
+  }
+
   return {
     form,
     clientId,
     saveError,
-    submitForm: useSingleFlight(form.handleSubmit(submitCheque)),
+    submitForm: useSingleFlight(form.handleSubmit(submitCheque, showPickerError)),
   };
 }

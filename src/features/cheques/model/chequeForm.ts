@@ -7,6 +7,7 @@ import { normalizeDigits } from '@/shared/lib/digits';
 import {
   createAmountField,
   createRequiredTextField,
+  createTextField,
   MAX_NAME_LENGTH,
 } from '@/shared/lib/formFields';
 import { formatAmountInput } from '@/shared/lib/money';
@@ -15,6 +16,8 @@ import type { ChequeFields } from '@/shared/outbox/model';
 import { MAX_SERIES_LENGTH, MIN_SERIES_LENGTH } from './series';
 
 const MAX_NUMBER_LENGTH = 40;
+
+const visibleText = z.string().overwrite(removeInvisibleMarks);
 
 function parseChequeCount(text: string): number {
   const digits = normalizeDigits(removeInvisibleMarks(text)).trim();
@@ -25,13 +28,17 @@ function isSeriesLength(chequeCount: number): boolean {
   return chequeCount >= MIN_SERIES_LENGTH && chequeCount <= MAX_SERIES_LENGTH;
 }
 
+/** A cheque number, kept as text with ASCII digits. It may be empty. */
+export function createChequeNumberField() {
+  return visibleText.overwrite(normalizeDigits).pipe(createTextField(MAX_NUMBER_LENGTH));
+}
+
 function createChequeSchema(currency: string) {
-  const visibleText = z.string().overwrite(removeInvisibleMarks);
   return z.object({
     customerId: z.string().min(1, { error: () => i18n.t('cheques:form.errors.customer') }),
     amount: createAmountField(currency),
     bank: visibleText.pipe(createRequiredTextField(MAX_NAME_LENGTH)),
-    number: visibleText.overwrite(normalizeDigits).pipe(createRequiredTextField(MAX_NUMBER_LENGTH)),
+    number: createChequeNumberField().pipe(createRequiredTextField(MAX_NUMBER_LENGTH)),
     dueDate: z.string().min(1, { error: () => i18n.t('cheques:form.errors.dueDate') }),
     alreadyDeducted: z.boolean(),
   });

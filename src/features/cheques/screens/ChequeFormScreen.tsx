@@ -46,7 +46,9 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
     <FormProvider {...form}>
       <ScrollScreen
         header={header}
-        footer={<ChequeFormFooter saveError={saveError} onSubmit={submitForm} />}
+        footer={
+          <ChequeFormFooter clientId={clientId} saveError={saveError} onSubmit={submitForm} />
+        }
       >
         {givenCustomer ? (
           <Card isPadded={false}>

@@ -37,10 +37,7 @@ export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>
         footer={
           <>
             {saveError && <Banner tone="error" message={saveError} />}
-            <SeriesTotals
-              firstCheque={firstCheque}
-              amountTexts={cheques.map((cheque) => cheque.amount)}
-            />
+            <SeriesTotals firstCheque={firstCheque} cheques={cheques} />
             <Button label={t('series.save', { count: chequeCount })} onPress={submitForm} />
           </>
         }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MinorUnits } from '@/shared/lib/money';
@@ -8,6 +9,9 @@ export function useFormatBalance(): (balance: MinorUnits) => string {
   const { t } = useTranslation('common');
   const formatAmount = useFormatAmount();
 
-  return (balance) =>
-    balance < 0 ? t('creditAmount', { amount: formatAmount(-balance) }) : formatAmount(balance);
+  return useCallback(
+    (balance) =>
+      balance < 0 ? t('creditAmount', { amount: formatAmount(-balance) }) : formatAmount(balance),
+    [t, formatAmount],
+  );
 }

@@ -36,14 +36,15 @@ export function UndoButtons({ cheque, knownEntries }: UndoButtonsProps) {
           }
         />
       )}
-      {canUndo(cheque.id) ? (
+      {canUndo(cheque.id) && (
         <Button
           variant="plain"
           tone="error"
           label={t('detail.undoCheque')}
           onPress={() => confirmUndo({ ...cheque, type: 'payment', cheque })}
         />
-      ) : (
+      )}
+      {!canUndo(cheque.id) && knownEntries.some((entry) => entry.id === cheque.id) && (
         <Text variant="secondary" color="textSecondary" align="center">
           {t('ledger:entry.undoRestricted')}
         </Text>

@@ -9,11 +9,12 @@ import { BalanceEffect } from './BalanceEffect';
 import type { ChequeFormInput } from '../../model/chequeForm';
 
 interface ChequeFormFooterProps {
+  clientId: string;
   saveError: string | undefined;
   onSubmit: () => void;
 }
 
-export function ChequeFormFooter({ saveError, onSubmit }: ChequeFormFooterProps) {
+export function ChequeFormFooter({ clientId, saveError, onSubmit }: ChequeFormFooterProps) {
   const { t } = useTranslation('cheques');
   const { control } = useFormContext<ChequeFormInput>();
   const { currency } = useBusiness();
@@ -27,7 +28,12 @@ export function ChequeFormFooter({ saveError, onSubmit }: ChequeFormFooterProps)
     <>
       {saveError && <Banner tone="error" message={saveError} />}
       {amount !== null && !isSeries && (
-        <BalanceEffect customerId={customerId} amount={amount} alreadyDeducted={alreadyDeducted} />
+        <BalanceEffect
+          clientIds={[clientId]}
+          customerId={customerId}
+          amount={amount}
+          alreadyDeducted={alreadyDeducted}
+        />
       )}
       <Button label={t(isSeries ? 'form.review' : 'form.save')} onPress={onSubmit} />
     </>

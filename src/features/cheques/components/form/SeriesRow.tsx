@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { parseAmount } from '@/shared/lib/amountParser';
 import type { Cheque } from '@/shared/outbox';
-import { useBusiness } from '@/shared/session';
+import { useBusiness, useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import { Banner, Icon } from '@/shared/ui';
 
@@ -28,10 +28,12 @@ export const SeriesRow = memo(function SeriesRow(props: SeriesRowProps) {
   const { t } = useTranslation('cheques');
   const { control, trigger } = useFormContext<SeriesFormInput>();
   const { currency } = useBusiness();
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const cheque = useWatch({ control, name: `cheques.${index}` });
   const duplicateWarning = useDuplicateWarning({ ...cheque, knownCheques });
   const warning = isNumberRepeated ? t('series.repeatedNumber') : duplicateWarning;
+  const year = cheque.dueDate.slice(0, 'YYYY'.length);
 
   /** An invalid row stays expanded, so that no error is ever hidden. */
   async function collapseIfValid() {
@@ -44,10 +46,10 @@ export const SeriesRow = memo(function SeriesRow(props: SeriesRowProps) {
         aria-expanded={isExpanded}
         leading={<DateTile date={cheque.dueDate} tone={warning ? 'warning' : 'cheque'} />}
         title={cheque.number}
-        subtitle={t('series.position', {
+        subtitle={t(today.startsWith(year) ? 'series.position' : 'series.positionWithYear', {
           position: index + 1,
           total: chequeCount,
-          year: cheque.dueDate.slice(0, 'YYYY'.length),
+          year,
         })}
         amount={parseAmount(cheque.amount, currency).amount}
         accessory={

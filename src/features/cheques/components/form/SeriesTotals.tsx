@@ -7,25 +7,30 @@ import { useBusiness, useFormatAmount } from '@/shared/session';
 import { DetailRow } from '@/shared/ui';
 
 import { BalanceEffect } from './BalanceEffect';
+import type { SeriesFormInput } from '../../model/chequeForm';
 
 interface SeriesTotalsProps {
   firstCheque: ChequeFields;
-  /** As typed. The totals are absent while one of them is not an amount. */
-  amountTexts: string[];
+  /** As typed. The totals are absent while one of the amounts is invalid. */
+  cheques: SeriesFormInput['cheques'];
 }
 
-export function SeriesTotals({ firstCheque, amountTexts }: SeriesTotalsProps) {
+export function SeriesTotals({ firstCheque, cheques }: SeriesTotalsProps) {
   const { t } = useTranslation('cheques');
   const { currency } = useBusiness();
   const formatAmount = useFormatAmount();
-  const amounts = amountTexts.map((text) => parseAmount(text, currency).amount);
+  const amounts = cheques.map((cheque) => parseAmount(cheque.amount, currency).amount);
   if (!amounts.every((amount) => amount !== null)) return null;
 
   const total = sumAmounts(amounts);
   return (
     <>
       <DetailRow label={t('series.total')} value={formatAmount(total)} />
-      <BalanceEffect {...firstCheque} amount={total} />
+      <BalanceEffect
+        {...firstCheque}
+        amount={total}
+        clientIds={cheques.map((cheque) => cheque.clientId)}
+      />
     </>
   );
 }

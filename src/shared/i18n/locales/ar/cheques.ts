@@ -88,7 +88,8 @@ export default {
   series: {
     title: 'مراجعة الشيكات',
     hint: 'قارن القائمة بالشيكات التي معك. اضغط على أي شيك لتصحيحه.',
-    position: '{{position}} من {{total}}، سنة {{year}}',
+    position: '{{position}} من {{total}}',
+    positionWithYear: '{{position}} من {{total}}، سنة {{year}}',
     total: 'المجموع',
     repeatedNumber: 'هذا الرقم مكرر في شيك آخر من القائمة.',
     save_zero: 'حفظ الشيكات',
@@ -121,7 +122,7 @@ export default {
     pastDue_other: 'استحق قبل {{count}} يوم',
     paymentEntry: 'القيد في الدفتر',
     history: 'السجل',
-    byline: '{{name}}، {{date}} الساعة {{time}}',
+    byline: 'بواسطة {{name}}، {{date}} الساعة {{time}}',
     events: {
       cheque_recorded: 'سُجّل الشيك',
       cheque_cleared: 'سُجّل تحصيله',
@@ -141,7 +142,7 @@ export default {
     dueToday: 'شيك يستحق اليوم',
     body: 'مبلغ {{amount}} من {{name}}، يستحق في {{date}}. {{bank}}، شيك رقم {{number}}.',
     banner: {
-      offer: 'يصلك إشعار قبل استحقاق كل شيك بيوم.',
+      offer: 'فعّل الإشعارات ليصلك تنبيه قبل استحقاق كل شيك بيوم.',
       turnOn: 'تفعيل الإشعارات',
       denied: 'الإشعارات متوقفة، فلن يصلك تنبيه قبل استحقاق الشيكات.',
       registrationFailed: 'تعذّر تفعيل إشعارات الشيكات على هذا الهاتف.',

@@ -89,7 +89,8 @@ export default {
   series: {
     title: 'Review cheques',
     hint: 'Compare the list with the cheques in your hand. Tap one to correct it.',
-    position: '{{position}} of {{total}} · {{year}}',
+    position: '{{position}} of {{total}}',
+    positionWithYear: '{{position}} of {{total}} · {{year}}',
     total: 'Total',
     repeatedNumber: 'Another cheque in this series has this number.',
     save_one: 'Save {{count}} cheque',

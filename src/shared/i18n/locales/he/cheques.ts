@@ -88,7 +88,8 @@ export default {
   series: {
     title: 'בדיקת הצ׳קים',
     hint: 'כדאי להשוות את הרשימה לצ׳קים שביד. לחיצה על צ׳ק פותחת אותו לתיקון.',
-    position: '{{position}} מתוך {{total}} · {{year}}',
+    position: '{{position}} מתוך {{total}}',
+    positionWithYear: '{{position}} מתוך {{total}} · {{year}}',
     total: 'סך הכול',
     repeatedNumber: 'המספר הזה מופיע בצ׳ק נוסף בסדרה.',
     save_one: 'שמירת צ׳ק אחד',
@@ -109,7 +110,7 @@ export default {
     pastDue_other: 'המועד עבר לפני {{count}} ימים',
     paymentEntry: 'הרישום בפנקס',
     history: 'היסטוריה',
-    byline: '{{name}} · {{date}} בשעה {{time}}',
+    byline: 'על ידי {{name}} · {{date}}, {{time}}',
     events: {
       cheque_recorded: 'הצ׳ק נרשם',
       cheque_cleared: 'סומן שנפרע',
