@@ -1,9 +1,13 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
 
 from dueleaf.notifications.devices import MAX_DEVICES_PER_MEMBER
 from dueleaf.notifications.models import Device
+from dueleaf.team.members import remove_member
+from dueleaf.writes.service import begin_write
+from tests.support.concurrency import wait_until_blocked
 from tests.support.database import list_rows
 from tests.support.http import get_json, read_error
 from tests.support.notifications import put_device, register_device
@@ -20,6 +24,24 @@ async def test_sign_out_unregisters_only_the_device_of_that_session(owner, recor
     await recorder.post("/auth/sign-out")
 
     assert await list_tokens(database) == ["owner-phone"]
+
+
+async def test_removal_from_the_team_unregisters_the_devices(owner, recorder, database):
+    await register_device(owner, "owner-phone")
+    await register_device(recorder, "recorder-phone")
+
+    await owner.delete(f"/members/{recorder.member.id}")
+
+    assert await list_tokens(database) == ["owner-phone"]
+
+
+async def test_registration_that_races_a_removal_is_refused(owner, recorder, container, database):
+    async with begin_write(container, owner.member) as write:
+        await remove_member(write, recorder.member.id)
+        registration = asyncio.create_task(put_device(recorder, "phone"))
+        await wait_until_blocked(database)
+
+    assert read_error(await registration) == (403, "membership_required")
 
 
 async def test_device_belongs_to_the_business_that_registered_it_last(owner, other_owner, database):

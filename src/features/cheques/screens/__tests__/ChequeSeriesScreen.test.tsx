@@ -1,0 +1,102 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildChequeRow,
+  buildChequeWrite,
+  buildCustomerRow,
+  pressButton,
+  renderScreen,
+} from '@/shared/testing';
+
+import { ChequeSeriesScreen } from '../ChequeSeriesScreen';
+
+const CUSTOMER = buildCustomerRow({ balance: '3000.00' });
+const FIRST_CHEQUE = buildChequeWrite(CUSTOMER.id, { number: '000998', dueDate: '2027-01-31' });
+
+function renderSeries(options: Parameters<typeof renderScreen>[1] = {}) {
+  const params = { firstCheque: FIRST_CHEQUE, chequeCount: 4 };
+  return renderScreen(ChequeSeriesScreen, {
+    customers: [CUSTOMER],
+    isOffline: true,
+    params,
+    ...options,
+  });
+}
+
+async function correctLastCheque(label: string, text: string) {
+  await pressButton(/001001/);
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+test('each cheque is queued as an ordinary write, with its corrections', async () => {
+  const { getWrites } = await renderSeries();
+  await correctLastCheque('Amount', '120.50');
+
+  await pressButton('Save 4 cheques');
+
+  expect(getWrites()).toMatchObject([
+    { kind: 'createCheque', number: '000998', dueDate: '2027-01-31', amount: 500_00 },
+    { kind: 'createCheque', number: '000999', dueDate: '2027-02-28', amount: 500_00 },
+    { kind: 'createCheque', number: '001000', dueDate: '2027-03-31', amount: 500_00 },
+    { kind: 'createCheque', number: '001001', dueDate: '2027-04-30', amount: 120_50 },
+  ]);
+});
+
+test('a double tap saves one series', async () => {
+  const { getWrites } = await renderSeries();
+  fireEvent.press(screen.getByRole('button', { name: 'Save 4 cheques' }));
+
+  await pressButton('Save 4 cheques');
+
+  expect(getWrites()).toHaveLength(4);
+});
+
+test('the total follows a correction', async () => {
+  await renderSeries();
+
+  await correctLastCheque('Amount', '120.50');
+
+  expect(screen.getByText('₪1,620.50')).toBeOnTheScreen();
+});
+
+test('one invalid cheque prevents the whole series', async () => {
+  const { getWrites } = await renderSeries();
+  await correctLastCheque('Amount', '0');
+
+  await pressButton('Save 4 cheques');
+
+  expect(getWrites()).toEqual([]);
+});
+
+test('an invalid cheque stays expanded with its error', async () => {
+  await renderSeries();
+  await correctLastCheque('Amount', '');
+
+  await pressButton(/001001/);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount.');
+});
+
+test('full storage saves none of the cheques', async () => {
+  const { getWrites } = await renderSeries();
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await pressButton('Save 4 cheques');
+
+  expect(getWrites()).toEqual([]);
+});
+
+test('a number that is already recorded is reported', async () => {
+  await renderSeries({ cheques: [buildChequeRow({ customerId: CUSTOMER.id, number: '001000' })] });
+
+  expect(screen.getByText(/^Already recorded/)).toBeOnTheScreen();
+});
+
+test('a number that the series repeats is reported on both cheques', async () => {
+  await renderSeries();
+
+  await correctLastCheque('Cheque number', '000998');
+
+  expect(screen.getAllByText(/^Another cheque in this series/)).toHaveLength(2);
+});
