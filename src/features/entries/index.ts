@@ -14,5 +14,6 @@ export {
   type Entry,
   type EntryKind,
 } from './model/entry';
+export { createEntryDateField, getMaxEntryDate } from './model/entryDate';
 export { applyWriteToEntry, buildEntries } from './model/localEntries';
 export { canUndoEntry } from './model/undo';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { createEntryDateField } from '@/features/entries';
 import { i18n } from '@/shared/i18n';
-import { addDays, type CalendarDate } from '@/shared/lib/dates';
+import type { CalendarDate } from '@/shared/lib/dates';
 import { createAmountField, createTextField, MAX_NOTE_LENGTH } from '@/shared/lib/formFields';
 import { MAX_AMOUNT, type MinorUnits } from '@/shared/lib/money';
 import { getBalanceChange } from '@/shared/outbox/model';
@@ -17,10 +18,6 @@ interface EntryContext {
   today: CalendarDate;
 }
 
-export function getMaxEntryDate(today: CalendarDate): CalendarDate {
-  return addDays(today, 1);
-}
-
 /** The input of `amount` is the keypad's expression. */
 export function createEntrySchema({ currency, balance, today }: EntryContext) {
   return z
@@ -28,9 +25,7 @@ export function createEntrySchema({ currency, balance, today }: EntryContext) {
       type: z.enum(ENTRY_TYPES),
       amount: createAmountField(currency, evaluateExpression),
       note: createTextField(MAX_NOTE_LENGTH),
-      occurredOn: z.string().refine((date) => date <= getMaxEntryDate(today), {
-        error: () => i18n.t('ledger:quickEntry.dateTooLate'),
-      }),
+      occurredOn: createEntryDateField(today),
     })
     .refine((entry) => Math.abs(balance + getBalanceChange(entry)) <= MAX_AMOUNT, {
       path: ['amount'],

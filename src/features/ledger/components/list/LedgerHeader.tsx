@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SubscriptionBanner } from '@/features/billing';
 import { InsightsButton } from '@/features/insights';
 import { ReminderBell } from '@/features/reminders';
 import { useLedger } from '@/shared/outbox';
@@ -37,6 +38,7 @@ export function LedgerHeader({ summary, options, onChangeOptions }: LedgerHeader
         }
       />
       <View style={styles.content}>
+        {!isSearching && <SubscriptionBanner />}
         {!isSearching && (
           <TotalCard receivable={isLoaded ? summary.receivable : null}>
             {hasCustomers && (

@@ -2,10 +2,11 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getMaxEntryDate } from '@/features/entries';
 import { useToday } from '@/shared/session';
 import { DateField, FieldFrame, FormField, FormTextField, Row } from '@/shared/ui';
 
-import { getMaxEntryDate, type EntryFormInput, type EntryFormOutput } from '../../model/entryForm';
+import type { EntryFormInput, EntryFormOutput } from '../../model/entryForm';
 
 interface EntryDetailFieldsProps {
   control: Control<EntryFormInput, unknown, EntryFormOutput>;

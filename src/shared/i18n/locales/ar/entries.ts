@@ -1,4 +1,5 @@
 export default {
+  dateTooLate: 'اختر تاريخًا لا يتعدى الغد.',
   limit: {
     warnTitle: 'تجاوز السقف',
     blockTitle: 'بلغ السقف',

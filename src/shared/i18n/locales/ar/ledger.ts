@@ -152,7 +152,6 @@ export default {
     newBalance: 'الرصيد الجديد {{balance}}',
     payInFull: 'سداد كامل',
     overLimit: 'يتجاوز السقف بمبلغ {{excess}}',
-    dateTooLate: 'اختر تاريخًا لا يتعدى الغد.',
     balanceTooLarge: 'سيتجاوز الرصيد 12 رقمًا.',
     save: {
       debt: 'حفظ الدين',

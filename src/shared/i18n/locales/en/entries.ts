@@ -1,4 +1,5 @@
 export default {
+  dateTooLate: 'Choose a date no later than tomorrow.',
   limit: {
     warnTitle: 'Over the limit',
     blockTitle: 'Limit reached',

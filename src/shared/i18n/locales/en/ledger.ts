@@ -136,7 +136,6 @@ export default {
     newBalance: 'New balance {{balance}}',
     payInFull: 'Pay in full',
     overLimit: '{{excess}} over the limit',
-    dateTooLate: 'Choose a date no later than tomorrow.',
     balanceTooLarge: 'The balance would be longer than 12 digits.',
     save: {
       debt: 'Save debt',

@@ -1,4 +1,5 @@
 export default {
+  dateTooLate: 'יש לבחור תאריך עד מחר.',
   limit: {
     warnTitle: 'חריגה מהמסגרת',
     blockTitle: 'המסגרת מלאה',

@@ -140,7 +140,6 @@ export default {
     newBalance: 'יתרה חדשה {{balance}}',
     payInFull: 'תשלום מלא',
     overLimit: 'חריגה של {{excess}} מהמסגרת',
-    dateTooLate: 'יש לבחור תאריך עד מחר.',
     balanceTooLarge: 'היתרה תחרוג מ־12 ספרות.',
     save: {
       debt: 'שמירת החוב',
