@@ -6,7 +6,7 @@ import { FlatList, View } from 'react-native';
 import { useRefreshControl } from '@/shared/lists';
 import { useLedger, type Customer } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
-import { CardRow, FloatingButton, Screen, useListContentStyle } from '@/shared/ui';
+import { CardRow, FloatingButton, Screen, useListContentStyle, useRowLayout } from '@/shared/ui';
 
 import { ArchivedRow } from '../components/list/ArchivedRow';
 import { CustomerRow } from '../components/list/CustomerRow';
@@ -30,6 +30,7 @@ export function LedgerScreen() {
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl();
   const rowHeight = useCustomerRowHeight();
+  const dividerInset = useRowLayout() === 'stacked' ? 'text' : 'avatar';
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const hasArchivedRow =
@@ -43,7 +44,7 @@ export function LedgerScreen() {
         // Keyed by position: a search then updates the mounted rows instead of replacing them.
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
-          <CardRow index={index} rowCount={visibleCustomers.length}>
+          <CardRow index={index} rowCount={visibleCustomers.length} dividerInset={dividerInset}>
             <CustomerRow customer={item} today={today} isPendingSync={unsyncedIds.has(item.id)} />
           </CardRow>
         )}

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Schemas } from '@/shared/api';
 import { buildCheque, type Write } from '@/shared/outbox';
 import {
+  buildChequeRow,
   buildChequeWrite,
   buildCustomerRow,
   buildCustomerWrite,
@@ -71,6 +72,20 @@ test('a row opens its entry', async () => {
   await pressButton(/Rana/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'EntryDetail', params: { entryId: ENTRY.id } });
+});
+
+test('a row about a cheque opens the cheque', async () => {
+  const cheque = buildChequeRow({ status: 'cleared' });
+  const { getCurrentRoute } = await renderActivity([
+    { ...PAYMENT_ROW, action: 'cheque_cleared', cheque },
+  ]);
+
+  await pressButton(/Rana/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ChequeDetail',
+    params: { chequeId: cheque.id },
+  });
 });
 
 test('an undone entry loses its Undo button before the undo is synced', async () => {
