@@ -3,7 +3,7 @@ import { getCurrencySymbol } from './currencies';
 import { extractDigits, normalizeDigits } from './digits';
 import { MAX_AMOUNT, parseApiAmount, type MinorUnits } from './money';
 
-export type AmountError = 'empty' | 'invalid' | 'ambiguous' | 'not_positive' | 'too_large';
+type AmountError = 'empty' | 'invalid' | 'ambiguous' | 'not_positive' | 'too_large';
 export type ParsedAmount =
   { amount: MinorUnits; error: null } | { amount: null; error: AmountError };
 

@@ -42,7 +42,7 @@ export function listCountries(language: Language): Country[] {
     .sort((first, second) => collator.compare(first.name, second.name));
 }
 
-export function getDeviceCountry(): CountryCode {
+function getDeviceCountry(): CountryCode {
   const regionCode = getLocales()[0]?.regionCode ?? '';
   return isSupportedCountry(regionCode) ? regionCode : 'US';
 }

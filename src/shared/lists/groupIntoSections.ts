@@ -1,4 +1,4 @@
-export interface ListSection<Item> {
+interface ListSection<Item> {
   /** Unique even if a group's items are not consecutive. */
   key: string;
   group: string;

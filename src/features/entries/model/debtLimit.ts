@@ -1,7 +1,7 @@
 import type { MinorUnits } from '@/shared/lib/money';
 import type { Customer } from '@/shared/outbox/model';
 
-export interface LimitViolation {
+interface LimitViolation {
   mode: Customer['limitMode'];
   limitAmount: MinorUnits;
   excessAmount: MinorUnits;

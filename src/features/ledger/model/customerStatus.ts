@@ -4,7 +4,7 @@ import type { Customer } from '@/shared/outbox/model';
 const STALE_AFTER_DAYS = 60;
 const NEAR_LIMIT_RATIO = 0.9;
 
-export type LimitStatus = 'near' | 'reached' | 'over';
+type LimitStatus = 'near' | 'reached' | 'over';
 
 /** Returns the day from which the time without a payment is counted. */
 export function getUnpaidSince(customer: Customer): CalendarDate | null {
