@@ -1,11 +1,9 @@
 import { captureException, init } from '@sentry/react-native';
 
-import type { Services } from '@/shared/services';
-
 import { scrubEvent } from './scrubEvent';
 
 /** Reports uncaught errors from now on, and returns a function that reports a caught one. */
-export function startCrashReports(dsn: string): Services['reportError'] {
+export function startCrashReports(dsn: string): (error: unknown) => void {
   init({
     dsn,
     beforeSend: scrubEvent,

@@ -1,0 +1,135 @@
+import type { Page } from '@playwright/test';
+
+import { createCustomer, createEntry, signIn, unwrapResponse } from './support/api';
+import { answerDialog, launchApp } from './support/app';
+import { getRow, tapButtons } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { createRecorder } from './support/team';
+
+async function openSettings(page: Page) {
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+}
+
+async function confirmDeletion(page: Page) {
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await tapButtons(page, 'Delete permanently');
+  await expect(page.getByTestId('toast')).toHaveText('Your account was deleted');
+}
+
+function readStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+test('a recorder has no delete, billing or team options', async ({
+  page,
+  apiUrl,
+  owner,
+  openApp,
+}) => {
+  await openApp({ account: await createRecorder(apiUrl, owner) });
+
+  await openSettings(page);
+
+  await expect(getRow(page, 'Sign out')).toBeVisible();
+  await expect(page.getByText(/Delete|Subscri|Team|Backup|Currency/)).toHaveCount(0);
+});
+
+test('deleting the account signs out, ends statement links and wipes every phone', async ({
+  browser,
+  page,
+  request,
+  apiUrl,
+  owner,
+  openApp,
+}) => {
+  const id = await createCustomer(owner, { name: 'Adam' });
+  await createEntry(owner, id, '100.00');
+  const statement = await unwrapResponse(
+    owner.api.GET('/customers/{id}/statement-link', { params: { path: { id } } }),
+  );
+  const recorderPage = await browser.newPage();
+  await launchApp(recorderPage, apiUrl, { account: await createRecorder(apiUrl, owner) });
+  await expect.poll(() => readStorage(recorderPage)).toContain('Adam');
+  await openApp({ account: owner });
+  await openSettings(page);
+  await getRow(page, 'Delete account').tap();
+  await Promise.all([page.waitForEvent('download'), tapButtons(page, 'Export now')]);
+
+  await confirmDeletion(page);
+
+  await expect(getRow(page, 'Continue with Google')).toBeVisible();
+  expect((await request.get(statement.url)).status()).toBe(404);
+  expect(await readStorage(page)).not.toMatch(/Adam|Nur Hardware|sessionToken/);
+  await recorderPage.reload();
+  await expect(recorderPage.getByText(/no longer have access/)).toBeVisible();
+  expect(await readStorage(recorderPage)).not.toContain('Adam');
+  await recorderPage.close();
+});
+
+test('a user with no business deletes their account from Business setup', async ({
+  page,
+  apiUrl,
+  openApp,
+}) => {
+  const account = await signIn(apiUrl);
+  await openApp({ account });
+  await tapButtons(page, 'Delete account');
+
+  await confirmDeletion(page);
+
+  expect((await account.api.GET('/me')).response.status).toBe(401);
+});
+
+test('the ledger shows a new name and currency, with unconverted amounts', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await createEntry(owner, await createCustomer(owner, { name: 'Adam' }), '100.00');
+  await openApp({ account: owner });
+  await openSettings(page);
+
+  await getRow(page, 'Business name').tap();
+  await page.getByRole('textbox', { name: 'Business name' }).fill('Nur & Sons');
+  await tapButtons(page, 'Save');
+  await getRow(page, 'Currency').tap();
+  await page.getByRole('dialog').getByLabel('Search', { exact: true }).fill('USD');
+  await page.getByRole('radio', { name: /^US Dollar/ }).tap();
+  await answerDialog(page, 'Change currency');
+
+  await page.getByRole('tab', { name: 'Ledger' }).tap();
+  await expect(page.getByRole('heading', { name: 'Nur & Sons' })).toBeVisible();
+  await expect(page.getByTestId('total-receivable')).toContainText('$100.00');
+});
+
+test('the language chosen on a phone survives a restart', async ({ page, owner, openApp }) => {
+  await openApp({ account: owner });
+  await openSettings(page);
+  await getRow(page, 'Language').tap();
+  await page.getByRole('radio', { name: 'עברית' }).tap();
+
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'הגדרות' })).toBeVisible();
+});
+
+test('app lock hides the ledger at launch until the user unlocks it', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await createCustomer(owner, { name: 'Adam' });
+  await openApp({ account: owner });
+  await openSettings(page);
+  await page.getByRole('switch', { name: 'App lock' }).tap();
+  await answerDialog(page, 'Continue');
+
+  await page.reload();
+  await answerDialog(page, 'Cancel');
+
+  await expect(page.getByText('Your ledger is locked')).toBeVisible();
+  await expect(getRow(page, 'Adam')).toHaveCount(0);
+  await tapButtons(page, 'Unlock');
+  await answerDialog(page, 'Continue');
+  await expect(getRow(page, 'Adam')).toBeVisible();
+});

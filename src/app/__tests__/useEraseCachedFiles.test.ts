@@ -1,0 +1,25 @@
+import { flushUpdates, refuse, renderScreen } from '@/shared/testing';
+
+import { useEraseCachedFiles } from '../useEraseCachedFiles';
+
+function CacheCleanup() {
+  useEraseCachedFiles();
+  return null;
+}
+
+it("keeps a member's cached files", async () => {
+  const { services } = await renderScreen(CacheCleanup);
+
+  expect(services.eraseCachedFiles).not.toHaveBeenCalled();
+});
+
+it('erases the cached files when the membership ends', async () => {
+  const { server, services, syncNow } = await renderScreen(CacheCleanup, { needsMember: false });
+  server.routes['GET /me'] = { userId: 'user-1', member: null, business: null };
+  server.routes['GET /ledger'] = refuse(403, 'membership_required');
+
+  await syncNow();
+  await flushUpdates();
+
+  expect(services.eraseCachedFiles).toHaveBeenCalled();
+});
