@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 
 from dueleaf.activity.routes import router as activity_router
 from dueleaf.assistant.routes import router as assistant_router
+from dueleaf.attachments.routes import router as attachments_router
 from dueleaf.auth.routes import router as auth_router
 from dueleaf.backups.routes import router as backups_router
 from dueleaf.billing.routes import router as billing_router
@@ -34,6 +35,7 @@ GZIP_LEVEL = 3
 ROUTERS = [
     activity_router,
     assistant_router,
+    attachments_router,
     auth_router,
     backups_router,
     billing_router,

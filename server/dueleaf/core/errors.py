@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     CHEQUE_NOT_PENDING = auto()
     DRAFT_NOT_PENDING = auto()
     NOTHING_OWED = auto()
+    PHOTO_CONFLICT = auto()
     CLIENT_ID_REUSED = auto()
     PAYLOAD_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA = auto()
@@ -101,6 +102,11 @@ class DraftNotPendingError(ApiError):
 class NothingOwedError(ApiError):
     status_code = 409
     code = ErrorCode.NOTHING_OWED
+
+
+class PhotoConflictError(ApiError):
+    status_code = 409
+    code = ErrorCode.PHOTO_CONFLICT
 
 
 class ClientIdReusedError(ApiError):

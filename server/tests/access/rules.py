@@ -56,6 +56,8 @@ RULES = {
     "GET /entries/{id}": Rule(MEMBER),
     # The entry is the owner's, and a recorder can undo only their own.
     "POST /entries/{id}/undo": Rule(OWNER, json=WRITE),
+    "GET /entries/{id}/photo": Rule(MEMBER),
+    "POST /entries/{id}/photo": Rule(MEMBER, json=WRITE | {"mediaKey": "<media>"}),
     "GET /banks": Rule(MEMBER),
     "GET /cheques": Rule(MEMBER),
     "POST /cheques": Rule(MEMBER, json=build_cheque_payload("<customers>") | WRITE),

@@ -10,6 +10,7 @@ from dueleaf.deletion.jobs import purge_deleted_accounts
 from dueleaf.deletion.service import mark_account_deleted
 from dueleaf.schedule import JOBS
 from tests.support.accounts import create_client, create_owner, create_user
+from tests.support.attachments import attach_photo
 from tests.support.billing import post_receipt
 from tests.support.database import TABLES
 from tests.support.drafts import create_file_draft, read_fixture, upload_media
@@ -67,7 +68,7 @@ async def populated_owner(app, container):
     await owner.patch("/business", json={"backupFrequency": "daily", "backupEmail": EMAIL})
     await register_device(owner, "owner-phone")
     customer_id = await create_customer(owner, phoneE164="+972501234567", autoRemind=True)
-    await create_debt(owner, customer_id, "900.00")
+    await attach_photo(owner, await create_debt(owner, customer_id, "900.00"))
     await create_cheque(owner, customer_id, dueDate="2027-03-16")
     await create_bounce(owner, await create_cheque(owner, customer_id))
     await create_file_draft(owner, read_fixture("photos/notebook-en.jpg"), documentType="notebook")

@@ -1,0 +1,79 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dueleaf.activity.actions import ActivityAction
+from dueleaf.activity.service import log_activity
+from dueleaf.attachments.models import Attachment
+from dueleaf.attachments.schemas import AttachmentRead
+from dueleaf.core.database import get_record
+from dueleaf.core.errors import OwnerRequiredError, PhotoConflictError, UnsupportedMediaError
+from dueleaf.ledger.activities import build_money_activity
+from dueleaf.ledger.models import Customer, Entry
+from dueleaf.ledger.undo import RECORDER_UNDO_PERIOD
+from dueleaf.media.content import MediaKind
+from dueleaf.media.models import Media
+from dueleaf.media.service import release_media
+from dueleaf.team.models import Member, Role
+from dueleaf.writes.service import Write
+
+
+def can_replace(member: Member, attachment: Attachment, now: datetime) -> bool:
+    """A photo is evidence, so a recorder can replace one on the same terms as undoing an entry."""
+    if member.role is Role.OWNER:
+        return True
+    is_recent = now - attachment.attached_at <= RECORDER_UNDO_PERIOD
+    return attachment.attached_by == member.id and is_recent
+
+
+async def get_attachment(
+    session: AsyncSession, member: Member, entry_id: UUID, now: datetime
+) -> AttachmentRead | None:
+    entry = await get_record(session, Entry, member.business_id, entry_id)
+    attachment = await session.get(Attachment, (entry.business_id, entry.id))
+    if attachment is None:
+        return None
+    author = await session.get_one(Member, (entry.business_id, attachment.attached_by))
+    return AttachmentRead.from_entity(
+        attachment,
+        author_name=author.display_name,
+        can_replace=can_replace(member, attachment, now),
+    )
+
+
+async def attach_photo(
+    write: Write, entry_id: UUID, media_key: UUID, replaced_media_key: UUID | None = None
+) -> None:
+    entry = await write.get_record(Entry, entry_id)
+    media = await write.get_record(Media, media_key)
+    if media.kind is not MediaKind.IMAGE:
+        raise UnsupportedMediaError(f"media_key={media_key} has kind={media.kind}, expected image")
+
+    attachment = await write.session.get(Attachment, (entry.business_id, entry.id))
+    if attachment is None:
+        attachment = Attachment(business_id=entry.business_id, entry_id=entry.id)
+        write.session.add(attachment)
+    else:
+        await _release_photo(write, attachment, replaced_media_key)
+    attachment.media_key = media_key
+    attachment.attached_by = write.member.id
+    attachment.attached_at = write.now
+
+    customer = await write.get_record(Customer, entry.customer_id)
+    await log_activity(
+        write, build_money_activity(ActivityAction.PHOTO_ATTACHED, entry.id, customer, entry.amount)
+    )
+
+
+async def _release_photo(
+    write: Write, attachment: Attachment, replaced_media_key: UUID | None
+) -> None:
+    media_key = attachment.media_key
+    if replaced_media_key != media_key:
+        raise PhotoConflictError(
+            f"replaced_media_key={replaced_media_key} is not the entry's media_key={media_key}"
+        )
+    if not can_replace(write.member, attachment, write.now):
+        raise OwnerRequiredError(f"media_key={media_key} is another member's or over 24 hours old")
+    await release_media(write.session, attachment.business_id, media_key, write.now)
