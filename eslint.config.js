@@ -48,7 +48,10 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: __dirname } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: __dirname } },
+    },
     rules: { 'import/no-named-as-default-member': 'off' },
   },
   {
@@ -66,7 +69,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
