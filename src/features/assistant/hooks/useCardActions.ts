@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isAlreadySettledError, useDraftDecision, type Draft } from '@/features/drafts';
 import { useLimitCheck, useUndoToast } from '@/features/entries';
+import { useNotificationPermission } from '@/features/notifications';
 import { useErrorMessage } from '@/shared/api';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import { useLedger } from '@/shared/outbox';
@@ -26,6 +27,7 @@ export function useCardActions(draft: Draft): CardActions {
   const { dialogs, toast } = useServices();
   const { customersById } = useLedger();
   const { approveDraft, rejectDraft } = useDraftDecision(draft.id);
+  const { requestPermission } = useNotificationPermission();
   const guardWrite = useWriteGuard();
   const checkLimit = useLimitCheck();
   const showUndoToast = useUndoToast();
@@ -58,6 +60,7 @@ export function useCardActions(draft: Draft): CardActions {
     });
     if (customer) showUndoToast(message, buildRecordedEntry(card, id));
     else toast.show({ message });
+    if (card.type === 'cheque') void requestPermission();
   }
 
   async function confirmRejection() {

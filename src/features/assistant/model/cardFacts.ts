@@ -1,9 +1,7 @@
 import type { Draft } from '@/features/drafts';
 import { getNameKey } from '@/shared/lib/customerSearch';
-import { extractDigits } from '@/shared/lib/digits';
-import type { MinorUnits } from '@/shared/lib/money';
 import { normalizeSearchText } from '@/shared/lib/search';
-import { buildCheque, type Cheque, type Customer } from '@/shared/outbox/model';
+import { buildCheque, type Customer } from '@/shared/outbox/model';
 
 import type { CardOutput } from './cardForm';
 
@@ -12,18 +10,6 @@ export function listSuggestedCustomerIds(draft: Draft, customers: readonly Custo
   const nameKey = normalizeSearchText(draft.parsed.customerName ?? '');
   const exactMatches = customers.filter((customer) => getNameKey(customer) === nameKey);
   return [...exactMatches.map((customer) => customer.id), ...draft.suggestedCustomerIds];
-}
-
-/** Compares the number and the amount, since a bank's name is spelled in many ways. */
-export function hasMatchingCheque(
-  cheques: readonly Cheque[],
-  number: string,
-  amount: MinorUnits | null,
-): boolean {
-  const getNumberKey = (text: string) => extractDigits(text).replace(/^0+/, '');
-  return cheques.some(
-    (cheque) => cheque.amount === amount && getNumberKey(cheque.number) === getNumberKey(number),
-  );
 }
 
 /** Returns the entry that the approval of `card` has recorded under `id`. */

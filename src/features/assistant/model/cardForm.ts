@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { createChequeNumberField } from '@/features/cheques';
 import type { Draft, DraftApproval } from '@/features/drafts';
+import { createEntryDateField } from '@/features/entries';
 import { i18n } from '@/shared/i18n';
-import { addDays, getCalendarDate, type CalendarDate } from '@/shared/lib/dates';
+import { getCalendarDate, type CalendarDate } from '@/shared/lib/dates';
 import {
   createAmountField,
   createTextField,
@@ -16,7 +18,6 @@ export const CARD_TYPES = ['debt', 'payment', 'cheque'] as const;
 /** The `customerId` of a card whose approval creates the customer `customerName`. */
 export const NEW_CUSTOMER_ID = 'new';
 
-const MAX_CHEQUE_NUMBER_LENGTH = 40;
 const REQUIRED = { error: () => i18n.t('validation.required') };
 
 /** `when` runs the rule even if another field is invalid, so that all gaps show together. */
@@ -32,11 +33,9 @@ export function createCardSchema(currency: string, today: CalendarDate) {
       type: z.enum(CARD_TYPES).nullable().pipe(z.enum(CARD_TYPES, REQUIRED)),
       amount: createAmountField(currency),
       bank: createTextField(MAX_NAME_LENGTH),
-      number: createTextField(MAX_CHEQUE_NUMBER_LENGTH),
+      number: createChequeNumberField(),
       dueDate: z.string().nullable(),
-      occurredOn: z.string().refine((date) => date <= addDays(today, 1), {
-        error: () => i18n.t('ledger:quickEntry.dateTooLate'),
-      }),
+      occurredOn: createEntryDateField(today),
       note: createTextField(MAX_NOTE_LENGTH),
     })
     .refine(

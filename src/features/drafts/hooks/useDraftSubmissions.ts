@@ -60,35 +60,39 @@ export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
     return { clientId, mediaKey, documentType: content.documentType };
   }
 
-  async function sendSubmission(submission: Submission) {
+  async function createDrafts(submission: Submission) {
+    // The server can match only the customers that it has, so queued writes go first.
+    const [body] = await Promise.all([prepareBody(submission), syncNow()]);
+    const { items } = await unwrapResponse(api.POST('/drafts', { body }));
+    // A replayed request can return drafts that have been settled since.
+    await addDrafts(items.filter((draft) => draft.status === 'pending'));
+    removeSubmission(submission);
+    onCreated?.(items);
+  }
+
+  function sendSubmission(submission: Submission) {
+    createDrafts(submission).catch((error: Error) => updateSubmission(submission, { error }));
+  }
+
+  function retrySubmission(submission: Submission) {
     updateSubmission(submission, { error: null });
-    try {
-      // The server can match only the customers that it has, so queued writes go first.
-      const [body] = await Promise.all([prepareBody(submission), syncNow()]);
-      const { items } = await unwrapResponse(api.POST('/drafts', { body }));
-      // A replayed request can return drafts that have been settled since.
-      await addDrafts(items.filter((draft) => draft.status === 'pending'));
-      removeSubmission(submission);
-      onCreated?.(items);
-    } catch (error) {
-      updateSubmission(submission, { error: error as Error });
-    }
+    sendSubmission(submission);
   }
 
   function submitContent(content: DraftContent) {
     const submission = { clientId: createId(), content, progress: 0, error: null };
     setSubmissions((current) => [submission, ...current]);
-    void sendSubmission(submission);
+    sendSubmission(submission);
   }
 
   // A message whose response was lost must not stay "not sent" beside its own card.
   const replayReceivedSubmissions = useEffectEvent((drafts: Draft[]) => {
     const receivedIds = new Set(drafts.map((draft) => draft.channelMessageId));
     for (const submission of submissions) {
-      if (submission.error && receivedIds.has(submission.clientId)) void sendSubmission(submission);
+      if (submission.error && receivedIds.has(submission.clientId)) sendSubmission(submission);
     }
   });
   useEffect(() => replayReceivedSubmissions(pendingDrafts), [pendingDrafts]);
 
-  return { submissions, submitContent, retrySubmission: sendSubmission, removeSubmission };
+  return { submissions, submitContent, retrySubmission, removeSubmission };
 }

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Draft } from '@/features/drafts';
-import { addDays } from '@/shared/lib/dates';
+import { getMaxEntryDate } from '@/features/entries';
 import { useBusiness, useToday } from '@/shared/session';
 import {
   AmountField,
@@ -90,7 +90,7 @@ export function CardField({ name, form, draft, isLabelHidden }: CardFieldProps) 
               {...field}
               {...props}
               today={today}
-              maximumDate={name === 'occurredOn' ? addDays(today, 1) : undefined}
+              maximumDate={name === 'occurredOn' ? getMaxEntryDate(today) : undefined}
             />
           )}
         />

@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLedger } from '@/shared/outbox';
-import { useFormatAmount } from '@/shared/session';
-import { Avatar, PickerSheet } from '@/shared/ui';
+import { useCustomerOptions } from '@/features/cheques';
+import { PickerSheet } from '@/shared/ui';
 
 interface CustomerPickerProps {
   selectedId: string | null;
@@ -14,20 +12,7 @@ interface CustomerPickerProps {
 
 export function CustomerPicker({ selectedId, onSelect, onCreate, onClose }: CustomerPickerProps) {
   const { t } = useTranslation(['assistant', 'common']);
-  const { customers } = useLedger();
-  const formatAmount = useFormatAmount();
-  const options = useMemo(
-    () =>
-      [...customers]
-        .sort((first, second) => second.balance - first.balance)
-        .map(({ id, name, balance }) => ({
-          value: id,
-          label: name,
-          description: formatAmount(balance),
-          leading: <Avatar name={name} />,
-        })),
-    [customers, formatAmount],
-  );
+  const options = useCustomerOptions();
 
   return (
     <PickerSheet

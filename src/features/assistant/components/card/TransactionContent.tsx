@@ -4,22 +4,22 @@ import type { Draft } from '@/features/drafts';
 import { parseAmount } from '@/shared/lib/amountParser';
 import { useLedger } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
-import { Banner, Button, ButtonRow, ModalSheet } from '@/shared/ui';
+import { Button, ButtonRow, ModalSheet } from '@/shared/ui';
 
 import { BalanceChange } from './BalanceChange';
 import { CardField } from './CardField';
 import { DraftSource } from './DraftSource';
+import { DuplicateChequeWarning } from './DuplicateChequeWarning';
 import { RejectButton } from './RejectButton';
 import { TransactionSummary } from './TransactionSummary';
 import type { CardActions } from '../../hooks/useCardActions';
 import { useCardForm } from '../../hooks/useCardForm';
-import { hasMatchingCheque } from '../../model/cardFacts';
 import { hasEmptyRequiredField, listCardFields } from '../../model/cardForm';
 
 export function TransactionContent({ draft, actions }: { draft: Draft; actions: CardActions }) {
   const { t } = useTranslation(['assistant', 'common']);
   const { currency } = useBusiness();
-  const { customersById, pendingCheques } = useLedger();
+  const { customersById } = useLedger();
   const { form, input, requestedFields, isEditing, startEditing, finishEditing } =
     useCardForm(draft);
   const customer = input.customerId === null ? undefined : customersById.get(input.customerId);
@@ -35,8 +35,8 @@ export function TransactionContent({ draft, actions }: { draft: Draft; actions: 
       {customer && input.type && amount !== null && (
         <BalanceChange customer={customer} change={input.type === 'debt' ? amount : -amount} />
       )}
-      {input.type === 'cheque' && hasMatchingCheque(pendingCheques, input.number, amount) && (
-        <Banner tone="warning" message={t('card.duplicateCheque')} />
+      {input.type === 'cheque' && (
+        <DuplicateChequeWarning draftId={draft.id} bank={input.bank} number={input.number} />
       )}
       <ButtonRow>
         <RejectButton label={t('card.reject')} actions={actions} />

@@ -45,7 +45,6 @@ export default {
     dueOn: 'يستحق في {{date}}',
     balanceChange: 'الرصيد {{before}} ← {{after}}',
     limitExcess: 'يزيد بـ{{excess}} على السقف البالغ {{limit}}',
-    duplicateCheque: 'هناك شيك معلّق مسجَّل بالرقم والمبلغ نفسيهما.',
   },
   customer: {
     unknown: 'أي زبون؟',

@@ -41,7 +41,6 @@ export default {
     dueOn: 'Due {{date}}',
     balanceChange: 'Balance {{before}} → {{after}}',
     limitExcess: '{{excess}} over the limit of {{limit}}',
-    duplicateCheque: 'A pending cheque with this number and amount is already recorded.',
   },
   customer: {
     unknown: 'Which customer?',

@@ -42,7 +42,6 @@ export default {
     dueOn: 'לפירעון ב־{{date}}',
     balanceChange: 'יתרה {{before}} ← {{after}}',
     limitExcess: '{{excess}} מעל המסגרת של {{limit}}',
-    duplicateCheque: 'כבר רשום צ׳ק ממתין עם אותו מספר ואותו סכום.',
   },
   customer: {
     unknown: 'איזה לקוח?',

@@ -1,0 +1,15 @@
+import { useDuplicateWarning, useKnownCheques } from '@/features/cheques';
+import { Banner } from '@/shared/ui';
+
+interface DuplicateChequeWarningProps {
+  draftId: string;
+  bank: string;
+  number: string;
+}
+
+export function DuplicateChequeWarning({ draftId, bank, number }: DuplicateChequeWarningProps) {
+  const knownCheques = useKnownCheques();
+  const warning = useDuplicateWarning({ bank, number, clientId: draftId, knownCheques });
+
+  return warning ? <Banner tone="warning" message={warning} /> : null;
+}
