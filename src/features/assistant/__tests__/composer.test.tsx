@@ -105,16 +105,22 @@ test('an unsupported file offers no retry', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
-test.each([
-  ['offline', { isOffline: true }, /needs a connection/],
-  ['expired', { business: { subscriptionStatus: 'expired' as const } }, /needs a subscription/],
-])('when %s, the text stays in the composer', async (_state, options, explanation) => {
-  await renderComposer(options);
+test('offline, the text stays in the composer', async () => {
+  await renderComposer({ isOffline: true });
 
   await sendText('Fadi paid 40');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Fadi paid 40');
-  expect(screen.getByText(explanation)).toBeOnTheScreen();
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('an expired subscription offers the paywall in place of the input', async () => {
+  const { getCurrentRoute } = await renderComposer({ business: { subscriptionStatus: 'expired' } });
+
+  await pressButton('Subscribe');
+
+  expect(screen.queryByLabelText('Message')).toBeNull();
+  expect(getCurrentRoute().name).toBe('Paywall');
 });
 
 test('a text over 2,000 characters is not sent', async () => {

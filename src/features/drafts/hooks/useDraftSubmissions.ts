@@ -92,6 +92,7 @@ export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
       if (submission.error && receivedIds.has(submission.clientId)) sendSubmission(submission);
     }
   });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it sets state only after a response
   useEffect(() => replayReceivedSubmissions(pendingDrafts), [pendingDrafts]);
 
   return { submissions, submitContent, retrySubmission, removeSubmission };

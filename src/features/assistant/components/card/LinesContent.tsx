@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Draft } from '@/features/drafts';
 import { isolateText } from '@/shared/lib/bidi';
+import { useWriteGuard } from '@/shared/session';
 import { sizes } from '@/shared/theme';
 import { Button, ButtonRow, IconBadge, Row, Text } from '@/shared/ui';
 
@@ -16,6 +17,7 @@ const PREVIEWED_NAME_COUNT = 5;
 export function LinesContent({ draft, actions }: { draft: Draft; actions: CardActions }) {
   const { t } = useTranslation('assistant');
   const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
   const names = draft.lines.map((line) => line.name).filter(Boolean);
 
   return (
@@ -34,7 +36,9 @@ export function LinesContent({ draft, actions }: { draft: Draft; actions: CardAc
         <Button
           label={t('card.reviewLines')}
           size="small"
-          onPress={() => navigation.navigate('ImportReview', { draftId: draft.id })}
+          onPress={() =>
+            guardWrite(() => navigation.navigate('ImportReview', { draftId: draft.id }))
+          }
         />
       </ButtonRow>
     </>

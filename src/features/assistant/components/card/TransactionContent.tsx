@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Draft } from '@/features/drafts';
 import { parseAmount } from '@/shared/lib/amountParser';
 import { useLedger } from '@/shared/outbox';
-import { useBusiness } from '@/shared/session';
+import { useBusiness, useWriteGuard } from '@/shared/session';
 import { Button, ButtonRow, ModalSheet } from '@/shared/ui';
 
 import { BalanceChange } from './BalanceChange';
@@ -18,7 +18,8 @@ import { hasEmptyRequiredField, listCardFields } from '../../model/cardForm';
 
 export function TransactionContent({ draft, actions }: { draft: Draft; actions: CardActions }) {
   const { t } = useTranslation(['assistant', 'common']);
-  const { currency } = useBusiness();
+  const { currency, subscriptionStatus } = useBusiness();
+  const guardWrite = useWriteGuard();
   const { customersById } = useLedger();
   const { form, input, requestedFields, isEditing, startEditing, finishEditing } =
     useCardForm(draft);
@@ -29,6 +30,7 @@ export function TransactionContent({ draft, actions }: { draft: Draft; actions: 
     <>
       <TransactionSummary input={input} customer={customer} amount={amount} />
       {!isEditing &&
+        subscriptionStatus !== 'expired' &&
         requestedFields.map((name) => (
           <CardField key={name} isLabelHidden name={name} form={form} draft={draft} />
         ))}
@@ -46,7 +48,7 @@ export function TransactionContent({ draft, actions }: { draft: Draft; actions: 
           tone="neutral"
           size="small"
           isDisabled={actions.runningAction !== null}
-          onPress={startEditing}
+          onPress={() => guardWrite(startEditing)}
         />
         <Button
           label={t('card.approve')}

@@ -7,11 +7,11 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import type { DraftContent } from '@/features/drafts';
 import { CaptureFailureBanner, PhotoFailureBanner, usePhotoPicker } from '@/features/media';
-import { useWriteGuard } from '@/shared/session';
+import { useIsOnline } from '@/shared/outbox';
+import { useBusiness } from '@/shared/session';
 import { createStyles } from '@/shared/theme';
-import { ActionMenu } from '@/shared/ui';
+import { ActionMenu, Banner } from '@/shared/ui';
 
-import { AvailabilityBanner } from './AvailabilityBanner';
 import { MessageInput } from './MessageInput';
 import { RecordingBar } from './RecordingBar';
 import { useVoiceNote } from '../../hooks/useVoiceNote';
@@ -29,7 +29,8 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
   const navigation = useNavigation();
-  const guardWrite = useWriteGuard();
+  const isExpired = useBusiness().subscriptionStatus === 'expired';
+  const isOnline = useIsOnline();
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const photoPicker = usePhotoPicker((file) => onSend({ kind: 'image', file }));
   const voiceNote = useVoiceNote((file) => onSend({ kind: 'voice', file }));
@@ -41,12 +42,27 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
     Keyboard.dismiss();
   }
 
+  if (isExpired && !voiceNote.isRecording) {
+    return (
+      <View style={styles.composer}>
+        <Banner
+          tone="warning"
+          icon="lock-closed"
+          message={t('composer.expired')}
+          action={{ label: t('composer.subscribe'), onPress: () => navigation.navigate('Paywall') }}
+        />
+      </View>
+    );
+  }
+
   return (
     <KeyboardStickyView
       offset={{ opened: tabBarHeight + RAISED_TAB_CLEARANCE }}
       style={styles.composer}
     >
-      <AvailabilityBanner />
+      {!isOnline && (
+        <Banner tone="info" icon="cloud-offline-outline" message={t('composer.offline')} />
+      )}
       <PhotoFailureBanner picker={photoPicker} />
       {voiceNote.failure && (
         <CaptureFailureBanner
@@ -66,9 +82,9 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
           <MessageInput
             text={text}
             onChangeText={onChangeText}
-            onSend={() => guardWrite(sendText)}
-            onAddPhoto={() => guardWrite(() => setIsPhotoMenuOpen(true))}
-            onRecord={() => guardWrite(voiceNote.startRecording)}
+            onSend={sendText}
+            onAddPhoto={() => setIsPhotoMenuOpen(true)}
+            onRecord={voiceNote.startRecording}
           />
         )}
       </View>
