@@ -5,6 +5,7 @@ import type { Services } from '@/shared/services';
 import { getDevApiUrl } from '../apiUrl';
 import { createDevServices } from '../devServices';
 import { withFakePushService } from '../fakePushService';
+import { chooseFile } from './chooseFile';
 import { DatePicker } from './DatePicker';
 import { deviceLock } from './deviceLock';
 import { dialogs } from './DialogHost';
@@ -30,6 +31,7 @@ export function createPreviewServices(): Services {
     camera,
     useVoiceRecorder: () => voiceRecorder,
     mediaFiles,
+    pickSpreadsheet: () => chooseFile('.xlsx,.csv'),
     // expo-linking would replace the preview's own page.
     links: {
       openUrl: async (url) => window.open(url),

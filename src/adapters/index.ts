@@ -14,6 +14,7 @@ import { dialogs } from './dialogs';
 import { googleSignIn } from './googleSignIn';
 import { setLayoutDirection } from './layoutDirection';
 import { createMediaFiles } from './mediaFiles';
+import { pickSpreadsheet } from './pickSpreadsheet';
 import { createPush } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -35,6 +36,7 @@ export function createNativeServices(apiUrl: string): Services {
     camera,
     useVoiceRecorder,
     mediaFiles: createMediaFiles(),
+    pickSpreadsheet,
     appleSignIn,
     googleSignIn,
     billing,

@@ -11,7 +11,7 @@ from dueleaf.media.service import store_media
 
 FIXTURES_DIRECTORY = Path(__file__).parents[3] / "fixtures"
 # The recognition job reads them once the server runs.
-FIXTURE_PATHS = ["photos/cheque.jpg", "voice/sam-took-250.ogg"]
+FIXTURE_PATHS = ["photos/notebook-en.jpg", "photos/cheque.jpg", "voice/sam-took-250.ogg"]
 FILE_AGE = timedelta(hours=2)
 
 # The age in minutes, the channel and the text.

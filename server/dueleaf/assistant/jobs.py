@@ -61,7 +61,7 @@ async def _process_draft(container: Container, draft: Draft) -> None:
     try:
         result = await recognize_file(container, draft)
     except RecognitionError as error:
-        result = RecognitionResult(error_code=error.code)
+        result = RecognitionResult(error_code=error.code, error_detail=error.detail.model_dump())
     except TimeoutError:
         result = RecognitionResult(error_code=DraftErrorCode.RECOGNITION_TIMEOUT)
     except Exception:
@@ -80,6 +80,7 @@ async def _save_result(container: Container, claimed: Draft, result: Recognition
             if draft.is_processing:
                 draft.is_processing = False
                 draft.error_code = result.error_code
+                draft.error_detail = result.error_detail
                 draft.raw_text = result.transcript
                 draft.document_type = result.document_type or draft.document_type
                 set_transaction(draft, result.transaction)

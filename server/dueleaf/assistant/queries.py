@@ -48,8 +48,7 @@ async def describe_drafts(
         Media.business_id == business_id, Media.id.in_({draft.media_key for draft in drafts})
     )
     media_by_key = {row.id: MediaRead.from_media(row) for row in await session.scalars(media_query)}
-    draft_ids = [draft.id for draft in drafts]
-    lines_by_draft_id = await list_lines(session, business_id, draft_ids, max_line_count)
+    lines_by_draft_id = await list_lines(session, business_id, drafts, max_line_count)
     return [
         DraftRead.from_entity(
             draft,

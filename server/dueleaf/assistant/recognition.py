@@ -1,14 +1,15 @@
 """Reads the file of a draft in another process."""
 
 from dataclasses import dataclass, field
-from typing import Literal
+from typing import Any, Literal
 
 from dueleaf.core.container import Container
 from dueleaf.drafts.context import RecognitionContext, load_context
 from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
 from dueleaf.drafts.models import DocumentType, Draft, RawKind
-from dueleaf.imports.lines import build_page_lines, read_spreadsheet_lines
+from dueleaf.imports.lines import build_page_lines
 from dueleaf.imports.schemas import Line
+from dueleaf.imports.spreadsheet.reader import read_spreadsheet
 from dueleaf.media.service import read_media
 from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.recognition.photo import recognize_photo
@@ -30,6 +31,7 @@ class RecognitionResult:
     lines: list[Line] = field(default_factory=list)
     document_type: DocumentType | None = None
     error_code: DraftErrorCode | None = None
+    error_detail: dict[str, Any] | None = None
 
 
 async def recognize_file(container: Container, draft: Draft) -> RecognitionResult:
@@ -42,8 +44,15 @@ async def recognize_file(container: Container, draft: Draft) -> RecognitionResul
         return await _recognize_voice(container, content, context)
     if draft.raw_kind is RawKind.IMAGE:
         return await _recognize_image(container, content, context, draft.document_type)
-    timeout_seconds = container.settings.recognition_timeout_seconds
-    lines = await read_spreadsheet_lines(container, content, context, timeout_seconds)
+    lines = await container.process_pool.run(
+        read_spreadsheet,
+        content,
+        context.customers,
+        context.currency,
+        context.timezone,
+        context.message_date,
+        timeout_seconds=container.settings.recognition_timeout_seconds,
+    )
     return RecognitionResult(lines=lines)
 
 

@@ -6,7 +6,7 @@ from pydantic import model_validator
 
 from dueleaf.core.pagination import Page
 from dueleaf.core.schemas import ResponseSchema
-from dueleaf.drafts.errors import DraftErrorCode
+from dueleaf.drafts.errors import DraftErrorCode, DraftErrorDetail
 from dueleaf.drafts.models import DocumentType, DraftChannel, DraftStatus, RawKind
 from dueleaf.drafts.schemas import Card, CardApproval, MessageText
 from dueleaf.imports.schemas import Line, LinesApproval
@@ -46,6 +46,7 @@ class DraftRead(ResponseSchema):
     document_type: DocumentType | None
     is_processing: bool
     error_code: DraftErrorCode | None
+    error_detail: DraftErrorDetail | None
     parsed: Card
     suggested_customer_ids: list[UUID]
     """Customers whose names are near `parsed.customerName`, best first."""

@@ -12,7 +12,7 @@ from dueleaf.drafts.service import (
     create_text_drafts,
     settle_draft,
 )
-from dueleaf.imports.lines import record_lines
+from dueleaf.imports.approval import record_lines
 from dueleaf.writes.service import Write
 
 

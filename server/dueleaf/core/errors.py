@@ -16,6 +16,7 @@ class ErrorCode(StrEnum):
     LIMIT_REACHED = auto()
     ALREADY_UNDONE = auto()
     ALREADY_MEMBER = auto()
+    ALREADY_IMPORTED = auto()
     CHEQUE_NOT_PENDING = auto()
     DRAFT_NOT_PENDING = auto()
     NOTHING_OWED = auto()
@@ -87,6 +88,11 @@ class AlreadyUndoneError(ApiError):
 class AlreadyMemberError(ApiError):
     status_code = 409
     code = ErrorCode.ALREADY_MEMBER
+
+
+class AlreadyImportedError(ApiError):
+    status_code = 409
+    code = ErrorCode.ALREADY_IMPORTED
 
 
 class ChequeNotPendingError(ApiError):

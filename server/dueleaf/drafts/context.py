@@ -22,6 +22,7 @@ class RecognitionContext:
     customers: list[KnownCustomer]
     currency: str
     language: Language
+    timezone: str
     message_date: date
 
 
@@ -37,6 +38,7 @@ async def load_context(
         customers=[KnownCustomer(customer_id, name) for customer_id, name in rows],
         currency=business.currency,
         language=business.language,
+        timezone=business.timezone,
         message_date=business.to_local_time(sent_at).date(),
     )
 

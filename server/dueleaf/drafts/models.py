@@ -69,6 +69,8 @@ class Draft(BusinessRecord):
     error_code: Mapped[DraftErrorCode | None] = mapped_column(
         build_enum_type(DraftErrorCode, create_constraint=False)
     )
+    # The fields of a `DraftErrorDetail`.
+    error_detail: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     status: Mapped[DraftStatus] = mapped_column(default=DraftStatus.PENDING)
     # When the message was sent. A webhook can arrive days later.
     created_at: Mapped[datetime]

@@ -2,6 +2,7 @@ import { WhatsAppLinkScreen } from '@/features/assistant';
 import { BackupScreen } from '@/features/backups';
 import { PaywallScreen, useReceiptRecovery } from '@/features/billing';
 import { ChequeDetailScreen, ChequeFormScreen, ChequeSeriesScreen } from '@/features/cheques';
+import { ImportReviewScreen, ImportScreen } from '@/features/imports';
 import { AgeingBucketScreen, InsightsScreen } from '@/features/insights';
 import {
   CustomerDetailScreen,
@@ -42,6 +43,8 @@ export function MemberNavigator() {
           <Stack.Group>
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="AgeingBucket" component={AgeingBucketScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
             <Stack.Screen name="WhatsAppLink" component={WhatsAppLinkScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Team" component={TeamScreen} />

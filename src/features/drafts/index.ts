@@ -5,6 +5,8 @@ export {
   useDraftDecision,
   type DraftApproval,
 } from './api/useDraftDecision';
+export { CustomerPicker } from './components/CustomerPicker';
 export { SubmissionCard } from './components/SubmissionCard';
+export { useDraftErrorMessage } from './hooks/useDraftErrorMessage';
 export { useDraftSubmissions, type DraftContent } from './hooks/useDraftSubmissions';
 export { RAW_KIND_ICONS } from './model/rawKindIcons';

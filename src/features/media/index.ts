@@ -2,6 +2,7 @@
 export { useMediaUri, useUploadMedia } from './api/mediaQueries';
 export { CaptureFailureBanner } from './components/CaptureFailureBanner';
 export { PhotoFailureBanner } from './components/PhotoFailureBanner';
+export { PhotoViewer } from './components/PhotoViewer';
 export { StoredAudio } from './components/StoredAudio';
 export { StoredPhoto } from './components/StoredPhoto';
 export { UploadStatus } from './components/UploadStatus';

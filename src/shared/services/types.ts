@@ -4,7 +4,7 @@ import type { Appearance } from '@/shared/preferences';
 
 import type { Billing } from './billing';
 import type { DeviceLock } from './deviceLock';
-import type { Camera, MediaFiles, VoiceRecorder } from './media';
+import type { Camera, LocalFile, MediaFiles, VoiceRecorder } from './media';
 import type { Push } from './push';
 
 export interface SecureStorage {
@@ -106,6 +106,8 @@ export interface Services {
   /** A hook, because the native recorder lives as long as the component that uses it. */
   useVoiceRecorder(): VoiceRecorder;
   mediaFiles: MediaFiles;
+  /** Opens the system's file picker for XLSX and CSV. Resolves to null if the user cancels. */
+  pickSpreadsheet(): Promise<LocalFile | null>;
   appleSignIn: SignInSheet<AppleCredential>;
   googleSignIn: SignInSheet<IdentityCredential>;
   billing: Billing;

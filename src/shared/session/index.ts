@@ -2,6 +2,7 @@ export type { EndedMembership } from './memberships';
 export type { Business, Member, Profile } from './profile';
 export * from './sessionHooks';
 export { SessionProvider } from './SessionProvider';
+export { useMemberCache } from './useMemberCache';
 export { useSignOut } from './useSignOut';
 export { useToday } from './useToday';
 export { useWriteGuard } from './useWriteGuard';

@@ -52,6 +52,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       uploadFile: (request) => services.fetch(request),
       cacheFile: (name) => `file:///${name}`,
     },
+    pickSpreadsheet: jest.fn().mockResolvedValue({ uri: 'file:///a.csv', mimeType: 'text/csv' }),
     billing: {
       getStatus: jest.fn().mockResolvedValue({ state: 'unavailable' }),
       purchase: jest.fn(),

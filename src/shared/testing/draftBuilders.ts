@@ -20,6 +20,7 @@ export function buildDraft(
     documentType: null,
     isProcessing: false,
     errorCode: null,
+    errorDetail: null,
     parsed: {
       customerName: 'Sam',
       customerId: null,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SubscriptionRow } from '@/features/billing';
+import { useImportAction } from '@/features/imports';
 import { useCapabilities } from '@/shared/api';
 import { useBusiness } from '@/shared/session';
 import { SettingsGroup, SettingsRow } from '@/shared/ui';
@@ -9,6 +10,7 @@ import { SettingsGroup, SettingsRow } from '@/shared/ui';
 export function ManagementGroup() {
   const { t } = useTranslation(['settings', 'assistant', 'backups', 'team']);
   const navigation = useNavigation();
+  const importAction = useImportAction();
   const { backupFrequency } = useBusiness();
   const hasWhatsAppChat = useCapabilities().data?.services.includes('whatsapp_chat');
 
@@ -19,6 +21,7 @@ export function ManagementGroup() {
         label={t('team:title')}
         onPress={() => navigation.navigate('Team')}
       />
+      <SettingsRow {...importAction} />
       <SettingsRow
         icon="cloud-download-outline"
         label={t('backups:title')}

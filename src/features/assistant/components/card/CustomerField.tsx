@@ -2,11 +2,10 @@ import { useMemo, useState, type ComponentProps } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Draft } from '@/features/drafts';
+import { CustomerPicker, type Draft } from '@/features/drafts';
 import { useLedger } from '@/shared/outbox';
 import { Chip, FieldFrame, FormTextField, IconButton, Row } from '@/shared/ui';
 
-import { CustomerPicker } from './CustomerPicker';
 import type { CardForm } from '../../hooks/useCardForm';
 import { listSuggestedCustomerIds } from '../../model/cardFacts';
 import { NEW_CUSTOMER_ID } from '../../model/cardForm';

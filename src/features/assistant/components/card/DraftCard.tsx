@@ -23,7 +23,7 @@ export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }) {
     }
     return (
       <FailedContent
-        errorCode={draft.errorCode}
+        draft={draft}
         actions={actions}
         onEnterManually={
           draft.rawKind === 'spreadsheet' ? undefined : () => setIsEnteredManually(true)

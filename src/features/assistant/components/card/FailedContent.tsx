@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '@/shared/api';
+import { useDraftErrorMessage, type Draft } from '@/features/drafts';
 import { Banner, Button, ButtonRow } from '@/shared/ui';
 
 import { RejectButton } from './RejectButton';
 import type { CardActions } from '../../hooks/useCardActions';
 
 interface FailedContentProps {
-  errorCode: Schemas['DraftErrorCode'];
+  draft: Draft;
   actions: CardActions;
   onEnterManually?: () => void;
 }
 
-export function FailedContent({ errorCode, actions, onEnterManually }: FailedContentProps) {
-  const { t } = useTranslation(['assistant', 'imports', 'common']);
+export function FailedContent({ draft, actions, onEnterManually }: FailedContentProps) {
+  const { t } = useTranslation(['assistant', 'common']);
+  const getDraftErrorMessage = useDraftErrorMessage();
 
   return (
     <>
-      <Banner tone="warning" message={t(`imports:draftErrors.${errorCode}`)} />
+      <Banner tone="warning" message={getDraftErrorMessage(draft)} />
       <ButtonRow>
         <RejectButton label={t('common:remove')} actions={actions} />
         {onEnterManually && (

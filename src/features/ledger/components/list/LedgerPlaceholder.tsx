@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useImportAction } from '@/features/imports';
 import { useLedger, useSyncNow, useSyncStatus } from '@/shared/outbox';
 import { useIsOwner } from '@/shared/session';
 import { Banner, EmptyState, SkeletonRows } from '@/shared/ui';
@@ -15,6 +16,7 @@ export function LedgerPlaceholder({ options, onChangeOptions }: ListOptionsProps
   const syncNow = useSyncNow();
   const isOwner = useIsOwner();
   const { openCustomerForm } = useLedgerNavigation();
+  const importAction = useImportAction();
   const query = options.query.trim();
 
   if (!isLoaded && failure) {
@@ -36,6 +38,7 @@ export function LedgerPlaceholder({ options, onChangeOptions }: ListOptionsProps
         title={t('empty.title')}
         message={t(isOwner ? 'empty.ownerMessage' : 'empty.recorderMessage')}
         action={{ label: t('addCustomer'), icon: 'add', onPress: openCustomerForm }}
+        secondaryAction={isOwner ? importAction : undefined}
       />
     );
   }

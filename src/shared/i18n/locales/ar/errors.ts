@@ -13,6 +13,7 @@ export default {
     limit_reached: 'بلغ السقف',
     already_undone: 'هذا القيد ملغى من قبل.',
     already_member: 'هذا الشخص عضو في منشأة بالفعل.',
+    already_imported: 'أضاف استيراد آخر إلى رصيد هذا الزبون قبل قليل.',
     nothing_owed: 'لم يعد على هذا الزبون أي دين.',
     cheque_not_pending: 'هذا الشيك محصَّل أو راجع أو ملغى من قبل.',
     draft_not_pending: 'تم اعتماد هذه البطاقة أو رفضها من قبل.',

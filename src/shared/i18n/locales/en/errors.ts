@@ -13,6 +13,7 @@ export default {
     limit_reached: 'Limit reached',
     already_undone: 'This entry was already undone.',
     already_member: 'This person already belongs to a business.',
+    already_imported: 'Another import has just added to this customer’s balance.',
     nothing_owed: 'This customer no longer owes anything.',
     cheque_not_pending: 'This cheque was already cleared, bounced or cancelled.',
     draft_not_pending: 'This card was already approved or rejected.',

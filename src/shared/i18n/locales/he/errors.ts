@@ -13,6 +13,7 @@ export default {
     limit_reached: 'המסגרת מלאה',
     already_undone: 'הרישום הזה כבר בוטל.',
     already_member: 'החשבון הזה כבר שייך לעסק.',
+    already_imported: 'ייבוא אחר הוסיף עכשיו ליתרה של הלקוח הזה.',
     nothing_owed: 'כבר אין ללקוח יתרה לתשלום.',
     cheque_not_pending: 'הצ׳ק הזה כבר נפרע, חזר או בוטל.',
     draft_not_pending: 'הכרטיס הזה כבר אושר או נדחה.',

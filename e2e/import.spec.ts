@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+import { fetchLedger, unwrapResponse, type Account } from './support/api';
+import { getRow, tapButtons } from './support/controls';
+import { chooseFixture } from './support/files';
+import { expect, test } from './support/fixtures';
+
+/** The first recognition also starts a process and loads its models. */
+const RECOGNITION = { timeout: 60_000 };
+
+const LABELS = {
+  en: { open: 'Import a notebook or spreadsheet', camera: 'Take a photo', save: 'Import checked' },
+  ar: { open: 'استيراد دفتر ورقي أو جدول بيانات', camera: 'التقاط صورة', save: 'استيراد المحدّد' },
+  he: { open: 'ייבוא מחברת או גיליון', camera: 'צילום תמונה', save: 'ייבוא המסומנות' },
+};
+
+const expectedPages = JSON.parse(readFileSync('fixtures/photos/expected.json', 'utf8'));
+
+async function uploadFixture(page: Page, buttonName: string, fixturePath: string) {
+  await chooseFixture(page.getByRole('button', { name: buttonName }), fixturePath);
+  await expect(page.getByRole('checkbox').first()).toBeVisible(RECOGNITION);
+}
+
+async function fetchEntriesByName(owner: Account) {
+  const { customers } = await fetchLedger(owner);
+  const pairs = customers.map(async ({ id, name }) => {
+    const request = owner.api.GET('/customers/{id}/history', { params: { path: { id } } });
+    return [name, (await unwrapResponse(request)).items];
+  });
+  return Object.fromEntries(await Promise.all(pairs));
+}
+
+for (const language of ['en', 'ar', 'he'] as const) {
+  test(`only the checked lines of a page in ${language} are imported`, async ({
+    page,
+    owner,
+    openApp,
+  }) => {
+    const labels = LABELS[language];
+    const [first, second, third] = expectedPages[`notebook-${language}.jpg`];
+    await openApp({ account: owner, language });
+    await tapButtons(page, labels.open);
+    await uploadFixture(page, labels.camera, `photos/notebook-${language}.jpg`);
+
+    await page.getByRole('checkbox', { name: second.name }).uncheck();
+    await tapButtons(page, labels.save);
+
+    await expect(page.getByTestId('toast')).toBeVisible();
+    expect(await fetchEntriesByName(owner)).toEqual({
+      [first.name]: [expect.objectContaining({ amount: first.amount, source: 'import' })],
+      [third.name]: [expect.objectContaining({ amount: third.amount, source: 'import' })],
+    });
+  });
+}
+
+test('the second photo of a page has nothing to import', async ({ page, owner, openApp }) => {
+  await openApp({ account: owner });
+  await tapButtons(page, LABELS.en.open);
+  await uploadFixture(page, 'Take a photo', 'photos/notebook-en.jpg');
+  await tapButtons(page, 'Back');
+  await uploadFixture(page, 'Take a photo', 'photos/notebook-en.jpg');
+  await tapButtons(page, 'Import checked');
+
+  await getRow(page, '3 lines found').tap();
+
+  await expect(page.getByText(/Already has a balance/)).toHaveCount(3);
+  await expect(page.getByRole('button', { name: 'Import checked' })).toBeDisabled();
+});
+
+test('a spreadsheet is imported with the edits made before a restart', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await openApp({ account: owner });
+  await tapButtons(page, LABELS.en.open);
+  await uploadFixture(page, 'Choose a file', 'spreadsheets/balances.csv');
+  await page.getByRole('textbox', { name: 'Amount for Daniel Foster' }).fill('275');
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await tapButtons(page, LABELS.en.open);
+  await getRow(page, '4 lines found').tap();
+  await tapButtons(page, 'Import checked');
+
+  await expect(page.getByTestId('toast')).toContainText('4 lines imported');
+  expect(await fetchEntriesByName(owner)).toMatchObject({
+    'Daniel Foster': [{ type: 'debt', amount: '275.00', occurredOn: '2024-11-05' }],
+    'سامي خليل': [{ type: 'debt', amount: '1340.50', occurredOn: '2024-10-20' }],
+    'מרים גולן': [{ type: 'payment', amount: '35.00' }],
+    'Henry Brooks': [],
+  });
+});

@@ -1,0 +1,78 @@
+import pytest
+
+from tests.support.drafts import get_draft, post_approval, read_fixture, recognize_content
+from tests.support.http import read_error
+from tests.support.ledger import create_debt, create_payment
+from tests.support.spreadsheets import get_balances
+
+
+@pytest.fixture
+async def outdated_draft(owner, upload_rows):
+    """A draft as it was read before an identical one was approved."""
+    first_draft, second_draft = await upload_rows("Sam,100"), await upload_rows("Sam,100")
+    await post_approval(owner, first_draft)
+    return second_draft
+
+
+@pytest.mark.parametrize("create_entry", [create_debt, create_payment])
+async def test_customer_with_a_balance_is_flagged(owner, upload_rows, customer_id, create_entry):
+    await create_entry(owner, customer_id)
+
+    [line] = (await upload_rows("Sam,100"))["lines"]
+
+    assert (line["checked"], line["needsReview"]) == (False, True)
+
+
+async def test_customer_without_a_balance_is_checked(upload_rows, customer_id):
+    [line] = (await upload_rows("Sam,100"))["lines"]
+
+    assert (line["checked"], line["matchedCustomerId"]) == (True, customer_id)
+
+
+async def test_approval_flags_the_other_photo_of_the_page(owner, container):
+    photo = read_fixture("photos/notebook-en.jpg")
+    first_draft = await recognize_content(owner, container, photo)
+    second_draft = await recognize_content(owner, container, photo)
+
+    await post_approval(
+        owner, first_draft, lines=[line | {"checked": True} for line in first_draft["lines"]]
+    )
+
+    lines = (await get_draft(owner, second_draft))["lines"]
+    assert {(line["checked"], line["reviewReason"]) for line in lines} == {(False, "has_balance")}
+
+
+async def test_unedited_approval_of_an_outdated_draft_doubles_nothing(owner, outdated_draft):
+    await post_approval(owner, outdated_draft)
+
+    assert await get_balances(owner) == [("Sam", "100.00")]
+
+
+async def test_outdated_line_of_a_new_customer_is_refused(owner, outdated_draft):
+    response = await post_approval(owner, outdated_draft, lines=outdated_draft["lines"])
+
+    assert read_error(response) == (409, "already_imported")
+    assert response.json()["recordId"] == outdated_draft["lines"][0]["id"]
+
+
+async def test_outdated_line_of_a_matched_customer_is_refused(owner, customer_id, outdated_draft):
+    response = await post_approval(owner, outdated_draft, lines=outdated_draft["lines"])
+
+    assert read_error(response) == (409, "already_imported")
+
+
+async def test_line_that_is_checked_despite_its_flag_is_recorded(owner, outdated_draft):
+    [line] = (await get_draft(owner, outdated_draft))["lines"]
+
+    await post_approval(owner, outdated_draft, lines=[line | {"checked": True}])
+
+    assert await get_balances(owner) == [("Sam", "200.00")]
+
+
+async def test_other_page_is_unaffected_by_an_approval(owner, upload_rows):
+    first_draft, second_draft = await upload_rows("Sam,100"), await upload_rows("Dana,5")
+    await post_approval(owner, first_draft)
+
+    await post_approval(owner, second_draft, lines=second_draft["lines"])
+
+    assert await get_balances(owner) == [("Dana", "5.00"), ("Sam", "100.00")]

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { PermissionDeniedError } from '@/shared/services';
+import { pressButton, renderScreen } from '@/shared/testing';
+import { buildDraft, buildDraftPage } from '@/shared/testing/draftBuilders';
+
+import { ImportScreen } from '../screens/ImportScreen';
+
+const draft = buildDraft({}, { rawKind: 'image', documentType: 'notebook', lineCount: 3 });
+const reviewRoute = { name: 'ImportReview', params: { draftId: draft.id } };
+
+function renderImport(options: Parameters<typeof renderScreen>[1] = {}) {
+  return renderScreen(ImportScreen, {
+    ...options,
+    routes: {
+      'GET /drafts': buildDraftPage([draft, buildDraft()]),
+      'POST /media': { mediaKey: 'media-1' },
+      'POST /drafts': { items: [draft] },
+    },
+  });
+}
+
+test.each([
+  ['Take a photo', 'notebook'],
+  ['Choose from gallery', 'notebook'],
+  ['Choose a file', 'spreadsheet'],
+])('"%s" sends a %s', async (label, documentType) => {
+  const { server } = await renderImport();
+
+  await pressButton(label);
+
+  expect(server.getRequests('POST /drafts')[0]?.body).toMatchObject({ documentType });
+});
+
+test('a retried upload opens the review', async () => {
+  const { server, getCurrentRoute } = await renderImport({ isOffline: true });
+  await pressButton('Take a photo');
+  server.isOffline = false;
+
+  await pressButton('Retry');
+
+  expect(getCurrentRoute()).toEqual(reviewRoute);
+});
+
+test('a denied camera leads to the system settings', async () => {
+  const takePhoto = jest.fn().mockRejectedValue(new PermissionDeniedError('camera'));
+  const { services } = await renderImport({
+    services: { camera: { takePhoto, pickPhoto: jest.fn() } },
+  });
+  await pressButton('Take a photo');
+
+  await pressButton('Open settings');
+
+  expect(services.links.openSettings).toHaveBeenCalled();
+});
+
+test('a failure of the file picker is shown', async () => {
+  await renderImport({ services: { pickSpreadsheet: jest.fn().mockRejectedValue(new Error()) } });
+
+  await pressButton('Choose a file');
+
+  expect(screen.getByText(/Could not open the file/)).toBeOnTheScreen();
+});
+
+test('a waiting import opens its review', async () => {
+  const { getCurrentRoute } = await renderImport();
+
+  await pressButton(/lines found/);
+
+  expect(getCurrentRoute()).toEqual(reviewRoute);
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatBalance } from '@/features/entries';
+import { spacing } from '@/shared/theme';
+import { Text } from '@/shared/ui';
+
+import type { ReviewLine } from '../../model/reviewLine';
+
+interface LineMessageProps {
+  line: ReviewLine;
+  error: ReviewLine['error'];
+}
+
+/** Says what is wrong with a line, why it is flagged, or to which balance it adds. */
+export function LineMessage({ line, error }: LineMessageProps) {
+  const { t } = useTranslation(['imports', 'common']);
+  const formatBalance = useFormatBalance();
+  const { reviewReason, customerWithBalance } = line;
+
+  function getMessage(): string | null {
+    if (error === 'name_required' || error === 'customer_required') return t(`lineErrors.${error}`);
+    if (error) return t(`common:amountErrors.${error}`);
+    const balance = formatBalance(customerWithBalance?.balance ?? 0);
+    if (reviewReason) {
+      return t(`reviewReasons.${reviewReason}`, { balance, value: line.source.reviewText ?? '' });
+    }
+    return customerWithBalance ? t('line.existingBalance', { balance }) : null;
+  }
+
+  const message = getMessage();
+  if (!message) return null;
+  return (
+    <Text
+      role={error ? 'alert' : undefined}
+      variant="secondary"
+      color={error ? 'error' : 'textSecondary'}
+      style={styles.message}
+    >
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginTop: spacing.xxs },
+});

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+const lineEditsSchema = z
+  .object({
+    name: z.string(),
+    amountText: z.string(),
+    /** Null creates a customer. When it is absent, the name decides. */
+    customerId: z.string().nullable(),
+    occurredOn: z.string(),
+    isChecked: z.boolean(),
+    /** The customer whose balance was shown when the owner checked the line. */
+    confirmedCustomerId: z.string(),
+  })
+  .partial();
+
+/** Holds only what the owner changed, so that it stays small for a file of 10,000 rows. */
+export const reviewEditsSchema = z.object({
+  editsByLineId: z.record(z.string(), lineEditsSchema),
+  /** Newest first. */
+  addedLineIds: z.array(z.string()),
+  /** Set by "Check all" and "Uncheck all". It applies to the lines without `isChecked`. */
+  areAllChecked: z.boolean().optional(),
+  /** The date of the lines that have none. */
+  occurredOn: z.string().optional(),
+});
+
+export type LineEdits = z.infer<typeof lineEditsSchema>;
+export type ReviewEdits = z.infer<typeof reviewEditsSchema>;
+
+export const NO_EDITS: ReviewEdits = { editsByLineId: {}, addedLineIds: [] };
+
+export function editLine(edits: ReviewEdits, lineId: string, changes: LineEdits): ReviewEdits {
+  const lineEdits = { ...edits.editsByLineId[lineId], ...changes };
+  return { ...edits, editsByLineId: { ...edits.editsByLineId, [lineId]: lineEdits } };
+}
+
+export function addLine(edits: ReviewEdits, lineId: string): ReviewEdits {
+  const addedLineIds = [lineId, ...edits.addedLineIds];
+  return editLine({ ...edits, addedLineIds }, lineId, { isChecked: true });
+}
+
+export function setAllChecked(edits: ReviewEdits, areAllChecked: boolean): ReviewEdits {
+  const entries = Object.entries(edits.editsByLineId).map(([lineId, lineEdits]) => {
+    const confirmedCustomerId = areAllChecked ? lineEdits.confirmedCustomerId : undefined;
+    return [lineId, { ...lineEdits, isChecked: undefined, confirmedCustomerId }];
+  });
+  return { ...edits, areAllChecked, editsByLineId: Object.fromEntries(entries) };
+}

@@ -1,0 +1,144 @@
+import type { Schemas } from '@/shared/api';
+import { parseBalance, type ParsedAmount } from '@/shared/lib/amountParser';
+import { removeInvisibleMarks } from '@/shared/lib/bidi';
+import { getNameKey } from '@/shared/lib/customerSearch';
+import type { CalendarDate } from '@/shared/lib/dates';
+import { groupThousands, parseApiAmount, type MinorUnits } from '@/shared/lib/money';
+import { normalizeSearchText } from '@/shared/lib/search';
+import type { Customer } from '@/shared/outbox/model';
+
+import type { LineEdits } from './reviewEdits';
+
+export type DraftLine = Schemas['Line'];
+export type ReviewReason = Schemas['ReviewReason'];
+
+/** A draft's line with the owner's edits, matched against the current ledger. */
+export interface ReviewLine {
+  id: string;
+  source: DraftLine;
+  name: string;
+  amountText: string;
+  amount: MinorUnits | null;
+  occurredOn: CalendarDate | null;
+  /** Undefined when the import would create the customer. */
+  customer: Customer | undefined;
+  suggestedCustomers: Customer[];
+  /** The customer, or one of the same name, whose balance this line could double. */
+  customerWithBalance: Customer | undefined;
+  isChecked: boolean;
+  /** Why the line is flagged. Null once the owner has checked it. */
+  reviewReason: ReviewReason | null;
+  /** Why the line cannot be imported. */
+  error: ParsedAmount['error'] | 'name_required' | 'customer_required';
+}
+
+export interface ReviewContext {
+  customersById: ReadonlyMap<string, Customer>;
+  customersByNameKey: ReadonlyMap<string, Customer[]>;
+  currency: string;
+  areAllChecked: boolean | undefined;
+}
+
+export function groupByNameKey(customers: readonly Customer[]): Map<string, Customer[]> {
+  const groups = new Map<string, Customer[]>();
+  for (const customer of customers) {
+    const nameKey = getNameKey(customer);
+    if (nameKey) groups.set(nameKey, [...(groups.get(nameKey) ?? []), customer]);
+  }
+  return groups;
+}
+
+export function buildEmptyLine(id: string): DraftLine {
+  return {
+    id,
+    name: '',
+    amount: null,
+    phoneE164: null,
+    occurredOn: null,
+    checked: true,
+    matchedCustomerId: null,
+    suggestedCustomerIds: [],
+    needsReview: false,
+    reviewReason: null,
+    reviewText: null,
+    box: null,
+  };
+}
+
+function resolveAmount({ amount }: DraftLine, { amountText }: LineEdits, currency: string) {
+  if (amountText === undefined && amount !== null) {
+    return { amountText: groupThousands(amount), amount: parseApiAmount(amount), error: null };
+  }
+  return { amountText: amountText ?? '', ...parseBalance(amountText ?? '', currency) };
+}
+
+function resolveCustomer(source: DraftLine, edits: LineEdits, context: ReviewContext) {
+  const nameKey = edits.name === undefined ? getNameKey(source) : normalizeSearchText(edits.name);
+  const sameNameCustomers = context.customersByNameKey.get(nameKey) ?? [];
+  const recognizedId = nameKey === getNameKey(source) ? source.matchedCustomerId : null;
+  const uniqueId = sameNameCustomers.length === 1 ? sameNameCustomers[0]?.id : undefined;
+  const customerId = edits.customerId === undefined ? (recognizedId ?? uniqueId) : edits.customerId;
+  const customer = customerId ? context.customersById.get(customerId) : undefined;
+  const suggestedIds = new Set([
+    ...sameNameCustomers.map(({ id }) => id),
+    source.matchedCustomerId,
+    ...source.suggestedCustomerIds,
+    customerId,
+  ]);
+
+  return {
+    customer,
+    suggestedCustomers: [...suggestedIds].flatMap(
+      (id) => context.customersById.get(id ?? '') ?? [],
+    ),
+    customerWithBalance: (customer ? [customer] : sameNameCustomers).find(
+      ({ balance }) => balance !== 0,
+    ),
+    // Several customers have the name, or the matched one has not reached this phone yet.
+    needsChoice:
+      !customer && edits.customerId !== null && (sameNameCustomers.length > 1 || !!customerId),
+  };
+}
+
+export function resolveLine(
+  source: DraftLine,
+  context: ReviewContext,
+  edits: LineEdits = {},
+): ReviewLine {
+  const name = edits.name ?? source.name;
+  const { error: amountError, ...amountFields } = resolveAmount(source, edits, context.currency);
+  const { needsChoice, ...match } = resolveCustomer(source, edits, context);
+  // A check does not count if the balance appeared after it, as when a page is imported twice.
+  const hasUnconfirmedBalance =
+    match.customerWithBalance && match.customerWithBalance.id !== edits.confirmedCustomerId;
+  const isChecked =
+    !hasUnconfirmedBalance && (edits.isChecked ?? context.areAllChecked ?? source.checked);
+
+  function getReviewReason(): ReviewReason | null {
+    if (isChecked) return null;
+    if (needsChoice) return 'similar_name';
+    if (match.customerWithBalance) return 'has_balance';
+    return source.reviewReason === 'has_balance' ? null : source.reviewReason;
+  }
+
+  function getError(): ReviewLine['error'] {
+    if (needsChoice) return 'customer_required';
+    return match.customer || removeInvisibleMarks(name).trim() ? amountError : 'name_required';
+  }
+
+  return {
+    id: source.id,
+    source,
+    name,
+    ...amountFields,
+    ...match,
+    occurredOn: edits.occurredOn ?? source.occurredOn,
+    isChecked,
+    reviewReason: getReviewReason(),
+    error: getError(),
+  };
+}
+
+export function buildCheckEdits(line: ReviewLine, isChecked: boolean): LineEdits {
+  return { isChecked, confirmedCustomerId: isChecked ? line.customerWithBalance?.id : undefined };
+}

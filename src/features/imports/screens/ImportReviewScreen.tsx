@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDraft } from '@/features/drafts';
+import { useErrorMessage } from '@/shared/api';
+import type { StackScreenProps } from '@/shared/navigation';
+import { useLedger } from '@/shared/outbox';
+import { useToday } from '@/shared/session';
+import { Banner, IconButton, Screen, ScreenHeader, ScrollScreen } from '@/shared/ui';
+
+import { LineList } from '../components/review/LineList';
+import { ReviewPlaceholder } from '../components/review/ReviewPlaceholder';
+import { ReviewSummary } from '../components/review/ReviewSummary';
+import { useReviewDecision } from '../hooks/useReviewDecision';
+import { useLineFilter } from '../hooks/useLineFilter';
+import { useReviewLines } from '../hooks/useReviewLines';
+import { useStoredEdits } from '../hooks/useStoredEdits';
+import type { DraftLine } from '../model/reviewLine';
+
+const NO_LINES: DraftLine[] = [];
+
+export function ImportReviewScreen({ navigation, route }: StackScreenProps<'ImportReview'>) {
+  const { draftId } = route.params;
+  const { t } = useTranslation('imports');
+  const today = useToday();
+  const getErrorMessage = useErrorMessage();
+  const { isLoaded: isLedgerLoaded } = useLedger();
+  const { data: draft, error, refetch } = useDraft(draftId);
+  const { edits, setEdits, eraseEdits, isRestored, storageError } = useStoredEdits(draftId);
+  const lines = useReviewLines(draft?.lines ?? NO_LINES, edits);
+  const filter = useLineFilter(lines);
+  const { importLines, discardImport, dismissError, isImporting, errorMessage } = useReviewDecision(
+    draftId,
+    {
+      onLinesRefused: filter.showRefusedLines,
+      // The request may have succeeded, with only its response lost.
+      onRequestFailed: refetch,
+      onSettled: eraseEdits,
+    },
+  );
+
+  const isPending = draft?.status === 'pending' && !isImporting;
+  const occurredOn = edits.occurredOn ?? today;
+  const header = (
+    <ScreenHeader
+      title={draft && t(draft.rawKind === 'image' ? 'review.pageTitle' : 'review.fileTitle')}
+      onBack={navigation.goBack}
+      actions={
+        isPending && (
+          <IconButton
+            icon="trash-outline"
+            accessibilityLabel={t('discard.action')}
+            onPress={() => discardImport(lines)}
+          />
+        )
+      }
+    />
+  );
+
+  const errorBanner = errorMessage && (
+    <Banner tone="error" message={errorMessage} onDismiss={dismissError} />
+  );
+
+  if (!isPending || draft.lineCount === 0 || !isRestored || !isLedgerLoaded) {
+    return (
+      <ScrollScreen header={header} footer={errorBanner}>
+        <ReviewPlaceholder
+          draft={draft}
+          error={error}
+          isImporting={isImporting}
+          onRetry={refetch}
+          onDiscard={() => discardImport(lines)}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Screen>
+      {header}
+      <LineList
+        draft={draft}
+        lines={lines}
+        filter={filter}
+        setEdits={setEdits}
+        footer={
+          <>
+            {storageError && <Banner tone="warning" message={getErrorMessage(storageError)} />}
+            {errorBanner}
+            <ReviewSummary
+              lines={lines}
+              occurredOn={occurredOn}
+              onDateChange={(date) => setEdits((current) => ({ ...current, occurredOn: date }))}
+              onImport={() => importLines(lines, occurredOn)}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { SubmissionCard, useDraftSubmissions, usePendingDrafts } from '@/features/drafts';
+import { useRefreshControl } from '@/shared/lists';
+import type { StackScreenProps } from '@/shared/navigation';
+import { useIsOnline } from '@/shared/outbox';
+import { Banner, ScreenHeader, ScrollScreen } from '@/shared/ui';
+
+import { NotebookCard } from '../components/start/NotebookCard';
+import { PendingImports } from '../components/start/PendingImports';
+import { SpreadsheetCard } from '../components/start/SpreadsheetCard';
+import { useSettledEditsCleanup } from '../hooks/useStoredEdits';
+
+export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
+  const { t } = useTranslation('imports');
+  const isOnline = useIsOnline();
+  const { drafts, query } = usePendingDrafts();
+  const refreshControl = useRefreshControl(query.refetch);
+  const { submissions, submitContent, retrySubmission, removeSubmission } = useDraftSubmissions(
+    ([draft]) => {
+      if (draft && navigation.isFocused()) {
+        navigation.navigate('ImportReview', { draftId: draft.id });
+      }
+    },
+  );
+  const [submission] = submissions;
+  useSettledEditsCleanup();
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t('start.title')} onBack={navigation.goBack} />}
+      refreshControl={refreshControl}
+      footer={
+        submission && (
+          <SubmissionCard
+            submission={submission}
+            onRetry={retrySubmission}
+            onRemove={removeSubmission}
+          />
+        )
+      }
+    >
+      {!isOnline && (
+        <Banner tone="info" icon="cloud-offline-outline" message={t('start.offline')} />
+      )}
+      <NotebookCard
+        onPhoto={(file) => submitContent({ kind: 'image', file, documentType: 'notebook' })}
+      />
+      <SpreadsheetCard
+        onFile={(file) => submitContent({ kind: 'spreadsheet', file, documentType: 'spreadsheet' })}
+      />
+      <PendingImports drafts={drafts} />
+    </ScrollScreen>
+  );
+}
