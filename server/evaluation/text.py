@@ -80,13 +80,13 @@ def main() -> None:
     parser.add_argument("--show-failures", metavar="SET", help="print the failures of this set")
     arguments = parser.parse_args()
 
-    print(f"{'set':<12}{'language':<10}{'messages':>9}{'right':>7}{'incomplete':>12}{'wrong':>7}")
+    print(f"{'set':<20}{'language':<10}{'messages':>9}{'right':>7}{'incomplete':>12}{'wrong':>7}")
     for path in sorted(MESSAGES_DIRECTORY.glob("*.jsonl")):
         for language in Language:
             messages = [item for item in load_messages(path.stem) if item.language == language]
             counts = Counter(map(score_message, messages))
             print(
-                f"{path.stem:<12}{language:<10}{len(messages):>9}"
+                f"{path.stem:<20}{language:<10}{len(messages):>9}"
                 f"{counts['right']:>7}{counts['incomplete']:>12}{counts['wrong']:>7}"
             )
     for message in load_messages(arguments.show_failures) if arguments.show_failures else []:

@@ -29,6 +29,11 @@ def test_labelled_message_is_read_entirely_right(message):
     assert score_message(message) == "right"
 
 
+@pytest.mark.parametrize("message", load_messages("free-form-tuning"), ids=lambda message: message.text)
+def test_free_form_message_gets_no_wrong_value(message):
+    assert score_message(message) != "wrong"
+
+
 def test_plain_message_fills_customer_type_and_amount():
     expected = ParsedTransaction("Sam", IDS["Sam"], "debt", Decimal("250.00"))
 

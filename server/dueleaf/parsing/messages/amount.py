@@ -93,6 +93,8 @@ def _is_reference(tags: Sequence[Tag], index: int) -> bool:
 
 
 def _is_total(tags: Sequence[Tag], index: int) -> bool:
+    if index == len(tags) - 2 and tags[-1].kind is TagKind.TOTAL:
+        return True
     index -= get_kind(tags, index - 1) is TagKind.CURRENCY
     return get_previous_kind(tags, index) is TagKind.TOTAL
 

@@ -29,6 +29,7 @@ _TYPES: dict[TagKind, dict[Role, TransactionType]] = {
     TagKind.RECEIVE: {Role.SOURCE: "payment"},
     TagKind.OWNER_GIVE: {Role.SUBJECT: "debt", Role.RECIPIENT: "debt"},
     TagKind.OWNER_RECEIVE: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
+    TagKind.REDUCE: {Role.SUBJECT: "payment", Role.SOURCE: "payment", Role.RECIPIENT: "payment"},
     TagKind.OTHER_VERB: {},
     TagKind.DEBT: {Role.SUBJECT: "debt", Role.RECIPIENT: "debt", Role.DEBTOR: "debt"},
     TagKind.PAYMENT: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
@@ -59,7 +60,9 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
 
 
 def _names_purpose(tags: Sequence[Tag], index: int) -> bool:
-    """Match "check" in "paid 80 for brake check", and "payment" in "took 80 for car payment"."""
+    """Match "check" in "paid 80 for brake check", and "debt" in "80 from his debt"."""
+    if tags[index].kind is TagKind.DEBT:
+        return get_previous_kind(tags, index) is TagKind.FROM
     return (
         get_kind(tags, index - 1) in (TagKind.WORD, TagKind.DETAIL)
         and get_previous_kind(tags, index - 1) is TagKind.PRICE

@@ -1,5 +1,6 @@
 """Finds the name in a clause, and the grammatical role that it has."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from enum import Enum, auto
@@ -25,6 +26,8 @@ from dueleaf.parsing.vocabulary import split_prefix
 _NAME_KINDS = (TagKind.CUSTOMER, TagKind.WORD, TagKind.RELATIVE)
 # Between a name and its verb these are a surname: "Sam Wood took", "דני מזרחי לקח".
 _SURNAME_KINDS = (TagKind.DETAIL, TagKind.UNIT, TagKind.BANK_NAME, TagKind.TITLE)
+# A lowercase word of this form is taken for an unlisted verb: "Maria snagged".
+_ENGLISH_VERB = re.compile(r"[a-z]{4,}(?:ed|ing)")
 
 
 class Role(Enum):
@@ -47,7 +50,7 @@ class Mention:
 
 
 def find_mention(message: str, tags: Sequence[Tag], matcher: CustomerMatcher) -> Mention | None:
-    spans = _find_name_spans(tags)
+    spans = _find_name_spans(message, tags)
     span = _choose_span(tags, spans)
     if span is None:
         return None
@@ -69,21 +72,29 @@ def find_mention(message: str, tags: Sequence[Tag], matcher: CustomerMatcher) ->
     return Mention(name, matcher.match_mention(name), role, name_tags)
 
 
-def _find_name_spans(tags: Sequence[Tag]) -> list[slice]:
+def _find_name_spans(message: str, tags: Sequence[Tag]) -> list[slice]:
     """Return each run of tags that can be one name. "Sam Brown" is not the customer Sam."""
     spans: list[slice] = []
     for index, tag in enumerate(tags):
-        if spans and spans[-1].stop == index and _continues_name(tags, index):
+        if spans and spans[-1].stop == index and _continues_name(message, tags, index):
             spans[-1] = slice(spans[-1].start, index + 1)
         elif tag.kind in _NAME_KINDS:
             spans.append(slice(index, index + 1))
     return spans
 
 
-def _continues_name(tags: Sequence[Tag], index: int) -> bool:
-    if tags[index].kind in _SURNAME_KINDS:
+def _continues_name(message: str, tags: Sequence[Tag], index: int) -> bool:
+    previous_tag, tag = tags[index - 1], tags[index]
+    gap = message[previous_tag.end : tag.start]
+    if gap.strip() and gap != "-":
+        return False
+    if previous_tag.text[0].isupper() and _ENGLISH_VERB.fullmatch(tag.text):
         return get_kind(tags, index + 1) in VERBS
-    return tags[index].kind in _NAME_KINDS
+    if tag.kind is TagKind.POSSESSIVE:
+        return get_kind(tags, index + 1) in _NAME_KINDS
+    if tag.kind in _SURNAME_KINDS:
+        return get_kind(tags, index + 1) in VERBS
+    return tag.kind in _NAME_KINDS
 
 
 def _choose_span(tags: Sequence[Tag], spans: list[slice]) -> slice | None:
@@ -104,6 +115,9 @@ def _choose_span(tags: Sequence[Tag], spans: list[slice]) -> slice | None:
 
 def _precedes_customer_verb(tags: Sequence[Tag], span: slice) -> bool:
     next_tags = [tag for tag in tags[span.stop :] if tag.kind is not TagKind.FILLER]
+    if has_kind(next_tags[:1], TagKind.FROM):
+        # "Marcus from the bakery took 55"
+        next_tags = [tag for tag in next_tags[1:] if tag.kind not in _NAME_KINDS]
     return has_kind(next_tags[:1], *CUSTOMER_VERBS)
 
 

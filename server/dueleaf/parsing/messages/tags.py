@@ -20,6 +20,7 @@ class TagKind(StrEnum):
     RECEIVE = auto()
     OWNER_GIVE = auto()
     OWNER_RECEIVE = auto()
+    REDUCE = auto()
     OTHER_VERB = auto()
     DEBT = auto()
     PAYMENT = auto()
@@ -62,6 +63,7 @@ class TagKind(StrEnum):
 
     # "Mr Sam" is Sam, "Sam's brother" is someone else, and in "Sam cement" the name has ended.
     TITLE = auto()
+    POSSESSIVE = auto()
     RELATIVE = auto()
     DETAIL = auto()
 
@@ -77,7 +79,13 @@ class TagKind(StrEnum):
 
 
 CUSTOMER_VERBS = (TagKind.TAKE, TagKind.BUY, TagKind.OWE, TagKind.PAY, TagKind.RETURN, TagKind.GIVE)
-OWNER_VERBS = (TagKind.SELL, TagKind.RECEIVE, TagKind.OWNER_GIVE, TagKind.OWNER_RECEIVE)
+OWNER_VERBS = (
+    TagKind.SELL,
+    TagKind.RECEIVE,
+    TagKind.OWNER_GIVE,
+    TagKind.OWNER_RECEIVE,
+    TagKind.REDUCE,
+)
 VERBS = (*CUSTOMER_VERBS, *OWNER_VERBS, TagKind.OTHER_VERB)
 DIRECTIONS = (*VERBS, TagKind.DEBT, TagKind.PAYMENT, TagKind.CHEQUE)
 PREPOSITIONS = (TagKind.FROM, TagKind.TO, TagKind.ON)
