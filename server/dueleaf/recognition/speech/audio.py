@@ -15,16 +15,8 @@ MAX_DURATION_SECONDS = 120
 # In hertz, as the acoustic model requires.
 SAMPLE_RATE = 16_000
 
-# By FFmpeg demuxer. No other demuxer is allowed: a playlist could name local files or URLs.
-_MEDIA_TYPES = {
-    "ogg": "audio/ogg",
-    "mov": "audio/mp4",
-    "matroska": "audio/webm",
-    "wav": "audio/wav",
-    "mp3": "audio/mpeg",
-    "aac": "audio/aac",
-    "amr": "audio/amr",
-}
+# No other FFmpeg demuxer is allowed: a playlist could name local files or URLs.
+_DEMUXERS = "ogg,m4a,webm,wav,mp3,aac,amr"
 
 Samples = NDArray[np.int16]
 
@@ -35,26 +27,6 @@ class UnreadableAudioError(ValueError):
 
 class AudioTooLongError(ValueError):
     """The audio is longer than MAX_DURATION_SECONDS."""
-
-
-@dataclass(frozen=True)
-class AudioInfo:
-    media_type: str
-    duration_seconds: float
-
-
-def probe_audio(content: bytes) -> AudioInfo:
-    """Return the type and duration of `content` from its packets, without decoding them."""
-    duration_seconds = 0.0
-    with _open_audio(content) as container:
-        # A streamed recording has no duration in its header.
-        for packet in container.demux(audio=0):
-            duration_seconds += float((packet.duration or 0) * (packet.time_base or 0))
-            _check_duration(duration_seconds)
-        media_type = _MEDIA_TYPES[container.format.name.split(",")[0]]
-    if duration_seconds == 0:
-        raise UnreadableAudioError("content has no audio packets")
-    return AudioInfo(media_type, duration_seconds)
 
 
 def decode_audio(content: bytes) -> Samples:
@@ -76,7 +48,7 @@ def decode_audio(content: bytes) -> Samples:
 
 @contextmanager
 def _open_audio(content: bytes) -> Iterator[InputContainer]:
-    options = {"format_whitelist": ",".join(_MEDIA_TYPES)}
+    options = {"format_whitelist": _DEMUXERS}
     try:
         with av.open(io.BytesIO(content), "r", container_options=options) as container:
             if not container.streams.audio or container.streams.video:

@@ -14,7 +14,8 @@ from dueleaf.recognition.speech.decoder import (
     get_cost_per_frame,
 )
 from dueleaf.recognition.speech.grammar import UNKNOWN
-from dueleaf.recognition.speech.language_data import Costs
+from dueleaf.recognition.speech.language_data import Costs, LanguageData
+from dueleaf.recognition.speech.pronunciation import pronounce_phrase
 
 _PHONES = (
     "AA AE AH AO AW AY B CH D DH EH ER EY F G HH IH IY JH K L M N NG OW OY P R S SH T TH UH UW V W "
@@ -22,12 +23,18 @@ _PHONES = (
 )
 # Spreads the gain of one changed phone over a syllable, which makes it a cost per frame.
 _SYLLABLE_FRAME_COUNT = 25
+_STRANGER_PRONUNCIATION_COUNT = 8
 
 
 def list_clear_phrases(segments: Sequence[Segment], costs: Costs) -> list[str]:
     """Return the phrases, with UNKNOWN for each that fits its audio badly."""
-    spoken_segments = [segment for segment in segments if segment.phrase not in ("", UNKNOWN)]
-    if not spoken_segments or get_cost_per_frame(spoken_segments) > costs.max_sentence_frame:
+    # A pause that fits badly hides speech. One that fits well would only dilute the average.
+    speech = [
+        segment
+        for segment in segments
+        if segment.phrase or get_cost_per_frame([segment]) > costs.max_sentence_frame
+    ]
+    if not speech or get_cost_per_frame(speech) > costs.max_sentence_frame:
         return [UNKNOWN]
     phrases = (
         segment.phrase if get_cost_per_frame([segment]) <= costs.max_word_frame else UNKNOWN
@@ -45,6 +52,34 @@ def penalize_phrases(
         if transition.phrase in phrases and transition.phrase != UNKNOWN
         else transition
         for transition in grammar
+    ]
+
+
+def add_strangers(
+    grammar: Sequence[Transition], name: str, language: LanguageData
+) -> list[Transition]:
+    """Return a grammar in which a common name may replace the first or last word of `name`."""
+    words = name.split()
+    strangers = dict.fromkeys(
+        " ".join(stranger_words)
+        for common_name in language.common_names
+        for stranger_words in ([common_name, *words[1:]], [*words[:-1], common_name])
+    )
+    pronunciations = [
+        phones
+        for stranger in strangers
+        for phones in pronounce_phrase(stranger, language)[:_STRANGER_PRONUNCIATION_COUNT]
+    ]
+    return [*grammar] + [
+        Transition(
+            item.source,
+            item.target,
+            UNKNOWN,
+            pronunciations,
+            item.cost + language.costs.common_name,
+        )
+        for item in grammar
+        if item.phrase == name
     ]
 
 

@@ -18,12 +18,14 @@ _CONFIGURATION = {
     # Makes each score relative to the best of all sounds, so that two decodings can be compared.
     "compallsen": True,
     # The default makes a pause cost more than a short word, which is then heard in its place.
-    "silprob": 0.9,
+    "silprob": 0.3,
     # The default beams would prune a path for its costs before its audio is heard.
-    **dict.fromkeys(("beam", "pbeam", "wbeam"), 1e-80),
+    **dict.fromkeys(("beam", "pbeam", "wbeam"), 1e-70),
 }
 # pocketsphinx divides its log-likelihoods by this.
 _SCORE_SCALE = 1024
+# A shorter segment, such as the word "a", has too few frames for a meaningful average.
+_MIN_FRAME_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -66,9 +68,8 @@ def decode_segments(samples: Samples, transitions: Sequence[Transition]) -> list
 
 
 def get_cost_per_frame(segments: Sequence[Segment]) -> float:
-    return sum(segment.cost for segment in segments) / sum(
-        segment.frame_count for segment in segments
-    )
+    frame_count = sum(segment.frame_count for segment in segments)
+    return sum(segment.cost for segment in segments) / max(frame_count, _MIN_FRAME_COUNT)
 
 
 def _activate_grammar(

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from dataclasses import replace
 from itertools import count, pairwise
 
 from dueleaf.parsing.customers import KnownCustomer
@@ -14,7 +13,6 @@ from dueleaf.recognition.speech.pronunciation import pronounce_phrase
 UNKNOWN = "<unknown>"
 _UNKNOWN_PHONES = ("AA", "EH", "IY", "OW", "ER", "L", "N", "D", "K", "F", "S", "SH", "+SPN+")
 
-_MAX_PRONUNCIATION_COUNT = 32
 # Shared among the names, which bounds the search for a business with many customers.
 _MAX_NAME_PRONUNCIATION_COUNT = 4000
 
@@ -41,18 +39,23 @@ class _GrammarBuilder:
         self._transitions: list[Transition] = []
         self._null_targets: dict[int, set[int]] = defaultdict(set)
         self._states = count(FINAL_STATE + 1)
-        limit = min(1 + _MAX_NAME_PRONUNCIATION_COUNT // (len(names) + 1), _MAX_PRONUNCIATION_COUNT)
-        self._names = [self._build_transition(name, 0, 0, limit) for name in names]
+        limit = 1 + _MAX_NAME_PRONUNCIATION_COUNT // (len(names) + 1)
+        self._names = {
+            name: pronounce_phrase(name, language, is_name=True)[:limit] for name in names
+        }
 
     def add_item(self, item: str, source: int, target: int) -> None:
         if item.endswith("?"):
             self._null_targets[source].add(target)
             self.add_item(item.removesuffix("?"), source, target)
         elif item == "<name>":
-            self._transitions += [
-                replace(name, source=source, target=target) for name in self._names
-            ]
+            for name, pronunciations in self._names.items():
+                self._add_phrase(name, pronunciations, source, target)
             self._add_phone_loop(source, target)
+        elif item == "<pause>":
+            # Dearer than a word, so that a mumbled verb is not heard as a pause.
+            cost = self._language.costs.unknown_phone
+            self._transitions.append(Transition(source, target, "–", ["SIL"], cost))
         elif item == UNKNOWN:
             self._add_phone_loop(source, target)
         elif item.startswith("<"):
@@ -61,9 +64,7 @@ class _GrammarBuilder:
                 for child_item, state_pair in zip(items, pairwise(states), strict=True):
                     self.add_item(child_item, *state_pair)
         else:
-            self._transitions.append(
-                self._build_transition(item, source, target, _MAX_PRONUNCIATION_COUNT)
-            )
+            self._add_phrase(item, pronounce_phrase(item, self._language), source, target)
 
     def list_transitions(self) -> list[Transition]:
         # The decoder follows one null transition at a time, so it needs their transitive closure.
@@ -73,11 +74,9 @@ class _GrammarBuilder:
             for target in self._find_reachable_states(source)
         ]
 
-    def _build_transition(
-        self, phrase: str, source: int, target: int, max_count: int
-    ) -> Transition:
-        pronunciations = pronounce_phrase(phrase, self._language, max_count)
-        return Transition(source, target, phrase, pronunciations, self._language.get_cost(phrase))
+    def _add_phrase(self, phrase: str, pronunciations: list[str], source: int, target: int) -> None:
+        cost = self._language.get_cost(phrase)
+        self._transitions.append(Transition(source, target, phrase, pronunciations, cost))
 
     def _add_phone_loop(self, source: int, target: int) -> None:
         start, end = next(self._states), next(self._states)

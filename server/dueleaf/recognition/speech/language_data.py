@@ -21,6 +21,7 @@ class Costs:
     rare_word: float
     unknown_phone: float
     confirmation: float
+    common_name: float
     max_sentence_frame: float
     max_word_frame: float
     max_name_frame: float
@@ -34,6 +35,7 @@ class LanguageData:
     prefixes: Sequence[str]
     two_digit_format: str
     rare_words: Sequence[str]
+    common_names: Sequence[str]
     costs: Costs
 
     def get_cost(self, phrase: str) -> float:
@@ -69,5 +71,6 @@ def load_language_data(language: str) -> LanguageData:
         prefixes=data["prefixes"],
         two_digit_format=data["two_digit_format"],
         rare_words=data["rare_words"].split(),
+        common_names=data["common_names"].split(),
         costs=Costs(**data["costs"]),
     )

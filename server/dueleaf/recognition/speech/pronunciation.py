@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 from functools import cache, lru_cache
-from itertools import groupby, islice, product
+from itertools import chain, combinations, groupby, islice, zip_longest
 from pathlib import Path
 
 from pocketsphinx import Config
@@ -16,18 +16,17 @@ _WORD = re.compile(r"""[^\W\d_](?:[^\W\d_]|['"])*""")
 _FINAL_ALEF_MAQSURA = re.compile(r"ى\b")
 _UNVOWELLED_SCRIPT = re.compile("[א-תء-ي]")
 _VOWELS = "aeiouEU"
-_MAX_VARIANT_COUNT = 16
+_MAX_VARIANT_COUNT = 20
 
 
-def pronounce_phrase(phrase: str, language: LanguageData, max_count: int) -> list[str]:
-    """Return up to `max_count` pronunciations; none for a script without a table."""
+def pronounce_phrase(phrase: str, language: LanguageData, is_name: bool = False) -> list[str]:
+    """Return the pronunciations, likeliest first; none for a script without a table."""
     text = re.sub(r"\d+", lambda digits: f" {language.spell_number(digits[0])} ", phrase)
-    words = list(filter(None, map(_pronounce_word, _WORD.findall(_normalize_spelling(text)))))
-    count = min(max(map(len, words), default=0), max_count)
-    # Evenly spaced, so that a short list still spans each word's variants.
+    spellings = _WORD.findall(_normalize_spelling(text))
+    words = [variants for word in spellings if (variants := _pronounce_word(word, is_name))]
+    count = min(max(map(len, words), default=0), _MAX_VARIANT_COUNT)
     return [
-        " ".join(variants[index * (len(variants) - 1) // max(count - 1, 1)] for variants in words)
-        for index in range(count)
+        " ".join(variants[index % len(variants)] for variants in words) for index in range(count)
     ]
 
 
@@ -36,11 +35,14 @@ def _normalize_spelling(text: str) -> str:
 
 
 @lru_cache(maxsize=20_000)
-def _pronounce_word(word: str) -> list[str]:
-    if word.isascii() and word in _load_english_dictionary():
-        return _load_english_dictionary()[word]
+def _pronounce_word(word: str, is_name: bool) -> list[str]:
+    english_variants = _load_english_dictionary().get(word, []) if word.isascii() else []
+    # A name such as "Nadia" is said in the English way or as it is spelled.
+    if english_variants and not is_name:
+        return english_variants
     spellings = _load_spellings().get(word) or [_transliterate_word(word)]
-    return list(dict.fromkeys(phones for text in spellings for phones in _convert_to_phones(text)))
+    variants = chain.from_iterable(zip_longest(*map(_convert_to_phones, spellings)))
+    return list(dict.fromkeys([*english_variants, *filter(None, variants)]))
 
 
 @cache
@@ -92,12 +94,14 @@ def _split_sounds(spelling: str) -> list[str]:
 
 
 def _convert_to_phones(spelling: str) -> list[str]:
-    """Return one pronunciation per choice of phones. A repeated sound keeps its phone."""
+    """Return the pronunciations, those with the fewest second-choice phones first."""
     table = load_data_file("spelling")["phones"]
     sounds = _split_sounds(spelling)
-    choices = {sound: table[sound].split("|") for sound in sounds}
-    phone_maps = (
-        dict(zip(choices, phones, strict=True))
-        for phones in islice(product(*choices.values()), _MAX_VARIANT_COUNT)
+    variable_sounds = [sound for sound in dict.fromkeys(sounds) if "|" in table[sound]]
+    variations = chain.from_iterable(
+        combinations(variable_sounds, size) for size in range(len(sounds))
     )
-    return [" ".join(phone_map[sound] for sound in sounds) for phone_map in phone_maps if sounds]
+    return [
+        " ".join(table[sound].split("|")[sound in varied_sounds] for sound in sounds)
+        for varied_sounds in islice(variations, _MAX_VARIANT_COUNT)
+    ]

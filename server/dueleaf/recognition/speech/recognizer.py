@@ -17,6 +17,7 @@ from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.parsing.vocabulary import match_phrase
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, Samples, decode_audio
 from dueleaf.recognition.speech.confidence import (
+    add_strangers,
     list_clear_phrases,
     measure_name_cost,
     penalize_phrases,
@@ -24,7 +25,7 @@ from dueleaf.recognition.speech.confidence import (
 from dueleaf.recognition.speech.decoder import decode_segments
 from dueleaf.recognition.speech.grammar import UNKNOWN, build_grammar, list_spoken_names
 from dueleaf.recognition.speech.language_data import LanguageData, load_language_data
-from dueleaf.recognition.speech.silence import shorten_silences
+from dueleaf.recognition.speech.silence import add_noise_floor, shorten_silences
 
 # One transaction takes a few seconds to say. More speech than this is not decoded.
 _MAX_SPEECH_SECONDS = 20
@@ -53,7 +54,7 @@ def recognize_voice_note(
 
     language_data = load_language_data(language)
     first_phrases, second_phrases = _decode_twice(
-        speech, language_data, list_spoken_names(customers)
+        add_noise_floor(speech), language_data, list_spoken_names(customers)
     )
     transaction = _keep_agreed_fields(
         _parse_phrases(first_phrases, customers, currency, today),
@@ -72,17 +73,17 @@ def _decode_twice(
     grammar = build_grammar(language, names)
     segments = decode_segments(speech, grammar)
     first_phrases = list_clear_phrases(segments, costs)
-    doubtful_names = {
-        segment.phrase
-        for segment in segments
-        if segment.phrase in names
-        and measure_name_cost(speech, segments, segment) > costs.max_name_frame
-    }
-    second_segments = decode_segments(speech, penalize_phrases(grammar, first_phrases, costs))
-    second_phrases = list_clear_phrases(second_segments, costs)
-    return first_phrases, [
-        UNKNOWN if phrase in doubtful_names else phrase for phrase in second_phrases
-    ]
+    if first_phrases == [UNKNOWN]:
+        return first_phrases, first_phrases
+    name = next((segment for segment in segments if segment.phrase in names), None)
+
+    grammar = penalize_phrases(grammar, first_phrases, costs)
+    if name:
+        grammar = add_strangers(grammar, name.phrase, language)
+    second_phrases = list_clear_phrases(decode_segments(speech, grammar), costs)
+    if name and measure_name_cost(speech, segments, name) > costs.max_name_frame:
+        second_phrases = [UNKNOWN if phrase == name.phrase else phrase for phrase in second_phrases]
+    return first_phrases, second_phrases
 
 
 def _parse_phrases(
@@ -100,7 +101,11 @@ def _parse_phrases(
 
 
 def _keep_agreed_fields(first: ParsedTransaction, second: ParsedTransaction) -> ParsedTransaction:
-    customer_id = _get_agreed_value(first.customer_id, second.customer_id)
+    transaction_type = _get_agreed_value(first.type, second.type)
+    amount = _get_agreed_value(first.amount, second.amount)
+    # "Sam took the van" names a customer but is not his entry, so it only suggests him.
+    is_command = transaction_type is not None and amount is not None
+    customer_id = _get_agreed_value(first.customer_id, second.customer_id) if is_command else None
     candidate_ids = dict.fromkeys(
         [first.customer_id, second.customer_id, *first.suggested_customer_ids]
     )
@@ -112,8 +117,8 @@ def _keep_agreed_fields(first: ParsedTransaction, second: ParsedTransaction) -> 
     return ParsedTransaction(
         customer_name=first.customer_name if customer_id else None,
         customer_id=customer_id,
-        type=_get_agreed_value(first.type, second.type),
-        amount=_get_agreed_value(first.amount, second.amount),
+        type=transaction_type,
+        amount=amount,
         occurred_on=_get_agreed_value(first.occurred_on, second.occurred_on),
         suggested_customer_ids=tuple(suggested_ids[:MAX_SUGGESTION_COUNT]),
     )
