@@ -44,13 +44,29 @@ def match_number(tokens: Sequence[Token], index: int, currency: str) -> NumberMa
     else:
         return None
 
-    while True:
-        next_terms, next_index = _match_next_terms(tokens, end_index, terms[-1])
-        if not next_terms:
-            total = _sum_terms(terms)
-            value = _parse_digits(f"{total.normalize():f}", currency) if total else None
-            return NumberMatch(value, end_index)
-        terms, end_index = terms + next_terms, next_index
+    terms, end_index = _extend_terms(tokens, end_index, terms)
+    total = _sum_terms(terms)
+    decimals, end_index = _match_decimals(tokens, end_index)
+    value = _parse_digits(f"{total.normalize():f}{decimals}", currency) if total else None
+    return NumberMatch(value, end_index)
+
+
+def _extend_terms(tokens: Sequence[Token], index: int, terms: list[_Term]) -> tuple[list[_Term], int]:
+    next_terms, next_index = _match_next_terms(tokens, index, terms[-1])
+    while next_terms:
+        terms, index = terms + next_terms, next_index
+        next_terms, next_index = _match_next_terms(tokens, index, terms[-1])
+    return terms, index
+
+
+def _match_decimals(tokens: Sequence[Token], index: int) -> tuple[str, int]:
+    """Return ".75" for "point seventy five" or "point seven five", and the end index."""
+    point = match_phrase("decimal_points", tokens, index)
+    words = match_phrase("numbers", tokens, point.end_index) if point else None
+    if words is None:
+        return "", index
+    terms, end_index = _extend_terms(tokens, words.end_index, _build_terms(words, has_conjunction=False))
+    return f".{_sum_terms(terms) or ''.join(str(term.value) for term in terms)}", end_index
 
 
 def _join_digit_groups(tokens: Sequence[Token], index: int) -> tuple[str, int]:

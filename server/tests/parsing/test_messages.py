@@ -106,6 +106,7 @@ def test_three_decimals_are_unclear_in_a_three_decimal_currency():
         ("one thousand two hundred and five", "1205.00"),
         ("two and a half thousand", "2500.00"),
         ("twenty-five", "25.00"),
+        ("twelve point seven five", "12.75"),
         ("12 shekels and 50 אגורות", "12.50"),
         ("3 آلاف و500", "3500.00"),
         ("مية وخمسة وعشرين", "125.00"),

@@ -29,6 +29,8 @@ from dueleaf.recognition.speech.silence import add_noise_floor, shorten_silences
 
 # One transaction takes a few seconds to say. More speech than this is not decoded.
 _MAX_SPEECH_SECONDS = 20
+# What the chat parser reads for unknown speech. A real word could be a customer's name.
+_UNKNOWN_WORD = "qxqxqx"
 
 Value = TypeVar("Value")
 
@@ -89,7 +91,8 @@ def _decode_twice(
 def _parse_phrases(
     phrases: list[str], customers: Sequence[KnownCustomer], currency: str, today: date
 ) -> ParsedTransaction:
-    transaction = parse_message(" ".join(phrases), customers, currency, today)[0]
+    text = " ".join(_UNKNOWN_WORD if phrase == UNKNOWN else phrase for phrase in phrases)
+    transaction = parse_message(text, customers, currency, today)[0]
     # Unknown speech next to a number word may be the rest of the number.
     is_amount_unclear = any(
         match_phrase("numbers", tokenize(phrase), 0)
@@ -103,7 +106,7 @@ def _parse_phrases(
 def _keep_agreed_fields(first: ParsedTransaction, second: ParsedTransaction) -> ParsedTransaction:
     transaction_type = _get_agreed_value(first.type, second.type)
     amount = _get_agreed_value(first.amount, second.amount)
-    # "Sam took the van" names a customer but is not his entry, so it only suggests him.
+    # "Sam took the van" names a customer but is no entry, so the customer is only suggested.
     is_command = transaction_type is not None and amount is not None
     customer_id = _get_agreed_value(first.customer_id, second.customer_id) if is_command else None
     candidate_ids = dict.fromkeys(
