@@ -51,7 +51,9 @@ def match_number(tokens: Sequence[Token], index: int, currency: str) -> NumberMa
     return NumberMatch(value, end_index)
 
 
-def _extend_terms(tokens: Sequence[Token], index: int, terms: list[_Term]) -> tuple[list[_Term], int]:
+def _extend_terms(
+    tokens: Sequence[Token], index: int, terms: list[_Term]
+) -> tuple[list[_Term], int]:
     next_terms, next_index = _match_next_terms(tokens, index, terms[-1])
     while next_terms:
         terms, index = terms + next_terms, next_index
@@ -65,7 +67,9 @@ def _match_decimals(tokens: Sequence[Token], index: int) -> tuple[str, int]:
     words = match_phrase("numbers", tokens, point.end_index) if point else None
     if words is None:
         return "", index
-    terms, end_index = _extend_terms(tokens, words.end_index, _build_terms(words, has_conjunction=False))
+    terms, end_index = _extend_terms(
+        tokens, words.end_index, _build_terms(words, has_conjunction=False)
+    )
     return f".{_sum_terms(terms) or ''.join(str(term.value) for term in terms)}", end_index
 
 

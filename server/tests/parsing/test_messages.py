@@ -29,7 +29,9 @@ def test_labelled_message_is_read_entirely_right(message):
     assert score_message(message) == "right"
 
 
-@pytest.mark.parametrize("message", load_messages("free-form-tuning"), ids=lambda message: message.text)
+@pytest.mark.parametrize(
+    "message", load_messages("free-form-tuning"), ids=lambda message: message.text
+)
 def test_free_form_message_gets_no_wrong_value(message):
     assert score_message(message) != "wrong"
 

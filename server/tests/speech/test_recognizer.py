@@ -32,6 +32,22 @@ def test_command_is_recognised_in_each_format(read_voice_note, extension):
     assert result.transaction == SAM_TOOK_250
 
 
+@pytest.mark.parametrize(
+    ("file_name", "language", "name"),
+    [("sami-took-250.ogg", "ar", "سامي"), ("ronit-paid-250.ogg", "he", "רונית")],
+)
+def test_amount_is_heard_through_the_pronunciation_table(
+    read_voice_note, file_name, language, name
+):
+    result = recognize_content(read_voice_note(file_name), [KnownCustomer(uuid4(), name)], language)
+
+    assert result.transaction.amount == 250
+
+
+def test_unrelated_sentence_about_a_customer_gives_an_empty_card(read_voice_note):
+    assert recognize_content(read_voice_note("sam-is-coming-at-two.ogg")).transaction.is_empty
+
+
 def test_confident_result_has_a_transcript(sam_took_250):
     assert recognize_content(sam_took_250).transcript == "Sam took two hundred fifty"
 
