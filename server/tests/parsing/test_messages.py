@@ -157,7 +157,11 @@ def test_both_readings_of_a_prefixed_name_are_suggested():
 
 @pytest.mark.parametrize(
     ("text", "expected_name"),
-    [("Sam took 250 Kevin paid 100", "Kevin"), ("سامي اخذ 250 وفادي دفع 100", "فادي")],
+    [
+        ("Sam took 250 Kevin paid 100", "Kevin"),
+        ("Sam took 250, Bill paid 100", "Bill"),
+        ("سامي اخذ 250 وفادي دفع 100", "فادي"),
+    ],
 )
 def test_unknown_name_starts_its_own_transaction(text, expected_name):
     assert parse_transactions(text)[1].customer_name == expected_name

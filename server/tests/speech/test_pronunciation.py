@@ -6,6 +6,7 @@ import pytest
 
 from dueleaf.core.i18n import Language
 from dueleaf.parsing.customers import CustomerMatcher, KnownCustomer
+from dueleaf.parsing.messages import parse_message
 from dueleaf.parsing.messages.tagging import Tagger
 from dueleaf.parsing.messages.tags import TagKind
 from dueleaf.recognition.speech.language_data import load_data_file, load_language_data
@@ -59,6 +60,17 @@ def test_every_grammar_word_has_a_listed_pronunciation(language):
     items = {item.removesuffix("?") for rule in rules for items in rule for item in items}
 
     assert {item for item in items if item[0] != "<"} <= set(load_data_file("pronunciations"))
+
+
+@pytest.mark.parametrize("language", Language)
+def test_chat_vocabulary_hides_no_common_name(language):
+    names = load_language_data(language).common_names
+    customers = [KnownCustomer(uuid4(), f"{name} Haddad") for name in names]
+    text = "\n".join(f"{name} paid 50" for name in names)
+
+    transactions = parse_message(text, customers, "ILS", date(2027, 2, 10))
+
+    assert [item.customer_name for item in transactions] == [item.name for item in customers]
 
 
 @pytest.mark.parametrize("language", Language)

@@ -15,6 +15,7 @@ from dueleaf.parsing.messages.tags import (
     VERBS,
     Tag,
     TagKind,
+    find_indexes,
     get_kind,
     get_previous_kind,
     get_typed_text,
@@ -51,7 +52,7 @@ class Mention:
 
 def find_mention(message: str, tags: Sequence[Tag], matcher: CustomerMatcher) -> Mention | None:
     spans = _find_name_spans(message, tags)
-    span = _choose_span(tags, spans)
+    span = _choose_span(tags, spans) or _find_listed_word_as_name(tags)
     if span is None:
         return None
     name_tags = tags[span]
@@ -111,6 +112,14 @@ def _choose_span(tags: Sequence[Tag], spans: list[slice]) -> slice | None:
         if get_previous_kind(tags, span.start) not in (TagKind.PRICE, TagKind.UNIT)
     ]
     return next(iter(marked_spans + free_spans), None)
+
+
+def _find_listed_word_as_name(tags: Sequence[Tag]) -> slice | None:
+    """Find the new customer of "Bill paid 100", whose name is also a word of the vocabulary."""
+    spans = (
+        slice(index, index + 1) for index in find_indexes(tags, TagKind.REFERENCE, *_SURNAME_KINDS)
+    )
+    return next((span for span in spans if _precedes_customer_verb(tags, span)), None)
 
 
 def _precedes_customer_verb(tags: Sequence[Tag], span: slice) -> bool:

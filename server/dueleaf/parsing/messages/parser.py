@@ -48,8 +48,8 @@ def parse_message(
     transactions = []
     defaults = _Defaults(Mention())
     for clause in split_clauses(tags):
-        if has_kind(clause.tags[:1], TagKind.NEWLINE) and not has_heading:
-            defaults = _Defaults(defaults.mention)
+        if has_kind(clause.tags[:1], TagKind.NEWLINE):
+            defaults = _carry_to_next_line(defaults, clause, has_heading)
         transaction, mention = _parse_clause(message, clause, matcher, today, defaults)
         if transaction.customer_id:
             transaction = replace(transaction, customer_name=names[transaction.customer_id])
@@ -66,6 +66,13 @@ def _has_heading(tags: Sequence[Tag]) -> bool:
     """Whether the first line, like "Payments yesterday:", applies to the lines below it."""
     first_line = list(takewhile(lambda tag: tag.kind is not TagKind.NEWLINE, tags))
     return not has_kind(first_line, TagKind.NUMBER, TagKind.CUSTOMER)
+
+
+def _carry_to_next_line(defaults: _Defaults, clause: Clause, has_heading: bool) -> _Defaults:
+    """Keep the customer for a line like "paid 200", and the type and date under a heading."""
+    omits_name = has_kind(clause.tags[1:2], TagKind.CONJUNCTION, *DIRECTIONS)
+    mention = defaults.mention if omits_name else Mention()
+    return replace(defaults, mention=mention) if has_heading else _Defaults(mention)
 
 
 def _parse_clause(
@@ -111,14 +118,11 @@ def _find_or_repeat_type(
 ) -> TransactionType | None:
     """Give "Maria 100" the type of the clause before it, unless an unknown word may be a verb."""
     other_tags = [tag for tag in tags if tag not in mention.tags]
-    is_elliptical = not has_kind(other_tags, TagKind.WORD, *DIRECTIONS) and mention.role in (
-        Role.SUBJECT,
-        defaults.mention.role,
-    )
-    has_unknown_word = has_kind(mention.tags, TagKind.CUSTOMER) and len(mention.tags) > 1
-    return find_type(tags, mention.role) or (
-        defaults.type if is_elliptical and not has_unknown_word else None
-    )
+    has_extended_name = has_kind(mention.tags, TagKind.CUSTOMER) and len(mention.tags) > 1
+    may_have_verb = has_extended_name or has_kind(other_tags, TagKind.WORD, *DIRECTIONS)
+    has_same_role = mention.role in (Role.SUBJECT, defaults.mention.role)
+    repeated_type = defaults.type if has_same_role and not may_have_verb else None
+    return find_type(tags, mention.role) or repeated_type
 
 
 def _is_correction(remark: list[Tag]) -> bool:

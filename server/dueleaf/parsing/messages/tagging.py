@@ -12,6 +12,7 @@ from dueleaf.parsing.dates import DateMatch, match_date
 from dueleaf.parsing.messages.offsets import match_date_offset
 from dueleaf.parsing.messages.tags import (
     BOUNDARIES,
+    CUSTOMER_VERBS,
     DATE_MARKERS,
     DIRECTIONS,
     OWNER_VERBS,
@@ -87,8 +88,7 @@ class Tagger:
         prefix_tag = Tag(kind, self.message[tokens[0].start : rest.start], tokens[0].start)
         tags = self._tag_known_text([rest, *tokens[1:]], [*previous_tags, prefix_tag])
         # A line that starts with وسام or לירון is about Wisam or Liron, not Sam or Yaron.
-        starts_line = not previous_tags or previous_tags[-1].kind is TagKind.NEWLINE
-        if starts_line and has_kind(tags, TagKind.CUSTOMER):
+        if _starts_line(previous_tags) and has_kind(tags, TagKind.CUSTOMER):
             verb = self._match_keyword([token for token in tokens if token.start >= tags[-1].end])
             if verb is None or verb.kind not in OWNER_VERBS:
                 return []
@@ -172,6 +172,10 @@ class Tagger:
             return False
         if self._count_name_tokens(tokens[name_length:]):
             return False
+        verb = self._match_keyword(tokens[name_length:])
+        is_subject = _starts_line(previous_tags) and verb and verb.kind in CUSTOMER_VERBS
+        if is_subject and match.kind not in (TagKind.OWNER, TagKind.NEGATION):
+            return True
         words = [normalize_name(token.text) for token in tokens[:name_length]]
         return match.kind in _FIRST_NAME_KINDS or self.matcher.has_full_name(words)
 
@@ -193,3 +197,7 @@ class Tagger:
         start, end = tokens[0].start, tokens[match.token_count - 1].end
         text = self.message[start:end]
         return Tag(match.kind, text, start, match.value, match.date, match.alternative_name)
+
+
+def _starts_line(previous_tags: list[Tag]) -> bool:
+    return not previous_tags or previous_tags[-1].kind is TagKind.NEWLINE
