@@ -2,12 +2,14 @@
 
 import argparse
 import asyncio
+import sys
 from collections.abc import Callable
 
 from alembic import command
 from alembic.config import Config
 from pydantic import TypeAdapter
 from sqlalchemy import NullPool, create_engine, delete
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 
 from dueleaf.auth.models import UserIdentity, UserSession
@@ -65,7 +67,10 @@ def main() -> None:
     subparsers.choices["delete-account"].add_argument("contact")
     arguments = vars(parser.parse_args())
     run_command = COMMANDS[arguments.pop("command")]
-    run_command(str(DatabaseSettings().database_url), **arguments)
+    try:
+        run_command(str(DatabaseSettings.load_or_exit().database_url), **arguments)
+    except OperationalError as error:
+        sys.exit(f"The database of DATABASE_URL failed: {str(error.orig).splitlines()[0]}")
 
 
 if __name__ == "__main__":

@@ -4,8 +4,10 @@ import uvicorn
 from starlette.types import ASGIApp
 
 from dueleaf.core.logs import configure_logging
+from dueleaf.core.settings import SHUTDOWN_TIMEOUT_SECONDS
 
-SHUTDOWN_TIMEOUT_SECONDS = 25
+# Above the 60 seconds for which proxies commonly reuse an idle connection.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
 
 
 def create_production_app() -> ASGIApp:
@@ -29,6 +31,7 @@ def main() -> None:
         host=settings.host,
         port=settings.port,
         log_config=None,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 

@@ -13,8 +13,8 @@ from dueleaf.core.settings import Settings
 
 
 def create_production_container() -> Container:
-    """Build the real adapters from the environment. A missing required setting raises."""
-    settings = Settings()
+    """Build the real adapters from the environment. A missing setting ends the process."""
+    settings = Settings.load_or_exit()
     clock = SystemClock()
     apple_settings = AppleSettings.load_if_configured()
     google_settings = GoogleSettings.load_if_configured()
@@ -26,7 +26,7 @@ def create_production_container() -> Container:
         database=Database(settings),
         process_pool=ProcessPool(settings.process_pool_size),
         media_storage=FsspecMediaStorage(settings.media_storage_url),
-        email_sender=SmtpEmailSender(SmtpSettings()),
+        email_sender=SmtpEmailSender(SmtpSettings.load_or_exit()),
         code_sender=_create_code_sender(whatsapp_settings),
         chat_channel=_create_chat_channel(WhatsAppChatSettings.load_if_configured()),
         push_sender=GorushPushSender(gorush_settings, clock) if gorush_settings else None,
@@ -42,4 +42,6 @@ def _create_code_sender(settings: WhatsAppSettings | None) -> WhatsAppCodeSender
 
 
 def _create_chat_channel(settings: WhatsAppChatSettings | None) -> WhatsAppChatChannel | None:
-    return WhatsAppChatChannel(WhatsAppClient(WhatsAppSettings()), settings) if settings else None
+    if settings is None:
+        return None
+    return WhatsAppChatChannel(WhatsAppClient(WhatsAppSettings.load_or_exit()), settings)

@@ -10,7 +10,7 @@ from dueleaf.core.logs import configure_logging, logger
 
 
 async def run_worker() -> None:
-    from dueleaf.core.jobs import create_scheduler
+    from dueleaf.core.jobs import run_scheduler
     from dueleaf.production import create_production_container
     from dueleaf.schedule import JOBS
     from dueleaf.tables import load_metadata
@@ -21,11 +21,9 @@ async def run_worker() -> None:
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
 
-    scheduler = create_scheduler(container, JOBS)
-    scheduler.start()
-    logger.info("worker_started", job_count=len(JOBS))
-    await stop_requested.wait()
-    scheduler.shutdown()
+    async with run_scheduler(container, JOBS):
+        logger.info("worker_started", job_count=len(JOBS))
+        await stop_requested.wait()
     await container.database.close()
 
 

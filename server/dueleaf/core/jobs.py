@@ -1,11 +1,16 @@
 """Interval jobs. A job looks for work that is due and not done, so a missed run loses nothing."""
 
+import asyncio
 import logging
-from collections.abc import Awaitable, Callable, Sequence
+from collections import defaultdict
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import TypeVar
 
+import anyio
+from apscheduler.events import EVENT_JOB_EXECUTED, EVENT_JOB_SUBMITTED
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import Select, inspect, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,6 +19,7 @@ from structlog.contextvars import bound_contextvars
 from dueleaf.core.container import Container
 from dueleaf.core.logs import logger
 from dueleaf.core.models import Base
+from dueleaf.core.settings import SHUTDOWN_TIMEOUT_SECONDS
 
 ModelT = TypeVar("ModelT", bound=Base)
 
@@ -50,6 +56,25 @@ def create_scheduler(container: Container, jobs: Sequence[Job]) -> AsyncIOSchedu
             next_run_time=datetime.now(UTC),
         )
     return scheduler
+
+
+@asynccontextmanager
+async def run_scheduler(container: Container, jobs: Sequence[Job]) -> AsyncIterator[None]:
+    """Run `jobs` until exit, which gives the runs in progress `SHUTDOWN_TIMEOUT_SECONDS` to end."""
+    scheduler = create_scheduler(container, jobs)
+    idle_events: defaultdict[str, asyncio.Event] = defaultdict(asyncio.Event)
+    scheduler.add_listener(lambda event: idle_events[event.job_id].clear(), EVENT_JOB_SUBMITTED)
+    scheduler.add_listener(lambda event: idle_events[event.job_id].set(), EVENT_JOB_EXECUTED)
+    scheduler.start()
+    try:
+        yield
+    finally:
+        # `shutdown` alone would cancel them, and a cancelled recognition fails its draft.
+        scheduler.pause()
+        with anyio.move_on_after(SHUTDOWN_TIMEOUT_SECONDS):
+            for idle_event in idle_events.values():
+                await idle_event.wait()
+        scheduler.shutdown()
 
 
 async def process_due_rows(

@@ -1,7 +1,12 @@
+import sys
 from typing import Self
 
-from pydantic import EmailStr, HttpUrl, PositiveInt, PostgresDsn
+from pydantic import EmailStr, HttpUrl, PositiveInt, PostgresDsn, ValidationError
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, EnvSettingsSource, SettingsConfigDict
+
+# Below the 30 seconds that Kubernetes allows by default between SIGTERM and SIGKILL.
+SHUTDOWN_TIMEOUT_SECONDS = 25
 
 
 class EnvironmentSettings(BaseSettings):
@@ -11,9 +16,24 @@ class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     @classmethod
+    def load_or_exit(cls) -> Self:
+        """End the process with one line that names each missing or invalid variable, if any."""
+        try:
+            return cls()
+        except ValidationError as error:
+            sys.exit(f"Cannot start: {'; '.join(map(cls._describe_error, error.errors()))}.")
+
+    @classmethod
     def load_if_configured(cls) -> Self | None:
-        """Return None if none of the variables is set. An incomplete set raises."""
-        return cls() if EnvSettingsSource(cls)() else None
+        """Return None if none of the variables is set. An incomplete set ends the process."""
+        return cls.load_or_exit() if EnvSettingsSource(cls)() else None
+
+    @classmethod
+    def _describe_error(cls, error: ErrorDetails) -> str:
+        variable_name = f"{cls.model_config['env_prefix']}{error['loc'][0]}".upper()
+        if error["type"] == "missing":
+            return f"{variable_name} is not set"
+        return f"{variable_name} is invalid ({error['msg']})"
 
 
 class DatabaseSettings(EnvironmentSettings):
