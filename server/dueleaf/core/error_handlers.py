@@ -8,6 +8,8 @@ from fastapi.exceptions import RequestValidationError
 from pydantic import MISSING
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.types import Scope
 
 from dueleaf.core.errors import (
     ApiError,
@@ -28,7 +30,6 @@ ERROR_CLASS_BY_FRAMEWORK_STATUS: dict[int, type[ApiError]] = {
     401: UnauthenticatedError,
     404: NotFoundError,
     405: MethodNotAllowedError,
-    413: PayloadTooLargeError,
 }
 
 
@@ -46,6 +47,12 @@ def build_error_response(error: ApiError, headers: Mapping[str, str] | None = No
     )
 
 
+def build_body_size_error(scope: Scope) -> PayloadTooLargeError:
+    return PayloadTooLargeError(
+        f"body exceeds max_body_size={scope[MAX_BODY_SIZE_SCOPE_KEY]} bytes"
+    )
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
@@ -54,7 +61,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(error)
 
     @app.exception_handler(HTTPException)
-    async def handle_framework_error(_request: Request, error: HTTPException) -> Response:
+    async def handle_framework_error(request: Request, error: HTTPException) -> Response:
+        if error.status_code == PayloadTooLargeError.status_code:
+            return build_error_response(build_body_size_error(request.scope))
         error_class = ERROR_CLASS_BY_FRAMEWORK_STATUS.get(error.status_code, ValidationFailedError)
         return build_error_response(error_class(error.detail), error.headers)
 

@@ -6,7 +6,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.contextvars import bound_contextvars
 
-from dueleaf.core.error_handlers import build_error_response
+from dueleaf.core.error_handlers import build_body_size_error, build_error_response
 from dueleaf.core.errors import InternalError, PayloadTooLargeError
 from dueleaf.core.logs import logger
 
@@ -62,16 +62,18 @@ class BodyLimitMiddleware:
         self.app = RequestBodyLimitMiddleware(app, max_body_size)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_replaced = False
+        error: PayloadTooLargeError | None = None
 
         async def send_unless_replaced(message: Message) -> None:
-            nonlocal is_replaced
-            if message.get("status") == PayloadTooLargeError.status_code:
-                is_replaced = MutableHeaders(scope=message)["Content-Type"] != "application/json"
-            if not is_replaced:
+            nonlocal error
+            if (
+                message.get("status") == PayloadTooLargeError.status_code
+                and MutableHeaders(scope=message)["Content-Type"] != "application/json"
+            ):
+                error = build_body_size_error(scope)
+            if error is None:
                 await send(message)
 
         await self.app(scope, receive, send_unless_replaced)
-        if is_replaced:
-            error = PayloadTooLargeError("the request body exceeds the route's max_body_size")
+        if error is not None:
             await build_error_response(error)(scope, receive, send)

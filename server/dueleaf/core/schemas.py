@@ -2,8 +2,10 @@
 
 from typing import Self
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, model_validator
 from pydantic.alias_generators import to_camel
+
+MAX_FIELD_COUNT = 100
 
 
 class Schema(BaseModel):
@@ -15,6 +17,14 @@ class Schema(BaseModel):
 class RequestSchema(Schema):
     # Ignoring an unknown field would acknowledge a value that was not saved.
     model_config = ConfigDict(extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, data: object) -> object:
+        # Each unknown field becomes an error, and those of an 8 MB body would exhaust the memory.
+        if isinstance(data, dict) and len(data) > MAX_FIELD_COUNT:
+            raise ValueError(f"field_count={len(data)} exceeds {MAX_FIELD_COUNT}")
+        return data
 
 
 class ResponseSchema(Schema):
