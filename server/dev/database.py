@@ -12,21 +12,31 @@ from sqlalchemy import make_url
 from dev.settings import DevSettings
 from dueleaf.admin import migrate_database
 
+CREATE_STATEMENT = "CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0"
+
 
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it."""
     with suppress(psycopg.errors.DuplicateDatabase):
-        _execute_on_server(database_url, "CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+        _execute_on_server(database_url, CREATE_STATEMENT)
     migrate_database(database_url)
 
 
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server of DATABASE_URL."""
+    with create_empty_database() as database_url:
+        migrate_database(database_url)
+        yield database_url
+
+
+@contextmanager
+def create_empty_database() -> Iterator[str]:
+    """Yield the URL of a new database without tables, and drop it on exit."""
     url = make_url(str(DevSettings().database_url)).set(database=f"dueleaf_test_{uuid4().hex}")
     database_url = url.render_as_string(hide_password=False)
     try:
-        prepare_database(database_url)
+        _execute_on_server(database_url, CREATE_STATEMENT)
         yield database_url
     finally:
         _execute_on_server(database_url, "DROP DATABASE IF EXISTS {} WITH (FORCE)")
