@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '@/app/App';
 import { isRightToLeft, useLanguage } from '@/shared/i18n';
 
+import { ContactPickerHost } from './ContactPickerHost';
 import { DialogHost } from './DialogHost';
 import { NotificationHost } from './NotificationHost';
 import { createPreviewServices } from './previewServices';
@@ -29,6 +30,7 @@ export default function PreviewApp() {
       <App services={services} />
       <ToastHost />
       <NotificationHost />
+      <ContactPickerHost />
       <DialogHost />
     </View>
   );

@@ -6,11 +6,13 @@ import { getDevApiUrl } from '../apiUrl';
 import { createDevServices } from '../devServices';
 import { withFakePushService } from '../fakePushService';
 import { chooseFile } from './chooseFile';
+import { contacts } from './ContactPickerHost';
 import { DatePicker } from './DatePicker';
 import { deviceLock } from './deviceLock';
 import { dialogs } from './DialogHost';
 import { camera, mediaFiles, voiceRecorder } from './media';
 import { notifications } from './notifications';
+import { photoFiles } from './photoFiles';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { toast } from './ToastHost';
@@ -31,6 +33,8 @@ export function createPreviewServices(): Services {
     camera,
     useVoiceRecorder: () => voiceRecorder,
     mediaFiles,
+    photoFiles,
+    contacts,
     pickSpreadsheet: () => chooseFile('.xlsx,.csv'),
     // expo-linking would replace the preview's own page.
     links: {

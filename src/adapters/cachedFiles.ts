@@ -4,6 +4,7 @@ import { Paths } from 'expo-file-system';
 const DIRECTORY_NAMES = [
   'media',
   'Audio',
+  'Contacts',
   'DocumentPicker',
   'ExpoAudio',
   'ImageManipulator',

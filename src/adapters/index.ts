@@ -8,12 +8,14 @@ import { appleSignIn } from './appleSignIn';
 import { billing } from './billing';
 import { eraseCachedFiles } from './cachedFiles';
 import { camera } from './camera';
+import { contacts } from './contacts';
 import { DatePicker } from './datePicker';
 import { deviceLock } from './deviceLock';
 import { dialogs } from './dialogs';
 import { googleSignIn } from './googleSignIn';
 import { setLayoutDirection } from './layoutDirection';
 import { createMediaFiles } from './mediaFiles';
+import { createPhotoFiles } from './photoFiles';
 import { pickSpreadsheet } from './pickSpreadsheet';
 import { createPush } from './push';
 import { secureStorage } from './secureStorage';
@@ -36,6 +38,8 @@ export function createNativeServices(apiUrl: string): Services {
     camera,
     useVoiceRecorder,
     mediaFiles: createMediaFiles(),
+    photoFiles: createPhotoFiles(),
+    contacts,
     pickSpreadsheet,
     appleSignIn,
     googleSignIn,

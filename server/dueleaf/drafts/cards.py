@@ -7,10 +7,11 @@ from pydantic import BaseModel, ValidationError
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dueleaf.attachments.service import attach_photo
 from dueleaf.cheques.schemas import ChequeCreate
 from dueleaf.cheques.service import create_cheques
 from dueleaf.core.errors import ValidationFailedError
-from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.drafts.models import Draft, DraftStatus, RawKind
 from dueleaf.drafts.schemas import Card, CardApproval
 from dueleaf.drafts.service import get_message_date
 from dueleaf.ledger.customers import create_customers
@@ -38,6 +39,8 @@ async def record_card(write: Write, draft: Draft, approval: CardApproval) -> UUI
         await create_cheques(write, [_build_body(ChequeCreate, values)], EntrySource.ASSISTANT)
     else:
         await create_entries(write, [_build_body(EntryCreate, values)], EntrySource.ASSISTANT)
+    if draft.raw_kind is RawKind.IMAGE and draft.media_key is not None:
+        await attach_photo(write, approval.client_id, draft.media_key)
     draft.parsed = card.to_stored_fields()
     return card.customer_id
 

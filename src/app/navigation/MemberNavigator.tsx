@@ -1,4 +1,5 @@
 import { WhatsAppLinkScreen } from '@/features/assistant';
+import { PhotoUploader } from '@/features/attachments';
 import { BackupScreen } from '@/features/backups';
 import { PaywallScreen, useReceiptRecovery } from '@/features/billing';
 import { ChequeDetailScreen, ChequeFormScreen, ChequeSeriesScreen } from '@/features/cheques';
@@ -25,6 +26,7 @@ export function MemberNavigator() {
 
   return (
     <SyncBannerLayout>
+      <PhotoUploader />
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />

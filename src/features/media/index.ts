@@ -3,6 +3,7 @@ export { useMediaUri, useUploadMedia } from './api/mediaQueries';
 export { CaptureFailureBanner } from './components/CaptureFailureBanner';
 export { PhotoFailureBanner } from './components/PhotoFailureBanner';
 export { PhotoViewer } from './components/PhotoViewer';
+export { PhotoPreview } from './components/PhotoPreview';
 export { StoredAudio } from './components/StoredAudio';
 export { StoredPhoto } from './components/StoredPhoto';
 export { UploadStatus } from './components/UploadStatus';

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Cheque, ChequeFields } from '@/shared/outbox/model';
+import type { LocalFile } from '@/shared/services';
 
 export type TabParamList = {
   Ledger: undefined;
@@ -27,7 +28,8 @@ export type StackParamList = {
   QuickEntry: { customerId: string; type: 'debt' | 'payment'; rejectedClientId?: string };
   EntryDetail: { customerId: string; entryId: string };
   ChequeForm: { customerId?: string; bouncedCheque?: Cheque; rejectedClientId?: string };
-  ChequeSeries: { firstCheque: ChequeFields; chequeCount: number };
+  /** `photo` belongs to the first cheque. */
+  ChequeSeries: { firstCheque: ChequeFields; chequeCount: number; photo?: LocalFile };
   /** `cheque` is the opener's copy, which lets a settled cheque open offline. */
   ChequeDetail: { chequeId: string; cheque?: Cheque };
   Reminder: { customerId: string };

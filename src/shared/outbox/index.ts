@@ -4,4 +4,4 @@ export * from './hooks/outboxHooks';
 export { useLedgerList, type LedgerList } from './hooks/useLedgerList';
 export * from './ledger';
 export * from './model';
-export type { SyncFailure } from './syncLoop';
+export { isRefusal, type SyncFailure } from './syncLoop';

@@ -41,7 +41,7 @@ interface SyncLoopOptions {
 }
 
 /** Whether the API has decided against the write itself, so that sending it again is pointless. */
-function isRefusal({ status, code }: ApiError): boolean {
+export function isRefusal({ status, code }: ApiError): boolean {
   return (
     status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status) && code !== 'membership_required'
   );

@@ -1,6 +1,8 @@
 export type * from './billing';
+export type * from './contacts';
 export type * from './deviceLock';
 export * from './media';
 export { ServicesContext, useServices } from './ServicesContext';
+export type * from './photoFiles';
 export type * from './push';
 export type * from './types';

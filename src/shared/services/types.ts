@@ -3,8 +3,10 @@ import type { ComponentType } from 'react';
 import type { Appearance } from '@/shared/preferences';
 
 import type { Billing } from './billing';
+import type { Contacts } from './contacts';
 import type { DeviceLock } from './deviceLock';
 import type { Camera, LocalFile, MediaFiles, VoiceRecorder } from './media';
+import type { PhotoFiles } from './photoFiles';
 import type { Push } from './push';
 
 export interface SecureStorage {
@@ -106,6 +108,8 @@ export interface Services {
   /** A hook, because the native recorder lives as long as the component that uses it. */
   useVoiceRecorder(): VoiceRecorder;
   mediaFiles: MediaFiles;
+  photoFiles: PhotoFiles;
+  contacts: Contacts;
   /** Opens the system's file picker for XLSX and CSV. Resolves to null if the user cancels. */
   pickSpreadsheet(): Promise<LocalFile | null>;
   appleSignIn: SignInSheet<AppleCredential>;

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { formatMoney, type MinorUnits } from '@/shared/lib/money';
 
+import { getKeyPrefix } from './memberships';
 import type { Business, Member } from './profile';
 import type { SessionActions, SessionState } from './session';
 import { useSessionContext, useSessionState } from './SessionContext';
@@ -35,6 +36,15 @@ export function useMember(): Member {
     throw new Error('useMember was called without a signed-in member');
   }
   return member;
+}
+
+/** What is stored under this prefix survives a sign-out, and is erased with the membership. */
+export function useMemberKeyPrefix(): string {
+  const keyPrefix = useSessionState((state) => getKeyPrefix(state.profile));
+  if (!keyPrefix) {
+    throw new Error('useMemberKeyPrefix was called without a signed-in member');
+  }
+  return keyPrefix;
 }
 
 export function useIsOwner(): boolean {

@@ -4,15 +4,16 @@ import { useServices } from '@/shared/services';
 
 import { useSessionContext } from './SessionContext';
 
-/** Returns a function that signs out, after a confirmation when the server lacks some writes. */
-export function useSignOut(): () => Promise<void> {
+/** Returns a function that signs out, after a confirmation when writes or photos are unsent. */
+export function useSignOut(unsentPhotoCount = 0): () => Promise<void> {
   const { t } = useTranslation(['sync', 'common']);
   const { dialogs } = useServices();
   const session = useSessionContext();
 
   return async () => {
     const outbox = session.state.getState().ledger?.state.getState().outbox ?? [];
-    const count = outbox.filter((write) => write.status !== 'acknowledged').length;
+    const count =
+      outbox.filter((write) => write.status !== 'acknowledged').length + unsentPhotoCount;
     const isConfirmed =
       count === 0 ||
       (await dialogs.confirm({

@@ -53,6 +53,13 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       cacheFile: (name) => `file:///${name}`,
     },
     pickSpreadsheet: jest.fn().mockResolvedValue({ uri: 'file:///a.csv', mimeType: 'text/csv' }),
+    photoFiles: {
+      saveFile: jest.fn().mockResolvedValue(undefined),
+      getFile: async () => photo,
+      deleteFile: jest.fn().mockResolvedValue(undefined),
+      listIds: jest.fn().mockResolvedValue([]),
+    },
+    contacts: { pickContact: jest.fn().mockResolvedValue(null) },
     billing: {
       getStatus: jest.fn().mockResolvedValue({ state: 'unavailable' }),
       purchase: jest.fn(),

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { usePhotoField } from '@/features/attachments';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useRejectedWrite } from '@/shared/outbox';
@@ -40,9 +41,12 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
       ...(initialCheque ? convertToInput(initialCheque) : { customerId }),
     },
   });
+  const photoField = usePhotoField();
+  const { photo } = photoField;
+  const hasChanges = form.formState.isDirty || photo !== undefined;
   // The series preview closes this form from above after saving, which must not ask.
-  const allowLeaving = useDiscardGuard(form.formState.isDirty && isFocused);
-  const { saveCheques, saveError } = useSaveCheques(() => {
+  const allowLeaving = useDiscardGuard(hasChanges && isFocused);
+  const { saveCheques, saveError } = useSaveCheques(photo, () => {
     allowLeaving();
     navigation.goBack();
   });
@@ -50,7 +54,7 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
   async function submitCheque({ isSeries, chequeCount, ...cheque }: ChequeFormOutput) {
     if (isSeries) {
       Keyboard.dismiss();
-      navigation.navigate('ChequeSeries', { firstCheque: cheque, chequeCount });
+      navigation.navigate('ChequeSeries', { firstCheque: cheque, chequeCount, photo });
       return;
     }
     // A correction keeps its day, unless a wrong clock put that in the future.
@@ -67,6 +71,7 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
 
   return {
     form,
+    photoField,
     clientId,
     saveError,
     submitForm: useSingleFlight(form.handleSubmit(submitCheque, showPickerError)),

@@ -2,6 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAttachPhoto } from '@/features/attachments';
 import { useUndoToast } from '@/features/entries';
 import { useNotificationPermission } from '@/features/notifications';
 import { useErrorMessage } from '@/shared/api';
@@ -13,20 +14,24 @@ import {
   type Cheque,
   type ChequeFields,
 } from '@/shared/outbox';
-import { useServices } from '@/shared/services';
+import { useServices, type LocalFile } from '@/shared/services';
 import { useFormatAmount, useToday, useWriteGuard } from '@/shared/session';
 
 /** `occurredOn` defaults to today. */
 type NewCheque = ChequeFields & { clientId: string; occurredOn?: CalendarDate };
 
-/** Queues a form's cheques, all or none, then calls `closeForm` and confirms with a toast. */
-export function useSaveCheques(closeForm: () => void) {
+/**
+ * Queues a form's cheques, all or none, and `photo` for the first of them. It then calls
+ * `closeForm` and confirms with a toast.
+ */
+export function useSaveCheques(photo: LocalFile | undefined, closeForm: () => void) {
   const { t } = useTranslation('cheques');
   const { toast } = useServices();
   const { customersById } = useLedger();
   const { requestPermission } = useNotificationPermission();
   const today = useToday();
   const enqueue = useEnqueue();
+  const attachPhoto = useAttachPhoto();
   const guardWrite = useWriteGuard();
   const showUndoToast = useUndoToast();
   const formatAmount = useFormatAmount();
@@ -56,6 +61,9 @@ export function useSaveCheques(closeForm: () => void) {
       setSaveError(getErrorMessage(error));
       return;
     }
+    const [first] = cheques;
+    if (photo && first)
+      attachPhoto({ entryId: first.clientId, customerId: first.customerId }, photo);
     closeForm();
     // The system's prompt would cover the toast for most of the time in which it offers Undo.
     await requestPermission();

@@ -16,7 +16,7 @@ import { buildSeries } from '../model/series';
 const SERIES_SCREEN_COUNT = 2;
 
 export function useSeriesForm({ navigation, route }: StackScreenProps<'ChequeSeries'>) {
-  const { firstCheque, chequeCount } = route.params;
+  const { firstCheque, chequeCount, photo } = route.params;
   const { createId } = useServices();
   const { currency } = useBusiness();
 
@@ -29,7 +29,7 @@ export function useSeriesForm({ navigation, route }: StackScreenProps<'ChequeSer
   }));
   const form = useForm({ resolver: zodResolver(createSeriesFormSchema(currency)), defaultValues });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const { saveCheques, saveError } = useSaveCheques(() => {
+  const { saveCheques, saveError } = useSaveCheques(photo, () => {
     allowLeaving();
     navigation.pop(SERIES_SCREEN_COUNT);
   });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RecordPhoto } from '@/features/attachments';
 import { QueryErrorBanner, useRefreshControl } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import type { Cheque } from '@/shared/outbox';
@@ -44,6 +45,13 @@ export function ChequeDetailScreen({ navigation, route }: StackScreenProps<'Cheq
     >
       {cheque && <ChequeCard cheque={cheque} />}
       {cheque && <ChequeLinks cheque={cheque} />}
+      {cheque && (
+        <RecordPhoto
+          entryId={cheque.id}
+          customerId={cheque.customerId}
+          isUndone={cheque.isCancelled}
+        />
+      )}
       {events.length > 0 && <ChequeHistory events={events} />}
       {events.length === 0 && query.isLoading && <SkeletonRows rowCount={cheque ? 1 : 4} />}
       {query.error && (

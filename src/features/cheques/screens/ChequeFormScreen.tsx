@@ -9,6 +9,7 @@ import { CustomerSummaryRow } from '../components/CustomerSummaryRow';
 import { ChequeFieldsCard } from '../components/form/ChequeFieldsCard';
 import { ChequeFormFooter } from '../components/form/ChequeFormFooter';
 import { ChequeOptions } from '../components/form/ChequeOptions';
+import { ChequePhotoField } from '../components/form/ChequePhotoField';
 import { CustomerField } from '../components/form/CustomerField';
 import { useChequeForm } from '../hooks/useChequeForm';
 
@@ -22,7 +23,7 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
   const { t } = useTranslation('cheques');
   const { isLoaded, customers } = useLedger();
   const givenCustomer = useCustomer(route.params.customerId);
-  const { form, clientId, saveError, submitForm } = useChequeForm(screenProps);
+  const { form, photoField, clientId, saveError, submitForm } = useChequeForm(screenProps);
   const mode = getFormMode(route.params);
   const header = <ScreenHeader title={t(`form.titles.${mode}`)} onBack={navigation.goBack} />;
 
@@ -60,6 +61,7 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
           </Card>
         )}
         <ChequeFieldsCard clientId={clientId} isRedeposit={mode === 'redeposit'} />
+        <ChequePhotoField field={photoField} />
         {mode !== 'redeposit' && <ChequeOptions canBeSeries={mode === 'new'} />}
       </ScrollScreen>
     </FormProvider>

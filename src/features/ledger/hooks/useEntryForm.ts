@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAttachPhoto, usePhotoField } from '@/features/attachments';
 import { useLimitCheck, useUndoToast } from '@/features/entries';
 import { useErrorMessage } from '@/shared/api';
 import { formatAmountInput } from '@/shared/lib/money';
@@ -29,6 +30,7 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
   const { currency } = useBusiness();
   const today = useToday();
   const enqueue = useEnqueue();
+  const attachPhoto = useAttachPhoto();
   const checkLimit = useLimitCheck();
   const showUndoToast = useUndoToast();
   const formatAmount = useFormatAmount();
@@ -49,8 +51,10 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
           }
         : { type: initialType, amount: '', note: '', occurredOn: today },
   });
+  const photoField = usePhotoField();
+  const { photo } = photoField;
   const { dirtyFields } = form.formState;
-  const allowLeaving = useDiscardGuard(Boolean(dirtyFields.amount || dirtyFields.note));
+  const allowLeaving = useDiscardGuard(Boolean(dirtyFields.amount || dirtyFields.note || photo));
 
   async function saveEntry(values: EntryFormOutput) {
     if (values.type === 'debt' && !(await checkLimit(customer, values.amount))) return;
@@ -61,6 +65,7 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
       form.setError('root', { message: getErrorMessage(error) });
       return;
     }
+    if (photo) attachPhoto({ entryId: clientId, customerId: customer.id }, photo);
     allowLeaving();
     navigation.goBack();
     const message = t(`quickEntry.saved.${entry.type}`, {
@@ -70,5 +75,5 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
     showUndoToast(message, { ...entry, id: clientId, cheque: null });
   }
 
-  return { form, submitForm: useSingleFlight(form.handleSubmit(saveEntry)) };
+  return { form, photoField, submitForm: useSingleFlight(form.handleSubmit(saveEntry)) };
 }

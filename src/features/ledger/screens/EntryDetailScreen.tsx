@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RecordPhoto } from '@/features/attachments';
 import { getEntryKind } from '@/features/entries';
 import { SendReceiptButton } from '@/features/reminders';
 import { QueryErrorBanner } from '@/shared/lists';
@@ -42,6 +43,11 @@ export function EntryDetailScreen({ navigation, route }: StackScreenProps<'Entry
     <ScrollScreen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
       <EntryCard entry={entry} />
       <EntryLinks entry={entry} customer={customer} />
+      <RecordPhoto
+        entryId={entry.cheque?.id ?? entryId}
+        customerId={customerId}
+        isUndone={entry.undoneAt !== null}
+      />
       <EntryFacts entry={entry} />
       {entry.undoneAt === null && <SendReceiptButton customerId={customerId} entryId={entryId} />}
       <UndoEntryButton entry={entry} />

@@ -176,3 +176,13 @@ describe('an unreadable write', () => {
     expect(await AsyncStorage.getItem(key)).toBeNull();
   });
 });
+
+test('lists a pending photo instead of reporting that everything is synced', async () => {
+  const data = { clientId: 'photo-1', entryId: debt.clientId, customerId: customer.id };
+  const key = 'ledger/user-1/business-1/member-1/photos/photo-1';
+
+  await renderWrites([], {}, { storedValues: { [key]: JSON.stringify({ version: 1, data }) } });
+
+  await screen.findByText('Photos not sent yet');
+  expect(screen.queryByText('Everything is synced')).toBeNull();
+});

@@ -9,6 +9,7 @@ import {
 } from '@/shared/outbox';
 
 import { getBannerContent, type BannerContent } from '../model/bannerContent';
+import { usePendingPhotoCounts } from '@/features/attachments';
 
 /** The banner moves the screen, so it stays hidden during an ordinary, quick send. */
 const SENDING_DELAY_MS = 1_500;
@@ -29,8 +30,12 @@ function useIsSendingSlowly(isSending: boolean): boolean {
 export function useBannerContent(): BannerContent | null {
   const { t } = useTranslation('sync');
   const { failure } = useSyncStatus();
-  const pendingCount = usePendingWrites().length;
-  const notSavedCount = useRejectedWrites().length + useUnreadableWriteCount();
-  const isSendingSlowly = useIsSendingSlowly(pendingCount > 0);
+  const photoCounts = usePendingPhotoCounts();
+  const pendingWriteCount = usePendingWrites().length;
+  const pendingCount = pendingWriteCount + photoCounts.waitingCount;
+  const notSavedCount =
+    useRejectedWrites().length + useUnreadableWriteCount() + photoCounts.refusedCount;
+  // An ordinary upload is slower than the delay, so a photo counts only once it is interrupted.
+  const isSendingSlowly = useIsSendingSlowly(pendingWriteCount + photoCounts.interruptedCount > 0);
   return getBannerContent({ failure, pendingCount, notSavedCount, isSendingSlowly }, t);
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { PendingPhotoList, usePendingPhotoCounts } from '@/features/attachments';
 import type { StackScreenProps } from '@/shared/navigation';
 import {
   usePendingWrites,
@@ -41,6 +42,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
   const pendingWrites = usePendingWrites();
   const groups = groupRejectedWrites(useRejectedWrites());
   const unreadableCount = useUnreadableWriteCount();
+  const hasPendingPhotos = usePendingPhotoCounts().totalCount > 0;
   const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRejectedWriteActions();
 
   const hasPendingWrites = pendingWrites.length > 0;
@@ -81,8 +83,9 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
             )}
           </View>
         }
+        ListFooterComponent={PendingPhotoList}
         ListEmptyComponent={
-          failure || unreadableCount > 0 ? null : (
+          failure || unreadableCount > 0 || hasPendingPhotos ? null : (
             <EmptyState
               icon="cloud-done-outline"
               title={t('status.synced')}

@@ -37,8 +37,8 @@ describe('useWriteGuard', () => {
 });
 
 describe('useSignOut', () => {
-  function SignOutButton() {
-    return <Button title="Sign out" onPress={useSignOut()} />;
+  function SignOutButton({ photoCount = 0 }) {
+    return <Button title="Sign out" onPress={useSignOut(photoCount)} />;
   }
 
   test('signs out without a question when everything is sent', async () => {
@@ -48,6 +48,14 @@ describe('useSignOut', () => {
 
     expect(services.dialogs.confirm).not.toHaveBeenCalled();
     expect(getProfile()).toBeNull();
+  });
+
+  test('counts unsent photos in the question', async () => {
+    const { services } = await renderScreen(() => <SignOutButton photoCount={2} />);
+
+    await pressButton(/sign out/i);
+
+    expect(services.dialogs.confirm.mock.lastCall[0].title).toBe('2 changes have not been sent');
   });
 
   test('stays signed in when the user cancels the question about unsent writes', async () => {

@@ -13,6 +13,7 @@ import {
   renderScreen,
 } from '@/shared/testing';
 import { createTestPush } from '@/shared/testing/createTestPush';
+import { readPendingPhotos, takePhoto } from '@/shared/testing/photos';
 
 import { ChequeFormScreen } from '../ChequeFormScreen';
 
@@ -194,4 +195,13 @@ describe('recording a bounced cheque again', () => {
 
     expect(screen.queryByText(/^Already recorded/)).toBeNull();
   });
+});
+
+test('a photo is queued for the saved cheque', async () => {
+  const { getWrites, services } = await renderFilledForm();
+  await takePhoto(services);
+
+  await pressButton('Save cheque');
+
+  expect(await readPendingPhotos()).toMatchObject([{ entryId: getWrites()[0]?.clientId }]);
 });

@@ -8,6 +8,7 @@ import {
   pressButton,
   renderScreen,
 } from '@/shared/testing';
+import { readPendingPhotos } from '@/shared/testing/photos';
 
 import { ChequeSeriesScreen } from '../ChequeSeriesScreen';
 
@@ -99,4 +100,15 @@ test('a number that the series repeats is reported on both cheques', async () =>
   await correctLastCheque('Cheque number', '000998');
 
   expect(screen.getAllByText(/^Another cheque in this series/)).toHaveLength(2);
+});
+
+test("the form's photo is queued for the first cheque", async () => {
+  const photo = { uri: 'file:///photo.jpg', mimeType: 'image/jpeg' };
+  const { getWrites } = await renderSeries({
+    params: { firstCheque: FIRST_CHEQUE, chequeCount: 4, photo },
+  });
+
+  await pressButton('Save 4 cheques');
+
+  expect(await readPendingPhotos()).toMatchObject([{ entryId: getWrites()[0]?.clientId }]);
 });

@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PhotoFieldButton, type PhotoField } from '@/features/attachments';
 import { getMaxEntryDate } from '@/features/entries';
 import { useToday } from '@/shared/session';
 import { DateField, FieldFrame, FormField, FormTextField, Row } from '@/shared/ui';
@@ -10,9 +11,10 @@ import type { EntryFormInput, EntryFormOutput } from '../../model/entryForm';
 
 interface EntryDetailFieldsProps {
   control: Control<EntryFormInput, unknown, EntryFormOutput>;
+  photoField: PhotoField;
 }
 
-export function EntryDetailFields({ control }: EntryDetailFieldsProps) {
+export function EntryDetailFields({ control, photoField }: EntryDetailFieldsProps) {
   const { t } = useTranslation('common');
   const today = useToday();
 
@@ -42,6 +44,7 @@ export function EntryDetailFields({ control }: EntryDetailFieldsProps) {
             />
           )}
         />
+        <PhotoFieldButton field={photoField} />
       </Row>
     </FieldFrame>
   );

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { PhotoFieldNotice } from '@/features/attachments';
 import { formatAmountInput } from '@/shared/lib/money';
 import { Avatar, Banner, Button, FormField, SegmentedControl, Sheet } from '@/shared/ui';
 
@@ -27,7 +28,7 @@ export function QuickEntrySheet(options: EntryFormOptions) {
   const navigation = useNavigation();
   const balanceDescription = useBalanceDescription(customer.balance);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { form, submitForm } = useEntryForm(options);
+  const { form, photoField, submitForm } = useEntryForm(options);
   const { clearErrors, getValues, setValue } = form;
   const { errors } = form.formState;
   const [type, expression] = useWatch({ control: form.control, name: ['type', 'amount'] });
@@ -82,7 +83,8 @@ export function QuickEntrySheet(options: EntryFormOptions) {
           onPayInFull={() => setExpression(formatAmountInput(customer.balance))}
         />
       </AmountDisplay>
-      <EntryDetailFields control={form.control} />
+      <EntryDetailFields control={form.control} photoField={photoField} />
+      <PhotoFieldNotice field={photoField} />
     </Sheet>
   );
 }

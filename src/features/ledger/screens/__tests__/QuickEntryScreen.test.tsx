@@ -12,6 +12,7 @@ import {
   refuse,
   renderScreen,
 } from '@/shared/testing';
+import { readPendingPhotos, takePhoto } from '@/shared/testing/photos';
 
 import { QuickEntryScreen } from '../QuickEntryScreen';
 
@@ -214,4 +215,34 @@ test('a refused entry is corrected under its original client id', async () => {
   await pressButton('Save debt');
 
   expect(getWrites()).toMatchObject([{ ...write, amount: 20_00, status: 'queued' }]);
+});
+
+test('a photo is queued once for the saved entry, despite a double tap', async () => {
+  const { getWrites, services } = await renderQuickEntry('debt');
+  pressKeys('5');
+  await takePhoto(services);
+  fireEvent.press(screen.getByRole('button', { name: 'Save debt' }));
+
+  await pressButton('Save debt');
+
+  expect(await readPendingPhotos()).toMatchObject([{ entryId: getWrites()[0]?.clientId }]);
+});
+
+test('the sheet closes without waiting for the photo to be stored', async () => {
+  const { getCurrentRoute, services } = await renderQuickEntry('debt');
+  jest.mocked(services.photoFiles.saveFile).mockReturnValue(new Promise(jest.fn()));
+  pressKeys('5');
+  await takePhoto(services);
+
+  await pressButton('Save debt');
+
+  expect(getCurrentRoute().name).toBe('Previous');
+});
+
+test('offline, the sheet says what happens to the photo', async () => {
+  const { services } = await renderQuickEntry('debt', {}, { isOffline: true });
+
+  await takePhoto(services);
+
+  expect(screen.getByText(/sent when you are back online/)).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ export default {
     nothing_owed: 'This customer no longer owes anything.',
     cheque_not_pending: 'This cheque was already cleared, bounced or cancelled.',
     draft_not_pending: 'This card was already approved or rejected.',
+    photo_conflict: 'Another photo was attached to this entry in the meantime.',
     client_id_reused: 'This was already saved with other details. Check the history.',
     payload_too_large: 'This is too large to send.',
     unsupported_media: 'This file cannot be read. Choose another one.',

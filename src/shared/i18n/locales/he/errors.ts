@@ -17,6 +17,7 @@ export default {
     nothing_owed: 'כבר אין ללקוח יתרה לתשלום.',
     cheque_not_pending: 'הצ׳ק הזה כבר נפרע, חזר או בוטל.',
     draft_not_pending: 'הכרטיס הזה כבר אושר או נדחה.',
+    photo_conflict: 'בינתיים צורפה לרישום הזה תמונה אחרת.',
     client_id_reused: 'זה כבר נשמר עם פרטים אחרים. כדאי לבדוק בהיסטוריה.',
     payload_too_large: 'זה גדול מדי לשליחה.',
     unsupported_media: 'אי אפשר לקרוא את הקובץ הזה. יש לבחור קובץ אחר.',

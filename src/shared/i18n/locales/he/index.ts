@@ -1,11 +1,13 @@
 import activity from './activity';
 import assistant from './assistant';
+import attachments from './attachments';
 import auth from './auth';
 import backups from './backups';
 import billing from './billing';
 import business from './business';
 import cheques from './cheques';
 import common from './common';
+import contacts from './contacts';
 import entries from './entries';
 import errors from './errors';
 import imports from './imports';
@@ -22,12 +24,14 @@ import ui from './ui';
 export const he = {
   activity,
   assistant,
+  attachments,
   auth,
   backups,
   billing,
   business,
   cheques,
   common,
+  contacts,
   entries,
   errors,
   imports,

@@ -1,0 +1,52 @@
+import { create } from 'zustand';
+
+import { PermissionDeniedError, type Contacts, type DeviceContact } from '@/shared/services';
+import { Avatar, ListRow, ModalSheet } from '@/shared/ui';
+
+const ADDRESS_BOOK: DeviceContact[] = [
+  { name: 'Fadi Khoury', phones: [{ label: 'mobile', number: '052-555-0177' }] },
+  {
+    name: 'Galil Aluminium',
+    phones: [
+      { label: 'work', number: '(04) 655-0123' },
+      { label: 'mobile', number: '+972 54 555 0188' },
+    ],
+  },
+  { name: 'ليلى عودة', phones: [{ label: 'mobile', number: '00962 7 9555 0199' }] },
+  { name: 'נועם ברק', phones: [] },
+];
+
+const usePicker = create<{ resolve?: (contact: DeviceContact | null) => void }>(() => ({}));
+
+export const contacts: Contacts = {
+  async pickContact() {
+    if (localStorage.getItem('preview.deniedPermissions')?.includes('contacts')) {
+      throw new PermissionDeniedError('contacts');
+    }
+    return new Promise((resolve) => usePicker.setState({ resolve }));
+  },
+};
+
+/** Draws the contact picker that a phone's system draws. */
+export function ContactPickerHost() {
+  const { resolve } = usePicker();
+  if (!resolve) return null;
+
+  const closePicker = (contact: DeviceContact | null) => {
+    usePicker.setState({ resolve: undefined });
+    resolve(contact);
+  };
+
+  return (
+    <ModalSheet isVisible layout="list" title="Contacts" onClose={() => closePicker(null)}>
+      {ADDRESS_BOOK.map((contact) => (
+        <ListRow
+          key={contact.name}
+          title={contact.name}
+          leading={<Avatar name={contact.name} />}
+          onPress={() => closePicker(contact)}
+        />
+      ))}
+    </ModalSheet>
+  );
+}

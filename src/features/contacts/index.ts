@@ -1,0 +1,2 @@
+export { ContactPickerButton } from './components/ContactPickerButton';
+export type { PickedContact } from './hooks/useContactPicker';
