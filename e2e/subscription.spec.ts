@@ -1,16 +1,7 @@
-import type { APIRequestContext } from '@playwright/test';
-
-import { createCustomer, fetchLedger, unwrapResponse, type Account } from './support/api';
+import { createCustomer, fetchLedger, type Account } from './support/api';
 import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-async function expireSubscription(request: APIRequestContext, apiUrl: string, owner: Account) {
-  const { business } = await unwrapResponse(owner.api.GET('/me'));
-  await request.put(`${apiUrl}/dev/businesses/${business?.id}/subscription`, {
-    data: { status: 'expired' },
-    failOnStatusCode: true,
-  });
-}
+import { expireSubscription } from './support/subscription';
 
 async function fetchBalance(owner: Account) {
   return (await fetchLedger(owner)).customers[0]?.balance;

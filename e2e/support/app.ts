@@ -8,7 +8,7 @@ const SWIPE_HOLD_MS = 150;
 
 export interface LaunchOptions {
   /** Signed out when omitted. */
-  account?: Account;
+  account?: Pick<Account, 'token'>;
   /** The device's language preference. */
   language?: 'en' | 'ar' | 'he';
 }
