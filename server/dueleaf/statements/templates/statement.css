@@ -28,7 +28,7 @@ header p bdi {
 }
 
 .total strong {
-  font-size: clamp(1.5rem, 8vw, 2.25rem);
+  font-size: clamp(1.25rem, 9.5vw - 0.5rem, 2.25rem);
   font-weight: 800;
 }
 

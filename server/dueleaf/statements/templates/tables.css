@@ -102,7 +102,7 @@ thead {
   tbody tr {
     position: relative;
     display: grid;
-    grid-template: "title amount" "note note" "date balance" / minmax(5rem, 1fr) auto;
+    grid-template: "title amount" "note note" "date balance" / minmax(7rem, 1fr) auto;
     column-gap: 0.75rem;
     padding-block: 0.625rem;
     padding-inline-start: var(--row-indent);

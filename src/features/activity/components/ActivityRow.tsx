@@ -41,6 +41,7 @@ export function ActivityRow({ activity, onUndo }: ActivityRowProps) {
       <View style={styles.content}>
         <ListRow
           title={title}
+          titleLineCount={2}
           subtitle={<ActivitySummary activity={activity} />}
           leading={<IconBadge {...ACTION_APPEARANCES[activity.action]} />}
           onPress={customerId ? openTarget : undefined}

@@ -40,7 +40,7 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
             icon="time-outline"
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{ label: t('empty.action'), onPress: () => navigation.navigate('Ledger') }}
+            action={{ label: t('common:goToLedger'), onPress: () => navigation.navigate('Ledger') }}
           />
         }
       />

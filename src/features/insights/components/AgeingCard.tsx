@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sumAmounts, type MinorUnits } from '@/shared/lib/money';
-import { useFormatAmount } from '@/shared/session';
+import { useBusiness, useFormatAmount } from '@/shared/session';
 import { sizes } from '@/shared/theme';
-import { PressableScale, Row } from '@/shared/ui';
+import { Amount, PressableScale, Row } from '@/shared/ui';
 
-import { AmountRow } from './AmountRow';
+import { LegendRow } from './LegendRow';
 import { ChartBar } from './ChartBar';
 import { InsightCard } from './InsightCard';
 import { AGEING_BUCKETS } from '../model/insights';
@@ -18,6 +18,7 @@ export function AgeingCard({ amounts }: { amounts: MinorUnits[] }) {
   const { t } = useTranslation('insights');
   const navigation = useNavigation();
   const formatAmount = useFormatAmount();
+  const { currency } = useBusiness();
   const total = sumAmounts(amounts);
   const buckets = AGEING_BUCKETS.map((bucket) => ({
     ...bucket,
@@ -27,6 +28,7 @@ export function AgeingCard({ amounts }: { amounts: MinorUnits[] }) {
 
   return (
     <InsightCard title={t('ageing.title')}>
+      <Amount amount={total} currency={currency} variant="total" />
       {total > 0 && (
         <Row gap="xxs">
           {buckets
@@ -48,7 +50,7 @@ export function AgeingCard({ amounts }: { amounts: MinorUnits[] }) {
             onPress={() => navigation.navigate('AgeingBucket', { index })}
             style={styles.row}
           >
-            <AmountRow hasChevron label={label} color={color} amount={amount} />
+            <LegendRow hasChevron label={label} color={color} amount={amount} />
           </PressableScale>
         ))}
       </View>

@@ -7,7 +7,7 @@ import { usePendingCheques } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 
-import { AmountRow } from './AmountRow';
+import { LegendRow } from './LegendRow';
 import { ChartBar } from './ChartBar';
 import { InsightCard } from './InsightCard';
 import { buildChequeForecast } from '../model/chequeForecast';
@@ -29,9 +29,9 @@ export function ChequeForecastCard() {
     <InsightCard title={t('forecast.title')} note={forecast.length === 0 && t('forecast.empty')}>
       {forecast.map(({ period, amount }) => (
         <View key={period} style={styles.period}>
-          <AmountRow label={formatPeriod(period)} amount={amount} />
+          <LegendRow label={formatPeriod(period)} amount={amount} />
           <ChartBar
-            color="cheque"
+            color={period === 'pastDue' ? 'debt' : 'cheque'}
             size={{ width: `${(100 * amount) / maxAmount}%`, height: BAR_HEIGHT }}
           />
         </View>

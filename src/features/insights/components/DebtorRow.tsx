@@ -36,8 +36,7 @@ export function DebtorRow({ customer, amount }: DebtorRowProps) {
       </View>
       <IconButton
         icon="logo-whatsapp"
-        variant="tinted"
-        color="brand"
+        variant="filled"
         accessibilityLabel={t('ageing.remind', { name })}
         onPress={() => navigation.navigate('Reminder', { customerId })}
       />
@@ -46,6 +45,6 @@ export function DebtorRow({ customer, amount }: DebtorRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
   customer: { flex: 1 },
 });

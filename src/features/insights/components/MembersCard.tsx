@@ -8,7 +8,7 @@ import { useToday } from '@/shared/session';
 import { sizes } from '@/shared/theme';
 import { Avatar, Divider, Row, Text } from '@/shared/ui';
 
-import { AmountRow } from './AmountRow';
+import { LegendRow } from './LegendRow';
 import { InsightCard } from './InsightCard';
 import type { MemberTotals } from '../model/insights';
 
@@ -45,7 +45,7 @@ export function MembersCard({ date, members }: MembersCardProps) {
             </Text>
           </Row>
           {TOTALS.filter(({ name }) => member[name] > 0).map(({ name, color }) => (
-            <AmountRow key={name} label={t(name)} color={color} amount={member[name]} />
+            <LegendRow key={name} label={t(name)} color={color} amount={member[name]} />
           ))}
         </Fragment>
       ))}

@@ -2,13 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountRow } from './AmountRow';
+import { useLanguage } from '@/shared/i18n';
+import { formatDate } from '@/shared/lib/dates';
+import { Text } from '@/shared/ui';
+
+import { LegendRow } from './LegendRow';
 import { InsightCard } from './InsightCard';
 import { MonthColumn } from './MonthColumn';
 import type { MonthTotals } from '../model/insights';
 
 export function MonthsCard({ months }: { months: MonthTotals[] }) {
   const { t } = useTranslation('insights');
+  const language = useLanguage();
   const [selectedIndex, setSelectedIndex] = useState(months.length - 1);
   const selectedMonth = months[selectedIndex];
   const maxAmount = Math.max(...months.flatMap(({ debts, payments }) => [debts, payments]));
@@ -28,8 +33,11 @@ export function MonthsCard({ months }: { months: MonthTotals[] }) {
       </View>
       {selectedMonth && (
         <>
-          <AmountRow label={t('debts')} color="debt" amount={selectedMonth.debts} />
-          <AmountRow label={t('payments')} color="payment" amount={selectedMonth.payments} />
+          <Text variant="label" color="textSecondary">
+            {formatDate(selectedMonth.month, language, 'monthYear')}
+          </Text>
+          <LegendRow label={t('debts')} color="debt" amount={selectedMonth.debts} />
+          <LegendRow label={t('payments')} color="payment" amount={selectedMonth.payments} />
         </>
       )}
     </InsightCard>

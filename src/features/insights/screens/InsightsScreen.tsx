@@ -13,7 +13,7 @@ import { MonthsCard } from '../components/MonthsCard';
 import { hasAnyAmount } from '../model/insights';
 
 export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'common']);
   const { data: insights, error, isPending, refetch } = useInsights();
   const refreshControl = useRefreshControl(refetch);
   const hasPendingWrites = usePendingWrites().length > 0;
@@ -33,7 +33,7 @@ export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
           icon="stats-chart-outline"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('empty.action'), onPress: navigation.goBack }}
+          action={{ label: t('common:goToLedger'), onPress: navigation.goBack }}
         />
       )}
       {insights && !isEmpty && (

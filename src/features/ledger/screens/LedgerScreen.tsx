@@ -30,7 +30,7 @@ export function LedgerScreen() {
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl();
   const rowHeight = useCustomerRowHeight();
-  const dividerInset = useRowLayout() === 'stacked' ? 'text' : 'avatar';
+  const dividerInset = useRowLayout() === 'regular' ? 'avatar' : 'text';
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const hasArchivedRow =

@@ -4,7 +4,7 @@ import { useLanguage } from '@/shared/i18n';
 import { formatShortDate, getCalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
 import { useBusiness, useToday } from '@/shared/session';
-import { Amount, Avatar, Card, ListRow, Tag } from '@/shared/ui';
+import { AmountRow, Avatar, Card, Tag } from '@/shared/ui';
 
 export function RecipientCard({ customer }: { customer: Customer }) {
   const { t } = useTranslation(['reminders', 'common']);
@@ -21,16 +21,13 @@ export function RecipientCard({ customer }: { customer: Customer }) {
 
   return (
     <Card isPadded={false}>
-      <ListRow
+      <AmountRow
         leading={<Avatar name={customer.name} />}
         title={customer.name}
         subtitle={describeLastReminder()}
-        trailing={
-          <>
-            <Amount amount={Math.abs(customer.balance)} currency={currency} align="end" />
-            {customer.balance < 0 && <Tag tone="payment" label={t('common:credit')} />}
-          </>
-        }
+        amount={Math.abs(customer.balance)}
+        currency={currency}
+        trailing={customer.balance < 0 && <Tag tone="payment" label={t('common:credit')} />}
       />
     </Card>
   );

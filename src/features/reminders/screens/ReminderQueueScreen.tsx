@@ -62,7 +62,7 @@ export function ReminderQueueScreen({ navigation }: StackScreenProps<'ReminderQu
       icon="notifications-outline"
       title={t('queue.emptyTitle')}
       message={t('queue.emptyMessage')}
-      action={{ label: t('queue.backToLedger'), onPress: navigation.goBack }}
+      action={{ label: t('common:goToLedger'), onPress: navigation.goBack }}
     />
   ) : null;
   const hint = (

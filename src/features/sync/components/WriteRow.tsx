@@ -4,7 +4,7 @@ import { useLanguage } from '@/shared/i18n';
 import { formatDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
 import type { OutboxWrite } from '@/shared/outbox';
 import type { Business } from '@/shared/session';
-import { Amount, IconBadge, ListRow, Text } from '@/shared/ui';
+import { AmountRow, IconBadge, Text } from '@/shared/ui';
 
 import { describeWrite } from '../model/describeWrite';
 
@@ -20,20 +20,18 @@ export function WriteRow({ write, business: { currency, timezone } }: WriteRowPr
   const date = formatDate(getCalendarDate(write.createdAt, timezone), language, 'dayMonth');
 
   return (
-    <ListRow
+    <AmountRow
       accessible
       leading={<IconBadge icon={icon} tone={tone} />}
       title={write.customerName}
       subtitle={label}
+      amount={amount ?? null}
+      currency={currency}
+      amountColor={tone}
       trailing={
-        <>
-          {amount !== undefined && (
-            <Amount amount={amount} currency={currency} color={tone} align="end" />
-          )}
-          <Text variant="secondary" color="textSecondary" align="end">
-            {t('recordedAt', { date, time: formatTime(write.createdAt, timezone) })}
-          </Text>
-        </>
+        <Text variant="secondary" color="textSecondary" align="end">
+          {t('common:dateTime', { date, time: formatTime(write.createdAt, timezone) })}
+        </Text>
       }
     />
   );

@@ -75,7 +75,7 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.input,
   },
   selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.selectedSegment },

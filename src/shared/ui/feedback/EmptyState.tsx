@@ -55,7 +55,8 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
   },
   illustration: {
     width: 112,
@@ -68,5 +69,5 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   innerCircle: { inset: spacing.md, opacity: 0.1 },
   text: { width: '100%', maxWidth: 320 },
   actions: { maxWidth: '100%', gap: spacing.xxs, marginTop: spacing.sm },
-  button: { paddingHorizontal: spacing.lg },
+  button: { minWidth: 160, paddingHorizontal: spacing.lg },
 }));

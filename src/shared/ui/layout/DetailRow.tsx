@@ -28,6 +28,6 @@ export function DetailRow({ label, value }: DetailRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '50%' },
+  label: { maxWidth: '50%', flexShrink: 0 },
   value: { flexShrink: 1 },
 });

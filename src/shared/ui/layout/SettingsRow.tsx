@@ -17,6 +17,9 @@ interface SettingsRowProps {
   onPress?: () => void;
 }
 
+/** The most characters of a value that fit beside the label. */
+const MAX_VALUE_LENGTH = 18;
+
 export function SettingsRow({
   label,
   description,
@@ -27,7 +30,8 @@ export function SettingsRow({
   onPress,
 }: SettingsRowProps) {
   const isDestructive = tone === 'error';
-  const isValueBelowLabel = useRowLayout() !== 'regular' && !description;
+  const hasRoomForValue = useRowLayout() === 'regular' && (value?.length ?? 0) <= MAX_VALUE_LENGTH;
+  const isValueBelowLabel = !hasRoomForValue && !description;
 
   return (
     <ListRow

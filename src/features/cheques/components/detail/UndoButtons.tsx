@@ -38,8 +38,9 @@ export function UndoButtons({ cheque, knownEntries }: UndoButtonsProps) {
       )}
       {canUndo(cheque.id) && (
         <Button
-          variant="plain"
+          variant="outlined"
           tone="error"
+          icon="arrow-undo-outline"
           label={t('detail.undoCheque')}
           onPress={() => confirmUndo({ ...cheque, type: 'payment', cheque })}
         />

@@ -7,12 +7,11 @@ import { parseAmount } from '@/shared/lib/amountParser';
 import type { Cheque } from '@/shared/outbox';
 import { useBusiness, useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { Banner, Icon } from '@/shared/ui';
+import { AmountRow, Banner, Icon } from '@/shared/ui';
 
 import { SeriesRowFields } from './SeriesRowFields';
 import { useDuplicateWarning } from '../../hooks/useDuplicateWarning';
 import type { SeriesFormInput } from '../../model/chequeForm';
-import { AmountRow } from '../AmountRow';
 import { DateTile } from '../DateTile';
 
 interface SeriesRowProps {
@@ -51,6 +50,7 @@ export const SeriesRow = memo(function SeriesRow(props: SeriesRowProps) {
           total: chequeCount,
           year,
         })}
+        currency={currency}
         amount={parseAmount(cheque.amount, currency).amount}
         accessory={
           <Icon

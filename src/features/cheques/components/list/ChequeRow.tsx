@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/shared/lib/dates';
 import { useLedger, type Cheque } from '@/shared/outbox';
+import { useBusiness } from '@/shared/session';
 import type { Tone } from '@/shared/theme';
-import { Tag, Text } from '@/shared/ui';
+import { AmountRow, Tag, Text } from '@/shared/ui';
 
 import { useChequeNavigation } from '../../hooks/useChequeNavigation';
-import { AmountRow } from '../AmountRow';
 import { DateTile } from '../DateTile';
 
 interface ChequeRowProps {
@@ -18,13 +18,13 @@ interface ChequeRowProps {
 export function ChequeRow({ cheque, date, tone }: ChequeRowProps) {
   const { t } = useTranslation(['cheques', 'common']);
   const { customersById, unsyncedIds } = useLedger();
+  const { currency } = useBusiness();
   const { openCheque } = useChequeNavigation();
 
   return (
     <AmountRow
       leading={<DateTile date={date} tone={tone} />}
       title={customersById.get(cheque.customerId)?.name ?? t('common:cheque')}
-      titleLineCount={2}
       subtitle={
         <>
           <Text variant="secondary" color="textSecondary">
@@ -35,6 +35,7 @@ export function ChequeRow({ cheque, date, tone }: ChequeRowProps) {
           )}
         </>
       }
+      currency={currency}
       amount={cheque.amount}
       onPress={() => openCheque(cheque)}
     />

@@ -8,7 +8,7 @@ import { ChoiceField } from './ChoiceField';
 import { TONES, type CustomerFormInput } from '../../model/customerForm';
 
 export function ReminderFields() {
-  const { t } = useTranslation(['ledger', 'common']);
+  const { t } = useTranslation(['ledger', 'common', 'reminders']);
   const { control } = useFormContext<CustomerFormInput>();
   const hasPhone = useWatch({ control, name: 'phoneE164' }).text.trim() !== '';
 
@@ -35,10 +35,8 @@ export function ReminderFields() {
           render={(field) => (
             <SwitchRow
               {...field}
-              label={t('customerForm.autoRemind')}
-              description={t(
-                hasPhone ? 'customerForm.autoRemindHint' : 'customerForm.autoRemindNeedsPhone',
-              )}
+              label={t('reminders:monthly.label')}
+              description={t(hasPhone ? 'reminders:monthly.hint' : 'reminders:monthly.needsPhone')}
             />
           )}
         />

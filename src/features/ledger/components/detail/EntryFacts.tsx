@@ -17,7 +17,7 @@ export function EntryFacts({ entry }: { entry: HistoryEntry }) {
 
   function formatInstant(instant: string): string {
     const date = formatDate(getCalendarDate(instant, timezone), language);
-    return t('entry.dateTime', { date, time: formatTime(instant, timezone) });
+    return t('common:dateTime', { date, time: formatTime(instant, timezone) });
   }
 
   return (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useBusiness } from '@/shared/session';
 import { sizes, spacing } from '@/shared/theme';
-import { Amount, Card, IconBadge, ListRow } from '@/shared/ui';
+import { AmountRow, Card, IconBadge } from '@/shared/ui';
 
 import type { Subtotal } from '../../model/ledgerSummary';
 
@@ -19,13 +19,13 @@ export function ArchivedRow({ subtotal, onPress }: ArchivedRowProps) {
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <ListRow
+      <AmountRow
         title={t('filters.archived')}
         subtitle={t('customerCount', { count: subtotal.customerCount })}
         leading={<IconBadge icon="archive-outline" tone="neutral" size={sizes.avatar} />}
-        trailing={
-          <Amount amount={subtotal.amount} currency={currency} color="textSecondary" align="end" />
-        }
+        amount={subtotal.amount}
+        currency={currency}
+        amountColor="textSecondary"
         onPress={onPress}
       />
     </Card>

@@ -47,7 +47,7 @@ export const CustomerRow = memo(function CustomerRow({
       }}
     >
       <View style={[styles.row, layout !== 'regular' && styles.narrow, { height }]}>
-        {!isStacked && <Avatar name={customer.name} />}
+        {layout === 'regular' && <Avatar name={customer.name} />}
         <View style={styles.lines}>
           <View style={lineStyle}>
             <Text variant="row" numberOfLines={1} style={!isStacked && styles.text}>
@@ -81,9 +81,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  narrow: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+  narrow: { paddingHorizontal: spacing.sm },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   text: { flex: 1 },
-  balance: { maxWidth: '55%' },
+  balance: { maxWidth: '58%' },
 });

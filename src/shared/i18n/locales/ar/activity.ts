@@ -4,7 +4,6 @@ export default {
   empty: {
     title: 'لا نشاط بعد',
     message: 'يظهر هنا كل تغيير، ومن أجراه ومتى.',
-    action: 'فتح الدفتر',
   },
   byline: '{{name}} · {{time}}',
   actions: {
@@ -24,7 +23,7 @@ export default {
     customer_restored: 'استعادة الزبون',
     reminder_sent: 'إرسال تذكير',
     statement_link_replaced: 'استبدال رابط كشف الحساب',
-    draft_rejected: 'رفض مسودة',
+    draft_rejected: 'رفض بطاقة',
     member_invited: 'دعوة إلى الفريق',
     member_joined: 'انضمام إلى الفريق',
     member_renamed: 'تغيير الاسم',

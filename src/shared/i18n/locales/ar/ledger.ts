@@ -142,7 +142,6 @@ export default {
     undone: 'ملغى',
     undoneBy: 'أُلغي بواسطة',
     undoneAt: 'وقت الإلغاء',
-    dateTime: '{{date}} الساعة {{time}}',
     chequeDue: '{{bank}} · يستحق {{dueDate}}',
     offline: 'تفاصيل هذا القيد تحتاج إلى اتصال.',
     undoRestricted: 'يمكنك التراجع عن قيودك خلال 24 ساعة. للتراجع عن هذا القيد راجع المالك.',
@@ -194,8 +193,5 @@ export default {
     reminders: 'التذكيرات وكشف الحساب',
     language: 'لغة الزبون',
     tone: 'أسلوب التذكير',
-    autoRemind: 'تذكير كل شهر',
-    autoRemindHint: 'جاهز للإرسال في أول الشهر',
-    autoRemindNeedsPhone: 'يعمل بعد إضافة رقم هاتف',
   },
 } as const;

@@ -25,7 +25,7 @@ export default {
   status: {
     synced: 'تمت مزامنة كل شيء',
     syncedMessage: 'كل ما سُجّل على هذا الهاتف وصل إلى الخادم.',
-    checkNow: 'تحديث الآن',
+    checkNow: 'مزامنة الآن',
     sending: 'جارٍ الإرسال',
     sendingMessage: 'تُرسل التغييرات بترتيب تسجيلها.',
     connection: 'لا يوجد اتصال',
@@ -37,7 +37,6 @@ export default {
   },
   sendNow: 'إرسال الآن',
   waiting: 'بانتظار الإرسال',
-  recordedAt: '{{date}}، {{time}}',
   kinds: {
     createCustomer: 'زبون جديد',
     updateCustomer: 'تعديل بيانات الزبون',

@@ -4,7 +4,6 @@ export default {
   empty: {
     title: 'Nothing has happened yet',
     message: 'Every change appears here, with who made it and when.',
-    action: 'Open the ledger',
   },
   byline: '{{name}} · {{time}}',
   actions: {
@@ -24,7 +23,7 @@ export default {
     customer_restored: 'Customer restored',
     reminder_sent: 'Reminder sent',
     statement_link_replaced: 'Statement link replaced',
-    draft_rejected: 'Draft rejected',
+    draft_rejected: 'Card rejected',
     member_invited: 'Invited to the team',
     member_joined: 'Joined the team',
     member_renamed: 'Name changed',

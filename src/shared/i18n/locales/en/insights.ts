@@ -8,8 +8,7 @@ export default {
   pendingWrites: 'Changes that are pending sync are not counted here yet.',
   empty: {
     title: 'Nothing to show yet',
-    message: 'Record a few debts and payments to see how old the debt is and what is coming in.',
-    action: 'Go to the ledger',
+    message: 'Record debts and payments to see what is overdue and what is coming in.',
   },
   ageing: {
     title: 'How old the debt is',

@@ -126,7 +126,6 @@ export default {
     undone: 'Undone',
     undoneBy: 'Undone by',
     undoneAt: 'Undone on',
-    dateTime: '{{date}}, {{time}}',
     chequeDue: '{{bank}} · due {{dueDate}}',
     offline: 'This entry’s details need a connection.',
     undoRestricted: 'You can undo your own entries for 24 hours. For this one, ask the owner.',
@@ -178,8 +177,5 @@ export default {
     reminders: 'Reminders and statement',
     language: 'Customer’s language',
     tone: 'Reminder tone',
-    autoRemind: 'Remind every month',
-    autoRemindHint: 'Ready to send on the 1st',
-    autoRemindNeedsPhone: 'Works once there is a phone number',
   },
 } as const;

@@ -6,7 +6,7 @@ export default {
   message: 'Message',
   neverReminded: 'Not reminded yet',
   remindedToday: 'Reminded today',
-  lastReminded: 'Last reminded {{date}}',
+  lastReminded: 'Reminded {{date}}',
   noPhone: 'This customer has no phone number. Share the message through any app.',
   notRecorded: 'The reminder to {{name}} was not marked as sent',
   monthly: {
@@ -41,8 +41,8 @@ export default {
     sendTo: 'Send reminder to {{name}}',
     hint: 'Tap a name to read the message first. Customers leave this list once they pay or are reminded.',
     emptyTitle: 'No reminders to send',
-    emptyMessage: 'On the 1st, customers who owe you and have “Remind every month” on appear here.',
-    backToLedger: 'Back to the ledger',
+    emptyMessage:
+      'Turn on “Remind every month” for a customer. If they owe you on the 1st, they appear here.',
   },
   statement: {
     title: 'Statement',

@@ -13,7 +13,7 @@ export default {
   status: {
     synced: 'Everything is synced',
     syncedMessage: 'Every change made on this phone has reached the server.',
-    checkNow: 'Check for updates',
+    checkNow: 'Sync now',
     sending: 'Sending',
     sendingMessage: 'Changes go out in the order they were made.',
     connection: 'You are offline',
@@ -28,7 +28,6 @@ export default {
   },
   sendNow: 'Send now',
   waiting: 'Waiting to be sent',
-  recordedAt: '{{date}}, {{time}}',
   kinds: {
     createCustomer: 'New customer',
     updateCustomer: 'Customer edited',

@@ -4,7 +4,6 @@ export default {
   empty: {
     title: 'אין עדיין פעילות',
     message: 'כל שינוי יופיע כאן, עם מי שביצע אותו ומתי.',
-    action: 'פתיחת הפנקס',
   },
   byline: '{{name}} · {{time}}',
   actions: {
@@ -16,7 +15,7 @@ export default {
     cheque_cancelled: 'צ׳ק בוטל',
     cheque_cleared: 'צ׳ק נפרע',
     cheque_bounced: 'צ׳ק חזר',
-    cheque_bounce_undone: 'החזרת צ׳ק בוטלה',
+    cheque_bounce_undone: 'רישום החזרה בוטל',
     photo_attached: 'צורפה תמונה',
     customer_created: 'לקוח נוסף',
     customer_updated: 'פרטי הלקוח עודכנו',
@@ -24,7 +23,7 @@ export default {
     customer_restored: 'הלקוח שוחזר',
     reminder_sent: 'נשלחה תזכורת',
     statement_link_replaced: 'הקישור לדף החשבון הוחלף',
-    draft_rejected: 'טיוטה נדחתה',
+    draft_rejected: 'כרטיס נדחה',
     member_invited: 'הזמנה לצוות',
     member_joined: 'הצטרפות לצוות',
     member_renamed: 'השם שונה',

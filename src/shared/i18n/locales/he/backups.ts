@@ -6,7 +6,7 @@ export default {
     lastSent: 'נשלח לאחרונה: {{date}}, {{time}}',
     neverSent: 'עוד לא נשלח גיבוי',
     failed: 'לא נשלח: {{date}}, {{time}}',
-    offline: 'לבדיקת הגיבוי האחרון צריך חיבור.',
+    offline: 'לבדיקת הגיבוי האחרון נדרש חיבור.',
   },
   failures: {
     delivery_failed: 'לא הצלחנו לשלוח את האימייל. כדאי לבדוק את הכתובת, ונמשיך לנסות.',

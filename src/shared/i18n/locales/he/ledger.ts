@@ -48,7 +48,7 @@ export default {
   },
   sortOrders: {
     balance: 'היתרה הגבוהה',
-    longestUnpaid: 'זמן ללא תשלום',
+    longestUnpaid: 'הכי הרבה זמן בלי תשלום',
     name: 'שם',
   },
   lastPayment: {
@@ -130,7 +130,6 @@ export default {
     undone: 'בוטל',
     undoneBy: 'בוטל על ידי',
     undoneAt: 'מועד הביטול',
-    dateTime: '{{date}} בשעה {{time}}',
     chequeDue: '{{bank}} · פירעון {{dueDate}}',
     offline: 'לפרטי הרישום נדרש חיבור.',
     undoRestricted: 'אפשר לבטל רישומים שלך במשך 24 שעות. לביטול הרישום הזה יש לפנות לבעלים.',
@@ -182,8 +181,5 @@ export default {
     reminders: 'תזכורות ודף חשבון',
     language: 'שפת הלקוח',
     tone: 'סגנון התזכורת',
-    autoRemind: 'תזכורת בכל חודש',
-    autoRemindHint: 'מוכנה לשליחה ב־1 בחודש',
-    autoRemindNeedsPhone: 'תפעל אחרי הוספת מספר טלפון',
   },
 } as const;

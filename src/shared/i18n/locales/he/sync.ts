@@ -16,7 +16,7 @@ export default {
   status: {
     synced: 'הכול מסונכרן',
     syncedMessage: 'כל מה שנרשם בטלפון הזה הגיע לשרת.',
-    checkNow: 'בדיקת עדכונים',
+    checkNow: 'סנכרון עכשיו',
     sending: 'בשליחה',
     sendingMessage: 'השינויים נשלחים לפי סדר הרישום.',
     connection: 'אין חיבור',
@@ -28,7 +28,6 @@ export default {
   },
   sendNow: 'שליחה עכשיו',
   waiting: 'ממתינים לשליחה',
-  recordedAt: '{{date}}, {{time}}',
   kinds: {
     createCustomer: 'לקוח חדש',
     updateCustomer: 'עריכת פרטי לקוח',

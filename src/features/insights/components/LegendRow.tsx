@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MinorUnits } from '@/shared/lib/money';
 import { useBusiness } from '@/shared/session';
@@ -9,31 +9,33 @@ import { ChartBar } from './ChartBar';
 
 const SWATCH_SIZE = { width: 10, height: 10 };
 
-interface AmountRowProps {
+interface LegendRowProps {
   label: string;
   amount: MinorUnits;
-  /** Adds a legend swatch. */
+  /** Adds a swatch. */
   color?: ColorName;
   hasChevron?: boolean;
 }
 
 /** The text equivalent of a bar. */
-export function AmountRow({ label, amount, color, hasChevron }: AmountRowProps) {
+export function LegendRow({ label, amount, color, hasChevron }: LegendRowProps) {
   const { currency } = useBusiness();
 
   return (
     <Row>
       {color && <ChartBar color={color} size={SWATCH_SIZE} />}
-      <Text style={styles.label}>{label}</Text>
-      <View style={styles.amount}>
-        <Amount amount={amount} currency={currency} align="end" />
-      </View>
+      <Row isWrapping style={styles.texts}>
+        <Text>{label}</Text>
+        <Amount
+          amount={amount}
+          currency={currency}
+          color={amount === 0 ? 'textSecondary' : 'text'}
+          align="end"
+        />
+      </Row>
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  label: { maxWidth: '50%' },
-  amount: { flex: 1 },
-});
+const styles = StyleSheet.create({ texts: { flex: 1, rowGap: 0 } });
