@@ -1,3 +1,4 @@
+import asyncio
 from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
@@ -21,6 +22,8 @@ from dueleaf.writes.service import lock_business
 
 # Longer than a notification is due, so that a purged delivery is never sent again.
 DELIVERY_RETENTION = timedelta(days=4)
+# Each send holds a database connection while it waits for the gateway.
+CONCURRENT_SEND_COUNT = 4
 
 IS_UNNOTIFIED = IS_OPEN_CHEQUE & Cheque.notified_at.is_(None)
 IS_CHEQUE_OF_DELIVERY = build_join_condition(Cheque, PushDelivery.cheque_id)
@@ -30,25 +33,35 @@ async def send_cheque_notifications(container: Container) -> None:
     # Without a gateway, each phone schedules its own notifications.
     if container.push_sender is None:
         return
-    for business_id, cheque_ids in (await _find_due_cheque_ids(container)).items():
-        is_due = and_(Cheque.business_id == business_id, Cheque.id.in_(cheque_ids), IS_UNNOTIFIED)
-        unsent_deliveries = (
-            select(PushDelivery)
-            .join(Cheque, IS_CHEQUE_OF_DELIVERY)
-            .where(is_due, PushDelivery.sent_at.is_(None))
-        )
-        try:
-            await _insert_missing_deliveries(container, is_due)
-            await process_due_rows(container, unsent_deliveries, _send_delivery)
-            await _mark_notified(container, business_id, is_due)
-        except Exception:
-            logger.exception("cheque_notifications_failed", business_id=str(business_id))
+    # The tasks share this iterator, so each business goes to one of them.
+    due_businesses = iter((await _find_due_cheque_ids(container)).items())
+
+    async def notify_remaining_businesses() -> None:
+        for business_id, cheque_ids in due_businesses:
+            await _notify_business(container, business_id, cheque_ids)
+
+    await asyncio.gather(*(notify_remaining_businesses() for _ in range(CONCURRENT_SEND_COUNT)))
 
 
 async def purge_push_deliveries(container: Container) -> None:
     cutoff = container.clock.now() - DELIVERY_RETENTION
     async with container.database.begin() as session:
         await session.execute(delete(PushDelivery).where(PushDelivery.created_at < cutoff))
+
+
+async def _notify_business(container: Container, business_id: UUID, cheque_ids: list[UUID]) -> None:
+    is_due = and_(Cheque.business_id == business_id, Cheque.id.in_(cheque_ids), IS_UNNOTIFIED)
+    unsent_deliveries = (
+        select(PushDelivery)
+        .join(Cheque, IS_CHEQUE_OF_DELIVERY)
+        .where(is_due, PushDelivery.sent_at.is_(None))
+    )
+    try:
+        await _insert_missing_deliveries(container, is_due)
+        await process_due_rows(container, unsent_deliveries, _send_delivery)
+        await _mark_notified(container, business_id, is_due)
+    except Exception:
+        logger.exception("cheque_notifications_failed", business_id=str(business_id))
 
 
 async def _find_due_cheque_ids(container: Container) -> dict[UUID, list[UUID]]:
