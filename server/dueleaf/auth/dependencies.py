@@ -11,9 +11,8 @@ async def get_caller(
     container: ContainerDep,
     authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
 ) -> Caller:
-    # A transaction of its own, so that a write waits for its business without a connection.
-    async with container.database.begin() as session:
-        return await authenticate_token(session, authorization.credentials, container.clock.now())
+    token = authorization.credentials
+    return await authenticate_token(container.database, token, container.clock.now())
 
 
 CallerDep = Annotated[Caller, Depends(get_caller)]

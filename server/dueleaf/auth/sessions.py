@@ -4,16 +4,26 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.models import UserSession
+from dueleaf.core.database import Database
 from dueleaf.core.errors import UnauthenticatedError
 from dueleaf.team.models import Member, MemberStatus
 
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 # `last_used_at` is rewritten at most this often, so that nearly every read stays a read.
 LAST_USED_PRECISION = timedelta(hours=1)
+
+MEMBER_COLUMNS = Member.__table__.columns
+CALLER_QUERY = (
+    select(UserSession.id, UserSession.user_id, UserSession.last_used_at, *MEMBER_COLUMNS)
+    .outerjoin(
+        Member, (Member.user_id == UserSession.user_id) & (Member.status == MemberStatus.ACTIVE)
+    )
+    .where(UserSession.token_hash == bindparam("token_hash"))
+)
 
 
 def create_session(session: AsyncSession, user_id: UUID, now: datetime) -> str:
@@ -40,21 +50,19 @@ class Caller:
     member: Member | None
 
 
-async def authenticate_token(session: AsyncSession, token: str, now: datetime) -> Caller:
-    is_active = Member.status == MemberStatus.ACTIVE
-    result = await session.execute(
-        select(UserSession, Member)
-        .outerjoin(Member, (Member.user_id == UserSession.user_id) & is_active)
-        .where(UserSession.token_hash == _hash_token(token))
-    )
-    user_session, member = result.one_or_none() or (None, None)
-    if user_session is None or now - user_session.last_used_at >= SESSION_IDLE_TIMEOUT:
+async def authenticate_token(database: Database, token: str, now: datetime) -> Caller:
+    row = await database.fetch_row(CALLER_QUERY, token_hash=_hash_token(token))
+    if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
         raise UnauthenticatedError("the session token is unknown, revoked or expired")
-    if now - user_session.last_used_at >= LAST_USED_PRECISION:
-        await session.execute(
-            update(UserSession).where(UserSession.id == user_session.id).values(last_used_at=now)
-        )
-    return Caller(user_session.user_id, user_session.id, member)
+
+    session_id, user_id, last_used_at, *member_values = row
+    if now - last_used_at >= LAST_USED_PRECISION:
+        async with database.begin() as session:
+            await session.execute(
+                update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
+            )
+    member = Member(**dict(zip(MEMBER_COLUMNS.keys(), member_values, strict=True)))
+    return Caller(user_id, session_id, member if member.id else None)
 
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from dueleaf.core.dependencies import NowDep, PathId, SnapshotDep
+from dueleaf.core.dependencies import ContainerDep, NowDep, PathId, SnapshotDep
 from dueleaf.core.fields import Counter
 from dueleaf.ledger import customers, entries, history, snapshot, undo
 from dueleaf.ledger.models import EntrySource
@@ -21,13 +21,13 @@ router = APIRouter(tags=["ledger"])
 
 @router.get("/ledger", response_model=Ledger)
 async def get_ledger(
-    member: MemberDep, session: SnapshotDep, since: Counter | None = None
+    member: MemberDep, container: ContainerDep, since: Counter | None = None
 ) -> Response:
     """Return every customer and pending cheque.
 
     With `since`, return only the rows changed after that revision, cheques of any status included.
     """
-    body = await snapshot.get_ledger_json(session, member.business_id, since)
+    body = await snapshot.get_ledger_json(container.database, member.business_id, since)
     return Response(body, media_type="application/json")
 
 

@@ -4,10 +4,11 @@ from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, Numeric, Select, Text, bindparam, cast, func, select, true
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.businesses.models import Business
 from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
+from dueleaf.core.database import Database
+from dueleaf.core.errors import MembershipRequiredError
 from dueleaf.core.models import BusinessRecord
 from dueleaf.ledger.models import Customer
 from dueleaf.ledger.schemas import ChequeRead, CustomerRead
@@ -35,7 +36,7 @@ def _select_ledger(
         Business.revision,
         _select_json_items(Customer, CustomerRead, customer_condition),
         _select_json_items(Cheque, ChequeRead, cheque_condition),
-    ).where(Business.id == bindparam("business_id"))
+    ).where(Business.id == bindparam("business_id"), Business.deleted_at.is_(None))
 
 
 FULL_QUERY = _select_ledger(true(), IS_OPEN_CHEQUE)
@@ -44,9 +45,11 @@ DELTA_QUERY = _select_ledger(
 )
 
 
-async def get_ledger_json(session: AsyncSession, business_id: UUID, since: int | None) -> str:
+async def get_ledger_json(database: Database, business_id: UUID, since: int | None) -> str:
     """Return every customer and open cheque or, with `since`, the rows changed after it."""
     query = FULL_QUERY if since is None else DELTA_QUERY
-    result = await session.execute(query, {"business_id": business_id, "since": since})
-    revision, customers, cheques = result.one()
+    row = await database.fetch_row(query, business_id=business_id, since=since)
+    if row is None:
+        raise MembershipRequiredError(f"business_id={business_id} was deleted")
+    revision, customers, cheques = row
     return f'{{"revision":{revision},"customers":[{customers}],"cheques":[{cheques}]}}'

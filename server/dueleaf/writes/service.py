@@ -7,14 +7,14 @@ from datetime import date, datetime
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.businesses.models import Business
 from dueleaf.businesses.subscription import require_subscription
 from dueleaf.core.container import Container
-from dueleaf.core.database import RecordT, get_record
+from dueleaf.core.database import RecordT, get_record, insert_rows
 from dueleaf.core.errors import (
     ClientIdReusedError,
     MembershipRequiredError,
@@ -22,6 +22,24 @@ from dueleaf.core.errors import (
 from dueleaf.team.models import Member, MemberStatus
 from dueleaf.writes.models import AppliedWrite
 from dueleaf.writes.schemas import WriteResult
+
+# Built once, since building a statement costs about as much as running it.
+LOCK_STATEMENT = (
+    update(Business)
+    .where(Business.id == bindparam("business_id"))
+    .values(revision=Business.revision + 1)
+    .returning(Business)
+    .execution_options(synchronize_session=False)
+)
+MEMBER_AND_REPLAY_QUERY = (
+    select(Member, AppliedWrite)
+    .outerjoin(
+        AppliedWrite,
+        (AppliedWrite.business_id == Member.business_id)
+        & (AppliedWrite.client_id == bindparam("client_id")),
+    )
+    .where(Member.business_id == bindparam("business_id"), Member.id == bindparam("member_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -63,12 +81,7 @@ async def lock_business(
         container.business_locks.acquire(business_id, container.settings.lock_timeout_ms),
         container.database.begin() as session,
     ):
-        business = await session.scalar(
-            update(Business)
-            .where(Business.id == business_id)
-            .values(revision=Business.revision + 1)
-            .returning(Business)
-        )
+        business = await session.scalar(LOCK_STATEMENT, {"business_id": business_id})
         if business is None:
             raise MembershipRequiredError(f"business_id={business_id} was deleted")
         yield session, business
@@ -79,7 +92,7 @@ async def begin_write(
     container: Container, member: Member, *, allow_expired: bool = False
 ) -> AsyncIterator[Write]:
     """Begin a change that has no `clientId`. It commits on exit, and a refusal rolls it back."""
-    async with _begin_member_write(container, member, client_id=None) as write:
+    async with _begin_member_write(container, member, client_id=None) as (write, _):
         if not allow_expired:
             require_subscription(container, write.business)
         yield write
@@ -106,8 +119,7 @@ class Writer:
         `record_id` is the result's id, and defaults to `client_id`. A refusal rolls everything
         back, and leaves `client_id` unused.
         """
-        async with _begin_member_write(self.container, self.member, client_id) as write:
-            applied = await write.session.get(AppliedWrite, (write.business.id, client_id))
+        async with _begin_member_write(self.container, self.member, client_id) as (write, applied):
             if applied is not None:
                 result = self._replay(applied)
                 # A replay changes nothing, so it must not advance the revision.
@@ -119,15 +131,14 @@ class Writer:
                 write.member.require_owner()
             await _run_operation(operation, write)
             result = WriteResult(id=record_id or client_id, revision=write.revision)
-            write.session.add(
-                AppliedWrite(
-                    business_id=write.business.id,
-                    client_id=client_id,
-                    request_hash=self.request_hash,
-                    record_id=result.id,
-                    revision=result.revision,
-                )
-            )
+            row = {
+                "business_id": write.business.id,
+                "client_id": client_id,
+                "request_hash": self.request_hash,
+                "record_id": result.id,
+                "revision": result.revision,
+            }
+            await insert_rows(write.session, AppliedWrite, [row])
         return result
 
     def _replay(self, applied: AppliedWrite) -> WriteResult:
@@ -139,13 +150,15 @@ class Writer:
 @asynccontextmanager
 async def _begin_member_write(
     container: Container, member: Member, client_id: UUID | None
-) -> AsyncIterator[Write]:
+) -> AsyncIterator[tuple[Write, AppliedWrite | None]]:
+    """Yield the write, and the earlier result of `client_id` if there is one."""
     async with lock_business(container, member.business_id) as (session, business):
+        keys = {"business_id": business.id, "member_id": member.id, "client_id": client_id}
+        current_member, applied = (await session.execute(MEMBER_AND_REPLAY_QUERY, keys)).one()
         # The member may have been removed while this write waited for the lock.
-        current_member = await session.get_one(Member, (business.id, member.id))
         if current_member.status is not MemberStatus.ACTIVE:
             raise MembershipRequiredError(f"member_id={member.id} is not active")
-        yield Write(session, business, current_member, container.clock.now(), client_id)
+        yield Write(session, business, current_member, container.clock.now(), client_id), applied
 
 
 async def _run_operation(operation: Operation, write: Write) -> None:

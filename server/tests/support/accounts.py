@@ -51,8 +51,7 @@ async def create_owner(app, email=None, **business_fields):
     client = await create_user(app, email)
     response = await client.post("/business", json=build_business_payload(**business_fields))
     assert response.status_code == 200, response.text
-    async with container.database.begin() as session:
-        caller = await authenticate_token(session, client.token, container.clock.now())
+    caller = await authenticate_token(container.database, client.token, container.clock.now())
     client.member = caller.member
     return client
 
