@@ -1,3 +1,4 @@
+export { LedgerLoadStatus } from './LedgerLoadStatus';
 export { PagedSectionList } from './PagedSectionList';
 export { QueryErrorBanner } from './QueryErrorBanner';
 export { useRefreshControl } from './useRefreshControl';

@@ -54,7 +54,7 @@ export function useCardActions(draft: Draft): CardActions {
     if (customer && card.type === 'debt' && !(await checkLimit(customer, card.amount))) return;
 
     const { id } = await approveDraft(buildApproval(card));
-    const message = t(`saved.${card.type}`, {
+    const message = t(`entries:saved.${card.type}`, {
       amount: formatAmount(card.amount),
       name: customer?.name ?? card.customerName,
     });

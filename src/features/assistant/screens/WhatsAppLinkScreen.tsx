@@ -11,16 +11,23 @@ import { UnlinkedContent } from '../components/whatsapp/UnlinkedContent';
 export function WhatsAppLinkScreen({ navigation }: StackScreenProps<'WhatsAppLink'>) {
   const { t } = useTranslation('assistant');
   const { data: status, error, isPending, refetch } = useWhatsAppStatus();
+  const header = <ScreenHeader title={t('whatsapp.title')} onBack={navigation.goBack} />;
+  const banner = error && (
+    <QueryErrorBanner
+      error={error}
+      offlineMessage={t('whatsapp.offline')}
+      onRetry={() => void refetch()}
+    />
+  );
 
+  if (status?.link === null) {
+    return (
+      <UnlinkedContent assistantPhone={status.assistantPhoneE164} header={header} banner={banner} />
+    );
+  }
   return (
-    <ScrollScreen header={<ScreenHeader title={t('whatsapp.title')} onBack={navigation.goBack} />}>
-      {error && (
-        <QueryErrorBanner
-          error={error}
-          offlineMessage={t('whatsapp.offline')}
-          onRetry={() => void refetch()}
-        />
-      )}
+    <ScrollScreen header={header}>
+      {banner}
       {isPending && <SkeletonRows rowCount={3} />}
       {status?.link && (
         <LinkedContent
@@ -28,7 +35,6 @@ export function WhatsAppLinkScreen({ navigation }: StackScreenProps<'WhatsAppLin
           ownerPhone={status.link.phoneE164}
         />
       )}
-      {status?.link === null && <UnlinkedContent assistantPhone={status.assistantPhoneE164} />}
     </ScrollScreen>
   );
 }

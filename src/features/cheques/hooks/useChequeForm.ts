@@ -64,9 +64,9 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
   }
 
   /** The form scrolls to an invalid input by focusing it, but a picker can stay out of sight. */
-  function showPickerError(errors: FieldErrors<ChequeFormInput>) {
-    const message = (errors.customerId ?? errors.dueDate)?.message;
-    if (message) toast.show({ message });
+  function showPickerError({ customerId, dueDate, ...inputErrors }: FieldErrors<ChequeFormInput>) {
+    const message = (customerId ?? dueDate)?.message;
+    if (message && Object.keys(inputErrors).length === 0) toast.show({ message });
   }
 
   return {

@@ -25,7 +25,7 @@ type NewCheque = ChequeFields & { clientId: string; occurredOn?: CalendarDate };
  * `closeForm` and confirms with a toast.
  */
 export function useSaveCheques(photo: LocalFile | undefined, closeForm: () => void) {
-  const { t } = useTranslation('cheques');
+  const { t } = useTranslation(['cheques', 'entries']);
   const { toast } = useServices();
   const { customersById } = useLedger();
   const { requestPermission } = useNotificationPermission();
@@ -45,7 +45,7 @@ export function useSaveCheques(photo: LocalFile | undefined, closeForm: () => vo
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       toast.show({ message: t('series.saved', { count: otherCheques.length + 1, name }) });
     } else {
-      const message = t('form.saved', { amount: formatAmount(cheque.amount), name });
+      const message = t('entries:saved.cheque', { amount: formatAmount(cheque.amount), name });
       showUndoToast(message, { ...cheque, type: 'payment', cheque });
     }
   }

@@ -20,7 +20,7 @@ function getFormMode({ rejectedClientId, bouncedCheque }: StackParamList['Cheque
 
 export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
   const { navigation, route } = screenProps;
-  const { t } = useTranslation('cheques');
+  const { t } = useTranslation(['cheques', 'ledger']);
   const { isLoaded, customers } = useLedger();
   const givenCustomer = useCustomer(route.params.customerId);
   const { form, photoField, clientId, saveError, submitForm } = useChequeForm(screenProps);
@@ -35,7 +35,8 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
           title={t('form.noCustomersTitle')}
           message={t('form.noCustomersMessage')}
           action={{
-            label: t('form.addCustomer'),
+            label: t('ledger:addCustomer'),
+            icon: 'add',
             onPress: () => navigation.replace('CustomerForm', {}),
           }}
         />

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { QueryErrorBanner, useRefreshControl } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import { usePendingCheques, usePendingWrites } from '@/shared/outbox';
-import { Banner, EmptyState, ScreenHeader, ScrollScreen, SkeletonRows } from '@/shared/ui';
+import { Banner, EmptyState, ScreenHeader, ScrollScreen } from '@/shared/ui';
 
 import { useInsights } from '../api/insightQueries';
 import { AgeingCard } from '../components/AgeingCard';
 import { ChequeForecastCard } from '../components/ChequeForecastCard';
+import { InsightsSkeleton } from '../components/InsightsSkeleton';
 import { MembersCard } from '../components/MembersCard';
 import { MonthsCard } from '../components/MonthsCard';
 import { hasAnyAmount } from '../model/insights';
@@ -27,7 +28,7 @@ export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
     >
       {error && <QueryErrorBanner error={error} offlineMessage={t('offline')} onRetry={refetch} />}
       {insights && hasPendingWrites && <Banner tone="warning" message={t('pendingWrites')} />}
-      {isPending && <SkeletonRows />}
+      {isPending && <InsightsSkeleton />}
       {isEmpty && (
         <EmptyState
           icon="stats-chart-outline"

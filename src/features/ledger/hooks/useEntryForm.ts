@@ -24,7 +24,7 @@ export interface EntryFormOptions {
 }
 
 export function useEntryForm({ customer, initialType, rejectedClientId }: EntryFormOptions) {
-  const { t } = useTranslation('ledger');
+  const { t } = useTranslation('entries');
   const navigation = useNavigation();
   const { createId } = useServices();
   const { currency } = useBusiness();
@@ -68,7 +68,7 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
     if (photo) attachPhoto({ entryId: clientId, customerId: customer.id }, photo);
     allowLeaving();
     navigation.goBack();
-    const message = t(`quickEntry.saved.${entry.type}`, {
+    const message = t(`saved.${entry.type}`, {
       amount: formatAmount(entry.amount),
       name: customer.name,
     });

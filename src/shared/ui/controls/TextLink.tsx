@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, type ColorName } from '@/shared/theme';
+import { sizes, spacing, type ColorName } from '@/shared/theme';
 
 import { PressableScale } from './PressableScale';
 import { Text } from '../text/Text';
@@ -38,5 +38,11 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minWidth: sizes.touchTarget, paddingVertical: 13, marginVertical: -13 },
+  touchTarget: {
+    minWidth: sizes.touchTarget,
+    paddingVertical: 13,
+    marginVertical: -13,
+    paddingHorizontal: spacing.xs,
+    marginHorizontal: -spacing.xs,
+  },
 });

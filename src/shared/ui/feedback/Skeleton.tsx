@@ -7,19 +7,25 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, useTheme } from '@/shared/theme';
+import { radii, useTheme, type ColorName } from '@/shared/theme';
 
 interface SkeletonProps {
   height: number;
   width?: DimensionValue;
   radius?: number;
+  color?: ColorName;
 }
 
 const PULSE_DURATION_MS = 800;
 
 /** A pulsing placeholder. Reanimated skips the pulse when reduced motion is on. */
-export function Skeleton({ height, width = '100%', radius = radii.tag }: SkeletonProps) {
-  const backgroundColor = useTheme().colors.divider;
+export function Skeleton({
+  height,
+  width = '100%',
+  radius = radii.tag,
+  color = 'divider',
+}: SkeletonProps) {
+  const backgroundColor = useTheme().colors[color];
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

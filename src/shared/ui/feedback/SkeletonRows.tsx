@@ -10,7 +10,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
   const { t } = useTranslation('ui');
 
   return (
-    <View accessible role="progressbar" aria-busy accessibilityLabel={t('loading')}>
+    <View accessible tabIndex={0} role="progressbar" aria-busy accessibilityLabel={t('loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
         <CardRow key={index} index={index} rowCount={rowCount}>
           <View style={styles.row}>

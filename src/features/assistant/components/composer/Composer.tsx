@@ -26,7 +26,7 @@ interface ComposerProps {
 }
 
 export function Composer({ text, onChangeText, onSend }: ComposerProps) {
-  const { t } = useTranslation('assistant');
+  const { t } = useTranslation(['assistant', 'billing']);
   const styles = useStyles();
   const navigation = useNavigation();
   const isExpired = useBusiness().subscriptionStatus === 'expired';
@@ -49,7 +49,7 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
           tone="warning"
           icon="lock-closed"
           message={t('composer.expired')}
-          action={{ label: t('composer.subscribe'), onPress: () => navigation.navigate('Paywall') }}
+          action={{ label: t('billing:subscribe'), onPress: () => navigation.navigate('Paywall') }}
         />
       </View>
     );

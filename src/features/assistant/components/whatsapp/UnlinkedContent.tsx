@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useErrorMessage } from '@/shared/api';
-import { Banner, Button, CardRow, EmptyState, IconBadge, ListRow } from '@/shared/ui';
+import { Banner, Button, CardRow, EmptyState, IconBadge, ListRow, ScrollScreen } from '@/shared/ui';
 
 import { LinkCodeCard } from './LinkCodeCard';
 import { useCreateLinkCode } from '../../api/whatsAppQueries';
@@ -14,7 +15,13 @@ const STEPS = [
   { name: 'approve', icon: 'checkmark' },
 ] as const;
 
-export function UnlinkedContent({ assistantPhone }: { assistantPhone: string }) {
+interface UnlinkedContentProps {
+  assistantPhone: string;
+  header: ReactNode;
+  banner: ReactNode;
+}
+
+export function UnlinkedContent({ assistantPhone, header, banner }: UnlinkedContentProps) {
   const { t } = useTranslation('assistant');
   const getErrorMessage = useErrorMessage();
   const openChat = useOpenChat(assistantPhone);
@@ -25,8 +32,21 @@ export function UnlinkedContent({ assistantPhone }: { assistantPhone: string }) 
     else mutate(undefined, { onSuccess: ({ code }) => openChat(code) });
   }
 
-  return (
+  const footer = (
     <>
+      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      <Button
+        icon="logo-whatsapp"
+        label={t(linkCode ? 'whatsapp.openChat' : 'whatsapp.link')}
+        isLoading={isPending}
+        onPress={sendCode}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      {banner}
       <EmptyState
         icon="logo-whatsapp"
         title={t('whatsapp.unlinkedTitle')}
@@ -47,13 +67,6 @@ export function UnlinkedContent({ assistantPhone }: { assistantPhone: string }) 
           ))}
         </View>
       )}
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
-      <Button
-        icon="logo-whatsapp"
-        label={t(linkCode ? 'whatsapp.openChat' : 'whatsapp.link')}
-        isLoading={isPending}
-        onPress={sendCode}
-      />
-    </>
+    </ScrollScreen>
   );
 }

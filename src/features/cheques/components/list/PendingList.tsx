@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { NotificationBanner } from '@/features/notifications';
-import { useRefreshControl } from '@/shared/lists';
+import { LedgerLoadStatus, useRefreshControl } from '@/shared/lists';
 import { useLedger, type Cheque } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { CardRow, SkeletonRows, useListContentStyle } from '@/shared/ui';
+import { CardRow, useListContentStyle } from '@/shared/ui';
 
 import { DueSectionHeader } from './DueSectionHeader';
 import { EmptyList } from './EmptyList';
@@ -48,7 +48,7 @@ export function PendingList({ search }: { search: string }) {
           />
         ) : (
           <View style={styles.firstItem}>
-            <SkeletonRows />
+            <LedgerLoadStatus />
           </View>
         )
       }

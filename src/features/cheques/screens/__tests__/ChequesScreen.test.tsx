@@ -140,3 +140,9 @@ test('a search finds a settled cheque beyond the loaded pages', async () => {
 
   expect(await screen.findByText('Arab Bank · 555', {}, { timeout: 5_000 })).toBeOnTheScreen();
 });
+
+test('a ledger that never loaded shows the failure instead of skeletons', async () => {
+  await renderCheques({ routes: { 'GET /ledger': () => new Response(null, { status: 502 }) } });
+
+  expect(await screen.findByText('The ledger could not be loaded')).toBeOnTheScreen();
+});

@@ -1,35 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import { useImportAction } from '@/features/imports';
-import { useLedger, useSyncNow, useSyncStatus } from '@/shared/outbox';
+import { LedgerLoadStatus } from '@/shared/lists';
+import { useLedger } from '@/shared/outbox';
 import { useIsOwner } from '@/shared/session';
-import { Banner, EmptyState, SkeletonRows } from '@/shared/ui';
+import { EmptyState } from '@/shared/ui';
 
 import type { ListOptionsProps } from './SearchBar';
 import { useLedgerNavigation } from '../../hooks/useLedgerNavigation';
 
 /** Explains why the list has no rows, and offers the next step. */
 export function LedgerPlaceholder({ options, onChangeOptions }: ListOptionsProps) {
-  const { t } = useTranslation(['ledger', 'common']);
+  const { t } = useTranslation('ledger');
   const { isLoaded, customers } = useLedger();
-  const { failure } = useSyncStatus();
-  const syncNow = useSyncNow();
   const isOwner = useIsOwner();
   const { openCustomerForm } = useLedgerNavigation();
   const importAction = useImportAction();
   const query = options.query.trim();
 
-  if (!isLoaded && failure) {
-    return (
-      <Banner
-        tone="error"
-        message={t('loadFailed')}
-        action={{ label: t('common:retry'), onPress: syncNow }}
-      />
-    );
-  }
   if (!isLoaded) {
-    return <SkeletonRows />;
+    return <LedgerLoadStatus />;
   }
   if (customers.length === 0) {
     return (

@@ -49,7 +49,9 @@ export function TotalCard({ receivable, children }: TotalCardProps) {
             color="onTotalCard"
           />
         ) : (
-          <Skeleton width="60%" height={38} />
+          <View style={styles.skeleton}>
+            <Skeleton width="55%" height={30} color="onTotalCard" />
+          </View>
         )}
       </View>
       {children}
@@ -67,5 +69,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   overlapped: { paddingBottom: spacing.xxl + spacing.xs, marginBottom: -spacing.xxl },
   watermark: { position: 'absolute', top: -spacing.sm, end: spacing.xxs },
+  skeleton: { opacity: 0.2, paddingVertical: spacing.xxs },
   label: { flexShrink: 1 },
 }));

@@ -2,7 +2,7 @@ export default {
   title: 'المساعد',
   subtitle: 'لا يُحفظ شيء قبل اعتمادك.',
   empty: {
-    title: 'قل ما حدث فقط',
+    title: 'يكفي أن تقول ما حدث',
     message: 'اكتبه، أو سجّله بصوتك، أو صوّر شيكًا أو صفحة من الدفتر الورقي.',
     examplesTitle: 'جرّب مثالًا',
     exampleName: 'سامي',
@@ -23,7 +23,6 @@ export default {
     discardRecording: 'حذف التسجيل',
     offline: 'المساعد يحتاج إلى اتصال. ما زال بإمكانك إضافة القيود من الدفتر.',
     expired: 'المساعد يحتاج إلى اشتراك.',
-    subscribe: 'اشتراك',
   },
   card: {
     quote: '«{{text}}»',
@@ -59,11 +58,6 @@ export default {
     bank: 'أدخل اسم البنك.',
     number: 'أدخل رقم الشيك.',
     dueDate: 'اختر تاريخ الاستحقاق.',
-  },
-  saved: {
-    debt: 'تم حفظ دين {{amount}} على {{name}}',
-    payment: 'تم حفظ دفعة {{amount}} من {{name}}',
-    cheque: 'تم حفظ شيك {{amount}} من {{name}}',
   },
   rejection: { title: 'رفض هذه البطاقة؟', message: 'لن يُحفظ شيء، وستُزال البطاقة.' },
   whatsapp: {

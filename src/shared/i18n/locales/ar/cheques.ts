@@ -61,7 +61,6 @@ export default {
     chooseCustomer: 'اختر الزبون',
     noCustomersTitle: 'أضف زبونًا أولًا',
     noCustomersMessage: 'يُسجَّل الشيك في حساب الزبون الذي أعطاك إياه.',
-    addCustomer: 'إضافة زبون',
     customerBalance: 'الرصيد {{balance}}',
     amountOfEach: 'مبلغ كل شيك',
     firstNumber: 'رقم الشيك الأول',
@@ -77,7 +76,6 @@ export default {
     duplicate: 'مسجَّل من قبل في حساب {{name}}: {{amount}}، استحقاق {{date}} ({{status}}).',
     save: 'حفظ الشيك',
     review: 'مراجعة الشيكات',
-    saved: 'حُفظ شيك بقيمة {{amount}} في حساب {{name}}',
     errors: {
       customer: 'اختر الزبون الذي أعطاك الشيك.',
       dueDate: 'اختر التاريخ المكتوب على الشيك.',

@@ -1,5 +1,10 @@
 export default {
   dateTooLate: 'اختر تاريخًا لا يتعدى الغد.',
+  saved: {
+    debt: 'حُفظ دين بقيمة {{amount}} على {{name}}',
+    payment: 'حُفظت دفعة بقيمة {{amount}} من {{name}}',
+    cheque: 'حُفظ شيك بقيمة {{amount}} من {{name}}',
+  },
   limit: {
     warnTitle: 'تجاوز السقف',
     blockTitle: 'بلغ السقف',

@@ -10,7 +10,7 @@ export default {
   customerCount_few: '{{count}} زبائن',
   customerCount_many: '{{count}} زبونًا',
   customerCount_other: '{{count}} زبون',
-  loadFailed: 'تعذّر تحميل الدفتر. تحقق من الاتصال.',
+  loadFailed: 'تعذّر تحميل الدفتر',
   swipeHint: 'اسحب الزبون إلى اليسار لتسجيل دفعة، أو إلى اليمين لتسجيل دين.',
   total: {
     owed: 'المستحق لك',
@@ -155,10 +155,6 @@ export default {
     save: {
       debt: 'حفظ الدين',
       payment: 'حفظ الدفعة',
-    },
-    saved: {
-      debt: 'سُجّل دين {{amount}} على {{name}}',
-      payment: 'سُجّلت دفعة {{amount}} من {{name}}',
     },
   },
   keypad: {

@@ -23,7 +23,6 @@ export default {
     discardRecording: 'Delete the recording',
     offline: 'The assistant needs a connection. You can still add entries in the Ledger.',
     expired: 'The assistant needs a subscription.',
-    subscribe: 'Subscribe',
   },
   card: {
     quote: '“{{text}}”',
@@ -55,11 +54,6 @@ export default {
     bank: 'Enter the bank.',
     number: 'Enter the cheque number.',
     dueDate: 'Choose the due date.',
-  },
-  saved: {
-    debt: 'Debt of {{amount}} saved for {{name}}',
-    payment: 'Payment of {{amount}} saved for {{name}}',
-    cheque: 'Cheque of {{amount}} saved for {{name}}',
   },
   rejection: {
     title: 'Reject this card?',

@@ -62,7 +62,6 @@ export default {
     chooseCustomer: 'Choose a customer',
     noCustomersTitle: 'Add a customer first',
     noCustomersMessage: 'A cheque is recorded on the account of the customer who gave it.',
-    addCustomer: 'Add customer',
     customerBalance: 'Balance {{balance}}',
     amountOfEach: 'Amount of each cheque',
     firstNumber: 'First cheque number',
@@ -78,7 +77,6 @@ export default {
     duplicate: 'Already recorded for {{name}}: {{amount}}, due {{date}} ({{status}}).',
     save: 'Save cheque',
     review: 'Review cheques',
-    saved: 'Cheque of {{amount}} saved for {{name}}',
     errors: {
       customer: 'Choose the customer who gave the cheque.',
       dueDate: 'Choose the date written on the cheque.',

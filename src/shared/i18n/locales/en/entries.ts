@@ -1,5 +1,10 @@
 export default {
   dateTooLate: 'Choose a date no later than tomorrow.',
+  saved: {
+    debt: 'Debt of {{amount}} saved for {{name}}',
+    payment: 'Payment of {{amount}} saved for {{name}}',
+    cheque: 'Cheque of {{amount}} saved for {{name}}',
+  },
   limit: {
     warnTitle: 'Over the limit',
     blockTitle: 'Limit reached',

@@ -6,7 +6,7 @@ export default {
   },
   customerCount_one: '{{count}} customer',
   customerCount_other: '{{count}} customers',
-  loadFailed: 'The ledger could not be loaded. Check your connection.',
+  loadFailed: 'The ledger could not be loaded',
   swipeHint: 'Swipe a customer right to record a payment, or left to record a debt.',
   total: {
     owed: 'Owed to you',
@@ -139,10 +139,6 @@ export default {
     save: {
       debt: 'Save debt',
       payment: 'Save payment',
-    },
-    saved: {
-      debt: 'Debt of {{amount}} saved for {{name}}',
-      payment: 'Payment of {{amount}} saved for {{name}}',
     },
   },
   keypad: {

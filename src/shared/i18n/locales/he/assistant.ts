@@ -21,9 +21,8 @@ export default {
     record: 'הקלטת הודעה קולית',
     sendRecording: 'שליחת ההודעה הקולית',
     discardRecording: 'מחיקת ההקלטה',
-    offline: 'העוזר צריך חיבור. עדיין אפשר להוסיף רישומים בפנקס.',
+    offline: 'לעוזר נדרש חיבור. עדיין אפשר להוסיף רישומים בפנקס.',
     expired: 'העוזר זמין רק עם מינוי.',
-    subscribe: 'רכישת מינוי',
   },
   card: {
     quote: '״{{text}}״',
@@ -57,15 +56,10 @@ export default {
     number: 'יש להזין את מספר הצ׳ק.',
     dueDate: 'יש לבחור תאריך פירעון.',
   },
-  saved: {
-    debt: 'נשמר חוב של {{amount}} ל־{{name}}',
-    payment: 'נשמר תשלום של {{amount}} מ־{{name}}',
-    cheque: 'נשמר צ׳ק על סך {{amount}} מ־{{name}}',
-  },
   rejection: { title: 'לדחות את הכרטיס?', message: 'שום דבר לא יישמר, והכרטיס יוסר.' },
   whatsapp: {
     title: 'העוזר בוואטסאפ',
-    offline: 'קישור וואטסאפ דורש חיבור.',
+    offline: 'לקישור וואטסאפ נדרש חיבור.',
     unlinkedTitle: 'לרשום ישר מהשיחה',
     unlinkedMessage: 'הפנקס מתעדכן בלי לפתוח את האפליקציה.',
     steps: {

@@ -61,7 +61,6 @@ export default {
     chooseCustomer: 'בחירת לקוח',
     noCustomersTitle: 'קודם מוסיפים לקוח',
     noCustomersMessage: 'צ׳ק נרשם בחשבון של הלקוח שמסר אותו.',
-    addCustomer: 'הוספת לקוח',
     customerBalance: 'יתרה {{balance}}',
     amountOfEach: 'הסכום של כל צ׳ק',
     firstNumber: 'מספר הצ׳ק הראשון',
@@ -77,7 +76,6 @@ export default {
     duplicate: 'כבר רשום אצל {{name}}: {{amount}}, לפירעון ב־{{date}} ({{status}}).',
     save: 'שמירת הצ׳ק',
     review: 'בדיקת הצ׳קים',
-    saved: 'צ׳ק בסך {{amount}} נשמר אצל {{name}}',
     errors: {
       customer: 'יש לבחור את הלקוח שמסר את הצ׳ק.',
       dueDate: 'יש לבחור את התאריך שכתוב על הצ׳ק.',

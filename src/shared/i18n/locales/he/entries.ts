@@ -1,5 +1,10 @@
 export default {
   dateTooLate: 'יש לבחור תאריך עד מחר.',
+  saved: {
+    debt: 'חוב בסך {{amount}} נשמר אצל {{name}}',
+    payment: 'תשלום בסך {{amount}} נשמר אצל {{name}}',
+    cheque: 'צ׳ק בסך {{amount}} נשמר אצל {{name}}',
+  },
   limit: {
     warnTitle: 'חריגה מהמסגרת',
     blockTitle: 'המסגרת מלאה',

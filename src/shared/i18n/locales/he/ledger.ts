@@ -7,7 +7,7 @@ export default {
   customerCount_one: 'לקוח אחד',
   customerCount_two: '{{count}} לקוחות',
   customerCount_other: '{{count}} לקוחות',
-  loadFailed: 'לא הצלחנו לטעון את הפנקס. יש לבדוק את החיבור.',
+  loadFailed: 'לא הצלחנו לטעון את הפנקס',
   swipeHint: 'מחליקים לקוח שמאלה כדי לרשום תשלום, או ימינה כדי לרשום חוב.',
   total: {
     owed: 'חייבים לך',
@@ -143,10 +143,6 @@ export default {
     save: {
       debt: 'שמירת החוב',
       payment: 'שמירת התשלום',
-    },
-    saved: {
-      debt: 'נרשם חוב של {{amount}} עבור {{name}}',
-      payment: 'נרשם תשלום של {{amount}} עבור {{name}}',
     },
   },
   keypad: {
