@@ -36,10 +36,10 @@ test('a photo taken offline survives a restart and follows its entry', async ({
   await attachPhoto(page);
   await tapButtons(page, 'Save debt');
   await page.getByText('Offline · 2 changes waiting').waitFor();
-  await page.goto('about:blank');
-  await page.unrouteAll();
+  await page.reload();
+  await page.getByText('Offline · 2 changes waiting').waitFor();
 
-  await page.goto('/');
+  await page.unrouteAll();
 
   await expect
     .poll(() => fetchActions(owner))

@@ -1,7 +1,10 @@
+import { Modal, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
-import { PermissionDeniedError, type Contacts, type DeviceContact } from '@/shared/services';
-import { Avatar, ListRow, ModalSheet } from '@/shared/ui';
+import type { Contacts, DeviceContact } from '@/shared/services';
+import { Avatar, Button, Card, ListRow } from '@/shared/ui';
+
+import { requirePermission } from './media';
 
 const ADDRESS_BOOK: DeviceContact[] = [
   { name: 'Fadi Khoury', phones: [{ label: 'mobile', number: '052-555-0177' }] },
@@ -20,9 +23,7 @@ const usePicker = create<{ resolve?: (contact: DeviceContact | null) => void }>(
 
 export const contacts: Contacts = {
   async pickContact() {
-    if (localStorage.getItem('preview.deniedPermissions')?.includes('contacts')) {
-      throw new PermissionDeniedError('contacts');
-    }
+    requirePermission('contacts');
     return new Promise((resolve) => usePicker.setState({ resolve }));
   },
 };
@@ -38,15 +39,20 @@ export function ContactPickerHost() {
   };
 
   return (
-    <ModalSheet isVisible layout="list" title="Contacts" onClose={() => closePicker(null)}>
-      {ADDRESS_BOOK.map((contact) => (
-        <ListRow
-          key={contact.name}
-          title={contact.name}
-          leading={<Avatar name={contact.name} />}
-          onPress={() => closePicker(contact)}
-        />
-      ))}
-    </ModalSheet>
+    <Modal aria-label="Contacts" onRequestClose={() => closePicker(null)}>
+      <Card isPadded={false} style={styles.page}>
+        {ADDRESS_BOOK.map((contact) => (
+          <ListRow
+            key={contact.name}
+            title={contact.name}
+            leading={<Avatar name={contact.name} />}
+            onPress={() => closePicker(contact)}
+          />
+        ))}
+        <Button label="Cancel" variant="plain" onPress={() => closePicker(null)} />
+      </Card>
+    </Modal>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1, borderRadius: 0 } });

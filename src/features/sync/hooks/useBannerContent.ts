@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingPhotoCounts } from '@/features/attachments';
 import {
   usePendingWrites,
   useRejectedWrites,
@@ -9,7 +10,6 @@ import {
 } from '@/shared/outbox';
 
 import { getBannerContent, type BannerContent } from '../model/bannerContent';
-import { usePendingPhotoCounts } from '@/features/attachments';
 
 /** The banner moves the screen, so it stays hidden during an ordinary, quick send. */
 const SENDING_DELAY_MS = 1_500;
