@@ -104,6 +104,8 @@ class Ledger(ResponseSchema):
     revision: int
     customers: list[CustomerRead]
     cheques: list[ChequeRead]
+    undone_entry_ids: list[UUID] | MISSING = MISSING
+    """The entries undone after `since`. Absent if there are none."""
 
 
 class EntryDetail(EntryRead):

@@ -3,8 +3,20 @@
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Numeric, Select, Text, bindparam, cast, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Numeric,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    func,
+    null,
+    select,
+    true,
+)
 
+from dueleaf.activity.undos import UNDONE_ENTRY_IDS_JSON
 from dueleaf.businesses.models import Business
 from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
 from dueleaf.core.database import Database
@@ -39,10 +51,10 @@ def _select_ledger(
     ).where(Business.id == bindparam("business_id"), Business.deleted_at.is_(None))
 
 
-FULL_QUERY = _select_ledger(true(), IS_OPEN_CHEQUE)
+FULL_QUERY = _select_ledger(true(), IS_OPEN_CHEQUE).add_columns(null())
 DELTA_QUERY = _select_ledger(
     Customer.revision > bindparam("since"), Cheque.revision > bindparam("since")
-)
+).add_columns(UNDONE_ENTRY_IDS_JSON)
 
 
 async def get_ledger_json(database: Database, business_id: UUID, since: int | None) -> str:
@@ -51,5 +63,8 @@ async def get_ledger_json(database: Database, business_id: UUID, since: int | No
     row = await database.fetch_row(query, business_id=business_id, since=since)
     if row is None:
         raise MembershipRequiredError(f"business_id={business_id} was deleted")
-    revision, customers, cheques = row
-    return f'{{"revision":{revision},"customers":[{customers}],"cheques":[{cheques}]}}'
+    revision, customers, cheques, undone_ids = row
+    undone_field = f',"undoneEntryIds":{undone_ids}' if undone_ids else ""
+    return (
+        f'{{"revision":{revision},"customers":[{customers}],"cheques":[{cheques}]{undone_field}}}'
+    )

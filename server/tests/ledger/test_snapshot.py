@@ -64,6 +64,16 @@ async def test_cheque_that_leaves_the_ledger_is_in_the_delta(owner, customer_id,
     assert (await get_json(owner, "/ledger"))["cheques"] == []
 
 
+async def test_delta_names_the_undone_entries(owner, customer_id):
+    entry_id = await create_debt(owner, customer_id)
+    revision = await get_revision(owner)
+    await post_undo(owner, entry_id)
+
+    delta = await get_json(owner, "/ledger", since=revision)
+
+    assert delta["undoneEntryIds"] == [entry_id]
+
+
 @pytest.mark.parametrize("since", ["-1", "x", str(2**63)])
 async def test_invalid_revision_is_refused(owner, since):
     assert read_error(await owner.get(f"/ledger?since={since}")) == (422, "validation_failed")
