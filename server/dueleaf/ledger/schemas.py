@@ -10,7 +10,7 @@ from dueleaf.core.fields import CalendarDate, Name, Note
 from dueleaf.core.i18n import Language
 from dueleaf.core.money import Money, NonNegativeAmount, PositiveAmount
 from dueleaf.core.pagination import Page
-from dueleaf.core.schemas import ResponseSchema
+from dueleaf.core.schemas import ResponseSchema, Schema
 from dueleaf.ledger.models import EntrySource, EntryType, LimitMode, Tone
 from dueleaf.writes.schemas import WriteRequest
 
@@ -100,7 +100,7 @@ class ChequeRead(ResponseSchema):
     notified_at: datetime | None
 
 
-class Ledger(ResponseSchema):
+class Ledger(Schema):
     revision: int
     customers: list[CustomerRead]
     cheques: list[ChequeRead]

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
+from dueleaf.core.database import LARGE_BATCH_ROW_COUNT
 from dueleaf.core.errors import LimitReachedError
 from dueleaf.ledger.customers import create_customers
 from dueleaf.ledger.entries import create_entries
@@ -15,8 +16,8 @@ from tests.support.http import list_items
 from tests.support.ledger import build_entry_payload, create_customer, get_balance, list_history
 
 
-def build_debt(customer_id, amount):
-    return EntryCreate.model_validate(build_entry_payload(customer_id, amount))
+def build_debt(customer_id, amount, **fields):
+    return EntryCreate.model_validate(build_entry_payload(customer_id, amount, **fields))
 
 
 async def test_one_write_creates_customers_and_their_entries(container, owner):
@@ -32,6 +33,19 @@ async def test_one_write_creates_customers_and_their_entries(container, owner):
     assert [(entry["balanceAfter"], entry["source"]) for entry in history] == [
         ("301.00", "import"),
         ("1.00", "import"),
+    ]
+
+
+async def test_large_batch_keeps_its_order_and_its_values(container, owner, customer_id):
+    notes = [f'{index}: أسامة "ג׳" \\u0000 %s 🧾' for index in range(LARGE_BATCH_ROW_COUNT)]
+    debts = [build_debt(customer_id, "1234567890.10", note=note) for note in notes]
+
+    async with begin_write(container, owner.member) as write:
+        await create_entries(write, debts, EntrySource.IMPORT)
+
+    history = await list_history(owner, customer_id)
+    assert [(entry["amount"], entry["note"]) for entry in reversed(history)] == [
+        ("1234567890.10", note) for note in notes
     ]
 
 
