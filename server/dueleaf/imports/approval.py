@@ -8,7 +8,12 @@ from pydantic import ValidationError
 from dueleaf.core.errors import ApiError, ValidationFailedError
 from dueleaf.drafts.models import Draft
 from dueleaf.drafts.service import get_message_date
-from dueleaf.imports.duplicates import flag_existing_balances, get_name_key, refuse_repeated_lines
+from dueleaf.imports.duplicates import (
+    flag_existing_balances,
+    get_name_key,
+    match_pending_lines,
+    refuse_repeated_lines,
+)
 from dueleaf.imports.lines import load_stored_lines
 from dueleaf.imports.schemas import Line, LineEdits, LinesApproval
 from dueleaf.ledger.customers import create_customers
@@ -20,22 +25,26 @@ from dueleaf.writes.service import Write
 
 async def record_lines(write: Write, draft: Draft, approval: LinesApproval) -> None:
     """A refusal that one line causes has the line's id as its `record_id`."""
-    lines = await _list_checked_lines(write, draft, approval)
+    lines_by_draft_id = await load_stored_lines(write.session, draft.business_id, [draft])
+    stored_lines = {line.id: line for line in lines_by_draft_id[draft.id]}
+    lines = await _list_checked_lines(write, stored_lines, approval)
     if not lines:
         raise ValidationFailedError(f"draft_id={draft.id} has no checked line")
-    await refuse_repeated_lines(write.session, draft, lines)
+    await refuse_repeated_lines(write.session, draft, lines, stored_lines)
     await _create_missing_customers(write, draft, lines)
+    await match_pending_lines(write.session, draft, lines, stored_lines)
     default_date = approval.occurred_on or get_message_date(write.business, draft)
     await _create_line_entries(write, draft, lines, default_date)
 
 
-async def _list_checked_lines(write: Write, draft: Draft, approval: LinesApproval) -> list[Line]:
-    lines = (await load_stored_lines(write.session, draft.business_id, [draft]))[draft.id]
+async def _list_checked_lines(
+    write: Write, stored_lines: dict[UUID, Line], approval: LinesApproval
+) -> list[Line]:
     if approval.lines is None:
-        await flag_existing_balances(write.session, draft.business_id, lines)
+        lines = list(stored_lines.values())
+        await flag_existing_balances(write.session, write.business.id, lines)
     else:
-        lines_by_id = {line.id: line for line in lines}
-        lines = [_apply_edits(lines_by_id.get(edits.id), edits) for edits in approval.lines]
+        lines = [_apply_edits(stored_lines.get(edits.id), edits) for edits in approval.lines]
     return [line for line in lines if line.checked]
 
 

@@ -60,14 +60,16 @@ class LineEdits(RequestSchema):
     review_reason: ReviewReason | None = None
     """`has_balance` states that the owner checked the line although the customer has a balance."""
     # Accepted so that a line can be sent back as it was received. They affect nothing.
-    suggested_customer_ids: list[UUID] | None = None
+    suggested_customer_ids: Annotated[list[UUID], Field(fail_fast=True)] | None = None
     needs_review: bool | None = None
     review_text: str | None = None
     box: LineBox | None = None
 
 
 class LinesApproval(WriteRequest):
-    lines: Annotated[list[LineEdits], Field(max_length=MAX_LINE_COUNT)] | None = None
+    lines: Annotated[list[LineEdits], Field(max_length=MAX_LINE_COUNT, fail_fast=True)] | None = (
+        None
+    )
     """Replaces the draft's lines, so unchecked ones may be left out."""
     occurred_on: CalendarDate | None = None
     """The date of the lines that have none. Defaults to the day of the upload."""

@@ -14,6 +14,18 @@ async def outdated_draft(owner, upload_rows):
     return second_draft
 
 
+@pytest.fixture
+async def outdated_photo(owner, container):
+    """The same for a photo. In the approved one, the owner corrected the first name."""
+    photo = read_fixture("photos/notebook-en.jpg")
+    first_draft = await recognize_content(owner, container, photo)
+    second_draft = await recognize_content(owner, container, photo)
+    lines = [line | {"checked": True} for line in first_draft["lines"]]
+    lines[0]["name"] = "Danielle Forster"
+    await post_approval(owner, first_draft, lines=lines)
+    return second_draft
+
+
 @pytest.mark.parametrize("create_entry", [create_debt, create_payment])
 async def test_customer_with_a_balance_is_flagged(owner, upload_rows, customer_id, create_entry):
     await create_entry(owner, customer_id)
@@ -29,17 +41,18 @@ async def test_customer_without_a_balance_is_checked(upload_rows, customer_id):
     assert (line["checked"], line["matchedCustomerId"]) == (True, customer_id)
 
 
-async def test_approval_flags_the_other_photo_of_the_page(owner, container):
-    photo = read_fixture("photos/notebook-en.jpg")
-    first_draft = await recognize_content(owner, container, photo)
-    second_draft = await recognize_content(owner, container, photo)
+async def test_approval_flags_the_other_photo_of_the_page(owner, outdated_photo):
+    lines = (await get_draft(owner, outdated_photo))["lines"]
 
-    await post_approval(
-        owner, first_draft, lines=[line | {"checked": True} for line in first_draft["lines"]]
-    )
-
-    lines = (await get_draft(owner, second_draft))["lines"]
     assert {(line["checked"], line["reviewReason"]) for line in lines} == {(False, "has_balance")}
+
+
+async def test_name_that_was_corrected_in_the_other_photo_is_refused(owner, outdated_photo):
+    line = outdated_photo["lines"][0] | {"checked": True}
+
+    response = await post_approval(owner, outdated_photo, lines=[line])
+
+    assert read_error(response) == (409, "already_imported")
 
 
 async def test_unedited_approval_of_an_outdated_draft_doubles_nothing(owner, outdated_draft):

@@ -19,6 +19,7 @@ TABLE = [["Name", "Balance"], ["Sam", 5]]
         ("Name,Balance\n\nSam,18.375", ("amount_ambiguous", 3, "18.375")),
         ("Name;Balance\nSam;1.340,50\nDana;2,400", ("amount_ambiguous", 3, "2,400")),
         ("Name,Balance\nSam,$5\nDana,$7", ("amounts_unreadable", 2, "$5")),
+        ("Name,Balance (USD)\nSam,5", ("amounts_unreadable", 1, "Balance (USD)")),
         ("Name,Balance\nSam,1,340.50", ("row_misaligned", 2, None)),
         ("Name,Balance,Note\nDana,5,\nSam,47,5,", ("row_misaligned", 3, None)),
         ('Name,Balance\n"Sam,5\nDana,7', ("row_misaligned", 2, None)),

@@ -7,6 +7,7 @@ from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.labels import is_other_currency
 from dueleaf.imports.spreadsheet.layout import Layout
 from dueleaf.parsing.amounts import InvalidAmountError, parse_balance
+from dueleaf.parsing.tokens import tokenize
 
 # The accounting format shows zero as a dash.
 _DASHES = frozenset("-–—")
@@ -18,6 +19,10 @@ _COMMA_AND_THREE_DIGITS = re.compile(r",\d{3}")
 
 def read_balances(layout: Layout, currency: str) -> list[Decimal | None]:
     """Return a balance per row, or None for an empty or unreadable cell."""
+    if layout.header:
+        _check_currency(
+            layout.header.get_cell(layout.balance_index), layout.header.number, currency
+        )
     texts = [row.get_cell(layout.balance_index) for row in layout.rows]
     has_thousands_points = _has_thousands_points(texts)
     balances = [
@@ -29,6 +34,11 @@ def read_balances(layout: Layout, currency: str) -> list[Decimal | None]:
         code = DraftErrorCode.AMOUNTS_UNREADABLE
         raise RecognitionError(code, layout.rows[index].number, texts[index])
     return balances
+
+
+def _check_currency(header_text: str, row_number: int, currency: str) -> None:
+    if any(is_other_currency(token.text, currency) for token in tokenize(header_text)):
+        raise RecognitionError(DraftErrorCode.AMOUNTS_UNREADABLE, row_number, header_text)
 
 
 def _has_thousands_points(texts: list[str]) -> bool:

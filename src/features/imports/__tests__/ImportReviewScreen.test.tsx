@@ -234,6 +234,16 @@ describe('edits', () => {
   });
 });
 
+test('a search hides lines without leaving them out of the import', async () => {
+  const lines = Array.from({ length: 31 }, (_, index) => buildLine(`Customer ${index}`));
+  const { importLines } = await renderReview({}, { lines });
+
+  await typeText('Search', '30');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  expect((await importLines()).lines).toHaveLength(31);
+});
+
 test('only a window of 10,000 lines is mounted', async () => {
   const lines = Array.from({ length: 10_000 }, (_, index) => buildLine(`Customer ${index}`));
 

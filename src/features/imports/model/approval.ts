@@ -17,6 +17,9 @@ export function listLinesOverLimit(lines: ReviewLine[], mode: Customer['limitMod
 }
 
 export function buildApprovedLine(line: ReviewLine): Schemas['LineEdits'] {
+  // Choosing a new customer for a line that the server flagged also answers its flag.
+  const isBalanceConfirmed =
+    line.customerWithBalance || (!line.customer && line.source.reviewReason === 'has_balance');
   return {
     id: line.id,
     name: line.name,
@@ -24,6 +27,6 @@ export function buildApprovedLine(line: ReviewLine): Schemas['LineEdits'] {
     checked: line.isChecked,
     matchedCustomerId: line.customer?.id ?? null,
     occurredOn: line.occurredOn,
-    reviewReason: line.customerWithBalance ? 'has_balance' : null,
+    reviewReason: isBalanceConfirmed ? 'has_balance' : null,
   };
 }

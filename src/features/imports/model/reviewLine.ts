@@ -26,7 +26,7 @@ export interface ReviewLine {
   /** The customer, or one of the same name, whose balance this line could double. */
   customerWithBalance: Customer | undefined;
   isChecked: boolean;
-  /** Why the line is flagged. Null once the owner has checked it. */
+  /** Why the line is flagged. Null once the owner has checked or unchecked it. */
   reviewReason: ReviewReason | null;
   /** Why the line cannot be imported. */
   error: ParsedAmount['error'] | 'name_required' | 'customer_required';
@@ -115,7 +115,7 @@ export function resolveLine(
     !hasUnconfirmedBalance && (edits.isChecked ?? context.areAllChecked ?? source.checked);
 
   function getReviewReason(): ReviewReason | null {
-    if (isChecked) return null;
+    if (isChecked || edits.isChecked === false) return null;
     if (needsChoice) return 'similar_name';
     if (match.customerWithBalance) return 'has_balance';
     return source.reviewReason === 'has_balance' ? null : source.reviewReason;

@@ -10,8 +10,8 @@ import { Banner, IconButton, Screen, ScreenHeader, ScrollScreen } from '@/shared
 import { LineList } from '../components/review/LineList';
 import { ReviewPlaceholder } from '../components/review/ReviewPlaceholder';
 import { ReviewSummary } from '../components/review/ReviewSummary';
-import { useReviewDecision } from '../hooks/useReviewDecision';
 import { useLineFilter } from '../hooks/useLineFilter';
+import { useReviewDecision } from '../hooks/useReviewDecision';
 import { useReviewLines } from '../hooks/useReviewLines';
 import { useStoredEdits } from '../hooks/useStoredEdits';
 import type { DraftLine } from '../model/reviewLine';

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, MAX_FONT_SCALE } from '@/shared/theme';
@@ -6,7 +7,7 @@ import { TextInput } from '@/shared/ui';
 /** In points, at a font scale of 1. An input does not grow with its text by itself. */
 const CHARACTER_WIDTH = 9.6;
 const MIN_CHARACTER_COUNT = 6;
-const HORIZONTAL_INSET = 20;
+const HORIZONTAL_INSET = 24;
 
 interface LineAmountInputProps {
   accessibilityLabel: string;
@@ -17,6 +18,7 @@ interface LineAmountInputProps {
 }
 
 export function LineAmountInput({ isFlagged, onChange, ...inputProps }: LineAmountInputProps) {
+  const { t } = useTranslation('common');
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const characterCount = Math.max(inputProps.value.length, MIN_CHARACTER_COUNT);
@@ -31,7 +33,7 @@ export function LineAmountInput({ isFlagged, onChange, ...inputProps }: LineAmou
         inputMode="decimal"
         returnKeyType="done"
         autoComplete="off"
-        placeholder="0.00"
+        placeholder={t('amount')}
         onChangeText={onChange}
         style={styles.input}
       />

@@ -119,5 +119,10 @@ export function LineDetails({ line, onChange }: LineDetailsProps) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.xs, marginTop: spacing.sm },
+  details: {
+    gap: spacing.xs,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
 });

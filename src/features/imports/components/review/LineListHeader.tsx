@@ -28,20 +28,21 @@ export function LineListHeader({ lines, filter, onAddLine, onCheckAll }: LineLis
   return (
     <View style={styles.header}>
       {hasFilters && (
-        <SearchField
-          label={t('common:search')}
-          value={filter.query}
-          onChange={filter.searchLines}
-        />
-      )}
-      {hasFilters && (filter.flaggedLineCount > 0 || isFlaggedOnly) && (
-        <Row>
-          <Chip
-            label={t('review.flaggedFilter', { lineCount: filter.flaggedLineCount })}
-            icon="alert-circle-outline"
-            isSelected={isFlaggedOnly}
-            onPress={isFlaggedOnly ? filter.showAllLines : filter.showFlaggedLines}
+        <Row isWrapping>
+          <SearchField
+            label={t('common:search')}
+            value={filter.query}
+            onChange={filter.searchLines}
+            style={styles.search}
           />
+          {(filter.flaggedLineCount > 0 || isFlaggedOnly) && (
+            <Chip
+              label={t('review.flaggedFilter', { lineCount: filter.flaggedLineCount })}
+              icon="alert-circle-outline"
+              isSelected={isFlaggedOnly}
+              onPress={isFlaggedOnly ? filter.showAllLines : filter.showFlaggedLines}
+            />
+          )}
         </Row>
       )}
       <Row justify="space-between" isWrapping style={styles.bar}>
@@ -67,6 +68,7 @@ export function LineListHeader({ lines, filter, onAddLine, onCheckAll }: LineLis
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
+  search: { flexGrow: 1, flexBasis: '45%' },
   bar: { minHeight: sizes.touchTarget, alignContent: 'center', paddingHorizontal: spacing.xxs },
   lineCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles } from '@/shared/theme';
-import { CardRow, Checkbox, Row, useRowLayout } from '@/shared/ui';
+import { CardRow, Checkbox, Row } from '@/shared/ui';
 
 import { LineAmountInput } from './LineAmountInput';
 import { LineDetails } from './LineDetails';
@@ -39,7 +39,6 @@ export const LineRow = memo(function LineRow({
 }: LineRowProps) {
   const { t } = useTranslation('imports');
   const styles = useStyles();
-  const isStacked = useRowLayout() === 'stacked';
   const title = line.name.trim() || (line.customer?.name ?? t('line.noName'));
   // An empty field becomes an error only after an attempt to import it.
   const isIncomplete = line.error === 'empty' || line.error === 'name_required';
@@ -54,7 +53,7 @@ export const LineRow = memo(function LineRow({
           value={line.isChecked}
           onChange={(isChecked) => onChange(line.id, buildCheckEdits(line, isChecked))}
         />
-        <View style={[styles.fields, !isStacked && styles.inlineFields]}>
+        <View style={styles.fields}>
           <LineSummary
             line={line}
             title={title}
@@ -70,21 +69,25 @@ export const LineRow = memo(function LineRow({
           />
         </View>
       </Row>
-      <View style={styles.details}>
+      <View style={styles.message}>
         <LineMessage line={line} error={error} />
-        {isExpanded && (
-          <LineDetails line={line} onChange={(changes) => onChange(line.id, changes)} />
-        )}
       </View>
+      {isExpanded && <LineDetails line={line} onChange={(changes) => onChange(line.id, changes)} />}
     </CardRow>
   );
 });
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   row: { paddingStart: spacing.xxs, paddingEnd: spacing.sm, paddingTop: spacing.sm },
-  fields: { flex: 1, gap: spacing.xs },
-  inlineFields: { flexDirection: 'row', alignItems: 'center' },
-  details: {
+  // A long amount, or large text, moves the input below the name.
+  fields: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  message: {
     paddingStart: sizes.touchTarget + spacing.xs,
     paddingEnd: spacing.sm,
     paddingBottom: spacing.sm,

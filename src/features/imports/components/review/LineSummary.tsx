@@ -53,6 +53,6 @@ export function LineSummary({ line, title, isExpanded, onPress }: LineSummaryPro
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  summary: { flexGrow: 1, flexBasis: '48%', gap: spacing.xxs },
   title: { flexShrink: 1 },
 });
