@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { useEffect, type ComponentType } from 'react';
@@ -15,6 +16,9 @@ import { useSessionContext } from '@/shared/session/SessionContext';
 import { prepareDevice, type DeviceOptions } from './prepareDevice';
 
 const Stack = createNativeStackNavigator();
+
+// TanStack Query notifies from a timer, which can fire between two of a test's own `act` scopes.
+notifyManager.setNotifyFunction(act);
 
 interface RenderOptions extends DeviceOptions {
   params?: object;

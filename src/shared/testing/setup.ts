@@ -23,3 +23,9 @@ jest.mock('expo-audio', () => ({
   useAudioPlayer: jest.fn().mockReturnValue({ play: jest.fn(), seekTo: jest.fn() }),
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0 }),
 }));
+// Jest has no layout, so a list's next batch adds no rows, and its 50 ms timer fires outside `act`.
+jest.mock('@react-native/virtualized-lists', () => {
+  const lists = jest.requireActual('@react-native/virtualized-lists');
+  lists.default.VirtualizedList.defaultProps = { updateCellsBatchingPeriod: 600_000 };
+  return lists;
+});
