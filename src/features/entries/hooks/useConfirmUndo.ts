@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { useLedger } from '@/shared/outbox';
+import { useLedger, useUndoneEntryIds } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useFormatAmount, useWriteGuard } from '@/shared/session';
 
@@ -12,9 +12,10 @@ import { getUndoBalanceChange, type UndoTarget } from '../model/undo';
 
 /** Returns a function that states an undo's effect on the balance and, if confirmed, queues it. */
 export function useConfirmUndo(): (entry: UndoTarget) => void {
-  const { t } = useTranslation(['entries', 'common']);
-  const { dialogs } = useServices();
+  const { t } = useTranslation(['entries', 'common', 'errors']);
+  const { dialogs, toast } = useServices();
   const { customersById } = useLedger();
+  const undoneEntryIds = useUndoneEntryIds();
   const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
   const guardWrite = useWriteGuard();
@@ -28,6 +29,10 @@ export function useConfirmUndo(): (entry: UndoTarget) => void {
   }
 
   const confirmUndo = useSingleFlight(async (entry: UndoTarget) => {
+    if (undoneEntryIds.some((id) => id === entry.id || id === entry.cheque?.id)) {
+      toast.show({ message: t('errors:codes.already_undone') });
+      return;
+    }
     const kind = getEntryKind(entry);
     const isConfirmed = await dialogs.confirm({
       title: t(`undo.titles.${kind === 'matchingDebt' ? 'cheque' : kind}`, {

@@ -97,6 +97,22 @@ test("another member's entry arrives with the next poll", async () => {
   expect(device.getBalance(customerId)).toBe(100_00);
 });
 
+test("an offline undo that repeats another member's is not counted, also after a restart", async () => {
+  const { server, device, customerId } = await startDevice();
+  const debt = buildEntryWrite(customerId);
+  await device.record(debt);
+  const otherDevice = new TestDevice(server);
+  await otherDevice.signIn('recorder');
+  await otherDevice.record(buildUndoWrite(debt));
+  await device.sync();
+  device.fault = NETWORK_FAULTS.lostRequest;
+  await device.restart();
+
+  await device.record(buildUndoWrite(debt));
+
+  expect(device.getBalance(customerId)).toBe(0);
+});
+
 test('an edit sends only its changed fields, so that it keeps those of another member', async () => {
   const { device, customerId } = await startDevice();
   const update = buildCustomerUpdate(customerId, { tone: 'formal' });

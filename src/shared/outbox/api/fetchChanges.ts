@@ -18,5 +18,6 @@ export async function fetchChanges(api: ApiClient, since?: number): Promise<Ledg
     revision: body.revision,
     customers: body.customers.map(parseCustomer),
     cheques: body.cheques.map(parseCheque),
+    undoneEntryIds: body.undoneEntryIds,
   };
 }

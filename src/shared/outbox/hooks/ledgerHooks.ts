@@ -14,3 +14,8 @@ export function useCustomer(customerId: string | undefined): Customer | undefine
 export function usePendingCheques(): readonly Cheque[] {
   return useLedgerState((state) => state.view.pendingCheques);
 }
+
+/** Returns the entries that were recently undone, although a cached list may not show it. */
+export function useUndoneEntryIds(): readonly string[] {
+  return useLedgerState((state) => state.snapshot?.undoneEntryIds) ?? [];
+}

@@ -26,6 +26,13 @@ function reuseEqualList<Row>(previous: readonly Row[], next: readonly Row[]): re
   return isEqual ? previous : next;
 }
 
+/** Whether the snapshot already counts this undo, or the cancellation of its entry's cheque. */
+function isRepeatedUndo(write: OutboxWrite, { undoneEntryIds }: Snapshot): boolean {
+  return (
+    write.kind === 'undoEntry' && getRecordIds(write).some((id) => undoneEntryIds.includes(id))
+  );
+}
+
 /**
  * Returns the ledger as it will be once the server has the outbox's writes. A customer or list
  * that equals the one in `previousView` keeps its identity, so memoised rows do not render again.
@@ -37,7 +44,9 @@ export function applyPendingWrites(
 ): LedgerView {
   if (!snapshot) return UNLOADED_VIEW;
 
-  const writes = outbox.filter((write) => isPendingAt(write, snapshot.revision));
+  const writes = outbox.filter(
+    (write) => isPendingAt(write, snapshot.revision) && !isRepeatedUndo(write, snapshot),
+  );
   const ledger: WorkingLedger = {
     customers: new Map(snapshot.customers),
     cheques: new Map(snapshot.cheques),

@@ -1,10 +1,13 @@
 import type { Cheque, Customer, Snapshot } from './types';
 
+const MAX_UNDONE_ENTRY_COUNT = 500;
+
 /** The rows of `GET /ledger`: all of them, or those that changed since a revision. */
 export interface LedgerChanges {
   revision: number;
   customers: Customer[];
   cheques: Cheque[];
+  undoneEntryIds?: readonly string[];
 }
 
 export function isOpenCheque(cheque: Cheque): boolean {
@@ -21,5 +24,11 @@ export function mergeChanges(snapshot: Snapshot | null, changes: LedgerChanges):
     if (isOpenCheque(cheque)) cheques.set(cheque.id, cheque);
     else cheques.delete(cheque.id);
   }
-  return { revision: changes.revision, customers, cheques };
+  const undoneEntryIds = [...(snapshot?.undoneEntryIds ?? []), ...(changes.undoneEntryIds ?? [])];
+  return {
+    revision: changes.revision,
+    customers,
+    cheques,
+    undoneEntryIds: undoneEntryIds.slice(-MAX_UNDONE_ENTRY_COUNT),
+  };
 }

@@ -105,6 +105,8 @@ export interface Snapshot {
   revision: number;
   customers: ReadonlyMap<string, Customer>;
   cheques: ReadonlyMap<string, Cheque>;
+  /** The latest undone entries, oldest first. A cached list may still offer to undo one. */
+  undoneEntryIds: readonly string[];
 }
 
 /** What screens show: the snapshot with the pending writes applied. Lists are unsorted. */

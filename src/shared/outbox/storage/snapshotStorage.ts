@@ -18,7 +18,11 @@ const FORMAT_VERSION = 1;
 
 const MANIFEST_FORMAT = {
   version: FORMAT_VERSION,
-  schema: z.object({ revision: z.int(), chunkKeys: z.array(z.string()) }),
+  schema: z.object({
+    revision: z.int(),
+    chunkKeys: z.array(z.string()),
+    undoneEntryIds: z.array(z.string()).readonly(),
+  }),
 };
 
 const CHUNK_FORMAT: RecordFormat<Chunk> = {
@@ -84,10 +88,12 @@ export function createSnapshotStorage(storage: RecordStorage, keyPrefix: string)
         revision: manifest.revision,
         customers: chunks.flatMap((chunk) => chunk.customers),
         cheques: chunks.flatMap((chunk) => chunk.cheques),
+        undoneEntryIds: manifest.undoneEntryIds,
       });
     },
 
     async save(snapshot) {
+      const { revision, undoneEntryIds } = snapshot;
       const chunks = splitIntoChunks(snapshot, prefix).map(reuseStoredChunk);
       const changedChunks = chunks.filter((chunk) => !storedChunks.includes(chunk));
       const chunkKeys = chunks.map((chunk) => chunk.key);
@@ -97,7 +103,7 @@ export function createSnapshotStorage(storage: RecordStorage, keyPrefix: string)
         changedChunks.map((chunk) => [chunk.key, chunk]),
       );
       await storage.write(MANIFEST_FORMAT, [
-        [manifestKey, { revision: snapshot.revision, chunkKeys }],
+        [manifestKey, { revision, chunkKeys, undoneEntryIds }],
       ]);
       storedChunks = chunks;
 

@@ -68,7 +68,7 @@ export class ReferenceServer {
     if (route === 'POST /auth/sign-out') return void this.userIdsByToken.delete(token);
     if (route === 'GET /me') return this.getProfile(userId);
     if (this.removedUserIds.has(userId)) return refuse(403, 'membership_required')();
-    if (route === 'GET /ledger') return this.getChanges(Number(query.since ?? 0));
+    if (route === 'GET /ledger') return this.getChanges(query.since);
     return this.applyWrite(parseOperation(request));
   }
 
@@ -81,13 +81,16 @@ export class ReferenceServer {
       : { ...profile, userId, member: { ...profile.member, id: `member-of-${userId}` } };
   }
 
-  private getChanges(since: number): object {
+  private getChanges(sinceParameter: string | undefined): object {
+    const since = Number(sinceParameter ?? 0);
+    const undos = this.log.slice(since).filter(({ kind }) => kind === 'undoEntry');
     const rows = listRows(this.ledger);
     const earlierRows = listRows(new ReferenceLedger(this.log.slice(0, since)));
     return {
       revision: this.log.length,
       customers: selectChangedRows(rows.customers, earlierRows.customers),
       cheques: selectChangedRows(rows.cheques, earlierRows.cheques),
+      undoneEntryIds: sinceParameter && undos.map(({ targetId }) => targetId),
     };
   }
 

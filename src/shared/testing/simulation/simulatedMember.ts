@@ -25,6 +25,7 @@ export const INTENTS = [
   'clearCheque',
   'bounceCheque',
   'undo',
+  'repeatedUndo',
 ] as const;
 
 export const RESOLUTIONS = ['retry', 'correct', 'dismiss', 'skip'] as const;
@@ -46,7 +47,10 @@ export class SimulatedMember {
   observations: { state: LedgerState; confirmedIds: string[] }[] = [];
   confirmedIds = new Set<string>();
   failedIds = new Set<string>();
-  private undoableIds = new Set<string>();
+  /** The entries for which this member has asked for an undo. */
+  private undoTargetIds = new Set<string>();
+  /** The revision of the last whole ledger that the device fetched. No cached list is older. */
+  private initialRevision: number | undefined;
 
   constructor(
     private server: ReferenceServer,
@@ -54,6 +58,9 @@ export class SimulatedMember {
   ) {
     this.device = new SteppedDevice(server, (state) => {
       this.observations.push({ state, confirmedIds: [...this.confirmedIds] });
+      this.initialRevision = state.snapshot
+        ? (this.initialRevision ?? state.snapshot.revision)
+        : undefined;
     });
   }
 
@@ -81,7 +88,6 @@ export class SimulatedMember {
     if (!ledger?.state.getState().view.isLoaded) return;
     const writes = this.buildWrites(ledger.state.getState(), intent, index, amount);
     const addIds = (ids: Set<string>) => writes.forEach(({ clientId }) => ids.add(clientId));
-    addIds(this.undoableIds);
     ledger.enqueue(...writes).then(
       () => addIds(this.confirmedIds),
       () => addIds(this.failedIds),
@@ -148,19 +154,37 @@ export class SimulatedMember {
           : [];
       }
       case 'undo':
-        return this.buildUndo(state, index);
+        return this.buildUndo(this.getExpectedLedger(state), index);
+      case 'repeatedUndo':
+        return this.buildRepeatedUndo(state, index);
     }
   }
 
-  /** Undoes one of the member's own entries, as the history would offer it. */
-  private buildUndo(state: LedgerState, index: number): Write[] {
-    const { entries, cheques } = this.getExpectedLedger(state);
-    const entry = pickItem(
-      [...entries.values()].filter(({ id, isUndone }) => this.undoableIds.has(id) && !isUndone),
-      index,
+  /** Undoes any member's entry, as an up-to-date history would offer it. */
+  private buildUndo(ledger: ReferenceLedger, index: number): Write[] {
+    // The app undoes a matching debt through its cheque's payment.
+    const entries = [...ledger.entries.values()].filter(
+      ({ type, chequeId, isUndone }) => !isUndone && !(type === 'debt' && chequeId),
     );
-    if (!entry) return [];
-    this.undoableIds.delete(entry.id);
+    return this.buildUndoOfEntry(ledger, pickItem(entries, index)?.id);
+  }
+
+  /** Undoes an entry from a list that was cached before an undo which the snapshot contains. */
+  private buildRepeatedUndo({ snapshot }: LedgerState, index: number): Write[] {
+    const { log } = this.server;
+    const pulled = log.slice(this.initialRevision, snapshot?.revision);
+    const undos = pulled.filter(({ kind }) => kind === 'undoEntry');
+    const undo = pickItem(undos, index);
+    if (!undo) return [];
+    const cachedLedger = new ReferenceLedger(log.slice(0, log.indexOf(undo)));
+    return this.buildUndoOfEntry(cachedLedger, undo.targetId);
+  }
+
+  private buildUndoOfEntry({ entries, cheques }: ReferenceLedger, entryId = ''): Write[] {
+    const entry = entries.get(entryId);
+    if (!entry || this.undoTargetIds.has(entryId)) return [];
+
+    this.undoTargetIds.add(entryId);
     const cheque = (cheques.get(entry.chequeId ?? '') ?? null) as Cheque | null;
     return [{ kind: 'undoEntry', clientId: randomUUID(), entry: entry as UndoneEntry, cheque }];
   }

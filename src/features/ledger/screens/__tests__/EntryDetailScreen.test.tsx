@@ -44,6 +44,17 @@ test('a cancelled undo queues nothing', async () => {
   expect(getWrites()).toEqual([]);
 });
 
+test('Undo on an outdated page says that another member has undone the entry', async () => {
+  const { server, services, syncNow } = await renderEntry();
+  const changes = { revision: 2, customers: [], cheques: [], undoneEntryIds: [ENTRY.id] };
+  server.routes['GET /ledger'] = changes;
+  await syncNow();
+
+  await pressButton('Undo');
+
+  expect(services.toast.show).toHaveBeenCalledWith({ message: 'This entry was already undone.' });
+});
+
 test("a recorder is told who can undo another member's entry", async () => {
   await renderEntry({ role: 'recorder' });
 
@@ -77,4 +88,12 @@ test('offline, an entry that is not on the device says that it needs a connectio
   await renderEntry({ isOffline: true });
 
   expect(await screen.findByText(/need a connection/)).toBeOnTheScreen();
+});
+
+test('Undo opens the paywall when the subscription has expired', async () => {
+  const { getCurrentRoute } = await renderEntry({ business: { subscriptionStatus: 'expired' } });
+
+  await pressButton('Undo');
+
+  expect(getCurrentRoute().name).toBe('Paywall');
 });
