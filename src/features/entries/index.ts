@@ -15,5 +15,10 @@ export {
   type EntryKind,
 } from './model/entry';
 export { createEntryDateField, getMaxEntryDate } from './model/entryDate';
-export { applyWriteToEntry, buildEntries } from './model/localEntries';
+export {
+  applyWriteToCheque,
+  applyWriteToEntry,
+  buildEntries,
+  isEntryUpdate,
+} from './model/localEntries';
 export { canUndoEntry } from './model/undo';

@@ -53,6 +53,10 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
   return parseCalendarDate(date).add(monthCount, 'months').format(CALENDAR_DATE_FORMAT);
 }
 
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 'YYYY-MM'.length)}-01`;
+}
+
 /** Returns `end - start` in days. Both parse as UTC midnight, so daylight saving has no effect. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;

@@ -1,4 +1,4 @@
-import { applyWriteToEntry, parseEntry, type Entry } from '@/features/entries';
+import { applyWriteToEntry, isEntryUpdate, parseEntry, type Entry } from '@/features/entries';
 import type { Schemas } from '@/shared/api';
 import { parseApiAmount } from '@/shared/lib/money';
 import { parseCheque, type OutboxWrite } from '@/shared/outbox/model';
@@ -48,9 +48,11 @@ export function buildActivityLog(
     .filter((write) => !loadedClientIds.has(write.clientId))
     .reverse()
     .map((write) => buildLocalActivity(write, member));
+  // Filtered once, or a long queue of new entries would cost the square of its length.
+  const entryUpdates = localWrites.filter(isEntryUpdate);
 
   return [...localActivities, ...rows.map(parseActivity)].map((activity) => ({
     ...activity,
-    entry: activity.entry && localWrites.reduce<Entry>(applyWriteToEntry, activity.entry),
+    entry: activity.entry && entryUpdates.reduce<Entry>(applyWriteToEntry, activity.entry),
   }));
 }

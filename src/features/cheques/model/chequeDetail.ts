@@ -1,9 +1,9 @@
-import { buildEntries, parseEntry, type Entry } from '@/features/entries';
+import { applyWriteToCheque, buildEntries, parseEntry, type Entry } from '@/features/entries';
 import type { Schemas } from '@/shared/api';
 import { buildCheque, type Cheque, type OutboxWrite } from '@/shared/outbox/model';
 import type { Member } from '@/shared/session';
 
-import { applyWriteToCheque, getChequeState } from './localCheques';
+import { getChequeState } from './localCheques';
 
 export const EVENT_APPEARANCES = {
   cheque_recorded: { icon: 'card-outline', tone: 'cheque' },

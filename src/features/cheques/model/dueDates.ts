@@ -1,5 +1,5 @@
 import { compareStrings } from '@/shared/lib/compareStrings';
-import { addDays, countDaysBetween, type CalendarDate } from '@/shared/lib/dates';
+import { addDays, countDaysBetween, getMonthStart, type CalendarDate } from '@/shared/lib/dates';
 import type { MinorUnits } from '@/shared/lib/money';
 import type { Cheque } from '@/shared/outbox/model';
 
@@ -10,10 +10,6 @@ export interface DueSection {
   key: string;
   total: MinorUnits;
   data: Cheque[];
-}
-
-export function getMonthStart(date: CalendarDate): CalendarDate {
-  return `${date.slice(0, 'YYYY-MM'.length)}-01`;
 }
 
 export function getDueTone(dueDate: CalendarDate, today: CalendarDate) {

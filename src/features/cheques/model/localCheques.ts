@@ -1,11 +1,6 @@
+import { applyWriteToCheque } from '@/features/entries';
 import type { CalendarDate } from '@/shared/lib/dates';
-import {
-  parseCheque,
-  type Cheque,
-  type ChequeRow,
-  type OutboxWrite,
-  type Write,
-} from '@/shared/outbox/model';
+import { parseCheque, type Cheque, type ChequeRow, type OutboxWrite } from '@/shared/outbox/model';
 
 export type SettledStatus = Exclude<Cheque['status'], 'pending'>;
 
@@ -16,24 +11,6 @@ export interface SettledCheque extends Cheque {
 /** A cancelled cheque keeps its last `status`, which no longer describes it. */
 export function getChequeState(cheque: Cheque): Cheque['status'] | 'cancelled' {
   return cheque.isCancelled ? 'cancelled' : cheque.status;
-}
-
-/** `write` must concern `cheque`. One that it reflects already, or that cannot apply, is ignored. */
-export function applyWriteToCheque<Item extends Cheque>(cheque: Item, write: Write): Item {
-  const isPending = getChequeState(cheque) === 'pending';
-  switch (write.kind) {
-    case 'clearCheque':
-      return isPending ? { ...cheque, status: 'cleared' } : cheque;
-    case 'bounceCheque':
-      return isPending ? { ...cheque, status: 'bounced', bounceEntryId: write.clientId } : cheque;
-    case 'undoEntry':
-      if (write.entry.type !== 'cheque_bounce') return { ...cheque, isCancelled: true };
-      return write.entry.id === cheque.bounceEntryId
-        ? { ...cheque, status: 'pending', bounceEntryId: null }
-        : cheque;
-    default:
-      return cheque;
-  }
 }
 
 interface SettledListInput {

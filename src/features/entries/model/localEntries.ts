@@ -1,8 +1,13 @@
-import { buildCheque, type Cheque, type OutboxWrite } from '@/shared/outbox/model';
+import {
+  buildCheque,
+  isOpenCheque,
+  type Cheque,
+  type OutboxWrite,
+  type Write,
+  type WriteOfKind,
+} from '@/shared/outbox/model';
 
 import type { Entry } from './entry';
-
-type UndoWrite = Extract<OutboxWrite, { kind: 'undoEntry' }>;
 
 /** Returns the entries that the server will create for `write`, newest first. */
 export function buildEntries(write: OutboxWrite, memberId: string): Entry[] {
@@ -42,28 +47,31 @@ export function buildEntries(write: OutboxWrite, memberId: string): Entry[] {
   }
 }
 
-function updateCheque(entry: Entry, chequeId: string, changes: Partial<Cheque>): Entry {
-  return entry.cheque?.id === chequeId
-    ? { ...entry, cheque: { ...entry.cheque, ...changes } }
-    : entry;
-}
-
-function markUndone(entry: Entry, write: UndoWrite): Entry {
-  return { ...entry, undoneAt: entry.undoneAt ?? write.createdAt };
-}
-
-function applyUndo(entry: Entry, write: UndoWrite): Entry {
-  const { cheque } = write;
-  if (cheque !== null && write.entry.type !== 'cheque_bounce') {
-    // Cancelling a cheque undoes its payment, its bounce and its matching debt together.
-    return entry.cheque?.id === cheque.id
-      ? updateCheque(markUndone(entry, write), cheque.id, { isCancelled: true })
-      : entry;
+/** `write` must concern `cheque`. One that it reflects already, or that cannot apply, is ignored. */
+export function applyWriteToCheque<Item extends Cheque>(cheque: Item, write: Write): Item {
+  const isPending = isOpenCheque(cheque);
+  switch (write.kind) {
+    case 'clearCheque':
+      return isPending ? { ...cheque, status: 'cleared' } : cheque;
+    case 'bounceCheque':
+      return isPending ? { ...cheque, status: 'bounced', bounceEntryId: write.clientId } : cheque;
+    case 'undoEntry':
+      if (write.entry.type !== 'cheque_bounce') return { ...cheque, isCancelled: true };
+      return write.entry.id === cheque.bounceEntryId
+        ? { ...cheque, status: 'pending', bounceEntryId: null }
+        : cheque;
+    default:
+      return cheque;
   }
-  const updatedEntry = entry.id === write.entry.id ? markUndone(entry, write) : entry;
-  return cheque === null
-    ? updatedEntry
-    : updateCheque(updatedEntry, cheque.id, { status: 'pending', bounceEntryId: null });
+}
+
+/** Whether `write` can change an existing entry or its cheque. */
+export function isEntryUpdate(
+  write: Write,
+): write is WriteOfKind<'undoEntry' | 'clearCheque' | 'bounceCheque'> {
+  return (
+    write.kind === 'undoEntry' || write.kind === 'clearCheque' || write.kind === 'bounceCheque'
+  );
 }
 
 /**
@@ -71,17 +79,13 @@ function applyUndo(entry: Entry, write: UndoWrite): Entry {
  * Applying a write that `entry` already reflects changes no value.
  */
 export function applyWriteToEntry(entry: Entry, write: OutboxWrite): Entry {
-  switch (write.kind) {
-    case 'undoEntry':
-      return applyUndo(entry, write);
-    case 'clearCheque':
-      return updateCheque(entry, write.cheque.id, { status: 'cleared' });
-    case 'bounceCheque':
-      return updateCheque(entry, write.cheque.id, {
-        status: 'bounced',
-        bounceEntryId: write.clientId,
-      });
-    default:
-      return entry;
-  }
+  if (!isEntryUpdate(write)) return entry;
+  const isUndoTarget = write.kind === 'undoEntry' && write.entry.id === entry.id;
+  const hasSameCheque = entry.cheque !== null && entry.cheque.id === write.cheque?.id;
+  if (!isUndoTarget && !hasSameCheque) return entry;
+
+  const cheque = entry.cheque && applyWriteToCheque(entry.cheque, write);
+  // Cancelling a cheque undoes its payment, its bounce and its matching debt together.
+  const isUndone = isUndoTarget || cheque?.isCancelled;
+  return { ...entry, cheque, undoneAt: entry.undoneAt ?? (isUndone ? write.createdAt : null) };
 }

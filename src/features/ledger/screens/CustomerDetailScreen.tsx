@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Entry } from '@/features/entries';
 import { useLanguage } from '@/shared/i18n';
-import { formatDate } from '@/shared/lib/dates';
+import { formatDate, getMonthStart } from '@/shared/lib/dates';
 import { PagedSectionList } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useCustomer } from '@/shared/outbox';
@@ -47,7 +47,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
       <PagedSectionList
         query={query}
         items={entries}
-        getGroup={(entry) => `${entry.occurredOn.slice(0, 'YYYY-MM'.length)}-01`}
+        getGroup={(entry) => getMonthStart(entry.occurredOn)}
         formatGroupTitle={(monthStart) => formatDate(monthStart, language, 'monthYear')}
         renderRow={(entry) => <HistoryRow entry={entry} onPress={() => openEntry(entry)} />}
         header={

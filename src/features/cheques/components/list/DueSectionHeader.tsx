@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/shared/i18n';
-import { formatDate, type CalendarDate } from '@/shared/lib/dates';
+import { formatDate, getMonthStart, type CalendarDate } from '@/shared/lib/dates';
 import { useBusiness } from '@/shared/session';
 import { Amount, SectionHeader } from '@/shared/ui';
 
-import { getMonthStart, type DueSection } from '../../model/dueDates';
+import type { DueSection } from '../../model/dueDates';
 
 interface DueSectionHeaderProps {
   section: DueSection;

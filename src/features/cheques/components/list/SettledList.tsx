@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/shared/i18n';
-import { formatDate } from '@/shared/lib/dates';
+import { formatDate, getMonthStart } from '@/shared/lib/dates';
 import { PagedSectionList } from '@/shared/lists';
 
 import { ChequeRow } from './ChequeRow';
 import { EmptyList } from './EmptyList';
 import { useSettledCheques } from '../../api/chequeQueries';
-import { getMonthStart } from '../../model/dueDates';
 import type { SettledStatus } from '../../model/localCheques';
 
 interface SettledListProps {
