@@ -35,11 +35,14 @@ export function PagedSectionList<Item extends { id: string }>({
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
+  // Read while rendering, because a query reports changes only of the fields that were read.
+  const { isRefetching } = query;
 
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
+  async function handleEndReached() {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+    // Fetching the next page would cancel a running refetch, and leave the loaded rows outdated.
+    if (isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderError(onRetry: () => void) {

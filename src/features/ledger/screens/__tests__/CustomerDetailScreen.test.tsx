@@ -6,6 +6,7 @@ import {
   buildCustomerRow,
   buildCustomerWrite,
   buildEntryWrite,
+  flushUpdates,
   pressButton,
   renderScreen,
 } from '@/shared/testing';
@@ -75,6 +76,23 @@ test('reaching the end of the history loads the next page', async () => {
   fireEvent(screen.getByText('Rebar'), 'endReached');
 
   expect(await screen.findByText('Cement')).toBeOnTheScreen();
+});
+
+test('reaching the end during a refetch does not discard its new rows', async () => {
+  const firstPage = { items: [buildHistoryRow({ note: 'Rebar' })], nextCursor: 'page-2' };
+  const { server, syncNow } = await renderDetail([], { routes: { [HISTORY_ROUTE]: firstPage } });
+  let resolveRefetch: (page: object) => void = jest.fn();
+  const refetchedPage = new Promise((resolve) => (resolveRefetch = resolve));
+  server.routes['GET /ledger'] = { revision: 2, customers: [], cheques: [] };
+  server.routes[HISTORY_ROUTE] = ({ query }) =>
+    query.cursor ? { items: [], nextCursor: null } : refetchedPage;
+  await syncNow();
+  await flushUpdates();
+
+  fireEvent(screen.getByText('Rebar'), 'endReached');
+  resolveRefetch({ ...firstPage, items: [buildHistoryRow({ note: 'Sand' })] });
+
+  expect(await screen.findByText('Sand')).toBeOnTheScreen();
 });
 
 describe('offline, a customer who was never opened', () => {
@@ -150,3 +168,17 @@ test('an unknown customer gets an explanation', async () => {
 
   expect(screen.getByText('This customer is not in the ledger')).toBeOnTheScreen();
 });
+
+test.each(['Add debt', 'Add payment', 'Add cheque', 'Edit customer', 'Restore'])(
+  '%s opens the paywall when the subscription has expired',
+  async (buttonName) => {
+    const { getCurrentRoute } = await renderDetail([], {
+      customers: [{ ...CUSTOMER, archived: true }],
+      business: { subscriptionStatus: 'expired' },
+    });
+
+    await pressButton(buttonName);
+
+    expect(getCurrentRoute().name).toBe('Paywall');
+  },
+);
