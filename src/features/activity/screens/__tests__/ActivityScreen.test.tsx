@@ -154,3 +154,13 @@ test('a failed load can be retried', async () => {
 
   expect(await screen.findByText('Payment')).toBeOnTheScreen();
 });
+
+test('Undo opens the paywall when the subscription has expired', async () => {
+  const { getCurrentRoute } = await renderActivity([PAYMENT_ROW], {
+    business: { subscriptionStatus: 'expired' },
+  });
+
+  await pressButton(/^Undo/);
+
+  expect(getCurrentRoute().name).toBe('Paywall');
+});

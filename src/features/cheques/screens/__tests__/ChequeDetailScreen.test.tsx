@@ -123,3 +123,14 @@ test('an unknown cheque says that it needs a connection', async () => {
 
   expect(screen.getByText(/^This cheque is not saved on this phone/)).toBeOnTheScreen();
 });
+
+test.each(['Undo bounce', 'Record again'])(
+  '%s opens the paywall when the subscription has expired',
+  async (buttonName) => {
+    const { getCurrentRoute } = await renderDetail({ business: { subscriptionStatus: 'expired' } });
+
+    await pressButton(buttonName);
+
+    expect(getCurrentRoute().name).toBe('Paywall');
+  },
+);

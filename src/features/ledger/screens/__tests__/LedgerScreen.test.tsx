@@ -149,3 +149,13 @@ describe('a ledger that failed to load', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 });
+
+test('Add customer opens the paywall when the subscription has expired', async () => {
+  const { getCurrentRoute } = await renderScreen(LedgerScreen, {
+    business: { subscriptionStatus: 'expired' },
+  });
+
+  await pressButton('Add customer');
+
+  expect(getCurrentRoute().name).toBe('Paywall');
+});
