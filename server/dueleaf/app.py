@@ -2,20 +2,21 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from dueleaf.activity.routes import router as activity_router
 from dueleaf.assistant.routes import router as assistant_router
 from dueleaf.attachments.routes import router as attachments_router
 from dueleaf.auth.routes import router as auth_router
 from dueleaf.backups.routes import router as backups_router
+from dueleaf.backups.service import WORKBOOK_MEDIA_TYPE
 from dueleaf.billing.routes import router as billing_router
 from dueleaf.businesses.routes import router as businesses_router
 from dueleaf.cheques.routes import router as cheques_router
 from dueleaf.core.container import Container
 from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
-from dueleaf.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from dueleaf.core.middleware import BodyLimitMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from dueleaf.deletion.routes import router as deletion_router
 from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
@@ -31,6 +32,8 @@ from dueleaf.whatsapp.routes import router as whatsapp_router
 MAX_BODY_BYTES = 8 * 1024 * 1024
 # The default level, 9, takes several times as long for a few percent fewer bytes.
 GZIP_LEVEL = 3
+# gzip would remove the Content-Length by which the app detects a truncated workbook.
+UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, WORKBOOK_MEDIA_TYPE)
 
 ROUTERS = [
     activity_router,
@@ -79,6 +82,9 @@ def create_app(container: Container) -> FastAPI:
     add_error_handlers(app)
     # The middleware that is added last runs first.
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=UNCOMPRESSED_TYPES
+    )
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -29,12 +29,7 @@ async def create_workbook(owner: OwnerDep, container: ContainerDep) -> AsyncIter
 )
 async def download_backup(path: Annotated[Path, Depends(create_workbook)]) -> FileResponse:
     """Return the whole ledger as an Excel workbook."""
-    return FileResponse(
-        path,
-        media_type=service.WORKBOOK_MEDIA_TYPE,
-        filename=path.name,
-        headers={"Cache-Control": "no-store"},
-    )
+    return FileResponse(path, media_type=service.WORKBOOK_MEDIA_TYPE, filename=path.name)
 
 
 @router.get("/backup/status")

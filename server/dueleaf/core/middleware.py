@@ -52,6 +52,21 @@ class RequestLogMiddleware:
             )
 
 
+class NoStoreMiddleware:
+    """Keeps responses out of a phone's HTTP cache, where they would outlast a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self.app(scope, receive, send_with_header)
+
+
 class BodyLimitMiddleware:
     """Starlette's body limit, with the API's error body in place of its plain-text 413.
 

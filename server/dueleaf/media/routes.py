@@ -9,7 +9,6 @@ from dueleaf.team.dependencies import MemberDep
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 DOWNLOAD_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Disposition": "attachment",
     "X-Content-Type-Options": "nosniff",
 }

@@ -47,7 +47,6 @@ def _build_headers(stylesheet: str) -> dict[str, str]:
         "frame-ancestors 'none'",
     ]
     return {
-        "Cache-Control": "no-store",
         "Content-Security-Policy": "; ".join(directives),
         "Referrer-Policy": "no-referrer",
         "X-Content-Type-Options": "nosniff",

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter
 
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
 from dueleaf.ledger.models import Tone
@@ -11,12 +11,7 @@ from dueleaf.writes.schemas import WriteRequest, WriteResult
 router = APIRouter(tags=["reminders"])
 
 
-async def disable_caching(response: Response) -> None:
-    """A message from the phone's HTTP cache would quote an old balance."""
-    response.headers["Cache-Control"] = "no-store"
-
-
-@router.get("/customers/{id}/reminder", dependencies=[Depends(disable_caching)])
+@router.get("/customers/{id}/reminder")
 async def get_reminder(
     customer_id: PathId,
     member: MemberDep,
@@ -50,7 +45,7 @@ async def list_reminders(member: MemberDep, session: SnapshotDep) -> ReminderLis
     return ReminderList(items=items)
 
 
-@router.get("/entries/{id}/receipt", dependencies=[Depends(disable_caching)])
+@router.get("/entries/{id}/receipt")
 async def get_entry_receipt(
     entry_id: PathId, member: MemberDep, container: ContainerDep, session: SnapshotDep
 ) -> CustomerMessage:

@@ -68,6 +68,16 @@ async def test_large_response_is_compressed(owner):
     assert response.headers["Content-Encoding"] == "gzip"
 
 
+async def test_workbook_has_a_content_length(owner):
+    response = await owner.get("/backup", headers={"Accept-Encoding": "gzip"})
+
+    assert int(response.headers["Content-Length"]) == len(response.content)
+
+
+async def test_response_forbids_caching(owner):
+    assert (await owner.get("/ledger")).headers["Cache-Control"] == "no-store"
+
+
 async def test_health_is_ok_when_the_database_answers(anonymous):
     assert await get_json(anonymous, "/health") == {"status": "ok"}
 
