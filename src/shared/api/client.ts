@@ -59,6 +59,16 @@ export function createApiClient({ apiUrl, fetch, token, onApiError }: ApiClientO
   return { ...withTimeout(DEFAULT_TIMEOUT_MS), withTimeout };
 }
 
+/** On Android, a dropped connection resolves with the bytes that were received until then. */
+function checkBodyLength({ byteLength }: ArrayBuffer, headers: Headers): void {
+  // The header of a compressed response counts the compressed bytes.
+  if (headers.has('Content-Encoding')) return;
+  const contentLength = Number(headers.get('Content-Length'));
+  if (byteLength < contentLength) {
+    throw new ConnectionError(`byteLength=${byteLength} is below contentLength=${contentLength}`);
+  }
+}
+
 /** Resolves to the body of a client call, or rejects with `ApiError` or `ConnectionError`. */
 export async function unwrapResponse<Data>(
   call: Promise<{ data?: Data; response: Response }>,
@@ -70,5 +80,6 @@ export async function unwrapResponse<Data>(
   if (data === undefined && response.status !== 204) {
     throw new ConnectionError(`status=${response.status} came with an empty body`);
   }
+  if (data instanceof ArrayBuffer) checkBodyLength(data, response.headers);
   return data as Data;
 }

@@ -46,3 +46,21 @@ test('a request with no answer is aborted at its timeout', async () => {
 
   await expect(request).rejects.toThrow(ConnectionError);
 });
+
+describe('a file that is shorter than its Content-Length', () => {
+  const data = new ArrayBuffer(2);
+
+  function unwrapFile(headers) {
+    return unwrapResponse(Promise.resolve({ data, response: new Response('PK', { headers }) }));
+  }
+
+  test('becomes a ConnectionError', async () => {
+    await expect(unwrapFile({ 'Content-Length': '100' })).rejects.toThrow(ConnectionError);
+  });
+
+  test('is accepted when the response was compressed', async () => {
+    const headers = { 'Content-Length': '100', 'Content-Encoding': 'gzip' };
+
+    await expect(unwrapFile(headers)).resolves.toBe(data);
+  });
+});
