@@ -9,7 +9,7 @@ import { useLimitCheck, useUndoToast } from '@/features/entries';
 import { useErrorMessage } from '@/shared/api';
 import { formatAmountInput } from '@/shared/lib/money';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { useEnqueue, useRejectedWrite, type Customer } from '@/shared/outbox';
+import { useEnqueue, usePendingWrites, useRejectedWrite, type Customer } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useBusiness, useFormatAmount, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
@@ -38,6 +38,7 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
 
   // One id for the form's lifetime: however often Save is pressed, there is one entry.
   const [clientId] = useState(() => rejectedClientId ?? createId());
+  const isSaved = usePendingWrites().some((write) => write.clientId === clientId);
   const rejected = useRejectedWrite(rejectedClientId);
   const form = useForm({
     resolver: zodResolver(createEntrySchema({ currency, balance: customer.balance, today })),
@@ -75,5 +76,5 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
     showUndoToast(message, { ...entry, id: clientId, cheque: null });
   }
 
-  return { form, photoField, submitForm: useSingleFlight(form.handleSubmit(saveEntry)) };
+  return { form, isSaved, photoField, submitForm: useSingleFlight(form.handleSubmit(saveEntry)) };
 }

@@ -27,7 +27,7 @@ export function AmountDisplay({ type, expression, error, children }: AmountDispl
   const { currency } = useBusiness();
   const result = evaluateExpression(expression);
   const isCalculation = hasOperator(expression);
-  // More typing cannot mend these two, so they are shown before Save is pressed.
+  // More typing cannot fix these two errors, so they are shown before Save is pressed.
   const isUnfixable = result.error === 'ambiguous' || result.error === 'too_large';
   const errorMessage = isUnfixable ? t(`amountErrors.${result.error}`) : error;
 

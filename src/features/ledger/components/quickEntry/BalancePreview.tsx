@@ -13,7 +13,7 @@ import type { EntryType } from '../../model/entryForm';
 interface BalancePreviewProps {
   customer: Customer;
   type: EntryType;
-  /** `null` until a valid amount is typed. */
+  /** `null` until a valid amount is typed, and once it is saved. */
   amount: MinorUnits | null;
   onPayInFull: () => void;
 }

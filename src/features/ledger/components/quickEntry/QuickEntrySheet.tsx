@@ -28,7 +28,7 @@ export function QuickEntrySheet(options: EntryFormOptions) {
   const navigation = useNavigation();
   const balanceDescription = useBalanceDescription(customer.balance);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { form, photoField, submitForm } = useEntryForm(options);
+  const { form, isSaved, photoField, submitForm } = useEntryForm(options);
   const { clearErrors, getValues, setValue } = form;
   const { errors } = form.formState;
   const [type, expression] = useWatch({ control: form.control, name: ['type', 'amount'] });
@@ -79,7 +79,8 @@ export function QuickEntrySheet(options: EntryFormOptions) {
         <BalancePreview
           customer={customer}
           type={type}
-          amount={evaluateExpression(expression).amount}
+          // While the sheet closes, the customer's balance already counts the entry.
+          amount={isSaved ? null : evaluateExpression(expression).amount}
           onPayInFull={() => setExpression(formatAmountInput(customer.balance))}
         />
       </AmountDisplay>

@@ -109,6 +109,16 @@ test('a double tap saves once', async () => {
   expect(getWrites()).toHaveLength(1);
 });
 
+test("the new balance does not add the amount again once the form's entry is queued", async () => {
+  const write = buildEntryWrite(CUSTOMER.id, { amount: 5_00 });
+  const services = { createId: () => write.clientId };
+  await renderQuickEntry('debt', {}, { writes: [write], services });
+
+  pressKeys('5');
+
+  expect(screen.getByText('New balance ₪905.00')).toBeOnTheScreen();
+});
+
 test("the toast's Undo reverses the saved entry", async () => {
   const { getWrites, services } = await renderQuickEntry('debt');
   pressKeys('5');
