@@ -47,6 +47,7 @@ export { SectionHeader } from './layout/SectionHeader';
 export { SettingsGroup } from './layout/SettingsGroup';
 export { SettingsRow } from './layout/SettingsRow';
 export { useIsAmountBelow } from './layout/useIsAmountBelow';
+export { useIsShortWindow } from './layout/useIsShortWindow';
 export { useListContentStyle } from './layout/useListContentStyle';
 export { useRowHeight } from './layout/useRowHeight';
 export { useRowLayout } from './layout/useRowLayout';

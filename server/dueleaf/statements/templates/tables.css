@@ -102,7 +102,8 @@ thead {
   tbody tr {
     position: relative;
     display: grid;
-    grid-template: "title amount" "note note" "date balance" / minmax(7rem, 1fr) auto;
+    grid-template-areas: "title title amount" "note note note" "date balance balance";
+    grid-template-columns: auto minmax(0, 1fr) auto;
     column-gap: 0.75rem;
     padding-block: 0.625rem;
     padding-inline-start: var(--row-indent);
@@ -116,6 +117,12 @@ thead {
 
   .details {
     display: contents;
+  }
+
+  .details b,
+  .subtotal th {
+    grid-area: title;
+    margin: 0;
   }
 
   .note {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sumAmounts, type MinorUnits } from '@/shared/lib/money';
 import { useBusiness, useFormatAmount } from '@/shared/session';
-import { sizes } from '@/shared/theme';
+import { sizes, spacing } from '@/shared/theme';
 import { Amount, PressableScale, Row } from '@/shared/ui';
 
 import { LegendRow } from './LegendRow';
@@ -59,5 +59,5 @@ export function AgeingCard({ amounts }: { amounts: MinorUnits[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  row: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
 });

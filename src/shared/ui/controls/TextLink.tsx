@@ -39,6 +39,7 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   touchTarget: {
+    flexShrink: 1,
     minWidth: sizes.touchTarget,
     paddingVertical: 13,
     marginVertical: -13,

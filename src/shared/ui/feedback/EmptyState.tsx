@@ -4,6 +4,7 @@ import { createStyles, useTheme, type Tone } from '@/shared/theme';
 
 import { Button, type ButtonAction } from '../controls/Button';
 import { Icon, type IconName } from '../display/Icon';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { Text } from '../text/Text';
 
 interface EmptyStateProps {
@@ -25,13 +26,14 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const backgroundColor = useTheme().colors[tone];
+  const diameter = useIsShortWindow() ? 72 : 112;
 
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>
+      <View style={[styles.illustration, { width: diameter, height: diameter }]}>
         <View style={[styles.circle, { backgroundColor }]} />
         <View style={[styles.circle, styles.innerCircle, { backgroundColor }]} />
-        <Icon name={icon} size={34} color={tone} />
+        <Icon name={icon} size={diameter / 3} color={tone} />
       </View>
       <Text role="heading" variant="section" align="center" style={styles.text}>
         {title}
@@ -43,7 +45,7 @@ export function EmptyState({
       ) : null}
       <View style={styles.actions}>
         {action && <Button {...action} style={styles.button} />}
-        {secondaryAction && <Button {...secondaryAction} variant="plain" style={styles.button} />}
+        {secondaryAction && <Button {...secondaryAction} variant="plain" />}
       </View>
     </View>
   );
@@ -59,15 +61,13 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     paddingVertical: spacing.md,
   },
   illustration: {
-    width: 112,
-    height: 112,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.xs,
   },
   circle: { position: 'absolute', inset: 0, borderRadius: radii.full, opacity: 0.07 },
-  innerCircle: { inset: spacing.md, opacity: 0.1 },
+  innerCircle: { inset: '14%', opacity: 0.1 },
   text: { width: '100%', maxWidth: 320 },
-  actions: { maxWidth: '100%', gap: spacing.xxs, marginTop: spacing.sm },
+  actions: { maxWidth: '100%', alignItems: 'center', gap: spacing.xxs, marginTop: spacing.sm },
   button: { minWidth: 160, paddingHorizontal: spacing.lg },
 }));

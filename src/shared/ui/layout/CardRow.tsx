@@ -18,6 +18,12 @@ const NARROW_DIVIDER_INSETS = {
   text: spacing.sm,
 };
 
+const INSETS_BY_LAYOUT = {
+  regular: DIVIDER_INSETS,
+  narrow: NARROW_DIVIDER_INSETS,
+  stacked: { ...NARROW_DIVIDER_INSETS, avatar: NARROW_DIVIDER_INSETS.text },
+};
+
 interface CardRowProps extends PropsWithChildren {
   index: number;
   rowCount: number;
@@ -28,7 +34,7 @@ interface CardRowProps extends PropsWithChildren {
 /** Draws consecutive rows of a virtualised list as one rounded card. It adds no height. */
 export function CardRow({ index, rowCount, dividerInset = 'avatar', children }: CardRowProps) {
   const styles = useStyles();
-  const insets = useRowLayout() === 'regular' ? DIVIDER_INSETS : NARROW_DIVIDER_INSETS;
+  const insets = INSETS_BY_LAYOUT[useRowLayout()];
 
   return (
     <View style={[styles.row, index === 0 && styles.first, index === rowCount - 1 && styles.last]}>

@@ -9,11 +9,11 @@ interface DetailRowProps {
   value: ReactNode;
 }
 
-/** A label and its value, for a padded Card. */
+/** A label and its value, for a padded Card. A value that does not fit moves below. */
 export function DetailRow({ label, value }: DetailRowProps) {
   return (
-    <Row gap="md" justify="space-between">
-      <Text variant="control" weight="regular" color="textSecondary" style={styles.label}>
+    <Row isWrapping gap="md" justify="space-between" style={styles.row}>
+      <Text variant="control" weight="regular" color="textSecondary">
         {label}
       </Text>
       {typeof value === 'string' ? (
@@ -28,6 +28,6 @@ export function DetailRow({ label, value }: DetailRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '50%', flexShrink: 0 },
+  row: { rowGap: 0 },
   value: { flexShrink: 1 },
 });

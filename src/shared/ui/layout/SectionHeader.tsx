@@ -26,7 +26,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.xxs,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

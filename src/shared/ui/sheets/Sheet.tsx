@@ -9,6 +9,7 @@ import { createStyles, spacing } from '@/shared/theme';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useSheetMotion } from './useSheetMotion';
 import { SurfaceContext } from '../layout/SurfaceContext';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 
 export interface SheetProps extends SheetHeaderProps, PropsWithChildren {
   footer?: ReactNode;
@@ -22,12 +23,13 @@ export interface SheetProps extends SheetHeaderProps, PropsWithChildren {
 /** A bottom panel over a scrim. It fills a `transparentModal` route or a ModalSheet. */
 export function Sheet({ footer, layout = 'content', children, ...headerProps }: SheetProps) {
   const styles = useStyles();
+  const gap = useIsShortWindow() ? spacing.xs : spacing.sm;
   const { dragGesture, panelStyle } = useSheetMotion(headerProps.onClose);
   // A modal covers the banner that may have consumed the context's top inset.
   const topInset = Math.max(useSafeAreaInsets().top, initialWindowMetrics?.insets.top ?? 0);
 
   return (
-    <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + spacing.sm }]}>
+    <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + gap }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -49,7 +51,7 @@ export function Sheet({ footer, layout = 'content', children, ...headerProps }: 
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, { gap }]}
             >
               {children}
             </ScrollView>
@@ -74,7 +76,6 @@ const useStyles = createStyles(({ colors, radii }) => ({
   },
   fullHeight: { flex: 1 },
   content: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xxs,
     paddingBottom: spacing.sm,

@@ -6,6 +6,7 @@ import { createStyles } from '@/shared/theme';
 
 import { PressableScale } from '../controls/PressableScale';
 import { IconBadge } from '../display/IconBadge';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { Text } from '../text/Text';
 
 export interface SheetHeaderProps {
@@ -18,6 +19,7 @@ export interface SheetHeaderProps {
 export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const lineCount = useIsShortWindow() && subtitle ? 1 : 2;
 
   return (
     <View style={styles.header}>
@@ -25,7 +27,7 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
       <View style={styles.row}>
         {leading}
         <View style={styles.texts}>
-          <Text role="heading" variant={leading ? 'row' : 'section'} numberOfLines={2}>
+          <Text role="heading" variant={leading ? 'row' : 'section'} numberOfLines={lineCount}>
             {title}
           </Text>
           {subtitle ? (

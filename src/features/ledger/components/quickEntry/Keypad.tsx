@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/shared/theme';
-import { Row } from '@/shared/ui';
+import { Row, useIsShortWindow } from '@/shared/ui';
 
 import { KeypadKey } from './KeypadKey';
 import type { CalculatorKey } from '../../model/calculator';
@@ -14,14 +14,12 @@ const KEY_ROWS: CalculatorKey[][] = [
   ['.', '0', 'backspace', '='],
 ];
 
-const MIN_WINDOW_HEIGHT_FOR_LARGE_KEYS = 740;
-
 interface KeypadProps {
   onPressKey: (key: CalculatorKey) => void;
 }
 
 export const Keypad = memo(function Keypad({ onPressKey }: KeypadProps) {
-  const isLarge = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LARGE_KEYS;
+  const isLarge = !useIsShortWindow();
   const gap = isLarge ? 'xs' : 'xxs';
   const height = isLarge ? sizes.button : sizes.touchTarget;
 
