@@ -1,4 +1,4 @@
-import { createCustomer, getDate } from '../support/api';
+import { createCustomer, createEntry, getDate } from '../support/api';
 import { chooseFixture } from '../support/files';
 import { test } from './support/fixtures';
 
@@ -67,8 +67,34 @@ test.describe('new business', () => {
     await app.tapButtons('common:back');
     const fileButton = app.getControl('button', 'imports:start.chooseFile');
     await chooseFixture(fileButton, 'spreadsheets/balances.csv');
-    await app.waitForText(/Daniel Foster/);
+    await app.waitForText('imports:review.fileTitle');
     await app.captureScene('import-file');
+    await app.tapButtons(/Daniel Foster/);
+    await app.captureScene('import-line');
+  });
+
+  test('first message', async ({ startApp, owner }) => {
+    const app = await startApp(owner);
+    await app.openTab('assistant');
+    await app.tapButtons('assistant:empty.examples.debt', 'common:send');
+    await app.waitForText('assistant:card.approve');
+    await app.tapButtons('assistant:composer.record');
+    await app.captureScene('assistant-recording');
+  });
+
+  test('photo and undo', async ({ startApp, owner }) => {
+    await createEntry(owner, await createCustomer(owner, { name: 'Sam' }), '1500.00');
+    const app = await startApp(owner);
+    await app.tapButtons(/^Sam/, 'common:debt', 'attachments:attach');
+    await app.captureScene('entry-photo-menu');
+    await chooseFixture(app.getControl('button', 'media:takePhoto'), 'photos/cheque.jpg');
+    await app.waitForText('attachments:attachedBy');
+    await app.captureScene('entry-photo', { isScrolled: true });
+    await app.tapButtons('media:openPhoto');
+    await app.captureScene('entry-photo-viewer');
+    await app.tapButtons('common:back', 'common:undo', 'entries:undo.confirm');
+    await app.waitForText('ledger:entry.undoneBy');
+    await app.captureScene('entry-undone');
   });
 
   test('WhatsApp link and app lock', async ({ startApp, owner, page }) => {
