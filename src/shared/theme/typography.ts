@@ -2,13 +2,12 @@ import { hasRightToLeftText } from '@/shared/lib/bidi';
 
 import type { FontName } from './fonts';
 
-export type FontWeight = 'regular' | 'semibold' | 'bold' | 'extrabold';
+export type FontWeight = 'regular' | 'semibold' | 'bold';
 
 const interFonts: Record<FontWeight, FontName> = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
-  extrabold: 'Inter_800ExtraBold',
 };
 
 // Rubik is drawn about one weight heavier than Inter.
@@ -16,15 +15,14 @@ const rubikFonts: Record<FontWeight, FontName> = {
   regular: 'Rubik_400Regular',
   semibold: 'Rubik_500Medium',
   bold: 'Rubik_600SemiBold',
-  extrabold: 'Rubik_700Bold',
 };
 
 export const MAX_FONT_SCALE = 2;
 
 function createTypeface(fonts: Record<FontWeight, FontName>, letterSpacing: number) {
   const typography = {
-    display: { fontFamily: fonts.extrabold, fontSize: 40, lineHeight: 50, letterSpacing },
-    total: { fontFamily: fonts.extrabold, fontSize: 30, lineHeight: 38, letterSpacing },
+    display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 50, letterSpacing },
+    total: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 38, letterSpacing },
     title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing },
     section: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 24, letterSpacing },
     row: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
