@@ -9,7 +9,7 @@ import { usePendingDraftsCache } from './draftQueries';
 export type DraftApproval = Omit<Schemas['DraftApproval'], 'clientId'>;
 
 /** Recording 10,000 lines takes longer than an ordinary request. */
-const APPROVAL_TIMEOUT_MS = 60_000;
+const APPROVAL_TIMEOUT_MS = 120_000;
 
 /** Whether `error` means that an earlier request has approved or rejected the draft. */
 export function isAlreadySettledError(error: unknown): boolean {
