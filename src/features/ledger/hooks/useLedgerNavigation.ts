@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import type { StackParamList } from '@/shared/navigation';
 import { useWriteGuard } from '@/shared/session';
@@ -14,7 +15,10 @@ export function useLedgerNavigation() {
     openCustomer: (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
     openCustomerForm: (params: StackParamList['CustomerForm'] = {}) =>
       guardWrite(() => navigation.navigate('CustomerForm', params)),
-    openQuickEntry: (customerId: string, type: EntryType) =>
-      guardWrite(() => navigation.navigate('QuickEntry', { customerId, type })),
+    openQuickEntry(customerId: string, type: EntryType) {
+      // On Android, the search would keep the focus behind the sheet and take the typed digits.
+      Keyboard.dismiss();
+      guardWrite(() => navigation.navigate('QuickEntry', { customerId, type }));
+    },
   };
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { addDays, getToday } from '@/shared/lib/dates';
 import { updatePreferences } from '@/shared/preferences';
@@ -108,6 +109,15 @@ test.each(['debt', 'payment'])('the swipe for a %s has an accessibility action',
   performRowAction(/Samir/, type);
 
   expect(getCurrentRoute()).toEqual({ name: 'QuickEntry', params: { customerId: SAMIR.id, type } });
+});
+
+test('a swipe closes the keyboard of the search', async () => {
+  await renderScreen(LedgerScreen, { customers });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  performRowAction(/Samir/, 'debt');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('a swipe opens the paywall when the subscription has expired', async () => {
