@@ -32,6 +32,7 @@ export function LedgerScreen() {
   const rowHeight = useCustomerRowHeight();
   const dividerInset = useRowLayout() === 'regular' ? 'avatar' : 'text';
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
 
   const hasArchivedRow =
     options.filter === 'all' && options.query === '' && summary.archived.customerCount > 0;
@@ -54,7 +55,11 @@ export function LedgerScreen() {
           offset: headerHeight + rowHeight * index,
         })}
         ListHeaderComponent={
-          <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <View
+            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+            onFocus={() => setIsSearchFocused(true)}
+            onBlur={() => setIsSearchFocused(false)}
+          >
             <LedgerHeader summary={summary} options={options} onChangeOptions={updateOptions} />
           </View>
         }
@@ -68,7 +73,8 @@ export function LedgerScreen() {
           ) : null
         }
         refreshControl={refreshControl}
-        windowSize={3}
+        // A keystroke renders every mounted row. A drag blurs the search and restores the window.
+        windowSize={isSearchFocused ? 1 : 3}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
