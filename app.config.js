@@ -96,7 +96,10 @@ module.exports = {
       monochromeImage: resolveAsset('adaptive-icon-monochrome.png'),
       backgroundColor: BRAND_COLOR,
     },
+    // Libraries declare these. The camera needs WRITE_EXTERNAL_STORAGE before Android 10.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',

@@ -30,7 +30,15 @@ export const camera: Camera = {
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new PermissionDeniedError('camera');
-    return preparePhoto(await launchCameraAsync({ mediaTypes: 'images' }));
+    const result = await launchCameraAsync({ mediaTypes: 'images' }).catch(
+      (error: { code?: string }) => {
+        // Before Android 10, the launch also requests the storage permission.
+        if (error.code === 'ERR_USER_REJECTED_PERMISSIONS')
+          throw new PermissionDeniedError('camera');
+        throw error;
+      },
+    );
+    return preparePhoto(result);
   },
 
   async pickPhoto() {

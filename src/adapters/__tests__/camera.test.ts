@@ -66,6 +66,13 @@ test('a denied permission rejects with PermissionDeniedError', async () => {
   await expect(camera.takePhoto()).rejects.toThrow(PermissionDeniedError);
 });
 
+test('a denied storage permission rejects with PermissionDeniedError', async () => {
+  mockPermission(true);
+  jest.mocked(launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  await expect(camera.takePhoto()).rejects.toThrow(PermissionDeniedError);
+});
+
 test('cancelling resolves to null', async () => {
   mockPermission(true);
   jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
