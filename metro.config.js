@@ -6,7 +6,7 @@ const publicVariables = Object.entries(process.env)
 
 module.exports = {
   // Gives each bundle the id by which Sentry finds its source map.
-  ...getSentryExpoConfig(__dirname, { includeWebReplay: false }),
+  ...getSentryExpoConfig(__dirname),
   // Metro caches inlined variables, and would otherwise bundle an earlier build's DSN and API URL.
   cacheVersion: JSON.stringify(publicVariables),
 };

@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
+const MAX_BYTE_COUNT = 8_000_000;
 const FORBIDDEN_MODULE = /^\/?(dev|e2e|src\/shared\/testing|node_modules\/react-native-web)\//;
 
 const { fileMetadata } = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json')));
@@ -25,4 +26,8 @@ for (const platform of ['ios', 'android']) {
   console.log(
     `${platform}: ${sources.length} modules, none from dev/; ${(byteCount / 1e6).toFixed(2)} MB with assets`,
   );
+  // With `--no-bytecode` the bundle is JavaScript, whose size is not that of a release.
+  if (bundle.endsWith('.hbc') && byteCount >= MAX_BYTE_COUNT) {
+    throw new Error(`platform=${platform}: byteCount=${byteCount} is not below ${MAX_BYTE_COUNT}`);
+  }
 }
