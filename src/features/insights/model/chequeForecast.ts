@@ -1,4 +1,4 @@
-import { addMonths, type CalendarDate } from '@/shared/lib/dates';
+import { addMonths, getMonthStart, type CalendarDate } from '@/shared/lib/dates';
 import { sumAmounts, type MinorUnits } from '@/shared/lib/money';
 import type { Cheque } from '@/shared/outbox/model';
 
@@ -8,10 +8,6 @@ export interface ForecastPeriod {
   /** `pastDue`, a month's first day, or `later`. */
   period: string;
   amount: MinorUnits;
-}
-
-function getMonthStart(date: CalendarDate): CalendarDate {
-  return `${date.slice(0, 7)}-01`;
 }
 
 /** Sums `cheques` by when they are due, in date order and without the periods that have none. */

@@ -12,7 +12,7 @@ export default {
   waitingForRecord: 'تبقى الصورة على هذا الهاتف وتُرسل بعد مزامنة القيد.',
   pendingTitle: 'صور لم تُرسل بعد',
   openEntry: 'فتح القيد',
-  useInstead: 'اعتماد هذه الصورة بدلًا منها',
+  useInstead: 'استخدام هذه الصورة بدلًا منها',
   refused: { message: 'تعذّر إرفاق صورة، وما زالت على هذا الهاتف.', action: 'عرض' },
   removal: { title: 'إزالة هذه الصورة؟', message: 'لم تُرسل بعد، ولذلك ستُحذف.' },
   notStored: {

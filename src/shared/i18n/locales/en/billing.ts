@@ -36,7 +36,7 @@ export default {
   },
   benefits: {
     ledger: 'Unlimited customers and entries',
-    cheques: 'An alert the day before a cheque is due',
+    cheques: 'A notification before each cheque is due',
     reminders: 'WhatsApp reminders with a statement',
     assistant: 'Recording by message, voice or photo',
   },
