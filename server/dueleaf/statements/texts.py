@@ -33,6 +33,17 @@ NO_ENTRIES_IN_RANGE = LocalizedText(
     he="אין רישומים בתאריכים האלה.",
 )
 NEXT_PAGE = LocalizedText(en="Earlier entries", ar="قيود أقدم", he="רישומים קודמים")
+HAS_LATER_ENTRIES = LocalizedText(
+    en="Continued: later entries are in the previous part of this statement.",
+    ar="تتمة: القيود الأحدث في الجزء السابق من هذا الكشف.",
+    he="המשך: הרישומים המאוחרים יותר נמצאים בחלק הקודם של דף החשבון.",
+)
+HAS_EARLIER_ENTRIES = LocalizedText(
+    en="This statement continues in the next part. "
+    "The balance brought forward includes all earlier entries.",
+    ar="للكشف تتمة في الجزء التالي. الرصيد السابق يشمل كل القيود الأقدم.",
+    he="דף החשבון ממשיך בחלק הבא. היתרה הקודמת כוללת את כל הרישומים המוקדמים יותר.",
+)
 FIRST_PAGE = LocalizedText(en="Latest entries", ar="أحدث القيود", he="רישומים אחרונים")
 
 ALL_DATES = LocalizedText(en="All dates", ar="كل التواريخ", he="כל התאריכים")

@@ -54,6 +54,18 @@ async def test_next_page_continues_the_running_balance(get_statement, second_pag
     assert read_entry_rows(await get_statement(second_page_query)) == SECOND_PAGE
 
 
+async def test_page_with_a_next_page_says_that_it_continues(get_statement):
+    assert "This statement continues" in read_text(await get_statement())
+
+
+async def test_next_page_says_that_it_is_a_continuation(get_statement, second_page_query):
+    assert "Continued: later entries" in read_text(await get_statement(second_page_query))
+
+
+async def test_single_page_has_no_continuation_notice(get_statement):
+    assert "continue" not in read_text(await get_statement("?from=2027-03-04")).lower()
+
+
 async def test_last_page_has_no_next_link(get_statement, second_page_query):
     last_page_query = read_next_page_query(await get_statement(second_page_query))
 

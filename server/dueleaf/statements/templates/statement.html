@@ -31,10 +31,16 @@
 <section class="card" id="entries">
   <h2 id="entries-title">{{ texts.ENTRIES.render(language) }}</h2>
   {% include "statements/templates/date_range.html" %}
+  {% if first_page_url %}
+  <p class="secondary">{{ texts.HAS_LATER_ENTRIES.render(language) }}</p>
+  {% endif %}
   {% if page.lines or has_range %}
   {% include "statements/templates/entries.html" %}
   {% else %}
   <p class="empty">{{ texts.NO_ENTRIES.render(language) }}</p>
+  {% endif %}
+  {% if next_page_url %}
+  <p class="secondary">{{ texts.HAS_EARLIER_ENTRIES.render(language) }}</p>
   {% endif %}
   {% if first_page_url or next_page_url %}
   <nav class="actions">
