@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from dueleaf.auth.dependencies import CallerDep
 from dueleaf.businesses import service
+from dueleaf.businesses.models import BackupFrequency
 from dueleaf.businesses.schemas import Account, BusinessCreate, BusinessRead, BusinessUpdate
 from dueleaf.core.dependencies import ContainerDep, SnapshotDep, TransactionDep
 from dueleaf.team.dependencies import OwnerDep
@@ -27,6 +28,8 @@ async def create_business(
 async def update_business(
     body: BusinessUpdate, owner: OwnerDep, container: ContainerDep
 ) -> BusinessRead:
-    async with begin_write(container, owner) as write:
+    # Backups continue after expiry, so stopping them must not need a subscription.
+    only_stops_backups = body.model_dump() == {"backup_frequency": BackupFrequency.OFF}
+    async with begin_write(container, owner, allow_expired=only_stops_backups) as write:
         await service.update_business(write, body)
     return service.serialize_business(container, write.business)

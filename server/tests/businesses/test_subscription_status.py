@@ -3,7 +3,7 @@ from datetime import date, datetime, timedelta
 import pytest
 
 from dueleaf.writes.service import begin_write
-from tests.support.http import get_json, read_error
+from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import get_balance, post_entry
 
 
@@ -50,12 +50,23 @@ async def test_expired_business_cannot_record(owner, customer_id, clock):
     assert read_error(await post_entry(owner, customer_id)) == (402, "subscription_expired")
 
 
-async def test_expired_business_cannot_change_its_settings(owner, clock):
+@pytest.mark.parametrize("changes", [{"name": "New"}, {"name": "New", "backupFrequency": "off"}])
+async def test_expired_business_cannot_change_its_settings(owner, clock, changes):
     clock.advance(timedelta(days=15))
 
-    response = await owner.patch("/business", json={"name": "New"})
+    response = await owner.patch("/business", json=changes)
 
     assert read_error(response) == (402, "subscription_expired")
+
+
+async def test_expired_business_can_switch_backups_off(owner, clock):
+    schedule = {"backupFrequency": "daily", "backupEmail": "books@dueleaf.example"}
+    read_json(await owner.patch("/business", json=schedule))
+    clock.advance(timedelta(days=15))
+
+    response = await owner.patch("/business", json={"backupFrequency": "off"})
+
+    assert read_json(response)["backupFrequency"] == "off"
 
 
 async def test_expired_business_can_read(owner, customer_id, clock):

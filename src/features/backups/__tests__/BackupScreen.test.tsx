@@ -75,6 +75,17 @@ describe('schedule', () => {
     expect(services.dialogs.confirm).toHaveBeenCalled();
   });
 
+  it('switches off without a subscription', async () => {
+    const { server } = await renderBackup({
+      business: { ...WEEKLY, subscriptionStatus: 'expired' },
+    });
+    await pressControl('Off', 'radio');
+
+    await pressControl('Save');
+
+    expect(server.getRequests('PATCH /business')[0]?.body).toEqual({ backupFrequency: 'off' });
+  });
+
   it('opens the paywall when the subscription has expired', async () => {
     const { getCurrentRoute } = await renderBackup({ business: { subscriptionStatus: 'expired' } });
 

@@ -30,7 +30,9 @@ export function ScheduleFields({ control, onSubmit }: ScheduleFieldsProps) {
               label: t(`frequencies.${option}`),
             }))}
             value={value}
-            onChange={(option) => guardWrite(() => onChange(option))}
+            onChange={(option) =>
+              option === 'off' ? onChange(option) : guardWrite(() => onChange(option))
+            }
           />
         )}
       />
