@@ -160,6 +160,28 @@ describe('a complete card', () => {
   });
 });
 
+describe('an incomplete card of an expired subscription', () => {
+  function renderExpiredCard() {
+    return renderCard(buildDraft({ customerId, amount: null }), {
+      business: { subscriptionStatus: 'expired' },
+    });
+  }
+
+  test('has no inline field', async () => {
+    await renderExpiredCard();
+
+    expect(screen.queryByLabelText('Amount')).toBeNull();
+  });
+
+  test('opens the paywall in place of the edit sheet', async () => {
+    const { getCurrentRoute } = await renderExpiredCard();
+
+    await pressButton('Edit');
+
+    expect(getCurrentRoute().name).toBe('Paywall');
+  });
+});
+
 describe('an incomplete card', () => {
   test.each([{ customerId: null }, { type: null }, { amount: null }, { type: 'cheque' as const }])(
     'with %j cannot be approved',

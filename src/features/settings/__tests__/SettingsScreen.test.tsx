@@ -84,15 +84,18 @@ it('says that a business setting needs a connection', async () => {
   expect(services.toast.show).toHaveBeenCalledWith({ message: 'Needs a connection' });
 });
 
-it.each([/Business name/, /Currency/])('opens the paywall from %s when expired', async (name) => {
-  const { getCurrentRoute } = await renderScreen(SettingsScreen, {
-    business: { subscriptionStatus: 'expired' },
-  });
+it.each([/Business name/, /Currency/, /Import/])(
+  'opens the paywall from %s when expired',
+  async (name) => {
+    const { getCurrentRoute } = await renderScreen(SettingsScreen, {
+      business: { subscriptionStatus: 'expired' },
+    });
 
-  await pressButton(name);
+    await pressButton(name);
 
-  expect(getCurrentRoute().name).toBe('Paywall');
-});
+    expect(getCurrentRoute().name).toBe('Paywall');
+  },
+);
 
 it.each([
   [/^Language/, /العربية/, { language: 'ar' }],
