@@ -27,14 +27,15 @@ class WhatsAppLinkCode(BusinessOwned):
 
 
 class WhatsAppMessage(Base):
-    """An incoming message. Its id outlives its content, so that a repeated event is ignored."""
+    """An incoming message. The row outlives its content, so that a repeated event is ignored."""
 
     __tablename__ = "whatsapp_messages"
     __table_args__ = (
         Index(None, "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),
     )
 
-    id: Mapped[str] = mapped_column(primary_key=True)
+    # SHA-256. The id itself encodes the sender's number, which must not outlive a deleted account.
+    id_hash: Mapped[bytes] = mapped_column(primary_key=True)
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     # JSON as text, since JSONB refuses an escaped NUL. Empty once the message is processed.
     payload: Mapped[str]

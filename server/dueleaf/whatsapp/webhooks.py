@@ -1,5 +1,6 @@
 """The parts of a WhatsApp Cloud API webhook that the assistant reads."""
 
+import hashlib
 import json
 from datetime import datetime
 from typing import Any
@@ -78,12 +79,12 @@ async def store_messages(
     except ValueError as error:
         raise ValidationFailedError("body is not a WhatsApp Cloud API webhook") from error
     rows = [
-        {"id": message["id"], "payload": json.dumps(message)}
+        {"id_hash": hashlib.sha256(message["id"].encode()).digest(), "payload": json.dumps(message)}
         for entry in webhook.entry
         for change in entry.changes
         if change.value.metadata.phone_number_id == phone_number_id
         for message in change.value.messages
-        if "id" in message
+        if isinstance(message.get("id"), str)
     ]
     if rows:
         statement = insert(WhatsAppMessage).values(received_at=now, next_attempt_at=now)

@@ -13,7 +13,13 @@ from tests.support.accounts import create_client, create_owner, create_user
 from tests.support.attachments import attach_photo
 from tests.support.billing import post_receipt
 from tests.support.database import TABLES
-from tests.support.drafts import create_file_draft, read_fixture, upload_media
+from tests.support.drafts import (
+    create_file_draft,
+    post_approval,
+    read_fixture,
+    recognize_content,
+    upload_media,
+)
 from tests.support.http import get_json, read_json
 from tests.support.ledger import (
     create_bounce,
@@ -72,6 +78,8 @@ async def populated_owner(app, container):
     await create_cheque(owner, customer_id, dueDate="2027-03-16")
     await create_bounce(owner, await create_cheque(owner, customer_id))
     await create_file_draft(owner, read_fixture("photos/notebook-en.jpg"), documentType="notebook")
+    spreadsheet = read_fixture("spreadsheets/balances.csv")
+    read_json(await post_approval(owner, await recognize_content(owner, container, spreadsheet)))
     await ChatClient(app, {"from": "972523456789", "from_user_id": "IL.111"}).link_to(owner)
     await create_link_code(owner)
     await run_jobs(container)
@@ -90,7 +98,7 @@ async def test_purge_leaves_no_row_in_any_table(populated_owner, container, data
 
     await purge_deleted_accounts(container)
 
-    # These rows hold only message ids, which outlive WhatsApp's retries and then expire.
+    # These rows hold only hashes, which identify nobody and expire.
     assert await list_populated_tables(database) == {"whatsapp_messages"}
 
 
@@ -102,8 +110,17 @@ async def test_purge_of_a_user_without_a_business_leaves_no_row(app, container, 
     assert await list_populated_tables(database) == set()
 
 
-async def test_purge_deletes_the_files(owner, container):
-    media_key = await upload_media(owner)
+async def test_purge_deletes_an_attached_photo(owner, customer_id, container):
+    media_key = await attach_photo(owner, await create_debt(owner, customer_id))
+    await owner.delete("/account")
+
+    await purge_deleted_accounts(container)
+
+    assert not await has_file(container, owner, media_key)
+
+
+async def test_purge_deletes_an_uploaded_spreadsheet(owner, container):
+    media_key = await upload_media(owner, read_fixture("spreadsheets/balances.csv"))
     await owner.delete("/account")
 
     await purge_deleted_accounts(container)

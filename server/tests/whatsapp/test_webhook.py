@@ -1,3 +1,4 @@
+import hashlib
 from datetime import timedelta
 
 import pytest
@@ -143,6 +144,15 @@ async def test_expired_business_is_told_that_nothing_was_saved(chat, clock, mess
     await chat.send_text("Sam took 250")
 
     assert "subscription has ended" in messages.items[-1].text
+
+
+async def test_message_id_is_stored_as_a_hash(stranger, database):
+    message = stranger.build_text("Sam took 250")
+
+    await stranger.send_messages(message)
+
+    [row] = await list_rows(database, WhatsAppMessage)
+    assert row.id_hash == hashlib.sha256(message["id"].encode()).digest()
 
 
 async def test_processed_message_keeps_no_content(chat, database):
