@@ -81,7 +81,7 @@ async def _save_result(container: Container, claimed: Draft, result: Recognition
                 draft.is_processing = False
                 draft.error_code = result.error_code
                 draft.error_detail = result.error_detail
-                draft.raw_text = result.transcript
+                draft.raw_text = result.transcript or draft.raw_text
                 draft.document_type = result.document_type or draft.document_type
                 set_transaction(draft, result.transaction)
                 await save_lines(session, draft, result.lines)

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from typing import Any, Literal
 
 from dueleaf.core.container import Container
-from dueleaf.drafts.context import RecognitionContext, load_context
+from dueleaf.drafts.context import RecognitionContext, load_context, parse_text
 from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
 from dueleaf.drafts.models import DocumentType, Draft, RawKind
 from dueleaf.imports.lines import build_page_lines
@@ -43,7 +43,8 @@ async def recognize_file(container: Container, draft: Draft) -> RecognitionResul
     if draft.raw_kind is RawKind.VOICE:
         return await _recognize_voice(container, content, context)
     if draft.raw_kind is RawKind.IMAGE:
-        return await _recognize_image(container, content, context, draft.document_type)
+        caption = await _parse_caption(container, draft)
+        return await _recognize_image(container, content, context, draft.document_type, caption)
     lines = await container.process_pool.run(
         read_spreadsheet,
         content,
@@ -71,11 +72,20 @@ async def _recognize_voice(
     return RecognitionResult(transaction=result.transaction, transcript=result.transcript)
 
 
+async def _parse_caption(container: Container, draft: Draft) -> ParsedTransaction:
+    """A photo has one card, so a caption with several transactions gives an empty result."""
+    if draft.raw_text is None:
+        return ParsedTransaction()
+    transactions = await parse_text(container, draft.business_id, draft.raw_text, draft.created_at)
+    return transactions[0] if len(transactions) == 1 else ParsedTransaction()
+
+
 async def _recognize_image(
     container: Container,
     content: bytes,
     context: RecognitionContext,
     document_type: DocumentType | None,
+    caption: ParsedTransaction,
 ) -> RecognitionResult:
     result = await container.process_pool.run(
         recognize_photo,
@@ -90,6 +100,9 @@ async def _recognize_image(
         return RecognitionResult(lines=lines, document_type=DocumentType.NOTEBOOK)
     if isinstance(result, ChequeReading):
         transaction = ParsedTransaction(
+            customer_name=caption.customer_name,
+            customer_id=caption.customer_id,
+            suggested_customer_ids=caption.suggested_customer_ids,
             type="cheque",
             amount=result.amount,
             bank=result.bank,
@@ -97,5 +110,8 @@ async def _recognize_image(
             due_date=result.due_date,
         )
         return RecognitionResult(transaction=transaction, document_type=DocumentType.CHEQUE)
+    # Any other photo, such as a delivery note, is the attachment of its caption's transaction.
+    if not caption.is_empty:
+        return RecognitionResult(transaction=caption)
     # The upload has refused unreadable and oversized images, which leaves one reason.
     raise RecognitionError(DraftErrorCode.DOCUMENT_NOT_RECOGNIZED)

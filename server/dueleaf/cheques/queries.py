@@ -48,6 +48,18 @@ async def list_cheques(
     return ChequePage(items=items, next_cursor=next_cursor.encode())
 
 
+async def is_cheque_recorded(
+    session: AsyncSession, business_id: UUID, bank: str, number: str
+) -> bool:
+    query = select(Cheque.id).where(
+        Cheque.business_id == business_id,
+        Cheque.bank_key == normalize_name(bank),
+        Cheque.number_key == build_number_key(number),
+        IS_LISTED,
+    )
+    return await session.scalar(query.limit(1)) is not None
+
+
 async def list_banks(session: AsyncSession, business_id: UUID) -> list[str]:
     recent = (
         select(Cheque.bank, Cheque.bank_key)

@@ -50,7 +50,11 @@ async def create_text_drafts(
 
 
 async def create_media_draft(
-    write: Write, origin: MessageOrigin, media_key: UUID, document_type: DocumentType | None = None
+    write: Write,
+    origin: MessageOrigin,
+    media_key: UUID,
+    document_type: DocumentType | None = None,
+    caption: str | None = None,
 ) -> None:
     """Queue a file for the recognition job."""
     media = await write.get_record(Media, media_key)
@@ -58,6 +62,7 @@ async def create_media_draft(
         raise UnsupportedMediaError(f"kind={media.kind} cannot be document_type={document_type}")
     draft = _build_draft(write, origin, RAW_KIND_BY_MEDIA_KIND[media.kind])
     draft.media_key = media.id
+    draft.raw_text = caption
     is_spreadsheet = media.kind is MediaKind.SPREADSHEET
     draft.document_type = DocumentType.SPREADSHEET if is_spreadsheet else document_type
     draft.is_processing = True

@@ -22,15 +22,19 @@ async def apply_button(write: Write, button_id: str) -> list[ChatReply]:
         raise NotFoundError("button_id names no draft")
     action, draft_id = match[1], UUID(match[2])
     language = write.business.language
+    draft = await write.get_record(Draft, draft_id)
+    # The retry of an undelivered confirmation also ends here, so the reply states the outcome.
+    if draft.status is DraftStatus.APPROVED:
+        return [ChatReply(texts.ALREADY_APPROVED.render(language))]
+    if draft.status is DraftStatus.REJECTED:
+        return [ChatReply(texts.ALREADY_REJECTED.render(language))]
     if action == REJECT_ACTION:
         await reject_draft(write, draft_id)
         return [ChatReply(texts.REJECTED.render(language))]
 
-    # The id holds a digest of the values shown, so it is valid only if today's card has it too.
-    draft = await write.get_record(Draft, draft_id)
+    # The id holds a digest of the values shown, so it is valid only if the current card has it.
     current_reply = await build_draft_reply(write.session, write.business, draft)
-    is_current = any(button.id == button_id for button in current_reply.buttons)
-    if draft.status is DraftStatus.PENDING and not is_current:
+    if not any(button.id == button_id for button in current_reply.buttons):
         return [ChatReply(texts.CARD_CHANGED.render(language)), current_reply]
     return [await _approve_card(write, draft_id)]
 

@@ -8,6 +8,7 @@ from decimal import Decimal
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.businesses.models import Business
+from dueleaf.cheques.queries import is_cheque_recorded
 from dueleaf.core.chat import ChatReply, ReplyButton
 from dueleaf.core.database import get_record
 from dueleaf.core.i18n import LocalizedText, format_date, format_money, isolate_text
@@ -29,12 +30,13 @@ FieldValue = str | Decimal | date | LocalizedText | None
 
 @dataclass(frozen=True)
 class CardView:
-    """A card, with what the ledger says about its customer now."""
+    """A card, with what the ledger says about its customer and its cheque now."""
 
     card: Card
     customer: Customer | None
     # True only if the name resembles no customer's: choosing between them takes the app.
     is_new_customer: bool
+    is_duplicate_cheque: bool
 
     def list_fields(self) -> list[tuple[LocalizedText, FieldValue]]:
         """Return the labels and values. A value is None only if it is required and missing."""
@@ -99,18 +101,20 @@ def format_balance(balance: Decimal, business: Business) -> str:
 async def _load_card_view(session: AsyncSession, business: Business, draft: Draft) -> CardView:
     card = Card.model_validate(draft.parsed)
     card.occurred_on = card.occurred_on or get_message_date(business, draft)
+    customer, is_new_customer, is_duplicate_cheque = None, False, False
     if card.customer_id:
         customer = await get_record(session, Customer, business.id, card.customer_id)
-        return CardView(card, customer, is_new_customer=False)
-    if card.customer_name is None or draft.suggested_customer_ids:
-        return CardView(card, None, is_new_customer=False)
-    is_taken = await is_name_taken(session, business.id, card.customer_name)
-    return CardView(card, None, is_new_customer=not is_taken)
+    elif card.customer_name and not draft.suggested_customer_ids:
+        is_new_customer = not await is_name_taken(session, business.id, card.customer_name)
+    if card.bank and card.number:
+        is_duplicate_cheque = await is_cheque_recorded(session, business.id, card.bank, card.number)
+    return CardView(card, customer, is_new_customer, is_duplicate_cheque)
 
 
 def _compute_digest(view: CardView, business: Business) -> str:
     """Identify what the owner agrees to. The balance is left out, as any entry changes it."""
-    values = f"{view.card.model_dump_json()} {business.currency} {view.get_exceeded_limit()}"
+    warnings = f"{view.get_exceeded_limit()} {view.is_duplicate_cheque}"
+    values = f"{view.card.model_dump_json()} {business.currency} {warnings}"
     return hashlib.sha256(values.encode()).hexdigest()
 
 
@@ -127,6 +131,8 @@ def _render_card(view: CardView, business: Business) -> str:
         lines += ["", texts.BALANCE_CHANGE.render(language, before=before, after=after)]
     if (limit_amount := view.get_exceeded_limit()) is not None:
         lines.append(texts.OVER_LIMIT.render(language, limit=_format_value(limit_amount, business)))
+    if view.is_duplicate_cheque:
+        lines.append(texts.DUPLICATE_CHEQUE.render(language))
     return "\n".join(lines)
 
 

@@ -68,10 +68,11 @@ async def _create_drafts(
     sent_at = min(message.timestamp, container.clock.now())
     origin = MessageOrigin(DraftChannel.WHATSAPP, message.id, sent_at)
     if message.file:
+        caption = _clean_text(message.file.caption) or None
         content = await channel.download_media(message.file.id, MAX_UPLOAD_BYTES)
         media = await import_media(container, owner.business_id, content)
         async with begin_write(container, owner) as write:
-            await create_media_draft(write, origin, media.id)
+            await create_media_draft(write, origin, media.id, caption=caption)
     elif message.text:
         text = _clean_text(message.text.body)
         transactions = await parse_text(container, owner.business_id, text, sent_at)

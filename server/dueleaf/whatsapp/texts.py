@@ -51,6 +51,11 @@ OVER_LIMIT = LocalizedText(
     ar="⚠️ هذا الدين يتجاوز سقف الزبون البالغ {limit}",
     he="⚠️ החוב חורג ממסגרת הלקוח, {limit}",
 )
+DUPLICATE_CHEQUE = LocalizedText(
+    en="⚠️ A cheque with this bank and number is already recorded",
+    ar="⚠️ يوجد شيك مسجَّل من قبل بهذا البنك وهذا الرقم",
+    he="⚠️ כבר רשום צ׳ק עם אותו בנק ואותו מספר",
+)
 COMPLETE_IN_APP = LocalizedText(
     en="Something is missing. Complete this card in Dueleaf, under Assistant.",
     ar="هناك تفاصيل ناقصة. أكمل البطاقة من «المساعد» في تطبيق Dueleaf.",
@@ -79,6 +84,16 @@ APPROVED = LocalizedText(
 REJECTED = LocalizedText(
     en="Rejected. Nothing was saved.", ar="تم الرفض، ولم يُحفظ شيء.", he="נדחה. שום דבר לא נשמר."
 )
+ALREADY_APPROVED = LocalizedText(
+    en="This card was already approved and saved.",
+    ar="تم اعتماد هذه البطاقة وحفظها من قبل.",
+    he="הכרטיס הזה כבר אושר ונשמר.",
+)
+ALREADY_REJECTED = LocalizedText(
+    en="This card was already rejected. Nothing was saved.",
+    ar="تم رفض هذه البطاقة من قبل، ولم يُحفظ شيء.",
+    he="הכרטיס הזה כבר נדחה. שום דבר לא נשמר.",
+)
 
 REFUSALS = {
     ErrorCode.SUBSCRIPTION_EXPIRED: LocalizedText(
@@ -90,11 +105,6 @@ REFUSALS = {
         en="Limit reached, so nothing was saved. Record a payment first, or raise the limit.",
         ar="بلغ الزبون السقف، ولم يُحفظ شيء. سجّل دفعة أولًا أو ارفع السقف.",
         he="המסגרת מלאה, ושום דבר לא נשמר. יש לרשום קודם תשלום או להגדיל את המסגרת.",
-    ),
-    ErrorCode.DRAFT_NOT_PENDING: LocalizedText(
-        en="This card was already approved or rejected.",
-        ar="تم اعتماد هذه البطاقة أو رفضها من قبل.",
-        he="הכרטיס הזה כבר אושר או נדחה.",
     ),
     ErrorCode.NOT_FOUND: LocalizedText(
         en="This card no longer exists.",

@@ -22,6 +22,10 @@ class Reference(BaseModel):
     id: str
 
 
+class FileReference(Reference):
+    caption: str = ""
+
+
 class InteractiveContent(BaseModel):
     button_reply: Reference | None = None
 
@@ -34,9 +38,9 @@ class IncomingMessage(BaseModel):
     from_phone: str | None = Field(default=None, alias="from")
     from_user_id: str | None = None
     text: TextContent | None = None
-    audio: Reference | None = None
-    image: Reference | None = None
-    document: Reference | None = None
+    audio: FileReference | None = None
+    image: FileReference | None = None
+    document: FileReference | None = None
     interactive: InteractiveContent = InteractiveContent()
 
     @property
@@ -44,7 +48,7 @@ class IncomingMessage(BaseModel):
         return ChatUser(f"+{self.from_phone}" if self.from_phone else None, self.from_user_id)
 
     @property
-    def file(self) -> Reference | None:
+    def file(self) -> FileReference | None:
         return self.audio or self.image or self.document
 
 

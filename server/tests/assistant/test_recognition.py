@@ -1,7 +1,5 @@
 import asyncio
-from dataclasses import replace
 from datetime import timedelta
-from unittest.mock import AsyncMock
 
 import pytest
 
@@ -11,6 +9,7 @@ from tests.support.drafts import (
     build_silent_wav,
     create_file_draft,
     get_draft,
+    mock_recognition,
     post_rejection,
     read_fixture,
     recognize_content,
@@ -18,11 +17,6 @@ from tests.support.drafts import (
 from tests.support.ledger import get_revision
 
 EMPTY_CHEQUE = ChequeReading(amount=None, bank=None, number=None, due_date=None)
-
-
-def mock_recognition(container, side_effect):
-    """Return a container whose process pool runs `side_effect` in place of any function."""
-    return replace(container, process_pool=AsyncMock(**{"run.side_effect": side_effect}))
 
 
 async def test_voice_note_becomes_a_card(owner, container, customer_id):

@@ -1,8 +1,10 @@
 """`post_*` returns the response. The other functions must succeed."""
 
 import wave
+from dataclasses import replace
 from io import BytesIO
 from pathlib import Path
+from unittest.mock import AsyncMock
 
 from PIL import Image
 
@@ -28,6 +30,11 @@ def build_silent_wav(duration_seconds):
         writer.setparams((1, 2, 8000, 0, "NONE", ""))
         writer.writeframes(bytes(16_000 * duration_seconds))
     return output.getvalue()
+
+
+def mock_recognition(container, side_effect):
+    """Return a container whose process pool runs `side_effect` in place of any function."""
+    return replace(container, process_pool=AsyncMock(**{"run.side_effect": side_effect}))
 
 
 async def post_media(client, content, filename="page.jpg"):

@@ -34,9 +34,9 @@ class ChatClient:
     async def send_text(self, text):
         await self.send_messages(self.build_text(text))
 
-    async def send_file(self, message_type, content):
-        media_id = self.cloud_api.add_media(content)
-        await self.send_messages(build_message(self.address, message_type, {"id": media_id}))
+    async def send_file(self, message_type, content, **fields):
+        reference = {"id": self.cloud_api.add_media(content), **fields}
+        await self.send_messages(build_message(self.address, message_type, reference))
 
     async def link_to(self, owner):
         await self.send_text(f"Link my ledger: {await create_link_code(owner)}")

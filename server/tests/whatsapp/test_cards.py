@@ -5,7 +5,15 @@ import pytest
 from dueleaf.whatsapp.jobs import process_whatsapp_messages
 from tests.support.drafts import list_pending_drafts, post_approval
 from tests.support.http import get_json
-from tests.support.ledger import create_customer, create_debt, get_balance, list_history
+from tests.support.ledger import (
+    create_cheque,
+    create_customer,
+    create_debt,
+    get_balance,
+    list_history,
+)
+
+CHEQUE_TEXT = "Cheque 200 from Sam bank Leumi number 417 due 15/4"
 
 
 async def test_reply_shows_the_card(owner, chat, customer_id, messages):
@@ -62,6 +70,27 @@ async def test_button_of_a_card_approved_in_the_app_says_so(owner, chat, custome
     assert "already approved" in messages.items[-1].text
 
 
+async def test_button_of_a_rejected_card_says_so(chat, customer_id, messages):
+    await chat.send_text("Sam took 250")
+    await chat.press_button("reject")
+
+    await chat.press_button("approve")
+
+    assert messages.items[-1].text == "This card was already rejected. Nothing was saved."
+
+
+async def test_retried_confirmation_says_that_the_card_is_saved(chat, container, messages):
+    await chat.send_text("Fadi took 250")
+    messages.failing_recipients.add(chat.address)
+    await chat.press_button("approve")
+    messages.failing_recipients.clear()
+    container.clock.advance(timedelta(minutes=1))
+
+    await process_whatsapp_messages(container)
+
+    assert messages.items[-1].text == "This card was already approved and saved."
+
+
 async def test_reject_button_settles_the_draft(owner, chat, customer_id):
     await chat.send_text("Sam took 250")
 
@@ -113,6 +142,23 @@ async def test_new_limit_warning_is_shown_before_approval(owner, chat, messages)
 
     assert "over the customer’s limit" in messages.items[-1].text
     assert await get_balance(owner, customer_id) == "100.00"
+
+
+async def test_recorded_cheque_gets_a_warning(owner, chat, customer_id, messages):
+    await create_cheque(owner, customer_id, bank="LEUMI", number="000417")
+
+    await chat.send_text(CHEQUE_TEXT)
+
+    assert "already recorded" in messages.items[-1].text
+
+
+async def test_button_without_the_warning_does_not_record_a_cheque_twice(owner, chat, customer_id):
+    await chat.send_text(CHEQUE_TEXT)
+    await create_cheque(owner, customer_id, "200.00", bank="Leumi", number="417")
+
+    await chat.press_button("approve")
+
+    assert await get_balance(owner, customer_id) == "-200.00"
 
 
 async def test_hard_limit_refuses_the_button(owner, chat, messages):

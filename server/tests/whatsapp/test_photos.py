@@ -1,0 +1,64 @@
+from datetime import date
+from decimal import Decimal
+
+from dueleaf.assistant.jobs import recognize_drafts
+from dueleaf.recognition.results import ChequeReading, PhotoRefusal
+from dueleaf.whatsapp.jobs import process_whatsapp_messages
+from tests.support.attachments import get_attachment
+from tests.support.drafts import build_image, list_pending_drafts, mock_recognition
+from tests.support.http import list_items
+from tests.support.ledger import get_balance
+
+CHEQUE = ChequeReading(amount=Decimal(200), bank="Leumi", number="417", due_date=date(2027, 4, 15))
+OTHER_PHOTO = PhotoRefusal("document_not_recognized")
+
+
+async def send_photo(chat, container, reading, **fields):
+    """Send an image that is recognized as `reading`, and run the jobs up to the reply."""
+    await chat.send_file("image", build_image(), **fields)
+    await recognize_drafts(mock_recognition(container, [reading]))
+    await process_whatsapp_messages(container)
+
+
+async def test_cheque_photo_without_a_caption_has_no_approve_button(chat, container, customer_id):
+    await send_photo(chat, container, CHEQUE)
+
+    assert list(chat.get_button_ids()) == ["reject"]
+
+
+async def test_cheque_is_recorded_for_the_customer_in_its_caption(
+    owner, chat, container, customer_id
+):
+    await send_photo(chat, container, CHEQUE, caption="from Sam")
+
+    await chat.press_button("approve")
+
+    [cheque] = await list_items(owner, "/cheques", status="pending")
+    assert (cheque["customerId"], cheque["amount"]) == (customer_id, "200.00")
+
+
+async def test_approve_button_attaches_the_cheque_photo(owner, chat, container, customer_id):
+    await send_photo(chat, container, CHEQUE, caption="Sam")
+    [draft] = await list_pending_drafts(owner)
+
+    await chat.press_button("approve")
+
+    [cheque] = await list_items(owner, "/cheques", status="pending")
+    assert (await get_attachment(owner, cheque["id"]))["mediaKey"] == draft["media"]["mediaKey"]
+
+
+async def test_caption_of_another_photo_is_its_card(owner, chat, container, customer_id):
+    await send_photo(chat, container, OTHER_PHOTO, caption="Sam took 250")
+
+    await chat.press_button("approve")
+
+    assert await get_balance(owner, customer_id) == "250.00"
+
+
+async def test_caption_with_two_transactions_stays_unread_on_the_card(owner, chat, container):
+    caption = "Sam took 250, Dana paid 40"
+
+    await send_photo(chat, container, OTHER_PHOTO, caption=caption)
+
+    [draft] = await list_pending_drafts(owner)
+    assert (draft["rawText"], draft["parsed"]["amount"]) == (caption, None)
