@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MinorUnits } from '@/shared/lib/money';
 import { useBusiness } from '@/shared/session';
@@ -24,7 +24,7 @@ export function LegendRow({ label, amount, color, hasChevron }: LegendRowProps) 
   return (
     <Row>
       {color && <ChartBar color={color} size={SWATCH_SIZE} />}
-      <Row isWrapping style={styles.texts}>
+      <View style={styles.texts}>
         <Text>{label}</Text>
         <Amount
           amount={amount}
@@ -32,10 +32,12 @@ export function LegendRow({ label, amount, color, hasChevron }: LegendRowProps) 
           color={amount === 0 ? 'textSecondary' : 'text'}
           align="end"
         />
-      </Row>
+      </View>
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1, rowGap: 0 } });
+const styles = StyleSheet.create({
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

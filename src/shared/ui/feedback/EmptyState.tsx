@@ -45,7 +45,7 @@ export function EmptyState({
       ) : null}
       <View style={styles.actions}>
         {action && <Button {...action} style={styles.button} />}
-        {secondaryAction && <Button {...secondaryAction} variant="plain" />}
+        {secondaryAction && <Button {...secondaryAction} variant="plain" size="small" />}
       </View>
     </View>
   );

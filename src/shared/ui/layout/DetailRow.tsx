@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from './Row';
+import { spacing } from '@/shared/theme';
+
 import { Text } from '../text/Text';
 
 interface DetailRowProps {
@@ -12,7 +13,7 @@ interface DetailRowProps {
 /** A label and its value, for a padded Card. A value that does not fit moves below. */
 export function DetailRow({ label, value }: DetailRowProps) {
   return (
-    <Row isWrapping gap="md" justify="space-between" style={styles.row}>
+    <View style={styles.row}>
       <Text variant="control" weight="regular" color="textSecondary">
         {label}
       </Text>
@@ -23,11 +24,17 @@ export function DetailRow({ label, value }: DetailRowProps) {
       ) : (
         value
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   value: { flexShrink: 1 },
 });

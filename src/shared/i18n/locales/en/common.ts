@@ -30,7 +30,7 @@ export default {
   date: 'Date',
   dateTime: '{{date}}, {{time}}',
   note: 'Note',
-  noteVisibility: 'The customer can read this note on their statement.',
+  noteVisibility: 'Shown on the customer’s statement.',
   name: 'Name',
   phone: 'Phone',
   country: 'Country',

@@ -70,7 +70,7 @@ export default {
   },
   confirmation: {
     title: 'Import the checked lines?',
-    flagged: 'Lines still marked Check will be left out: {{lineCount}}.',
+    flagged: 'Lines that still need a look will be left out: {{lineCount}}.',
     overLimit: 'These customers will go over their limit: {{names}}.',
     confirm: 'Import',
     cancel: 'Keep checking',
