@@ -12,6 +12,7 @@ const errorBodySchema = z.object({
   code: z.string().regex(/^[a-z_]+$/),
   message: z.string(),
   recordId: z.string().optional(),
+  isAccountDeleted: z.boolean().optional(),
 });
 
 type Transport = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
@@ -43,7 +44,8 @@ export function createApiClient({ apiUrl, fetch, token, onApiError }: ApiClientO
     if (!body.success) {
       throw new ConnectionError(`status=${response.status} came without the API's error body`);
     }
-    const error = new ApiError(response.status, body.data.code, body.data.recordId);
+    const { code, recordId, isAccountDeleted } = body.data;
+    const error = new ApiError(response.status, code, recordId, isAccountDeleted);
     onApiError?.(error);
     throw error;
   }

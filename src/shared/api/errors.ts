@@ -7,6 +7,8 @@ export class ApiError extends Error {
     readonly code: string,
     /** The record that was refused, where one request holds several. */
     readonly recordId?: string,
+    /** Whether the deletion of the account is what ended the session. */
+    readonly isAccountDeleted = false,
   ) {
     // The API's message can hold names and amounts, which must stay out of crash reports.
     super(`The API answered status=${status} code=${code}`);

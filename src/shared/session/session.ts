@@ -120,8 +120,17 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
     if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
   }
 
-  async function handleApiError(api: ApiClient, { code }: ApiError): Promise<void> {
-    if (code === 'unauthenticated') {
+  async function eraseAccount(profile: Profile): Promise<void> {
+    await closeLedger();
+    // The records go first: the end of the session deletes the photo files that have none.
+    await eraseAccountLedgers(storage, profile).finally(() => endSession(profile, false));
+  }
+
+  async function handleApiError(api: ApiClient, error: ApiError): Promise<void> {
+    const { code, isAccountDeleted } = error;
+    if (isAccountDeleted) {
+      await runInSession(api, eraseAccount);
+    } else if (code === 'unauthenticated') {
       await runInSession(api, (profile) => endSession(profile, true));
     } else if (code === 'membership_required') {
       await updateProfile(api, (profile) => ({ ...profile, member: null, business: null }));
@@ -185,9 +194,7 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
     },
     eraseAccount: () =>
       runExclusive(async () => {
-        if (!lastProfile) return;
-        await endSession(lastProfile, false);
-        await eraseAccountLedgers(storage, lastProfile);
+        if (lastProfile) await eraseAccount(lastProfile);
       }),
     dismissEndedMembership: () =>
       runExclusive(async () => {

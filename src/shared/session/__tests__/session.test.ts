@@ -257,6 +257,16 @@ describe('erasing the account', () => {
     expect(await device.services.secureStorage.getItem('sessionToken')).toBeNull();
   });
 
+  test('follows a deletion on another phone', async () => {
+    const { device } = await startWithQueuedDebts();
+    const body = JSON.stringify({ code: 'unauthenticated', message: '', isAccountDeleted: true });
+    device.fault = () => new Response(body, { status: 401 });
+
+    await device.sync();
+
+    expect(listKeys(device)).toEqual([]);
+  });
+
   test('also works after the deletion has already ended the session', async () => {
     const { server, device } = await startWithQueuedDebts();
     server.userIdsByToken.clear();
