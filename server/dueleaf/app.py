@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -60,13 +61,15 @@ ROUTERS = [
 
 def create_app(container: Container) -> FastAPI:
     @asynccontextmanager
-    async def close_database_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Otherwise each full collection scans every library's objects, and stalls all requests.
+        gc.freeze()
         yield
         await container.database.close()
 
     app = FastAPI(
         title="Dueleaf",
-        lifespan=close_database_on_shutdown,
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused."},

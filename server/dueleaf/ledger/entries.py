@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from dueleaf.activity.actions import ActivityAction
 from dueleaf.activity.service import log_activity
@@ -22,6 +22,10 @@ RECORD_ACTION_BY_TYPE = {
     EntryType.DEBT: ActivityAction.DEBT_RECORDED,
     EntryType.PAYMENT: ActivityAction.PAYMENT_RECORDED,
 }
+
+CUSTOMERS_QUERY = select(Customer).where(
+    Customer.business_id == bindparam("business_id"), Customer.id.in_(bindparam("ids"))
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -65,11 +69,9 @@ async def insert_entries(
 
     A refusal has the id of the first refused entry as its `record_id`.
     """
-    query = select(Customer).where(
-        Customer.business_id == write.business.id,
-        Customer.id.in_({entry.customer_id for entry in entries}),
-    )
-    customers = {customer.id: customer for customer in await write.session.scalars(query)}
+    keys = {"business_id": write.business.id, "ids": list({entry.customer_id for entry in entries})}
+    rows = await write.session.scalars(CUSTOMERS_QUERY, keys)
+    customers = {customer.id: customer for customer in rows}
     for entry in entries:
         customer = customers.get(entry.customer_id)
         if customer is None:

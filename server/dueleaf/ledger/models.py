@@ -93,6 +93,8 @@ class Entry(BusinessRecord):
             "customer_id",
             "type",
             "occurred_on",
+            # A statement's date range sums the later amounts from the index alone.
+            postgresql_include=["amount"],
             postgresql_where=text("undone_at IS NULL"),
         ),
         Index(None, "business_id", "occurred_on", postgresql_where=text("undone_at IS NULL")),

@@ -13,7 +13,7 @@ import av
 import numpy as np
 import pytest
 
-from tests.support.drafts import post_draft, post_media
+from tests.support.drafts import create_text_draft, post_approval, post_draft, post_media
 from tests.support.ledger import create_customer, create_debt, post_customer, post_entry
 from tests.support.production import run_api, sign_up_owner
 
@@ -134,6 +134,20 @@ async def test_image_over_50_megapixels_is_refused(client, side):
 
 async def test_audio_over_120_seconds_is_refused(client):
     assert_refusal(await post_media(client, build_silent_voice_note(600)), 413, "120")
+
+
+async def test_import_over_10000_rows_is_refused(client):
+    response = await post_approval(client, await create_text_draft(client), lines=[{}] * 2_000_000)
+
+    assert_refusal(response, 422, "at most 10000 items")
+
+
+async def test_import_of_many_invalid_values_is_refused(client):
+    lines = [{"suggestedCustomerIds": [0] * 300}] * 10_000
+
+    response = await post_approval(client, await create_text_draft(client), lines=lines)
+
+    assert_refusal(response, 422, "body.lines.0.")
 
 
 async def test_sixth_code_in_an_hour_is_refused(client):

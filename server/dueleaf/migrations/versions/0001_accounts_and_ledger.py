@@ -224,6 +224,7 @@ def upgrade() -> None:
         "ix_entries_dates_by_type",
         "entries",
         ["business_id", "customer_id", "type", "occurred_on"],
+        postgresql_include=["amount"],
         postgresql_where=sa.text("undone_at IS NULL"),
     )
     op.create_index(
