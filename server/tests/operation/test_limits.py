@@ -137,7 +137,9 @@ async def test_audio_over_120_seconds_is_refused(client):
 
 
 async def test_import_over_10000_rows_is_refused(client):
-    response = await post_approval(client, await create_text_draft(client), lines=[{}] * 2_000_000)
+    lines = [{"name": "Sam", "amount": "1", "checked": True}] * 150_000
+
+    response = await post_approval(client, await create_text_draft(client), lines=lines)
 
     assert_refusal(response, 422, "at most 10000 items")
 
