@@ -12,6 +12,7 @@ from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import Scope
 
 from dueleaf.core.errors import (
+    AccountDeletedError,
     ApiError,
     ErrorCode,
     MethodNotAllowedError,
@@ -38,10 +39,14 @@ class ErrorResponse(Schema):
     message: str
     record_id: UUID | MISSING = MISSING
     """The record that was refused, where one write can hold several."""
+    is_account_deleted: bool | MISSING = MISSING
+    """Comes with `unauthenticated`, and tells a phone to erase its unsent writes too."""
 
 
 def build_error_response(error: ApiError, headers: Mapping[str, str] | None = None) -> Response:
     body = ErrorResponse(code=error.code, message=str(error), record_id=error.record_id or MISSING)
+    if isinstance(error, AccountDeletedError):
+        body.is_account_deleted = True
     return Response(
         body.model_dump_json(by_alias=True), error.status_code, headers, "application/json"
     )

@@ -45,6 +45,10 @@ class UnauthenticatedError(ApiError):
     code = ErrorCode.UNAUTHENTICATED
 
 
+class AccountDeletedError(UnauthenticatedError):
+    """Its response has `isAccountDeleted`."""
+
+
 class CodeInvalidError(ApiError):
     status_code = 401
     code = ErrorCode.CODE_INVALID
