@@ -6,6 +6,7 @@ import time
 from collections import Counter, defaultdict
 from decimal import Decimal
 from pathlib import Path
+from random import Random
 
 from dueleaf.core.i18n import Language
 from dueleaf.parsing.transaction import ParsedTransaction
@@ -38,8 +39,9 @@ def list_outcomes(actual: ParsedTransaction, expected: ParsedTransaction) -> lis
     return ["card_count", f"card_{outcome}", *field_outcomes]
 
 
-def evaluate_synthetic_speech(language: Language, seed: int) -> None:
-    customers, utterances = build_utterances(language, seed)
+def evaluate_synthetic_speech(language: Language, seed: int, fraction: float) -> None:
+    customers, all_utterances = build_utterances(language, seed)
+    utterances = Random(seed).sample(all_utterances, round(len(all_utterances) * fraction))
     counts: dict[str, Counter[str]] = defaultdict(Counter)
     cpu_seconds = 0.0
     for utterance in utterances:
@@ -85,13 +87,14 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--languages", nargs="+", type=Language, default=list(Language))
     parser.add_argument("--seed", type=int, default=0, help="tune on a seed other than the default")
+    parser.add_argument("--fraction", type=float, default=1, help="share of the synthetic notes")
     parser.add_argument(
         "--samples-directory", type=Path, help="holds spoken-digits-LANGUAGE/expected.json"
     )
     arguments = parser.parse_args()
 
     for language in arguments.languages:
-        evaluate_synthetic_speech(language, arguments.seed)
+        evaluate_synthetic_speech(language, arguments.seed, arguments.fraction)
         if arguments.samples_directory:
             for directory in arguments.samples_directory.glob(f"spoken-digits-{language}"):
                 evaluate_recorded_digits(language, directory)
