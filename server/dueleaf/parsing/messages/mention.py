@@ -131,13 +131,15 @@ def _precedes_customer_verb(tags: Sequence[Tag], span: slice) -> bool:
 
 
 def _find_rivals(tags: Sequence[Tag], spans: list[slice], span: slice) -> list[slice]:
-    """Return the other people of "Sam and Kevin took 80" and "Sam paid Maria 80"."""
+    """Return the other people of "Sam and Kevin took 80" and "Sam paid 80 for Maria"."""
     rivals = []
     for other in spans:
         between = tags[min(span.stop, other.stop) : max(span.start, other.start)]
         is_joined = [tag.kind for tag in between] == [TagKind.CONJUNCTION]
         is_customer = has_kind(tags[other], TagKind.CUSTOMER)
-        if other != span and (is_joined or (is_customer and not has_kind(between, TagKind.NUMBER))):
+        has_preposition = get_previous_kind(tags, other.start) in (TagKind.PRICE, *PREPOSITIONS)
+        is_party = has_preposition or not has_kind(between, TagKind.NUMBER)
+        if other != span and (is_joined or (is_customer and is_party)):
             rivals.append(other)
     return rivals[:MAX_SUGGESTION_COUNT]
 
