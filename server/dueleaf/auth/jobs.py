@@ -1,9 +1,14 @@
+from datetime import timedelta
+
 from sqlalchemy import delete
 
 from dueleaf.auth.codes import RATE_LIMIT_WINDOW
-from dueleaf.auth.models import SignInCode, UserSession
+from dueleaf.auth.models import DeletedAccountToken, SignInCode, UserSession
 from dueleaf.auth.sessions import SESSION_IDLE_TIMEOUT
 from dueleaf.core.container import Container
+
+# Within the 30 days after which the privacy policy leaves nothing of a deleted account.
+DELETED_TOKEN_RETENTION = timedelta(days=29)
 
 
 async def purge_expired_credentials(container: Container) -> None:
@@ -15,4 +20,9 @@ async def purge_expired_credentials(container: Container) -> None:
         )
         await session.execute(
             delete(UserSession).where(UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT)
+        )
+        await session.execute(
+            delete(DeletedAccountToken).where(
+                DeletedAccountToken.deleted_at <= now - DELETED_TOKEN_RETENTION
+            )
         )

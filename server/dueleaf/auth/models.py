@@ -57,6 +57,15 @@ class UserSession(Base):
     last_used_at: Mapped[datetime] = mapped_column(index=True)
 
 
+class DeletedAccountToken(Base):
+    """A session token of a deleted account, kept so that its phone is told to erase its data."""
+
+    __tablename__ = "deleted_account_tokens"
+
+    token_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    deleted_at: Mapped[datetime] = mapped_column(index=True)
+
+
 class SignInCode(Base):
     """A code that was requested. Only the newest code of a contact can be verified."""
 

@@ -7,9 +7,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.auth.models import UserSession
+from dueleaf.auth.models import DeletedAccountToken, UserSession
 from dueleaf.core.database import Database
-from dueleaf.core.errors import UnauthenticatedError
+from dueleaf.core.errors import AccountDeletedError, UnauthenticatedError
 from dueleaf.team.models import Member, MemberStatus
 
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
@@ -51,7 +51,10 @@ class Caller:
 
 
 async def authenticate_token(database: Database, token: str, now: datetime) -> Caller:
-    row = await database.fetch_row(CALLER_QUERY, token_hash=_hash_token(token))
+    token_hash = _hash_token(token)
+    row = await database.fetch_row(CALLER_QUERY, token_hash=token_hash)
+    if row is None and await _is_account_deleted(database, token_hash):
+        raise AccountDeletedError("the account of the session token was deleted")
     if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
         raise UnauthenticatedError("the session token is unknown, revoked or expired")
 
@@ -67,6 +70,11 @@ async def authenticate_token(database: Database, token: str, now: datetime) -> C
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+async def _is_account_deleted(database: Database, token_hash: bytes) -> bool:
+    query = select(DeletedAccountToken.token_hash).filter_by(token_hash=token_hash)
+    return await database.fetch_row(query) is not None
 
 
 def _hash_token(token: str) -> bytes:

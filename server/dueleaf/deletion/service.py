@@ -5,7 +5,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.auth.models import SignInCode, UserIdentity, UserSession
+from dueleaf.auth.models import DeletedAccountToken, SignInCode, UserIdentity, UserSession
 from dueleaf.auth.users import select_contacts
 from dueleaf.businesses.models import Business
 from dueleaf.deletion.models import DeletedUser
@@ -28,8 +28,17 @@ async def mark_account_deleted(session: AsyncSession, user_id: UUID, now: dateti
     await session.execute(delete(SignInCode).where(SignInCode.contact.in_(contacts)))
     # Without its identity, a contact's next sign-in creates a new user.
     await session.execute(delete(UserIdentity).filter_by(user_id=user_id))
-    await session.execute(delete(UserSession).filter_by(user_id=user_id))
+    await _revoke_sessions(session, user_id, now)
     await session.execute(insert(DeletedUser).values(user_id=user_id).on_conflict_do_nothing())
+
+
+async def _revoke_sessions(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    token_hashes = await session.scalars(
+        delete(UserSession).filter_by(user_id=user_id).returning(UserSession.token_hash)
+    )
+    session.add_all(
+        DeletedAccountToken(token_hash=token_hash, deleted_at=now) for token_hash in token_hashes
+    )
 
 
 async def _mark_business_deleted(session: AsyncSession, business_id: UUID, now: datetime) -> None:

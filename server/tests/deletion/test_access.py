@@ -31,6 +31,30 @@ async def test_every_session_of_the_owner_ends(app):
 
 
 @pytest.mark.parametrize("is_purged", [False, True])
+async def test_another_phone_of_the_owner_is_told_of_the_deletion(app, container, is_purged):
+    owner = await create_owner(app, EMAIL)
+    second_phone = await create_user(app, EMAIL)
+
+    await owner.delete("/account")
+    if is_purged:
+        await purge_deleted_accounts(container)
+
+    assert (await second_phone.get("/ledger")).json()["isAccountDeleted"] is True
+
+
+async def test_retry_after_a_lost_response_is_told_of_the_deletion(owner):
+    await owner.delete("/account")
+
+    assert (await owner.delete("/account")).json()["isAccountDeleted"] is True
+
+
+async def test_sign_out_is_not_reported_as_a_deletion(owner):
+    await owner.post("/auth/sign-out")
+
+    assert set((await owner.get("/ledger")).json()) == {"code", "message"}
+
+
+@pytest.mark.parametrize("is_purged", [False, True])
 async def test_recorder_is_told_that_the_membership_ended(owner, recorder, container, is_purged):
     await owner.delete("/account")
     if is_purged:
