@@ -1,4 +1,4 @@
-// The drafts API, for the assistant and for imports. It imports only the media feature.
+// The drafts API, for the assistant and for imports.
 export { useDraft, usePendingDraftCount, usePendingDrafts, type Draft } from './api/draftQueries';
 export {
   isAlreadySettledError,
@@ -8,5 +8,6 @@ export {
 export { CustomerPicker } from './components/CustomerPicker';
 export { SubmissionCard } from './components/SubmissionCard';
 export { useDraftErrorMessage } from './hooks/useDraftErrorMessage';
-export { useDraftSubmissions, type DraftContent } from './hooks/useDraftSubmissions';
+export { useDraftSubmissions } from './hooks/useDraftSubmissions';
+export { draftContentSchema, type DraftContent } from './model/draftContent';
 export { RAW_KIND_ICONS } from './model/rawKindIcons';

@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Button } from 'react-native';
 
 import { PermissionDeniedError } from '@/shared/services';
 import { pressButton, refuse, renderScreen } from '@/shared/testing';
@@ -8,9 +10,24 @@ import { AssistantScreen } from '../screens/AssistantScreen';
 
 const loseResponse = () => Promise.reject(new TypeError('Connection lost'));
 
+/** Restart discards the screen's state and keeps the device's storage. */
+function RestartableScreen() {
+  const [restartCount, setRestartCount] = useState(0);
+  return (
+    <>
+      <AssistantScreen key={restartCount} />
+      <Button
+        title="Restart"
+        accessibilityLabel="Restart"
+        onPress={() => setRestartCount(restartCount + 1)}
+      />
+    </>
+  );
+}
+
 function renderComposer(options: Parameters<typeof renderScreen>[1] = {}) {
   const page = buildDraftPage([]);
-  return renderScreen(AssistantScreen, {
+  return renderScreen(RestartableScreen, {
     ...options,
     routes: {
       'GET /drafts': page,
@@ -83,7 +100,46 @@ test('a text whose response was lost counts as sent once its card arrives', asyn
 
   await syncNow();
 
-  await waitFor(() => expect(screen.queryByText('Sam took 250')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Sam took 250')).not.toBeOnTheScreen());
+});
+
+test('a typed text is in the composer after a restart', async () => {
+  await renderComposer();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Fadi paid 40');
+
+  await pressButton('Restart');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Fadi paid 40');
+});
+
+test.each([
+  ['text', () => sendText('Sam took 250')],
+  ['voice note', sendVoiceNote],
+])('an unsent %s is sent with its clientId after a restart', async (_kind, sendContent) => {
+  const { server } = await renderComposer({ routes: { 'POST /drafts': loseResponse } });
+  await sendContent();
+
+  await pressButton('Restart');
+
+  const [firstRequest, secondRequest] = server.getRequests('POST /drafts');
+  expect(secondRequest?.body).toEqual({ ...firstRequest?.body });
+});
+
+test('a sent text is not sent again after a restart', async () => {
+  const { server } = await renderComposer();
+  await sendText('Sam took 250');
+
+  await pressButton('Restart');
+
+  expect(server.getRequests('POST /drafts')).toHaveLength(1);
+});
+
+test('client_id_reused counts as sent', async () => {
+  await renderComposer({ routes: { 'POST /drafts': refuse(409, 'client_id_reused') } });
+
+  await sendVoiceNote();
+
+  expect(screen.queryByText('Voice note')).toBeNull();
 });
 
 test('a failed upload can be retried', async () => {
@@ -137,7 +193,8 @@ test('a photo is uploaded and becomes a draft', async () => {
 
   await pressButton('Take a photo');
 
-  await waitFor(() => expect(server.getRequests('POST /drafts')[0]?.body.mediaKey).toBe('media-1'));
+  await screen.findByRole('button', { name: 'Approve' });
+  expect(server.getRequests('POST /drafts')[0]?.body.mediaKey).toBe('media-1');
 });
 
 test('a deleted recording is not uploaded', async () => {

@@ -1,16 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import {
-  SubmissionCard,
-  useDraftSubmissions,
-  usePendingDrafts,
-  type Draft,
-  type DraftContent,
-} from '@/features/drafts';
+import { SubmissionCard, usePendingDrafts, type Draft, type DraftContent } from '@/features/drafts';
 import { ConnectionError, useErrorMessage } from '@/shared/api';
 import { useRefreshControl } from '@/shared/lists';
 import { useSyncNow } from '@/shared/outbox';
@@ -22,6 +16,7 @@ import { CardSkeleton } from '../components/card/CardSkeleton';
 import { DraftCard } from '../components/card/DraftCard';
 import { Composer } from '../components/composer/Composer';
 import { Examples } from '../components/Examples';
+import { useUnsentMessages } from '../hooks/useUnsentMessages';
 
 /** Keeps a card's focused field, and the buttons below it, clear of the composer. */
 const FOCUSED_FIELD_OFFSET = 160;
@@ -34,11 +29,11 @@ export function AssistantScreen() {
   const { t } = useTranslation('common');
   const getErrorMessage = useErrorMessage();
   const { drafts, query } = usePendingDrafts();
-  const { submissions, submitContent, retrySubmission, removeSubmission } = useDraftSubmissions();
+  const { text, setText, submissions, submitContent, retrySubmission, removeSubmission } =
+    useUnsentMessages();
   const refreshControl = useRefreshControl(query.refetch);
   const listContentStyle = useListContentStyle();
   const listRef = useRef<FlatList<Draft>>(null);
-  const [text, setText] = useState('');
 
   // Cards also arrive from WhatsApp. A sync fetches the list again only if something has changed.
   const syncNow = useSyncNow();

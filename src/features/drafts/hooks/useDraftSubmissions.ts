@@ -1,19 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useUploadMedia } from '@/features/media';
-import { unwrapResponse, useApi, type Schemas } from '@/shared/api';
+import { hasErrorCode, unwrapResponse, useApi, type Schemas } from '@/shared/api';
 import { useSyncNow } from '@/shared/outbox';
 import { useServices, type LocalFile } from '@/shared/services';
 
 import { usePendingDrafts, usePendingDraftsCache, type Draft } from '../api/draftQueries';
-
-export type DraftContent =
-  | { kind: 'text'; text: string }
-  | {
-      kind: 'voice' | 'image' | 'spreadsheet';
-      file: LocalFile;
-      documentType?: Schemas['DocumentType'];
-    };
+import type { DraftContent } from '../model/draftContent';
 
 /** A message or a file on its way to becoming drafts. */
 export interface Submission {
@@ -71,7 +64,11 @@ export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
   }
 
   function sendSubmission(submission: Submission) {
-    createDrafts(submission).catch((error: Error) => updateSubmission(submission, { error }));
+    createDrafts(submission).catch((error: Error) => {
+      // This code means that an earlier upload of the same file has already become a draft.
+      if (hasErrorCode(error, 'client_id_reused')) removeSubmission(submission);
+      else updateSubmission(submission, { error });
+    });
   }
 
   function retrySubmission(submission: Submission) {
@@ -79,8 +76,9 @@ export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
     sendSubmission(submission);
   }
 
-  function submitContent(content: DraftContent) {
-    const submission = { clientId: createId(), content, progress: 0, error: null };
+  /** Pass the `clientId` of an earlier attempt, so that the server creates the drafts once. */
+  function submitContent(content: DraftContent, clientId = createId()) {
+    const submission = { clientId, content, progress: 0, error: null };
     setSubmissions((current) => [submission, ...current]);
     sendSubmission(submission);
   }
