@@ -22,6 +22,7 @@ class ReviewReason(StrEnum):
     DATE_UNREADABLE = auto()
     PHONE_UNREADABLE = auto()
     SHARED_NAME = auto()
+    REPEATED_BALANCE = auto()
     MARKED_PAID = auto()
     POSSIBLE_TOTAL = auto()
 

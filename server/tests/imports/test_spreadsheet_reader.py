@@ -155,6 +155,10 @@ def test_phone_is_normalized(value, expected):
         ("Sam,70,,31/2/2027,", "date_unreadable", "31/2/2027"),
         ("Sam,70,,2028-01-01,", "date_unreadable", "2028-01-01"),
         ("Sam,70,,,Paid", "marked_paid", "Paid"),
+        ("Sam,70,,,Paid in full", "marked_paid", "Paid in full"),
+        ("Sam,70,,,Credit note", "marked_paid", "Credit note"),
+        ("Sam,70,,,تم الدفع", "marked_paid", "تم الدفع"),
+        ("Sam,70,,,שולם במזומן", "marked_paid", "שולם במזומן"),
         ("Total,70,,,", "possible_total", None),
         ("dana,70,0523456780,,", "shared_name", None),
     ],
@@ -167,6 +171,31 @@ def test_doubtful_row_is_flagged(row, expected_reason, expected_text):
         expected_reason,
         expected_text,
     )
+
+
+@pytest.mark.parametrize("status", ["Not paid", "On credit", "غير مدفوع", "טרם שולם"])
+def test_row_with_an_unpaid_status_is_checked(status):
+    [line] = read_lines(f"Name,Balance,Status\nSam,70,{status}")
+
+    assert line.checked
+
+
+def test_running_balance_is_flagged_instead_of_summed():
+    lines = read_lines("Name,Debit,Credit,Balance\nSam,100,,100\nDana,5,,5\nSam,,30,70")
+
+    assert [line.review_reason for line in lines] == ["repeated_balance", None, "repeated_balance"]
+
+
+def test_several_debts_of_one_customer_are_checked():
+    lines = read_lines("Name,Amount\nSam,100\nSam,50")
+
+    assert [line.checked for line in lines] == [True, True]
+
+
+def test_footer_of_a_report_without_a_header_is_not_a_misaligned_row():
+    lines = read_lines('Balance Summary\n,Total\nSam,5\nDana,7\nTOTAL,12\n\n"Friday, Jan 8"')
+
+    assert [line.name for line in lines if line.checked] == ["Sam", "Dana"]
 
 
 @pytest.mark.parametrize(

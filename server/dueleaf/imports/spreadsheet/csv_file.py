@@ -23,9 +23,13 @@ def read_csv_table(content: bytes) -> Table:
 def check_alignment(layout: Layout) -> None:
     """Refuse a row that an unquoted comma has split: "Sam,1,340.50" is not a balance of 1."""
     min_width = min(len(row.cells) for row in layout.rows)
-    header_width = len(layout.header.cells) if layout.header else min_width
+    if layout.header:
+        column_count = len(layout.header.cells)
+    else:
+        # A row of one cell is a note, such as a report's footer.
+        column_count = min(len(row.cells) for row in layout.rows if len(row.cells) > 1)
     for row in layout.rows:
-        if any(row.cells[header_width:]) or len(row.cells) > max(header_width, min_width):
+        if any(row.cells[column_count:]) or len(row.cells) > max(column_count, min_width):
             raise RecognitionError(DraftErrorCode.ROW_MISALIGNED, row.number)
 
 

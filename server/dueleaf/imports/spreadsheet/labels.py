@@ -24,6 +24,7 @@ class ColumnRole(Enum):
 
 
 _MAX_CURRENCY_LABEL_LENGTH = 7
+_MAX_PAID_LABEL_WORD_COUNT = 4
 _DEFINITE_ARTICLE = re.compile(r"^(ال|ה)(?=..)")
 _PARENTHESIS = re.compile(r"\(.*?\)")
 
@@ -62,6 +63,12 @@ _PAID = _split_words(
     "paid payment payments credit cr received settled"
     " مدفوع دفعة دفعات واصل مسدد دائن له שולם שילם תשלום תשלומים זכות"
 )
+_PAID_STATUS = _PAID | _split_words(
+    "refund return returned receipt دفع سدد سداد تسديد خالص مرتجع שילמה זיכוי החזר קבלה"
+)
+# They reverse a status: "Not paid", "Credit sale", "Payment due".
+_UNPAID_QUALIFIERS = _split_words("no not sale due pending غير لم ما مش לא טרם")
+_ON_CREDIT = _split_words("on credit")
 _UNRELATED = _split_words("limit days vat tax سقف حد أيام ضريبة מסגרת תקרת ימים ימי")
 _TOTAL = _split_words("total totals subtotal sum مجموع إجمالي סהכ סך סיכום")
 _TOTAL_QUALIFIERS = _split_words("grand sub all كلي عام فرعي הכל הכול כללי ביניים")
@@ -116,7 +123,12 @@ def is_total_label(text: str) -> bool:
 
 
 def is_paid_label(text: str) -> bool:
-    return text.isalpha() and bool(_split_words(text) & _PAID)
+    """True for "Paid in full" and "Credit note", and false for "Not paid" and "On credit"."""
+    if not any(map(str.isalpha, text)) or len(text.split()) > _MAX_PAID_LABEL_WORD_COUNT:
+        return False
+    words = _split_words(text)
+    is_unpaid = bool(words & _UNPAID_QUALIFIERS) or words >= _ON_CREDIT
+    return bool(words & _PAID_STATUS) and not is_unpaid
 
 
 @lru_cache(maxsize=4096)

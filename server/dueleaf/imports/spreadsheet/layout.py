@@ -30,6 +30,8 @@ class Layout:
     # Two indexes for a first name and a last name.
     name_indexes: list[int]
     balance_index: int
+    # Whether debts or payments have their own columns beside the balance.
+    has_transaction_columns: bool
     phone_indexes: list[int]
     date_index: int | None
     customer_number_index: int | None
@@ -86,11 +88,13 @@ def _check_header(header: Row, indexes: IndexesByRole) -> None:
 def _build_layout(header: Row | None, rows: list[Row], indexes: IndexesByRole) -> Layout:
     has_full_name = bool(indexes[ColumnRole.NAME] and indexes[ColumnRole.FIRST_NAME])
     last_name_indexes = [] if has_full_name else indexes[ColumnRole.LAST_NAME]
+    transaction_indexes = indexes[ColumnRole.AMOUNT] + indexes[ColumnRole.PAID]
     return Layout(
         header=header,
         rows=rows,
         name_indexes=_list_name_candidates(indexes) + last_name_indexes,
         balance_index=_list_balance_candidates(indexes)[0],
+        has_transaction_columns=bool(indexes[ColumnRole.BALANCE] and transaction_indexes),
         phone_indexes=indexes[ColumnRole.PHONE],
         date_index=min(indexes[ColumnRole.DATE], default=None),
         customer_number_index=min(indexes[ColumnRole.CUSTOMER_NUMBER], default=None),

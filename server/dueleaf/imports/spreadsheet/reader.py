@@ -52,7 +52,7 @@ def read_spreadsheet(
         raise RecognitionError(DraftErrorCode.TOO_MANY_ROWS)
 
     _flag_other_currencies(layout, row_lines, currency)
-    _flag_shared_names(layout, row_lines)
+    _flag_repeated_names(layout, row_lines)
     lines = [line for _, line in row_lines]
     _match_customers(lines, customers)
     return lines
@@ -113,17 +113,20 @@ def _flag_other_currencies(
                 line.flag_for_review(ReviewReason.AMOUNT_UNREADABLE, f"{balance_text} {text}")
 
 
-def _flag_shared_names(layout: Layout, row_lines: list[tuple[Row, Line]]) -> None:
-    """Lines with one name become one customer, which is wrong for two different people."""
+def _flag_repeated_names(layout: Layout, row_lines: list[tuple[Row, Line]]) -> None:
+    """Lines with one name are summed, which is wrong for two people and for a running balance."""
     groups = defaultdict(list)
     for row, line in row_lines:
         groups[normalize_name(line.name)].append((row, line))
     for group in groups.values():
         phones = {line.phone_e164 for _, line in group} - {None}
         numbers = {row.get_cell(layout.customer_number_index) for row, _ in group} - {""}
-        for _, line in group:
-            if (len(phones) > 1 or len(numbers) > 1) and not line.needs_review:
+        unflagged_lines = [line for _, line in group if not line.needs_review]
+        for line in unflagged_lines:
+            if len(phones) > 1 or len(numbers) > 1:
                 line.flag_for_review(ReviewReason.SHARED_NAME)
+            elif len(group) > 1 and layout.has_transaction_columns:
+                line.flag_for_review(ReviewReason.REPEATED_BALANCE)
 
 
 def _match_customers(lines: list[Line], customers: Sequence[KnownCustomer]) -> None:

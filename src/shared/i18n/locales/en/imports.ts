@@ -65,6 +65,8 @@ export default {
     date_unreadable: '“{{value}}” is not a date up to today.',
     phone_unreadable: '“{{value}}” is not a phone number, and will be left out.',
     shared_name: 'Someone else in the file has this name. Change one to keep them apart.',
+    repeated_balance:
+      'This name has a balance in several rows, and ticked rows add up. If it is a running balance, tick only the latest.',
     marked_paid: 'The file says “{{value}}”. Check that this is still owed.',
     possible_total: 'This looks like a total, not a customer.',
   },
