@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -33,6 +33,11 @@ export function LedgerScreen() {
   const dividerInset = useRowLayout() === 'regular' ? 'avatar' : 'text';
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
+
+  // A search hides the totals, which would move a scrolled search field off the screen.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [options.query]);
 
   const hasArchivedRow =
     options.filter === 'all' && options.query === '' && summary.archived.customerCount > 0;

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 
 import { addDays, getToday } from '@/shared/lib/dates';
 import { updatePreferences } from '@/shared/preferences';
@@ -92,6 +92,15 @@ test('the last row opens the archived customers', async () => {
   await pressButton(/Archived/);
 
   expect(screen.getByText('Nour')).toBeOnTheScreen();
+});
+
+test('a search scrolls the list to its top', async () => {
+  await renderScreen(LedgerScreen, { customers });
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'Sa');
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });
 
 test('a search with no result offers to add that customer', async () => {
