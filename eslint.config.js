@@ -101,6 +101,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['src/features/*/model/**'],
     ignores: TEST_FILES,
     rules: {

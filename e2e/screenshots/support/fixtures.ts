@@ -1,8 +1,8 @@
 import type { Language } from '@/shared/i18n/languages';
 
+import { SceneDriver } from './SceneDriver';
 import type { Account } from '../../support/api';
 import { test as base } from '../../support/fixtures';
-import { SceneDriver } from './SceneDriver';
 
 export interface SceneOptions {
   language: Language;

@@ -7,9 +7,9 @@ import { useBusiness, useFormatAmount } from '@/shared/session';
 import { sizes, spacing } from '@/shared/theme';
 import { Amount, PressableScale, Row } from '@/shared/ui';
 
-import { LegendRow } from './LegendRow';
 import { ChartBar } from './ChartBar';
 import { InsightCard } from './InsightCard';
+import { LegendRow } from './LegendRow';
 import { AGEING_BUCKETS } from '../model/insights';
 
 const BAR_HEIGHT = 14;

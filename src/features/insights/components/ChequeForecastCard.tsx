@@ -7,9 +7,9 @@ import { usePendingCheques } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 
-import { LegendRow } from './LegendRow';
 import { ChartBar } from './ChartBar';
 import { InsightCard } from './InsightCard';
+import { LegendRow } from './LegendRow';
 import { buildChequeForecast } from '../model/chequeForecast';
 
 const BAR_HEIGHT = 8;

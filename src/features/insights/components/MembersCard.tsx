@@ -8,8 +8,8 @@ import { useToday } from '@/shared/session';
 import { sizes } from '@/shared/theme';
 import { Avatar, Divider, Row, Text } from '@/shared/ui';
 
-import { LegendRow } from './LegendRow';
 import { InsightCard } from './InsightCard';
+import { LegendRow } from './LegendRow';
 import type { MemberTotals } from '../model/insights';
 
 const TOTALS = [

@@ -6,8 +6,8 @@ import { useLanguage } from '@/shared/i18n';
 import { formatDate } from '@/shared/lib/dates';
 import { Text } from '@/shared/ui';
 
-import { LegendRow } from './LegendRow';
 import { InsightCard } from './InsightCard';
+import { LegendRow } from './LegendRow';
 import { MonthColumn } from './MonthColumn';
 import type { MonthTotals } from '../model/insights';
 
