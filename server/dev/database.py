@@ -1,7 +1,7 @@
 """Creates and drops the databases of the dev server and the tests."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import contextmanager
 from typing import LiteralString
 from uuid import uuid4
 
@@ -13,11 +13,13 @@ from dev.settings import DevSettings
 from dueleaf.admin import migrate_database
 
 CREATE_STATEMENT = "CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0"
+CONNECT_TIMEOUT_SECONDS = 5
 
 
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it."""
-    with suppress(psycopg.errors.DuplicateDatabase):
+    # CREATE DATABASE needs the CREATEDB privilege even where the database exists.
+    if not _can_connect(database_url):
         _execute_on_server(database_url, CREATE_STATEMENT)
     migrate_database(database_url)
 
@@ -42,10 +44,18 @@ def create_empty_database() -> Iterator[str]:
         _execute_on_server(database_url, "DROP DATABASE IF EXISTS {} WITH (FORCE)")
 
 
+def _can_connect(database_url: str) -> bool:
+    try:
+        psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS).close()
+    except psycopg.OperationalError:
+        return False
+    return True
+
+
 def _execute_on_server(database_url: str, statement: LiteralString) -> None:
     """Execute `statement`, with the database's name for `{}`, from the maintenance database."""
     name = sql.Identifier(str(make_url(database_url).database))
     with psycopg.connect(
-        database_url, dbname="postgres", autocommit=True, connect_timeout=5
+        database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
     ) as connection:
         connection.execute(sql.SQL(statement).format(name))

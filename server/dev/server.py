@@ -5,7 +5,7 @@ import sys
 
 import psycopg
 import uvicorn
-from sqlalchemy import make_url
+from sqlalchemy import exc, make_url
 
 from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL
 from dev.app import create_dev_app
@@ -24,6 +24,9 @@ def run_dev_server() -> None:
     except psycopg.OperationalError as error:
         reason = str(error).splitlines()[0].rpartition("failed: ")[2]
         sys.exit(f"Cannot reach PostgreSQL at DATABASE_URL={make_url(database_url)} ({reason}).")
+    except (psycopg.ProgrammingError, exc.ProgrammingError) as error:
+        reason = str(error).splitlines()[0]
+        sys.exit(f"Cannot create or migrate DATABASE_URL={make_url(database_url)} ({reason}).")
     asyncio.run(seed_demo_shop(settings))
 
     print(f"API: http://{settings.host}:{settings.port}")
