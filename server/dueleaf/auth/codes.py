@@ -33,9 +33,11 @@ async def send_code(
     try:
         await _deliver_code(container, contact, code, language)
     except Exception:
-        # An outage of the sender must not use up the contact's rate limit.
+        # A sender's outage must neither use up the contact's limit nor replace its earlier code.
         async with container.database.begin() as session:
-            await _consume_code(session, code_id)
+            await session.execute(
+                update(SignInCode).where(SignInCode.id == code_id).values(is_undelivered=True)
+            )
         raise
 
 
@@ -86,7 +88,7 @@ async def _check_rate_limits(
             raise RateLimitedError(f"reached limit={limit} codes per {scope} and hour")
 
     settings = container.settings
-    is_unused_by_contact = (SignInCode.contact == contact) & ~SignInCode.is_consumed
+    is_unused_by_contact = _match_delivered_codes(contact) & ~SignInCode.is_consumed
     await check_limit("contact", is_unused_by_contact, settings.hourly_codes_per_contact)
     is_from_address = SignInCode.ip_address == ip_address
     await check_limit("IP address", is_from_address, settings.hourly_codes_per_address)
@@ -108,7 +110,7 @@ async def _deliver_code(container: Container, contact: str, code: str, language:
 
 async def _count_attempt(container: Container, contact: str) -> SignInCode | None:
     """Commit an attempt before it is checked, so that concurrent guesses share the limit."""
-    newest_id = select(func.max(SignInCode.id)).where(SignInCode.contact == contact)
+    newest_id = select(func.max(SignInCode.id)).where(_match_delivered_codes(contact))
     async with container.database.begin() as session:
         return await session.scalar(
             update(SignInCode)
@@ -121,6 +123,10 @@ async def _count_attempt(container: Container, contact: str) -> SignInCode | Non
             .values(attempt_count=SignInCode.attempt_count + 1)
             .returning(SignInCode)
         )
+
+
+def _match_delivered_codes(contact: str) -> ColumnElement[bool]:
+    return (SignInCode.contact == contact) & ~SignInCode.is_undelivered
 
 
 async def _consume_code(session: AsyncSession, code_id: int) -> bool:

@@ -67,7 +67,7 @@ class DeletedAccountToken(Base):
 
 
 class SignInCode(Base):
-    """A code that was requested. Only the newest code of a contact can be verified."""
+    """A code that was requested. Only the newest delivered code of a contact can be verified."""
 
     __tablename__ = "sign_in_codes"
     __table_args__ = (Index(None, "contact", "id"), Index(None, "ip_address", "created_at"))
@@ -77,6 +77,7 @@ class SignInCode(Base):
     ip_address: Mapped[str]
     code_hash: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)
-    # True once the code has been used, or could not be delivered.
     is_consumed: Mapped[bool] = mapped_column(default=False)
+    # Such a code counts only towards the rate limit of its IP address.
+    is_undelivered: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[datetime]

@@ -1,6 +1,7 @@
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.core.models import BusinessOwned, build_foreign_key
@@ -11,6 +12,8 @@ class ReminderQueue(BusinessOwned):
 
     # The first day of the month for which the business's reminders were last queued.
     month: Mapped[date]
+    # The newest activity row at that time. Later rows hold the payments that were recorded since.
+    activity_sequence: Mapped[int] = mapped_column(BigInteger)
 
 
 class QueuedReminder(BusinessOwned):
@@ -18,5 +21,3 @@ class QueuedReminder(BusinessOwned):
     __table_args__ = (build_foreign_key("customer_id", "customers"),)
 
     customer_id: Mapped[UUID] = mapped_column(primary_key=True)
-    # The customer's value when queued. A later one means that the customer has paid since.
-    last_payment_on: Mapped[date | None]

@@ -1,23 +1,25 @@
 """The monthly queue. The server sends nothing: a member sends each reminder from a phone."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, delete, func, insert, select
+from sqlalchemy import Select, and_, delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction
+from dueleaf.activity.models import ActivityLog
 from dueleaf.activity.service import log_activity
 from dueleaf.core.models import build_join_condition
 from dueleaf.ledger.activities import build_customer_activity
-from dueleaf.ledger.models import Customer
+from dueleaf.ledger.models import Customer, Entry
 from dueleaf.reminders.models import QueuedReminder, ReminderQueue
 from dueleaf.writes.service import Write
 
 IS_REMINDABLE_CUSTOMER = and_(
     Customer.auto_remind, Customer.balance > 0, Customer.phone_e164.is_not(None), ~Customer.archived
 )
+PAYMENT_ACTIONS = [ActivityAction.PAYMENT_RECORDED, ActivityAction.CHEQUE_RECORDED]
 
 
 async def queue_reminders(session: AsyncSession, business_id: UUID, month_start: datetime) -> None:
@@ -25,22 +27,31 @@ async def queue_reminders(session: AsyncSession, business_id: UUID, month_start:
     queue = await session.get(ReminderQueue, business_id)
     if queue is not None and queue.month >= month_start.date():
         return
-    await session.merge(ReminderQueue(business_id=business_id, month=month_start.date()))
+    sequence = await session.scalar(
+        select(func.max(ActivityLog.sequence)).where(ActivityLog.business_id == business_id)
+    )
+    await session.merge(
+        ReminderQueue(
+            business_id=business_id, month=month_start.date(), activity_sequence=sequence or 0
+        )
+    )
 
-    customers = select(Customer.business_id, Customer.id, Customer.last_payment_on).where(
+    customers = select(Customer.business_id, Customer.id).where(
         Customer.business_id == business_id,
         IS_REMINDABLE_CUSTOMER,
         Customer.last_reminded_at.is_(None) | (Customer.last_reminded_at < month_start),
     )
-    column_names = ["business_id", "customer_id", "last_payment_on"]
+    column_names = ["business_id", "customer_id"]
     await session.execute(delete(QueuedReminder).where(QueuedReminder.business_id == business_id))
     await session.execute(insert(QueuedReminder).from_select(column_names, customers))
 
 
 async def list_queued_customer_ids(session: AsyncSession, business_id: UUID) -> Sequence[UUID]:
     """Filter on read, so that undoing a payment or an archiving brings the customer back."""
-    last_payment_on = func.coalesce(Customer.last_payment_on, date.min)
-    has_paid = last_payment_on > func.coalesce(QueuedReminder.last_payment_on, date.min)
+    queue = await session.get(ReminderQueue, business_id)
+    if queue is None:
+        return []
+    has_paid = Customer.id.in_(_select_paid_customer_ids(queue))
     customer_ids = await session.scalars(
         select(QueuedReminder.customer_id)
         .join(Customer, build_join_condition(Customer, QueuedReminder.customer_id))
@@ -48,6 +59,20 @@ async def list_queued_customer_ids(session: AsyncSession, business_id: UUID) -> 
         .order_by(Customer.balance.desc(), Customer.id)
     )
     return customer_ids.all()
+
+
+def _select_paid_customer_ids(queue: ReminderQueue) -> Select[UUID]:
+    """Select the customers with a payment that was recorded after `queue`, whatever its date."""
+    return (
+        select(Entry.customer_id)
+        .join(ActivityLog, build_join_condition(Entry, ActivityLog.target_id))
+        .where(
+            ActivityLog.business_id == queue.business_id,
+            ActivityLog.sequence > queue.activity_sequence,
+            ActivityLog.action.in_(PAYMENT_ACTIONS),
+            Entry.undone_at.is_(None),
+        )
+    )
 
 
 async def record_reminder(write: Write, customer_id: UUID) -> None:

@@ -157,6 +157,15 @@ async def test_new_code_replaces_the_previous_one(anonymous, code, monkeypatch):
     assert read_error(response) == CODE_INVALID
 
 
+async def test_undelivered_code_leaves_the_previous_one_valid(anonymous, code, messages):
+    messages.failing_recipients.add(CONTACT)
+    await post_code_request(anonymous)
+
+    response = await post_verification(anonymous, code)
+
+    assert response.status_code == 200
+
+
 @pytest.mark.parametrize(("wrong_count", "expected_status"), [(4, 200), (5, 401)])
 async def test_code_allows_five_attempts(anonymous, code, wrong_count, expected_status):
     for _ in range(wrong_count):

@@ -8,6 +8,7 @@ from dueleaf.reminders.jobs import queue_monthly_reminders
 from dueleaf.writes.service import lock_business
 from tests.support.http import build_payload, get_json, list_items
 from tests.support.ledger import (
+    create_cheque,
     create_customer,
     create_debt,
     create_payment,
@@ -147,6 +148,32 @@ async def test_customer_who_pays_leaves_the_list(owner, customer_id, run_job, am
     await create_payment(owner, customer_id, amount, occurredOn="2027-04-01")
 
     assert await list_queue(owner) == []
+
+
+@pytest.mark.parametrize("occurred_on", ["2027-03-01", "2027-03-10"])
+async def test_backdated_payment_removes_the_customer(owner, customer_id, run_job, occurred_on):
+    await create_payment(owner, customer_id, "10.00", occurredOn="2027-03-10")
+    await run_job(APRIL_START)
+
+    await create_payment(owner, customer_id, "10.00", occurredOn=occurred_on)
+
+    assert await list_queue(owner) == []
+
+
+async def test_customer_who_gives_a_cheque_leaves_the_list(owner, customer_id, run_job):
+    await run_job(APRIL_START)
+
+    await create_cheque(owner, customer_id, "10.00")
+
+    assert await list_queue(owner) == []
+
+
+async def test_customer_who_paid_a_part_before_the_first_is_queued(owner, customer_id, run_job):
+    await create_payment(owner, customer_id, "10.00")
+
+    await run_job(APRIL_START)
+
+    assert await list_queue(owner) == [customer_id]
 
 
 async def test_undoing_the_payment_brings_the_customer_back(owner, customer_id, run_job):
