@@ -2,6 +2,7 @@ import re
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import email_validator
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -25,6 +26,8 @@ DEV_ROUTERS = [
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
+    # Accepts addresses at the reserved `.test` domains, to which no real email can be delivered.
+    email_validator.TEST_ENVIRONMENT = True
     clock, messages = FakeClock(), MessageLog()
     container = create_dev_container(settings, clock, messages)
     controls = DevControls(container, clock, messages)

@@ -33,7 +33,7 @@ def get_month_start(now: datetime, timezone: str) -> datetime:
 
 
 async def _list_due_business_ids(container: Container, now: datetime) -> list[UUID]:
-    """Return the businesses that existed on the first of their month and have no queue for it.
+    """Return the businesses that lack their month's queue, except those created mid-month.
 
     Time zones are applied in Python: one name that PostgreSQL lacks would fail the whole query.
     """
@@ -49,6 +49,8 @@ async def _list_due_business_ids(container: Container, now: datetime) -> list[UU
     business_ids = []
     for business_id, timezone, created_at, last_month in rows:
         month = get_month_start(now, timezone).date()
-        if last_month < month and created_at.astimezone(ZoneInfo(timezone)).date() <= month:
+        created_on = created_at.astimezone(ZoneInfo(timezone)).date()
+        is_created_mid_month = created_on.day > 1 and created_on.replace(day=1) == month
+        if last_month < month and not is_created_mid_month:
             business_ids.append(business_id)
     return business_ids

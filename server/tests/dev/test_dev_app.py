@@ -32,6 +32,12 @@ async def test_messages_list_what_the_fakes_sent(client):
     assert [message["channel"] for message in messages["items"]] == ["whatsapp"]
 
 
+async def test_address_at_a_test_domain_gets_a_code(client):
+    response = await client.post("/auth/code", json={"contact": "sam@example.test"})
+
+    assert response.status_code == 204
+
+
 async def test_frozen_clock_dates_new_records(running_app, client):
     owner = await create_owner(running_app)
 

@@ -74,6 +74,12 @@ async def test_run_after_downtime_queues_the_month(owner, customer_id, run_job):
     assert await list_queue(owner) == [customer_id]
 
 
+async def test_clock_set_before_the_business_was_created_queues_it(owner, customer_id, run_job):
+    await run_job(datetime(2026, 12, 1, tzinfo=UTC))
+
+    assert await list_queue(owner) == [customer_id]
+
+
 async def test_month_is_queued_once(owner, customer_id, run_job):
     await run_job(APRIL_START)
     await create_debtor(owner)
