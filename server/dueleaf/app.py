@@ -11,7 +11,6 @@ from dueleaf.assistant.routes import router as assistant_router
 from dueleaf.attachments.routes import router as attachments_router
 from dueleaf.auth.routes import router as auth_router
 from dueleaf.backups.routes import router as backups_router
-from dueleaf.backups.service import WORKBOOK_MEDIA_TYPE
 from dueleaf.billing.routes import router as billing_router
 from dueleaf.businesses.routes import router as businesses_router
 from dueleaf.cheques.routes import router as cheques_router
@@ -22,6 +21,7 @@ from dueleaf.deletion.routes import router as deletion_router
 from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
 from dueleaf.legal.routes import router as legal_router
+from dueleaf.media.content import XLSX_MEDIA_TYPE
 from dueleaf.media.routes import router as media_router
 from dueleaf.notifications.routes import router as notifications_router
 from dueleaf.reminders.routes import router as reminders_router
@@ -34,7 +34,7 @@ MAX_BODY_BYTES = 8 * 1024 * 1024
 # The default level, 9, takes several times as long for a few percent fewer bytes.
 GZIP_LEVEL = 3
 # gzip would remove the Content-Length by which the app detects a truncated workbook.
-UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, WORKBOOK_MEDIA_TYPE)
+UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, XLSX_MEDIA_TYPE)
 
 ROUTERS = [
     activity_router,

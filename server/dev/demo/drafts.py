@@ -1,15 +1,14 @@
 from datetime import timedelta
-from pathlib import Path
 from uuid import uuid4
 
 from dev.demo.shop import DemoShop
+from dev.fixtures import read_fixture
 from dueleaf.drafts.context import parse_text
 from dueleaf.drafts.models import DraftChannel
 from dueleaf.drafts.service import MessageOrigin, create_media_draft, create_text_drafts
 from dueleaf.media.content import prepare_media
 from dueleaf.media.service import store_media
 
-FIXTURES_DIRECTORY = Path(__file__).parents[3] / "fixtures"
 # The recognition job reads them once the server runs.
 FIXTURE_PATHS = ["photos/notebook-en.jpg", "photos/cheque.jpg", "voice/sam-took-250.ogg"]
 FILE_AGE = timedelta(hours=2)
@@ -29,7 +28,7 @@ async def seed_drafts(shop: DemoShop) -> None:
 
 async def _seed_files(shop: DemoShop) -> None:
     for path in FIXTURE_PATHS:
-        prepared = prepare_media((FIXTURES_DIRECTORY / path).read_bytes())
+        prepared = prepare_media(read_fixture(path))
         media = await store_media(shop.container, shop.business.id, prepared)
         async with shop.begin_write(shop.owner, FILE_AGE) as write:
             origin = MessageOrigin(DraftChannel.APP, str(uuid4()), write.now)

@@ -1,11 +1,12 @@
 import anyio
 
 from dueleaf.backups import texts
-from dueleaf.backups.service import WORKBOOK_MEDIA_TYPE, create_workbook
+from dueleaf.backups.service import create_workbook
 from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.i18n import format_date, isolate_text
 from dueleaf.core.protocols import Attachment, Email
+from dueleaf.media.content import XLSX_MEDIA_TYPE
 
 
 async def build_backup_email(container: Container, business: Business, recipient: str) -> Email:
@@ -14,7 +15,7 @@ async def build_backup_email(container: Container, business: Business, recipient
     subject = texts.BACKUP_SUBJECT if attachment else texts.TOO_LARGE_SUBJECT
     text = texts.BACKUP_TEXT if attachment else texts.TOO_LARGE_TEXT
     language = business.language
-    date = format_date(business.to_local_time(container.clock.now()).date(), language)
+    date = format_date(business.to_local_date(container.clock.now()), language)
     return Email(
         recipient=recipient,
         subject=subject.render(language, date=date),
@@ -29,4 +30,4 @@ async def _create_attachment(container: Container, business: Business) -> Attach
         if (await file.stat()).st_size > container.settings.max_attachment_bytes:
             return None
         content = await file.read_bytes()
-    return Attachment(filename=path.name, media_type=WORKBOOK_MEDIA_TYPE, content=content)
+    return Attachment(filename=path.name, media_type=XLSX_MEDIA_TYPE, content=content)

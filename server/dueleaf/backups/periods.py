@@ -9,11 +9,11 @@ def get_next_backup_date(
     """Return the first day from today whose period has had no email. A week starts on Monday."""
     if business.backup_frequency is BackupFrequency.OFF:
         return None
-    today = business.to_local_time(now).date()
+    today = business.to_local_date(now)
     if emailed_at is None:
         return today
 
-    emailed_on = business.to_local_time(emailed_at).date()
+    emailed_on = business.to_local_date(emailed_at)
     match business.backup_frequency:
         case BackupFrequency.DAILY:
             next_period_start = emailed_on + timedelta(days=1)
@@ -25,4 +25,4 @@ def get_next_backup_date(
 
 
 def is_backup_due(business: Business, emailed_at: datetime | None, now: datetime) -> bool:
-    return get_next_backup_date(business, emailed_at, now) == business.to_local_time(now).date()
+    return get_next_backup_date(business, emailed_at, now) == business.to_local_date(now)

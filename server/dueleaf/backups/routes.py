@@ -9,6 +9,7 @@ from dueleaf.backups import service
 from dueleaf.backups.schemas import BackupStatus
 from dueleaf.businesses.models import Business
 from dueleaf.core.dependencies import ContainerDep, NowDep, SnapshotDep
+from dueleaf.media.content import XLSX_MEDIA_TYPE
 from dueleaf.team.dependencies import OwnerDep
 
 router = APIRouter(tags=["backups"])
@@ -25,11 +26,11 @@ async def create_workbook(owner: OwnerDep, container: ContainerDep) -> AsyncIter
 @router.get(
     "/backup",
     response_class=FileResponse,
-    responses={200: {"content": {service.WORKBOOK_MEDIA_TYPE: {}}}},
+    responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}},
 )
 async def download_backup(path: Annotated[Path, Depends(create_workbook)]) -> FileResponse:
     """Return the whole ledger as an Excel workbook."""
-    return FileResponse(path, media_type=service.WORKBOOK_MEDIA_TYPE, filename=path.name)
+    return FileResponse(path, media_type=XLSX_MEDIA_TYPE, filename=path.name)
 
 
 @router.get("/backup/status")

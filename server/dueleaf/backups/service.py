@@ -14,7 +14,6 @@ from dueleaf.backups.workbook.export import export_workbook
 from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 
-WORKBOOK_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 EXPORT_TIMEOUT_SECONDS = 900
 
 
@@ -23,7 +22,7 @@ async def create_workbook(container: Container, business: Business) -> AsyncIter
     """Write the business's workbook in another process, and delete the file on exit."""
     now = container.clock.now()
     async with anyio.TemporaryDirectory(prefix="dueleaf-backup-") as output_directory:
-        path = Path(output_directory, f"Dueleaf-{business.to_local_time(now).date()}.xlsx")
+        path = Path(output_directory, f"Dueleaf-{business.to_local_date(now)}.xlsx")
         # One export at a time, so that a business cannot occupy the whole process pool.
         lock_key = ("export", business.id)
         async with container.business_locks.acquire(lock_key, container.settings.lock_timeout_ms):

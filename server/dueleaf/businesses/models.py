@@ -47,6 +47,9 @@ class Business(Base):
     def to_local_time(self, instant: datetime) -> datetime:
         return instant.astimezone(ZoneInfo(self.timezone))
 
+    def to_local_date(self, instant: datetime) -> date:
+        return self.to_local_time(instant).date()
+
 
 _WITHOUT_DELETED = with_loader_criteria(Business, Business.deleted_at.is_(None))
 

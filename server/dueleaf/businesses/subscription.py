@@ -14,7 +14,7 @@ class SubscriptionStatus(StrEnum):
 def get_subscription_status(container: Container, business: Business) -> SubscriptionStatus:
     """Derive the status from the clock, so that no job has to expire it."""
     now = container.clock.now()
-    if business.paid_until and business.to_local_time(now).date() <= business.paid_until:
+    if business.paid_until and business.to_local_date(now) <= business.paid_until:
         return SubscriptionStatus.ACTIVE
     # Without a verifier nobody could pay, so the setup period does not end.
     if container.receipt_verifier is None or now < business.setup_ends_at:

@@ -76,7 +76,7 @@ async def _assign_pending_cards(write: Write, customer: CustomerCreate) -> None:
 
 
 def _build_body(schema: type[BodyT], values: dict[str, object]) -> BodyT:
-    """Apply the rules of the request that would record the same thing without a draft."""
+    """Apply the rules of the request that would create the same record without a draft."""
     try:
         return schema.model_validate(values, extra="ignore")
     except ValidationError as error:

@@ -39,7 +39,7 @@ async def load_context(
         currency=business.currency,
         language=business.language,
         timezone=business.timezone,
-        message_date=business.to_local_time(sent_at).date(),
+        message_date=business.to_local_date(sent_at),
     )
 
 

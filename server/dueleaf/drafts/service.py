@@ -75,7 +75,7 @@ def set_transaction(draft: Draft, transaction: ParsedTransaction) -> None:
 
 
 def get_message_date(business: Business, draft: Draft) -> date:
-    return business.to_local_time(draft.created_at).date()
+    return business.to_local_date(draft.created_at)
 
 
 async def list_message_drafts(

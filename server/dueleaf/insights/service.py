@@ -28,4 +28,4 @@ async def get_ageing_bucket(
 
 async def _get_today(session: AsyncSession, business_id: UUID, now: datetime) -> date:
     business = await session.get_one(Business, business_id)
-    return business.to_local_time(now).date()
+    return business.to_local_date(now)

@@ -22,7 +22,7 @@ def build_push_message(
     business: Business, cheque: Cheque, customer_name: str, device: Device, now: datetime
 ) -> PushMessage:
     language = device.language
-    is_due_today = business.to_local_time(now).date() == cheque.due_date
+    is_due_today = business.to_local_date(now) == cheque.due_date
     return PushMessage(
         device_token=device.token,
         platform=device.platform,

@@ -70,12 +70,17 @@ def parse_balance(text: str, currency: str) -> Decimal:
     return Decimal(factor * int(integer + fraction.ljust(2, "0"))).scaleb(-2)
 
 
+def list_currency_codes(text: str) -> list[str]:
+    """Return the codes that `text` may stand for; none unless all of it names a currency."""
+    tokens = tokenize(text)
+    match = match_phrase("currencies", tokens, 0)
+    return match.meaning.split() if match and match.end_index == len(tokens) else []
+
+
 def _is_currency_label(label: str, currency: str) -> bool:
     if label == currency.casefold() or (len(label) == 1 and unicodedata.category(label) == "Sc"):
         return True
-    tokens = tokenize(label.rstrip("."))
-    match = match_phrase("currencies", tokens, 0)
-    return match is not None and match.end_index == len(tokens) and currency in match.meaning
+    return currency in list_currency_codes(label.rstrip("."))
 
 
 def _may_have_three_decimals(number: str, currency: str) -> bool:

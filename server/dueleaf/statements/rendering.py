@@ -45,7 +45,7 @@ async def render_statement(
         texts=texts,
         business=business,
         customer=customer,
-        today=business.to_local_time(now).date(),
+        today=business.to_local_date(now),
         open_cheques=[] if cursor else await list_open_cheques(session, customer),
         page=page,
         date_range=date_range,

@@ -1,27 +1,28 @@
 import json
 import re
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
+from dev.export_openapi import OPENAPI_PATH
 from tests.access.records import RECORD_FACTORIES
 from tests.access.rules import MEMBER, NON_MEMBER, NON_RECORDER, OWNER, PUBLIC, RULES, USER
 from tests.support.accounts import create_recorder, create_user
 
-OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 PATH_PARAMETER = re.compile(r"([\w-]+)/\{\w+\}")
 PLACEHOLDER = re.compile(r"<([\w-]+)>")
 
 SIGNED_OUT = {"anonymous": "unauthenticated"}
-OUTSIDERS = SIGNED_OUT | dict.fromkeys(["stranger", "removed_member"], "membership_required")
+WITHOUT_MEMBERSHIP = SIGNED_OUT | dict.fromkeys(
+    ["non_member", "removed_member"], "membership_required"
+)
 REFUSALS_BY_ACCESS = {
     PUBLIC: {},
     USER: SIGNED_OUT,
     NON_MEMBER: SIGNED_OUT | dict.fromkeys(["other_owner", "recorder", "owner"], "already_member"),
     NON_RECORDER: SIGNED_OUT | {"recorder": "owner_required"},
-    MEMBER: OUTSIDERS,
-    OWNER: OUTSIDERS | {"recorder": "owner_required"},
+    MEMBER: WITHOUT_MEMBERSHIP,
+    OWNER: WITHOUT_MEMBERSHIP | {"recorder": "owner_required"},
 }
 
 
@@ -32,7 +33,7 @@ async def callers(app, anonymous, owner, recorder, other_owner):
     await owner.delete(f"/members/{removed_member.member.id}")
     return {
         "anonymous": anonymous,
-        "stranger": await create_user(app),
+        "non_member": await create_user(app),
         "removed_member": removed_member,
         "other_owner": other_owner,
         "recorder": recorder,

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from dev.fixtures import read_fixture
 from dueleaf.assistant.jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.recognition.results import ChequeReading
 from tests.support.drafts import (
@@ -11,7 +12,6 @@ from tests.support.drafts import (
     get_draft,
     mock_recognition,
     post_rejection,
-    read_fixture,
     recognize_content,
 )
 from tests.support.ledger import get_revision

@@ -1,9 +1,10 @@
 from datetime import timedelta
 
+from dev.fixtures import read_fixture
 from dueleaf.drafts.jobs import purge_settled_drafts
 from dueleaf.media.jobs import purge_unused_media
 from tests.support.attachments import get_attachment
-from tests.support.drafts import post_approval, read_fixture, recognize_content
+from tests.support.drafts import post_approval, recognize_content
 from tests.support.http import read_json
 
 CHEQUE_FIELDS = {"amount": "200.00", "bank": "Leumi", "number": "417", "dueDate": "2027-04-15"}

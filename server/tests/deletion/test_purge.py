@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import func, select
 
 from dev.fakes.apple import create_apple_credential
+from dev.fixtures import read_fixture
 from dueleaf.deletion.jobs import purge_deleted_accounts
 from dueleaf.deletion.service import mark_account_deleted
 from dueleaf.schedule import JOBS
@@ -16,7 +17,6 @@ from tests.support.database import TABLES
 from tests.support.drafts import (
     create_file_draft,
     post_approval,
-    read_fixture,
     recognize_content,
     upload_media,
 )

@@ -3,9 +3,10 @@ from uuid import uuid4
 
 import pytest
 
+from dev.fixtures import read_fixture
 from dueleaf.imports.schemas import MAX_LINE_COUNT
 from tests.support.accounts import create_owner
-from tests.support.drafts import get_draft, post_approval, read_fixture, recognize_content
+from tests.support.drafts import get_draft, post_approval, recognize_content
 from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import create_customer, create_debt, create_payment, list_history
 from tests.support.spreadsheets import get_balances

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.drafts import get_draft, post_approval, read_fixture, recognize_content
+from dev.fixtures import read_fixture
+from tests.support.drafts import get_draft, post_approval, recognize_content
 from tests.support.http import read_error
 from tests.support.ledger import create_debt, create_payment
 from tests.support.spreadsheets import get_balances

@@ -4,9 +4,10 @@ import pytest
 from PIL import ExifTags, Image
 from xlsxwriter import Workbook
 
+from dev.fixtures import read_fixture
 from dueleaf.core.errors import PayloadTooLargeError, UnsupportedMediaError
 from dueleaf.media.content import XLSX_MEDIA_TYPE, prepare_media
-from tests.support.drafts import build_image, build_silent_wav, read_fixture
+from tests.support.drafts import build_image, build_silent_wav
 
 
 def build_tagged_jpeg():

@@ -11,8 +11,9 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from dev.database import create_empty_database
+from dev.fixtures import read_fixture
 from tests.support import production
-from tests.support.drafts import create_file_draft, create_text_draft, get_draft, read_fixture
+from tests.support.drafts import create_file_draft, create_text_draft, get_draft
 from tests.support.ledger import create_customer, create_debt
 from tests.support.smtp import run_smtp_server
 from tests.support.statements import get_statement_url

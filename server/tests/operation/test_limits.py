@@ -14,12 +14,11 @@ import numpy as np
 import pytest
 
 from tests.support.drafts import create_text_draft, post_approval, post_draft, post_media
+from tests.support.http import JSON_HEADERS, MEGABYTE, stream_megabytes
 from tests.support.ledger import create_customer, create_debt, post_customer, post_entry
 from tests.support.production import run_api, sign_up_owner
 
-MEGABYTE = 1024 * 1024
 MEMORY_CAP_BYTES = 512 * MEGABYTE
-JSON_HEADERS = {"Content-Type": "application/json"}
 PAST_DATE = "2026-01-15"
 
 
@@ -63,11 +62,6 @@ def build_silent_voice_note(duration_seconds):
         frame.sample_rate = 8000
         container.mux(stream.encode(frame) + stream.encode(None))
     return output.getvalue()
-
-
-async def stream_megabytes(count):
-    for _ in range(count):
-        yield b" " * MEGABYTE
 
 
 async def test_long_name_is_refused(client):

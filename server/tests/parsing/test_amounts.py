@@ -2,15 +2,15 @@ import json
 import pickle
 from contextlib import suppress
 from decimal import Decimal
-from pathlib import Path
 
 import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
+from dev.fixtures import read_fixture
 from dueleaf.parsing.amounts import InvalidAmountError, parse_amount, parse_balance
 
-EXAMPLES = json.loads((Path(__file__).parents[3] / "fixtures/amount-examples.json").read_bytes())
+EXAMPLES = json.loads(read_fixture("amount-examples.json"))
 DIGIT_SETS = ["0123456789", "٠١٢٣٤٥٦٧٨٩", "۰۱۲۳۴۵۶۷۸۹"]
 GROUP_AND_DECIMAL_SEPARATORS = [",.", ".,", " ,", " .", "'.", "٬٫"]
 

@@ -1,12 +1,12 @@
 import json
-from pathlib import Path
 from uuid import UUID
 
 import pytest
 
+from dev.fixtures import read_fixture
 from dueleaf.parsing.customers import CustomerMatch, CustomerMatcher, KnownCustomer
 
-EXAMPLES = json.loads((Path(__file__).parents[3] / "fixtures/name-examples.json").read_bytes())
+EXAMPLES = json.loads(read_fixture("name-examples.json"))
 FIRST_ID, SECOND_ID = UUID(int=0), UUID(int=1)
 
 

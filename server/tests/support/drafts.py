@@ -3,19 +3,12 @@
 import wave
 from dataclasses import replace
 from io import BytesIO
-from pathlib import Path
 from unittest.mock import AsyncMock
 
 from PIL import Image
 
 from dueleaf.assistant.jobs import recognize_drafts
 from tests.support.http import build_payload, get_json, list_items, read_json
-
-FIXTURES_DIRECTORY = Path(__file__).parents[3] / "fixtures"
-
-
-def read_fixture(path):
-    return (FIXTURES_DIRECTORY / path).read_bytes()
 
 
 def build_image(size=(60, 40), image_format="JPEG", mode="RGB", **options):

@@ -1,9 +1,17 @@
 from uuid import uuid4
 
+MEGABYTE = 1024 * 1024
+JSON_HEADERS = {"Content-Type": "application/json"}
+
 
 def build_payload(**fields):
     """Return the body of a queued write, with a new `clientId`."""
     return {"clientId": str(uuid4()), **fields}
+
+
+async def stream_megabytes(count):
+    for _ in range(count):
+        yield b" " * MEGABYTE
 
 
 def read_json(response):

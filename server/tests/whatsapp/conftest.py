@@ -4,7 +4,7 @@ from tests.support.whatsapp import ChatClient
 
 
 @pytest.fixture
-def stranger(app):
+def unlinked_chat(app):
     return ChatClient(app, {"from": "972501234567", "from_user_id": "IL.999"})
 
 

@@ -170,11 +170,13 @@ async def test_hard_limit_refuses_the_button(owner, chat, messages):
     assert messages.items[-1].text.startswith("Limit reached")
 
 
-async def test_button_works_only_for_its_business(owner, other_owner, chat, stranger, customer_id):
-    await stranger.link_to(other_owner)
+async def test_button_works_only_for_its_business(
+    owner, other_owner, chat, unlinked_chat, customer_id
+):
+    await unlinked_chat.link_to(other_owner)
     await chat.send_text("Sam took 250")
 
-    await stranger.send_button(chat.get_button_ids()["approve"])
+    await unlinked_chat.send_button(chat.get_button_ids()["approve"])
 
     assert await get_balance(owner, customer_id) == "0.00"
 

@@ -10,35 +10,35 @@ async def get_linked_phone(owner):
     return link and link["phoneE164"]
 
 
-async def test_code_links_its_sender(owner, stranger):
-    await stranger.send_text((await create_link_code(owner)).lower())
+async def test_code_links_its_sender(owner, unlinked_chat):
+    await unlinked_chat.send_text((await create_link_code(owner)).lower())
 
-    assert await get_linked_phone(owner) == stranger.address
+    assert await get_linked_phone(owner) == unlinked_chat.address
 
 
-async def test_code_works_once(owner, chat, stranger):
+async def test_code_works_once(owner, chat, unlinked_chat):
     code = await create_link_code(owner)
     await chat.send_text(code)
 
-    await stranger.send_text(code)
+    await unlinked_chat.send_text(code)
 
     assert await get_linked_phone(owner) == chat.address
 
 
-async def test_code_expires(owner, stranger, clock):
+async def test_code_expires(owner, unlinked_chat, clock):
     code = await create_link_code(owner)
     clock.advance(timedelta(minutes=10))
 
-    await stranger.send_text(code)
+    await unlinked_chat.send_text(code)
 
     assert await get_linked_phone(owner) is None
 
 
-async def test_new_code_replaces_the_previous_one(owner, stranger):
+async def test_new_code_replaces_the_previous_one(owner, unlinked_chat):
     code = await create_link_code(owner)
     await create_link_code(owner)
 
-    await stranger.send_text(code)
+    await unlinked_chat.send_text(code)
 
     assert await get_linked_phone(owner) is None
 
@@ -49,8 +49,8 @@ async def test_number_is_linked_to_one_business(owner, other_owner, chat):
     assert await get_linked_phone(owner) is None
 
 
-async def test_unlinked_sender_gets_no_reply(stranger, customer_id, messages):
-    await stranger.send_text("Sam took 250")
+async def test_unlinked_sender_gets_no_reply(unlinked_chat, customer_id, messages):
+    await unlinked_chat.send_text("Sam took 250")
 
     assert messages.items == []
 
@@ -70,8 +70,8 @@ async def test_sender_without_a_number_is_answered_by_user_id(app, chat, message
 
 
 async def test_number_under_another_user_id_is_not_linked(app, owner, chat):
-    new_holder = ChatClient(app, {"from": "972523456789", "from_user_id": "IL.222"})
+    other_user_chat = ChatClient(app, {"from": "972523456789", "from_user_id": "IL.222"})
 
-    await new_holder.send_text("Sam took 250")
+    await other_user_chat.send_text("Sam took 250")
 
     assert await list_pending_drafts(owner) == []

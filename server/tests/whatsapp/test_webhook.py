@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from dev.fixtures import read_fixture
 from dev.whatsapp import build_message, build_webhook_request
 from dueleaf.assistant.jobs import recognize_drafts
 from dueleaf.whatsapp.jobs import (
@@ -12,7 +13,7 @@ from dueleaf.whatsapp.jobs import (
 )
 from dueleaf.whatsapp.models import WhatsAppMessage
 from tests.support.database import count_rows, list_rows
-from tests.support.drafts import list_pending_drafts, read_fixture
+from tests.support.drafts import list_pending_drafts
 from tests.support.http import get_json, read_error
 
 WEBHOOK_PATH = "/webhooks/whatsapp"
@@ -44,8 +45,8 @@ async def test_status_event_is_accepted(anonymous):
     assert response.status_code == 200
 
 
-async def test_message_to_another_number_is_ignored(anonymous, stranger, database):
-    message = stranger.build_text("Sam took 250")
+async def test_message_to_another_number_is_ignored(anonymous, unlinked_chat, database):
+    message = unlinked_chat.build_text("Sam took 250")
 
     await anonymous.post(
         **build_webhook_request(messages=[message], metadata={"phone_number_id": "2"})
@@ -146,10 +147,10 @@ async def test_expired_business_is_told_that_nothing_was_saved(chat, clock, mess
     assert "subscription has ended" in messages.items[-1].text
 
 
-async def test_message_id_is_stored_as_a_hash(stranger, database):
-    message = stranger.build_text("Sam took 250")
+async def test_message_id_is_stored_as_a_hash(unlinked_chat, database):
+    message = unlinked_chat.build_text("Sam took 250")
 
-    await stranger.send_messages(message)
+    await unlinked_chat.send_messages(message)
 
     [row] = await list_rows(database, WhatsAppMessage)
     assert row.id_hash == hashlib.sha256(message["id"].encode()).digest()

@@ -4,9 +4,8 @@ import re
 from enum import Enum, auto
 from functools import lru_cache
 
+from dueleaf.parsing.amounts import list_currency_codes
 from dueleaf.parsing.names import split_name
-from dueleaf.parsing.tokens import tokenize
-from dueleaf.parsing.vocabulary import match_phrase
 
 
 class ColumnRole(Enum):
@@ -134,9 +133,8 @@ def is_paid_label(text: str) -> bool:
 @lru_cache(maxsize=4096)
 def is_other_currency(text: str, currency: str) -> bool:
     """Whether `text` is the symbol, code or name of a currency other than `currency`."""
-    tokens = tokenize(text) if len(text) <= _MAX_CURRENCY_LABEL_LENGTH else []
-    match = match_phrase("currencies", tokens, 0)
-    return match is not None and match.end_index == len(tokens) and currency not in match.meaning
+    codes = list_currency_codes(text) if len(text) <= _MAX_CURRENCY_LABEL_LENGTH else []
+    return bool(codes) and currency not in codes
 
 
 def is_customer_sheet(sheet_name: str) -> bool:

@@ -63,10 +63,10 @@ def find_mention(message: str, tags: Sequence[Tag], matcher: CustomerMatcher) ->
         if span.start == 0 and any(map(str.isalnum, message[: name_tags[0].start])):
             name = _remove_attached_conjunction(name)
 
-    if rivals := [tags[rival] for rival in _find_rivals(tags, spans, span)]:
-        names = [name, *(get_typed_text(message, rival) for rival in rivals)]
+    if other_names := [tags[other] for other in _find_other_name_spans(tags, spans, span)]:
+        names = [name, *(get_typed_text(message, other) for other in other_names)]
         return Mention(
-            None, _suggest_customers(names, matcher), role, list(chain(name_tags, *rivals))
+            None, _suggest_customers(names, matcher), role, list(chain(name_tags, *other_names))
         )
     if alternative_name := name_tags[0].alternative_name:
         return Mention(name, _suggest_customers([name, alternative_name], matcher), role, name_tags)
@@ -130,9 +130,9 @@ def _precedes_customer_verb(tags: Sequence[Tag], span: slice) -> bool:
     return has_kind(next_tags[:1], *CUSTOMER_VERBS)
 
 
-def _find_rivals(tags: Sequence[Tag], spans: list[slice], span: slice) -> list[slice]:
+def _find_other_name_spans(tags: Sequence[Tag], spans: list[slice], span: slice) -> list[slice]:
     """Return the other people of "Sam and Kevin took 80" and "Sam paid 80 for Maria"."""
-    rivals = []
+    other_spans = []
     for other in spans:
         between = tags[min(span.stop, other.stop) : max(span.start, other.start)]
         is_joined = [tag.kind for tag in between] == [TagKind.CONJUNCTION]
@@ -140,8 +140,8 @@ def _find_rivals(tags: Sequence[Tag], spans: list[slice], span: slice) -> list[s
         has_preposition = get_previous_kind(tags, other.start) in (TagKind.PRICE, *PREPOSITIONS)
         is_party = has_preposition or not has_kind(between, TagKind.NUMBER)
         if other != span and (is_joined or (is_customer and is_party)):
-            rivals.append(other)
-    return rivals[:MAX_SUGGESTION_COUNT]
+            other_spans.append(other)
+    return other_spans[:MAX_SUGGESTION_COUNT]
 
 
 def _find_role(message: str, tags: Sequence[Tag], index: int) -> Role:
