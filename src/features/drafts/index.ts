@@ -9,5 +9,6 @@ export { CustomerPicker } from './components/CustomerPicker';
 export { SubmissionCard } from './components/SubmissionCard';
 export { useDraftErrorMessage } from './hooks/useDraftErrorMessage';
 export { useDraftSubmissions } from './hooks/useDraftSubmissions';
+export { useFormatCreationTime } from './hooks/useFormatCreationTime';
 export { draftContentSchema, type DraftContent } from './model/draftContent';
 export { RAW_KIND_ICONS } from './model/rawKindIcons';

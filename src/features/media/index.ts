@@ -9,4 +9,3 @@ export { StoredPhoto } from './components/StoredPhoto';
 export { UploadStatus } from './components/UploadStatus';
 export { classifyCaptureError, type CaptureFailure } from './hooks/captureFailure';
 export { usePhotoPicker, type PhotoPicker } from './hooks/usePhotoPicker';
-export { formatDuration } from './model/formatDuration';

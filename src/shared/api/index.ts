@@ -10,5 +10,5 @@ export {
 } from './queryClient';
 export { persistQueries } from './queryPersistence';
 export type { ResponseBody, Schemas } from './types';
-export { useCapabilities } from './useCapabilities';
+export { useCapabilities, useHasCapability } from './useCapabilities';
 export { useErrorMessage } from './useErrorMessage';

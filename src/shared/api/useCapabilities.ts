@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { unwrapResponse } from './client';
 import { CAPABILITIES_QUERY_KEY } from './queryClient';
-import type { ResponseBody } from './types';
+import type { ResponseBody, Schemas } from './types';
 
 const STALE_TIME_MS = 60 * 60 * 1000;
 
@@ -15,4 +15,9 @@ export function useCapabilities(): UseQueryResult<ResponseBody<'/capabilities'>>
     queryFn: () => unwrapResponse(api.GET('/capabilities')),
     staleTime: STALE_TIME_MS,
   });
+}
+
+/** Returns false until the capabilities are loaded. */
+export function useHasCapability(capability: Schemas['Capability']): boolean {
+  return useCapabilities().data?.services.includes(capability) ?? false;
 }

@@ -8,6 +8,11 @@ export const LANGUAGE_ENDONYMS: Record<Language, string> = {
   he: 'עברית',
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
+  value,
+  label: LANGUAGE_ENDONYMS[value],
+}));
+
 export function isLanguage(code: string | null): code is Language {
   return LANGUAGES.some((language) => language === code);
 }

@@ -1,7 +1,7 @@
 // The app converts only recent instants to a zone, so ten years of zone rules suffice.
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import 'moment/locale/ar';
 import 'moment/locale/he';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 import type { Language } from '@/shared/i18n';
 
@@ -83,6 +83,12 @@ export function formatShortDate(
 /** Formats the time of `instant` in `timeZone` as `14:05`. */
 export function formatTime(instant: Instant, timeZone: string): string {
   return moment.tz(instant, timeZone).locale('en').format('HH:mm');
+}
+
+/** Formats a duration as minutes and seconds: `1:05`. */
+export function formatDuration(durationSeconds: number): string {
+  const wholeSeconds = Math.round(durationSeconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
 /** Converts a day for a native date picker. Noon exists on every day, unlike midnight. */

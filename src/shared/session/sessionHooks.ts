@@ -51,6 +51,10 @@ export function useIsOwner(): boolean {
   return useMember().role === 'owner';
 }
 
+export function useIsSubscriptionExpired(): boolean {
+  return useBusiness().subscriptionStatus === 'expired';
+}
+
 /** Returns a formatter for amounts in the business's currency. */
 export function useFormatAmount(): (amount: MinorUnits) => string {
   const { currency } = useBusiness();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useBusiness } from './sessionHooks';
+import { useIsSubscriptionExpired } from './sessionHooks';
 
 /**
  * Returns a function that runs `action`, or opens the paywall instead when the subscription has
@@ -9,7 +9,7 @@ import { useBusiness } from './sessionHooks';
  */
 export function useWriteGuard(): <Result>(action: () => Result) => Result | undefined {
   const navigation = useNavigation();
-  const isExpired = useBusiness().subscriptionStatus === 'expired';
+  const isExpired = useIsSubscriptionExpired();
   return useCallback(
     (action) => {
       if (!isExpired) return action();

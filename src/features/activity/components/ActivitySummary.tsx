@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EntryAmount } from '@/features/entries';
 import { formatTime } from '@/shared/lib/dates';
 import { useBusiness } from '@/shared/session';
-import { Amount, Row, Tag, Text } from '@/shared/ui';
+import { Amount, PendingSyncTag, Row, Text } from '@/shared/ui';
 
 import type { Activity } from '../model/types';
 
@@ -23,7 +23,7 @@ const EDITABLE_FIELDS = [
 
 /** The lines under a row's title: what was done, by whom and when. */
 export function ActivitySummary({ activity }: { activity: Activity }) {
-  const { t } = useTranslation(['activity', 'common']);
+  const { t } = useTranslation('activity');
   const { currency, timezone } = useBusiness();
   const { entry, amount } = activity;
   const fieldLabels = EDITABLE_FIELDS.filter((field) => activity.changedFields.includes(field)).map(
@@ -49,7 +49,7 @@ export function ActivitySummary({ activity }: { activity: Activity }) {
       <Text variant="secondary" color="textSecondary">
         {t('byline', { name: activity.memberName, time: formatTime(activity.at, timezone) })}
       </Text>
-      {activity.isPendingSync && <Tag icon="time-outline" label={t('common:pendingSync')} />}
+      {activity.isPendingSync && <PendingSyncTag />}
     </>
   );
 }

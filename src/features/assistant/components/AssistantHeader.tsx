@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCapabilities } from '@/shared/api';
+import { useHasCapability } from '@/shared/api';
 import { spacing } from '@/shared/theme';
 import { IconButton, ScreenHeader } from '@/shared/ui';
 
 export function AssistantHeader() {
   const { t } = useTranslation('assistant');
   const navigation = useNavigation();
-  const hasWhatsApp = useCapabilities().data?.services.includes('whatsapp_chat');
+  const hasWhatsApp = useHasCapability('whatsapp_chat');
 
   return (
     <View style={styles.header}>

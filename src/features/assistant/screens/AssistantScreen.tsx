@@ -1,15 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SubmissionCard, usePendingDrafts, type Draft, type DraftContent } from '@/features/drafts';
-import { ConnectionError, useErrorMessage } from '@/shared/api';
+import { ConnectionError } from '@/shared/api';
 import { useRefreshControl } from '@/shared/lists';
 import { useSyncNow } from '@/shared/outbox';
 import { spacing } from '@/shared/theme';
-import { Banner, Screen, useListContentStyle } from '@/shared/ui';
+import { ErrorBanner, Screen, useListContentStyle } from '@/shared/ui';
 
 import { AssistantHeader } from '../components/AssistantHeader';
 import { CardSkeleton } from '../components/card/CardSkeleton';
@@ -26,8 +25,6 @@ function renderScrollView(props: ScrollViewProps) {
 }
 
 export function AssistantScreen() {
-  const { t } = useTranslation('common');
-  const getErrorMessage = useErrorMessage();
   const { drafts, query } = usePendingDrafts();
   const { text, setText, submissions, submitContent, retrySubmission, removeSubmission } =
     useUnsentMessages();
@@ -53,11 +50,7 @@ export function AssistantScreen() {
       <AssistantHeader />
       {/* The composer explains a missing connection. */}
       {query.error && !(query.error instanceof ConnectionError) && (
-        <Banner
-          tone="error"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('retry'), onPress: () => void query.refetch() }}
-        />
+        <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
       )}
       {submissions.map((submission) => (
         <SubmissionCard

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { LANGUAGE_ENDONYMS, LANGUAGES, type Language } from '@/shared/i18n';
+import { LANGUAGE_OPTIONS, type Language } from '@/shared/i18n';
 import { SegmentedControl } from '@/shared/ui';
-
-const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_ENDONYMS[value] }));
 
 interface LanguageControlProps {
   value: Language;
@@ -15,5 +13,7 @@ interface LanguageControlProps {
 export function LanguageControl(props: LanguageControlProps) {
   const { t } = useTranslation('common');
 
-  return <SegmentedControl {...props} accessibilityLabel={t('language')} options={OPTIONS} />;
+  return (
+    <SegmentedControl {...props} accessibilityLabel={t('language')} options={LANGUAGE_OPTIONS} />
+  );
 }

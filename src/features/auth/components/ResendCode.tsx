@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api';
+import { formatDuration } from '@/shared/lib/dates';
 import { sizes } from '@/shared/theme';
-import { Banner, Button, Text } from '@/shared/ui';
+import { Banner, Button, ErrorBanner, Text } from '@/shared/ui';
 
 import { useSendCode } from '../api/signInMutations';
 import { useCountdown } from '../hooks/useCountdown';
@@ -18,7 +18,6 @@ interface ResendCodeProps {
 
 export function ResendCode({ contact, onSent }: ResendCodeProps) {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
   const sendCode = useSendCode();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
@@ -34,7 +33,7 @@ export function ResendCode({ contact, onSent }: ResendCodeProps) {
   if (remainingSeconds === 0) {
     return (
       <>
-        {sendCode.isError && <Banner tone="error" message={getErrorMessage(sendCode.error)} />}
+        {sendCode.isError && <ErrorBanner error={sendCode.error} />}
         <Button
           variant="outlined"
           size="small"
@@ -51,7 +50,7 @@ export function ResendCode({ contact, onSent }: ResendCodeProps) {
       {sendCode.isSuccess && <Banner tone="brand" message={t('code.resent')} />}
       <View style={styles.countdown}>
         <Text variant="control" color="textSecondary" align="center" style={styles.time}>
-          {t('code.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+          {t('code.resendIn', { time: formatDuration(remainingSeconds) })}
         </Text>
       </View>
     </>

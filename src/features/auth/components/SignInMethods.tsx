@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionError, useCapabilities, useErrorMessage } from '@/shared/api';
 import { radii, sizes, spacing } from '@/shared/theme';
-import { Banner, Button, Skeleton } from '@/shared/ui';
+import { Banner, Button, ErrorBanner, Skeleton } from '@/shared/ui';
 
 import { CHANNEL_ICONS } from './channelIcons';
 import { useAvailableProviders, useProviderSignIn } from '../api/providerQueries';
@@ -33,11 +33,7 @@ export function SignInMethods() {
   return (
     <View style={styles.methods}>
       {capabilities.isLoadingError && (
-        <Banner
-          tone="error"
-          message={getErrorMessage(capabilities.error)}
-          action={{ label: t('common:retry'), onPress: capabilities.refetch }}
-        />
+        <ErrorBanner error={capabilities.error} onRetry={capabilities.refetch} />
       )}
       {signIn.isError && (
         <Banner

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { hasErrorCode, useErrorMessage } from '@/shared/api';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useTheme } from '@/shared/theme';
-import { Banner, ScreenHeader, ScrollScreen, Text } from '@/shared/ui';
+import { ErrorBanner, ScreenHeader, ScrollScreen, Text } from '@/shared/ui';
 
 import { useCodeSignIn } from '../api/signInMutations';
 import { CHANNEL_ICONS } from '../components/channelIcons';
@@ -18,7 +18,7 @@ import { formatContact, getContactChannel } from '../model/contact';
 export function CodeEntryScreen({ navigation, route }: StackScreenProps<'CodeEntry'>) {
   const { contact } = route.params;
   const channel = getContactChannel(contact);
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
   const codeInput = useRef<CodeInputHandle>(null);
@@ -64,11 +64,7 @@ export function CodeEntryScreen({ navigation, route }: StackScreenProps<'CodeEnt
         <ActivityIndicator accessibilityLabel={t('code.checking')} color={colors.brand} />
       )}
       {signIn.isError && !isCodeInvalid && (
-        <Banner
-          tone="error"
-          message={getErrorMessage(signIn.error)}
-          action={{ label: t('common:retry'), onPress: () => submitCode(signIn.variables) }}
-        />
+        <ErrorBanner error={signIn.error} onRetry={() => submitCode(signIn.variables)} />
       )}
       <ResendCode contact={contact} onSent={handleCodeResent} />
       <Text variant="secondary" color="textSecondary" align="center">

@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ConnectionError, useErrorMessage } from '@/shared/api';
+import { ConnectionError } from '@/shared/api';
 import { ignoreError } from '@/shared/async';
 import { getBusinessCountry } from '@/shared/lib/phone';
 import { getDeviceTimeZone } from '@/shared/lib/timeZones';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import type { StackScreenProps } from '@/shared/navigation';
-import { Banner, Button, FormField, ScreenHeader, ScrollScreen } from '@/shared/ui';
+import { Button, ErrorBanner, FormField, ScreenHeader, ScrollScreen } from '@/shared/ui';
 
 import { useSendCode } from '../api/signInMutations';
 import { CHANNEL_ICONS } from '../components/channelIcons';
@@ -22,7 +22,6 @@ const formSchema = z.object({ contact: contactField });
 export function ContactEntryScreen({ navigation, route }: StackScreenProps<'ContactEntry'>) {
   const { channel } = route.params;
   const { t } = useTranslation(['auth', 'common']);
-  const getErrorMessage = useErrorMessage();
   const sendCode = useSendCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -44,7 +43,7 @@ export function ContactEntryScreen({ navigation, route }: StackScreenProps<'Cont
       header={<ScreenHeader onBack={navigation.goBack} />}
       footer={
         <>
-          {sendCode.isError && <Banner tone="error" message={getErrorMessage(sendCode.error)} />}
+          {sendCode.isError && <ErrorBanner error={sendCode.error} />}
           <Button
             label={t(sendCode.error instanceof ConnectionError ? 'common:retry' : 'sendCode')}
             isLoading={sendCode.isPending}

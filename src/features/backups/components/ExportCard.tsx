@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/shared/api';
 import { useIsOnline, usePendingWrites } from '@/shared/outbox';
-import { Banner, Button, Card, Text } from '@/shared/ui';
+import { Banner, Button, Card, ErrorBanner, Text } from '@/shared/ui';
 
 import { useExportWorkbook } from '../api/useExportWorkbook';
 
 export function ExportCard() {
   const { t } = useTranslation(['backups', 'common']);
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const hasPendingWrites = usePendingWrites().length > 0;
   const { mutate: exportWorkbook, isPending, error } = useExportWorkbook();
@@ -24,7 +22,7 @@ export function ExportCard() {
       {isOnline && hasPendingWrites && (
         <Banner tone="warning" message={t('export.pendingWrites')} />
       )}
-      {isOnline && error && <Banner tone="error" message={getErrorMessage(error)} />}
+      {isOnline && error && <ErrorBanner error={error} />}
       <Button
         variant="tinted"
         icon="share-outline"

@@ -1,7 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useBusiness, useWriteGuard } from '@/shared/session';
+import { useIsSubscriptionExpired, useWriteGuard } from '@/shared/session';
 import { Card, FormField, FormTextField, SegmentedControl, Text } from '@/shared/ui';
 
 import { FREQUENCIES, type BackupSchedule, type ScheduleValues } from '../model/scheduleSchema';
@@ -14,7 +14,7 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ control, onSubmit }: ScheduleFieldsProps) {
   const { t } = useTranslation('backups');
   const guardWrite = useWriteGuard();
-  const isExpired = useBusiness().subscriptionStatus === 'expired';
+  const isExpired = useIsSubscriptionExpired();
   const frequency = useWatch({ control, name: 'backupFrequency' });
 
   return (

@@ -3,11 +3,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useServices } from '@/shared/services';
 import { useBusiness } from '@/shared/session';
-import { Banner, Button, ScreenHeader, ScrollScreen, Section, useDiscardGuard } from '@/shared/ui';
+import {
+  Button,
+  ErrorBanner,
+  ScreenHeader,
+  ScrollScreen,
+  Section,
+  useDiscardGuard,
+} from '@/shared/ui';
 
 import { useSaveBackupSchedule } from '../api/backupSchedule';
 import { BackupStatusCard } from '../components/BackupStatusCard';
@@ -19,7 +25,6 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>) {
   const { t } = useTranslation(['backups', 'common']);
   const { toast } = useServices();
   const { backupFrequency, backupEmail } = useBusiness();
-  const getErrorMessage = useErrorMessage();
   const { mutate: saveSchedule, isPending, error } = useSaveBackupSchedule();
   const { control, formState, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(scheduleSchema),
@@ -40,7 +45,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>) {
 
   const footer = (
     <>
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      {error && <ErrorBanner error={error} />}
       <Button label={t('common:save')} isLoading={isPending} onPress={submitForm} />
     </>
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCapabilities } from '@/shared/api';
-import { useBusiness } from '@/shared/session';
+import { useHasCapability } from '@/shared/api';
+import { useIsSubscriptionExpired } from '@/shared/session';
 import { SettingsRow } from '@/shared/ui';
 
 import { useStatusText } from '../hooks/useStatusText';
@@ -11,8 +11,8 @@ export function SubscriptionRow() {
   const { t } = useTranslation('billing');
   const navigation = useNavigation();
   const statusText = useStatusText();
-  const isExpired = useBusiness().subscriptionStatus === 'expired';
-  const hasBilling = useCapabilities().data?.services.includes('billing');
+  const isExpired = useIsSubscriptionExpired();
+  const hasBilling = useHasCapability('billing');
 
   return (
     <SettingsRow

@@ -1,4 +1,4 @@
-import { useCapabilities } from '@/shared/api';
+import { useHasCapability } from '@/shared/api';
 import { countDaysBetween, getCalendarDate } from '@/shared/lib/dates';
 import { useBusiness, useToday } from '@/shared/session';
 
@@ -6,7 +6,7 @@ import { useBusiness, useToday } from '@/shared/session';
 export function useSetupDayCount(): number | null {
   const { subscriptionStatus, setupEndsAt, timezone } = useBusiness();
   const today = useToday();
-  const hasBilling = useCapabilities().data?.services.includes('billing');
+  const hasBilling = useHasCapability('billing');
 
   if (!hasBilling || subscriptionStatus !== 'setup') return null;
   // Offline, the last known status can outlast the period.

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { ignoreError } from '@/shared/async';
 import type { StackScreenProps } from '@/shared/navigation';
-import { useBusiness, useIsOwner, useSessionActions } from '@/shared/session';
+import { useIsOwner, useIsSubscriptionExpired, useSessionActions } from '@/shared/session';
 
 import { PlanOffer } from '../components/PlanOffer';
 import { ReadOnlyNotice } from '../components/ReadOnlyNotice';
@@ -10,7 +10,7 @@ import { ReadOnlyNotice } from '../components/ReadOnlyNotice';
 export function PaywallScreen({ navigation }: StackScreenProps<'Paywall'>) {
   const { refreshProfile } = useSessionActions();
   const isOwner = useIsOwner();
-  const isExpired = useBusiness().subscriptionStatus === 'expired';
+  const isExpired = useIsSubscriptionExpired();
 
   // The owner may just have subscribed on another phone.
   useEffect(() => {

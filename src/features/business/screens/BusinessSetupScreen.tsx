@@ -4,14 +4,13 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SignedInAs, StepHeading } from '@/features/auth';
-import { useErrorMessage } from '@/shared/api';
 import { useLanguage } from '@/shared/i18n';
 import { getDeviceTimeZone } from '@/shared/lib/timeZones';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
 import {
-  Banner,
   Button,
+  ErrorBanner,
   FormTextField,
   ScreenHeader,
   ScrollScreen,
@@ -26,7 +25,6 @@ export function BusinessSetupScreen({ navigation }: StackScreenProps<'BusinessSe
   const { t } = useTranslation('business');
   const { profile } = useSession();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
   const createBusiness = useCreateBusiness();
   const timezone = getDeviceTimeZone();
   const form = useForm({
@@ -46,9 +44,7 @@ export function BusinessSetupScreen({ navigation }: StackScreenProps<'BusinessSe
       header={navigation.canGoBack() && <ScreenHeader onBack={navigation.goBack} />}
       footer={
         <>
-          {createBusiness.isError && (
-            <Banner tone="error" message={getErrorMessage(createBusiness.error)} />
-          )}
+          {createBusiness.isError && <ErrorBanner error={createBusiness.error} />}
           <Button
             label={t('setup.submit')}
             isLoading={createBusiness.isPending}

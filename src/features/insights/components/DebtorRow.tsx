@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { ReminderRow } from '@/features/reminders';
 import type { MinorUnits } from '@/shared/lib/money';
 import type { Customer } from '@/shared/outbox';
 import { useFormatAmount } from '@/shared/session';
-import { spacing } from '@/shared/theme';
-import { Avatar, IconButton, ListRow } from '@/shared/ui';
 
 interface DebtorRowProps {
   customer: Customer;
@@ -25,26 +23,14 @@ export function DebtorRow({ customer, amount }: DebtorRowProps) {
       : formatAmount(amount);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.customer}>
-        <ListRow
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={subtitle}
-          onPress={() => navigation.navigate('CustomerDetail', { customerId })}
-        />
-      </View>
-      <IconButton
-        icon="logo-whatsapp"
-        variant="filled"
-        accessibilityLabel={t('ageing.remind', { name })}
-        onPress={() => navigation.navigate('Reminder', { customerId })}
-      />
-    </View>
+    <ReminderRow
+      customerName={name}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+      remindAction={{
+        label: t('ageing.remind', { name }),
+        onPress: () => navigation.navigate('Reminder', { customerId }),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
-  customer: { flex: 1 },
-});

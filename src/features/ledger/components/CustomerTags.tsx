@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
-import { Row, Tag } from '@/shared/ui';
+import { PendingSyncTag, Row, Tag } from '@/shared/ui';
 
 import { getLimitStatus, isStale } from '../model/customerStatus';
 
@@ -29,7 +29,7 @@ export function CustomerTags({ customer, today, isPendingSync, isWrapping }: Cus
           label={t(`limitStatuses.${limitStatus}`)}
         />
       )}
-      {isPendingSync && <Tag icon="time-outline" label={t('common:pendingSync')} />}
+      {isPendingSync && <PendingSyncTag />}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { findLimitViolation } from '@/features/entries';
+import { REMINDER_TONES } from '@/features/reminders';
 import { i18n, LANGUAGES, type Language } from '@/shared/i18n';
 import { getNameKey } from '@/shared/lib/customerSearch';
 import {
@@ -14,7 +15,6 @@ import { parsePhone, splitPhone, type CountryCode } from '@/shared/lib/phone';
 import { normalizeSearchText } from '@/shared/lib/search';
 import type { Customer, CustomerFields } from '@/shared/outbox/model';
 
-export const TONES = ['friendly', 'neutral', 'formal'] as const;
 export const LIMIT_MODES = ['warn', 'block'] as const;
 
 export function createCustomerSchema(currency: string) {
@@ -23,7 +23,7 @@ export function createCustomerSchema(currency: string) {
       name: createRequiredTextField(MAX_NAME_LENGTH),
       phoneE164: createOptionalPhoneField(),
       language: z.enum(LANGUAGES),
-      tone: z.enum(TONES),
+      tone: z.enum(REMINDER_TONES),
       limitAmount: createOptionalAmountField(currency),
       limitMode: z.enum(LIMIT_MODES),
       autoRemind: z.boolean(),

@@ -5,7 +5,7 @@ import { PermissionDeniedError } from '@/shared/services';
 import { pressButton, renderScreen } from '@/shared/testing';
 import { Button } from '@/shared/ui';
 
-import { formatDuration, PhotoFailureBanner, StoredAudio, StoredPhoto, usePhotoPicker } from '..';
+import { PhotoFailureBanner, StoredAudio, StoredPhoto, usePhotoPicker } from '..';
 
 const DOWNLOAD_ROUTES = { 'GET /media/{id}': () => new Response('content') };
 
@@ -87,11 +87,4 @@ test('a stored voice note plays', async () => {
   await pressButton('Play the voice note');
 
   expect(jest.mocked(useAudioPlayer).mock.results.at(-1)?.value.play).toHaveBeenCalled();
-});
-
-test.each([
-  [2.6, '0:03'],
-  [59.7, '1:00'],
-])('%d seconds are shown as %s', (durationSeconds, expected) => {
-  expect(formatDuration(durationSeconds)).toBe(expected);
 });

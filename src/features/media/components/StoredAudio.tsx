@@ -2,11 +2,11 @@ import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-au
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatDuration } from '@/shared/lib/dates';
 import { createStyles } from '@/shared/theme';
 import { IconButton, ProgressBar, Row, Text } from '@/shared/ui';
 
 import { useMediaUri } from '../api/mediaQueries';
-import { formatDuration } from '../model/formatDuration';
 
 const PLAYER_OPTIONS = { updateInterval: 100 };
 

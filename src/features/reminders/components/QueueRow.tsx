@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useErrorMessage } from '@/shared/api';
 import type { Customer } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useFormatAmount, useWriteGuard } from '@/shared/session';
-import { spacing } from '@/shared/theme';
-import { Avatar, IconButton, ListRow } from '@/shared/ui';
 
+import { ReminderRow } from './ReminderRow';
 import { useSendReminder } from '../hooks/useSendReminder';
 import { useSyncBlocker } from '../hooks/useSyncBlocker';
 
@@ -29,29 +27,15 @@ export function QueueRow({ customer }: { customer: Customer }) {
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.customer}>
-        <ListRow
-          leading={<Avatar name={customer.name} />}
-          title={customer.name}
-          subtitle={
-            hasUnsavedWrites ? t(`blockers.${blocker}.title`) : formatAmount(customer.balance)
-          }
-          onPress={() => navigation.navigate('Reminder', { customerId: customer.id })}
-        />
-      </View>
-      <IconButton
-        icon="logo-whatsapp"
-        variant="filled"
-        accessibilityLabel={t('queue.sendTo', { name: customer.name })}
-        isDisabled={isPending || blocker !== null}
-        onPress={() => guardWrite(sendReminder)}
-      />
-    </View>
+    <ReminderRow
+      customerName={customer.name}
+      subtitle={hasUnsavedWrites ? t(`blockers.${blocker}.title`) : formatAmount(customer.balance)}
+      onPress={() => navigation.navigate('Reminder', { customerId: customer.id })}
+      remindAction={{
+        label: t('queue.sendTo', { name: customer.name }),
+        isDisabled: isPending || blocker !== null,
+        onPress: () => guardWrite(sendReminder),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
-  customer: { flex: 1 },
-});

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/shared/api';
 import type { Customer } from '@/shared/outbox';
 import { useIsOwner, useWriteGuard } from '@/shared/session';
-import { Banner, Button, ScrollScreen } from '@/shared/ui';
+import { Banner, Button, ErrorBanner, ScrollScreen } from '@/shared/ui';
 
 import { BlockerNotice } from './BlockerNotice';
 import { MonthlyReminderSwitch } from './MonthlyReminderSwitch';
@@ -21,7 +20,6 @@ interface ReminderComposerProps {
 
 export function ReminderComposer({ customer, header, onSent }: ReminderComposerProps) {
   const { t } = useTranslation(['reminders', 'common']);
-  const getErrorMessage = useErrorMessage();
   const guardWrite = useWriteGuard();
   const isOwner = useIsOwner();
   const [tone, setTone] = useState(customer.tone);
@@ -35,7 +33,7 @@ export function ReminderComposer({ customer, header, onSent }: ReminderComposerP
 
   const footer = (
     <>
-      {error && !blocker && <Banner tone="error" message={getErrorMessage(error)} />}
+      {error && !blocker && <ErrorBanner error={error} />}
       <Button
         icon={hasPhone ? 'logo-whatsapp' : 'share-outline'}
         label={t(hasPhone ? 'common:send' : 'common:share')}

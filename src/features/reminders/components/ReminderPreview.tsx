@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api';
 import type { Customer } from '@/shared/outbox';
 import { createStyles } from '@/shared/theme';
-import { Banner, Section, SegmentedControl, Skeleton, Text } from '@/shared/ui';
+import { ErrorBanner, Section, SegmentedControl, Skeleton, Text } from '@/shared/ui';
 
 import { MessageText } from './MessageText';
 import { useReminderPreview, type ReminderTone } from '../api/messages';
+import { REMINDER_TONES } from '../model/tones';
 
-const TONES = ['friendly', 'neutral', 'formal'] as const;
 const SKELETON_LINE_WIDTHS = ['55%', '100%', '85%', '40%', '95%', '70%'] as const;
 
 interface ReminderPreviewProps {
@@ -21,7 +20,6 @@ interface ReminderPreviewProps {
 export function ReminderPreview({ customer, tone, onToneChange }: ReminderPreviewProps) {
   const { t } = useTranslation(['reminders', 'common']);
   const styles = useStyles();
-  const getErrorMessage = useErrorMessage();
   const { data: message, error, refetch } = useReminderPreview(customer, tone);
 
   const content = message ? (
@@ -35,7 +33,7 @@ export function ReminderPreview({ customer, tone, onToneChange }: ReminderPrevie
       <Section title={t('tone')}>
         <SegmentedControl
           accessibilityLabel={t('tone')}
-          options={TONES.map((value) => ({ value, label: t(`common:tones.${value}`) }))}
+          options={REMINDER_TONES.map((value) => ({ value, label: t(`common:tones.${value}`) }))}
           value={tone}
           onChange={onToneChange}
         />
@@ -49,11 +47,7 @@ export function ReminderPreview({ customer, tone, onToneChange }: ReminderPrevie
         }
       >
         {error ? (
-          <Banner
-            tone="error"
-            message={getErrorMessage(error)}
-            action={{ label: t('common:retry'), onPress: () => refetch() }}
-          />
+          <ErrorBanner error={error} onRetry={() => refetch()} />
         ) : (
           <View style={styles.chat}>
             <View style={styles.bubble}>{content}</View>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useApi, useErrorMessage } from '@/shared/api';
+import { useApi } from '@/shared/api';
 import { spacing } from '@/shared/theme';
-import { Banner, Button, Text } from '@/shared/ui';
+import { Button, ErrorBanner, Text } from '@/shared/ui';
 
 import { fetchReceipt } from '../api/messages';
 import { useSendMessage } from '../hooks/useSendMessage';
@@ -17,7 +17,6 @@ interface SendReceiptButtonProps {
 export function SendReceiptButton({ customerId, entryId }: SendReceiptButtonProps) {
   const { t } = useTranslation('reminders');
   const api = useApi();
-  const getErrorMessage = useErrorMessage();
   const blocker = useSyncBlocker(customerId);
   const {
     mutate: sendReceipt,
@@ -27,7 +26,7 @@ export function SendReceiptButton({ customerId, entryId }: SendReceiptButtonProp
 
   return (
     <View style={styles.container}>
-      {error && !blocker && <Banner tone="error" message={getErrorMessage(error)} />}
+      {error && !blocker && <ErrorBanner error={error} />}
       <Button
         variant="tinted"
         icon="receipt-outline"

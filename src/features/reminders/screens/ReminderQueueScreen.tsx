@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api';
 import { sumAmounts } from '@/shared/lib/money';
 import { useRefreshControl } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
@@ -12,6 +11,7 @@ import {
   Banner,
   CardRow,
   EmptyState,
+  ErrorBanner,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -27,7 +27,6 @@ export function ReminderQueueScreen({ navigation }: StackScreenProps<'ReminderQu
   const { t } = useTranslation(['reminders', 'common']);
   const { customers, query } = useReminderQueue();
   const formatAmount = useFormatAmount();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const listContentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
@@ -39,11 +38,7 @@ export function ReminderQueueScreen({ navigation }: StackScreenProps<'ReminderQu
         <Banner tone="info" icon="cloud-offline-outline" message={t('blockers.offline.message')} />
       )}
       {isOnline && query.error && (
-        <Banner
-          tone="error"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('common:retry'), onPress: () => query.refetch() }}
-        />
+        <ErrorBanner error={query.error} onRetry={() => query.refetch()} />
       )}
       {hasCustomers && (
         <SectionHeader

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrencyOptions, useTimeZoneOptions } from '@/features/business';
+import { LANGUAGE_OPTIONS } from '@/shared/i18n';
 import { useBusiness } from '@/shared/session';
 import { SettingsGroup, SettingsRow } from '@/shared/ui';
 
-import { LANGUAGE_OPTIONS } from './languageOptions';
 import { PickerRow } from './PickerRow';
 import { useBusinessChanges } from '../hooks/useBusinessChanges';
 

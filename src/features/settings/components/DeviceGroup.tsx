@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppLockSwitch } from '@/features/appLock';
-import { LANGUAGE_ENDONYMS } from '@/shared/i18n';
+import { LANGUAGE_ENDONYMS, LANGUAGE_OPTIONS } from '@/shared/i18n';
 import { APPEARANCES, updatePreferences, usePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
 import { useBusiness } from '@/shared/session';
 import { SettingsGroup } from '@/shared/ui';
 
-import { LANGUAGE_OPTIONS } from './languageOptions';
 import { PickerRow } from './PickerRow';
 
 export function DeviceGroup() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubscriptionRow } from '@/features/billing';
 import { useImportAction } from '@/features/imports';
-import { useCapabilities } from '@/shared/api';
+import { useHasCapability } from '@/shared/api';
 import { useBusiness } from '@/shared/session';
 import { SettingsGroup, SettingsRow } from '@/shared/ui';
 
@@ -12,7 +12,7 @@ export function ManagementGroup() {
   const navigation = useNavigation();
   const importAction = useImportAction();
   const { backupFrequency } = useBusiness();
-  const hasWhatsAppChat = useCapabilities().data?.services.includes('whatsapp_chat');
+  const hasWhatsAppChat = useHasCapability('whatsapp_chat');
 
   return (
     <SettingsGroup title={t('groups.management')}>

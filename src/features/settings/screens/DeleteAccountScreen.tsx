@@ -3,10 +3,16 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/shared/api';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
-import { Banner, Button, FormTextField, ScreenHeader, ScrollScreen } from '@/shared/ui';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  FormTextField,
+  ScreenHeader,
+  ScrollScreen,
+} from '@/shared/ui';
 
 import { useDeleteAccount } from '../api/accountMutations';
 import { BusinessDeletionNotice } from '../components/BusinessDeletionNotice';
@@ -15,7 +21,6 @@ import { deletionSchema } from '../model/forms';
 export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation('settings');
   const { profile } = useSession();
-  const getErrorMessage = useErrorMessage();
   const deletion = useDeleteAccount();
   // Deleting during the export would lose the last copy of the ledger.
   const hasPendingRequest = useIsMutating() > 0;
@@ -29,7 +34,7 @@ export function DeleteAccountScreen({ navigation }: StackScreenProps<'DeleteAcco
       header={<ScreenHeader title={t('deletion.title')} onBack={navigation.goBack} />}
       footer={
         <>
-          {deletion.isError && <Banner tone="error" message={getErrorMessage(deletion.error)} />}
+          {deletion.isError && <ErrorBanner error={deletion.error} />}
           <Button
             tone="error"
             icon="trash-outline"

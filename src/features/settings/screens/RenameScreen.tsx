@@ -2,17 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/shared/api';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useBusiness, useMember } from '@/shared/session';
-import { Banner, Button, FormTextField, Sheet, useDiscardGuard } from '@/shared/ui';
+import { Button, ErrorBanner, FormTextField, Sheet, useDiscardGuard } from '@/shared/ui';
 
 import { useRenameMember, useUpdateBusiness } from '../api/accountMutations';
 import { renameSchema } from '../model/forms';
 
 export function RenameScreen({ navigation, route }: StackScreenProps<'Rename'>) {
   const { t } = useTranslation(['business', 'common']);
-  const getErrorMessage = useErrorMessage();
   const targets = {
     business: {
       label: t('name'),
@@ -57,7 +55,7 @@ export function RenameScreen({ navigation, route }: StackScreenProps<'Rename'>) 
         enterKeyHint="done"
         onSubmitEditing={saveName}
       />
-      {mutation.isError && <Banner tone="error" message={getErrorMessage(mutation.error)} />}
+      {mutation.isError && <ErrorBanner error={mutation.error} />}
     </Sheet>
   );
 }

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api';
 import { useServices } from '@/shared/services';
 import { useSessionActions, type EndedMembership } from '@/shared/session';
 import { spacing } from '@/shared/theme';
@@ -11,6 +10,7 @@ import {
   Button,
   CardRow,
   EmptyState,
+  ErrorBanner,
   Screen,
   ScreenFooter,
   useListContentStyle,
@@ -23,7 +23,6 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
   const { business, unsentWrites } = membership;
   const { t } = useTranslation(['sync', 'common']);
   const { sharing } = useServices();
-  const getErrorMessage = useErrorMessage();
   const listContentStyle = useListContentStyle();
   const dismissal = useMutation({ mutationFn: useSessionActions().dismissEndedMembership });
   const share = useMutation({
@@ -64,7 +63,7 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
         )}
       />
       <ScreenFooter>
-        {error && <Banner tone="error" message={getErrorMessage(error)} />}
+        {error && <ErrorBanner error={error} />}
         {count > 0 && (
           <Button label={t('removal.share')} icon="share-outline" onPress={() => share.mutate()} />
         )}

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatContact } from '@/features/auth';
-import { useErrorMessage } from '@/shared/api';
 import { useSession } from '@/shared/session';
-import { Banner, Button, EmptyState } from '@/shared/ui';
+import { Banner, Button, EmptyState, ErrorBanner } from '@/shared/ui';
 
 import { useRefreshInvitations } from '../api/memberQueries';
 
 export function NoInvitation() {
   const { t } = useTranslation('team');
   const contact = useSession().profile?.contact;
-  const getErrorMessage = useErrorMessage();
   const refresh = useRefreshInvitations();
 
   if (!contact) {
@@ -29,7 +27,7 @@ export function NoInvitation() {
         title={t('join.empty.title')}
         message={t('join.empty.message', { contact: formatContact(contact) })}
       />
-      {refresh.isError && <Banner tone="error" message={getErrorMessage(refresh.error)} />}
+      {refresh.isError && <ErrorBanner error={refresh.error} />}
       {refresh.isSuccess && <Banner tone="info" message={t('join.empty.unchanged')} />}
       <Button
         icon="refresh"

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ContactField, formatContact, type ContactChannel } from '@/features/auth';
-import { hasErrorCode, useCapabilities, useErrorMessage } from '@/shared/api';
+import { hasErrorCode, useErrorMessage, useHasCapability } from '@/shared/api';
 import { getBusinessCountry } from '@/shared/lib/phone';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useBusiness } from '@/shared/session';
@@ -37,7 +37,7 @@ export function InvitationFormScreen({ navigation }: StackScreenProps<'Invitatio
   const getErrorMessage = useErrorMessage();
   const shareInvitation = useShareInvitation();
   const inviteMember = useInviteMember();
-  const hasPhoneSignIn = useCapabilities().data?.services.includes('phone_sign_in');
+  const hasPhoneSignIn = useHasCapability('phone_sign_in');
   const { control, formState, handleSubmit } = useForm<InvitationInput, unknown, InvitationOutput>({
     resolver: zodResolver(invitationSchema),
     defaultValues: {

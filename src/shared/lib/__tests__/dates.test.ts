@@ -5,6 +5,7 @@ import {
   convertToLocalDate,
   countDaysBetween,
   formatDate,
+  formatDuration,
   formatShortDate,
   formatTime,
   getCalendarDate,
@@ -61,4 +62,11 @@ test('the time zones leave out obsolete aliases', () => {
   const indianZones = listTimeZones().filter((zone) => /Kolkata|Calcutta/.test(zone));
 
   expect(indianZones).toEqual(['Asia/Kolkata']);
+});
+
+test.each([
+  [2.6, '0:03'],
+  [59.7, '1:00'],
+])('%d seconds are shown as %s', (durationSeconds, expected) => {
+  expect(formatDuration(durationSeconds)).toBe(expected);
 });

@@ -66,7 +66,7 @@ function settleCheque(
 ): void {
   const cheque = ledger.cheques.get(write.cheque.id);
   // The server will refuse this write: the cheque was settled or cancelled before it.
-  if (cheque?.status !== 'pending' || cheque.isCancelled) return;
+  if (!cheque || !isOpenCheque(cheque)) return;
 
   if (write.kind === 'clearCheque') {
     ledger.cheques.set(cheque.id, { ...cheque, status: 'cleared' });

@@ -1,21 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RAW_KIND_ICONS, type Draft } from '@/features/drafts';
+import { RAW_KIND_ICONS, useFormatCreationTime, type Draft } from '@/features/drafts';
 import { StoredAudio, StoredPhoto } from '@/features/media';
-import { useLanguage } from '@/shared/i18n';
-import { formatShortDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
-import { useBusiness, useToday } from '@/shared/session';
 import { Icon, Row, Text } from '@/shared/ui';
 
 /** What the owner sent, and when. */
 export function DraftSource({ draft }: { draft: Draft }) {
   const { t } = useTranslation(['assistant', 'media']);
-  const language = useLanguage();
-  const { timezone } = useBusiness();
-  const today = useToday();
-  const { channel, rawKind, rawText, media, createdAt } = draft;
-  const sentOn = getCalendarDate(createdAt, timezone);
+  const formatCreationTime = useFormatCreationTime();
+  const { channel, rawKind, rawText, media } = draft;
 
   return (
     <>
@@ -29,9 +23,7 @@ export function DraftSource({ draft }: { draft: Draft }) {
           {rawText ? t('card.quote', { text: rawText }) : t(`media:kinds.${rawKind}`)}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {sentOn === today
-            ? formatTime(createdAt, timezone)
-            : formatShortDate(sentOn, language, today)}
+          {formatCreationTime(draft)}
         </Text>
       </Row>
       {media?.kind === 'image' && <StoredPhoto mediaKey={media.mediaKey} />}

@@ -8,7 +8,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import type { DraftContent } from '@/features/drafts';
 import { CaptureFailureBanner, PhotoFailureBanner, usePhotoPicker } from '@/features/media';
 import { useIsOnline } from '@/shared/outbox';
-import { useBusiness } from '@/shared/session';
+import { useIsSubscriptionExpired } from '@/shared/session';
 import { createStyles } from '@/shared/theme';
 import { ActionMenu, Banner } from '@/shared/ui';
 
@@ -29,7 +29,7 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
   const { t } = useTranslation(['assistant', 'billing']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const isExpired = useBusiness().subscriptionStatus === 'expired';
+  const isExpired = useIsSubscriptionExpired();
   const isOnline = useIsOnline();
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const photoPicker = usePhotoPicker((file) => onSend({ kind: 'image', file }));

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDuration } from '@/features/media';
+import { formatDuration } from '@/shared/lib/dates';
 import { createStyles } from '@/shared/theme';
 import { Icon, IconButton, Row, Text } from '@/shared/ui';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/shared/api';
 import { formatPhone } from '@/shared/lib/phone';
 import { useServices } from '@/shared/services';
-import { Banner, Button, Card, DetailRow, EmptyState } from '@/shared/ui';
+import { Button, Card, DetailRow, EmptyState, ErrorBanner } from '@/shared/ui';
 
 import { useDeleteLink } from '../../api/whatsAppQueries';
 import { useOpenChat } from '../../hooks/useOpenChat';
@@ -17,7 +16,6 @@ interface LinkedContentProps {
 export function LinkedContent({ assistantPhone, ownerPhone }: LinkedContentProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const { dialogs } = useServices();
-  const getErrorMessage = useErrorMessage();
   const openChat = useOpenChat(assistantPhone);
   const { error, isPending, mutate: deleteLink } = useDeleteLink();
 
@@ -45,7 +43,7 @@ export function LinkedContent({ assistantPhone, ownerPhone }: LinkedContentProps
         ) : null}
         <DetailRow label={t('whatsapp.assistantPhone')} value={formatPhone(assistantPhone)} />
       </Card>
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      {error && <ErrorBanner error={error} />}
       <Button icon="logo-whatsapp" label={t('whatsapp.openChat')} onPress={openChat} />
       <Button
         label={t('whatsapp.unlink')}

@@ -2,8 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '@/shared/api';
-import { Banner, Button, CardRow, EmptyState, IconBadge, ListRow, ScrollScreen } from '@/shared/ui';
+import {
+  Button,
+  CardRow,
+  EmptyState,
+  ErrorBanner,
+  IconBadge,
+  ListRow,
+  ScrollScreen,
+} from '@/shared/ui';
 
 import { LinkCodeCard } from './LinkCodeCard';
 import { useCreateLinkCode } from '../../api/whatsAppQueries';
@@ -23,7 +30,6 @@ interface UnlinkedContentProps {
 
 export function UnlinkedContent({ assistantPhone, header, banner }: UnlinkedContentProps) {
   const { t } = useTranslation('assistant');
-  const getErrorMessage = useErrorMessage();
   const openChat = useOpenChat(assistantPhone);
   const { data: linkCode, error, isPending, mutate, reset } = useCreateLinkCode();
 
@@ -34,7 +40,7 @@ export function UnlinkedContent({ assistantPhone, header, banner }: UnlinkedCont
 
   const footer = (
     <>
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      {error && <ErrorBanner error={error} />}
       <Button
         icon="logo-whatsapp"
         label={t(linkCode ? 'whatsapp.openChat' : 'whatsapp.link')}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/shared/i18n';
 import { formatShortDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
 import { useBusiness, useToday } from '@/shared/session';
-import { IconBadge, ListRow, SettingsGroup, Tag } from '@/shared/ui';
+import { IconBadge, ListRow, PendingSyncTag, SettingsGroup } from '@/shared/ui';
 
 import { EVENT_APPEARANCES, type ChequeEvent } from '../../model/chequeDetail';
 
 export function ChequeHistory({ events }: { events: ChequeEvent[] }) {
-  const { t } = useTranslation(['cheques', 'common']);
+  const { t } = useTranslation('cheques');
   const language = useLanguage();
   const { timezone } = useBusiness();
   const today = useToday();
@@ -27,7 +27,7 @@ export function ChequeHistory({ events }: { events: ChequeEvent[] }) {
             time: formatTime(at, timezone),
           })}
           isTrailingBelow
-          trailing={isPendingSync && <Tag icon="time-outline" label={t('common:pendingSync')} />}
+          trailing={isPendingSync && <PendingSyncTag />}
         />
       ))}
     </SettingsGroup>

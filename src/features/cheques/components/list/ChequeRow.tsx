@@ -4,7 +4,7 @@ import type { CalendarDate } from '@/shared/lib/dates';
 import { useLedger, type Cheque } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
 import type { Tone } from '@/shared/theme';
-import { AmountRow, Tag, Text } from '@/shared/ui';
+import { AmountRow, PendingSyncTag, Text } from '@/shared/ui';
 
 import { useChequeNavigation } from '../../hooks/useChequeNavigation';
 import { DateTile } from '../DateTile';
@@ -30,9 +30,7 @@ export function ChequeRow({ cheque, date, tone }: ChequeRowProps) {
           <Text variant="secondary" color="textSecondary">
             {t('bankAndNumber', { bank: cheque.bank, number: cheque.number })}
           </Text>
-          {unsyncedIds.has(cheque.id) && (
-            <Tag icon="time-outline" label={t('common:pendingSync')} />
-          )}
+          {unsyncedIds.has(cheque.id) && <PendingSyncTag />}
         </>
       }
       currency={currency}

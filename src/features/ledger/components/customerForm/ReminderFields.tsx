@@ -1,11 +1,12 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { REMINDER_TONES } from '@/features/reminders';
 import { LANGUAGES } from '@/shared/i18n';
 import { Card, FormField, Section, SwitchRow } from '@/shared/ui';
 
 import { ChoiceField } from './ChoiceField';
-import { TONES, type CustomerFormInput } from '../../model/customerForm';
+import type { CustomerFormInput } from '../../model/customerForm';
 
 export function ReminderFields() {
   const { t } = useTranslation(['ledger', 'common', 'reminders']);
@@ -24,7 +25,7 @@ export function ReminderFields() {
           <ChoiceField
             name="tone"
             label={t('customerForm.tone')}
-            options={TONES.map((value) => ({ value, label: t(`common:tones.${value}`) }))}
+            options={REMINDER_TONES.map((value) => ({ value, label: t(`common:tones.${value}`) }))}
           />
         </Card>
       </Section>

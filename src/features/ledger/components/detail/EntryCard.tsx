@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { EntryAmount, EntryBadge } from '@/features/entries';
 import { sizes, spacing } from '@/shared/theme';
-import { Card, Tag, Text } from '@/shared/ui';
+import { Card, PendingSyncTag, Tag, Text } from '@/shared/ui';
 
 import type { HistoryEntry } from '../../model/history';
 
 export function EntryCard({ entry }: { entry: HistoryEntry }) {
-  const { t } = useTranslation(['ledger', 'common']);
+  const { t } = useTranslation('ledger');
 
   return (
     <Card style={styles.card}>
@@ -20,7 +20,7 @@ export function EntryCard({ entry }: { entry: HistoryEntry }) {
         </Text>
       )}
       {entry.undoneAt !== null && <Tag label={t('entry.undone')} />}
-      {entry.isPendingSync && <Tag icon="time-outline" label={t('common:pendingSync')} />}
+      {entry.isPendingSync && <PendingSyncTag />}
     </Card>
   );
 }

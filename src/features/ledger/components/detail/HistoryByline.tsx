@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/shared/i18n';
 import { formatDate, formatShortDate } from '@/shared/lib/dates';
-import { Tag, Text } from '@/shared/ui';
+import { PendingSyncTag, Text } from '@/shared/ui';
 
 import type { HistoryEntry } from '../../model/history';
 
@@ -35,7 +35,7 @@ export function HistoryByline({ entry }: { entry: HistoryEntry }) {
             : t(`common:chequeStatuses.${cheque.status}`)}
         </Text>
       )}
-      {entry.isPendingSync && <Tag icon="time-outline" label={t('common:pendingSync')} />}
+      {entry.isPendingSync && <PendingSyncTag />}
     </>
   );
 }

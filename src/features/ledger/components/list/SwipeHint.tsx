@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { ignoreError } from '@/shared/async';
 import { updatePreferences, usePreferences } from '@/shared/preferences';
 import { Banner } from '@/shared/ui';
 
 export function dismissSwipeHint(): void {
   // If the preference cannot be stored, the hint merely returns at the next start.
-  updatePreferences({ hasSeenSwipeHint: true }).catch(() => undefined);
+  updatePreferences({ hasSeenSwipeHint: true }).catch(ignoreError);
 }
 
 /** Teaches the swipe until the user dismisses it or swipes a row. */

@@ -1,0 +1,1 @@
+export const REMINDER_TONES = ['friendly', 'neutral', 'formal'] as const;
