@@ -17,7 +17,7 @@ function unwrapAmount(parsed: ParsedAmount, context: z.RefinementCtx): MinorUnit
   return parsed.amount;
 }
 
-/** A text input whose value is an amount. Pass `parseBalance` to allow zero and negatives. */
+/** A text input whose value is the amount that `parse` returns. */
 export function createAmountField(currency: string, parse = parseAmount) {
   return z.string().transform((text, context) => unwrapAmount(parse(text, currency), context));
 }

@@ -5,7 +5,7 @@ export interface Plan {
 }
 
 /** What the store account on this phone holds. The server's status alone decides access. */
-export type StoreStatus =
+type StoreStatus =
   | { state: 'unavailable' }
   | { state: 'setup' | 'expired'; plan: Plan }
   | { state: 'active'; plan: Plan; receipt: string };

@@ -30,7 +30,7 @@ export interface VoiceRecorder {
   getInputLevel(): number;
 }
 
-export interface UploadOptions {
+interface UploadOptions {
   signal: AbortSignal;
   /** `progress` runs from 0 to 1. */
   onProgress: (progress: number) => void;

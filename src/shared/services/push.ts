@@ -1,7 +1,7 @@
 /** `requestable` while the system still shows its prompt. Only its settings can lift `denied`. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
-export interface PushRegistration {
+interface PushRegistration {
   token: string;
   platform: 'ios' | 'android';
 }

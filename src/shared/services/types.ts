@@ -53,7 +53,7 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   content: ArrayBuffer;
@@ -65,7 +65,7 @@ export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
 }
 
-export interface Links {
+interface Links {
   openUrl(url: string): Promise<unknown>;
   canOpenUrl(url: string): Promise<boolean>;
   /** Opens the app's page in the system settings. */

@@ -8,7 +8,7 @@ export interface FakeRequest {
 }
 
 /** Returns a JSON body, a `Response`, or nothing for a 204. Throwing is a network error. */
-export type RouteHandler = (request: FakeRequest) => unknown;
+type RouteHandler = (request: FakeRequest) => unknown;
 
 /** Keys are routes, where `{id}` matches one path segment and `*` matches every request. */
 export type Routes = Record<string, RouteHandler | object>;

@@ -1,6 +1,5 @@
 export const lightColors = {
   brand: '#15803D',
-  brandPressed: '#116632',
   brandTint: '#EBF7EF',
   payment: '#15803D',
   paymentTint: '#EBF7EF',
@@ -46,7 +45,6 @@ export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
   brand: '#4ADE80',
-  brandPressed: '#22C55E',
   brandTint: '#14532D',
   payment: '#4ADE80',
   paymentTint: '#14532D',

@@ -2,7 +2,6 @@ export type { ColorName, Tone } from './colors';
 export { createStyles } from './createStyles';
 export { useAppFonts } from './fonts';
 export { motion, radii, sizes, spacing } from './metrics';
-export type { Theme } from './themes';
 export { toastAppearance } from './toastAppearance';
 export { MAX_FONT_SCALE, selectTypeface } from './typography';
 export type { FontWeight, TextVariant } from './typography';

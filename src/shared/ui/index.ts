@@ -28,7 +28,6 @@ export { FieldFrame } from './fields/FieldFrame';
 export { FormField } from './fields/FormField';
 export { FormTextField } from './fields/FormTextField';
 export { PhoneField, type PhoneValue } from './fields/PhoneField';
-export { PickerField } from './fields/PickerField';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';

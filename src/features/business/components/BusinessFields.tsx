@@ -6,12 +6,12 @@ import { FieldFrame, FormField, FormTextField, SelectField } from '@/shared/ui';
 
 import { useCurrencyOptions } from '../hooks/useCurrencyOptions';
 import { useTimeZoneOptions } from '../hooks/useTimeZoneOptions';
-import type { BusinessValues } from '../model/businessForm';
+import type { BusinessSetupValues } from '../model/businessForm';
 
-/** The fields of `BusinessValues`, bound to the enclosing FormProvider. */
+/** The business's settings, bound to the enclosing FormProvider. */
 export function BusinessFields() {
   const { t } = useTranslation(['business', 'common']);
-  const { control } = useFormContext<BusinessValues>();
+  const { control } = useFormContext<BusinessSetupValues>();
   const currencyOptions = useCurrencyOptions();
   const timeZoneOptions = useTimeZoneOptions(useWatch({ control, name: 'timezone' }));
 

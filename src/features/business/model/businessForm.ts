@@ -4,18 +4,14 @@ import { LANGUAGES } from '@/shared/i18n';
 import { createRequiredTextField, MAX_NAME_LENGTH } from '@/shared/lib/formFields';
 import { getTimeZoneCurrency } from '@/shared/lib/timeZones';
 
-const businessSchema = z.object({
+export const businessSetupSchema = z.object({
+  displayName: createRequiredTextField(MAX_NAME_LENGTH),
   name: createRequiredTextField(MAX_NAME_LENGTH),
   currency: z.string(),
   timezone: z.string(),
   language: z.enum(LANGUAGES),
 });
 
-export const businessSetupSchema = businessSchema.extend({
-  displayName: createRequiredTextField(MAX_NAME_LENGTH),
-});
-
-export type BusinessValues = z.infer<typeof businessSchema>;
 export type BusinessSetupValues = z.infer<typeof businessSetupSchema>;
 
 /** Prefers the time zone: a phone set to English often reports a foreign region's currency. */

@@ -10,7 +10,7 @@ import type { Customer } from '@/shared/outbox/model';
 import type { LineEdits } from './reviewEdits';
 
 export type DraftLine = Schemas['Line'];
-export type ReviewReason = Schemas['ReviewReason'];
+type ReviewReason = Schemas['ReviewReason'];
 
 /** A draft's line with the owner's edits, matched against the current ledger. */
 export interface ReviewLine {

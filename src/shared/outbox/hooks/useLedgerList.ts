@@ -8,8 +8,8 @@ import { useMemo } from 'react';
 
 import { LEDGER_QUERY_KEY } from '@/shared/api';
 
-import type { OutboxWrite } from '../model';
 import { useLedgerContext, useLedgerState } from './LedgerContext';
+import type { OutboxWrite } from '../model';
 import { isPendingAt } from '../model/writes';
 
 interface Page<Item> {
@@ -17,7 +17,7 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-export interface LedgerList<Item> {
+interface LedgerList<Item> {
   items: Item[];
   /**
    * This device's writes that `items` may lack, oldest first. One whose response was lost can be

@@ -79,12 +79,12 @@ export interface Refusal {
   code: string;
 }
 
-export type Delivery =
+type Delivery =
   | { status: 'queued' }
   | { status: 'acknowledged'; revision: number }
   | { status: 'rejected'; refusal: Refusal };
 
-export interface WriteMetadata {
+interface WriteMetadata {
   /** Writes are sent in ascending order of this. */
   sequence: number;
   createdAt: string;

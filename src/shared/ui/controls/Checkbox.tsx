@@ -9,10 +9,9 @@ interface CheckboxProps {
   value: boolean;
   onChange: (value: boolean) => void;
   accessibilityLabel: string;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({ value, onChange, accessibilityLabel, isDisabled }: CheckboxProps) {
+export function Checkbox({ value, onChange, accessibilityLabel }: CheckboxProps) {
   const styles = useStyles();
 
   return (
@@ -20,7 +19,6 @@ export function Checkbox({ value, onChange, accessibilityLabel, isDisabled }: Ch
       role="checkbox"
       aria-checked={value}
       accessibilityLabel={accessibilityLabel}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={styles.touchTarget}
     >

@@ -1,16 +1,15 @@
 import { createStyles } from '@/shared/theme';
 
 import { PressableScale } from './PressableScale';
-import { Icon, type IconName } from '../display/Icon';
+import { Icon } from '../display/Icon';
 
 interface FloatingButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
-  icon?: IconName;
 }
 
 /** For tab screens: it relies on the tab bar to clear the bottom safe area. */
-export function FloatingButton({ accessibilityLabel, onPress, icon = 'add' }: FloatingButtonProps) {
+export function FloatingButton({ accessibilityLabel, onPress }: FloatingButtonProps) {
   const styles = useStyles();
 
   return (
@@ -19,7 +18,7 @@ export function FloatingButton({ accessibilityLabel, onPress, icon = 'add' }: Fl
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon name={icon} size={30} color="onBrand" />
+      <Icon name="add" size={30} color="onBrand" />
     </PressableScale>
   );
 }

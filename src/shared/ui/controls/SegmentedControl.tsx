@@ -12,7 +12,6 @@ interface SegmentedControlProps<Value extends string> {
   value: Value | null;
   onChange: (value: Value) => void;
   accessibilityLabel: string;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,7 +20,6 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   accessibilityLabel,
-  isDisabled,
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
@@ -37,7 +35,6 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             accessibilityLabel={option.label}
-            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.touchTarget, { minWidth }]}
           >

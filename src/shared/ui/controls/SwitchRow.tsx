@@ -13,21 +13,13 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
   description?: string;
   icon?: IconName;
-  isDisabled?: boolean;
 }
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
 
 /** The whole row is the switch, so its track is drawn instead of nesting a second control. */
-export function SwitchRow({
-  label,
-  value,
-  onChange,
-  description,
-  icon,
-  isDisabled,
-}: SwitchRowProps) {
+export function SwitchRow({ label, value, onChange, description, icon }: SwitchRowProps) {
   const styles = useStyles();
   const checkedOffset = useTheme().isRtl ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const thumbOffset = value ? checkedOffset : 0;
@@ -50,7 +42,6 @@ export function SwitchRow({
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
       }
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
     />
   );

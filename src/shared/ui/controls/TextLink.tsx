@@ -11,22 +11,14 @@ interface TextLinkProps {
   color?: ColorName;
   /** `link` when the press leaves the app. */
   role?: 'button' | 'link';
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
 }
 
 /** A text action that occupies one line of the layout but has a full-size touch target. */
-export function TextLink({
-  label,
-  onPress,
-  color = 'brand',
-  role = 'button',
-  accessibilityLabel = label,
-}: TextLinkProps) {
+export function TextLink({ label, onPress, color = 'brand', role = 'button' }: TextLinkProps) {
   return (
     <PressableScale
       role={role}
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >

@@ -12,18 +12,10 @@ interface DateFieldProps extends PickerFieldProps {
   onChange: (date: CalendarDate) => void;
   /** In the business's time zone. The picker opens on it while `value` is empty. */
   today: CalendarDate;
-  minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
 }
 
-export function DateField({
-  value,
-  onChange,
-  today,
-  minimumDate,
-  maximumDate,
-  ...field
-}: DateFieldProps) {
+export function DateField({ value, onChange, today, maximumDate, ...field }: DateFieldProps) {
   const { t } = useTranslation(['ui', 'common']);
   const language = useLanguage();
   const { DatePicker } = useServices();
@@ -46,7 +38,6 @@ export function DateField({
         <DatePicker
           title={field.label}
           value={value || today}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={(date) => {
             setIsOpen(false);

@@ -11,7 +11,6 @@ import { Text } from '../text/Text';
 export interface PickerFieldProps extends FieldProps {
   placeholder?: string;
   icon?: IconName;
-  isDisabled?: boolean;
 }
 
 /** The closed state of a field whose value is chosen in a picker. */
@@ -20,7 +19,6 @@ export function PickerField({
   onPress,
   placeholder,
   icon,
-  isDisabled,
   ...field
 }: PickerFieldProps & { valueText: string | undefined; onPress: () => void }) {
   const boxStyle = useFieldBoxStyle({
@@ -32,7 +30,6 @@ export function PickerField({
     <FieldFrame {...field}>
       <PressableScale
         accessibilityLabel={valueText ? `${field.label}, ${valueText}` : field.label}
-        isDisabled={isDisabled}
         onPress={() => {
           Keyboard.dismiss();
           onPress();

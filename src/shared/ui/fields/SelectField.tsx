@@ -9,14 +9,12 @@ interface SelectFieldProps<Value extends string> extends PickerFieldProps {
   options: readonly SelectOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  isSearchable?: boolean;
 }
 
 export function SelectField<Value extends string>({
   options,
   value,
   onChange,
-  isSearchable,
   ...field
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation('ui');
@@ -34,7 +32,6 @@ export function SelectField<Value extends string>({
         title={field.label}
         options={options}
         value={value}
-        isSearchable={isSearchable}
         isVisible={isOpen}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -15,9 +14,6 @@ export interface TextFieldProps
   onChange: (text: string) => void;
   icon?: IconName;
   leading?: ReactNode;
-  trailing?: ReactNode;
-  /** Draws the border of `warning` without a message. */
-  isFlagged?: boolean;
 }
 
 export function TextField({
@@ -29,8 +25,6 @@ export function TextField({
   style,
   icon,
   leading,
-  trailing,
-  isFlagged,
   onChange,
   onFocus,
   onBlur,
@@ -39,7 +33,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({
     isFocused,
-    hasWarning: isFlagged || Boolean(warning),
+    hasWarning: Boolean(warning),
     hasError: Boolean(error),
   });
 
@@ -61,14 +55,8 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={inputProps.multiline && styles.multiline}
         />
-        {trailing}
       </Row>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  multiline: { minHeight: 88, maxHeight: 160, textAlignVertical: 'top' },
-});

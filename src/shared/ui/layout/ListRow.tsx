@@ -23,11 +23,8 @@ export interface ListRowProps extends AccessibilityProps {
   isStruckThrough?: boolean;
   hasChevron?: boolean;
   isCompact?: boolean;
-  /** Fixes the height and limits each text to one line. Without it, text wraps. */
-  height?: number;
   isDisabled?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
   testID?: string;
 }
 
@@ -43,22 +40,18 @@ export function ListRow({
   titleColor = isStruckThrough ? 'textSecondary' : 'text',
   hasChevron,
   isCompact,
-  height,
   isDisabled,
   onPress,
-  onLongPress,
   ...viewProps
 }: ListRowProps) {
   const styles = useStyles();
   const layout = useRowLayout();
   const isStacked = isTrailingBelow || layout === 'stacked';
-  const lineCount = height ? 1 : undefined;
   const rowStyle = [
     styles.row,
     layout !== 'regular' && styles.narrow,
     isCompact && styles.compact,
     isDisabled && styles.disabled,
-    height !== undefined && { height, paddingVertical: 0 },
   ];
 
   const content = (
@@ -70,12 +63,12 @@ export function ListRow({
             variant="row"
             color={titleColor}
             isStruckThrough={isStruckThrough}
-            numberOfLines={lineCount ?? titleLineCount}
+            numberOfLines={titleLineCount}
           >
             {title}
           </Text>
           {typeof subtitle === 'string' ? (
-            <Text variant="secondary" color="textSecondary" numberOfLines={lineCount}>
+            <Text variant="secondary" color="textSecondary">
               {subtitle}
             </Text>
           ) : (
@@ -104,7 +97,6 @@ export function ListRow({
       {...viewProps}
       disabled={isDisabled}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
     >
       {content}

@@ -25,7 +25,7 @@ export interface OptionListProps<Value extends string> {
   options: readonly SelectOption<Value>[];
   value: Value | null;
   onSelect: (value: Value) => void;
-  isSearchable?: boolean;
+  isSearchable: boolean;
   /** Returns the action to offer when `query` matches no option. */
   getEmptyAction?: (query: string) => ButtonAction;
 }

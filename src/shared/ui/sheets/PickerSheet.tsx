@@ -1,12 +1,14 @@
 import { ModalSheet } from './ModalSheet';
 import { OptionList, type OptionListProps } from './OptionList';
-import type { SheetProps } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
-interface PickerSheetProps<Value extends string>
-  extends OptionListProps<Value>, Pick<SheetProps, 'footer' | 'onClose'> {
+interface PickerSheetProps<Value extends string> extends Omit<
+  OptionListProps<Value>,
+  'isSearchable'
+> {
   isVisible: boolean;
+  onClose: () => void;
 }
 
 /** A virtualised single-choice list that closes on selection. */
@@ -14,17 +16,16 @@ export function PickerSheet<Value extends string>({
   isVisible,
   onClose,
   onSelect,
-  footer,
   options,
-  isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH,
   ...listProps
 }: PickerSheetProps<Value>) {
+  const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+
   return (
     <ModalSheet
       title={listProps.title}
       isVisible={isVisible}
       onClose={onClose}
-      footer={footer}
       layout={isSearchable ? 'fullHeightList' : 'list'}
     >
       <OptionList
