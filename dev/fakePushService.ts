@@ -16,7 +16,7 @@ async function getOrCreateToken(): Promise<string> {
   return token;
 }
 
-/** Stands in for APNs and FCM: polls the dev server's pushes, and shows them through `push`. */
+/** A fake of APNs and FCM: polls the dev server's pushes, and shows them through `push`. */
 export function withFakePushService(push: Omit<Push, 'register'>, apiUrl: string): Push {
   const runExclusive = createMutex();
   let pollInterval: ReturnType<typeof setInterval> | undefined;

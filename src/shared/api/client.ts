@@ -26,7 +26,7 @@ interface ApiClientOptions {
   apiUrl: string;
   fetch: typeof fetch;
   token?: string;
-  /** Sees every error answer of the API before the caller does. */
+  /** Called with every `ApiError` before it is thrown. */
   onApiError?: (error: ApiError) => void;
 }
 

@@ -1,4 +1,4 @@
-/** The API itself answered, with its `{code, message}` error body. */
+/** A response from the API itself, with its `{code, message}` error body. */
 export class ApiError extends Error {
   override name = 'ApiError';
 
@@ -11,12 +11,12 @@ export class ApiError extends Error {
     readonly isAccountDeleted = false,
   ) {
     // The API's message can hold names and amounts, which must stay out of crash reports.
-    super(`The API answered status=${status} code=${code}`);
+    super(`The API returned status=${status} code=${code}`);
   }
 }
 
 /**
- * No answer came from the API: a network error, a timeout, a proxy or a captive portal.
+ * No response came from the API: a network error, a timeout, a proxy or a captive portal.
  * The request may or may not have taken effect.
  */
 export class ConnectionError extends Error {

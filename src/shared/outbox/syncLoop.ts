@@ -40,7 +40,7 @@ interface SyncLoopOptions {
   isForeground: () => boolean;
 }
 
-/** Whether the API has decided against the write itself, so that sending it again is pointless. */
+/** Whether the API has rejected the write itself, so that the error is not retryable. */
 export function isRefusal({ status, code }: ApiError): boolean {
   return (
     status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status) && code !== 'membership_required'

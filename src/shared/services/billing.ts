@@ -1,4 +1,4 @@
-/** The monthly plan, as the store words and prices it for this user. */
+/** The monthly plan, with the store's localised title and price. */
 export interface Plan {
   title: string;
   price: string;

@@ -1,4 +1,4 @@
-/** `requestable` while the system still shows its prompt. Only its settings can lift `denied`. */
+/** `requestable` while the system still shows its prompt. Only its settings can reset `denied`. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
 interface PushRegistration {

@@ -22,7 +22,7 @@ export function subscribeToDeviceEvents(session: Session): () => void {
     if (appState === 'active') syncSession();
   });
 
-  // Only an answer from the API counts as being online, so NetInfo's own probe is turned off.
+  // Only a response from the API counts as being online, so NetInfo's own probe is turned off.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   let lastNetwork: string | undefined;
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ type, isConnected }) => {

@@ -19,19 +19,19 @@ const UNDO_ACTIONS: Record<EntryKind, ActivityAction> = {
   bouncedCheque: 'cheque_bounce_undone',
 };
 
-function describeCustomerUpdate({ changes }: WriteOfKind<'updateCustomer'>): ActionFields {
+function getUpdateActionFields({ changes }: WriteOfKind<'updateCustomer'>): ActionFields {
   if (changes.archived === undefined) {
     return { action: 'customer_updated', changedFields: Object.keys(changes) };
   }
   return { action: changes.archived ? 'customer_archived' : 'customer_restored' };
 }
 
-function describeWrite(write: Write): ActionFields {
+function getActionFields(write: Write): ActionFields {
   switch (write.kind) {
     case 'createCustomer':
       return { action: 'customer_created' };
     case 'updateCustomer':
-      return describeCustomerUpdate(write);
+      return getUpdateActionFields(write);
     case 'createEntry':
       return { action: `${write.type}_recorded`, amount: write.amount };
     case 'undoEntry': {
@@ -61,6 +61,6 @@ export function buildLocalActivity(write: OutboxWrite, member: Member): Activity
     entry,
     cheque: 'cheque' in write ? write.cheque : (entry?.cheque ?? null),
     isPendingSync: write.status === 'queued',
-    ...describeWrite(write),
+    ...getActionFields(write),
   };
 }

@@ -22,7 +22,7 @@ export function useLockState(isEnabled: boolean): LockState {
 
   const requestUnlock = useCallback(() => {
     void deviceLock.authenticate(i18n.t('settings:lock.prompt')).then((result) => {
-      // Removing the passcode takes the passcode, so `unavailable` also unlocks.
+      // Removing the passcode requires authentication, so `unavailable` also unlocks.
       if (result === 'refused') return;
       // The system's prompt makes the app inactive too, and that time must not lock it again.
       inactiveSinceMs.current = null;

@@ -10,8 +10,7 @@ import { useLedger } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useFormatAmount, useWriteGuard } from '@/shared/session';
 
-import { buildRecordedEntry } from '../model/cardFacts';
-import { buildApproval, type CardOutput } from '../model/cardForm';
+import { buildApproval, buildRecordedEntry, type CardOutput } from '../model/cardForm';
 
 type ActionName = 'approve' | 'reject';
 

@@ -12,6 +12,7 @@ import {
   MAX_NOTE_LENGTH,
 } from '@/shared/lib/formFields';
 import { formatAmountInput, formatApiAmount, parseApiAmount } from '@/shared/lib/money';
+import { buildCheque } from '@/shared/outbox/model';
 
 export const CARD_TYPES = ['debt', 'payment', 'cheque'] as const;
 
@@ -96,4 +97,15 @@ export function buildApproval(card: CardOutput): DraftApproval {
       ...(type === 'cheque' && { bank, number, dueDate }),
     },
   };
+}
+
+/** Returns the entry that the approval of `card` has recorded under `id`. */
+export function buildRecordedEntry(card: CardOutput, id: string) {
+  const { customerId, type, amount, bank, number, dueDate, occurredOn } = card;
+  const chequeFields = { customerId, amount, bank, number, occurredOn, alreadyDeducted: false };
+  const cheque =
+    type === 'cheque' && dueDate
+      ? buildCheque({ kind: 'createCheque', clientId: id, dueDate, ...chequeFields })
+      : null;
+  return { id, customerId, amount, cheque, type: type === 'debt' ? type : ('payment' as const) };
 }

@@ -8,7 +8,7 @@ import { Banner, Button, ErrorBanner, Text } from '@/shared/ui';
 import { useSendCode } from '../api/signInMutations';
 import { useCountdown } from '../hooks/useCountdown';
 
-/** A new code replaces the one on its way, and a contact gets only five an hour. */
+/** A new code invalidates the previous one, and the rate limit is five an hour per contact. */
 const RESEND_DELAY_SECONDS = 30;
 
 interface ResendCodeProps {

@@ -6,8 +6,8 @@ import { ConnectionError, useCapabilities, useErrorMessage } from '@/shared/api'
 import { radii, sizes, spacing } from '@/shared/theme';
 import { Banner, Button, ErrorBanner, Skeleton } from '@/shared/ui';
 
-import { CHANNEL_ICONS } from './channelIcons';
 import { useAvailableProviders, useProviderSignIn } from '../api/providerQueries';
+import { CHANNEL_ICONS } from '../model/channelIcons';
 import type { ContactChannel } from '../model/contact';
 
 /** Every server can send an email code, so that button does not wait for the capabilities. */

@@ -8,10 +8,10 @@ import { useTheme } from '@/shared/theme';
 import { ErrorBanner, ScreenHeader, ScrollScreen, Text } from '@/shared/ui';
 
 import { useCodeSignIn } from '../api/signInMutations';
-import { CHANNEL_ICONS } from '../components/channelIcons';
 import { CodeInput, type CodeInputHandle } from '../components/CodeInput';
 import { ResendCode } from '../components/ResendCode';
 import { StepHeading } from '../components/StepHeading';
+import { CHANNEL_ICONS } from '../model/channelIcons';
 import { CODE_LENGTH } from '../model/code';
 import { formatContact, getContactChannel } from '../model/contact';
 

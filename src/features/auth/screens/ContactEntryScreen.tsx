@@ -12,9 +12,9 @@ import type { StackScreenProps } from '@/shared/navigation';
 import { Button, ErrorBanner, FormField, ScreenHeader, ScrollScreen } from '@/shared/ui';
 
 import { useSendCode } from '../api/signInMutations';
-import { CHANNEL_ICONS } from '../components/channelIcons';
 import { ContactField } from '../components/ContactField';
 import { StepHeading } from '../components/StepHeading';
+import { CHANNEL_ICONS } from '../model/channelIcons';
 import { contactField } from '../model/contact';
 
 const formSchema = z.object({ contact: contactField });

@@ -9,7 +9,7 @@ import { useSubmitReceipt } from '../api/useSubmitReceipt';
 
 type CheckoutAction = 'purchase' | 'restore';
 
-/** `unconfirmed` means that the store issued a receipt and the server's answer did not arrive. */
+/** `unconfirmed` means that the store issued a receipt and no response came from the server. */
 type CheckoutFailure = 'cancelled' | 'nothingToRestore' | 'storeFailed' | 'refused' | 'unconfirmed';
 
 export interface Checkout {

@@ -88,7 +88,7 @@ export function useChequeDetail(chequeId: string, fallbackCheque: Cheque | undef
 
   // A list of one, because a list also reports the local writes that its data may lack.
   const { items, localWrites, query } = useLedgerList(['cheque', chequeId], async () => {
-    // The server would answer 404: it has not heard of this cheque yet.
+    // The server would return 404 until the cheque's creation is sent.
     if (isCreationQueued) return { items: [], nextCursor: null };
     const params = { path: { id: chequeId } };
     return {

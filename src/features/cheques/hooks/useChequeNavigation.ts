@@ -4,7 +4,7 @@ import type { StackParamList } from '@/shared/navigation';
 import type { Cheque } from '@/shared/outbox';
 import { useWriteGuard } from '@/shared/session';
 
-/** Opens the cheque screens. The form gives way to the paywall when the ledger is read-only. */
+/** Opens the cheque screens. With an expired subscription, the paywall replaces the form. */
 export function useChequeNavigation() {
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();

@@ -27,7 +27,7 @@ export function useDuplicateWarning(check: DuplicateCheck): string | undefined {
     () => findDuplicates(knownCheques, { bank, number }),
     [knownCheques, bank, number],
   );
-  // The server's answer can be for text that has changed since.
+  // The server's response can be for text that has changed since.
   const serverDuplicates = findDuplicates(useServerDuplicates(check), { bank, number });
   const duplicate = [...localDuplicates, ...serverDuplicates].find(
     ({ id, status }) => id !== clientId && !(isRedeposit && status === 'bounced'),

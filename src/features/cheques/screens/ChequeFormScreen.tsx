@@ -22,7 +22,7 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
   const { navigation, route } = screenProps;
   const { t } = useTranslation(['cheques', 'ledger']);
   const { isLoaded, customers } = useLedger();
-  const givenCustomer = useCustomer(route.params.customerId);
+  const preselectedCustomer = useCustomer(route.params.customerId);
   const { form, photoField, clientId, saveError, submitForm } = useChequeForm(screenProps);
   const mode = getFormMode(route.params);
   const header = <ScreenHeader title={t(`form.titles.${mode}`)} onBack={navigation.goBack} />;
@@ -52,9 +52,9 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
           <ChequeFormFooter clientId={clientId} saveError={saveError} onSubmit={submitForm} />
         }
       >
-        {givenCustomer ? (
+        {preselectedCustomer ? (
           <Card isPadded={false}>
-            <CustomerSummaryRow customer={givenCustomer} />
+            <CustomerSummaryRow customer={preselectedCustomer} />
           </Card>
         ) : (
           <Card>

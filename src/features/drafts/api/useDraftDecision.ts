@@ -38,7 +38,7 @@ export function useDraftDecision(draftId: string) {
 
   return {
     async approveDraft(approval: DraftApproval) {
-      // Queued writes go first: one can create the customer, or make room under the limit.
+      // Queued writes go first: one can create the customer, or reduce the balance below the limit.
       await syncNow();
       const body = { ...approval, clientId };
       const client = api.withTimeout(APPROVAL_TIMEOUT_MS);

@@ -8,7 +8,7 @@ import { useServices, type LocalFile } from '@/shared/services';
 import { usePendingDrafts, usePendingDraftsCache, type Draft } from '../api/draftQueries';
 import type { DraftContent } from '../model/draftContent';
 
-/** A message or a file on its way to becoming drafts. */
+/** A message or a file for which `POST /drafts` has not succeeded yet. */
 export interface Submission {
   clientId: string;
   content: DraftContent;

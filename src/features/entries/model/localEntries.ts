@@ -1,6 +1,6 @@
 import {
   buildCheque,
-  isOpenCheque,
+  isPendingCheque,
   type Cheque,
   type OutboxWrite,
   type Write,
@@ -49,7 +49,7 @@ export function buildEntries(write: OutboxWrite, memberId: string): Entry[] {
 
 /** `write` must concern `cheque`. One that it reflects already, or that cannot apply, is ignored. */
 export function applyWriteToCheque<Item extends Cheque>(cheque: Item, write: Write): Item {
-  const isPending = isOpenCheque(cheque);
+  const isPending = isPendingCheque(cheque);
   switch (write.kind) {
     case 'clearCheque':
       return isPending ? { ...cheque, status: 'cleared' } : cheque;

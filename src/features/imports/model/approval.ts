@@ -17,7 +17,7 @@ export function listLinesOverLimit(lines: ReviewLine[], mode: Customer['limitMod
 }
 
 export function buildApprovedLine(line: ReviewLine): Schemas['LineEdits'] {
-  // Choosing a new customer for a line that the server flagged also answers its flag.
+  // Choosing a new customer for a line that the server flagged also resolves its flag.
   const isBalanceConfirmed =
     line.customerWithBalance || (!line.customer && line.source.reviewReason === 'has_balance');
   return {

@@ -14,7 +14,7 @@ export function useHistory(customerId: string) {
   const isCustomerQueued = usePendingWrites().some((write) => write.clientId === customerId);
 
   async function fetchPage(cursor: string | undefined) {
-    // The server would answer 404: it has not heard of this customer yet.
+    // The server would return 404 until the customer's creation is sent.
     if (isCustomerQueued) return { items: [], nextCursor: null };
     const params = { path: { id: customerId }, query: { cursor } };
     return unwrapResponse(api.GET('/customers/{id}/history', { params }));

@@ -6,7 +6,7 @@ import { useWriteGuard } from '@/shared/session';
 
 import type { EntryType } from '../model/entryForm';
 
-/** Opens the ledger's screens. A form gives way to the paywall when the ledger is read-only. */
+/** Opens the ledger's screens. With an expired subscription, the paywall replaces a form. */
 export function useLedgerNavigation() {
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();

@@ -10,8 +10,8 @@ import { ScreenHeader, ScrollScreen, SkeletonRows } from '@/shared/ui';
 
 import { useEntry } from '../api/historyQueries';
 import { EntryCard } from '../components/detail/EntryCard';
-import { EntryFacts } from '../components/detail/EntryFacts';
 import { EntryLinks } from '../components/detail/EntryLinks';
+import { EntryMetadata } from '../components/detail/EntryMetadata';
 import { UndoEntryButton } from '../components/detail/UndoEntryButton';
 import { MissingCustomer } from '../components/MissingCustomer';
 
@@ -48,7 +48,7 @@ export function EntryDetailScreen({ navigation, route }: StackScreenProps<'Entry
         customerId={customerId}
         isUndone={entry.undoneAt !== null}
       />
-      <EntryFacts entry={entry} />
+      <EntryMetadata entry={entry} />
       {entry.undoneAt === null && <SendReceiptButton customerId={customerId} entryId={entryId} />}
       <UndoEntryButton entry={entry} />
     </ScrollScreen>

@@ -6,7 +6,7 @@ const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** Limits `offset` so that no edge of the scaled content moves into the viewport. */
-function limitOffset(offset: number, viewportLength: number, scale: number): number {
+function clampOffset(offset: number, viewportLength: number, scale: number): number {
   'worklet';
   const maxOffset = (viewportLength * (scale - 1)) / 2;
   return clamp(offset, -maxOffset, maxOffset);
@@ -23,8 +23,8 @@ export function useZoomGesture() {
     scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
   });
   const panGesture = Gesture.Pan().onChange(({ changeX, changeY }) => {
-    offsetX.set(limitOffset(offsetX.get() + changeX, width, scale.get()));
-    offsetY.set(limitOffset(offsetY.get() + changeY, height, scale.get()));
+    offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
+    offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
   });
   const doubleTapGesture = Gesture.Tap()
     .numberOfTaps(2)
@@ -32,8 +32,8 @@ export function useZoomGesture() {
 
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: limitOffset(offsetX.get(), width, scale.get()) },
-      { translateY: limitOffset(offsetY.get(), height, scale.get()) },
+      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
+      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
       { scale: scale.get() },
     ],
   }));

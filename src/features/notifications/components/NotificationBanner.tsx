@@ -8,7 +8,7 @@ import { Banner } from '@/shared/ui';
 import { useDeviceRegistration } from '../api/useDeviceRegistration';
 import { useNotificationPermission } from '../api/useNotificationPermission';
 
-/** Says why this device would miss a cheque's notification, and offers the remedy. */
+/** Says why this device would miss a cheque's notification, with the action that fixes it. */
 export function NotificationBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation(['cheques', 'common']);
   const { links } = useServices();

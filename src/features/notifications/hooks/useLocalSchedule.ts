@@ -6,10 +6,10 @@ import { useLedger } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useBusiness, useToday } from '@/shared/session';
 
-import { createLocalScheduler } from '../localScheduler';
 import { useNotificationMode } from './useNotificationMode';
+import { createLocalScheduler } from '../localScheduler';
 
-/** Keeps local notifications in step with the pending cheques. Any other mode cancels them. */
+/** Synchronises local notifications with the pending cheques. Any other mode cancels them. */
 export function useLocalSchedule(): void {
   const { push } = useServices();
   const { timezone, currency } = useBusiness();

@@ -5,7 +5,7 @@ import { formatMoney } from '@/shared/lib/money';
 import type { Cheque, Customer } from '@/shared/outbox/model';
 import type { LocalNotification } from '@/shared/services';
 
-/** iOS keeps 64 scheduled notifications. Later cheques take their turn as earlier ones pass. */
+/** iOS keeps 64 scheduled notifications. Later cheques are scheduled as earlier ones trigger. */
 export const MAX_SCHEDULED_COUNT = 60;
 const NOTIFICATION_HOUR = 9;
 /** Longer than a notification is due, so that a cheque whose record is dropped is past due. */

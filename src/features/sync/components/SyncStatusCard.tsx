@@ -6,7 +6,7 @@ import { useSyncNow, type SyncFailure } from '@/shared/outbox';
 import { sizes } from '@/shared/theme';
 import { Button, Card, IconBadge, Row, Text } from '@/shared/ui';
 
-import { STATUS_STYLES } from '../model/bannerContent';
+import { STATUS_APPEARANCES } from '../model/bannerContent';
 
 interface SyncStatusCardProps {
   status: SyncFailure | 'sending';
@@ -20,7 +20,7 @@ export function SyncStatusCard({ status, hasPendingWrites }: SyncStatusCardProps
   return (
     <Card>
       <Row gap="sm" align="flex-start">
-        <IconBadge {...STATUS_STYLES[status]} size={sizes.avatar} />
+        <IconBadge {...STATUS_APPEARANCES[status]} size={sizes.avatar} />
         <View accessible role="status" style={styles.texts}>
           <Text variant="row">{t(`status.${status}`)}</Text>
           <Text variant="secondary" color="textSecondary">

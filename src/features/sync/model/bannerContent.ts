@@ -4,7 +4,7 @@ import type { SyncFailure } from '@/shared/outbox';
 import type { Tone } from '@/shared/theme';
 import type { IconName } from '@/shared/ui';
 
-export const STATUS_STYLES = {
+export const STATUS_APPEARANCES = {
   sending: { icon: 'cloud-upload-outline', tone: 'info' },
   connection: { icon: 'cloud-offline-outline', tone: 'warning' },
   server: { icon: 'time-outline', tone: 'warning' },
@@ -36,10 +36,10 @@ export function getBannerContent(
   }
   if (failure === 'connection') {
     const message = count > 0 ? t('banner.offlinePending', { count }) : t('banner.offline');
-    return { ...STATUS_STYLES.connection, message };
+    return { ...STATUS_APPEARANCES.connection, message };
   }
-  if (failure) return { ...STATUS_STYLES[failure], message: t(`status.${failure}`) };
+  if (failure) return { ...STATUS_APPEARANCES[failure], message: t(`status.${failure}`) };
   return isSendingSlowly
-    ? { ...STATUS_STYLES.sending, message: t('banner.sending', { count }) }
+    ? { ...STATUS_APPEARANCES.sending, message: t('banner.sending', { count }) }
     : null;
 }

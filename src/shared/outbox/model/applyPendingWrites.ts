@@ -1,5 +1,5 @@
 import { applyWrite, type WorkingLedger } from './applyWrite';
-import { isOpenCheque } from './snapshot';
+import { isPendingCheque } from './snapshot';
 import type { LedgerView, OutboxWrite, Snapshot } from './types';
 import { getCustomerId, getRecordIds, isPendingAt, isQueued } from './writes';
 
@@ -63,7 +63,7 @@ export function applyPendingWrites(
     }
   }
 
-  const pendingCheques = [...ledger.cheques.values()].filter(isOpenCheque);
+  const pendingCheques = [...ledger.cheques.values()].filter(isPendingCheque);
   return {
     isLoaded: true,
     customers: reuseEqualList(previousView.customers, [...ledger.customers.values()]),

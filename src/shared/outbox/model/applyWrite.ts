@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { MinorUnits } from '@/shared/lib/money';
 
-import { isOpenCheque } from './snapshot';
+import { isPendingCheque } from './snapshot';
 import type { Cheque, Customer, OutboxWrite, UndoneEntry, WriteOfKind } from './types';
 
 /** A working copy of the snapshot. Its maps are mutated; the rows in them are only replaced. */
@@ -66,7 +66,7 @@ function settleCheque(
 ): void {
   const cheque = ledger.cheques.get(write.cheque.id);
   // The server will refuse this write: the cheque was settled or cancelled before it.
-  if (!cheque || !isOpenCheque(cheque)) return;
+  if (!cheque || !isPendingCheque(cheque)) return;
 
   if (write.kind === 'clearCheque') {
     ledger.cheques.set(cheque.id, { ...cheque, status: 'cleared' });
@@ -101,7 +101,7 @@ function undoEntry(ledger: WorkingLedger, write: WriteOfKind<'undoEntry'>): void
 
   // The ledger holds every pending cheque. If it lacks this one, the write's copy is out of date.
   const cheque =
-    ledger.cheques.get(write.cheque.id) ?? (isOpenCheque(write.cheque) ? null : write.cheque);
+    ledger.cheques.get(write.cheque.id) ?? (isPendingCheque(write.cheque) ? null : write.cheque);
   if (!cheque || cheque.isCancelled) return;
 
   if (entry.type !== 'cheque_bounce') {

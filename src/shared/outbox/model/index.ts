@@ -1,5 +1,5 @@
 export { parseCheque, parseCustomer, type ChequeRow, type CustomerRow } from './apiRows';
 export { buildCheque, getBalanceChange } from './applyWrite';
-export { isOpenCheque } from './snapshot';
+export { isPendingCheque } from './snapshot';
 export type * from './types';
 export { getChequeId, getCustomerId, getRecordIds } from './writes';

@@ -10,7 +10,7 @@ export interface LedgerChanges {
   undoneEntryIds?: readonly string[];
 }
 
-export function isOpenCheque(cheque: Cheque): boolean {
+export function isPendingCheque(cheque: Cheque): boolean {
   return cheque.status === 'pending' && !cheque.isCancelled;
 }
 
@@ -21,7 +21,7 @@ export function mergeChanges(snapshot: Snapshot | null, changes: LedgerChanges):
 
   const cheques = new Map(snapshot?.cheques);
   for (const cheque of changes.cheques) {
-    if (isOpenCheque(cheque)) cheques.set(cheque.id, cheque);
+    if (isPendingCheque(cheque)) cheques.set(cheque.id, cheque);
     else cheques.delete(cheque.id);
   }
   const undoneEntryIds = [...(snapshot?.undoneEntryIds ?? []), ...(changes.undoneEntryIds ?? [])];

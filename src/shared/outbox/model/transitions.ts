@@ -3,7 +3,7 @@
 import type { Customer, OutboxWrite, Refusal, Write } from './types';
 import { dependsOn, getCustomerId, isQueued, isRejected } from './writes';
 
-/** Recent acknowledged writes complete a cached history page, and absorb a late double tap. */
+/** Recent acknowledged writes complete a cached history page, and deduplicate a late double tap. */
 const RETAINED_WRITE_COUNT = 100;
 
 type Outbox = readonly OutboxWrite[];

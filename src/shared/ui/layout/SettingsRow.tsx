@@ -30,8 +30,8 @@ export function SettingsRow({
   onPress,
 }: SettingsRowProps) {
   const isDestructive = tone === 'error';
-  const hasRoomForValue = useRowLayout() === 'regular' && (value?.length ?? 0) <= MAX_VALUE_LENGTH;
-  const isValueBelowLabel = !hasRoomForValue && !description;
+  const doesValueFit = useRowLayout() === 'regular' && (value?.length ?? 0) <= MAX_VALUE_LENGTH;
+  const isValueBelowLabel = !doesValueFit && !description;
 
   return (
     <ListRow

@@ -7,8 +7,8 @@ import { useLedger } from '@/shared/outbox';
 import { Chip, FieldFrame, FormTextField, IconButton, Row } from '@/shared/ui';
 
 import type { CardForm } from '../../hooks/useCardForm';
-import { listSuggestedCustomerIds } from '../../model/cardFacts';
 import { NEW_CUSTOMER_ID } from '../../model/cardForm';
+import { listSuggestedCustomerIds } from '../../model/suggestedCustomers';
 
 interface CustomerFieldProps extends ComponentProps<typeof FieldFrame> {
   form: CardForm;

@@ -11,7 +11,7 @@ import { getLimitStatus } from '../../model/customerStatus';
 
 const LIMIT_TONES = { near: 'warning', reached: 'debt', over: 'debt' } as const;
 
-/** What bears on giving more credit: the limit, and pending and bounced cheques. */
+/** The customer's debt limit, and pending and bounced cheques. */
 export function CreditSummary({ customer }: { customer: Customer }) {
   const { t } = useTranslation('ledger');
   const formatAmount = useFormatAmount();

@@ -12,7 +12,7 @@ interface ArchivedRowProps {
   onPress: () => void;
 }
 
-/** Stands for the archived customers, so that the rows add up to the total. */
+/** Aggregates the archived customers, so that the rows add up to the total. */
 export function ArchivedRow({ subtotal, onPress }: ArchivedRowProps) {
   const { t } = useTranslation('ledger');
   const { currency } = useBusiness();

@@ -9,7 +9,7 @@ export function dismissSwipeHint(): void {
   updatePreferences({ hasSeenSwipeHint: true }).catch(ignoreError);
 }
 
-/** Teaches the swipe until the user dismisses it or swipes a row. */
+/** Explains the swipe gesture until the user dismisses it or swipes a row. */
 export function SwipeHint() {
   const { t } = useTranslation('ledger');
   const hasSeenSwipeHint = usePreferences((preferences) => preferences.hasSeenSwipeHint);

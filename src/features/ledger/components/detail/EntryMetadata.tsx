@@ -8,7 +8,7 @@ import { Card, DetailRow, Divider } from '@/shared/ui';
 
 import type { HistoryEntry } from '../../model/history';
 
-export function EntryFacts({ entry }: { entry: HistoryEntry }) {
+export function EntryMetadata({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation(['ledger', 'common']);
   const language = useLanguage();
   const { timezone } = useBusiness();
