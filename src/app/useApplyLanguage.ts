@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { getDeviceLanguage, i18n, isRightToLeft } from '@/shared/i18n';
+import { getDeviceLanguage, i18n, isRightToLeft, type Language } from '@/shared/i18n';
 import { usePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
 import { useSession } from '@/shared/session';
@@ -15,15 +15,16 @@ export function useApplyLanguage(canReload: boolean): boolean {
   const { profile } = useSession();
   const preferredLanguage = usePreferences((preferences) => preferences.language);
   const language = preferredLanguage ?? profile?.business?.language ?? getDeviceLanguage();
-  const [isApplied, setIsApplied] = useState(false);
+  const [appliedLanguage, setAppliedLanguage] = useState<Language | null>(null);
 
   useEffect(() => {
-    if (!canReload) return;
+    // Even with the same language, `changeLanguage` renders every translated component again.
+    if (!canReload || language === appliedLanguage) return;
     void Promise.all([
       i18n.changeLanguage(language),
       setLayoutDirection(isRightToLeft(language) ? 'rtl' : 'ltr'),
-    ]).finally(() => setIsApplied(true));
-  }, [canReload, language, setLayoutDirection]);
+    ]).finally(() => setAppliedLanguage(language));
+  }, [appliedLanguage, canReload, language, setLayoutDirection]);
 
-  return isApplied;
+  return appliedLanguage !== null;
 }
