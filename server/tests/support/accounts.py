@@ -56,9 +56,9 @@ async def create_owner(app, email=None, **business_fields):
     return client
 
 
-async def create_recorder(app, owner, display_name="Rami"):
+async def create_recorder(app, owner):
     client = await create_user(app)
     client.member = await add_recorder(
-        app.state.container, owner.member.business_id, client.user_id, display_name
+        app.state.container, owner.member.business_id, client.user_id, "Rami"
     )
     return client
