@@ -1,5 +1,6 @@
-from collections.abc import Mapping, Sequence
-from contextlib import AbstractAsyncContextManager
+import asyncio
+from collections.abc import AsyncIterator, Mapping, Sequence
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from typing import TypeVar, TypeVarTuple
 from uuid import UUID
 
@@ -27,10 +28,12 @@ from sqlalchemy.ext.asyncio import (
 )
 
 from dueleaf.core.errors import NotFoundError
+from dueleaf.core.locks import acquire_within
 from dueleaf.core.models import Base, BusinessRecord
 from dueleaf.core.settings import DatabaseSettings
 
 AUTOCOMMIT_POOL_SIZE = 4
+QUEUE_TIMEOUT_MS = 30_000
 LARGE_BATCH_ROW_COUNT = 200
 
 ColumnTs = TypeVarTuple("ColumnTs")
@@ -57,7 +60,7 @@ def _create_engine(settings: DatabaseSettings, **options: object) -> AsyncEngine
 
 
 class Database:
-    """The connection pools. A session takes a connection at its first statement."""
+    """A connection pool for transactions, and a smaller one for single statements."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = _create_engine(
@@ -74,14 +77,26 @@ class Database:
         )
         self._sessions = async_sessionmaker(self.engine, expire_on_commit=False)
         self._snapshot_sessions = async_sessionmaker(snapshot_engine, expire_on_commit=False)
+        # First in, first out. In the pool's own queue, newcomers can overtake a task indefinitely.
+        self._queue = asyncio.Semaphore(settings.database_pool_size)
 
-    def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
+    def begin(self, *, skip_queue: bool = False) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a transaction that commits on exit and rolls back on an exception."""
-        return self._sessions.begin()
+        return self._sessions.begin() if skip_queue else self._begin_queued(self._sessions)
 
     def begin_snapshot(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a read-only transaction whose statements all see the same data."""
-        return self._snapshot_sessions.begin()
+        return self._begin_queued(self._snapshot_sessions)
+
+    @asynccontextmanager
+    async def _begin_queued(
+        self, sessions: async_sessionmaker[AsyncSession]
+    ) -> AsyncIterator[AsyncSession]:
+        async with (
+            acquire_within(self._queue, QUEUE_TIMEOUT_MS, "a database connection"),
+            sessions.begin() as session,
+        ):
+            yield session
 
     async def fetch_row(
         self, query: Select[*ColumnTs], **parameters: object

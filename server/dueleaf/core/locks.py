@@ -9,6 +9,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.core.errors import ServiceUnavailableError
 
 
+@asynccontextmanager
+async def acquire_within(
+    lock: asyncio.Lock | asyncio.Semaphore, timeout_ms: int, description: str
+) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(timeout_ms / 1000):
+            await lock.acquire()
+    except TimeoutError as error:
+        message = f"{description} was not acquired within timeout_ms={timeout_ms}"
+        raise ServiceUnavailableError(message) from error
+    try:
+        yield
+    finally:
+        lock.release()
+
+
 class KeyedLock:
     """One first-in, first-out lock per key, within this process."""
 
@@ -17,18 +33,12 @@ class KeyedLock:
         self._locks: WeakValueDictionary[Hashable, asyncio.Lock] = WeakValueDictionary()
 
     @asynccontextmanager
-    async def acquire(self, key: Hashable, timeout_ms: int) -> AsyncIterator[None]:
+    async def acquire(self, key: Hashable, timeout_ms: int) -> AsyncIterator[bool]:
+        """Yield whether another task held the lock or waited for it."""
+        is_contended = key in self._locks
         lock = self._locks.setdefault(key, asyncio.Lock())
-        try:
-            async with asyncio.timeout(timeout_ms / 1000):
-                await lock.acquire()
-        except TimeoutError as error:
-            message = f"the lock of key={key} was not released within timeout_ms={timeout_ms}"
-            raise ServiceUnavailableError(message) from error
-        try:
-            yield
-        finally:
-            lock.release()
+        async with acquire_within(lock, timeout_ms, f"the lock of key={key}"):
+            yield is_contended
 
 
 async def acquire_advisory_lock(session: AsyncSession, key: str) -> None:

@@ -76,10 +76,12 @@ async def lock_business(
 
     A job calls this directly. A member's change goes through `begin_write` or `Writer`.
     """
-    # Writers queue in the process first: waiting in PostgreSQL, they would exhaust the pool.
+    timeout_ms = container.settings.lock_timeout_ms
     async with (
-        container.business_locks.acquire(business_id, container.settings.lock_timeout_ms),
-        container.database.begin() as session,
+        # Writers queue in the process first: waiting in PostgreSQL, they would exhaust the pool.
+        container.business_locks.acquire(business_id, timeout_ms) as is_contended,
+        # If each of them then queued for a busy pool, those waits would add up to the timeout.
+        container.database.begin(skip_queue=is_contended) as session,
     ):
         business = await session.scalar(LOCK_STATEMENT, {"business_id": business_id})
         if business is None:

@@ -1,6 +1,6 @@
 import asyncio
 import inspect
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import replace
 from itertools import chain
 
@@ -72,6 +72,23 @@ async def test_waiting_writes_leave_connections_for_another_business(
 
     # With the pool exhausted, the read would proceed only after some writes had timed out.
     assert count_statuses([read, *await writes]) == {200: write_count + 1}
+
+
+async def test_write_that_waited_for_its_business_skips_the_queue_of_the_pool(container, owner):
+    business_id = owner.member.business_id
+
+    async def get_next_revision():
+        async with lock_business(container, business_id) as (_, business):
+            return business.revision
+
+    async with AsyncExitStack() as connections:
+        for _ in range(container.settings.database_pool_size):
+            await connections.enter_async_context(container.database.begin())
+        async with container.business_locks.acquire(business_id, timeout_ms=1000):
+            write = asyncio.create_task(get_next_revision())
+            await asyncio.sleep(0)
+
+        assert await write == 1
 
 
 async def test_hundred_concurrent_requests_share_a_small_pool(owner):
