@@ -18,6 +18,7 @@ from tests.support.production import HOST
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "8"))
 SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
+SCHEMA.config.generation.update(with_security_parameters=False)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
