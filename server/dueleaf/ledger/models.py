@@ -3,7 +3,15 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKeyConstraint, Identity, Index, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKeyConstraint,
+    Identity,
+    Index,
+    case,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.core.i18n import Language
@@ -118,3 +126,6 @@ class Entry(BusinessRecord):
     @property
     def balance_change(self) -> Decimal:
         return Decimal(0) if self.undone_at else self.type.sign * self.amount
+
+
+SIGNED_ENTRY_AMOUNT = case((Entry.type == EntryType.PAYMENT, -Entry.amount), else_=Entry.amount)

@@ -47,6 +47,7 @@ class EntryCreate(WriteRequest):
 
 class CustomerRead(ResponseSchema):
     id: UUID
+    business_id: UUID
     name: str
     phone_e164: str | None
     language: Language

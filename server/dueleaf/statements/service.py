@@ -4,14 +4,14 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, and_, case, func, select, tuple_
+from sqlalchemy import ColumnElement, and_, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.businesses.models import Business
 from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import fetch_page
-from dueleaf.ledger.models import Customer, Entry, EntryType
+from dueleaf.ledger.models import SIGNED_ENTRY_AMOUNT, Customer, Entry, EntryType
 from dueleaf.statements.cursor import StatementCursor
 from dueleaf.statements.schemas import DateRange
 
@@ -115,9 +115,8 @@ async def _get_closing_balance(
     else:
         return customer.balance
 
-    balance_change = case((Entry.type == EntryType.PAYMENT, -Entry.amount), else_=Entry.amount)
     later_change: Decimal | None = await session.scalar(
-        select(func.sum(balance_change)).where(_match_counted_entries(customer), is_after_page)
+        select(func.sum(SIGNED_ENTRY_AMOUNT)).where(_match_counted_entries(customer), is_after_page)
     )
     return customer.balance - (later_change or 0)
 

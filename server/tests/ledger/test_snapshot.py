@@ -34,6 +34,12 @@ async def test_json_built_in_sql_equals_the_rows_serialized_by_pydantic(owner, d
     )
 
 
+async def test_customer_names_its_business(owner, customer_id):
+    [customer] = (await get_json(owner, "/ledger"))["customers"]
+
+    assert customer["businessId"] == str(owner.member.business_id)
+
+
 async def test_delta_has_only_the_changed_customers(owner, customer_id):
     await create_customer(owner, "Lina")
     revision = await get_revision(owner)

@@ -9,7 +9,7 @@ from dueleaf.backups.workbook import labels
 from dueleaf.cheques.models import Cheque
 from dueleaf.core.i18n import LocalizedText
 from dueleaf.core.models import build_join_condition
-from dueleaf.ledger.models import Customer, Entry, EntryType
+from dueleaf.ledger.models import SIGNED_ENTRY_AMOUNT, Customer, Entry
 from dueleaf.team.models import Member
 
 
@@ -69,9 +69,7 @@ def _build_entry_table(business_id: UUID, customers: Subquery) -> Table:
             labels.CUSTOMER: customers.c.name,
             labels.TYPE: Entry.type,
             labels.AMOUNT: Entry.amount,
-            labels.BALANCE_CHANGE: case(
-                (is_undone, 0), (Entry.type == EntryType.PAYMENT, -Entry.amount), else_=Entry.amount
-            ),
+            labels.BALANCE_CHANGE: case((is_undone, 0), else_=SIGNED_ENTRY_AMOUNT),
             labels.NOTE: Entry.note,
             labels.CHEQUE_NUMBER: Cheque.number,
             labels.AUTHOR: Member.display_name,
