@@ -7,7 +7,7 @@ from collections.abc import Callable
 
 from alembic import command
 from alembic.config import Config
-from pydantic import TypeAdapter
+from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import NullPool, create_engine, delete
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
@@ -40,7 +40,11 @@ def revoke_all_sessions(database_url: str) -> None:
 
 def delete_account(database_url: str, contact: str) -> None:
     """Delete the account of an email address or phone number, and a business that it owns."""
-    asyncio.run(_delete_account(database_url, TypeAdapter(Contact).validate_python(contact)))
+    try:
+        normalized_contact = TypeAdapter(Contact).validate_python(contact)
+    except ValidationError:
+        sys.exit(f"contact={contact} is neither an email address nor an E.164 number.")
+    asyncio.run(_delete_account(database_url, normalized_contact))
 
 
 async def _delete_account(database_url: str, contact: str) -> None:
@@ -48,7 +52,7 @@ async def _delete_account(database_url: str, contact: str) -> None:
     async with async_sessionmaker(engine).begin() as session:
         identity = await session.get(UserIdentity, (get_contact_provider(contact), contact))
         if identity is None:
-            raise LookupError(f"no account has contact={contact}")
+            sys.exit(f"No account has contact={contact}.")
         await mark_account_deleted(session, identity.user_id, SystemClock().now())
 
 

@@ -59,7 +59,7 @@ class Write:
 
     @property
     def today(self) -> date:
-        return self.business.to_local_time(self.now).date()
+        return self.business.to_local_date(self.now)
 
     async def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
         return await get_record(self.session, model, self.business.id, record_id)

@@ -52,3 +52,11 @@ def test_missing_database_stops_the_migration_with_one_line(environment):
 
     [line] = result.stderr.splitlines()
     assert line.startswith("The database of DATABASE_URL failed: ")
+
+
+@pytest.mark.parametrize("contact", ["nobody@dueleaf.example", "nobody"])
+def test_unknown_contact_stops_the_deletion_with_one_line(environment, contact):
+    result = run_module(f"dueleaf.admin delete-account {contact}", environment)
+
+    [line] = result.stderr.splitlines()
+    assert f"contact={contact}" in line
