@@ -8,7 +8,7 @@ const CREATED_AT = '2027-01-01T08:00:00Z';
 export function buildCustomerRow(overrides: Partial<CustomerRow> = {}): CustomerRow {
   return {
     id: randomUUID(),
-    businessId: 'business',
+    businessId: 'business-1',
     name: 'Samir Mansour',
     phoneE164: null,
     language: 'en',
