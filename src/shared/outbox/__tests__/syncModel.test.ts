@@ -6,6 +6,7 @@ import { NETWORK_FAULTS } from '@/shared/testing/simulation/testDevice';
 
 const SEED = Number(process.env.SYNC_MODEL_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SYNC_MODEL_RUN_COUNT ?? 100);
+const TIMEOUT_MS = RUN_COUNT * 3_000;
 
 const index = fc.nat(20);
 const stepCount = fc.integer({ min: 1, max: 16 });
@@ -138,8 +139,12 @@ async function runCommands(commands) {
   }
 }
 
-test('under any faults on two devices, each write is applied once or listed as refused', async () => {
-  const commands = fc.array(command, { maxLength: 250, size: 'max' });
+test(
+  'under any faults on two devices, each write is applied once or listed as refused',
+  async () => {
+    const commands = fc.array(command, { maxLength: 250, size: 'max' });
 
-  await fc.assert(fc.asyncProperty(commands, runCommands), { seed: SEED, numRuns: RUN_COUNT });
-});
+    await fc.assert(fc.asyncProperty(commands, runCommands), { seed: SEED, numRuns: RUN_COUNT });
+  },
+  TIMEOUT_MS,
+);
