@@ -25,11 +25,11 @@ beforeEach(() => {
   );
 });
 
-it('reports a render error', () => {
+test('reports a render error', () => {
   expect(onError).toHaveBeenCalledWith(error);
 });
 
-it('renders the app again from the crash screen', async () => {
+test('renders the app again from the crash screen', async () => {
   getText.mockReturnValue('Ledger');
 
   await pressButton('Reopen the app');

@@ -1,7 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { buildChequeRow, prepareDevice } from '@/shared/testing';
-import { createTestPush } from '@/shared/testing/createTestPush';
+import { buildChequeRow, createTestPush, prepareDevice } from '@/shared/testing';
 
 import { App } from '../App';
 

@@ -1,4 +1,4 @@
-import { flushUpdates, refuse, renderScreen } from '@/shared/testing';
+import { flushUpdates, renderScreen, respondWithError } from '@/shared/testing';
 
 import { useEraseCachedFiles } from '../useEraseCachedFiles';
 
@@ -7,16 +7,16 @@ function CacheCleanup() {
   return null;
 }
 
-it("keeps a member's cached files", async () => {
+test("keeps a member's cached files", async () => {
   const { services } = await renderScreen(CacheCleanup);
 
   expect(services.eraseCachedFiles).not.toHaveBeenCalled();
 });
 
-it('erases the cached files when the membership ends', async () => {
+test('erases the cached files when the membership ends', async () => {
   const { server, services, syncNow } = await renderScreen(CacheCleanup, { needsMember: false });
   server.routes['GET /me'] = { userId: 'user-1', member: null, business: null };
-  server.routes['GET /ledger'] = refuse(403, 'membership_required');
+  server.routes['GET /ledger'] = respondWithError(403, 'membership_required');
 
   await syncNow();
   await flushUpdates();

@@ -22,7 +22,7 @@ export interface FakeServer {
 }
 
 /** Returns a handler that answers with the API's error body. */
-export function refuse(status: number, code: string): () => Response {
+export function respondWithError(status: number, code: string): () => Response {
   return () => new Response(JSON.stringify({ code, message: code }), { status });
 }
 
@@ -53,7 +53,7 @@ export function createFakeServer(routes: Routes = {}): FakeServer {
       const request = await parseRequest(input as Request);
       requests.push(request);
 
-      const [, handler = refuse(503, 'unscripted_route')] =
+      const [, handler = respondWithError(503, 'unscripted_route')] =
         Object.entries(server.routes).find(([pattern]) => matchesRoute(pattern, request.route)) ??
         [];
       const result = typeof handler === 'function' ? await handler(request) : handler;

@@ -1,5 +1,11 @@
+// This index loads React Native. A test that renders nothing imports the modules directly.
 export * from './builders';
-export { createTestServices } from './createTestServices';
-export { refuse } from './fakeServer';
+export { createTestPush } from './createTestPush';
+export * from './draftBuilders';
+export { buildHistoryRow } from './entryBuilders';
+export { failNextStorageWrite } from './failNextStorageWrite';
+export { respondWithError } from './fakeServer';
+export * from './interactions';
+export * from './photos';
 export { prepareDevice } from './prepareDevice';
-export { flushUpdates, pressButton, renderScreen } from './renderScreen';
+export { renderScreen, type RenderOptions } from './renderScreen';

@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import type { Services } from '@/shared/services';
 
-import { flushUpdates, pressButton } from './renderScreen';
+import { flushUpdates, pressButton } from './interactions';
 
 /** Opens the photo menu with the button `name`, and takes a photo with the fake camera. */
 export async function takePhoto({ camera }: Services, name = /^Attach a photo/): Promise<void> {

@@ -1,8 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { act, render } from '@testing-library/react-native';
 import { useEffect, type ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +12,7 @@ import { SessionProvider, useSession } from '@/shared/session';
 import type { Session } from '@/shared/session/session';
 import { useSessionContext } from '@/shared/session/SessionContext';
 
+import { flushUpdates } from './interactions';
 import { prepareDevice, type DeviceOptions } from './prepareDevice';
 
 const Stack = createNativeStackNavigator();
@@ -20,7 +20,7 @@ const Stack = createNativeStackNavigator();
 // TanStack Query notifies from a timer, which can fire between two of a test's own `act` scopes.
 notifyManager.setNotifyFunction(act);
 
-interface RenderOptions extends DeviceOptions {
+export interface RenderOptions extends DeviceOptions {
   params?: object;
   language?: Language;
   /** Pass false to keep the screen mounted after the membership or the session ends. */
@@ -34,20 +34,6 @@ interface RouteTarget {
 
 function EmptyScreen(): null {
   return null;
-}
-
-/** Lets pending storage operations, fake requests and their renders finish. */
-export async function flushUpdates(): Promise<void> {
-  await act(async () => {
-    await sleep(0);
-    // TanStack Query notifies from timers, which the work above has set by now.
-    await sleep(0);
-  });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 /**

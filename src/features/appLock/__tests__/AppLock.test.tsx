@@ -53,7 +53,7 @@ function isCovered() {
   return screen.queryByLabelText('Note') === null;
 }
 
-it.each([
+test.each([
   ['refused', true],
   ['authenticated', false],
   ['unavailable', false],
@@ -63,7 +63,7 @@ it.each([
   expect(isCovered()).toBe(expected);
 });
 
-it.each([
+test.each([
   [LOCK_TIMEOUT_MS - 1, false],
   [LOCK_TIMEOUT_MS, true],
   [-LOCK_TIMEOUT_MS, true],
@@ -75,7 +75,7 @@ it.each([
   expect(isCovered()).toBe(expected);
 });
 
-it('covers the app while it is inactive', async () => {
+test('covers the app while it is inactive', async () => {
   await launchApp('authenticated');
 
   await changeAppState('inactive');
@@ -83,13 +83,13 @@ it('covers the app while it is inactive', async () => {
   expect(isCovered()).toBe(true);
 });
 
-it('hides the system preview', async () => {
+test('hides the system preview', async () => {
   await launchApp('authenticated');
 
   expect(deviceLock.setPreviewHidden).toHaveBeenLastCalledWith(true);
 });
 
-it('does not lock again after a slow passcode entry', async () => {
+test('does not lock again after a slow passcode entry', async () => {
   await launchApp('refused');
   await changeAppState('inactive');
   deviceLock.authenticate.mockResolvedValueOnce('authenticated');
@@ -100,7 +100,7 @@ it('does not lock again after a slow passcode entry', async () => {
   expect(isCovered()).toBe(false);
 });
 
-it('keeps form input while locked', async () => {
+test('keeps form input while locked', async () => {
   await launchApp('authenticated');
   fireEvent.changeText(screen.getByLabelText('Note'), '3 bags');
   await leaveApp(LOCK_TIMEOUT_MS);
@@ -111,7 +111,7 @@ it('keeps form input while locked', async () => {
   expect(screen.getByDisplayValue('3 bags')).toBeOnTheScreen();
 });
 
-it('never locks when it is off', async () => {
+test('never locks when it is off', async () => {
   await launchApp('refused', false);
 
   await leaveApp(LOCK_TIMEOUT_MS);

@@ -1,16 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Draft } from '@/features/drafts';
 import {
   buildChequeRow,
   buildCustomerRow,
+  buildDraft,
+  buildDraftPage,
   buildEntryWrite,
   flushUpdates,
   pressButton,
-  refuse,
+  pressControl,
   renderScreen,
+  respondWithError,
+  typeText,
+  type RenderOptions,
 } from '@/shared/testing';
-import { buildDraft, buildDraftPage } from '@/shared/testing/draftBuilders';
 
 import { AssistantScreen } from '../screens/AssistantScreen';
 
@@ -19,7 +23,7 @@ const REJECT_ROUTE = 'POST /drafts/{id}/reject';
 const customer = buildCustomerRow({ name: 'Sam Carter', balance: '100.00', limitAmount: '400.00' });
 const customerId = customer.id;
 
-function renderCard(draft: Draft, options: Parameters<typeof renderScreen>[1] = {}) {
+function renderCard(draft: Draft, options: RenderOptions = {}) {
   let pendingDrafts = [draft];
   function settleDraft() {
     pendingDrafts = [];
@@ -35,16 +39,6 @@ function renderCard(draft: Draft, options: Parameters<typeof renderScreen>[1] = 
       ...options.routes,
     },
   });
-}
-
-async function typeAmount(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Amount'), text);
-  await flushUpdates();
-}
-
-async function selectOption(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await flushUpdates();
 }
 
 describe('a complete card', () => {
@@ -101,7 +95,7 @@ describe('a complete card', () => {
   });
 
   test('shows a refusal', async () => {
-    const routes = { [APPROVE_ROUTE]: refuse(409, 'limit_reached') };
+    const routes = { [APPROVE_ROUTE]: respondWithError(409, 'limit_reached') };
     await renderCard(buildDraft({ customerId }), { routes });
 
     await pressButton('Approve');
@@ -110,7 +104,7 @@ describe('a complete card', () => {
   });
 
   test('says so when it was settled elsewhere', async () => {
-    const routes = { [APPROVE_ROUTE]: refuse(409, 'draft_not_pending') };
+    const routes = { [APPROVE_ROUTE]: respondWithError(409, 'draft_not_pending') };
     const { services } = await renderCard(buildDraft({ customerId }), { routes });
 
     await pressButton('Approve');
@@ -143,8 +137,8 @@ describe('a complete card', () => {
   test('shows an edit', async () => {
     await renderCard(buildDraft({ customerId }));
     await pressButton('Edit');
-    await selectOption('Payment');
-    await typeAmount('40');
+    await pressControl('radio', 'Payment');
+    await typeText('Amount', '40');
 
     await pressButton('Done');
 
@@ -194,7 +188,7 @@ describe('an incomplete card', () => {
 
   test('takes its missing amount on the card', async () => {
     const { server } = await renderCard(buildDraft({ customerId, amount: null }));
-    await typeAmount('٣٧٫٥');
+    await typeText('Amount', '٣٧٫٥');
 
     await pressButton('Approve');
 
@@ -203,7 +197,7 @@ describe('an incomplete card', () => {
 
   test('explains an ambiguous amount', async () => {
     await renderCard(buildDraft({ customerId, amount: null }));
-    await typeAmount('18.375');
+    await typeText('Amount', '18.375');
 
     await pressButton('Approve');
 
@@ -213,7 +207,7 @@ describe('an incomplete card', () => {
   test('asks for the cheque fields once it is a cheque', async () => {
     await renderCard(buildDraft({ type: null, amount: null }));
 
-    await selectOption('Cheque');
+    await pressControl('radio', 'Cheque');
 
     expect(screen.getByLabelText('Cheque number')).toBeOnTheScreen();
   });
@@ -221,7 +215,7 @@ describe('an incomplete card', () => {
   test('offers near matches', async () => {
     await renderCard(buildDraft({}, { suggestedCustomerIds: [customerId] }));
 
-    await selectOption('Sam Carter');
+    await pressControl('radio', 'Sam Carter');
 
     expect(screen.getByText('Balance ₪100.00 → ₪350.00')).toBeOnTheScreen();
   });
@@ -234,7 +228,7 @@ describe('an incomplete card', () => {
 
   test('can create its customer', async () => {
     const { server } = await renderCard(buildDraft({ customerName: 'Fadi' }));
-    await selectOption('Create new');
+    await pressControl('radio', 'Create new');
 
     await pressButton('Approve');
 

@@ -3,8 +3,14 @@ import { useState } from 'react';
 import { Button } from 'react-native';
 
 import { PermissionDeniedError } from '@/shared/services';
-import { pressButton, refuse, renderScreen } from '@/shared/testing';
-import { buildDraft, buildDraftPage } from '@/shared/testing/draftBuilders';
+import {
+  buildDraft,
+  buildDraftPage,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { AssistantScreen } from '../screens/AssistantScreen';
 
@@ -25,7 +31,7 @@ function RestartableScreen() {
   );
 }
 
-function renderComposer(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderComposer(options: RenderOptions = {}) {
   const page = buildDraftPage([]);
   return renderScreen(RestartableScreen, {
     ...options,
@@ -135,7 +141,7 @@ test('a sent text is not sent again after a restart', async () => {
 });
 
 test('client_id_reused counts as sent', async () => {
-  await renderComposer({ routes: { 'POST /drafts': refuse(409, 'client_id_reused') } });
+  await renderComposer({ routes: { 'POST /drafts': respondWithError(409, 'client_id_reused') } });
 
   await sendVoiceNote();
 
@@ -153,7 +159,7 @@ test('a failed upload can be retried', async () => {
 });
 
 test('an unsupported file offers no retry', async () => {
-  await renderComposer({ routes: { 'POST /media': refuse(415, 'unsupported_media') } });
+  await renderComposer({ routes: { 'POST /media': respondWithError(415, 'unsupported_media') } });
 
   await sendVoiceNote();
 
@@ -167,15 +173,25 @@ test('offline, the text stays in the composer', async () => {
   await sendText('Fadi paid 40');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Fadi paid 40');
+});
+
+test('offline, the composer says that it needs a connection', async () => {
+  await renderComposer({ isOffline: true });
+
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
 });
 
-test('an expired subscription offers the paywall in place of the input', async () => {
+test('an expired subscription hides the input', async () => {
+  await renderComposer({ business: { subscriptionStatus: 'expired' } });
+
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('an expired subscription offers the paywall', async () => {
   const { getCurrentRoute } = await renderComposer({ business: { subscriptionStatus: 'expired' } });
 
   await pressButton('Subscribe');
 
-  expect(screen.queryByLabelText('Message')).toBeNull();
   expect(getCurrentRoute().name).toBe('Paywall');
 });
 

@@ -5,10 +5,11 @@ import {
   buildCustomerRow,
   buildEntryWrite,
   pressButton,
-  refuse,
   renderScreen,
+  respondWithError,
+  takePhoto,
+  type RenderOptions,
 } from '@/shared/testing';
-import { takePhoto } from '@/shared/testing/photos';
 
 import { PhotoUploader, RecordPhoto } from '..';
 
@@ -24,7 +25,7 @@ const ATTACHMENT = {
 const READ_ROUTE = 'GET /entries/{id}/photo';
 const ATTACH_ROUTE = 'POST /entries/{id}/photo';
 
-function renderRecord(options: Parameters<typeof renderScreen>[1] = {}, isUndone = false) {
+function renderRecord(options: RenderOptions = {}, isUndone = false) {
   function RecordScreen() {
     return (
       <>
@@ -49,7 +50,7 @@ function renderRecord(options: Parameters<typeof renderScreen>[1] = {}, isUndone
 type RenderResult = Awaited<ReturnType<typeof renderRecord>>;
 
 async function renderFailedUpload(status: number, code: string) {
-  const result = await renderRecord({ routes: { [ATTACH_ROUTE]: refuse(status, code) } });
+  const result = await renderRecord({ routes: { [ATTACH_ROUTE]: respondWithError(status, code) } });
   await takePhoto(result.services);
   await screen.findByText('Not sent');
   result.server.routes[ATTACH_ROUTE] = WRITE_RESULT;
@@ -114,7 +115,7 @@ test('a retry uses the same clientId', async () => {
 
 test('client_id_reused counts as attached', async () => {
   const result = await renderRecord({
-    routes: { [ATTACH_ROUTE]: refuse(409, 'client_id_reused') },
+    routes: { [ATTACH_ROUTE]: respondWithError(409, 'client_id_reused') },
   });
 
   await takePhoto(result.services);
@@ -144,7 +145,9 @@ test.each([
 });
 
 test('after photo_conflict, the user can replace the photo that arrived first', async () => {
-  const result = await renderRecord({ routes: { [ATTACH_ROUTE]: refuse(409, 'photo_conflict') } });
+  const result = await renderRecord({
+    routes: { [ATTACH_ROUTE]: respondWithError(409, 'photo_conflict') },
+  });
   result.server.routes[READ_ROUTE] = { attachment: ATTACHMENT };
   await takePhoto(result.services);
   await screen.findByText('Use this photo instead');

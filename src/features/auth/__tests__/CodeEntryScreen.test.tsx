@@ -1,13 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildProfile, flushUpdates, pressButton, refuse, renderScreen } from '@/shared/testing';
+import {
+  buildProfile,
+  flushUpdates,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 
 const CONTACT = 'nadia@example.com';
-const WRONG_CODE_ROUTES = { 'POST /auth/verify': refuse(401, 'code_invalid') };
+const WRONG_CODE_ROUTES = { 'POST /auth/verify': respondWithError(401, 'code_invalid') };
 
-function renderCodeEntry(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderCodeEntry(options: RenderOptions = {}) {
   return renderScreen(CodeEntryScreen, {
     isSignedOut: true,
     params: { contact: CONTACT },
@@ -33,7 +40,7 @@ async function enterText(text: string, cellIndex = 0) {
   await flushUpdates();
 }
 
-it.each(['048213', '٠٤٨٢١٣'])('signs in when the last digit of %s is typed', async (code) => {
+test.each(['048213', '٠٤٨٢١٣'])('signs in when the last digit of %s is typed', async (code) => {
   const { getProfile } = await renderCodeEntry();
 
   for (const [index, digit] of [...code].entries()) await enterText(digit, index);
@@ -41,7 +48,7 @@ it.each(['048213', '٠٤٨٢١٣'])('signs in when the last digit of %s is typed
   expect(getProfile()).toEqual(buildProfile());
 });
 
-it.each([
+test.each([
   ['048213', 0],
   ['048213', 3],
   ['٠٤٨٢١٣', 0],
@@ -58,13 +65,13 @@ it.each([
   ]);
 });
 
-it('lets a cell receive more than one character', async () => {
+test('lets a cell receive more than one character', async () => {
   await renderCodeEntry();
 
   expect(getCell(0).props.maxLength).toBeUndefined();
 });
 
-it('ignores a letter', async () => {
+test('ignores a letter', async () => {
   await renderCodeEntry();
 
   await enterText('a');
@@ -72,7 +79,7 @@ it('ignores a letter', async () => {
   expect(getCellValues().join('')).toBe('');
 });
 
-it('keeps the digits on Backspace after a skipped cell', async () => {
+test('keeps the digits on Backspace after a skipped cell', async () => {
   await renderCodeEntry();
   await enterText('04');
 
@@ -81,7 +88,7 @@ it('keeps the digits on Backspace after a skipped cell', async () => {
   expect(getCellValues()).toEqual(['0', '4', '', '', '', '']);
 });
 
-it('erases the previous digit on Backspace in an empty cell', async () => {
+test('erases the previous digit on Backspace in an empty cell', async () => {
   await renderCodeEntry();
   await enterText('04');
 
@@ -90,7 +97,7 @@ it('erases the previous digit on Backspace in an empty cell', async () => {
   expect(getCellValues().join('')).toBe('0');
 });
 
-it('shows "Code invalid" and empty cells after a wrong code', async () => {
+test('shows "Code invalid" and empty cells after a wrong code', async () => {
   await renderCodeEntry({ routes: WRONG_CODE_ROUTES });
 
   await enterText('111111');
@@ -99,7 +106,7 @@ it('shows "Code invalid" and empty cells after a wrong code', async () => {
   expect(getCellValues().join('')).toBe('');
 });
 
-it('retries the same code after a connection failure', async () => {
+test('retries the same code after a connection failure', async () => {
   const { server, getProfile } = await renderCodeEntry({ isOffline: true });
   await enterText('048213');
   await screen.findByText(/No connection/);
@@ -110,9 +117,9 @@ it('retries the same code after a connection failure', async () => {
   expect(getProfile()).toEqual(buildProfile());
 });
 
-it('does not verify a used code again when only the profile failed to load', async () => {
+test('does not verify a used code again when only the profile failed to load', async () => {
   const { server, getProfile } = await renderCodeEntry({
-    routes: { 'GET /me': refuse(503, 'service_unavailable') },
+    routes: { 'GET /me': respondWithError(503, 'service_unavailable') },
   });
   await enterText('048213');
   await screen.findByRole('alert');
@@ -123,7 +130,7 @@ it('does not verify a used code again when only the profile failed to load', asy
   expect(getProfile()).toEqual(buildProfile());
 });
 
-it('offers no new code right after sending one', async () => {
+test('offers no new code right after sending one', async () => {
   await renderCodeEntry();
 
   expect(screen.queryByText('Send a new code')).toBeNull();
@@ -133,7 +140,7 @@ describe('30 seconds later', () => {
   beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
   afterEach(() => jest.useRealTimers());
 
-  it('sends a new code', async () => {
+  test('sends a new code', async () => {
     const { server } = await renderCodeEntry();
     jest.setSystemTime(Date.now() + 30_000);
 

@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, pressButton, refuse, renderScreen } from '@/shared/testing';
+import {
+  flushUpdates,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { ContactEntryScreen } from '../screens/ContactEntryScreen';
 
-function renderContactEntry(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderContactEntry(options: RenderOptions = {}) {
   return renderScreen(ContactEntryScreen, {
     isSignedOut: true,
     params: { channel: 'email' },
@@ -19,7 +25,7 @@ async function submitContact(text: string, label = 'Email address') {
   await flushUpdates();
 }
 
-it('opens the code screen for the normalized address', async () => {
+test('opens the code screen for the normalized address', async () => {
   const { getCurrentRoute } = await renderContactEntry();
 
   await submitContact('Nadia@Example.com ');
@@ -30,7 +36,7 @@ it('opens the code screen for the normalized address', async () => {
   });
 });
 
-it('requests a WhatsApp code in the language of the app', async () => {
+test('requests a WhatsApp code in the language of the app', async () => {
   const { server } = await renderContactEntry({ params: { channel: 'phone' }, language: 'ar' });
 
   await submitContact('+٩٦٢ ٧٩ ١٢٣ ٤٥٦٧', 'رقم واتساب');
@@ -41,7 +47,7 @@ it('requests a WhatsApp code in the language of the app', async () => {
   });
 });
 
-it('requests one code on a double tap', async () => {
+test('requests one code on a double tap', async () => {
   const { server } = await renderContactEntry();
   fireEvent.changeText(screen.getByLabelText('Email address'), 'nadia@example.com');
   fireEvent.press(screen.getByText('Send code'));
@@ -51,7 +57,7 @@ it('requests one code on a double tap', async () => {
   expect(server.getRequests('POST /auth/code')).toHaveLength(1);
 });
 
-it('explains an incomplete address', async () => {
+test('explains an incomplete address', async () => {
   await renderContactEntry();
 
   await submitContact('nadia@');
@@ -59,15 +65,17 @@ it('explains an incomplete address', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/full email address/);
 });
 
-it('explains the rate limit', async () => {
-  await renderContactEntry({ routes: { 'POST /auth/code': refuse(429, 'rate_limited') } });
+test('explains the rate limit', async () => {
+  await renderContactEntry({
+    routes: { 'POST /auth/code': respondWithError(429, 'rate_limited') },
+  });
 
   await submitContact('nadia@example.com');
 
   expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
 });
 
-it('retries the typed address after a connection failure', async () => {
+test('retries the typed address after a connection failure', async () => {
   const { server, getCurrentRoute } = await renderContactEntry({ isOffline: true });
   await submitContact('nadia@example.com');
   await screen.findByText(/No connection/);

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { usePreferences } from '@/shared/preferences';
-import { flushUpdates, pressButton, refuse, renderScreen } from '@/shared/testing';
+import {
+  flushUpdates,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { SignInScreen } from '../screens/SignInScreen';
 
@@ -13,7 +19,7 @@ function createSheet(requestCredential = jest.fn().mockResolvedValue(CREDENTIAL)
   return { isAvailable: async () => true, requestCredential };
 }
 
-function renderSignIn(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderSignIn(options: RenderOptions = {}) {
   return renderScreen(SignInScreen, {
     isSignedOut: true,
     ...options,
@@ -28,14 +34,14 @@ function listMethods(): string[] {
     .map((label) => label.props.children.replace('Continue with ', ''));
 }
 
-it('offers every method that the server and the device support', async () => {
+test('offers every method that the server and the device support', async () => {
   await renderSignIn();
 
   await screen.findByText('Continue with Apple');
   expect(listMethods()).toEqual(['WhatsApp', 'Apple', 'Google', 'email']);
 });
 
-it('omits the methods that the server has not configured', async () => {
+test('omits the methods that the server has not configured', async () => {
   await renderSignIn({
     routes: { 'GET /capabilities': { services: ['email_sign_in', 'google_sign_in'] } },
   });
@@ -44,7 +50,7 @@ it('omits the methods that the server has not configured', async () => {
   expect(listMethods()).toEqual(['Google', 'email']);
 });
 
-it('omits a provider that the device lacks', async () => {
+test('omits a provider that the device lacks', async () => {
   await renderSignIn({
     services: { appleSignIn: { ...createSheet(), isAvailable: async () => false } },
   });
@@ -53,7 +59,7 @@ it('omits a provider that the device lacks', async () => {
   expect(listMethods()).toEqual(['WhatsApp', 'Google', 'email']);
 });
 
-it('loads the other methods on Retry after an offline start', async () => {
+test('loads the other methods on Retry after an offline start', async () => {
   const { server } = await renderSignIn({ isOffline: true });
   await screen.findByText(/No connection/);
   server.isOffline = false;
@@ -63,7 +69,7 @@ it('loads the other methods on Retry after an offline start', async () => {
   expect(await screen.findByText('Continue with WhatsApp')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['WhatsApp', 'phone'],
   ['email', 'email'],
 ])('asks for the contact of %s', async (method, channel) => {
@@ -74,7 +80,7 @@ it.each([
   expect(getCurrentRoute()).toEqual({ name: 'ContactEntry', params: { channel } });
 });
 
-it.each([
+test.each([
   ['Apple', 'POST /auth/apple'],
   ['Google', 'POST /auth/google'],
 ])('signs in with the credential of the %s sheet', async (provider, route) => {
@@ -88,7 +94,7 @@ it.each([
   expect(server.getRequests('GET /me')[0]?.token).toBe('session-of-jwt');
 });
 
-it('shows no error when the sheet is closed', async () => {
+test('shows no error when the sheet is closed', async () => {
   await renderSignIn({ services: { appleSignIn: createSheet(jest.fn().mockResolvedValue(null)) } });
 
   fireEvent.press(await screen.findByText('Continue with Apple'));
@@ -97,28 +103,28 @@ it('shows no error when the sheet is closed', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('names the provider whose token was refused', async () => {
-  await renderSignIn({ routes: { 'POST /auth/google': refuse(401, 'unauthenticated') } });
+test('names the provider whose token was refused', async () => {
+  await renderSignIn({ routes: { 'POST /auth/google': respondWithError(401, 'unauthenticated') } });
 
   fireEvent.press(await screen.findByText('Continue with Google'));
 
   expect(await screen.findByText(/Could not sign in with Google/)).toBeOnTheScreen();
 });
 
-it('says that the session has ended when the server refused it', async () => {
+test('says that the session has ended when the server refused it', async () => {
   const { server, syncNow } = await renderSignIn({
     routes: { 'POST /auth/apple': { token: 'token' } },
   });
   fireEvent.press(await screen.findByText('Continue with Apple'));
   await flushUpdates();
-  server.routes['GET /ledger'] = refuse(401, 'unauthenticated');
+  server.routes['GET /ledger'] = respondWithError(401, 'unauthenticated');
 
   await syncNow();
 
   expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
 });
 
-it('stores the chosen language', async () => {
+test('stores the chosen language', async () => {
   await renderSignIn();
 
   fireEvent.press(screen.getByRole('radio', { name: 'العربية' }));
@@ -126,7 +132,7 @@ it('stores the chosen language', async () => {
   expect(usePreferences.getState().language).toBe('ar');
 });
 
-it('opens the privacy page in the language of the app', async () => {
+test('opens the privacy page in the language of the app', async () => {
   const { services } = await renderSignIn({ language: 'he' });
 
   fireEvent.press(screen.getByRole('link', { name: 'פרטיות' }));
@@ -134,7 +140,7 @@ it('opens the privacy page in the language of the app', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith(`${services.apiUrl}/privacy?language=he`);
 });
 
-it('renders the accessory of the entry point', async () => {
+test('renders the accessory of the entry point', async () => {
   await renderSignIn({ services: { SignInAccessory: () => <Text>Accessory</Text> } });
 
   expect(screen.getByText('Accessory')).toBeOnTheScreen();

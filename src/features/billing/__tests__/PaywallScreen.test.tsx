@@ -1,17 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Billing } from '@/shared/services';
-import { buildProfile, pressButton, refuse, renderScreen } from '@/shared/testing';
+import {
+  buildProfile,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { PaywallScreen } from '../screens/PaywallScreen';
 
 const PLAN = { title: 'Dueleaf Monthly', price: '₪39.90' };
 const RECEIPT_ROUTE = 'POST /subscription/receipts';
 
-function renderPaywall(
-  billing: Partial<Billing> = {},
-  options: Parameters<typeof renderScreen>[1] = {},
-) {
+function renderPaywall(billing: Partial<Billing> = {}, options: RenderOptions = {}) {
   return renderScreen(PaywallScreen, {
     business: { subscriptionStatus: 'expired' },
     routes: { [RECEIPT_ROUTE]: { subscriptionStatus: 'active' } },
@@ -27,7 +30,7 @@ function renderPaywall(
   });
 }
 
-it('shows the plan, its price and period, and the legal links', async () => {
+test('shows the plan, its price and period, and the legal links', async () => {
   await renderPaywall();
 
   for (const text of [PLAN.title, /39\.90/, /a month/, 'Terms', 'Privacy']) {
@@ -35,7 +38,7 @@ it('shows the plan, its price and period, and the legal links', async () => {
   }
 });
 
-it.each([
+test.each([
   ['Subscribe', 'purchased for business-1'],
   ['Restore purchase', 'restored'],
 ])('submits the receipt from %s', async (buttonName, receipt) => {
@@ -46,7 +49,7 @@ it.each([
   expect(server.getRequests(RECEIPT_ROUTE).map(({ body }) => body)).toEqual([{ receipt }]);
 });
 
-it('closes once the server has accepted the receipt', async () => {
+test('closes once the server has accepted the receipt', async () => {
   const { getCurrentRoute } = await renderPaywall();
 
   await pressButton('Subscribe');
@@ -54,7 +57,7 @@ it('closes once the server has accepted the receipt', async () => {
   expect(getCurrentRoute().name).toBe('Previous');
 });
 
-it.each([
+test.each([
   [/You were not charged/, 'Subscribe', { purchase: async () => null }],
   [/could not complete/, 'Subscribe', { purchase: () => Promise.reject(new Error('declined')) }],
   [/no active subscription/, 'Restore purchase', { restore: async () => null }],
@@ -66,9 +69,9 @@ it.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [/no active subscription/, { subscriptionStatus: 'expired' }],
-  [/could not be confirmed/, refuse(422, 'validation_failed')],
+  [/could not be confirmed/, respondWithError(422, 'validation_failed')],
 ])('explains an answer of the server with %s', async (message, response) => {
   await renderPaywall({}, { routes: { [RECEIPT_ROUTE]: response } });
 
@@ -77,8 +80,11 @@ it.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-it('does not offer a second purchase while the first is unconfirmed', async () => {
-  await renderPaywall({}, { routes: { [RECEIPT_ROUTE]: refuse(503, 'service_unavailable') } });
+test('does not offer a second purchase while the first is unconfirmed', async () => {
+  await renderPaywall(
+    {},
+    { routes: { [RECEIPT_ROUTE]: respondWithError(503, 'service_unavailable') } },
+  );
 
   await pressButton('Subscribe');
 
@@ -86,14 +92,14 @@ it('does not offer a second purchase while the first is unconfirmed', async () =
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 });
 
-it('offers nothing to buy when no store is attached', async () => {
+test('offers nothing to buy when no store is attached', async () => {
   await renderPaywall({ getStatus: async () => ({ state: 'unavailable' }) });
 
   await screen.findByText(/cannot be bought/);
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 });
 
-it('loads the price again on Retry', async () => {
+test('loads the price again on Retry', async () => {
   const getStatus = jest.fn().mockResolvedValue({ state: 'setup', plan: PLAN });
   await renderPaywall({ getStatus: getStatus.mockRejectedValueOnce(new Error('timeout')) });
 
@@ -102,19 +108,19 @@ it('loads the price again on Retry', async () => {
   expect(await screen.findByText(PLAN.title)).toBeOnTheScreen();
 });
 
-it('takes no payment while the server is unreachable', async () => {
+test('takes no payment while the server is unreachable', async () => {
   await renderPaywall({}, { isOffline: true });
 
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeDisabled();
 });
 
-it('refers a recorder to the owner', async () => {
+test('refers a recorder to the owner', async () => {
   await renderPaywall({}, { role: 'recorder' });
 
   expect(screen.getByText(/ask the owner/)).toBeOnTheScreen();
 });
 
-it('closes for a recorder whose business is subscribed again', async () => {
+test('closes for a recorder whose business is subscribed again', async () => {
   const routes = { 'GET /me': buildProfile({ role: 'recorder' }) };
 
   const { getCurrentRoute } = await renderPaywall({}, { routes });

@@ -13,7 +13,7 @@ function renderDuringSetup(dayCount: number, services = ['billing']) {
   });
 }
 
-it.each([
+test.each([
   [7, '7 days of free setup left'],
   [1, '1 day of free setup left'],
   [0, 'Free setup ends today'],
@@ -23,19 +23,19 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('shows nothing in the first week', async () => {
+test('shows nothing in the first week', async () => {
   await renderDuringSetup(8);
 
   expect(screen.queryByText(/setup/)).toBeNull();
 });
 
-it('shows no countdown where the setup period does not end', async () => {
+test('shows no countdown where the setup period does not end', async () => {
   await renderDuringSetup(1, []);
 
   expect(screen.queryByText(/setup/)).toBeNull();
 });
 
-it('keeps the last known status while offline', async () => {
+test('keeps the last known status while offline', async () => {
   await renderScreen(SubscriptionBanner, {
     business: { subscriptionStatus: 'expired' },
     isOffline: true,
@@ -44,7 +44,7 @@ it('keeps the last known status while offline', async () => {
   expect(screen.getByText('The ledger is read-only')).toBeOnTheScreen();
 });
 
-it('opens the paywall', async () => {
+test('opens the paywall', async () => {
   const { getCurrentRoute } = await renderDuringSetup(3);
 
   await pressButton('Subscribe');

@@ -7,7 +7,7 @@ function ReceiptRecovery() {
   return null;
 }
 
-it.each([
+test.each([
   { role: 'owner', subscriptionStatus: 'expired', state: 'active', expectedCount: 1 },
   { role: 'owner', subscriptionStatus: 'expired', state: 'expired', expectedCount: 0 },
   { role: 'owner', subscriptionStatus: 'active', state: 'active', expectedCount: 0 },

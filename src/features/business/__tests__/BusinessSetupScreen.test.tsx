@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { updatePreferences, usePreferences } from '@/shared/preferences';
-import { buildProfile, pressButton, refuse, renderScreen } from '@/shared/testing';
+import {
+  buildProfile,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { BusinessSetupScreen } from '../screens/BusinessSetupScreen';
 
@@ -17,7 +23,7 @@ function setDeviceTimeZone(timeZone: string) {
     .mockReturnValue([{ timeZone, calendar: null, firstWeekday: null, uses24hourClock: null }]);
 }
 
-async function renderSetup(options: Parameters<typeof renderScreen>[1] = {}) {
+async function renderSetup(options: RenderOptions = {}) {
   const result = await renderScreen(BusinessSetupScreen, {
     profile: { member: null, business: null, userName: 'Nadia' },
     routes: { 'POST /business': {} },
@@ -34,7 +40,7 @@ async function submitBusiness(name = 'Nur Hardware') {
 
 beforeEach(() => setDeviceTimeZone('Asia/Amman'));
 
-it('takes its defaults from the device and the account', async () => {
+test('takes its defaults from the device and the account', async () => {
   const { server } = await renderSetup();
 
   await submitBusiness();
@@ -48,7 +54,7 @@ it('takes its defaults from the device and the account', async () => {
   });
 });
 
-it('uses the currency of the locale when the time zone names no country', async () => {
+test('uses the currency of the locale when the time zone names no country', async () => {
   setDeviceTimeZone('UTC');
 
   await renderSetup();
@@ -56,7 +62,7 @@ it('uses the currency of the locale when the time zone names no country', async 
   expect(screen.getByText('British Pound')).toBeOnTheScreen();
 });
 
-it('shows a device time zone that the list lacks', async () => {
+test('shows a device time zone that the list lacks', async () => {
   setDeviceTimeZone('Asia/Calcutta');
 
   await renderSetup();
@@ -64,7 +70,7 @@ it('shows a device time zone that the list lacks', async () => {
   expect(screen.getByText('Asia/Calcutta')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [/^Currency/, 'ils', 'Israeli New Shekel', { currency: 'ILS' }],
   [/^Time zone/, 'emirates', 'Dubai', { timezone: 'Asia/Dubai' }],
 ])('finds an option of %s by %j', async (field, query, option, expected) => {
@@ -78,7 +84,7 @@ it.each([
   expect(server.getRequests('POST /business')[0]?.body).toMatchObject(expected);
 });
 
-it('requires a business name', async () => {
+test('requires a business name', async () => {
   await renderSetup();
 
   await submitBusiness(' ');
@@ -86,7 +92,7 @@ it('requires a business name', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field.');
 });
 
-it('follows the language of the new business', async () => {
+test('follows the language of the new business', async () => {
   await updatePreferences({ language: 'he' });
   await renderSetup();
 
@@ -95,7 +101,7 @@ it('follows the language of the new business', async () => {
   expect(usePreferences.getState().language).toBeNull();
 });
 
-it('keeps the typed name after a connection failure', async () => {
+test('keeps the typed name after a connection failure', async () => {
   await renderSetup({ isOffline: true });
 
   await submitBusiness();
@@ -104,9 +110,9 @@ it('keeps the typed name after a connection failure', async () => {
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Nur Hardware');
 });
 
-it('opens the business that an unanswered earlier attempt created', async () => {
+test('opens the business that an unanswered earlier attempt created', async () => {
   const { getProfile } = await renderSetup({
-    routes: { 'POST /business': refuse(409, 'already_member') },
+    routes: { 'POST /business': respondWithError(409, 'already_member') },
   });
 
   await submitBusiness();
@@ -114,7 +120,7 @@ it('opens the business that an unanswered earlier attempt created', async () => 
   expect(getProfile()?.member?.role).toBe('owner');
 });
 
-it('lets the user sign out', async () => {
+test('lets the user sign out', async () => {
   const { getProfile } = await renderSetup();
 
   await pressButton('Sign out');
@@ -122,7 +128,7 @@ it('lets the user sign out', async () => {
   expect(getProfile()).toBeNull();
 });
 
-it('lets the user delete the account', async () => {
+test('lets the user delete the account', async () => {
   const { getCurrentRoute } = await renderSetup();
 
   await pressButton('Delete account');

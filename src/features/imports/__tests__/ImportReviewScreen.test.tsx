@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Draft } from '@/features/drafts';
 import type { Schemas } from '@/shared/api';
 import {
   buildCustomerRow,
+  buildDraft,
   flushUpdates,
   pressButton,
-  refuse,
+  pressControl,
   renderScreen,
+  respondWithError,
+  selectDate,
+  typeText,
+  type RenderOptions,
 } from '@/shared/testing';
-import { buildDraft } from '@/shared/testing/draftBuilders';
 
 import { buildEmptyLine, type DraftLine } from '../model/reviewLine';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
@@ -22,7 +26,7 @@ function buildLine(name: string, fields: Partial<DraftLine> = {}): DraftLine {
 }
 
 async function renderReview(
-  options: Parameters<typeof renderScreen>[1] = {},
+  options: RenderOptions = {},
   { lines = [buildLine('Sam'), buildLine('Dana')], ...fields }: Partial<Draft> = {},
 ) {
   const draft = buildDraft({}, { id: 'draft-1', lines, lineCount: lines.length, ...fields });
@@ -41,16 +45,6 @@ async function renderReview(
     return result.server.getRequests(APPROVE_ROUTE)[0]?.body as Schemas['DraftApproval'];
   }
   return { ...result, importLines };
-}
-
-async function pressControl(role: 'checkbox' | 'radio', name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
 }
 
 async function listStoredEditKeys() {
@@ -116,11 +110,7 @@ describe('the request', () => {
 
   test('has the chosen date', async () => {
     const { importLines, services } = await renderReview();
-    await pressButton('Dated today');
-
-    await act(async () =>
-      (services.DatePicker as jest.Mock).mock.lastCall[0].onSelect('2024-05-01'),
-    );
+    await selectDate(services, 'Dated today', '2024-05-01');
 
     expect((await importLines()).occurredOn).toBe('2024-05-01');
   });
@@ -225,7 +215,7 @@ describe('edits', () => {
   test('are erased when the session ends', async () => {
     const { server, syncNow } = await renderReview();
     await typeText('Amount for Sam', '75');
-    server.routes['GET /ledger'] = refuse(401, 'unauthenticated');
+    server.routes['GET /ledger'] = respondWithError(401, 'unauthenticated');
 
     await syncNow();
     await flushUpdates();

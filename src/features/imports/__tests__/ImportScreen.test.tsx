@@ -1,15 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { PermissionDeniedError } from '@/shared/services';
-import { pressButton, renderScreen } from '@/shared/testing';
-import { buildDraft, buildDraftPage } from '@/shared/testing/draftBuilders';
+import {
+  buildDraft,
+  buildDraftPage,
+  pressButton,
+  renderScreen,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { ImportScreen } from '../screens/ImportScreen';
 
 const draft = buildDraft({}, { rawKind: 'image', documentType: 'notebook', lineCount: 3 });
 const reviewRoute = { name: 'ImportReview', params: { draftId: draft.id } };
 
-function renderImport(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderImport(options: RenderOptions = {}) {
   return renderScreen(ImportScreen, {
     ...options,
     routes: {

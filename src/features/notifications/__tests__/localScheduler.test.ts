@@ -5,6 +5,7 @@ import { addDays, getToday } from '@/shared/lib/dates';
 import { parseCheque, type Cheque } from '@/shared/outbox/model';
 import { buildChequeRow } from '@/shared/testing/builders';
 import { createTestPush } from '@/shared/testing/createTestPush';
+import { failNextStorageWrite } from '@/shared/testing/failNextStorageWrite';
 
 import { createLocalScheduler } from '../localScheduler';
 import type { ScheduleInput } from '../model/schedule';
@@ -66,7 +67,7 @@ test('a restart does not repeat a notification that was shown', async () => {
 });
 
 test('full storage does not repeat a notification that was shown', async () => {
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+  failNextStorageWrite();
   await updateSchedule(buildInput(DUE_TODAY)).catch(ignoreError);
 
   await updateSchedule(buildInput(DUE_TODAY));

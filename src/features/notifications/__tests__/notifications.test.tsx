@@ -2,13 +2,20 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/shared/lib/dates';
 import type { Push } from '@/shared/services';
-import { buildChequeRow, flushUpdates, pressButton, refuse, renderScreen } from '@/shared/testing';
-import { createTestPush } from '@/shared/testing/createTestPush';
+import {
+  buildChequeRow,
+  createTestPush,
+  flushUpdates,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { ChequeNotifications, NotificationBanner, useNotificationCleanup } from '..';
 
 const CHEQUE = buildChequeRow({ dueDate: addDays(getToday('Asia/Jerusalem'), 9) });
-const WITH_GATEWAY = {
+const GATEWAY_OPTIONS = {
   routes: { 'GET /capabilities': { services: ['push'] }, 'PUT /devices': () => undefined },
 };
 
@@ -26,10 +33,7 @@ function RootScreen() {
   return null;
 }
 
-async function renderNotifications(
-  overrides: Partial<Push> = {},
-  options: Parameters<typeof renderScreen>[1] = {},
-) {
+async function renderNotifications(overrides: Partial<Push> = {}, options: RenderOptions = {}) {
   const push = createTestPush(overrides);
   const result = await renderScreen(MemberScreen, {
     cheques: [CHEQUE],
@@ -42,7 +46,7 @@ async function renderNotifications(
 
 describe('with a gateway', () => {
   test('the device is registered with its language', async () => {
-    const { server } = await renderNotifications({}, { ...WITH_GATEWAY, language: 'ar' });
+    const { server } = await renderNotifications({}, { ...GATEWAY_OPTIONS, language: 'ar' });
 
     await waitFor(() =>
       expect(server.getRequests('PUT /devices')).toMatchObject([
@@ -52,7 +56,7 @@ describe('with a gateway', () => {
   });
 
   test('no local notification is scheduled', async () => {
-    const { push } = await renderNotifications({}, WITH_GATEWAY);
+    const { push } = await renderNotifications({}, GATEWAY_OPTIONS);
 
     expect(push.scheduleNotification).not.toHaveBeenCalled();
   });
@@ -60,7 +64,7 @@ describe('with a gateway', () => {
   test('a failed registration is reported', async () => {
     await renderNotifications(
       { register: () => Promise.reject(new Error('no token')) },
-      WITH_GATEWAY,
+      GATEWAY_OPTIONS,
     );
 
     expect(await screen.findByText(/could not be set up/)).toBeOnTheScreen();
@@ -69,7 +73,7 @@ describe('with a gateway', () => {
   test('a device without the permission is not registered', async () => {
     const { push } = await renderNotifications(
       { getPermission: async () => 'denied' },
-      WITH_GATEWAY,
+      GATEWAY_OPTIONS,
     );
 
     expect(push.register).not.toHaveBeenCalled();
@@ -131,7 +135,7 @@ test('the tap that launched the app opens its cheque', async () => {
 
 test('the end of the session clears the notifications', async () => {
   const { server, services, syncNow } = await renderScreen(RootScreen, { needsMember: false });
-  server.routes['GET /ledger'] = refuse(401, 'unauthenticated');
+  server.routes['GET /ledger'] = respondWithError(401, 'unauthenticated');
 
   await syncNow();
 

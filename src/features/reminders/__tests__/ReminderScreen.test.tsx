@@ -1,16 +1,22 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildEntryWrite, flushUpdates, refuse, renderScreen } from '@/shared/testing';
-import type { DeviceOptions } from '@/shared/testing/prepareDevice';
+import {
+  buildEntryWrite,
+  flushUpdates,
+  pressButton,
+  renderScreen,
+  respondWithError,
+  type RenderOptions,
+} from '@/shared/testing';
 
-import { buildMessage, DEBTOR, pressButton } from './support';
+import { buildMessage, DEBTOR } from './support';
 import { ReminderScreen } from '../screens/ReminderScreen';
 
 const TEXT_ROUTE = 'GET /customers/{id}/reminder';
 const RECORD_ROUTE = 'POST /customers/{id}/reminders';
 const MESSAGE = buildMessage('You owe 100.00');
 
-function renderReminder({ routes, ...options }: DeviceOptions = {}) {
+function renderReminder({ routes, ...options }: RenderOptions = {}) {
   return renderScreen(ReminderScreen, {
     params: { customerId: DEBTOR.id },
     customers: [DEBTOR],
@@ -20,7 +26,7 @@ function renderReminder({ routes, ...options }: DeviceOptions = {}) {
 }
 
 describe('preview', () => {
-  it('shows the text in the chosen tone', async () => {
+  test('shows the text in the chosen tone', async () => {
     await renderReminder({
       routes: { [TEXT_ROUTE]: ({ query }) => buildMessage(`A ${query.tone} text`) },
     });
@@ -30,7 +36,7 @@ describe('preview', () => {
     expect(await screen.findByText('A formal text')).toBeOnTheScreen();
   });
 
-  it('replaces the text when a sync changes the balance', async () => {
+  test('replaces the text when a sync changes the balance', async () => {
     const { server, syncNow } = await renderReminder();
     const customers = [{ ...DEBTOR, balance: '60.00' }];
     server.routes['GET /ledger'] = { revision: 2, customers, cheques: [] };
@@ -41,9 +47,9 @@ describe('preview', () => {
     expect(await screen.findByText('You owe 60.00')).toBeOnTheScreen();
   });
 
-  it('retries a text that failed to load', async () => {
+  test('retries a text that failed to load', async () => {
     const { server } = await renderReminder({
-      routes: { [TEXT_ROUTE]: refuse(500, 'internal_error') },
+      routes: { [TEXT_ROUTE]: respondWithError(500, 'internal_error') },
     });
     server.routes[TEXT_ROUTE] = MESSAGE;
 
@@ -54,7 +60,7 @@ describe('preview', () => {
 });
 
 describe('sending', () => {
-  it('opens WhatsApp with a newly fetched text, not the previewed one', async () => {
+  test('opens WhatsApp with a newly fetched text, not the previewed one', async () => {
     const { server, services } = await renderReminder();
     const currentMessage = buildMessage('You owe 60.00');
     server.routes[TEXT_ROUTE] = currentMessage;
@@ -64,7 +70,7 @@ describe('sending', () => {
     expect(services.links.openUrl).toHaveBeenCalledWith(currentMessage.whatsappUrl);
   });
 
-  it('sends nothing when the text cannot be fetched again', async () => {
+  test('sends nothing when the text cannot be fetched again', async () => {
     const { server, services } = await renderReminder();
     server.isOffline = true;
 
@@ -73,7 +79,7 @@ describe('sending', () => {
     expect(services.links.openUrl).not.toHaveBeenCalled();
   });
 
-  it('sends nothing when the text arrives after the screen was closed', async () => {
+  test('sends nothing when the text arrives after the screen was closed', async () => {
     const { server, services } = await renderReminder();
     const onRequest = jest.fn();
     server.routes[TEXT_ROUTE] = () => new Promise(onRequest);
@@ -87,16 +93,23 @@ describe('sending', () => {
     expect(services.links.openUrl).not.toHaveBeenCalled();
   });
 
-  it('records the reminder and closes', async () => {
-    const { server, getCurrentRoute } = await renderReminder();
+  test('records the reminder', async () => {
+    const { server } = await renderReminder();
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(server.getRequests(RECORD_ROUTE)).toHaveLength(1));
+  });
+
+  test('closes the screen', async () => {
+    const { getCurrentRoute } = await renderReminder();
 
     await pressButton('Send');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
-    expect(server.getRequests(RECORD_ROUTE)).toHaveLength(1);
   });
 
-  it('retries a failed recording under the same client id', async () => {
+  test('retries a failed recording under the same client id', async () => {
     const record = jest.fn().mockRejectedValueOnce(new TypeError()).mockResolvedValue({});
     const { server } = await renderReminder({ routes: { [RECORD_ROUTE]: record } });
 
@@ -106,7 +119,7 @@ describe('sending', () => {
     expect(bodies).toEqual([bodies[0], bodies[0]]);
   });
 
-  it('opens the share sheet when WhatsApp is not installed', async () => {
+  test('opens the share sheet when WhatsApp is not installed', async () => {
     const { services } = await renderReminder();
     jest.mocked(services.links.canOpenUrl).mockResolvedValue(false);
 
@@ -115,7 +128,7 @@ describe('sending', () => {
     expect(services.sharing.shareText).toHaveBeenCalledWith(MESSAGE.text);
   });
 
-  it('opens the share sheet for a customer with no phone number', async () => {
+  test('opens the share sheet for a customer with no phone number', async () => {
     const { services } = await renderReminder({
       customers: [{ ...DEBTOR, phoneE164: null }],
       routes: { [TEXT_ROUTE]: { ...MESSAGE, whatsappUrl: null } },
@@ -126,7 +139,7 @@ describe('sending', () => {
     expect(services.sharing.shareText).toHaveBeenCalledWith(MESSAGE.text);
   });
 
-  it('records nothing when the share sheet is dismissed', async () => {
+  test('records nothing when the share sheet is dismissed', async () => {
     const { server, services } = await renderReminder();
     jest.mocked(services.links.canOpenUrl).mockResolvedValue(false);
     jest.mocked(services.sharing.shareText).mockResolvedValue('dismissed');
@@ -136,7 +149,7 @@ describe('sending', () => {
     expect(server.getRequests(RECORD_ROUTE)).toEqual([]);
   });
 
-  it('opens the paywall when the subscription has expired', async () => {
+  test('opens the paywall when the subscription has expired', async () => {
     const { getCurrentRoute } = await renderReminder({
       business: { subscriptionStatus: 'expired' },
     });
@@ -150,12 +163,12 @@ describe('sending', () => {
 describe('blockers', () => {
   const writes = [buildEntryWrite(DEBTOR.id)];
 
-  it.each<[string, DeviceOptions]>([
+  test.each<[string, RenderOptions]>([
     ['No connection', { isOffline: true }],
     ['Changes pending sync', { writes }],
     [
       'A change was not saved',
-      { writes, routes: { 'POST /entries': refuse(409, 'limit_reached') } },
+      { writes, routes: { 'POST /entries': respondWithError(409, 'limit_reached') } },
     ],
     ['Nothing owed', { customers: [{ ...DEBTOR, balance: '0.00' }] }],
     ['Nothing owed', { customers: [{ ...DEBTOR, balance: '-35.00' }] }],
@@ -167,7 +180,7 @@ describe('blockers', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  it('ignores the unsent writes of other customers', async () => {
+  test('ignores the unsent writes of other customers', async () => {
     await renderReminder({
       customers: [DEBTOR, { ...DEBTOR, id: 'other' }],
       writes: [buildEntryWrite('other')],
@@ -178,7 +191,7 @@ describe('blockers', () => {
 });
 
 describe('monthly switch', () => {
-  it('queues the change', async () => {
+  test('queues the change', async () => {
     const { getWrites } = await renderReminder();
 
     fireEvent.press(screen.getByRole('switch'));
@@ -187,7 +200,7 @@ describe('monthly switch', () => {
     expect(getWrites()).toMatchObject([{ customerId: DEBTOR.id, changes: { autoRemind: true } }]);
   });
 
-  it('does not block sending while its change is unsent', async () => {
+  test('does not block sending while its change is unsent', async () => {
     await renderReminder();
 
     fireEvent.press(screen.getByRole('switch'));
@@ -196,7 +209,7 @@ describe('monthly switch', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
   });
 
-  it('is absent for a recorder', async () => {
+  test('is absent for a recorder', async () => {
     await renderReminder({ role: 'recorder' });
 
     expect(screen.queryByRole('switch')).toBeNull();

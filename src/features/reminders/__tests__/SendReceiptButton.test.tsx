@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEntryWrite, refuse, renderScreen } from '@/shared/testing';
+import { buildEntryWrite, pressButton, renderScreen, respondWithError } from '@/shared/testing';
 
-import { buildMessage, DEBTOR, pressButton } from './support';
+import { buildMessage, DEBTOR } from './support';
 import { SendReceiptButton } from '../components/SendReceiptButton';
 
 const RECEIPT_ROUTE = 'GET /entries/entry-1/receipt';
@@ -11,7 +11,7 @@ function DebtorReceiptButton() {
   return <SendReceiptButton customerId={DEBTOR.id} entryId="entry-1" />;
 }
 
-it('opens WhatsApp with the receipt', async () => {
+test('opens WhatsApp with the receipt', async () => {
   const receipt = buildMessage('We received 40.00');
   const { services } = await renderScreen(DebtorReceiptButton, {
     routes: { [RECEIPT_ROUTE]: receipt },
@@ -22,7 +22,7 @@ it('opens WhatsApp with the receipt', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith(receipt.whatsappUrl);
 });
 
-it('is disabled while the customer has an unsent write', async () => {
+test('is disabled while the customer has an unsent write', async () => {
   await renderScreen(DebtorReceiptButton, {
     customers: [DEBTOR],
     writes: [buildEntryWrite(DEBTOR.id)],
@@ -31,9 +31,9 @@ it('is disabled while the customer has an unsent write', async () => {
   expect(screen.getByRole('button', { name: 'Send receipt' })).toBeDisabled();
 });
 
-it('says that another phone has undone the entry', async () => {
+test('says that another phone has undone the entry', async () => {
   await renderScreen(DebtorReceiptButton, {
-    routes: { [RECEIPT_ROUTE]: refuse(409, 'already_undone') },
+    routes: { [RECEIPT_ROUTE]: respondWithError(409, 'already_undone') },
   });
 
   await pressButton('Send receipt');

@@ -1,10 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { useCustomer } from '@/shared/outbox';
-import { buildEntryWrite, flushUpdates, renderScreen } from '@/shared/testing';
-import type { DeviceOptions } from '@/shared/testing/prepareDevice';
+import {
+  buildEntryWrite,
+  flushUpdates,
+  pressButton,
+  renderScreen,
+  type RenderOptions,
+} from '@/shared/testing';
 
-import { DEBTOR, pressButton } from './support';
+import { DEBTOR } from './support';
 import { StatementTile } from '../components/StatementTile';
 
 const LINK = { url: 'https://dueleaf.example/s/token' };
@@ -15,7 +20,7 @@ function DebtorStatementTile() {
   return customer && <StatementTile customer={customer} />;
 }
 
-async function openMenu(options: DeviceOptions = {}) {
+async function openMenu(options: RenderOptions = {}) {
   const result = await renderScreen(DebtorStatementTile, {
     customers: [DEBTOR],
     routes: { 'GET /customers/{id}/statement-link': LINK, [REPLACE_ROUTE]: LINK },
@@ -25,7 +30,7 @@ async function openMenu(options: DeviceOptions = {}) {
   return result;
 }
 
-it('shares the link', async () => {
+test('shares the link', async () => {
   const { services } = await openMenu();
 
   await pressButton(/Share statement link/);
@@ -33,7 +38,7 @@ it('shares the link', async () => {
   await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith(LINK.url));
 });
 
-it('opens the page', async () => {
+test('opens the page', async () => {
   const { services } = await openMenu();
 
   await pressButton(/Open statement/);
@@ -41,7 +46,7 @@ it('opens the page', async () => {
   await waitFor(() => expect(services.links.openUrl).toHaveBeenCalledWith(LINK.url));
 });
 
-it('replaces the link once confirmed', async () => {
+test('replaces the link once confirmed', async () => {
   const { server } = await openMenu();
 
   await pressButton(/Replace link/);
@@ -49,7 +54,7 @@ it('replaces the link once confirmed', async () => {
   await waitFor(() => expect(server.getRequests(REPLACE_ROUTE)).toHaveLength(1));
 });
 
-it('keeps the link when the confirmation is cancelled', async () => {
+test('keeps the link when the confirmation is cancelled', async () => {
   const { server, services } = await openMenu();
   jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
 
@@ -60,13 +65,13 @@ it('keeps the link when the confirmation is cancelled', async () => {
   expect(server.getRequests(REPLACE_ROUTE)).toEqual([]);
 });
 
-it('does not offer a recorder to replace the link', async () => {
+test('does not offer a recorder to replace the link', async () => {
   await openMenu({ role: 'recorder' });
 
   expect(screen.queryByText('Replace link')).toBeNull();
 });
 
-it.each([
+test.each([
   ['offline', { isOffline: true }],
   ['while the page would lack an unsent entry', { writes: [buildEntryWrite(DEBTOR.id)] }],
 ])('cannot share the link %s', async (_condition, options) => {
@@ -75,7 +80,7 @@ it.each([
   expect(screen.getByRole('button', { name: /Share statement link/ })).toBeDisabled();
 });
 
-it('reports a link that failed to load', async () => {
+test('reports a link that failed to load', async () => {
   const { services } = await openMenu({ routes: {} });
 
   await pressButton(/Open statement/);

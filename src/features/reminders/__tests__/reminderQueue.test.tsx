@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomerUpdate, buildEntryWrite, refuse, renderScreen } from '@/shared/testing';
+import {
+  buildCustomerUpdate,
+  buildEntryWrite,
+  pressButton,
+  renderScreen,
+  respondWithError,
+} from '@/shared/testing';
 
-import { buildMessage, DEBTOR, pressButton } from './support';
+import { buildMessage, DEBTOR } from './support';
 import { ReminderBell } from '../components/ReminderBell';
 import { ReminderQueueScreen } from '../screens/ReminderQueueScreen';
 
@@ -17,7 +23,7 @@ const OPTIONS = {
   },
 };
 
-it('opens the list from a bell that has the count', async () => {
+test('opens the list from a bell that has the count', async () => {
   const { getCurrentRoute } = await renderScreen(ReminderBell, OPTIONS);
 
   await pressButton('Monthly reminders, 1');
@@ -25,7 +31,7 @@ it('opens the list from a bell that has the count', async () => {
   expect(getCurrentRoute().name).toBe('ReminderQueue');
 });
 
-it('opens WhatsApp with one tap', async () => {
+test('opens WhatsApp with one tap', async () => {
   const { services } = await renderScreen(ReminderQueueScreen, OPTIONS);
 
   await pressButton(SEND_LABEL);
@@ -33,7 +39,7 @@ it('opens WhatsApp with one tap', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith(MESSAGE.whatsappUrl);
 });
 
-it('opens the preview from the name', async () => {
+test('opens the preview from the name', async () => {
   const { getCurrentRoute } = await renderScreen(ReminderQueueScreen, OPTIONS);
 
   await pressButton(/₪100\.00/);
@@ -41,7 +47,7 @@ it('opens the preview from the name', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'Reminder', params: { customerId: DEBTOR.id } });
 });
 
-it.each([
+test.each([
   ['paid in full', buildEntryWrite(DEBTOR.id, { type: 'payment' })],
   ['was archived', buildCustomerUpdate(DEBTOR.id, { archived: true })],
 ])('omits a customer who %s in an unsent write', async (_change, write) => {
@@ -50,23 +56,23 @@ it.each([
   expect(await screen.findByText('No reminders to send')).toBeOnTheScreen();
 });
 
-it('says why a customer with an unsent debt cannot be reminded', async () => {
+test('says why a customer with an unsent debt cannot be reminded', async () => {
   await renderScreen(ReminderQueueScreen, { ...OPTIONS, writes: [buildEntryWrite(DEBTOR.id)] });
 
   expect(await screen.findByText('Changes pending sync')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: SEND_LABEL })).toBeDisabled();
 });
 
-it('does not present a failed load as an empty list', async () => {
+test('does not present a failed load as an empty list', async () => {
   await renderScreen(ReminderQueueScreen, {
-    routes: { 'GET /reminders': refuse(500, 'internal_error') },
+    routes: { 'GET /reminders': respondWithError(500, 'internal_error') },
   });
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.queryByText('No reminders to send')).toBeNull();
 });
 
-it('says that sending needs a connection when offline', async () => {
+test('says that sending needs a connection when offline', async () => {
   await renderScreen(ReminderQueueScreen, { ...OPTIONS, isOffline: true });
 
   expect(screen.getByText(/Sending needs a connection/)).toBeOnTheScreen();

@@ -1,19 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildCustomerWrite, flushUpdates, pressButton, renderScreen } from '@/shared/testing';
+import {
+  buildCustomerWrite,
+  flushUpdates,
+  pressButton,
+  renderScreen,
+  typeText,
+} from '@/shared/testing';
 
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 
 const routes = { 'DELETE /account': () => undefined };
 
 async function submitConfirmation(text = 'DELETE', buttonName = 'Delete permanently') {
-  fireEvent.changeText(screen.getByLabelText(/DELETE/), text);
-  await flushUpdates();
+  await typeText(/DELETE/, text);
   await pressButton(buttonName);
 }
 
-it.each([
+test.each([
   ['', 0],
   ['DELET', 0],
   ['DELETE', 1],
@@ -26,7 +31,7 @@ it.each([
   expect(server.getRequests('DELETE /account')).toHaveLength(expectedCount);
 });
 
-it('accepts the Arabic word in the Arabic app', async () => {
+test('accepts the Arabic word in the Arabic app', async () => {
   const { getProfile } = await renderScreen(DeleteAccountScreen, { routes, language: 'ar' });
 
   await submitConfirmation('حذف', 'حذف نهائي');
@@ -34,7 +39,7 @@ it('accepts the Arabic word in the Arabic app', async () => {
   expect(getProfile()).toBeNull();
 });
 
-it('erases the stored ledger and the unsent writes', async () => {
+test('erases the stored ledger and the unsent writes', async () => {
   await renderScreen(DeleteAccountScreen, { routes, writes: [buildCustomerWrite()] });
 
   await submitConfirmation();
@@ -42,7 +47,7 @@ it('erases the stored ledger and the unsent writes', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('erases nothing when a captive portal answers', async () => {
+test('erases nothing when a captive portal answers', async () => {
   const { getWrites } = await renderScreen(DeleteAccountScreen, {
     routes: { 'DELETE /account': () => new Response('<html>') },
     writes: [buildCustomerWrite()],
@@ -54,7 +59,7 @@ it('erases nothing when a captive portal answers', async () => {
   expect(getWrites()).toHaveLength(1);
 });
 
-it('does not delete while the export is downloading', async () => {
+test('does not delete while the export is downloading', async () => {
   let finishDownload = () => {};
   const download = new Promise<void>((resolve) => (finishDownload = resolve));
   const { server } = await renderScreen(DeleteAccountScreen, {
@@ -69,7 +74,7 @@ it('does not delete while the export is downloading', async () => {
   expect(server.getRequests('DELETE /account')).toEqual([]);
 });
 
-it('deletes a user who has no business', async () => {
+test('deletes a user who has no business', async () => {
   const { getProfile } = await renderScreen(DeleteAccountScreen, {
     routes,
     profile: { member: null, business: null },

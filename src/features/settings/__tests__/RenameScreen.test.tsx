@@ -11,7 +11,7 @@ async function saveName(currentName: string, name: string) {
   await pressButton('Save');
 }
 
-it.each([
+test.each([
   ['member', 'Rami', 'PATCH /me', { displayName: 'Nur' }],
   ['business', 'Haddad Supplies', 'PATCH /business', { name: 'Nur' }],
 ])('renames the %s', async (target, currentName, route, expectedBody) => {
@@ -22,7 +22,7 @@ it.each([
   expect(server.getRequests(route)[0]?.body).toEqual(expectedBody);
 });
 
-it.each([
+test.each([
   ['Nur', 'Previous'],
   [' ', 'Tested'],
 ])('closes only after a valid name, given %j', async (name, expectedRoute) => {
@@ -36,11 +36,18 @@ it.each([
   expect(getCurrentRoute().name).toBe(expectedRoute);
 });
 
-it('keeps the typed name beside the error of a failed save', async () => {
+test('shows a failed save', async () => {
   await renderScreen(RenameScreen, { params: { target: 'member' }, isOffline: true });
 
   await saveName('Rami', 'Nur');
 
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+});
+
+test('keeps the typed name after a failed save', async () => {
+  await renderScreen(RenameScreen, { params: { target: 'member' }, isOffline: true });
+
+  await saveName('Rami', 'Nur');
+
   expect(screen.getByDisplayValue('Nur')).toBeOnTheScreen();
 });

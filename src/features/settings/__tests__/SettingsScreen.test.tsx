@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { usePreferences } from '@/shared/preferences';
-import { buildProfile, flushUpdates, pressButton, refuse, renderScreen } from '@/shared/testing';
+import {
+  buildProfile,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderScreen,
+  respondWithError,
+} from '@/shared/testing';
 
 import { SettingsScreen } from '../screens/SettingsScreen';
 
@@ -25,7 +32,7 @@ async function pickOption(rowName: RegExp, optionName: RegExp, query?: string) {
   await flushUpdates();
 }
 
-it.each([
+test.each([
   ['owner', OWNER_LABELS],
   ['recorder', []],
 ] as const)('shows the %s only the settings of that role', async (role, expectedLabels) => {
@@ -34,7 +41,7 @@ it.each([
   expect(OWNER_LABELS.filter((label) => screen.queryByText(label))).toEqual(expectedLabels);
 });
 
-it('says that a currency change converts nothing', async () => {
+test('says that a currency change converts nothing', async () => {
   const { services } = await renderScreen(SettingsScreen);
 
   await pickOption(/Currency/, /US Dollar/, 'USD');
@@ -44,7 +51,7 @@ it('says that a currency change converts nothing', async () => {
   );
 });
 
-it('keeps the currency when the confirmation is declined', async () => {
+test('keeps the currency when the confirmation is declined', async () => {
   const { server, services } = await renderScreen(SettingsScreen);
   jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
 
@@ -53,7 +60,7 @@ it('keeps the currency when the confirmation is declined', async () => {
   expect(server.getRequests('PATCH /business')).toEqual([]);
 });
 
-it('shows a time zone once it is saved', async () => {
+test('shows a time zone once it is saved', async () => {
   const { server } = await renderScreen(SettingsScreen);
   server.routes['PATCH /business'] = ({ body }: { body: object }) => {
     server.routes['GET /me'] = buildProfile({ business: body });
@@ -64,9 +71,9 @@ it('shows a time zone once it is saved', async () => {
   expect(screen.getByRole('button', { name: /Time zone/ })).toHaveTextContent(/Amman/);
 });
 
-it('says when a setting was not saved', async () => {
+test('says when a setting was not saved', async () => {
   const { services } = await renderScreen(SettingsScreen, {
-    routes: { 'PATCH /business': refuse(500, 'internal_error') },
+    routes: { 'PATCH /business': respondWithError(500, 'internal_error') },
   });
 
   await pickOption(/Business language/, /עברית/);
@@ -76,7 +83,7 @@ it('says when a setting was not saved', async () => {
   );
 });
 
-it('says that a business setting needs a connection', async () => {
+test('says that a business setting needs a connection', async () => {
   const { services } = await renderScreen(SettingsScreen, { isOffline: true });
 
   await pressButton(/Currency/);
@@ -84,7 +91,7 @@ it('says that a business setting needs a connection', async () => {
   expect(services.toast.show).toHaveBeenCalledWith({ message: 'Needs a connection' });
 });
 
-it.each([/Business name/, /Currency/, /Import/])(
+test.each([/Business name/, /Currency/, /Import/])(
   'opens the paywall from %s when expired',
   async (name) => {
     const { getCurrentRoute } = await renderScreen(SettingsScreen, {
@@ -97,7 +104,7 @@ it.each([/Business name/, /Currency/, /Import/])(
   },
 );
 
-it.each([
+test.each([
   [/^Language/, /العربية/, { language: 'ar' }],
   [/Appearance/, /Dark/, { appearance: 'dark' }],
 ])('stores %s on the device while offline', async (rowName, optionName, expected) => {
@@ -108,7 +115,7 @@ it.each([
   expect(usePreferences.getState()).toMatchObject(expected);
 });
 
-it.each([
+test.each([
   { isEnabled: false, result: 'authenticated', expected: true },
   { isEnabled: false, result: 'unavailable', expected: false },
   { isEnabled: true, result: 'refused', expected: true },
@@ -120,14 +127,13 @@ it.each([
     const { services } = await renderScreen(SettingsScreen, { role: 'recorder' });
     jest.mocked(services.deviceLock.authenticate).mockResolvedValue(result);
 
-    fireEvent.press(screen.getByRole('switch', { name: 'App lock' }));
-    await flushUpdates();
+    await pressControl('switch', 'App lock');
 
     expect(usePreferences.getState().isAppLockEnabled).toBe(expected);
   },
 );
 
-it('signs out', async () => {
+test('signs out', async () => {
   const { getProfile } = await renderScreen(SettingsScreen);
 
   await pressButton(/Sign out/);

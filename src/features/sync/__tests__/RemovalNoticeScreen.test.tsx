@@ -7,8 +7,8 @@ import {
   buildProfile,
   flushUpdates,
   pressButton,
-  refuse,
   renderScreen,
+  respondWithError,
 } from '@/shared/testing';
 
 import { RemovalNoticeScreen } from '..';
@@ -30,18 +30,23 @@ async function removeMember(writes) {
   });
   Object.assign(app.server.routes, {
     'GET /me': { ...buildProfile(), member: null, business: null },
-    'GET /ledger': refuse(403, 'membership_required'),
-    'POST /entries': refuse(403, 'membership_required'),
+    'GET /ledger': respondWithError(403, 'membership_required'),
+    'POST /entries': respondWithError(403, 'membership_required'),
   });
   await app.syncNow();
   await flushUpdates();
   return app;
 }
 
-test('names the business and lists the unsent writes', async () => {
+test('names the business', async () => {
   await removeMember([debt]);
 
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
+
+test('lists the unsent writes', async () => {
+  await removeMember([debt]);
+
   expect(screen.getByText('Samir Mansour')).toBeOnTheScreen();
 });
 

@@ -4,15 +4,15 @@ import {
   buildCustomerRow,
   buildEntryWrite,
   pressButton,
-  refuse,
   renderScreen,
+  respondWithError,
 } from '@/shared/testing';
 
 import { SyncBannerLayout } from '..';
 
 const customer = buildCustomerRow({ name: 'Samir Mansour' });
 const writes = [buildEntryWrite(customer.id), buildEntryWrite(customer.id)];
-const refusals = { 'POST /entries': refuse(409, 'limit_reached') };
+const refusals = { 'POST /entries': respondWithError(409, 'limit_reached') };
 
 function renderLayout(options = {}) {
   return renderScreen(SyncBannerLayout, { customers: [customer], ...options });

@@ -8,9 +8,10 @@ import {
   buildCustomerWrite,
   buildEntryWrite,
   buildUndoWrite,
+  failNextStorageWrite,
   pressButton,
-  refuse,
   renderScreen,
+  respondWithError,
 } from '@/shared/testing';
 
 import { SyncScreen } from '..';
@@ -24,7 +25,9 @@ function renderWrites(writes, routes = {}, options = {}) {
 }
 
 function renderRefusedDebt(...laterWrites) {
-  return renderWrites([debt, ...laterWrites], { 'POST /entries': refuse(409, 'limit_reached') });
+  return renderWrites([debt, ...laterWrites], {
+    'POST /entries': respondWithError(409, 'limit_reached'),
+  });
 }
 
 test('lists a queued write by customer and amount', async () => {
@@ -44,7 +47,11 @@ test('Send now empties the queue', async () => {
 });
 
 test("gives the reason of a refusal in the user's language", async () => {
-  await renderWrites([debt], { 'POST /entries': refuse(409, 'limit_reached') }, { language: 'ar' });
+  await renderWrites(
+    [debt],
+    { 'POST /entries': respondWithError(409, 'limit_reached') },
+    { language: 'ar' },
+  );
 
   expect(screen.getByText('بلغ السقف')).toBeOnTheScreen();
 });
@@ -62,7 +69,7 @@ test('Retry sends the write again under its client id', async () => {
 test('Retry all sends the writes that were refused before subscribing, in order', async () => {
   const writes = [debt, buildEntryWrite(customer.id)];
   const { server } = await renderWrites(writes, {
-    'POST /entries': refuse(402, 'subscription_expired'),
+    'POST /entries': respondWithError(402, 'subscription_expired'),
   });
   server.routes['POST /entries'] = acknowledgement;
 
@@ -76,7 +83,7 @@ test('Retry all sends the writes that were refused before subscribing, in order'
 test('Retry opens the paywall while the subscription is expired', async () => {
   const { getCurrentRoute } = await renderWrites(
     [debt],
-    { 'POST /entries': refuse(402, 'subscription_expired') },
+    { 'POST /entries': respondWithError(402, 'subscription_expired') },
     { business: { subscriptionStatus: 'expired' } },
   );
 
@@ -92,7 +99,7 @@ test.each([
   ['PATCH /customers/{id}', 'CustomerForm', buildCustomerUpdate(customer.id, { name: 'Sam' })],
 ])('Correct on a refused %s opens %s', async (route, name, write) => {
   const { getCurrentRoute } = await renderWrites([write], {
-    [route]: refuse(422, 'validation_failed'),
+    [route]: respondWithError(422, 'validation_failed'),
   });
 
   await pressButton('Correct');
@@ -114,7 +121,7 @@ test('lists dependent writes with the refused one, under its actions', async () 
   const newDebt = buildEntryWrite(newCustomer.clientId);
 
   await renderWrites([newCustomer, newDebt, buildUndoWrite(newDebt)], {
-    'POST /customers': refuse(403, 'owner_required'),
+    'POST /customers': respondWithError(403, 'owner_required'),
   });
 
   expect(screen.getByText('Debt undone')).toBeOnTheScreen();
@@ -141,7 +148,7 @@ test('cancelling the confirmation keeps the write', async () => {
 
 test('a retry that cannot be stored says so', async () => {
   const { services } = await renderRefusedDebt();
-  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('disk is full'));
+  failNextStorageWrite();
 
   await pressButton('Retry');
 
@@ -150,7 +157,7 @@ test('a retry that cannot be stored says so', async () => {
 
 test('a write can be set aside after five server errors', async () => {
   const { syncNow } = await renderWrites([debt], {
-    'POST /entries': refuse(500, 'internal_error'),
+    'POST /entries': respondWithError(500, 'internal_error'),
   });
   for (let attempt = 1; attempt < 5; attempt += 1) await syncNow();
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, refuse, renderScreen } from '@/shared/testing';
+import { pressButton, renderScreen, respondWithError } from '@/shared/testing';
 
 import { InvitationFormScreen } from '../screens/InvitationFormScreen';
 
@@ -14,7 +14,7 @@ async function submitInvitation(contact = 'Maya@Example.com', label = 'Email add
   await pressButton('Create invitation');
 }
 
-it('invites a local number in the country of the business', async () => {
+test('invites a local number in the country of the business', async () => {
   const { server } = await renderForm({ 'GET /capabilities': { services: ['phone_sign_in'] } });
   fireEvent.press(await screen.findByRole('radio', { name: 'WhatsApp' }));
 
@@ -26,13 +26,13 @@ it('invites a local number in the country of the business', async () => {
   });
 });
 
-it('offers only email when the server has no phone sign-in', async () => {
+test('offers only email when the server has no phone sign-in', async () => {
   await renderForm();
 
   expect(screen.queryByText(/WhatsApp/)).toBeNull();
 });
 
-it('offers to share the new invitation', async () => {
+test('offers to share the new invitation', async () => {
   const { services } = await renderForm();
   await submitInvitation();
 
@@ -43,15 +43,15 @@ it('offers to share the new invitation', async () => {
   );
 });
 
-it('says when the contact is already on the team', async () => {
-  await renderForm({ 'POST /members': refuse(409, 'already_member') });
+test('says when the contact is already on the team', async () => {
+  await renderForm({ 'POST /members': respondWithError(409, 'already_member') });
 
   await submitInvitation();
 
   expect(await screen.findByText(/already on your team/)).toBeOnTheScreen();
 });
 
-it('asks before discarding what was typed', async () => {
+test('asks before discarding what was typed', async () => {
   const { services } = await renderForm();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Maya');
 
@@ -60,7 +60,7 @@ it('asks before discarding what was typed', async () => {
   expect(services.dialogs.confirm).toHaveBeenCalled();
 });
 
-it('closes without a question once the invitation exists', async () => {
+test('closes without a question once the invitation exists', async () => {
   const { services } = await renderForm();
   await submitInvitation();
 

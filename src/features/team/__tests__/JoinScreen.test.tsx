@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Profile } from '@/shared/session';
-import { buildProfile, pressButton, refuse, renderScreen } from '@/shared/testing';
+import { buildProfile, pressButton, renderScreen, respondWithError } from '@/shared/testing';
 
 import { JoinScreen } from '../screens/JoinScreen';
 
@@ -23,7 +23,7 @@ function renderJoin(profile: Profile) {
   return renderScreen(JoinScreen, { profile });
 }
 
-it('joins the chosen business', async () => {
+test('joins the chosen business', async () => {
   const { server, getProfile } = await renderJoin(INVITED_PROFILE);
   server.routes['POST /invitations/2/accept'] = () => {
     server.routes['GET /me'] = buildProfile({ role: 'recorder' });
@@ -34,9 +34,9 @@ it('joins the chosen business', async () => {
   expect(getProfile()?.member?.role).toBe('recorder');
 });
 
-it('replaces a cancelled invitation with an explanation', async () => {
+test('replaces a cancelled invitation with an explanation', async () => {
   const { server } = await renderJoin(INVITED_PROFILE);
-  server.routes['POST /invitations/1/accept'] = refuse(404, 'not_found');
+  server.routes['POST /invitations/1/accept'] = respondWithError(404, 'not_found');
   server.routes['GET /me'] = UNINVITED_PROFILE;
 
   await pressButton('Join Nur Hardware');
@@ -45,7 +45,7 @@ it('replaces a cancelled invitation with an explanation', async () => {
   expect(screen.queryByText('Nur Hardware')).toBeNull();
 });
 
-it('lets an invitee set up a business instead', async () => {
+test('lets an invitee set up a business instead', async () => {
   const { getCurrentRoute } = await renderJoin(INVITED_PROFILE);
 
   await pressButton('Set up my own business');
@@ -53,19 +53,19 @@ it('lets an invitee set up a business instead', async () => {
   expect(getCurrentRoute().name).toBe('BusinessSetup');
 });
 
-it('tells an uninvited user which contact the owner has to invite', async () => {
+test('tells an uninvited user which contact the owner has to invite', async () => {
   await renderJoin(UNINVITED_PROFILE);
 
   expect(screen.getByText(/Ask the owner.*maya@example\.com/)).toBeOnTheScreen();
 });
 
-it('tells a user with no verified contact to sign in another way', async () => {
+test('tells a user with no verified contact to sign in another way', async () => {
   await renderJoin({ ...UNINVITED_PROFILE, contact: null });
 
   expect(screen.getByText(/Sign out, then sign in with the email/)).toBeOnTheScreen();
 });
 
-it('finds an invitation that was made after sign-in', async () => {
+test('finds an invitation that was made after sign-in', async () => {
   const { server } = await renderJoin(UNINVITED_PROFILE);
   server.routes['GET /me'] = INVITED_PROFILE;
 

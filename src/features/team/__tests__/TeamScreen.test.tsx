@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, renderScreen } from '@/shared/testing';
+import { pressButton, renderScreen, type RenderOptions } from '@/shared/testing';
 
 import { TeamScreen } from '../screens/TeamScreen';
 
@@ -14,7 +14,7 @@ const INVITEE = {
 };
 const RECORDER = { id: '3', displayName: 'Omar', role: 'recorder', status: 'active' };
 
-function renderTeam(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderTeam(options: RenderOptions = {}) {
   let items = [RECORDER, INVITEE, OWNER];
   return renderScreen(TeamScreen, {
     routes: {
@@ -32,7 +32,7 @@ async function chooseAction(name: string, action: string) {
   await pressButton(action);
 }
 
-it('lists the owner, the recorders, then the invitations', async () => {
+test('lists the owner, the recorders, then the invitations', async () => {
   await renderTeam();
 
   const texts = await screen.findAllByText(/^(Rami|Omar|Maya|Waiting to join)$/);
@@ -44,14 +44,14 @@ it('lists the owner, the recorders, then the invitations', async () => {
   ]);
 });
 
-it('offers no action on the owner', async () => {
+test('offers no action on the owner', async () => {
   await renderTeam();
 
   await screen.findByText('Rami');
   expect(screen.queryByRole('button', { name: /Rami/ })).toBeNull();
 });
 
-it.each([
+test.each([
   ['Omar', 'Remove from team'],
   ['Maya', 'Cancel invitation'],
 ])('drops %s from the list after "%s"', async (name, action) => {
@@ -62,7 +62,7 @@ it.each([
   await waitFor(() => expect(screen.queryAllByText(name).length).toBe(0));
 });
 
-it('removes nobody when the confirmation is declined', async () => {
+test('removes nobody when the confirmation is declined', async () => {
   const { server, services } = await renderTeam();
   jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
 
@@ -72,7 +72,7 @@ it('removes nobody when the confirmation is declined', async () => {
   expect(server.getRequests('DELETE /members/{id}')).toEqual([]);
 });
 
-it('alerts the owner when a removal fails', async () => {
+test('alerts the owner when a removal fails', async () => {
   const { server, services } = await renderTeam();
   await screen.findByText('Omar');
   server.isOffline = true;
@@ -86,7 +86,7 @@ it('alerts the owner when a removal fails', async () => {
   );
 });
 
-it('shares an invitation that names the business and the contact', async () => {
+test('shares an invitation that names the business and the contact', async () => {
   const { services } = await renderTeam();
 
   await chooseAction('Maya', 'Share invitation');
@@ -98,7 +98,7 @@ it('shares an invitation that names the business and the contact', async () => {
   );
 });
 
-it.each([
+test.each([
   ['active', 'InvitationForm'],
   ['expired', 'Paywall'],
 ] as const)('with an %s subscription, inviting opens %s', async (subscriptionStatus, expected) => {
@@ -109,7 +109,7 @@ it.each([
   expect(getCurrentRoute().name).toBe(expected);
 });
 
-it('says that changes need a connection when offline', async () => {
+test('says that changes need a connection when offline', async () => {
   await renderTeam({ isOffline: true });
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { createFakeServer, refuse } from '@/shared/testing/fakeServer';
+import { createFakeServer, respondWithError } from '@/shared/testing/fakeServer';
 
 import { ConnectionError, createApiClient, unwrapResponse } from '..';
 
@@ -18,7 +18,7 @@ test('a 204 resolves with no data', async () => {
 });
 
 test("the API's error body becomes an ApiError", async () => {
-  await expect(requestHealth(refuse(409, 'limit_reached'))).rejects.toMatchObject({
+  await expect(requestHealth(respondWithError(409, 'limit_reached'))).rejects.toMatchObject({
     name: 'ApiError',
     status: 409,
     code: 'limit_reached',

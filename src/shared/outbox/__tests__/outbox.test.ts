@@ -86,12 +86,19 @@ describe('a debt over the hard limit', () => {
     return { ...setup, debt };
   }
 
-  test('stays listed with its reason after a restart, and out of the balance', async () => {
-    const { device, customerId } = await recordRefusedDebt();
+  test('stays listed with its reason after a restart', async () => {
+    const { device } = await recordRefusedDebt();
 
     await device.restart();
 
     expect(device.state.outbox.at(-1).refusal).toEqual({ status: 409, code: 'limit_reached' });
+  });
+
+  test('stays out of the balance after a restart', async () => {
+    const { device, customerId } = await recordRefusedDebt();
+
+    await device.restart();
+
     expect(device.getBalance(customerId)).toBe(0);
   });
 

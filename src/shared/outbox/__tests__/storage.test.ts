@@ -84,10 +84,15 @@ describe('while storage cannot read the outbox', () => {
     await expect(device.record(buildEntryWrite(customerId))).rejects.toThrow(StorageError);
   });
 
-  test('the loop reports it and does not pull', async () => {
+  test('the loop reports a storage failure', async () => {
     const { device } = await startWithFailingReads();
 
     expect(device.ledger.status.getState().failure).toBe('storage');
+  });
+
+  test('the loop does not pull', async () => {
+    const { device } = await startWithFailingReads();
+
     expect(device.state.snapshot.revision).toBe(1);
   });
 

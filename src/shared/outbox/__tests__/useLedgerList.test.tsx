@@ -6,8 +6,8 @@ import {
   buildCustomerRow,
   buildEntryWrite,
   flushUpdates,
-  refuse,
   renderScreen,
+  respondWithError,
 } from '@/shared/testing';
 
 import { useLedgerList } from '..';
@@ -47,7 +47,7 @@ test("a new revision replaces a local write with the server's row", async () => 
 });
 
 test('a synced write stays listed while the refetch fails', async () => {
-  await syncDebt(refuse(503, 'service_unavailable'));
+  await syncDebt(respondWithError(503, 'service_unavailable'));
 
   expect(screen.getByText('server=0 local=1')).toBeOnTheScreen();
 });

@@ -106,10 +106,15 @@ describe('an expired session', () => {
     return setup;
   }
 
-  test('signs out and erases the caches', async () => {
+  test('signs out', async () => {
     const { device } = await expireSession();
 
     expect(device.session.state.getState()).toMatchObject({ profile: null, hasExpired: true });
+  });
+
+  test('erases the caches', async () => {
+    const { device } = await expireSession();
+
     expect(listKeys(device, 'cache/')).toEqual([]);
     expect(device.queryClient.getQueryCache().getAll()).toEqual([]);
   });

@@ -1,8 +1,8 @@
 import { formatApiAmount, parseApiAmount } from '@/shared/lib/money';
 
-import { buildChequeRow, buildCustomerRow, buildProfile } from '../builders';
-import { refuse, type FakeRequest } from '../fakeServer';
 import { ReferenceLedger, type Operation } from './referenceLedger';
+import { buildChequeRow, buildCustomerRow, buildProfile } from '../builders';
+import { respondWithError, type FakeRequest } from '../fakeServer';
 
 const KINDS_BY_ROUTE: Record<string, string> = {
   'POST customers': 'createCustomer',
@@ -64,10 +64,10 @@ export class ReferenceServer {
   handleRequest(request: FakeRequest): unknown {
     const { route, query, token = '' } = request;
     const userId = this.userIdsByToken.get(token);
-    if (!userId) return refuse(401, 'unauthenticated')();
+    if (!userId) return respondWithError(401, 'unauthenticated')();
     if (route === 'POST /auth/sign-out') return void this.userIdsByToken.delete(token);
     if (route === 'GET /me') return this.getProfile(userId);
-    if (this.removedUserIds.has(userId)) return refuse(403, 'membership_required')();
+    if (this.removedUserIds.has(userId)) return respondWithError(403, 'membership_required')();
     if (route === 'GET /ledger') return this.getChanges(query.since);
     return this.applyWrite(parseOperation(request));
   }
@@ -99,13 +99,13 @@ export class ReferenceServer {
     const index = this.log.findIndex(({ clientId }) => clientId === id);
     if (index >= 0) {
       const isReplay = JSON.stringify(this.log[index]) === JSON.stringify(operation);
-      return isReplay ? { id, revision: index + 1 } : refuse(409, 'client_id_reused')();
+      return isReplay ? { id, revision: index + 1 } : respondWithError(409, 'client_id_reused')();
     }
-    if (this.isExpired) return refuse(402, 'subscription_expired')();
+    if (this.isExpired) return respondWithError(402, 'subscription_expired')();
     const code = this.ledger.exceedsLimit(operation)
       ? 'limit_reached'
       : this.ledger.apply(operation);
-    if (code) return refuse(code === 'not_found' ? 404 : 409, code)();
+    if (code) return respondWithError(code === 'not_found' ? 404 : 409, code)();
     return { id, revision: this.log.push(operation) };
   }
 }

@@ -5,12 +5,12 @@ import type { Ledger, OutboxWrite, Write } from '@/shared/outbox';
 import type { LedgerState } from '@/shared/outbox/ledgerStore';
 import type { Session } from '@/shared/session/session';
 
+import { ReferenceServer } from './referenceServer';
 import { buildCustomerWrite } from '../builders';
 import { createTestServices } from '../createTestServices';
 import { createTestSession } from '../createTestSession';
-import { createFakeServer, refuse } from '../fakeServer';
+import { createFakeServer, respondWithError } from '../fakeServer';
 import { createMemoryStore } from '../memoryStore';
-import { ReferenceServer } from './referenceServer';
 
 /** Decides what a device receives. `forward` hands the request to the server. */
 type NetworkFault = (forward: () => unknown) => unknown;
@@ -26,17 +26,17 @@ export const NETWORK_FAULTS = {
     forward();
     throwNetworkError();
   },
-  serverError: refuse(500, 'internal_error'),
+  serverError: respondWithError(500, 'internal_error'),
   serverErrorAfterCommit(forward) {
     forward();
-    return refuse(500, 'internal_error')();
+    return respondWithError(500, 'internal_error')();
   },
   gatewayTimeout(forward) {
     forward();
     return new Response('Gateway Timeout', { status: 504 });
   },
-  requestTimeout: refuse(408, 'request_timeout'),
-  rateLimit: refuse(429, 'rate_limited'),
+  requestTimeout: respondWithError(408, 'request_timeout'),
+  rateLimit: respondWithError(429, 'rate_limited'),
   captivePortalPage: () => new Response('<html>Accept the terms</html>'),
   captivePortalJson: () => new Response('{"login": "required"}'),
   proxyRefusal: () => new Response('<html>Unauthorized</html>', { status: 401 }),

@@ -1,21 +1,22 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildChequeRow,
   buildChequeWrite,
   buildCustomerRow,
+  failNextStorageWrite,
   pressButton,
+  readPendingPhotos,
   renderScreen,
+  type RenderOptions,
 } from '@/shared/testing';
-import { readPendingPhotos } from '@/shared/testing/photos';
 
-import { ChequeSeriesScreen } from '../ChequeSeriesScreen';
+import { ChequeSeriesScreen } from '../screens/ChequeSeriesScreen';
 
 const CUSTOMER = buildCustomerRow({ balance: '3000.00' });
 const FIRST_CHEQUE = buildChequeWrite(CUSTOMER.id, { number: '000998', dueDate: '2027-01-31' });
 
-function renderSeries(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderSeries(options: RenderOptions = {}) {
   const params = { firstCheque: FIRST_CHEQUE, chequeCount: 4 };
   return renderScreen(ChequeSeriesScreen, {
     customers: [CUSTOMER],
@@ -81,7 +82,7 @@ test('an invalid cheque stays expanded with its error', async () => {
 
 test('full storage saves none of the cheques', async () => {
   const { getWrites } = await renderSeries();
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+  failNextStorageWrite();
 
   await pressButton('Save 4 cheques');
 

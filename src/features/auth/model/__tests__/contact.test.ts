@@ -1,6 +1,6 @@
-import { contactField, formatContact } from '../model/contact';
+import { contactField, formatContact } from '../contact';
 
-it.each([
+test.each([
   ['email', ' Nadia@Example.COM ', 'nadia@example.com'],
   ['email', '\u2066nadia٧٧@example.com\u2069', 'nadia77@example.com'],
   ['phone', '052-345-6789', '+972523456789'],
@@ -10,7 +10,7 @@ it.each([
   expect(contactField.parse({ channel, country: 'IL', text })).toBe(expected);
 });
 
-it.each([
+test.each([
   ['email', '', /full email address/],
   ['email', 'nadia@example', /full email address/],
   ['phone', '052-34', /phone number/],
@@ -20,6 +20,6 @@ it.each([
   expect(error?.issues[0]?.message).toMatch(expected);
 });
 
-it('shows a phone number in groups, from left to right', () => {
+test('shows a phone number in groups, from left to right', () => {
   expect(formatContact('+972523456789')).toBe('\u2066+972 52 345 6789\u2069');
 });

@@ -4,11 +4,12 @@ import {
   buildCustomerRow,
   buildCustomerWrite,
   pressButton,
-  refuse,
   renderScreen,
+  respondWithError,
+  type RenderOptions,
 } from '@/shared/testing';
 
-import { CustomerFormScreen } from '../CustomerFormScreen';
+import { CustomerFormScreen } from '../screens/CustomerFormScreen';
 
 const OSAMA = buildCustomerRow({
   name: 'أُسامة',
@@ -16,7 +17,7 @@ const OSAMA = buildCustomerRow({
   limitAmount: '2400.00',
 });
 
-function renderForm(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderForm(options: RenderOptions = {}) {
   return renderScreen(CustomerFormScreen, { customers: [OSAMA], params: {}, ...options });
 }
 
@@ -137,7 +138,7 @@ test('a refused customer is corrected under its original client id', async () =>
   const write = buildCustomerWrite('Nour Auto');
   const { getWrites, server } = await renderForm({
     writes: [write],
-    routes: { 'POST /customers': refuse(422, 'validation_failed') },
+    routes: { 'POST /customers': respondWithError(422, 'validation_failed') },
     params: { rejectedClientId: write.clientId },
   });
   server.isOffline = true;

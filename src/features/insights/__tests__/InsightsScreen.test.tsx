@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildChequeRow, renderScreen } from '@/shared/testing';
 
-import { InsightsScreen } from '../InsightsScreen';
+import { InsightsScreen } from '../screens/InsightsScreen';
 
 const EMPTY_INSIGHTS = {
   ageingBuckets: ['0.00', '0.00', '0.00', '0.00'],

@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getToday } from '@/shared/lib/dates';
 import type { CustomerRow } from '@/shared/outbox';
@@ -7,21 +6,25 @@ import {
   buildChequeRow,
   buildCustomerRow,
   buildEntryWrite,
+  failNextStorageWrite,
   flushUpdates,
   pressButton,
-  refuse,
+  readPendingPhotos,
   renderScreen,
+  respondWithError,
+  selectDate,
+  takePhoto,
+  type RenderOptions,
 } from '@/shared/testing';
-import { readPendingPhotos, takePhoto } from '@/shared/testing/photos';
 
-import { QuickEntryScreen } from '../QuickEntryScreen';
+import { QuickEntryScreen } from '../screens/QuickEntryScreen';
 
 const CUSTOMER = buildCustomerRow({ balance: '900.00' });
 
 function renderQuickEntry(
   type: 'debt' | 'payment',
   customer: Partial<CustomerRow> = {},
-  options: Parameters<typeof renderScreen>[1] = {},
+  options: RenderOptions = {},
 ) {
   return renderScreen(QuickEntryScreen, {
     ...options,
@@ -55,8 +58,7 @@ test("a payment is queued with its note and the business's date", async () => {
 test('an entry can be backdated', async () => {
   const { getWrites, services } = await renderQuickEntry('debt');
   pressKeys('5');
-  await pressButton('Date, Today');
-  act(() => (services.DatePicker as jest.Mock).mock.lastCall[0].onSelect('2020-11-08'));
+  await selectDate(services, 'Date, Today', '2020-11-08');
 
   await pressButton('Save debt');
 
@@ -180,7 +182,7 @@ describe('when storage is full', () => {
   beforeEach(async () => {
     await renderQuickEntry('debt');
     pressKeys('4', '0');
-    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+    failNextStorageWrite();
     await pressButton('Save debt');
   });
 
@@ -215,7 +217,7 @@ test('a refused entry is corrected under its original client id', async () => {
     {},
     {
       writes: [write],
-      routes: { 'POST /entries': refuse(409, 'limit_reached') },
+      routes: { 'POST /entries': respondWithError(409, 'limit_reached') },
       params: { rejectedClientId: write.clientId },
     },
   );

@@ -8,14 +8,15 @@ import {
   buildCustomerRow,
   buildCustomerWrite,
   buildEntryWrite,
+  buildHistoryRow,
   buildUndoWrite,
   pressButton,
-  refuse,
   renderScreen,
+  respondWithError,
+  type RenderOptions,
 } from '@/shared/testing';
-import { buildHistoryRow } from '@/shared/testing/entryBuilders';
 
-import { ActivityScreen } from '../ActivityScreen';
+import { ActivityScreen } from '../screens/ActivityScreen';
 
 const ENTRY = buildHistoryRow({ type: 'payment', amount: '40.00' });
 const CUSTOMER = buildCustomerRow({ id: ENTRY.customerId, balance: '60.00' });
@@ -41,10 +42,7 @@ const PAYMENT_ROW: Schemas['ActivityItem'] = {
   cheque: null,
 };
 
-function renderActivity(
-  items: Schemas['ActivityItem'][],
-  options: Parameters<typeof renderScreen>[1] = {},
-) {
+function renderActivity(items: Schemas['ActivityItem'][], options: RenderOptions = {}) {
   return renderScreen(ActivityScreen, {
     customers: [CUSTOMER],
     routes: { 'GET /activity': { items, nextCursor: null } },
@@ -146,7 +144,7 @@ test('an empty log says what will appear', async () => {
 
 test('a failed load can be retried', async () => {
   const { server } = await renderActivity([], {
-    routes: { 'GET /activity': refuse(500, 'internal_error') },
+    routes: { 'GET /activity': respondWithError(500, 'internal_error') },
   });
   server.routes['GET /activity'] = { items: [PAYMENT_ROW], nextCursor: null };
 

@@ -8,11 +8,11 @@ import {
   buildCustomerRow,
   buildEntryWrite,
   pressButton,
-  refuse,
   renderScreen,
+  respondWithError,
 } from '@/shared/testing';
 
-import { LedgerScreen } from '../LedgerScreen';
+import { LedgerScreen } from '../screens/LedgerScreen';
 
 const TODAY = getToday('Asia/Jerusalem');
 const SAMIR = buildCustomerRow({
@@ -157,7 +157,9 @@ test('an empty ledger invites the first customer', async () => {
 
 describe('a ledger that failed to load', () => {
   beforeEach(() =>
-    renderScreen(LedgerScreen, { routes: { 'GET /ledger': refuse(503, 'service_unavailable') } }),
+    renderScreen(LedgerScreen, {
+      routes: { 'GET /ledger': respondWithError(503, 'service_unavailable') },
+    }),
   );
 
   test('shows no zero total', () => {

@@ -1,4 +1,4 @@
-import { listPhoneOptions } from '../model/phoneOptions';
+import { listPhoneOptions } from '../phoneOptions';
 
 function listValues(...numbers: string[]) {
   const phones = numbers.map((number) => ({ number, label: 'mobile' }));

@@ -6,13 +6,14 @@ import {
   buildCustomerRow,
   buildCustomerWrite,
   buildEntryWrite,
+  buildHistoryRow,
   flushUpdates,
   pressButton,
   renderScreen,
+  type RenderOptions,
 } from '@/shared/testing';
-import { buildHistoryRow } from '@/shared/testing/entryBuilders';
 
-import { CustomerDetailScreen } from '../CustomerDetailScreen';
+import { CustomerDetailScreen } from '../screens/CustomerDetailScreen';
 
 const CUSTOMER = buildCustomerRow({
   id: 'customer-1',
@@ -21,10 +22,7 @@ const CUSTOMER = buildCustomerRow({
 });
 const HISTORY_ROUTE = 'GET /customers/{id}/history';
 
-function renderDetail(
-  items: Schemas['HistoryItem'][],
-  options: Parameters<typeof renderScreen>[1] = {},
-) {
+function renderDetail(items: Schemas['HistoryItem'][], options: RenderOptions = {}) {
   return renderScreen(CustomerDetailScreen, {
     customers: [CUSTOMER],
     params: { customerId: CUSTOMER.id },

@@ -5,12 +5,14 @@ import {
   buildChequeRow,
   buildChequeWrite,
   buildCustomerRow,
-  flushUpdates,
   pressButton,
+  pressControl,
   renderScreen,
+  typeText,
+  type RenderOptions,
 } from '@/shared/testing';
 
-import { ChequesScreen } from '../ChequesScreen';
+import { ChequesScreen } from '../screens/ChequesScreen';
 
 const TODAY = getToday('Asia/Jerusalem');
 const CUSTOMER = buildCustomerRow({ balance: '100.00' });
@@ -22,19 +24,13 @@ const CLEARED = buildChequeRow({
   settledOn: '2026-11-03',
 });
 
-function renderCheques(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderCheques(options: RenderOptions = {}) {
   return renderScreen(ChequesScreen, { customers: [CUSTOMER], cheques: [CHEQUE], ...options });
 }
 
-async function selectTab(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await flushUpdates();
-}
-
-async function searchFor(text: string) {
+async function searchCheques(text: string) {
   await pressButton('Search cheques');
-  fireEvent.changeText(screen.getByLabelText('Customer, bank or number'), text);
-  await flushUpdates();
+  await typeText('Customer, bank or number', text);
 }
 
 test('an empty list says what to do next', async () => {
@@ -104,7 +100,7 @@ test('a cheque cleared offline moves to the Cleared tab', async () => {
   await renderCheques({ isOffline: true });
   await pressButton(/^Mark cleared/);
 
-  await selectTab('Cleared');
+  await pressControl('radio', 'Cleared');
 
   expect(screen.getByText('Arab Bank · 000417')).toBeOnTheScreen();
 });
@@ -120,7 +116,7 @@ test.each([/^Mark cleared/, 'Add cheque'])('%s opens the paywall when expired', 
 test('a search without a result names the query', async () => {
   await renderCheques();
 
-  await searchFor('Leumi');
+  await searchCheques('Leumi');
 
   expect(screen.getByText('No cheque matches “Leumi”')).toBeOnTheScreen();
 });
@@ -134,9 +130,9 @@ test('a search finds a settled cheque beyond the loaded pages', async () => {
           : { items: [{ ...CLEARED, id: 'recent', number: '1' }], nextCursor: 'next' },
     },
   });
-  await selectTab('Cleared');
+  await pressControl('radio', 'Cleared');
 
-  await searchFor('555');
+  await searchCheques('555');
 
   expect(await screen.findByText('Arab Bank · 555', {}, { timeout: 5_000 })).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
 import { buildCustomerUpdate } from '@/shared/testing/builders';
 
-import { findSyncBlocker } from '../model/blockers';
+import { findSyncBlocker } from '../blockers';
 
 const SYNCED = { isOnline: true, pendingWrites: [], rejectedWrites: [], unreadableWriteCount: 0 };
 
-it('blocks every customer while a stored write cannot be read', () => {
+test('blocks every customer while a stored write cannot be read', () => {
   expect(findSyncBlocker('sam', { ...SYNCED, unreadableWriteCount: 1 })).toBe('notSaved');
 });
 
-it('waits for an unsent change of phone number', () => {
+test('waits for an unsent change of phone number', () => {
   const write = buildCustomerUpdate('sam', { autoRemind: true, phoneE164: '+972523456789' });
 
   expect(findSyncBlocker('sam', { ...SYNCED, pendingWrites: [write] })).toBe('unsent');

@@ -6,12 +6,13 @@ import {
   buildChequeRow,
   buildChequeWrite,
   buildCustomerRow,
+  buildHistoryRow,
   pressButton,
   renderScreen,
+  type RenderOptions,
 } from '@/shared/testing';
-import { buildHistoryRow } from '@/shared/testing/entryBuilders';
 
-import { ChequeDetailScreen } from '../ChequeDetailScreen';
+import { ChequeDetailScreen } from '../screens/ChequeDetailScreen';
 
 /** After a debt of 800, and a cheque of 500 that bounced. */
 const CUSTOMER = buildCustomerRow({ balance: '800.00', bouncedChequeCount: 1 });
@@ -42,7 +43,7 @@ const DETAIL: Schemas['ChequeDetail'] = {
   ],
 };
 
-async function renderDetail(options: Parameters<typeof renderScreen>[1] = {}) {
+async function renderDetail(options: RenderOptions = {}) {
   const result = await renderScreen(ChequeDetailScreen, {
     customers: [CUSTOMER],
     params: { chequeId: BOUNCED.id },

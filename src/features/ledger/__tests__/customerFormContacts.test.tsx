@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PermissionDeniedError, type DeviceContact } from '@/shared/services';
 import { buildCustomerRow, pressButton, renderScreen } from '@/shared/testing';
 
-import { CustomerFormScreen } from '../CustomerFormScreen';
+import { CustomerFormScreen } from '../screens/CustomerFormScreen';
 
 const CUSTOMER = buildCustomerRow({ name: 'Abu Fadi', phoneE164: '+972525550100' });
 const MOBILE = { label: 'mobile', number: '052-555-0177' };

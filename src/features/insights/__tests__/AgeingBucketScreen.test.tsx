@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCustomerRow, renderScreen } from '@/shared/testing';
 
-import { AgeingBucketScreen } from '../AgeingBucketScreen';
+import { AgeingBucketScreen } from '../screens/AgeingBucketScreen';
 
 const customer = buildCustomerRow({ name: 'Samir', balance: '500.00' });
 

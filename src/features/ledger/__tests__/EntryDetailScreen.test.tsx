@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomerRow, buildEntryWrite, pressButton, renderScreen } from '@/shared/testing';
-import { buildHistoryRow } from '@/shared/testing/entryBuilders';
+import {
+  buildCustomerRow,
+  buildEntryWrite,
+  buildHistoryRow,
+  pressButton,
+  renderScreen,
+  type RenderOptions,
+} from '@/shared/testing';
 
-import { EntryDetailScreen } from '../EntryDetailScreen';
+import { EntryDetailScreen } from '../screens/EntryDetailScreen';
 
 const ENTRY = buildHistoryRow({ note: '40 bags of cement' });
 const CUSTOMER = buildCustomerRow({ id: ENTRY.customerId, balance: '300.00' });
 
-function renderEntry(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderEntry(options: RenderOptions = {}) {
   return renderScreen(EntryDetailScreen, {
     customers: [CUSTOMER],
     params: { customerId: CUSTOMER.id, entryId: ENTRY.id },

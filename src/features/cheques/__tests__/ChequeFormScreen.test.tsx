@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getToday } from '@/shared/lib/dates';
 import { parseCheque } from '@/shared/outbox';
@@ -7,31 +6,34 @@ import {
   buildChequeRow,
   buildChequeWrite,
   buildCustomerRow,
+  createTestPush,
+  failNextStorageWrite,
   flushUpdates,
   pressButton,
-  refuse,
+  readPendingPhotos,
   renderScreen,
+  respondWithError,
+  selectDate,
+  takePhoto,
+  type RenderOptions,
 } from '@/shared/testing';
-import { createTestPush } from '@/shared/testing/createTestPush';
-import { readPendingPhotos, takePhoto } from '@/shared/testing/photos';
 
-import { ChequeFormScreen } from '../ChequeFormScreen';
+import { ChequeFormScreen } from '../screens/ChequeFormScreen';
 
 const CUSTOMER = buildCustomerRow({ balance: '300.00' });
 const RECORDED = buildChequeRow({ customerId: CUSTOMER.id, bank: 'Leumi', number: '000998' });
 
-function renderForm(options: Parameters<typeof renderScreen>[1] = {}) {
+function renderForm(options: RenderOptions = {}) {
   const params = { customerId: CUSTOMER.id, ...options.params };
   return renderScreen(ChequeFormScreen, { customers: [CUSTOMER], ...options, params });
 }
 
-async function renderFilledForm(options: Parameters<typeof renderScreen>[1] = {}) {
+async function renderFilledForm(options: RenderOptions = {}) {
   const result = await renderForm(options);
   fireEvent.changeText(screen.getByLabelText('Amount'), '200');
   fireEvent.changeText(screen.getByLabelText('Bank'), 'Leumi');
   fireEvent.changeText(screen.getByLabelText('Cheque number'), '000998');
-  await pressButton('Due date');
-  act(() => (result.services.DatePicker as jest.Mock).mock.lastCall[0].onSelect('2027-01-31'));
+  await selectDate(result.services, 'Due date', '2027-01-31');
   return result;
 }
 
@@ -128,7 +130,7 @@ test('a series opens its preview', async () => {
 
 test('a save that storage refuses is shown in the open form', async () => {
   await renderFilledForm({ isOffline: true });
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+  failNextStorageWrite();
 
   await pressButton('Save cheque');
 
@@ -162,7 +164,7 @@ test('a refused cheque is corrected under its own id and date', async () => {
   const { server } = await renderForm({
     writes: [write],
     params: { rejectedClientId: write.clientId },
-    routes: { 'POST /cheques': refuse(422, 'validation_failed') },
+    routes: { 'POST /cheques': respondWithError(422, 'validation_failed') },
   });
   fireEvent.changeText(screen.getByLabelText('Amount'), '450');
 
