@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { fetchDevMessages } from '../dev/devMessages';
-import { createCustomer, fetchLedger, unwrapResponse, type Account } from './support/api';
-import { chooseFixture } from './support/files';
+import { createCustomer, fetchEntries, fetchLedger } from './support/api';
+import { getButton } from './support/controls';
+import { chooseFixture, RECOGNITION_TIMEOUT } from './support/files';
 import { expect, test as base } from './support/fixtures';
+import { dropNextResponse } from './support/network';
+import { fetchDevMessages } from '../dev/devMessages';
 
 const OWNER_PHONE = '+12025550177';
-/** The first recognition also starts a process and loads its models. */
-const RECOGNITION = { timeout: 60_000 };
 
 const test = base.extend<{ customerId: string }>({
   customerId: [
@@ -23,20 +23,9 @@ const test = base.extend<{ customerId: string }>({
   ],
 });
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function sendText(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await getButton(page, 'Send').click();
-}
-
-async function fetchEntries({ api }: Account, id: string) {
-  const page = await unwrapResponse(
-    api.GET('/customers/{id}/history', { params: { path: { id } } }),
-  );
-  return page.items;
 }
 
 /** Posts a signed webhook with the dev command, and returns the assistant's reply. */
@@ -54,18 +43,6 @@ async function sendWhatsAppMessage(
   );
   await expect.poll(fetchReplies).toHaveLength(replyCount + 1);
   return (await fetchReplies()).at(-1)?.text;
-}
-
-/** Lets the next matching request reach the server, and drops its response. */
-async function dropNextResponse(page: Page, urlPattern: RegExp) {
-  await page.route(
-    urlPattern,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
 }
 
 const SAM_DEBT = { type: 'debt', amount: '250.00', source: 'assistant' };
@@ -127,7 +104,7 @@ test('a voice note becomes a card that plays it', async ({ page }) => {
 
   await chooseFixture(getButton(page, 'Send the voice note'), 'voice/sam-took-250.m4a');
 
-  await expect(page.getByTestId('draft-card')).toContainText(SAM_DEBT_CARD, RECOGNITION);
+  await expect(page.getByTestId('draft-card')).toContainText(SAM_DEBT_CARD, RECOGNITION_TIMEOUT);
   await getButton(page, 'Play the voice note').click();
   await expect(getButton(page, 'Stop the voice note')).toBeVisible();
 });
@@ -135,7 +112,10 @@ test('a voice note becomes a card that plays it', async ({ page }) => {
 test('a cheque photo becomes a pending cheque', async ({ page, owner, customerId }) => {
   await getButton(page, 'Send a photo').click();
   await chooseFixture(getButton(page, 'Take a photo'), 'photos/cheque.jpg');
-  await page.getByTestId('draft-card').getByRole('button', { name: 'Search' }).click(RECOGNITION);
+  await page
+    .getByTestId('draft-card')
+    .getByRole('button', { name: 'Search' })
+    .click(RECOGNITION_TIMEOUT);
   await page.getByRole('radio', { name: 'Sam' }).click();
   await getButton(page, 'Edit').click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('1500');

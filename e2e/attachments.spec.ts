@@ -10,6 +10,7 @@ import {
 import { getRow, tapButtons } from './support/controls';
 import { chooseFixture } from './support/files';
 import { expect, test } from './support/fixtures';
+import { blockApi, dropNextResponse } from './support/network';
 
 async function attachPhoto(page: Page) {
   await getRow(page, 'Attach a photo').tap();
@@ -31,7 +32,7 @@ test('a photo taken offline survives a restart and follows its entry', async ({
   await createCustomer(owner, { name: 'Adam' });
   await openApp({ account: owner });
   await getRow(page, 'Adam').tap();
-  await page.route(`${apiUrl}/**`, (route) => route.abort());
+  await blockApi(page, apiUrl);
   await tapButtons(page, 'Add debt', ...'250');
   await attachPhoto(page);
   await tapButtons(page, 'Save debt');
@@ -60,13 +61,7 @@ test('a cheque photo whose response is lost is attached once', async ({
   await getRow(page, 'Adam').tap();
   await getRow(page, 'Cheque \\d').tap();
   await getRow(page, 'Attach a photo').waitFor();
-  await page.route(
-    `${apiUrl}/entries/*/photo`,
-    (route) => route.fetch().then(() => route.abort()),
-    {
-      times: 1,
-    },
-  );
+  await dropNextResponse(page, `${apiUrl}/entries/*/photo`);
   await attachPhoto(page);
 
   await tapButtons(page, 'Retry');

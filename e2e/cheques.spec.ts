@@ -1,28 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { fetchDevMessages } from '../dev/devMessages';
 import {
   createCheque,
-  createCustomer,
-  createEntry,
+  createDebtor,
   createOwner,
+  fetchBalance,
   fetchLedger,
   getDate,
-  type Account,
 } from './support/api';
 import { answerDialog } from './support/app';
 import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-async function seedDebtor(owner: Account, amount: string) {
-  const customerId = await createCustomer(owner, { name: 'Adam' });
-  await createEntry(owner, customerId, amount);
-  return customerId;
-}
-
-async function fetchBalance(owner: Account) {
-  return (await fetchLedger(owner)).customers[0]?.balance;
-}
+import { fetchDevMessages } from '../dev/devMessages';
 
 async function fillChequeForm(page: Page, dueDate: string) {
   await page.getByLabel('Amount', { exact: true }).fill('200');
@@ -42,7 +31,7 @@ test('a cheque reduces the balance, and its bounce restores it', async ({
   owner,
   openApp,
 }) => {
-  await seedDebtor(owner, '300');
+  await createDebtor(owner, 'Adam', '300');
   await openApp({ account: owner });
 
   await getRow(page, 'Adam').tap();
@@ -73,7 +62,9 @@ test('one push arrives at 09:00 the day before, and opens the cheque', async ({
 }) => {
   // Amman is at +03:00 all year.
   const owner = await createOwner(apiUrl, { timezone: 'Asia/Amman' });
-  await createCheque(owner, await seedDebtor(owner, '300'), '200', { dueDate: getDate(4) });
+  await createCheque(owner, await createDebtor(owner, 'Adam', '300'), '200', {
+    dueDate: getDate(4),
+  });
   await openApp({ account: owner });
   const registration = page.waitForResponse((response) => response.request().method() === 'PUT');
   await page.getByRole('tab', { name: 'Cheques' }).tap();
@@ -102,7 +93,9 @@ test('without a gateway, the phone notifies by itself', async ({
   await page.route(`${apiUrl}/capabilities`, async (route) =>
     route.fulfill({ response: await route.fetch(), json: { services: [] } }),
   );
-  await createCheque(owner, await seedDebtor(owner, '300'), '200', { dueDate: getDate() });
+  await createCheque(owner, await createDebtor(owner, 'Adam', '300'), '200', {
+    dueDate: getDate(),
+  });
   await openApp({ account: owner });
 
   await page.getByRole('tab', { name: 'Cheques' }).tap();
@@ -118,7 +111,7 @@ test('a series recorded offline is listed at once and syncs once', async ({
   owner,
   openApp,
 }) => {
-  await seedDebtor(owner, '1000');
+  await createDebtor(owner, 'Adam', '1000');
   await openApp({ account: owner });
   await expect(getRow(page, 'Adam')).toBeVisible();
   await context.setOffline(true);
@@ -150,7 +143,9 @@ test.describe('on a phone in Chicago', () => {
   test.use({ timezoneId: 'America/Chicago' });
 
   test('a due date entered in Jerusalem is the same day', async ({ page, owner, openApp }) => {
-    await createCheque(owner, await seedDebtor(owner, '300'), '200', { dueDate: '2027-03-05' });
+    await createCheque(owner, await createDebtor(owner, 'Adam', '300'), '200', {
+      dueDate: '2027-03-05',
+    });
     await openApp({ account: owner });
 
     await getRow(page, 'Adam').tap();

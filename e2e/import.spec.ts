@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { fetchLedger, unwrapResponse, type Account } from './support/api';
+import { fetchEntries, fetchLedger, type Account } from './support/api';
 import { getRow, tapButtons } from './support/controls';
-import { chooseFixture } from './support/files';
+import { chooseFixture, RECOGNITION_TIMEOUT } from './support/files';
 import { expect, test } from './support/fixtures';
-
-/** The first recognition also starts a process and loads its models. */
-const RECOGNITION = { timeout: 60_000 };
 
 const LABELS = {
   en: { open: 'Import a notebook or spreadsheet', camera: 'Take a photo', save: 'Import checked' },
@@ -19,15 +16,12 @@ const expectedPages = JSON.parse(readFileSync('fixtures/photos/expected.json', '
 
 async function uploadFixture(page: Page, buttonName: string, fixturePath: string) {
   await chooseFixture(page.getByRole('button', { name: buttonName }), fixturePath);
-  await expect(page.getByRole('checkbox').first()).toBeVisible(RECOGNITION);
+  await expect(page.getByRole('checkbox').first()).toBeVisible(RECOGNITION_TIMEOUT);
 }
 
 async function fetchEntriesByName(owner: Account) {
   const { customers } = await fetchLedger(owner);
-  const pairs = customers.map(async ({ id, name }) => {
-    const request = owner.api.GET('/customers/{id}/history', { params: { path: { id } } });
-    return [name, (await unwrapResponse(request)).items];
-  });
+  const pairs = customers.map(async ({ id, name }) => [name, await fetchEntries(owner, id)]);
   return Object.fromEntries(await Promise.all(pairs));
 }
 

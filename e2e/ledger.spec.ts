@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   createCustomer,
+  createDebtor,
   createEntry,
   createOwner,
   fetchLedger,
@@ -11,6 +12,7 @@ import {
 import { answerDialog, swipeHorizontally } from './support/app';
 import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { blockApi } from './support/network';
 
 const SWIPE_RIGHT = 140;
 const SWIPE_LEFT = -140;
@@ -19,12 +21,6 @@ async function addCustomerWithDebt(page: Page, name: string, digits: string) {
   await tapButtons(page, 'Add customer');
   await page.getByLabel('Name', { exact: true }).fill(name);
   await tapButtons(page, 'Save', 'Add debt', ...digits, 'Save debt', 'Back');
-}
-
-async function seedDebtor(owner: Account, name: string, amount: string) {
-  const customerId = await createCustomer(owner, { name });
-  await createEntry(owner, customerId, amount);
-  return customerId;
 }
 
 async function fetchOnlyCustomer(owner: Account) {
@@ -46,7 +42,7 @@ test('the larger debt is listed first, and the total is the sum', async ({
 });
 
 test('a swipe, the digits and one tap record a payment', async ({ page, owner, openApp }) => {
-  await seedDebtor(owner, 'Adam', '100.00');
+  await createDebtor(owner, 'Adam', '100.00');
   await openApp({ account: owner });
 
   await swipeHorizontally(getRow(page, 'Adam'), SWIPE_RIGHT);
@@ -59,7 +55,7 @@ test('a swipe, the digits and one tap record a payment', async ({ page, owner, o
 });
 
 test('in Arabic the payment swipe is mirrored', async ({ page, owner, openApp }) => {
-  await seedDebtor(owner, 'سمير', '100.00');
+  await createDebtor(owner, 'سمير', '100.00');
   await openApp({ account: owner, language: 'ar' });
 
   await swipeHorizontally(getRow(page, 'سمير'), SWIPE_LEFT);
@@ -72,7 +68,7 @@ test('in Arabic the payment swipe is mirrored', async ({ page, owner, openApp })
 });
 
 test('undoing a payment in Activity restores the balance', async ({ page, owner, openApp }) => {
-  const customerId = await seedDebtor(owner, 'Adam', '100.00');
+  const customerId = await createDebtor(owner, 'Adam', '100.00');
   await createEntry(owner, customerId, '40.00', { type: 'payment' });
   await openApp({ account: owner });
   await page.getByRole('tab', { name: 'Activity' }).tap();
@@ -145,7 +141,7 @@ test("an entry made offline keeps the business's date when it syncs two days lat
   await page.clock.install({ time: '2027-05-31T21:30:00Z' });
   await openApp({ account: owner });
   await getRow(page, 'Adam').tap();
-  await page.route(`${apiUrl}/**`, (route) => route.abort());
+  await blockApi(page, apiUrl);
   await tapButtons(page, 'Add debt', '5', 'Save debt', 'Back');
 
   await page.clock.setSystemTime('2027-06-02T21:30:00Z');

@@ -7,6 +7,7 @@ import {
   type Account,
   type Schemas,
 } from './support/api';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 // The preview opens a link in a new window, which would request wa.me.
@@ -25,7 +26,10 @@ async function waitForWhatsApp(page: Page) {
   return { chatUrl: origin + pathname, text: searchParams.get('text') ?? '' };
 }
 
-async function createDebtor(owner: Account, fields: Partial<Schemas['CustomerCreate']> = {}) {
+async function createReminderRecipient(
+  owner: Account,
+  fields: Partial<Schemas['CustomerCreate']> = {},
+) {
   const customerId = await createCustomer(owner, {
     name: 'Samir',
     phoneE164: '+972523456789',
@@ -35,17 +39,13 @@ async function createDebtor(owner: Account, fields: Partial<Schemas['CustomerCre
   return customerId;
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 test('a formal Arabic reminder opens in WhatsApp with the balance and a working link', async ({
   page,
   request,
   owner,
   openApp,
 }) => {
-  await createDebtor(owner, { language: 'ar', tone: 'formal' });
+  await createReminderRecipient(owner, { language: 'ar', tone: 'formal' });
   await openApp({ account: owner });
   await getButton(page, /^Samir/).tap();
   await getButton(page, 'Remind').tap();
@@ -64,7 +64,7 @@ test('a reminder includes a payment that another phone made after the preview', 
   owner,
   openApp,
 }) => {
-  const customerId = await createDebtor(owner);
+  const customerId = await createReminderRecipient(owner);
   await openApp({ account: owner });
   await getButton(page, /^Samir/).tap();
   await getButton(page, 'Remind').tap();
@@ -84,7 +84,7 @@ test('one tap sends a queued reminder and takes it off the list', async ({
 }) => {
   await runJobsAt('2027-03-31T08:00:00Z');
   const owner = await createOwner(apiUrl);
-  await createDebtor(owner, { autoRemind: true });
+  await createReminderRecipient(owner, { autoRemind: true });
   await runJobsAt('2027-04-01T08:00:00Z');
   await openApp({ account: owner });
   await getButton(page, 'Monthly reminders, 1').tap();
@@ -96,7 +96,7 @@ test('one tap sends a queued reminder and takes it off the list', async ({
 });
 
 test('a receipt has the amount and the new balance', async ({ page, owner, openApp }) => {
-  await createEntry(owner, await createDebtor(owner), '250.00', { type: 'payment' });
+  await createEntry(owner, await createReminderRecipient(owner), '250.00', { type: 'payment' });
   await openApp({ account: owner });
   await getButton(page, /^Samir/).tap();
   await getButton(page, /^Payment/).tap();

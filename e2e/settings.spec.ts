@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createCustomer, createEntry, signIn, unwrapResponse } from './support/api';
+import { createCustomer, createDebtor, fetchStatementUrl, signIn } from './support/api';
 import { answerDialog, launchApp } from './support/app';
 import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -42,11 +42,7 @@ test('deleting the account signs out, ends statement links and wipes every phone
   owner,
   openApp,
 }) => {
-  const id = await createCustomer(owner, { name: 'Adam' });
-  await createEntry(owner, id, '100.00');
-  const statement = await unwrapResponse(
-    owner.api.GET('/customers/{id}/statement-link', { params: { path: { id } } }),
-  );
+  const statementUrl = await fetchStatementUrl(owner, await createDebtor(owner, 'Adam', '100.00'));
   const recorderPage = await browser.newPage();
   await launchApp(recorderPage, apiUrl, { account: await createRecorder(apiUrl, owner) });
   await expect.poll(() => readStorage(recorderPage)).toContain('Adam');
@@ -58,7 +54,7 @@ test('deleting the account signs out, ends statement links and wipes every phone
   await confirmDeletion(page);
 
   await expect(getRow(page, 'Continue with Google')).toBeVisible();
-  expect((await request.get(statement.url)).status()).toBe(404);
+  expect((await request.get(statementUrl)).status()).toBe(404);
   expect(await readStorage(page)).not.toMatch(/Adam|Nur Hardware|sessionToken/);
   await recorderPage.reload();
   await expect(recorderPage.getByText(/no longer have access/)).toBeVisible();
@@ -85,7 +81,7 @@ test('the ledger shows a new name and currency, with unconverted amounts', async
   owner,
   openApp,
 }) => {
-  await createEntry(owner, await createCustomer(owner, { name: 'Adam' }), '100.00');
+  await createDebtor(owner, 'Adam', '100.00');
   await openApp({ account: owner });
   await openSettings(page);
 

@@ -4,16 +4,11 @@ import {
   createCheque,
   createCustomer,
   createEntry,
-  unwrapResponse,
+  fetchStatementUrl,
   type Account,
   type Schemas,
 } from './support/api';
 import { expect, test } from './support/fixtures';
-
-async function fetchStatementUrl(owner: Account, id: string) {
-  const call = owner.api.GET('/customers/{id}/statement-link', { params: { path: { id } } });
-  return (await unwrapResponse(call)).url;
-}
 
 /** Returns the link of a customer with debts of 100 in January and 200 in February, and a cheque. */
 async function createStatement(owner: Account, language: Schemas['Language'] = 'en') {

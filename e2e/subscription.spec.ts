@@ -1,11 +1,7 @@
-import { createCustomer, fetchLedger, type Account } from './support/api';
+import { createCustomer, fetchBalance } from './support/api';
 import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { expireSubscription } from './support/subscription';
-
-async function fetchBalance(owner: Account) {
-  return (await fetchLedger(owner)).customers[0]?.balance;
-}
 
 test('an expired owner subscribes and writes again', async ({ page, owner, openApp }) => {
   await createCustomer(owner, { name: 'Adam' });

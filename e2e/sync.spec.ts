@@ -1,19 +1,21 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { createCustomer, createEntry, fetchLedger, type Account } from './support/api';
+import {
+  createCustomer,
+  createDebtor,
+  createEntry,
+  fetchLedger,
+  type Account,
+} from './support/api';
 import { launchApp } from './support/app';
 import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { blockApi } from './support/network';
 import { createRecorder } from './support/team';
 
 /** Longer than the sync loop's longest delay between attempts. */
-const AFTER_RETRY = { timeout: 45_000 };
-
-/** Blocks only the API, so that the page can still reload, as an installed app would. */
-async function blockApi(page: Page, apiUrl: string) {
-  await page.route(`${apiUrl}/**`, (route) => route.abort());
-}
+const RETRY_TIMEOUT = { timeout: 45_000 };
 
 async function recordEntry(page: Page, name: string, type: 'debt' | 'payment', digits: string) {
   await getRow(page, name).tap();
@@ -36,7 +38,7 @@ test('writes recorded offline survive a restart and reach the server once', asyn
   owner,
   openApp,
 }) => {
-  await createEntry(owner, await createCustomer(owner, { name: 'Adam' }), '100.00');
+  await createDebtor(owner, 'Adam', '100.00');
   await openApp({ account: owner });
   await getRow(page, 'Adam').waitFor();
   await blockApi(page, apiUrl);
@@ -54,7 +56,7 @@ test('writes recorded offline survive a restart and reach the server once', asyn
   await tapButtons(page, 'Offline · 3 changes waiting');
   await page.unrouteAll();
 
-  await expect(page.getByText('Everything is synced')).toBeVisible(AFTER_RETRY);
+  await expect(page.getByText('Everything is synced')).toBeVisible(RETRY_TIMEOUT);
   expect(await fetchBalances(owner)).toEqual({ Adam: '60.00', Basma: '500.00' });
 });
 
@@ -64,7 +66,7 @@ test('offline, a customer never opened has the right balance and a note', async 
   owner,
   openApp,
 }) => {
-  await createEntry(owner, await createCustomer(owner, { name: 'Adam' }), '100.00');
+  await createDebtor(owner, 'Adam', '100.00');
   await openApp({ account: owner });
   await getRow(page, 'Adam').waitFor();
   await blockApi(page, apiUrl);
@@ -90,7 +92,7 @@ test('a debt that fills a hard limit is saved once when its response is lost', a
   await page.getByText('Offline · 1 change waiting').waitFor();
   await page.unrouteAll({ behavior: 'wait' });
 
-  await expect(getRow(page, 'Adam')).not.toContainText('Pending sync', AFTER_RETRY);
+  await expect(getRow(page, 'Adam')).not.toContainText('Pending sync', RETRY_TIMEOUT);
   await expect(getRow(page, 'Adam')).toContainText('₪1,000.00');
   await expect(page.getByText('1 not saved')).toBeHidden();
   expect(await fetchBalances(owner)).toEqual({ Adam: '1000.00' });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createCustomer, generateEmail, signIn, unwrapResponse, type Account } from './support/api';
 import { answerDialog } from './support/app';
 import { expect, test } from './support/fixtures';
+import { createRecorder } from './support/team';
 
 function createInvitation({ api }: Account, contact: string) {
   return unwrapResponse(api.POST('/members', { body: { contact, displayName: 'Maya' } }));
@@ -64,16 +65,14 @@ test('a user who signed in first finds a later invitation', async ({
 });
 
 test('a recorder whom the owner removes loses access', async ({ page, openApp, apiUrl, owner }) => {
-  const recorder = await signIn(apiUrl);
-  const { id } = await createInvitation(owner, recorder.contact);
-  await unwrapResponse(recorder.api.POST('/invitations/{id}/accept', { params: { path: { id } } }));
+  const recorder = await createRecorder(apiUrl, owner);
   await openApp({ account: owner });
   await openTeam(page);
-  await page.getByRole('button', { name: /Maya/ }).click();
+  await page.getByRole('button', { name: /Yusuf/ }).click();
   await page.getByRole('button', { name: 'Remove from team' }).click();
 
   await answerDialog(page, 'Remove from team');
 
-  await expect(page.getByText('Maya was removed')).toBeVisible();
+  await expect(page.getByText('Yusuf was removed')).toBeVisible();
   expect((await recorder.api.GET('/ledger')).error?.code).toBe('membership_required');
 });

@@ -1,6 +1,6 @@
-import { createEntry, unwrapResponse } from '../support/api';
 import { test as base } from './support/fixtures';
 import { createLongContent } from './support/longContent';
+import { createEntry, fetchStatementUrl } from '../support/api';
 
 const test = base.extend<{ content: Awaited<ReturnType<typeof createLongContent>> }>({
   content: async ({ apiUrl, language }, provide) =>
@@ -68,9 +68,7 @@ test.describe('long content', () => {
 
   test('statement', async ({ startApp, content, page }) => {
     const app = await startApp();
-    const params = { path: { id: content.customerId } };
-    const request = content.owner.api.GET('/customers/{id}/statement-link', { params });
-    await page.goto((await unwrapResponse(request)).url);
+    await page.goto(await fetchStatementUrl(content.owner, content.customerId));
     await app.captureScene('statement-long');
   });
 });

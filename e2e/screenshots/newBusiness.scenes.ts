@@ -1,9 +1,6 @@
-import { createCustomer, createEntry, getDate } from '../support/api';
-import { chooseFixture } from '../support/files';
 import { test } from './support/fixtures';
-
-/** The first recognition also starts a process and loads its models. */
-const RECOGNITION = { timeout: 90_000 };
+import { createCustomer, createDebtor, getDate } from '../support/api';
+import { chooseFixture, RECOGNITION_TIMEOUT } from '../support/files';
 
 test.describe('new business', () => {
   test('empty screens', async ({ startApp, owner }) => {
@@ -62,7 +59,7 @@ test.describe('new business', () => {
     await app.captureScene('import');
     const cameraButton = app.getControl('button', 'media:takePhoto');
     await chooseFixture(cameraButton, `photos/notebook-${language}.jpg`);
-    await app.getControl('checkbox', /./).waitFor(RECOGNITION);
+    await app.getControl('checkbox', /./).waitFor(RECOGNITION_TIMEOUT);
     await app.captureScene('import-page');
     await app.tapButtons('common:back');
     const fileButton = app.getControl('button', 'imports:start.chooseFile');
@@ -83,7 +80,7 @@ test.describe('new business', () => {
   });
 
   test('photo and undo', async ({ startApp, owner }) => {
-    await createEntry(owner, await createCustomer(owner, { name: 'Sam' }), '1500.00');
+    await createDebtor(owner, 'Sam', '1500.00');
     const app = await startApp(owner);
     await app.tapButtons(/^Sam/, 'common:debt', 'attachments:attach');
     await app.captureScene('entry-photo-menu');

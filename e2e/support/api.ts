@@ -13,7 +13,7 @@ export interface Account {
   api: Client<paths>;
 }
 
-export const TIME_ZONE = 'Asia/Jerusalem';
+const TIME_ZONE = 'Asia/Jerusalem';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -91,6 +91,17 @@ export async function createEntry(
   return (await unwrapResponse(api.POST('/entries', { body }))).id;
 }
 
+/** Creates a customer with one debt dated today, and returns the customer's id. */
+export async function createDebtor(
+  account: Account,
+  name: string,
+  amount: string,
+): Promise<string> {
+  const customerId = await createCustomer(account, { name });
+  await createEntry(account, customerId, amount);
+  return customerId;
+}
+
 export async function createCheque(
   { api }: Account,
   customerId: string,
@@ -112,4 +123,19 @@ export async function createCheque(
 
 export function fetchLedger({ api }: Account) {
   return unwrapResponse(api.GET('/ledger'));
+}
+
+/** Returns the balance of the business's only customer. */
+export async function fetchBalance(account: Account): Promise<string | undefined> {
+  return (await fetchLedger(account)).customers[0]?.balance;
+}
+
+export async function fetchEntries({ api }: Account, customerId: string) {
+  const params = { path: { id: customerId } };
+  return (await unwrapResponse(api.GET('/customers/{id}/history', { params }))).items;
+}
+
+export async function fetchStatementUrl({ api }: Account, customerId: string): Promise<string> {
+  const params = { path: { id: customerId } };
+  return (await unwrapResponse(api.GET('/customers/{id}/statement-link', { params }))).url;
 }

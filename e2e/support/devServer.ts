@@ -49,7 +49,13 @@ export async function startDevServer(): Promise<DevServer> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const serverProcess = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev'], {
-    env: { ...process.env, DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: String(port), MEDIA_STORAGE_URL: 'memory://media' },
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: String(port),
+      MEDIA_STORAGE_URL: 'memory://media',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exit = once(serverProcess, 'exit');

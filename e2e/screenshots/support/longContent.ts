@@ -5,6 +5,7 @@ import type { Language } from '@/shared/i18n/languages';
 import {
   createCheque,
   createCustomer,
+  createDebtor,
   createEntry,
   createOwner,
   getDate,
@@ -57,7 +58,7 @@ export async function createLongContent(apiUrl: string, language: Language) {
     occurredOn: getDate(-70),
     dueDate: getDate(3),
   });
-  await createEntry(owner, await createCustomer(owner, { name: 'Sam' }), '40.00');
+  await createDebtor(owner, 'Sam', '40.00');
   const body = { clientId: randomUUID(), text: `${texts.customer} took ₪123,456,789,012.50` };
   await unwrapResponse(owner.api.POST('/drafts', { body }));
   return {
