@@ -18,8 +18,8 @@ from training.scoring import PageCase
 from training.synthesis.camera import photograph_sheet
 from training.synthesis.cheque import ChequeSheet, choose_cheque
 from training.synthesis.corpus import Corpus
-from training.synthesis.digits import draw_scanned_digit
 from training.synthesis.fonts import LANGUAGES, Style
+from training.synthesis.glyphs import draw_scanned_digit
 from training.synthesis.notebook import ExpectedLine, NotebookSheet
 from training.synthesis.sheet import Sheet
 from training.synthesis.vocabulary import choose_amount

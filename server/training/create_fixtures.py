@@ -25,6 +25,7 @@ PAGE_HEIGHT = 720
 ROW_PITCH = 72
 # Chosen for clear photos: tests check behaviour, and `training.evaluate` measures accuracy.
 SHEET_SEED = 24
+CHEQUE_SEED = 14
 CAMERA_SEED = 9
 
 
@@ -60,7 +61,8 @@ def draw_mixed_page(corpus: Corpus) -> Sheet:
     rows = [[f"{day}/3", line["amount"], line["name"]] for day, line in enumerate(lines, start=11)]
     rows = [["", "March 2027", ""], *rows, ["", str(total), "Total"], ["15/3", "480", "Paul Reed"]]
     sheet = draw_page(corpus, rows, [60, 250, 500], "squared")
-    sheet.strike_fields(3)
+    for _ in range(2):
+        sheet.strike_fields(len(rows[-1]))
     return sheet
 
 
@@ -68,7 +70,7 @@ def draw_cheque(corpus: Corpus) -> Sheet:
     fields = EXPECTED["cheque.jpg"]
     due_date = date.fromisoformat(fields["dueDate"])
     cheque = ChequeReading(Decimal(fields["amount"]), fields["bank"], fields["number"], due_date)
-    return ChequeSheet(Random(SHEET_SEED), corpus, "en", "print", cheque)
+    return ChequeSheet(Random(CHEQUE_SEED), corpus, "en", "print", cheque)
 
 
 def draw_flower() -> Sheet:

@@ -87,7 +87,7 @@ def main() -> None:
     parser.add_argument("--samples-directory", type=Path)
     parser.add_argument("--madbase-directory", type=Path)
     parser.add_argument("--first-seed", type=int, default=1000)
-    parser.add_argument("--page-count", type=int, default=30, help="for each language and style")
+    parser.add_argument("--page-count", type=int, default=15, help="for each language and style")
     arguments = parser.parse_args()
     corpus = Corpus(arguments.data_directory, "held_out")
     seeds = range(arguments.first_seed, arguments.first_seed + arguments.page_count)

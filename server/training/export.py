@@ -3,13 +3,28 @@
 import argparse
 from pathlib import Path
 
+import onnx
 import torch
+from onnx import helper, numpy_helper
 
 from dueleaf.recognition.text.ink import CROP_HEIGHT
 from dueleaf.recognition.text.networks import WEIGHTS_DIRECTORY
 from training.networks import NETWORKS
 
-DYNAMIC_AXES = {"reader": {3: "width"}, "detector": {2: "height", 3: "width"}}
+
+def halve_weights(model: onnx.ModelProto) -> None:
+    """Store the weights as float16. The runtime casts them back once, when it loads the file."""
+    for tensor in model.graph.initializer:
+        if tensor.data_type == onnx.TensorProto.FLOAT:
+            name, stored_name = tensor.name, f"{tensor.name}.float16"
+            tensor.CopyFrom(
+                numpy_helper.from_array(
+                    numpy_helper.to_array(tensor).astype("float16"), stored_name
+                )
+            )
+            model.graph.node.insert(
+                0, helper.make_node("Cast", [stored_name], [name], to=onnx.TensorProto.FLOAT)
+            )
 
 
 def main() -> None:
@@ -19,15 +34,16 @@ def main() -> None:
     arguments = parser.parse_args()
     network = NETWORKS[arguments.network]().eval()
     network.load_state_dict(torch.load(arguments.checkpoint))
-    # The dynamo exporter would record this machine's source paths in the file.
+    path = WEIGHTS_DIRECTORY / f"{arguments.network}.onnx"
+    axes = {2: "height", 3: "width"} if arguments.network == "detector" else {3: "width"}
+    inputs = (torch.zeros(1, 1, CROP_HEIGHT, 128),)
+    # The dynamo exporter would record the paths of the source files in the model.
     torch.onnx.export(
-        network,
-        (torch.zeros(1, 1, CROP_HEIGHT, 128),),
-        WEIGHTS_DIRECTORY / f"{arguments.network}.onnx",
-        input_names=["ink"],
-        dynamic_axes={"ink": DYNAMIC_AXES[arguments.network]},
-        dynamo=False,
+        network, inputs, path, input_names=["ink"], dynamic_axes={"ink": axes}, dynamo=False
     )
+    model = onnx.load(path)
+    halve_weights(model)
+    onnx.save(model, path)
 
 
 if __name__ == "__main__":

@@ -23,16 +23,17 @@ from training.synthesis.cheque import ChequeSheet, choose_cheque
 from training.synthesis.corpus import Corpus
 from training.synthesis.fonts import LANGUAGES, Style
 from training.synthesis.notebook import NotebookSheet
+from training.synthesis.numbers import draw_number_sheet
 from training.synthesis.sheet import Field, Sheet
 
 PAGES_PER_SHARD = 200
-PATCHES_PER_PAGE = 5
+PATCHES_PER_PAGE = 6
 
 
-def create_sheet(random: Random, corpus: Corpus) -> Sheet:
+def draw_page(random: Random, corpus: Corpus) -> Sheet:
     language = random.choices(LANGUAGES, [29, 43, 28])[0]
     style: Style = "print" if random.random() < 0.27 else "handwriting"
-    if random.random() < 0.07:
+    if random.random() < 0.1:
         return ChequeSheet(random, corpus, language, style, choose_cheque(random, language))
     return NotebookSheet(random, corpus, language, style, random.randint(10, 22))
 
@@ -69,23 +70,26 @@ def cut_patch(random: Random, ink: Array, fields: list[Field]) -> Patch:
     return Patch(scale_image(square, PATCH_SIZE / side), visible_fields)
 
 
-def generate_shard(corpus: Corpus, seed: int) -> tuple[list[Crop], list[Patch]]:
+def generate_shard(corpus: Corpus, kind: str, seed: int) -> tuple[list[Crop], list[Patch]]:
     random = Random(seed)
     crops: list[Crop] = []
     patches: list[Patch] = []
     for _ in range(PAGES_PER_SHARD):
-        photo, fields = photograph_sheet(random, create_sheet(random, corpus))
+        sheet = draw_page(random, corpus) if kind == "pages" else draw_number_sheet(random, corpus)
+        photo, fields = photograph_sheet(random, sheet)
         ink = extract_ink(photo)
         for field in fields:
             image = crop_text(ink, perturb_box(random, field.box))
             crops.append(Crop(image, field.label, field.is_struck))
+        patch_count = PATCHES_PER_PAGE if kind == "pages" else 0
         if fields:
-            patches += [cut_patch(random, ink, fields) for _ in range(PATCHES_PER_PAGE)]
+            patches += [cut_patch(random, ink, fields) for _ in range(patch_count)]
     return crops, patches
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("kind", choices=["pages", "numbers"])
     parser.add_argument("--data-directory", type=Path, required=True)
     parser.add_argument("--shards-directory", type=Path, required=True)
     parser.add_argument("--first-seed", type=int, default=0)
@@ -95,10 +99,10 @@ def main() -> None:
     corpus = Corpus(arguments.data_directory, "training")
     arguments.shards_directory.mkdir(parents=True, exist_ok=True)
     for seed in range(arguments.first_seed, arguments.first_seed + arguments.shard_count):
-        crops, patches = generate_shard(corpus, seed)
+        crops, patches = generate_shard(corpus, arguments.kind, seed)
         for suffix, samples in (("crops", crops), ("patches", patches)):
             # The rename keeps a running trainer from reading half a shard.
-            path = arguments.shards_directory / f"{seed:04}.partial"
+            path = arguments.shards_directory / f"{arguments.kind}-{seed:04}.partial"
             path.write_bytes(pickle.dumps(samples))
             path.rename(path.with_suffix(f".{suffix}"))
         print(f"seed={seed} crop_count={len(crops)} patch_count={len(patches)}", flush=True)

@@ -14,7 +14,7 @@ from dueleaf.recognition.text.alphabet import encode_text
 from dueleaf.recognition.text.ink import CROP_HEIGHT, NETWORK_STRIDE, Array
 from training.shards import PATCH_SIZE, Crop, Patch
 
-READER_BATCH_SIZE = 24
+READER_BATCH_SIZE = 32
 DETECTOR_BATCH_SIZE = 12
 
 
@@ -57,6 +57,15 @@ def iterate_reader_losses(random: Random, reader: nn.Module, crops: list[Crop]) 
         yield (text_losses * (1 - 0.8 * is_struck)).mean() / math.sqrt(
             width / 2
         ) + 0.3 * strike_loss
+
+
+def iterate_number_reader_losses(
+    random: Random, reader: nn.Module, crops: list[Crop]
+) -> Iterator[Tensor]:
+    number_crops = [
+        crop for crop in crops if any(map(str.isdigit, crop.label)) and not crop.is_struck
+    ]
+    return iterate_reader_losses(random, reader, number_crops)
 
 
 def create_detector_targets(patch: Patch) -> Array:

@@ -73,4 +73,8 @@ class Detector(nn.Module):
         return maps
 
 
-NETWORKS: dict[str, type[nn.Module]] = {"reader": Reader, "detector": Detector}
+NETWORKS: dict[str, type[nn.Module]] = {
+    "reader": Reader,
+    "number_reader": Reader,
+    "detector": Detector,
+}

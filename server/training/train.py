@@ -10,14 +10,20 @@ import cv2
 import torch
 from torch import Tensor, nn
 
-from training.losses import iterate_detector_losses, iterate_reader_losses
+from training.losses import (
+    iterate_detector_losses,
+    iterate_number_reader_losses,
+    iterate_reader_losses,
+)
+from training.muon import Muon
 from training.networks import NETWORKS
 
-WARMUP_STEP_COUNT = 150
-CHECKPOINT_INTERVAL = 500
-SHARD_PATTERNS = {"reader": "*.crops", "detector": "*.patches"}
+WARMUP_STEP_COUNT = 50
+CHECKPOINT_INTERVAL = 250
+SHARD_PATTERNS = {"reader": "pages-*.crops", "number_reader": "*.crops", "detector": "*.patches"}
 EPOCH_ITERATORS: dict[str, Callable[..., Iterator[Tensor]]] = {
     "reader": iterate_reader_losses,
+    "number_reader": iterate_number_reader_losses,
     "detector": iterate_detector_losses,
 }
 
@@ -32,19 +38,22 @@ def iterate_losses(network: nn.Module, arguments: argparse.Namespace) -> Iterato
 
 
 def train_network(network: nn.Module, arguments: argparse.Namespace) -> None:
-    optimizer = torch.optim.AdamW(
-        network.parameters(), betas=(0.9, 0.99), weight_decay=0.04, fused=True
+    muon = Muon([parameter for parameter in network.parameters() if parameter.ndim > 1])
+    adam = torch.optim.Adam(
+        [parameter for parameter in network.parameters() if parameter.ndim == 1]
     )
     first_rate, last_rate = arguments.learning_rates
     loss_sum = 0.0
     steps = range(1, arguments.step_count + 1)
     for step, loss in zip(steps, iterate_losses(network, arguments), strict=False):
         rate = first_rate + (last_rate - first_rate) * step / arguments.step_count
-        optimizer.param_groups[0]["lr"] = rate * min(1, step / WARMUP_STEP_COUNT)
-        optimizer.zero_grad()
+        rate *= min(1, step / WARMUP_STEP_COUNT)
+        adam.param_groups[0]["lr"] = rate
+        network.zero_grad()
         loss.backward()
         nn.utils.clip_grad_norm_(network.parameters(), 2)
-        optimizer.step()
+        adam.step()
+        muon.update_parameters(rate)
         loss_sum += loss.item()
         if step % CHECKPOINT_INTERVAL == 0 or step == arguments.step_count:
             print(f"step={step} loss={loss_sum / CHECKPOINT_INTERVAL:.4f}", flush=True)

@@ -9,8 +9,8 @@ from dueleaf.recognition.results import ChequeReading
 from dueleaf.recognition.text.ink import Array, TextBox
 from training.synthesis import vocabulary
 from training.synthesis.corpus import Corpus
-from training.synthesis.digits import DIGIT_HEIGHT
 from training.synthesis.fonts import Style, load_font
+from training.synthesis.glyphs import DIGIT_HEIGHT
 from training.synthesis.sheet import Sheet
 from training.synthesis.writer import Writer, draw_string
 
@@ -106,7 +106,13 @@ class ChequeSheet(Sheet):
         amount = template.format(number_format.localize_digits(f"{cheque.amount:,.2f}"))
         date_format = self.random.choice(["%d/%m/%Y", "%d/%m/%Y", "%d.%m.%y", "%d-%m-%Y"])
         due_date = number_format.localize_digits(format(cheque.due_date, date_format))
-        self.draw_phrase(self.writer, self.names.choose_name(self.random), 0.3, 0.365, 0.8)
+        self.draw_phrase(
+            self.writer,
+            self.names.choose_name(self.random),
+            0.3,
+            0.375,
+            self.random.uniform(0.8, 1.4),
+        )
         self.draw_phrase(self.writer, due_date, 0.72, self.date_y, 0.8)
         if box := self.draw_phrase(self.writer, amount, 0.68, 0.51, 0.85):
             frame = TextBox(box.center_x, box.center_y, box.width + 44, box.height + 30, 0)

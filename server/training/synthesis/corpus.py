@@ -3,8 +3,8 @@
 from pathlib import Path
 from random import Random
 
-from training.synthesis.digits import load_mnist_digits
 from training.synthesis.fonts import LANGUAGES, FontLibrary, Split, Style
+from training.synthesis.glyphs import load_mnist_digits
 from training.synthesis.vocabulary import NameSource
 from training.synthesis.writer import Writer
 

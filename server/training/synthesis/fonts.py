@@ -41,6 +41,7 @@ class FontLibrary:
     def __init__(self, data_directory: Path, split: Split) -> None:
         paths = sorted(path for path in data_directory.rglob("*") if path.suffix in FONT_SUFFIXES)
         self.paths = {path.stem: path for path in reversed(paths) if path.is_file()}
+        self.is_training = split == "training"
         self.groups: dict[str, dict[str, list[str]]] = CATALOG[split]
 
     def choose_font(self, random: Random, language: str, style: Style) -> FreeTypeFont:

@@ -39,7 +39,9 @@ class NotebookSheet(Sheet):
         self.corpus = corpus
         self.language = language
         self.writer = corpus.create_writer(random, style)
-        self.scale = random.uniform(0.58, 1.1)
+        self.scale = (
+            random.uniform(0.85, 1.25) if style == "handwriting" else random.uniform(0.6, 1.1)
+        )
         self.pitch = self.scale * random.uniform(46, 76)
         self.direction = 1 if language == "en" else -1
         orders, weights = zip(*COLUMN_ORDER_WEIGHTS.items(), strict=True)
@@ -150,7 +152,7 @@ class NotebookSheet(Sheet):
                 if previous_box and self.has_leaders:
                     self.draw_leader(previous_box, box)
                 previous_box = box
-                offset += box.width + self.scale * self.random.uniform(38, 85)
+                offset += box.width + self.scale * self.random.uniform(45, 90)
             if self.spacing == "columns":
                 column_offset += COLUMN_WIDTHS[column] * self.column_scale
                 offset = max(offset, column_offset)

@@ -96,8 +96,18 @@ class Sheet:
             level = self.ink_level * self.random.uniform(0.85, 1)
             self.draw_path(np.column_stack([xs, ys]), level, self.random.choice([1, 2, 2]))
 
+    def draw_scribble(self) -> None:
+        x = self.random.uniform(0, self.width)
+        points = [
+            (self.random.gauss(x, 70), self.random.gauss(self.height - 30, 18)) for _ in range(7)
+        ]
+        path = cv2.resize(np.array(points), (2, 70), interpolation=cv2.INTER_CUBIC)
+        self.draw_path(path, self.ink_level, self.random.choice([1, 2, 3]))
+
     def draw_clutter(self) -> None:
-        """Add marks that are not text: a spiral binding, specks, and the back page's writing."""
+        """Add marks that are not text: a scribble, the back page's writing, a binding, specks."""
+        if self.random.random() < 0.3:
+            self.draw_scribble()
         if self.random.random() < 0.25:
             reverse_side = cv2.blur(np.roll(self.darkness[:, ::-1], 17, axis=0), (4, 4))
             reverse_side = cv2.convertScaleAbs(reverse_side, alpha=self.random.uniform(0.04, 0.16))

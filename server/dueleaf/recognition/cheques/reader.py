@@ -13,13 +13,16 @@ from dueleaf.parsing.names import normalize_name
 from dueleaf.parsing.text import normalize_digits, normalize_text
 from dueleaf.recognition.cheques.banks import BANK_WORD, find_bank
 from dueleaf.recognition.results import ChequeReading
+from dueleaf.recognition.text.alphabet import CURRENCY_SIGNS
 from dueleaf.recognition.text.amounts import list_named_currencies, read_amount
 from dueleaf.recognition.text.scan import Row, list_words
-from dueleaf.recognition.text.words import Word, join_words, merge_words, read_value
+from dueleaf.recognition.text.words import Word, join_words, merge_into_number, read_value
 
 Value = TypeVar("Value")
 
-_MIN_PROBABILITY = 0.9
+_MIN_PROBABILITY = 0.85
+# In text heights.
+_MAX_CURRENCY_GAP = 1.5
 _MIN_CODE_LINE_DIGIT_COUNT = 15
 _MIN_PHRASE_SIMILARITY = 84
 # Each group is one piece of evidence, in any of its wordings.
@@ -34,7 +37,7 @@ _NUMBER_LABEL = re.compile(r"\b(cheque|check|الشيك|شيك|שיק|המחאה
 _CODE_LINE_NUMBER = re.compile(r'^"(\d{4,10})"')
 _PRINTED_NUMBER = re.compile(r"^[#:.]?(\d{3,10})$")
 _FULL_DATE = re.compile(r"\d{1,4}([-./])\d\d?\1\d{1,4}")
-_MONEY_NOTATION = re.compile(r"[$₪€£]|^([#*=]).*\1$|/-$|^[\d,]+[.,]\d\d$|^\d{1,3}(,\d{3})+$")
+_MONEY_NOTATION = re.compile(r"[$₪€£]|^([#*=]).*\1$|/-?$|^[\d,]+[.,]\d\d$|^\d{1,3}(,\d{3})+$")
 
 
 def is_cheque(rows: list[Row]) -> bool:
@@ -82,30 +85,31 @@ def _select_certain_value(readings: Iterable[tuple[Value | None, float]]) -> Val
 
 def _list_amounts(rows: list[Row], currency: str) -> Iterable[tuple[Decimal | None, float]]:
     """A bare number may be a branch or an account, so an amount must be marked as money."""
-    for words in map(list_words, rows):
-        for index, word in enumerate(words):
-            neighbors = words[max(index - 1, 0) : index + 2]
-            has_currency = any(list_named_currencies(neighbor.text) for neighbor in neighbors)
-            if word.has_digits and (has_currency or _MONEY_NOTATION.search(word.text)):
+    for row in rows:
+        words = list_words(row)
+        max_gap = _MAX_CURRENCY_GAP * max(run.box.height for run in row)
+        for word in (word for word in words if word.has_digits):
+            gaps = {
+                other: max(other.left - word.right, word.left - other.right)
+                for other in words
+                if other is not word
+            }
+            has_currency = any(
+                other.text in CURRENCY_SIGNS or currency in list_named_currencies(other.text)
+                for other, gap in gaps.items()
+                if gap < max_gap
+            )
+            # Beside another number, this one may be only a part of the amount.
+            is_whole = not any(other.has_digits for other, gap in gaps.items() if gap <= 0)
+            if has_currency or _MONEY_NOTATION.search(word.text):
                 amount, probability = read_amount(word, currency)
-                yield amount, 0 if _touches_other_number(word, neighbors) else probability
-
-
-def _touches_other_number(word: Word, neighbors: list[Word]) -> bool:
-    """Such a word may be only a part of the amount."""
-    return any(
-        other is not word
-        and other.has_digits
-        and other.left <= word.right
-        and word.left <= other.right
-        for other in neighbors
-    )
+                yield amount, probability if is_whole else 0
 
 
 def _list_dates(rows: list[Row]) -> Iterable[tuple[date | None, float]]:
     for run in (run for row in rows for run in row):
         words = [word for word in run.words if not word.has_letters]
-        if words and _FULL_DATE.search((merged := merge_words(words)).text.replace(",", ".")):
+        if words and _FULL_DATE.search((merged := merge_into_number(words)).text.replace(",", ".")):
             yield read_value(merged, _parse_full_date)
 
 

@@ -1,6 +1,7 @@
 """Recognises the rows of a page that are not debts: titles, column headers and totals."""
 
 import re
+from itertools import pairwise
 from statistics import median
 
 from rapidfuzz import fuzz, process
@@ -9,7 +10,9 @@ from dueleaf.parsing.names import normalize_name
 from dueleaf.parsing.text import normalize_digits
 from dueleaf.parsing.tokens import tokenize
 from dueleaf.parsing.vocabulary import match_phrase
+from dueleaf.recognition.pages.columns import share_column
 from dueleaf.recognition.pages.entries import Entry
+from dueleaf.recognition.pages.matching import score_name
 
 _TOTAL_LABELS = [
     normalize_name(label)
@@ -30,9 +33,11 @@ _HEADING_WORDS = [
     )
 ]
 _YEAR = re.compile(r"20[2-4]\d")
-# RapidFuzz's ratio, 0 to 100. "محمود" scores 50 against "المجموع" and 60 against "مجموع".
+# RapidFuzz's ratio, 0 to 100.
 _CERTAIN_SIMILARITY = 88
 _POSSIBLE_SIMILARITY = 70
+# A difference of log-likelihood from the unaided reading.
+_MAX_LABEL_DEFICIT = 6
 # In text heights.
 _MAX_COLUMN_OFFSET = 2
 
@@ -47,7 +52,10 @@ def has_total_label(entry: Entry) -> bool:
 
 
 def may_have_total_label(entry: Entry) -> bool:
-    return not entry.name or _is_similar(entry.name, _TOTAL_LABELS, _POSSIBLE_SIMILARITY)
+    if not entry.name or _is_similar(entry.name, _TOTAL_LABELS, _POSSIBLE_SIMILARITY):
+        return True
+    best_score = max(score_name(entry, label) for label in _TOTAL_LABELS)
+    return best_score > score_name(entry, entry.name) - _MAX_LABEL_DEFICIT
 
 
 def remove_headings(entries: list[Entry]) -> list[Entry]:
@@ -61,17 +69,31 @@ def remove_headings(entries: list[Entry]) -> list[Entry]:
 
 def _is_heading(entry: Entry, debts_below: list[Entry]) -> bool:
     if not entry.name:
-        return not any(_share_amount_column(entry, debt) for debt in debts_below[:2])
-    if entry.numbers and len(entry.runs) > 1:
-        return _is_month_and_year(entry) and not _is_in_name_column(entry, debts_below)
-    has_heading_word = any(
+        amount_runs = [
+            run for debt in debts_below for run in debt.runs if debt.amount_word in run.words
+        ]
+        return not any(share_column(entry.runs[0], run) for run in amount_runs)
+    matches = [
         _is_similar(word.text, _HEADING_WORDS, _CERTAIN_SIMILARITY) for word in entry.name_words
+    ]
+    # "Page 12" is a heading, but "Ann Page 12" is a debt.
+    has_heading_text = (all(matches) if entry.numbers else any(matches)) or _is_month_and_year(
+        entry
     )
-    if has_heading_word or _is_month_and_year(entry):
+    if entry.numbers and _has_column_gap(entry):
+        return has_heading_text and not _is_in_name_column(entry, debts_below)
+    if has_heading_text:
         return True
     if entry.numbers and _starts_at_margin(entry, debts_below):
         return False
     return not _is_in_name_column(entry, debts_below)
+
+
+def _has_column_gap(entry: Entry) -> bool:
+    return any(
+        right.words[0].left - left.words[-1].right > left.box.height
+        for left, right in pairwise(entry.runs)
+    )
 
 
 def _is_month_and_year(entry: Entry) -> bool:
@@ -79,13 +101,6 @@ def _is_month_and_year(entry: Entry) -> bool:
     month = match_phrase("months", tokens, 0)
     has_only_years = all(_YEAR.fullmatch(normalize_digits(word.text)) for word in entry.numbers)
     return month is not None and month.end_index == len(tokens) and has_only_years
-
-
-def _share_amount_column(entry: Entry, other: Entry) -> bool:
-    return (
-        entry.numbers[0].left < other.numbers[-1].right
-        and other.numbers[0].left < entry.numbers[-1].right
-    )
 
 
 def _is_in_name_column(entry: Entry, debts: list[Entry]) -> bool:

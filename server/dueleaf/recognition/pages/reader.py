@@ -4,11 +4,13 @@ import math
 from collections.abc import Callable, Sequence
 from dataclasses import replace
 from decimal import Decimal
+from statistics import median
 
 import numpy as np
 
 from dueleaf.parsing.customers import CustomerMatch, KnownCustomer
-from dueleaf.recognition.pages.entries import Entry, extract_entries
+from dueleaf.recognition.pages.columns import extract_entries
+from dueleaf.recognition.pages.entries import Entry
 from dueleaf.recognition.pages.headings import (
     has_total_label,
     may_have_total_label,
@@ -21,12 +23,14 @@ from dueleaf.recognition.text.scan import Row, list_words
 
 # Below the first probability an amount is left empty; below the second it is flagged.
 _MIN_AMOUNT_PROBABILITY = 0.08
-_CONFIDENT_AMOUNT_PROBABILITY = 0.9
+_CONFIDENT_AMOUNT_PROBABILITY = 0.8
 _CONFIDENT_NAME_PROBABILITY = 0.5
 # Between these logits a line may be struck out: it is kept, and flagged.
 _POSSIBLE_STRIKE_LOGIT = -1.5
-_CERTAIN_STRIKE_LOGIT = 1.0
+_CERTAIN_STRIKE_LOGIT = 2.0
 _MAX_STRAY_MARK_LENGTH = 2
+# Allows for a misread digit among the amounts that a total adds up.
+_TOTAL_TOLERANCE = 0.1
 
 
 def read_page_lines(
@@ -66,16 +70,24 @@ def _read_entry_amount(entry: Entry, currency: str) -> tuple[Decimal | None, flo
 
 
 def _remove_totals(entries: list[Entry], currency: str) -> list[Entry]:
+    """A total needs a fitting label and a fitting amount, since "Sam" may be misread as "Sum"."""
     debts: list[Entry] = []
-    running_total = Decimal(0)
+    amounts: list[Decimal] = []
     for entry in entries:
         amount, _ = _read_entry_amount(entry, currency)
-        equals_total = len(debts) > 1 and amount == running_total
-        if has_total_label(entry) or (equals_total and may_have_total_label(entry)):
+        is_large = amount is None or not amounts or amount >= median(amounts)
+        is_sum = len(amounts) > 1 and math.isclose(
+            amount or 0, sum(amounts), rel_tol=_TOTAL_TOLERANCE
+        )
+        if (is_large and has_total_label(entry)) or (is_sum and may_have_total_label(entry)):
             continue
-        may_be_total = entry is entries[-1] and (equals_total or may_have_total_label(entry))
-        debts.append(replace(entry, has_uncertain_layout=True) if may_be_total else entry)
-        running_total += amount or 0
+        is_exact_sum = is_sum and amount == sum(amounts)
+        may_be_total = entry is entries[-1] and (
+            is_exact_sum or (is_large and may_have_total_label(entry))
+        )
+        is_doubtful = may_be_total or has_total_label(entry)
+        debts.append(replace(entry, has_uncertain_layout=True) if is_doubtful else entry)
+        amounts.append(amount or Decimal(0))
     return debts
 
 

@@ -9,15 +9,20 @@ from dueleaf.parsing.vocabulary import match_phrase
 from dueleaf.recognition.text.words import Word, read_value
 
 # People fence an amount against added digits: "#500#", "**500**", "=500=", "500/-", "500.-".
-_GUARD_MARKS = re.compile(r"^[#*=:]+|(?:[#*=:]+|[/.]-|/)$")
+_GUARD_MARKS = re.compile(r"^[#*=:]+|(?:[#*=:]+|\.-|/[-.]?)$")
+# The readers give "," for both Arabic separators, so "١٬٢٠٠٫٥٠" arrives with two commas.
+_ARABIC_DECIMAL_SEPARATOR = re.compile(r",(?=[٠-٩]{1,2}\D*$)")
+# The Arabic-Indic zero is a dot. A dot that cannot be a decimal point is a zero.
+_ARABIC_ZERO = re.compile(r"(?<=[٠-٩])\.(?![٠-٩]{1,3}\D*$)")
 
 
 def read_amount(word: Word, currency: str) -> tuple[Decimal | None, float]:
     """Return the likeliest valid amount and its probability."""
 
     def parse_reading(text: str) -> Decimal | None:
+        text = _ARABIC_ZERO.sub("٠", _GUARD_MARKS.sub("", text))
         try:
-            return parse_amount(_GUARD_MARKS.sub("", text), currency)
+            return parse_amount(_ARABIC_DECIMAL_SEPARATOR.sub("٫", text), currency)
         except InvalidAmountError:
             return None
 

@@ -29,11 +29,12 @@ _MAX_DETECTION_COUNT = 400
 @dataclass(frozen=True)
 class Detection:
     box: TextBox
+    text_logit: float
     strike_logit: float
 
 
 def detect_text(ink: Array) -> list[Detection]:
-    """Measure the text's size and skew in a first pass, and correct both for the second."""
+    """Return the runs, widest first. A first pass measures size and skew for the second."""
     survey = _detect_transformed(ink, min(_SURVEY_SIDE / max(ink.shape), 1.5), 0)
     if not survey:
         return []
@@ -80,7 +81,7 @@ def _extract_detections(maps: Array) -> list[Detection]:
 
 
 def _fit_detection(values: Array, rows: Array, columns: Array) -> Detection:
-    _, strike_logit, log_height, scaled_angle, offset = values.mean(axis=1).tolist()
+    text_logit, strike_logit, log_height, scaled_angle, offset = values.mean(axis=1).tolist()
     angle = scaled_angle / 10
     center_column = (columns.min() + columns.max()) / 2
     center_row = rows.mean() + offset + (center_column - columns.mean()) * math.tan(angle)
@@ -91,4 +92,4 @@ def _fit_detection(values: Array, rows: Array, columns: Array) -> Detection:
         height=16 * math.exp(log_height),
         angle=angle,
     )
-    return Detection(box, strike_logit)
+    return Detection(box, text_logit, strike_logit)

@@ -37,6 +37,10 @@ class TextBox:
         cosine, sine = math.cos(self.angle), math.sin(self.angle)
         return np.array([[cosine, sine], [-sine, cosine]])
 
+    def extend_right(self, distance: float) -> "TextBox":
+        center_x, center_y = self.get_axes()[0] * distance / 2 + [self.center_x, self.center_y]
+        return TextBox(center_x, center_y, self.width + distance, self.height, self.angle)
+
     def get_corners(self) -> Array:
         """Return the corners clockwise from the top-left one."""
         signs = np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]])
@@ -61,8 +65,10 @@ def scale_image(image: Array, factor: float) -> Array:
 def extract_ink(gray: Array) -> Array:
     """Return each pixel's darkness relative to the paper around it: 0 for paper in any light."""
     paper = cv2.morphologyEx(scale_image(gray, 0.25), cv2.MORPH_CLOSE, np.ones((9, 9), np.uint8))
+    # The floor keeps the division from amplifying the noise of a dark desk.
+    floor = max(1, int(0.35 * np.percentile(paper, 90)))
     paper = cv2.resize(paper, (gray.shape[1], gray.shape[0]))
-    return cv2.divide(cv2.subtract(paper, gray), cv2.max(paper, np.full_like(paper, 32)), scale=255)
+    return cv2.divide(cv2.subtract(paper, gray), np.maximum(paper, floor), scale=255)
 
 
 def crop_text(ink: Array, box: TextBox) -> Array:

@@ -27,6 +27,6 @@ def _load_session(name: str) -> onnxruntime.InferenceSession:
     return onnxruntime.InferenceSession(path, options, providers=["CPUExecutionProvider"])
 
 
-def run_network(name: Literal["detector", "reader"], ink: Array) -> list[Array]:
+def run_network(name: Literal["detector", "reader", "number_reader"], ink: Array) -> list[Array]:
     batch = ink[np.newaxis, np.newaxis].astype(np.float32) / 255
     return [output[0] for output in _load_session(name).run(None, {"ink": batch})]

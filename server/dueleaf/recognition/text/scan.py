@@ -1,10 +1,10 @@
-"""Reads all the text in an ink image, row by row."""
+"""Reads the detected text of an ink image, row by row."""
 
 from dataclasses import dataclass
 
 import numpy as np
 
-from dueleaf.recognition.text.detection import Detection, detect_text
+from dueleaf.recognition.text.detection import Detection
 from dueleaf.recognition.text.ink import HORIZONTAL_MARGIN, Array, TextBox, crop_text
 from dueleaf.recognition.text.networks import run_network
 from dueleaf.recognition.text.rows import group_rows
@@ -17,16 +17,17 @@ class TextRun:
 
     box: TextBox
     words: list[Word]
+    detection_logit: float
     strike_logit: float
 
 
 Row = list[TextRun]
 
 
-def scan_rows(ink: Array) -> list[Row]:
+def scan_rows(ink: Array, detections: list[Detection]) -> list[Row]:
     rows = [
         [run for detection in row if (run := _read_run(ink, detection)).words]
-        for row in group_rows(detect_text(ink))
+        for row in group_rows(detections)
     ]
     return [row for row in rows if row]
 
@@ -36,11 +37,17 @@ def list_words(row: Row) -> list[Word]:
 
 
 def _read_run(ink: Array, detection: Detection) -> TextRun:
-    box = detection.box
-    log_probabilities, strike_logits = run_network("reader", crop_text(ink, box))
-    frames = np.exp(log_probabilities.astype(np.float64))
+    # The detector tends to miss a final Arabic-Indic zero, which is only a dot.
+    box = detection.box.extend_right(0.25 * detection.box.height)
+    crop = crop_text(ink, box)
+    general_output, strike_logits = run_network("reader", crop)
+    # A number is read from a second, shifted crop too: a doubtful digit rarely reads the same.
+    number_outputs = [
+        run_network("number_reader", image)[0] for image in (crop, np.roll(crop, (1, 2), (0, 1)))
+    ]
+    outputs = np.exp(np.array([general_output, *number_outputs], np.float64))
     half_width = box.width / 2 + HORIZONTAL_MARGIN * box.height
-    frame_edges = box.center_x + np.linspace(-half_width, half_width, len(frames) + 1)
+    frame_edges = box.center_x + np.linspace(-half_width, half_width, len(general_output) + 1)
     # The reader sees the stroke in detail, and the detector sees whether it is a printed rule.
     strike_logit = (float(strike_logits.mean()) + detection.strike_logit) / 2
-    return TextRun(box, split_words(frames, frame_edges), strike_logit)
+    return TextRun(box, split_words(outputs, frame_edges), detection.text_logit, strike_logit)

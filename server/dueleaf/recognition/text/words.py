@@ -1,4 +1,4 @@
-"""Splits the reader's output into words, each in one script."""
+"""Splits the readers' output into words, each in one script."""
 
 import math
 import re
@@ -15,27 +15,33 @@ from dueleaf.recognition.text.ink import Array
 
 Value = TypeVar("Value")
 
+DIGIT_SCRIPTS = (alphabet.WESTERN_DIGITS, alphabet.ARABIC_INDIC_DIGITS)
+_LETTER_SCRIPTS = (alphabet.LATIN_LETTERS, alphabet.ARABIC_LETTERS, alphabet.HEBREW_LETTERS)
 _SYMBOLS = alphabet.PUNCTUATION + alphabet.CURRENCY_SIGNS
-_SCRIPTS = (
-    alphabet.WESTERN_DIGITS,
-    alphabet.ARABIC_INDIC_DIGITS,
-    alphabet.LATIN_LETTERS,
-    alphabet.ARABIC_LETTERS,
-    alphabet.HEBREW_LETTERS,
-)
 # A word starts after a space, and where a name meets a number without one, as in "Ali:50".
 _WORD_START = re.compile(r"(?<= )|(?<=[^\W\d]{3})(?=[-:=]?\d\d)|(?<=\d\d)(?=[-:=]?[^\W\d]{3})")
+# Mixed capitals, a final letter form inside a word, or a Hebrew word that lacks its final form.
+_MISSPELLING = re.compile(r"[A-Z]{2}[a-z]|[a-z][A-Z]|[ךםןףץةى]\w|[כמנצ]$")
+_MISSPELLING_PRIOR = 0.01
 
 
 @dataclass(frozen=True, eq=False)
 class Word:
-    """`text` is in logical order, `frames` run left to right, and `left` and `right` are pixels."""
+    """`text` is in logical order, and `left` and `right` are pixels.
+
+    `outputs` is shaped (reading, frame, class), with frames from left to right. The first reading
+    is the general reader's; the others are the number reader's.
+    """
 
     text: str
     script: str
-    frames: Array
+    outputs: Array
     left: float
     right: float
+
+    @property
+    def frames(self) -> Array:
+        return np.asarray(self.outputs[1 if self.script in DIGIT_SCRIPTS else 0])
 
     @property
     def has_digits(self) -> bool:
@@ -50,34 +56,65 @@ class Word:
         return math.exp(ctc.compute_log_likelihood(self.frames, labels))
 
 
-def split_words(frames: Array, frame_edges: Array) -> list[Word]:
+def split_words(outputs: Array, frame_edges: Array) -> list[Word]:
     """`frame_edges` holds the x of each frame's left edge, then that of the last one's right."""
-    text, indexes, _ = ctc.decode_best_path(frames, alphabet.ALPHABET[1:])
-    starts = [match.start() for match in _WORD_START.finditer(text.rstrip())]
-    frames = _merge_spaces_into_blanks(frames)
+    text, indexes, _ = ctc.decode_best_path(outputs[0], alphabet.ALPHABET[1:])
+    # Cutting midway between two characters suits both readers, whose peaks differ by a frame.
+    cuts = [
+        (indexes[match.start() - 1] + indexes[match.start()] + 1) // 2
+        for match in _WORD_START.finditer(text.rstrip())
+    ]
+    outputs = _merge_into_blank(outputs, " ")
     words = [
-        _decode_word(frames[start:end], frame_edges[start], frame_edges[end])
-        for start, end in pairwise([0, *(indexes[start - 1] + 1 for start in starts), len(frames)])
+        _decode_word(outputs[:, start:end], frame_edges[start], frame_edges[end])
+        for start, end in pairwise([0, *cuts, outputs.shape[1]])
     ]
     return [word for word in words if word.text]
 
 
-def _merge_spaces_into_blanks(frames: Array) -> Array:
-    merged = frames.copy()
-    merged[:, 0] += merged[:, alphabet.CLASS_INDEXES[" "]]
-    merged[:, alphabet.CLASS_INDEXES[" "]] = 0
+def _merge_into_blank(outputs: Array, characters: str) -> Array:
+    classes = alphabet.encode_text(characters)
+    merged = outputs.copy()
+    merged[..., 0] += merged[..., classes].sum(axis=-1)
+    merged[..., classes] = 0
     return merged
 
 
-def _decode_word(frames: Array, left: float, right: float) -> Word:
-    paths = {script: ctc.decode_best_path(frames, script + _SYMBOLS) for script in _SCRIPTS}
-    script = max(paths, key=lambda script: paths[script][2])
-    return Word(alphabet.reverse_if_right_to_left(paths[script][0]), script, frames, left, right)
+def _choose_script(frames: Array, scripts: Sequence[str]) -> str:
+    return max(scripts, key=lambda script: ctc.decode_best_path(frames, script + _SYMBOLS)[2])
 
 
-def merge_words(words: Sequence[Word]) -> Word:
-    """Read neighbouring words, given left to right, as one word."""
-    return _decode_word(np.vstack([word.frames for word in words]), words[0].left, words[-1].right)
+def _decode_word(outputs: Array, left: float, right: float) -> Word:
+    script = _choose_script(outputs[0], DIGIT_SCRIPTS + _LETTER_SCRIPTS)
+    text, _, _ = ctc.decode_best_path(outputs[0], script + _SYMBOLS)
+    if any(character.isdigit() for character in text):
+        return _decode_number(outputs, left, right)
+    text = alphabet.reverse_if_right_to_left(text)
+    if _MISSPELLING.search(text):
+        text = _search_best_spelling(outputs[0], script) or text
+    return Word(text, script, outputs, left, right)
+
+
+def _search_best_spelling(frames: Array, script: str) -> str:
+    scores = {}
+    for reading, probability in ctc.search_readings(frames, script + _SYMBOLS).items():
+        text = alphabet.reverse_if_right_to_left(reading)
+        scores[text] = probability * _MISSPELLING_PRIOR ** len(_MISSPELLING.findall(text))
+    return max(scores, key=scores.__getitem__, default="")
+
+
+def _decode_number(outputs: Array, left: float, right: float) -> Word:
+    script = _choose_script(np.concatenate(outputs), DIGIT_SCRIPTS)
+    text, _, _ = ctc.decode_best_path(outputs[1], script + _SYMBOLS)
+    return Word(text, script, outputs, left, right)
+
+
+def merge_into_number(words: Sequence[Word], ignored_characters: str = "") -> Word:
+    """Read neighbouring words, given left to right, as one number."""
+    outputs = np.concatenate([word.outputs for word in words], axis=1)
+    return _decode_number(
+        _merge_into_blank(outputs, ignored_characters), words[0].left, words[-1].right
+    )
 
 
 def join_words(words: Sequence[Word]) -> str:
@@ -92,11 +129,12 @@ def join_words(words: Sequence[Word]) -> str:
 
 
 def read_value(word: Word, parse: Callable[[str], Value | None]) -> tuple[Value | None, float]:
-    """Return the likeliest value that `parse` finds in a number's readings, and its probability."""
+    """Return the likeliest value that `parse` finds in a number, and its mean probability."""
     probabilities: dict[Value, float] = defaultdict(float)
-    for text, probability in ctc.search_readings(word.frames, word.script + _SYMBOLS).items():
-        if (value := parse(text)) is not None:
-            probabilities[value] += probability
+    for frames in word.outputs:
+        for text, probability in ctc.search_readings(frames, word.script + _SYMBOLS).items():
+            if (value := parse(text)) is not None:
+                probabilities[value] += probability / len(word.outputs)
     if not probabilities:
         return None, 0
     return max(probabilities.items(), key=lambda item: item[1])

@@ -64,4 +64,9 @@ def build_run(text, left, center_y):
     width = len(text) * CHARACTER_WIDTH
     frame_edges = np.linspace(left, left + width, len(frames) + 1)
     box = TextBox(left + width / 2, center_y, width, 24, 0)
-    return TextRun(box, split_words(frames, frame_edges), strike_logit=-10)
+    return TextRun(
+        box,
+        split_words(np.array([frames, frames]), frame_edges),
+        detection_logit=10,
+        strike_logit=-10,
+    )

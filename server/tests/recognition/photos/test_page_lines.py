@@ -49,7 +49,7 @@ def test_total_is_left_out(total):
     assert summarize_lines(read_lines(build_rows(*DEBT_ROWS, total))) == DEBT_LINES
 
 
-@pytest.mark.parametrize("text", ["April | 2026", "Ann Page | 12"])
+@pytest.mark.parametrize("text", ["April | 2026", "Ann Page | 12", "Ann Page 12"])
 def test_first_debt_that_resembles_a_heading_is_kept(text):
     assert len(read_lines(build_rows(text, *DEBT_ROWS))) == 3
 
@@ -77,7 +77,14 @@ def test_line_that_may_be_struck_out_is_kept_for_review():
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("2 400", "2400"), ("2.400,75", "2400.75"), ("٣٧٥,٥٠", "375.50"), ("500/-", "500")],
+    [
+        ("2 400", "2400"),
+        ("2.400,75", "2400.75"),
+        ("٣٧٥,٥٠", "375.50"),
+        ("١,٢٠٠,٥٠", "1200.50"),
+        ("٦.", "60"),
+        ("500/-", "500"),
+    ],
 )
 def test_amount_notation_is_understood(text, expected):
     [line] = read_lines(build_rows(f"Sam Reed | {text}"))

@@ -1,4 +1,4 @@
-"""Digits that come from no font: MNIST's real handwriting, and randomly perturbed pen paths."""
+"""Glyphs that come from no font: MNIST's real handwriting, and randomly perturbed pen paths."""
 
 import json
 import tomllib
@@ -18,7 +18,7 @@ DIGIT_HEIGHT = 29
 MNIST_TRAINING_FRACTION = 0.79
 
 STROKES: dict[str, list[str]] = tomllib.loads(
-    Path(__file__).with_name("digit_strokes.toml").read_text(encoding="utf-8")
+    Path(__file__).with_name("strokes.toml").read_text(encoding="utf-8")
 )
 
 
@@ -53,7 +53,7 @@ def draw_stroked_glyph(random: Random, character: str, pen_width: int) -> Array:
         for curve in curves
         for point in curve
     }
-    scale = np.array([random.uniform(0.75, 1.3), 1]) * DIGIT_HEIGHT / 10
+    scale = np.array([random.uniform(0.75, 1.45), 1]) * DIGIT_HEIGHT / 10
     for curve in curves:
         points = np.array([positions[point] for point in curve]) * scale
         points += (10, BASELINE - DIGIT_HEIGHT)
