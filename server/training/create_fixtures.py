@@ -10,6 +10,7 @@ from random import Random
 import numpy as np
 from PIL import Image, ImageOps
 
+from dev.fixtures import FIXTURES_DIRECTORY
 from dueleaf.recognition.results import ChequeReading
 from training.synthesis.camera import photograph_sheet
 from training.synthesis.cheque import ChequeSheet
@@ -18,7 +19,7 @@ from training.synthesis.fonts import LANGUAGES
 from training.synthesis.sheet import Sheet
 from training.synthesis.vocabulary import NumberFormat
 
-OUTPUT_DIRECTORY = Path(__file__).parents[2] / "fixtures" / "photos"
+OUTPUT_DIRECTORY = FIXTURES_DIRECTORY / "photos"
 EXPECTED = json.loads((OUTPUT_DIRECTORY / "expected.json").read_bytes())
 PAGE_WIDTH = 860
 PAGE_HEIGHT = 720

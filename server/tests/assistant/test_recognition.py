@@ -36,7 +36,8 @@ async def test_silent_voice_note_becomes_an_empty_card_with_its_audio(owner, con
 async def test_cheque_photo_becomes_a_card(owner, container):
     draft = await recognize_content(owner, container, read_fixture("photos/cheque.jpg"))
 
-    assert (draft["documentType"], draft["parsed"]["type"]) == ("cheque", "cheque")
+    values = [draft["parsed"][field] for field in ("type", "amount", "number")]
+    assert (draft["documentType"], values) == ("cheque", ["cheque", "1500.00", "000417"])
 
 
 async def test_notebook_photo_becomes_lines(owner, container):

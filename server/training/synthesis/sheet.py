@@ -86,13 +86,13 @@ class Sheet:
         self.fields[-field_count:] = [Field(field.label, field.box, True) for field in fields]
         boxes = sorted((field.box for field in fields), key=lambda box: box.center_x)
         groups = [boxes] if self.random.random() < 0.65 else [[box] for box in boxes]
-        wobble = self.random.uniform(0, 0.08) * boxes[0].height
+        jitter = self.random.uniform(0, 0.08) * boxes[0].height
         for group in groups * self.random.choice([1, 1, 1, 2]):
             ends = [(box, side) for box in group for side in (-1, 1)]
             end_xs = [box.center_x + side * (box.width / 2 + 6) for box, side in ends]
             end_ys = [self.random.gauss(box.center_y, 0.1 * box.height) for box, _ in ends]
             xs = np.arange(end_xs[0], end_xs[-1] + 10, 10)
-            ys = np.interp(xs, end_xs, end_ys) + [self.random.gauss(0, wobble) for _ in xs]
+            ys = np.interp(xs, end_xs, end_ys) + [self.random.gauss(0, jitter) for _ in xs]
             level = self.ink_level * self.random.uniform(0.85, 1)
             self.draw_path(np.column_stack([xs, ys]), level, self.random.choice([1, 2, 2]))
 

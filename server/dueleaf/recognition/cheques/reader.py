@@ -78,9 +78,9 @@ def _is_code_line(row: Row) -> bool:
 def _select_certain_value(readings: Iterable[tuple[Value | None, float]]) -> Value | None:
     """Return the value if one reading is confident and no other reading disagrees."""
     found = [(value, probability) for value, probability in readings if value is not None]
-    is_unanimous = len({value for value, _ in found}) == 1
+    has_one_value = len({value for value, _ in found}) == 1
     is_confident = any(probability >= _MIN_PROBABILITY for _, probability in found)
-    return found[0][0] if is_unanimous and is_confident else None
+    return found[0][0] if has_one_value and is_confident else None
 
 
 def _list_amounts(rows: list[Row], currency: str) -> Iterable[tuple[Decimal | None, float]]:

@@ -19,12 +19,12 @@ from dueleaf.recognition.text.words import merge_into_number
 
 _DAY_AND_MONTH = re.compile(r"(0?[1-9]|[12]\d|3[01])[.,](0?[1-9]|1[0-2])")
 _ROW_NUMBER = re.compile(r"[-.,()]?(\d{1,3})[-.,()]?")
-_SOLID_DETECTION_LOGIT = 2.5
+_CONFIDENT_DETECTION_LOGIT = 2.5
 
 
 def extract_entries(rows: list[Row]) -> list[Entry]:
-    rows = [[run for run in row if not _is_speck(run)] for row in rows]
-    entries = [parse_row(row) for row in _remove_stray_runs(rows) if row]
+    rows = [[run for run in row if not _is_noise_dot(run)] for row in rows]
+    entries = [parse_row(row) for row in _remove_outlier_runs(rows) if row]
     for index in (0, -1):
         entries = _remove_auxiliary_column(entries, index)
     entries = _remove_separating_dashes(_apply_amount_column(entries))
@@ -37,23 +37,23 @@ def share_column(run: TextRun, other: TextRun) -> bool:
     return bool(abs(other.box.get_axes()[0] @ offset) < (run.box.width + other.box.width) / 2)
 
 
-def _remove_stray_runs(rows: list[Row]) -> list[Row]:
+def _remove_outlier_runs(rows: list[Row]) -> list[Row]:
     """Drop faint detections that stand in no column, such as a desk's grain or a binding."""
-    solid_runs = [
-        run for row in rows for run in row if run.detection_logit >= _SOLID_DETECTION_LOGIT
+    confident_runs = [
+        run for row in rows for run in row if run.detection_logit >= _CONFIDENT_DETECTION_LOGIT
     ]
-    if len(solid_runs) < len(rows) / 2:
+    if len(confident_runs) < len(rows) / 2:
         return rows
     return [
-        [run for run in row if any(share_column(run, other) for other in solid_runs)]
+        [run for run in row if any(share_column(run, other) for other in confident_runs)]
         for row in rows
     ]
 
 
-def _is_speck(run: TextRun) -> bool:
+def _is_noise_dot(run: TextRun) -> bool:
     return (
         all(set(word.text) <= set("٠.,'") for word in run.words)
-        and run.detection_logit < _SOLID_DETECTION_LOGIT
+        and run.detection_logit < _CONFIDENT_DETECTION_LOGIT
     )
 
 

@@ -28,7 +28,7 @@ _CONFIDENT_NAME_PROBABILITY = 0.5
 # Between these logits a line may be struck out: it is kept, and flagged.
 _POSSIBLE_STRIKE_LOGIT = -1.5
 _CERTAIN_STRIKE_LOGIT = 2.0
-_MAX_STRAY_MARK_LENGTH = 2
+_MAX_NOISE_LENGTH = 2
 # Allows for a misread digit among the amounts that a total adds up.
 _TOTAL_TOLERANCE = 0.1
 
@@ -39,7 +39,7 @@ def read_page_lines(
     currency: str,
     locate_row: Callable[[Row], BoundingBox],
 ) -> list[PageLine]:
-    entries = [entry for entry in extract_entries(rows) if not _is_stray_mark(entry)]
+    entries = [entry for entry in extract_entries(rows) if not _is_noise(entry)]
     entries = [
         entry
         for entry in remove_headings(entries)
@@ -52,9 +52,9 @@ def read_page_lines(
     ]
 
 
-def _is_stray_mark(entry: Entry) -> bool:
+def _is_noise(entry: Entry) -> bool:
     length = sum(len(word.text) for word in [*entry.name_words, *entry.numbers])
-    return not (entry.name and entry.numbers) and length <= _MAX_STRAY_MARK_LENGTH
+    return not (entry.name and entry.numbers) and length <= _MAX_NOISE_LENGTH
 
 
 def _compute_strike_logit(entry: Entry) -> float:

@@ -3,12 +3,10 @@
 import re
 from decimal import Decimal
 
-from dueleaf.parsing.amounts import InvalidAmountError, parse_amount
-from dueleaf.parsing.tokens import tokenize
-from dueleaf.parsing.vocabulary import match_phrase
+from dueleaf.parsing.amounts import InvalidAmountError, list_currency_codes, parse_amount
 from dueleaf.recognition.text.words import Word, read_value
 
-# People fence an amount against added digits: "#500#", "**500**", "=500=", "500/-", "500.-".
+# Marks that prevent adding digits to an amount: "#500#", "**500**", "=500=", "500/-", "500.-".
 _GUARD_MARKS = re.compile(r"^[#*=:]+|(?:[#*=:]+|\.-|/[-.]?)$")
 # The readers give "," for both Arabic separators, so "١٬٢٠٠٫٥٠" arrives with two commas.
 _ARABIC_DECIMAL_SEPARATOR = re.compile(r",(?=[٠-٩]{1,2}\D*$)")
@@ -30,7 +28,4 @@ def read_amount(word: Word, currency: str) -> tuple[Decimal | None, float]:
 
 
 def list_named_currencies(text: str) -> list[str]:
-    """Return the codes that `text` may stand for; none unless all of it is a currency's name."""
-    tokens = tokenize(text.rstrip("."))
-    match = match_phrase("currencies", tokens, 0)
-    return match.meaning.split() if match and match.end_index == len(tokens) else []
+    return list_currency_codes(text.rstrip("."))

@@ -15,7 +15,7 @@ from dueleaf.recognition.text.ink import NETWORK_STRIDE, Array, TextBox, fit_box
 from dueleaf.recognition.text.networks import run_network
 
 # All in pixels. The detector is most accurate near _PREFERRED_TEXT_HEIGHT.
-_SURVEY_SIDE = 1000
+_FIRST_PASS_SIDE = 1000
 _MAX_SIDE = 2200
 _PREFERRED_TEXT_HEIGHT = 18
 _INPUT_SIZE_MULTIPLE = 16
@@ -35,10 +35,10 @@ class Detection:
 
 def detect_text(ink: Array) -> list[Detection]:
     """Return the runs, widest first. A first pass measures size and skew for the second."""
-    survey = _detect_transformed(ink, min(_SURVEY_SIDE / max(ink.shape), 1.5), 0)
-    if not survey:
+    first_pass = _detect_transformed(ink, min(_FIRST_PASS_SIDE / max(ink.shape), 1.5), 0)
+    if not first_pass:
         return []
-    boxes = [detection.box for detection in survey]
+    boxes = [detection.box for detection in first_pass]
     height, angle = np.quantile(
         [(box.height, box.angle) for box in boxes],
         0.5,

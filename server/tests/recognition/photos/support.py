@@ -1,10 +1,10 @@
 import json
 from io import BytesIO
-from pathlib import Path
 
 import numpy as np
 from PIL import Image
 
+from dev.fixtures import read_fixture
 from dueleaf.recognition.text.alphabet import (
     ALPHABET,
     BLANK,
@@ -16,8 +16,7 @@ from dueleaf.recognition.text.ink import TextBox
 from dueleaf.recognition.text.scan import TextRun
 from dueleaf.recognition.text.words import split_words
 
-PHOTOS_DIRECTORY = Path(__file__).parents[4] / "fixtures" / "photos"
-EXPECTED = json.loads((PHOTOS_DIRECTORY / "expected.json").read_bytes())
+EXPECTED = json.loads(read_fixture("photos/expected.json"))
 COLUMN_WIDTH = 400
 CHARACTER_WIDTH = 12
 # In `build_rows`, each of these stands for a character that the reader cannot decide on.
@@ -25,7 +24,7 @@ AMBIGUOUS_CHARACTERS = {"?": "17", "_": "ao"}
 
 
 def read_photo(name):
-    return (PHOTOS_DIRECTORY / name).read_bytes()
+    return read_fixture(f"photos/{name}")
 
 
 def open_photo(name):
