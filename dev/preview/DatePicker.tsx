@@ -6,7 +6,7 @@ import { useTheme } from '@/shared/theme';
 import { Button, ModalSheet } from '@/shared/ui';
 
 export function DatePicker(props: DatePickerProps) {
-  const { title, value, minimumDate, maximumDate, onSelect, onDismiss } = props;
+  const { title, value, maximumDate, onSelect, onDismiss } = props;
   const { t } = useTranslation('common');
   const { colors, isDark, radii, spacing } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
@@ -28,7 +28,6 @@ export function DatePicker(props: DatePickerProps) {
         type="date"
         aria-label={title}
         defaultValue={value}
-        min={minimumDate}
         max={maximumDate}
         style={{
           padding: spacing.md,

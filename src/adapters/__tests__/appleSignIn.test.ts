@@ -18,16 +18,14 @@ jest.mock('expo-crypto', () => ({
 }));
 
 function mockSheetResult(fields = {}) {
-  jest
-    .mocked(signInAsync)
-    .mockResolvedValue({
-      identityToken: 'jwt',
-      authorizationCode: 'code',
-      ...fields,
-    } as AppleAuthenticationCredential);
+  jest.mocked(signInAsync).mockResolvedValue({
+    identityToken: 'jwt',
+    authorizationCode: 'code',
+    ...fields,
+  } as AppleAuthenticationCredential);
 }
 
-it.each([
+test.each([
   ['true', true, true],
   ['true', false, false],
   ['', true, false],
@@ -41,7 +39,7 @@ it.each([
   },
 );
 
-it('returns the token, the code, the nonce and the name', async () => {
+test('returns the token, the code, the nonce and the name', async () => {
   mockSheetResult({ fullName: { givenName: 'Nadia', familyName: null } });
 
   expect(await appleSignIn.requestCredential()).toEqual({
@@ -52,7 +50,7 @@ it('returns the token, the code, the nonce and the name', async () => {
   });
 });
 
-it('gives Apple only the hash of the nonce', async () => {
+test('gives Apple only the hash of the nonce', async () => {
   mockSheetResult();
 
   await appleSignIn.requestCredential();
@@ -62,19 +60,19 @@ it('gives Apple only the hash of the nonce', async () => {
   );
 });
 
-it('returns no name for a returning user', async () => {
+test('returns no name for a returning user', async () => {
   mockSheetResult({ fullName: { givenName: null, familyName: null } });
 
   expect(await appleSignIn.requestCredential()).toMatchObject({ name: null });
 });
 
-it('returns null when the sheet is closed', async () => {
+test('returns null when the sheet is closed', async () => {
   jest.mocked(signInAsync).mockRejectedValue({ code: 'ERR_REQUEST_CANCELED' });
 
   expect(await appleSignIn.requestCredential()).toBeNull();
 });
 
-it('rejects with any other failure', async () => {
+test('rejects with any other failure', async () => {
   jest.mocked(signInAsync).mockRejectedValue({ code: 'ERR_REQUEST_FAILED' });
 
   await expect(appleSignIn.requestCredential()).rejects.toEqual({ code: 'ERR_REQUEST_FAILED' });

@@ -32,29 +32,29 @@ beforeEach(() => {
   sdk.hasPlayServices.mockResolvedValue(true);
 });
 
-it('is available in a build with client ids', async () => {
+test('is available in a build with client ids', async () => {
   expect(await googleSignIn.isAvailable()).toBe(true);
 });
 
-it('is unavailable in a build without client ids', async () => {
+test('is unavailable in a build without client ids', async () => {
   setClientIds('');
 
   expect(await googleSignIn.isAvailable()).toBe(false);
 });
 
-it('needs Google Play services only on Android', async () => {
+test('needs Google Play services only on Android', async () => {
   sdk.hasPlayServices.mockRejectedValue({ code: 'PLAY_SERVICES_NOT_AVAILABLE' });
 
   expect(await googleSignIn.isAvailable()).toBe(Platform.OS === 'ios');
 });
 
-it('returns the token and the name', async () => {
+test('returns the token and the name', async () => {
   mockSheetResult('jwt');
 
   expect(await googleSignIn.requestCredential()).toEqual({ identityToken: 'jwt', name: 'Nadia' });
 });
 
-it('forgets the last account, so that the user can choose one', async () => {
+test('forgets the last account, so that the user can choose one', async () => {
   mockSheetResult('jwt');
 
   await googleSignIn.requestCredential();
@@ -62,13 +62,13 @@ it('forgets the last account, so that the user can choose one', async () => {
   expect(sdk.signOut).toHaveBeenCalled();
 });
 
-it('returns null when the sheet is closed', async () => {
+test('returns null when the sheet is closed', async () => {
   sdk.signIn.mockResolvedValue({ type: 'cancelled', data: null });
 
   expect(await googleSignIn.requestCredential()).toBeNull();
 });
 
-it('rejects a result without a token', async () => {
+test('rejects a result without a token', async () => {
   mockSheetResult(null);
 
   await expect(googleSignIn.requestCredential()).rejects.toThrow('no idToken');

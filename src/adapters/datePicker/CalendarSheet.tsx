@@ -9,11 +9,9 @@ import type { DatePickerProps } from '@/shared/services';
 import { useTheme } from '@/shared/theme';
 import { Button, ModalSheet } from '@/shared/ui';
 
-import { getDateBounds } from './dateBounds';
-
 /** iOS's date picker. It also reports a change of month or year, so the choice is confirmed. */
 export function CalendarSheet(props: DatePickerProps) {
-  const { title, value, onSelect, onDismiss } = props;
+  const { title, value, maximumDate, onSelect, onDismiss } = props;
   const { t } = useTranslation('common');
   const { colors, isDark } = useTheme();
   const language = useLanguage();
@@ -27,7 +25,7 @@ export function CalendarSheet(props: DatePickerProps) {
       footer={<Button label={t('done')} onPress={() => onSelect(selectedDate)} />}
     >
       <DateTimePicker
-        {...getDateBounds(props)}
+        maximumDate={maximumDate ? convertToLocalDate(maximumDate) : undefined}
         value={convertToLocalDate(selectedDate)}
         display="inline"
         locale={`${language}@calendar=gregorian;numbers=latn`}

@@ -47,7 +47,6 @@ export interface Dialogs {
 export interface DatePickerProps {
   title: string;
   value: string;
-  minimumDate?: string;
   maximumDate?: string;
   onSelect: (date: string) => void;
   onDismiss: () => void;
