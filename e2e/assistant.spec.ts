@@ -117,10 +117,6 @@ test('a cheque photo becomes a pending cheque', async ({ page, owner, customerId
     .getByRole('button', { name: 'Search' })
     .click(RECOGNITION_TIMEOUT);
   await page.getByRole('radio', { name: 'Sam' }).click();
-  await getButton(page, 'Edit').click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1500');
-  await page.getByRole('textbox', { name: 'Cheque number' }).fill('000417');
-  await getButton(page, 'Done').click();
 
   await getButton(page, 'Approve').click();
 
