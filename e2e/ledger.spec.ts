@@ -54,6 +54,23 @@ test('a swipe, the digits and one tap record a payment', async ({ page, owner, o
   await expect(getRow(page, 'Adam Payment')).toHaveText(/₪40\.00.*Nabil/);
 });
 
+test('a swipe keeps its customer when a sync reorders the rows', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await createDebtor(owner, 'Adam', '100.00');
+  await openApp({ account: owner });
+
+  await swipeHorizontally(getRow(page, 'Adam'), SWIPE_RIGHT, async () => {
+    await createDebtor(owner, 'Basma', '500.00');
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(getRow(page, 'Basma')).toBeVisible();
+  });
+
+  await expect(page.getByText('Owes ₪100.00')).toBeVisible();
+});
+
 test('in Arabic the payment swipe is mirrored', async ({ page, owner, openApp }) => {
   await createDebtor(owner, 'سمير', '100.00');
   await openApp({ account: owner, language: 'ar' });

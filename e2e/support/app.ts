@@ -29,7 +29,11 @@ export async function launchApp(page: Page, apiUrl: string, options: LaunchOptio
 }
 
 /** Drags a finger across the centre of `target`. A positive `distance` moves it to the right. */
-export async function swipeHorizontally(target: Locator, distance: number) {
+export async function swipeHorizontally(
+  target: Locator,
+  distance: number,
+  beforeRelease?: () => Promise<void>,
+) {
   await target.tap({ trial: true });
   const box = (await target.boundingBox())!;
   const startX = box.x + box.width / 2 - distance / 2;
@@ -48,6 +52,7 @@ export async function swipeHorizontally(target: Locator, distance: number) {
     });
   }
   await target.page().waitForTimeout(SWIPE_HOLD_MS);
+  await beforeRelease?.();
   await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await cdpSession.detach();
 }

@@ -40,10 +40,11 @@ export const CustomerRow = memo(function CustomerRow({
 
   return (
     <SwipeableRow
+      customerId={customer.id}
       onPress={() => openCustomer(customer.id)}
-      onSwipe={(type) => {
+      onSwipe={(customerId, type) => {
         dismissSwipeHint();
-        openQuickEntry(customer.id, type);
+        openQuickEntry(customerId, type);
       }}
     >
       <View style={[styles.row, layout !== 'regular' && styles.narrow, { height }]}>

@@ -11,19 +11,20 @@ import { useSwipeGesture } from '../../hooks/useSwipeGesture';
 import { ENTRY_TYPES, type EntryType } from '../../model/entryForm';
 
 interface SwipeableRowProps extends PropsWithChildren {
+  customerId: string;
   onPress: () => void;
-  onSwipe: (type: EntryType) => void;
+  onSwipe: (customerId: string, type: EntryType) => void;
 }
 
 /** A swipe in the reading direction records a payment, and one against it a debt. */
-export function SwipeableRow({ onPress, onSwipe, children }: SwipeableRowProps) {
+export function SwipeableRow({ customerId, onPress, onSwipe, children }: SwipeableRowProps) {
   const { t } = useTranslation('ledger');
   const styles = useStyles();
-  const { gesture, contentStyle, isSwiping } = useSwipeGesture(onSwipe);
+  const { gesture, contentStyle, isSwiping } = useSwipeGesture(customerId, onSwipe);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const type = ENTRY_TYPES.find((entryType) => entryType === nativeEvent.actionName);
-    if (type) onSwipe(type);
+    if (type) onSwipe(customerId, type);
   }
 
   return (
