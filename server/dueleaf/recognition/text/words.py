@@ -66,7 +66,7 @@ def split_words(outputs: Array, frame_edges: Array) -> list[Word]:
     ]
     outputs = _merge_into_blank(outputs, " ")
     words = [
-        _decode_word(outputs[:, start:end], frame_edges[start], frame_edges[end])
+        _decode_word(outputs[:, start:end], float(frame_edges[start]), float(frame_edges[end]))
         for start, end in pairwise([0, *cuts, outputs.shape[1]])
     ]
     return [word for word in words if word.text]
