@@ -6,9 +6,10 @@ export default {
     message: 'اكتبه، أو سجّله بصوتك، أو صوّر شيكًا أو صفحة من الدفتر الورقي.',
     examplesTitle: 'جرّب مثالًا',
     exampleName: 'سامي',
+    // U+200F keeps a sentence right-to-left when it starts with a name in Latin letters.
     examples: {
-      debt: '{{name}} أخذ 250',
-      payment: '{{name}} دفع 100 أمس',
+      debt: '\u200f{{name}} أخذ 250',
+      payment: '\u200f{{name}} دفع 100 أمس',
       cheque: 'شيك 1500 من {{name}} استحقاق 15/3',
     },
   },

@@ -6,10 +6,11 @@ export default {
     message: 'אפשר לכתוב, להקליט, או לצלם צ׳ק או דף מחברת.',
     examplesTitle: 'אפשר לנסות דוגמה',
     exampleName: 'דני',
+    // U+200F keeps a sentence right-to-left when it starts with a name in Latin letters.
     examples: {
-      debt: '{{name}} לקח 250',
-      payment: '{{name}} שילם 100 אתמול',
-      cheque: '{{name}} נתן צ׳ק 1500 לפירעון 15/3',
+      debt: '\u200f{{name}} לקח 250',
+      payment: '\u200f{{name}} שילם 100 אתמול',
+      cheque: '\u200f{{name}} נתן צ׳ק 1500 לפירעון 15/3',
     },
   },
   composer: {
