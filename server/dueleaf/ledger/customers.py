@@ -15,7 +15,8 @@ STATEMENT_TOKEN_BYTES = 18
 
 
 def generate_statement_token() -> str:
-    return secrets.token_urlsafe(STATEMENT_TOKEN_BYTES)
+    # A base64url token can end in "-" or "_", which messaging apps may leave out of the link.
+    return secrets.token_hex(STATEMENT_TOKEN_BYTES)
 
 
 async def create_customers(write: Write, bodies: Sequence[CustomerCreate]) -> None:

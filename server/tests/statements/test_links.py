@@ -1,9 +1,9 @@
-import base64
 from datetime import timedelta
 
 import pytest
 from structlog.testing import capture_logs
 
+from dueleaf.ledger.customers import generate_statement_token
 from tests.support.http import list_items, read_error, read_json
 from tests.support.statements import read_text
 
@@ -17,7 +17,11 @@ def read_token(statement_url):
 
 
 def test_token_has_at_least_128_bits(statement_url):
-    assert len(base64.urlsafe_b64decode(read_token(statement_url))) * 8 >= 128
+    assert len(bytes.fromhex(read_token(statement_url))) * 8 >= 128
+
+
+def test_tokens_have_no_punctuation():
+    assert all(generate_statement_token().isalnum() for _ in range(100))
 
 
 async def test_request_log_has_the_route_and_not_the_token(anonymous, statement_url):
