@@ -21,6 +21,7 @@ async def test_new_customer_has_the_defaults_and_no_statement_token(app):
 
     assert await get_customer(owner, customer_id) == {
         "id": customer_id,
+        "businessId": str(owner.member.business_id),
         "name": "أُسامة",
         "phoneE164": None,
         "language": "ar",
