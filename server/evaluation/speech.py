@@ -15,7 +15,7 @@ from dueleaf.recognition.speech.decoder import FINAL_STATE, START_STATE, Transit
 from dueleaf.recognition.speech.language_data import load_language_data
 from dueleaf.recognition.speech.pronunciation import pronounce_phrase
 from dueleaf.recognition.speech.recognizer import recognize_voice_note
-from evaluation.synthesis import build_utterances, synthesize_voice_note
+from evaluation.synthesis import build_utterances, degrade_audio, synthesize_speech
 from evaluation.text import MESSAGE_DATE
 
 _CURRENCY = "USD"
@@ -39,19 +39,23 @@ def list_outcomes(actual: ParsedTransaction, expected: ParsedTransaction) -> lis
     return ["card_count", f"card_{outcome}", *field_outcomes]
 
 
-def evaluate_synthetic_speech(language: Language, seed: int, fraction: float) -> None:
+def evaluate_synthetic_speech(
+    language: Language, condition: str, seed: int, fraction: float
+) -> None:
     customers, all_utterances = build_utterances(language, seed)
     utterances = Random(seed).sample(all_utterances, round(len(all_utterances) * fraction))
     counts: dict[str, Counter[str]] = defaultdict(Counter)
     cpu_seconds = 0.0
     for utterance in utterances:
-        content = synthesize_voice_note(utterance.text, utterance.voice)
+        content = synthesize_speech(utterance.text, utterance.voice)
+        if condition == "noisy":
+            content = degrade_audio(content)
         start_time = time.process_time()
         result = recognize_voice_note(content, language, customers, _CURRENCY, MESSAGE_DATE)
         cpu_seconds += time.process_time() - start_time
         counts[utterance.kind].update(list_outcomes(result.transaction, utterance.expected))
     for kind, kind_counts in counts.items():
-        _print_counts(f"{language}, synthetic, {kind}", kind_counts)
+        _print_counts(f"{language}, synthetic, {condition}, {kind}", kind_counts)
     print(f"{language}: {cpu_seconds / len(utterances):.1f} CPU seconds per voice note")
 
 
@@ -86,6 +90,12 @@ def _print_counts(title: str, counts: Counter[str]) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--languages", nargs="+", type=Language, default=list(Language))
+    parser.add_argument(
+        "--condition",
+        choices=["noisy", "clean"],
+        default="noisy",
+        help="noisy: white noise and Opus; clean: the synthesiser's WAV",
+    )
     parser.add_argument("--seed", type=int, default=0, help="tune on a seed other than the default")
     parser.add_argument("--fraction", type=float, default=1, help="share of the synthetic notes")
     parser.add_argument(
@@ -94,7 +104,7 @@ def main() -> None:
     arguments = parser.parse_args()
 
     for language in arguments.languages:
-        evaluate_synthetic_speech(language, arguments.seed, arguments.fraction)
+        evaluate_synthetic_speech(language, arguments.condition, arguments.seed, arguments.fraction)
         if arguments.samples_directory:
             for directory in arguments.samples_directory.glob(f"spoken-digits-{language}"):
                 evaluate_recorded_digits(language, directory)

@@ -91,8 +91,8 @@ def build_utterances(language: str, seed: int) -> tuple[list[KnownCustomer], lis
     ]
 
 
-def synthesize_voice_note(text: str, voice: str) -> bytes:
-    """Return `text` as noisy Ogg Opus. `voice` is "flite:NAME" or "espeak-ng:NAME"."""
+def synthesize_speech(text: str, voice: str) -> bytes:
+    """Return `text` as clean WAV. `voice` is "flite:NAME" or "espeak-ng:NAME"."""
     program, voice_name = voice.split(":")
     with TemporaryDirectory() as directory:
         path = Path(directory, "speech.wav")
@@ -101,7 +101,12 @@ def synthesize_voice_note(text: str, voice: str) -> bytes:
             "espeak-ng": ["-v", voice_name, "-s", "150", "-w", str(path), text],
         }
         subprocess.run([program, *arguments[program]], check=True)
-        samples = np.pad(decode_audio(path.read_bytes()), SAMPLE_RATE // 2)
+        return path.read_bytes()
+
+
+def degrade_audio(content: bytes) -> bytes:
+    """Return `content` with white noise, as Ogg Opus."""
+    samples = np.pad(decode_audio(content), SAMPLE_RATE // 2)
     noise_level = samples.std() / 10 ** (_SIGNAL_TO_NOISE_DECIBELS / 20)
     noisy_samples = samples + np.random.default_rng(0).normal(0, noise_level, len(samples))
     # Halved, so that the noise cannot overflow 16 bits.

@@ -42,6 +42,19 @@ def test_name_is_written_in_english_phones(name, expected):
     assert expected in pronounce_phrase(name, ENGLISH, is_name=True)
 
 
+@pytest.mark.parametrize(("name", "expected"), [("Khan", "K AE N"), ("Zara", "Z EH R AH")])
+def test_name_with_a_back_a_has_a_fronted_variant(name, expected):
+    assert expected in pronounce_phrase(name, ENGLISH, is_name=True)
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [("מתן", "M AA T AA N"), ("שמש", "SH EH M EH SH"), ("بلال", "B IH L AA L")],
+)
+def test_unwritten_vowel_may_be_a_e_or_i(name, expected):
+    assert expected in pronounce_phrase(name, ENGLISH, is_name=True)
+
+
 def test_name_in_a_script_without_a_table_has_no_pronunciation():
     assert pronounce_phrase("王伟", ENGLISH, is_name=True) == []
 

@@ -44,6 +44,11 @@ def test_amount_is_heard_through_the_pronunciation_table(
     assert result.transaction.amount == 250
 
 
+@pytest.mark.parametrize("amount", [15, 50])
+def test_teen_and_ty_are_distinguished(read_voice_note, amount):
+    assert recognize_content(read_voice_note(f"sam-took-{amount}.ogg")).transaction.amount == amount
+
+
 def test_unrelated_sentence_about_a_customer_gives_an_empty_card(read_voice_note):
     assert recognize_content(read_voice_note("sam-is-coming-at-two.ogg")).transaction.is_empty
 
@@ -70,6 +75,24 @@ def test_name_that_only_rhymes_is_not_preselected(sam_took_250):
     assert (result.transaction.customer_id, result.transcript) == (None, None)
 
 
+def test_last_name_selects_among_customers_with_one_first_name(read_voice_note):
+    jones = KnownCustomer(uuid4(), "Sam Jones")
+    customers = [SAM, KnownCustomer(uuid4(), "Sam Cohen"), jones]
+
+    result = recognize_content(read_voice_note("sam-jones-paid-40.ogg"), customers)
+
+    assert result.transaction.customer_id == jones.id
+
+
+@pytest.mark.parametrize("name", ["Sam", "Sam James", "Sam Cohen"])
+def test_known_first_name_with_another_last_name_is_not_preselected(read_voice_note, name):
+    customers = [KnownCustomer(uuid4(), name)]
+
+    result = recognize_content(read_voice_note("sam-jones-paid-40.ogg"), customers)
+
+    assert result.transaction.customer_id is None
+
+
 @pytest.mark.parametrize("names", [("Sam Haddad", "Sam Cohen"), ("Sam", "سام")])
 def test_customers_who_sound_alike_are_only_suggested(sam_took_250, names):
     customers = [KnownCustomer(uuid4(), name) for name in names]
@@ -86,7 +109,7 @@ def test_name_stored_in_another_script_is_heard(sam_took_250):
 
 
 def test_unpronounceable_names_do_not_disturb_the_others(sam_took_250):
-    names = ["王伟", "🙂", "<b>|(x)*;", "<unknown>", "0", "7" * 120, "a " * 60]
+    names = ["王伟", "🙂", "<b>|(x)*;", "<unknown>", "\x1f", "0", "7" * 120, "a " * 60]
     customers = [SAM, *(KnownCustomer(uuid4(), name) for name in names)]
 
     assert recognize_content(sam_took_250, customers).transaction == SAM_TOOK_250

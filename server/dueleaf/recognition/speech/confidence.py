@@ -1,16 +1,14 @@
 """Tests what was heard, because a grammar makes a command out of any speech."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from itertools import pairwise
 
-from dueleaf.recognition.speech.audio import Samples
 from dueleaf.recognition.speech.decoder import (
     FINAL_STATE,
     START_STATE,
     Segment,
     Transition,
-    decode_segments,
     get_cost_per_frame,
 )
 from dueleaf.recognition.speech.grammar import UNKNOWN
@@ -21,9 +19,7 @@ _PHONES = (
     "AA AE AH AO AW AY B CH D DH EH ER EY F G HH IH IY JH K L M N NG OW OY P R S SH T TH UH UW V W "
     "Y Z ZH"
 )
-# Spreads the gain of one changed phone over a syllable, which makes it a cost per frame.
-_SYLLABLE_FRAME_COUNT = 25
-_STRANGER_PRONUNCIATION_COUNT = 8
+_COMMON_NAME_PRONUNCIATION_COUNT = 8
 
 
 def list_clear_phrases(segments: Sequence[Segment], costs: Costs) -> list[str]:
@@ -43,67 +39,68 @@ def list_clear_phrases(segments: Sequence[Segment], costs: Costs) -> list[str]:
     return list(filter(None, phrases))
 
 
-def penalize_phrases(
-    grammar: Sequence[Transition], phrases: Sequence[str], costs: Costs
+def mask_unclear_names(segments: Sequence[Segment], costs: Costs) -> list[Segment]:
+    return [
+        replace(segment, phrase=UNKNOWN)
+        if segment.is_name and get_cost_per_frame([segment]) > costs.max_name_frame
+        else segment
+        for segment in segments
+    ]
+
+
+def build_command_check(
+    grammar: Sequence[Transition], segments: Sequence[Segment], costs: Costs
 ) -> list[Transition]:
-    """Return a grammar in which each of `phrases` loses if it only barely beat another."""
+    """Return `grammar` with only the names of `segments`, and a penalty on its other phrases."""
+    phrases = {segment.phrase for segment in segments} - {"", UNKNOWN}
     return [
         replace(transition, cost=transition.cost + costs.confirmation)
-        if transition.phrase in phrases and transition.phrase != UNKNOWN
+        if transition.phrase in phrases and not transition.is_name
         else transition
         for transition in grammar
+        if transition.phrase in phrases or not transition.is_name
     ]
 
 
-def add_strangers(
-    grammar: Sequence[Transition], name: str, language: LanguageData
+def build_name_check(
+    segments: Sequence[Segment], name_parts: Mapping[str, Sequence[str]], language: LanguageData
 ) -> list[Transition]:
-    """Return a grammar in which a common name may replace the first or last word of `name`."""
-    words = name.split()
-    strangers = dict.fromkeys(
-        " ".join(stranger_words)
-        for common_name in language.common_names
-        for stranger_words in ([common_name, *words[1:]], [*words[:-1], common_name])
-    )
-    pronunciations = [
-        phones
-        for stranger in strangers
-        for phones in pronounce_phrase(stranger, language)[:_STRANGER_PRONUNCIATION_COUNT]
-    ]
-    return [*grammar] + [
-        Transition(
-            item.source,
-            item.target,
-            UNKNOWN,
-            pronunciations,
-            item.cost + language.costs.common_name,
-        )
-        for item in grammar
-        if item.phrase == name
-    ]
+    """Return a grammar of the sentence in `segments`, with alternatives to each part of its name.
 
-
-def measure_name_cost(samples: Samples, segments: Sequence[Segment], name: Segment) -> float:
-    """Return the name's cost per frame, plus what changing its worst phone would gain.
-
-    "Pam" fits "Sam" well on average, but fits far better once the "S" is replaced.
+    `name_parts` maps each part of the customers' names to its pronunciations.
     """
     spoken_segments = [segment for segment in segments if segment.phrase]
     states = [START_STATE, *range(FINAL_STATE + 1, FINAL_STATE + len(spoken_segments)), FINAL_STATE]
-    grammar = [
-        Transition(
-            source,
-            target,
-            segment.phrase,
-            _list_edits(segment.pronunciation) if segment is name else [segment.pronunciation],
-        )
-        for segment, (source, target) in zip(spoken_segments, pairwise(states), strict=True)
+    grammar = []
+    for segment, (source, target) in zip(spoken_segments, pairwise(states), strict=True):
+        if segment.is_name:
+            grammar += [
+                Transition(source, target, *alternative, is_name=True)
+                for alternative in _list_name_alternatives(segment, name_parts, language)
+            ]
+        else:
+            grammar.append(Transition(source, target, segment.phrase, [segment.pronunciation]))
+    return grammar
+
+
+def _list_name_alternatives(
+    name: Segment, name_parts: Mapping[str, Sequence[str]], language: LanguageData
+) -> list[tuple[str, Sequence[str], float]]:
+    """Return the phrase, the pronunciations and the cost of `name` and of each alternative."""
+    costs = language.costs
+    common_pronunciations = [
+        phones
+        for common_name in language.common_names
+        for phones in pronounce_phrase(common_name, language)[:_COMMON_NAME_PRONUNCIATION_COUNT]
     ]
-    edited_segments = decode_segments(samples, grammar)
-    gain = sum(segment.cost for segment in segments) - sum(
-        segment.cost for segment in edited_segments
-    )
-    return get_cost_per_frame([name]) + gain / _SYLLABLE_FRAME_COUNT
+    return [
+        *(
+            (part, pronunciations, costs.name_confirmation if part == name.phrase else 0)
+            for part, pronunciations in name_parts.items()
+        ),
+        (UNKNOWN, common_pronunciations, costs.name_confirmation + costs.common_name),
+        (UNKNOWN, _list_edits(name.pronunciation), costs.name_confirmation + costs.edited_name),
+    ]
 
 
 def _list_edits(pronunciation: str) -> list[str]:

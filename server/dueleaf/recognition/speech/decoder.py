@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from pocketsphinx import Decoder
 
 from dueleaf.recognition.speech.audio import Samples
+from dueleaf.recognition.speech.silence import has_loud_background
 
 START_STATE, FINAL_STATE = 0, 1
 
@@ -37,6 +38,7 @@ class Transition:
     phrase: str = ""
     pronunciations: Sequence[str] = ()
     cost: float = 0
+    is_name: bool = False
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,7 @@ class Segment:
 
     phrase: str
     pronunciation: str
+    is_name: bool
     cost: float
     frame_count: int
 
@@ -52,13 +55,17 @@ class Segment:
 def decode_segments(samples: Samples, transitions: Sequence[Transition]) -> list[Segment]:
     """Return the likeliest path from START_STATE to FINAL_STATE; empty if none fits."""
     decoder = Decoder(**_CONFIGURATION)
+    # Noise removal also removes weak consonants, such as the "t" of "took". It is set here because
+    # the model's feat.params overrides the constructor's arguments.
+    decoder.config["remove_noise"] = has_loud_background(samples)
+    decoder.reinit_feat()
     entries = _activate_grammar(decoder, transitions)
     decoder.start_utt()
     decoder.process_raw(samples.tobytes(), full_utt=True)
     decoder.end_utt()
     return [
         Segment(
-            *entries.get(segment.word, ("", "")),
+            *entries.get(segment.word, ("", "", False)),
             cost=-math.log(segment.ascore) * _SCORE_SCALE,
             frame_count=segment.end_frame - segment.start_frame + 1,
         )
@@ -74,18 +81,23 @@ def get_cost_per_frame(segments: Sequence[Segment]) -> float:
 
 def _activate_grammar(
     decoder: Decoder, transitions: Sequence[Transition]
-) -> dict[str, tuple[str, str]]:
-    """Return the phrase and the pronunciation of each word added to the decoder's dictionary."""
+) -> dict[str, tuple[str, str, bool]]:
+    """Return the phrase, pronunciation and `is_name` of each word of the decoder's dictionary."""
     # The words are numbers, so that no customer's name reaches the decoder.
-    words: dict[tuple[str, str], str] = {}
+    words: dict[tuple[str, str, bool], str] = {}
     arcs: list[tuple[object, ...]] = []
+    # Renumbered without gaps, because the decoder visits every state number in every frame.
+    states = {START_STATE: START_STATE, FINAL_STATE: FINAL_STATE}
     for transition in transitions:
-        arc = (transition.source, transition.target, math.exp(-transition.cost))
+        source = states.setdefault(transition.source, len(states))
+        target = states.setdefault(transition.target, len(states))
+        arc = (source, target, math.exp(-transition.cost))
         if not transition.phrase:
             arcs.append(arc)
         for phones in transition.pronunciations:
-            arcs.append((*arc, words.setdefault((transition.phrase, phones), str(len(words)))))
-    for (_, phones), word in words.items():
+            entry = (transition.phrase, phones, transition.is_name)
+            arcs.append((*arc, words.setdefault(entry, str(len(words)))))
+    for (_, phones, _), word in words.items():
         decoder.add_word(word, phones, update=False)
     decoder.add_fsg("grammar", decoder.create_fsg("grammar", START_STATE, FINAL_STATE, arcs))
     decoder.activate_search("grammar")

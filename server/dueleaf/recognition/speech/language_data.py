@@ -21,7 +21,9 @@ class Costs:
     rare_word: float
     unknown_phone: float
     confirmation: float
+    name_confirmation: float
     common_name: float
+    edited_name: float
     max_sentence_frame: float
     max_word_frame: float
     max_name_frame: float

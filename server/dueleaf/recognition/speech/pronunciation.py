@@ -15,7 +15,9 @@ _WORD = re.compile(r"""[^\W\d_](?:[^\W\d_]|['"])*""")
 # Normalisation writes the final "a" of ليلى as "i".
 _FINAL_ALEF_MAQSURA = re.compile(r"ى\b")
 _UNVOWELLED_SCRIPT = re.compile("[א-תء-ي]")
-_VOWELS = "aeiouEU"
+_FIRST_VOWEL_A = re.compile("[^aeiou]*a")
+_VOWELS = "aeiouU"
+_UNWRITTEN_VOWEL = "?"
 _MAX_VARIANT_COUNT = 20
 
 
@@ -40,9 +42,16 @@ def _pronounce_word(word: str, is_name: bool) -> list[str]:
     # A name such as "Nadia" is said in the English way or as it is spelled.
     if english_variants and not is_name:
         return english_variants
-    spellings = _load_spellings().get(word) or [_transliterate_word(word)]
+    spellings = _load_spellings().get(word) or _guess_spellings(word)
     variants = chain.from_iterable(zip_longest(*map(_convert_to_phones, spellings)))
+    if _FIRST_VOWEL_A.match(word):
+        english_variants = [*english_variants, *map(_front_first_vowel, english_variants)]
     return list(dict.fromkeys([*english_variants, *filter(None, variants)]))
+
+
+def _front_first_vowel(phones: str) -> str:
+    """The "a" of "father" in a name is also said as in "cat" or, before "r", as in "care"."""
+    return phones.replace("AA", "AE", 1).replace("AE R", "EH R", 1)
 
 
 @cache
@@ -52,13 +61,19 @@ def _load_english_dictionary() -> dict[str, list[str]]:
         # An alternative pronunciation is listed as "word(2)".
         entry, phones = line.split(maxsplit=1)
         pronunciations[entry.partition("(")[0]].append(phones)
-    return dict(pronunciations)
+    return pronunciations | load_data_file("english_phones")
 
 
 @cache
 def _load_spellings() -> dict[str, list[str]]:
     table = load_data_file("pronunciations")
     return {_normalize_spelling(word): spellings.split(",") for word, spellings in table.items()}
+
+
+def _guess_spellings(word: str) -> list[str]:
+    """Return one Latin spelling for each value of the vowels that the script leaves out."""
+    spelling = _transliterate_word(word)
+    return list(dict.fromkeys(spelling.replace(_UNWRITTEN_VOWEL, vowel) for vowel in "aie"))
 
 
 def _transliterate_word(word: str) -> str:
@@ -81,9 +96,9 @@ def _insert_vowels(sounds: list[str]) -> list[str]:
         is_consonants = group[0][0] not in _VOWELS
         head, tail = [], []
         if is_consonants and index == 0 and len(group) > 1:
-            head = [group.pop(0), "E"]
+            head = [group.pop(0), _UNWRITTEN_VOWEL]
         if is_consonants and len(group) > (1 if index == len(groups) - 1 else 2):
-            tail = ["E", group.pop()]
+            tail = [_UNWRITTEN_VOWEL, group.pop()]
         result += head + group + tail
     return result
 

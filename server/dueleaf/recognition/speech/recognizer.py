@@ -1,7 +1,8 @@
 """Turns a voice note into a transaction.
 
-The audio is decoded twice, the second time with a bias against the first result. The chat parser
-reads both results, and a field is filled only if they agree on it.
+The first decoding finds the likeliest sentence. Two more are biased against it: one checks the
+command and one the name. The chat parser reads each result, and a field is filled only if its
+check agrees with the first decoding.
 """
 
 from collections.abc import Sequence
@@ -17,13 +18,18 @@ from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.parsing.vocabulary import match_phrase
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, Samples, decode_audio
 from dueleaf.recognition.speech.confidence import (
-    add_strangers,
+    build_command_check,
+    build_name_check,
     list_clear_phrases,
-    measure_name_cost,
-    penalize_phrases,
+    mask_unclear_names,
 )
 from dueleaf.recognition.speech.decoder import decode_segments
-from dueleaf.recognition.speech.grammar import UNKNOWN, build_grammar, list_spoken_names
+from dueleaf.recognition.speech.grammar import (
+    UNKNOWN,
+    build_grammar,
+    group_names,
+    pronounce_name_parts,
+)
 from dueleaf.recognition.speech.language_data import LanguageData, load_language_data
 from dueleaf.recognition.speech.silence import add_noise_floor, shorten_silences
 
@@ -55,37 +61,35 @@ def recognize_voice_note(
         return VoiceNoteResult(ParsedTransaction(), None, duration_seconds)
 
     language_data = load_language_data(language)
-    first_phrases, second_phrases = _decode_twice(
-        add_noise_floor(speech), language_data, list_spoken_names(customers)
+    hypotheses = _decode_hypotheses(add_noise_floor(speech), language_data, customers)
+    transaction = _keep_confirmed_fields(
+        *(_parse_phrases(phrases, customers, currency, today) for phrases in hypotheses)
     )
-    transaction = _keep_agreed_fields(
-        _parse_phrases(first_phrases, customers, currency, today),
-        _parse_phrases(second_phrases, customers, currency, today),
-    )
-    is_certain = first_phrases == second_phrases and UNKNOWN not in first_phrases
-    transcript = _format_transcript(first_phrases, language_data) if is_certain else None
+    is_certain = all(phrases == hypotheses[0] and UNKNOWN not in phrases for phrases in hypotheses)
+    transcript = _format_transcript(hypotheses[0], language_data) if is_certain else None
     return VoiceNoteResult(transaction, transcript, duration_seconds)
 
 
-def _decode_twice(
-    speech: Samples, language: LanguageData, names: list[str]
-) -> tuple[list[str], list[str]]:
-    """Return the likeliest phrases, and the phrases that are heard when those are doubted."""
+def _decode_hypotheses(
+    speech: Samples, language: LanguageData, customers: Sequence[KnownCustomer]
+) -> tuple[list[str], list[str], list[str]]:
+    """Return the likeliest phrases, those of the command check and those of the name check."""
     costs = language.costs
+    names = group_names(customers, language)
     grammar = build_grammar(language, names)
     segments = decode_segments(speech, grammar)
-    first_phrases = list_clear_phrases(segments, costs)
-    if first_phrases == [UNKNOWN]:
-        return first_phrases, first_phrases
-    name = next((segment for segment in segments if segment.phrase in names), None)
+    phrases = list_clear_phrases(segments, costs)
+    if set(phrases) <= {UNKNOWN}:
+        return phrases, phrases, phrases
 
-    grammar = penalize_phrases(grammar, first_phrases, costs)
-    if name:
-        grammar = add_strangers(grammar, name.phrase, language)
-    second_phrases = list_clear_phrases(decode_segments(speech, grammar), costs)
-    if name and measure_name_cost(speech, segments, name) > costs.max_name_frame:
-        second_phrases = [UNKNOWN if phrase == name.phrase else phrase for phrase in second_phrases]
-    return first_phrases, second_phrases
+    command_segments = decode_segments(speech, build_command_check(grammar, segments, costs))
+    name_check = build_name_check(segments, pronounce_name_parts(names, language), language)
+    name_segments = mask_unclear_names(decode_segments(speech, name_check), costs)
+    return (
+        phrases,
+        list_clear_phrases(command_segments, costs),
+        list_clear_phrases(name_segments, costs),
+    )
 
 
 def _parse_phrases(
@@ -103,14 +107,18 @@ def _parse_phrases(
     return replace(transaction, amount=None) if is_amount_unclear else transaction
 
 
-def _keep_agreed_fields(first: ParsedTransaction, second: ParsedTransaction) -> ParsedTransaction:
-    transaction_type = _get_agreed_value(first.type, second.type)
-    amount = _get_agreed_value(first.amount, second.amount)
+def _keep_confirmed_fields(
+    first: ParsedTransaction, command_check: ParsedTransaction, name_check: ParsedTransaction
+) -> ParsedTransaction:
+    transaction_type = _get_agreed_value(first.type, command_check.type)
+    amount = _get_agreed_value(first.amount, command_check.amount)
     # "Sam took the van" names a customer but is no entry, so the customer is only suggested.
     is_command = transaction_type is not None and amount is not None
-    customer_id = _get_agreed_value(first.customer_id, second.customer_id) if is_command else None
+    customer_id = (
+        _get_agreed_value(first.customer_id, name_check.customer_id) if is_command else None
+    )
     candidate_ids = dict.fromkeys(
-        [first.customer_id, second.customer_id, *first.suggested_customer_ids]
+        [first.customer_id, name_check.customer_id, *first.suggested_customer_ids]
     )
     suggested_ids = [
         candidate_id
@@ -122,7 +130,7 @@ def _keep_agreed_fields(first: ParsedTransaction, second: ParsedTransaction) -> 
         customer_id=customer_id,
         type=transaction_type,
         amount=amount,
-        occurred_on=_get_agreed_value(first.occurred_on, second.occurred_on),
+        occurred_on=_get_agreed_value(first.occurred_on, command_check.occurred_on),
         suggested_customer_ids=tuple(suggested_ids[:MAX_SUGGESTION_COUNT]),
     )
 
