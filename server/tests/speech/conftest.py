@@ -1,18 +1,16 @@
 import io
 import wave
-from pathlib import Path
 
 import numpy as np
 import pytest
 
+from dev.fixtures import read_fixture
 from dueleaf.recognition.speech.audio import SAMPLE_RATE
-
-VOICE_DIRECTORY = Path(__file__).parents[3] / "fixtures/voice"
 
 
 @pytest.fixture
 def read_voice_note():
-    return lambda file_name: (VOICE_DIRECTORY / file_name).read_bytes()
+    return lambda file_name: read_fixture(f"voice/{file_name}")
 
 
 @pytest.fixture
