@@ -4,9 +4,25 @@ from random import Random
 
 from training.synthesis import vocabulary
 from training.synthesis.corpus import Corpus
+from training.synthesis.fonts import LANGUAGES
 from training.synthesis.sheet import Sheet
+from training.synthesis.writer import Writer
 
 ROW_COUNT = 12
+
+
+def create_number_writer(random: Random, corpus: Corpus) -> Writer:
+    """Return a writer whose digits vary more in shape and spacing than those of a page."""
+    if random.random() < 0.15:
+        return corpus.create_writer(random, "print")
+    writer = corpus.create_writer(random, "handwriting")
+    # Distorted print fonts add digit shapes that few handwriting fonts have.
+    if random.random() < 0.2:
+        writer.fonts = corpus.create_writer(random, "print").fonts
+    if random.random() < 0.2:
+        writer.letter_gap = random.uniform(-3, 1)
+    writer.stretch *= random.uniform(0.85, 1.2)
+    return writer
 
 
 def draw_number_sheet(random: Random, corpus: Corpus) -> Sheet:
@@ -17,11 +33,9 @@ def draw_number_sheet(random: Random, corpus: Corpus) -> Sheet:
         random.choice(["ruled", "ruled", "squared", "plain"]), scale * random.uniform(8, 26), pitch
     )
     for row_index in range(1, ROW_COUNT + 1):
-        language = "ar" if random.random() < 0.6 else "en"
-        writer = corpus.create_writer(random, "print" if random.random() < 0.22 else "handwriting")
+        language = random.choices(LANGUAGES, [40, 45, 15])[0]
         number_format = vocabulary.choose_number_format(random, language)
-        if writer.is_handwriting and not number_format.is_arabic_indic and random.random() < 0.35:
-            writer.glyph_source = "scan"
+        writer = create_number_writer(random, corpus)
         x = 30.0
         while True:
             text = number_format.format_amount(vocabulary.choose_amount(random))
