@@ -24,6 +24,9 @@ _MIN_CELL_COUNT = 2
 _MIN_PEAK_LOGIT = 1.0
 # Bounds the time spent on a photo of dense print or of a texture.
 _MAX_DETECTION_COUNT = 400
+# A run below both limits is show-through. The contrast is relative to the page's darker runs.
+_MAX_SHOW_THROUGH_CONTRAST = 0.22
+_MAX_SHOW_THROUGH_LOGIT = 2.0
 
 
 @dataclass(frozen=True)
@@ -47,8 +50,26 @@ def detect_text(ink: Array) -> list[Detection]:
         method="inverted_cdf",
     )
     scale = min(_PREFERRED_TEXT_HEIGHT / height, _MAX_SIDE / max(ink.shape))
-    detections = _detect_transformed(ink, scale, angle)
+    detections = _remove_show_through(ink, _detect_transformed(ink, scale, angle))
     return sorted(detections, key=lambda detection: -detection.box.width)[:_MAX_DETECTION_COUNT]
+
+
+def _remove_show_through(ink: Array, detections: list[Detection]) -> list[Detection]:
+    """Drop the reverse side's writing, which `crop_text` would stretch to full contrast."""
+    if not detections:
+        return []
+    contrasts = [_measure_contrast(ink, detection.box) for detection in detections]
+    min_contrast = _MAX_SHOW_THROUGH_CONTRAST * np.percentile(contrasts, 75)
+    return [
+        detection
+        for detection, contrast in zip(detections, contrasts, strict=True)
+        if contrast >= min_contrast or detection.text_logit >= _MAX_SHOW_THROUGH_LOGIT
+    ]
+
+
+def _measure_contrast(ink: Array, box: TextBox) -> float:
+    size = (math.ceil(box.width), math.ceil(box.height))
+    return float(np.percentile(cv2.getRectSubPix(ink, size, (box.center_x, box.center_y)), 95))
 
 
 def _detect_transformed(ink: Array, scale: float, angle: float) -> list[Detection]:

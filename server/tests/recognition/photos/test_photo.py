@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image, ImageChops, ImageOps
 
 from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.recognition.photo import recognize_photo
@@ -57,6 +57,16 @@ def test_rotated_page_is_read(degrees):
 @pytest.mark.parametrize("factor", [0.5, 5])
 def test_resolution_does_not_change_the_lines(factor):
     image = ImageOps.scale(open_photo(ENGLISH_PAGE), factor)
+
+    page = recognize_photo(encode_image(image), [], "ILS")
+
+    assert summarize_lines(page.lines) == EXPECTED[ENGLISH_PAGE]
+
+
+def test_show_through_from_the_reverse_side_is_ignored():
+    gray = open_photo(ENGLISH_PAGE).convert("L")
+    reverse_side = ImageChops.offset(ImageOps.mirror(gray), 0, 30)
+    image = Image.blend(gray, reverse_side, 0.1)
 
     page = recognize_photo(encode_image(image), [], "ILS")
 
