@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
 from dueleaf.recognition.text.detection import Detection
@@ -41,13 +42,20 @@ def _read_run(ink: Array, detection: Detection) -> TextRun:
     box = detection.box.extend_right(0.25 * detection.box.height)
     crop = crop_text(ink, box)
     general_output, strike_logits = run_network("reader", crop)
-    # A number is read from a second, shifted crop too: a doubtful digit rarely reads the same.
-    number_outputs = [
-        run_network("number_reader", image)[0] for image in (crop, np.roll(crop, (1, 2), (0, 1)))
-    ]
+    number_outputs = [run_network("number_reader", image)[0] for image in _list_crop_variants(crop)]
     outputs = np.exp(np.array([general_output, *number_outputs], np.float64))
     half_width = box.width / 2 + HORIZONTAL_MARGIN * box.height
     frame_edges = box.center_x + np.linspace(-half_width, half_width, len(general_output) + 1)
     # The reader sees the stroke in detail, and the detector sees whether it is a printed rule.
     strike_logit = (float(strike_logits.mean()) + detection.strike_logit) / 2
     return TextRun(box, split_words(outputs, frame_edges), detection.text_logit, strike_logit)
+
+
+def _list_crop_variants(crop: Array) -> list[Array]:
+    """Return `crop` and distorted copies of it, in which a doubtful digit rarely reads the same."""
+    height, width = crop.shape
+    shifted = np.roll(crop, (1, 2), (0, 1))
+    shear = np.array([[1, -0.2, 0.2 * height / 2], [0, 1, 0]])
+    slanted = cv2.warpAffine(crop, shear, (width, height), flags=cv2.INTER_CUBIC)
+    stretched = cv2.resize(crop[2:-2], (width, height), interpolation=cv2.INTER_CUBIC)
+    return [crop, shifted, slanted, stretched]
