@@ -11,6 +11,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
   // A file's first render also transforms React Native's modules when the cache is empty.
   testTimeout: 60_000,
 };
