@@ -106,6 +106,7 @@ test.describe('new business', () => {
     await app.toggleSwitch('settings:lock.label');
     await app.tapButtons('common:continue');
     await page.reload();
+    await page.getByRole('alertdialog').waitFor();
     await app.tapButtons('common:cancel');
     await app.captureScene('app-lock');
   });

@@ -53,15 +53,18 @@ export function UnlinkedContent({ assistantPhone, header, banner }: UnlinkedCont
   return (
     <ScrollScreen header={header} footer={footer}>
       {banner}
-      <EmptyState
-        icon="logo-whatsapp"
-        title={t('whatsapp.unlinkedTitle')}
-        message={t('whatsapp.unlinkedMessage')}
-      />
+      {!linkCode && (
+        <EmptyState
+          icon="logo-whatsapp"
+          title={t('whatsapp.unlinkedTitle')}
+          message={t('whatsapp.unlinkedMessage')}
+        />
+      )}
       {linkCode ? (
         <LinkCodeCard linkCode={linkCode} assistantPhone={assistantPhone} onExpire={reset} />
       ) : (
-        <View>
+        // Focusable, so that a keyboard can scroll to the steps.
+        <View tabIndex={0}>
           {STEPS.map(({ name, icon }, index) => (
             <CardRow key={name} index={index} rowCount={STEPS.length} dividerInset="icon">
               <ListRow
