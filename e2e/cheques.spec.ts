@@ -9,7 +9,7 @@ import {
   getDate,
 } from './support/api';
 import { answerDialog } from './support/app';
-import { getRow, tapButtons } from './support/controls';
+import { getRow, pickOption, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { fetchDevMessages } from '../dev/devMessages';
 
@@ -119,7 +119,7 @@ test('a series recorded offline is listed at once and syncs once', async ({
   await page.getByRole('tab', { name: 'Cheques' }).tap();
   await getRow(page, 'Add cheque').first().tap();
   await tapButtons(page, 'Customer');
-  await page.getByRole('radio', { name: /Adam/ }).tap();
+  await pickOption(page, /Adam/);
   await fillChequeForm(page, '2027-01-31');
   await page.getByRole('switch', { name: /Monthly series/ }).tap();
   await page.getByLabel('Number of cheques').fill('4');

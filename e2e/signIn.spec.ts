@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { fetchSignInCode } from '../dev/devMessages';
 import { generateEmail, signIn, unwrapResponse } from './support/api';
 import { answerDialog } from './support/app';
+import { pickOption } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function requestEmailCode(page: Page, email: string) {
@@ -72,10 +73,11 @@ test('a WhatsApp number of a picked country signs in', async ({ page, openApp, a
   await page.getByRole('button', { name: 'Continue with WhatsApp' }).click();
   await page.getByRole('button', { name: /^Country/ }).click();
   await page.getByLabel('Search', { exact: true }).fill('jordan');
-  await page.getByRole('radio', { name: /Jordan/ }).click();
+  await pickOption(page, /Jordan/);
   await page.getByRole('textbox', { name: 'WhatsApp number' }).fill('079 123 4567');
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByText('+962 7 9123 4567')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Sign-in code' }).first()).toBeFocused();
 
   await page.keyboard.type(await fetchSignInCode(apiUrl, '+962791234567'));
 
@@ -120,7 +122,7 @@ test('business setup opens the ledger in the chosen language', async ({
   await page.getByRole('textbox', { name: 'Business name' }).fill('Nur Hardware');
   await page.getByRole('button', { name: /^Time zone/ }).click();
   await page.getByLabel('Search', { exact: true }).fill('hebron');
-  await page.getByRole('radio', { name: /Hebron/ }).click();
+  await pickOption(page, /Hebron/);
   await page.getByRole('radio', { name: 'العربية' }).click();
 
   await page.getByRole('button', { name: 'Open my ledger' }).click();
