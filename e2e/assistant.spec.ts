@@ -99,6 +99,32 @@ test('retries after lost responses record once', async ({ page, owner, customerI
   expect(await fetchEntries(owner, customerId)).toMatchObject([SAM_DEBT]);
 });
 
+test('an approval that is repeated after a restart records once', async ({
+  page,
+  owner,
+  customerId,
+}) => {
+  await sendText(page, 'Sam 250');
+  await page.getByRole('radio', { name: 'Debt' }).click();
+  await page.waitForFunction(() =>
+    Object.entries(localStorage).some(
+      ([key, value]) => key.endsWith('cache/queries') && value.includes('Sam 250'),
+    ),
+  );
+  // With `GET /drafts` blocked, the stored list still shows the card after its approval.
+  await page.route(/\/drafts\?/, (route) => route.abort());
+  await dropNextResponse(page, /\/approve$/);
+  await getButton(page, 'Approve').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await page.reload();
+  await page.getByRole('tab', { name: 'Assistant' }).click();
+
+  await getButton(page, 'Approve').click();
+
+  await expect(page.getByTestId('toast')).toContainText('already approved');
+  expect(await fetchEntries(owner, customerId)).toMatchObject([SAM_DEBT]);
+});
+
 test('a voice note becomes a card that plays it', async ({ page }) => {
   await getButton(page, 'Record a voice note').click();
 

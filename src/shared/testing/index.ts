@@ -6,6 +6,8 @@ export { buildHistoryRow } from './entryBuilders';
 export { failNextStorageWrite } from './failNextStorageWrite';
 export { respondWithError } from './fakeServer';
 export * from './interactions';
+export { listStoredKeys } from './listStoredKeys';
 export * from './photos';
 export { prepareDevice } from './prepareDevice';
 export { renderScreen, type RenderOptions } from './renderScreen';
+export { withRestartButton } from './withRestartButton';

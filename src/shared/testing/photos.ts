@@ -4,6 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import type { Services } from '@/shared/services';
 
 import { flushUpdates, pressButton } from './interactions';
+import { listStoredKeys } from './listStoredKeys';
 
 /** Opens the photo menu with the button `name`, and takes a photo with the fake camera. */
 export async function takePhoto({ camera }: Services, name = /^Attach a photo/): Promise<void> {
@@ -16,6 +17,6 @@ export async function takePhoto({ camera }: Services, name = /^Attach a photo/):
 /** Returns the stored records of the photos that wait to be uploaded. */
 export async function readPendingPhotos(): Promise<unknown[]> {
   await flushUpdates();
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes('/photos/'));
+  const keys = await listStoredKeys('photos');
   return (await AsyncStorage.multiGet(keys)).map(([, text]) => JSON.parse(text ?? '').data);
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import type { Draft } from '@/features/drafts';
@@ -7,12 +8,15 @@ import {
   buildDraft,
   buildDraftPage,
   buildEntryWrite,
+  failNextStorageWrite,
   flushUpdates,
+  listStoredKeys,
   pressButton,
   pressControl,
   renderScreen,
   respondWithError,
   typeText,
+  withRestartButton,
   type RenderOptions,
 } from '@/shared/testing';
 
@@ -29,7 +33,7 @@ function renderCard(draft: Draft, options: RenderOptions = {}) {
     pendingDrafts = [];
     return { id: 'entry-1', revision: 2 };
   }
-  return renderScreen(AssistantScreen, {
+  return renderScreen(withRestartButton(AssistantScreen), {
     customers: [customer],
     ...options,
     routes: {
@@ -261,5 +265,151 @@ describe('the card of a file', () => {
     await pressButton('Check the lines');
 
     expect(getCurrentRoute()).toEqual({ name: 'ImportReview', params: { draftId: draft.id } });
+  });
+});
+
+describe('the edits of a card', () => {
+  const KEY_PREFIX = 'ledger/user-1/business-1/member-1/cache/cardEdits/';
+  const draft = buildDraft({ customerId, amount: null });
+  const changedLedger = { revision: 2, customers: [], cheques: [] };
+
+  async function renderEditedCard(options?: RenderOptions) {
+    const result = await renderCard(draft, options);
+    await typeText('Amount', '40');
+    return result;
+  }
+
+  async function syncDraftPage(
+    { server, syncNow }: Awaited<ReturnType<typeof renderCard>>,
+    page: object,
+  ) {
+    Object.assign(server.routes, { 'GET /ledger': changedLedger, 'GET /drafts': page });
+    await syncNow();
+    await flushUpdates();
+  }
+
+  test('are in their field after a restart', async () => {
+    await renderEditedCard();
+
+    await pressButton('Restart');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
+  });
+
+  test('are approved after a restart', async () => {
+    const { server } = await renderEditedCard();
+    await pressButton('Restart');
+
+    await pressButton('Approve');
+
+    expect(server.getRequests(APPROVE_ROUTE)[0]?.body.parsed.amount).toBe('40.00');
+  });
+
+  test('move from an open edit sheet to the card after a restart', async () => {
+    await renderCard(buildDraft({ customerId }));
+    await pressButton('Edit');
+    await typeText('Amount', '');
+
+    await pressButton('Restart');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
+  test('replace the error of a failed draft after a restart', async () => {
+    await renderCard({ ...draft, errorCode: 'recognition_failed' });
+    await pressButton('Fill in by hand');
+    await typeText('Amount', '40');
+
+    await pressButton('Restart');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
+  });
+
+  test('are merged with a customer that the server assigns later', async () => {
+    const result = await renderCard({ ...draft, parsed: { ...draft.parsed, customerId: null } });
+    await typeText('Amount', '40');
+    await pressButton('Restart');
+
+    await syncDraftPage(result, buildDraftPage([draft]));
+
+    expect(screen.getByText('Balance ₪100.00 → ₪140.00')).toBeOnTheScreen();
+  });
+
+  test('are truncated to 1,000 characters a field', async () => {
+    await renderCard(draft);
+    await typeText('Amount', '9'.repeat(5000));
+
+    await pressButton('Restart');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('9'.repeat(1000));
+  });
+
+  test('can be approved after a storage error', async () => {
+    const { server } = await renderCard(draft);
+    failNextStorageWrite();
+    await typeText('Amount', '40');
+
+    await pressButton('Approve');
+
+    expect(server.getRequests(APPROVE_ROUTE)[0]?.body.parsed.amount).toBe('40.00');
+  });
+
+  test('have no record before the first change', async () => {
+    await renderCard(draft);
+
+    expect(await listStoredKeys('cardEdits')).toEqual([]);
+  });
+
+  test("are stored under the member's key prefix", async () => {
+    await renderEditedCard();
+
+    expect(await listStoredKeys('cardEdits')).toEqual([KEY_PREFIX + draft.id]);
+  });
+
+  test.each(['Approve', 'Reject'])('are erased on %s', async (buttonName) => {
+    const incompletePage = { ...buildDraftPage([draft]), nextCursor: 'next' };
+    await renderEditedCard({ routes: { 'GET /drafts': incompletePage } });
+
+    await pressButton(buttonName);
+
+    expect(await listStoredKeys('cardEdits')).toEqual([]);
+  });
+
+  test('are kept after a refused approval', async () => {
+    await renderEditedCard({ routes: { [APPROVE_ROUTE]: respondWithError(409, 'limit_reached') } });
+
+    await pressButton('Approve');
+
+    expect(await listStoredKeys('cardEdits')).toHaveLength(1);
+  });
+
+  test('are erased when the draft is settled elsewhere', async () => {
+    const result = await renderEditedCard();
+
+    await syncDraftPage(result, buildDraftPage([]));
+
+    expect(await listStoredKeys('cardEdits')).toEqual([]);
+  });
+
+  test.each([
+    [100, 100],
+    [101, 0],
+  ])('of %d drafts outside the loaded pages leave %d records', async (count, expectedCount) => {
+    const result = await renderCard(draft);
+    await AsyncStorage.multiSet(
+      Array.from({ length: count }, (_, index) => [KEY_PREFIX + index, '{"version":1,"data":{}}']),
+    );
+
+    await syncDraftPage(result, { ...buildDraftPage([draft]), nextCursor: 'next' });
+
+    expect(await listStoredKeys('cardEdits')).toHaveLength(expectedCount);
+  });
+
+  test('are erased when the session ends', async () => {
+    const result = await renderEditedCard();
+
+    await syncDraftPage(result, respondWithError(401, 'unauthenticated'));
+
+    expect(await listStoredKeys('cardEdits')).toEqual([]);
   });
 });

@@ -1,6 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useState } from 'react';
-import { Button } from 'react-native';
 
 import { PermissionDeniedError } from '@/shared/services';
 import {
@@ -9,6 +7,7 @@ import {
   pressButton,
   renderScreen,
   respondWithError,
+  withRestartButton,
   type RenderOptions,
 } from '@/shared/testing';
 
@@ -16,24 +15,9 @@ import { AssistantScreen } from '../screens/AssistantScreen';
 
 const loseResponse = () => Promise.reject(new TypeError('Connection lost'));
 
-/** Restart discards the screen's state and keeps the device's storage. */
-function RestartableScreen() {
-  const [restartCount, setRestartCount] = useState(0);
-  return (
-    <>
-      <AssistantScreen key={restartCount} />
-      <Button
-        title="Restart"
-        accessibilityLabel="Restart"
-        onPress={() => setRestartCount(restartCount + 1)}
-      />
-    </>
-  );
-}
-
 function renderComposer(options: RenderOptions = {}) {
   const page = buildDraftPage([]);
-  return renderScreen(RestartableScreen, {
+  return renderScreen(withRestartButton(AssistantScreen), {
     ...options,
     routes: {
       'GET /drafts': page,

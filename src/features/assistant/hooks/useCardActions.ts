@@ -21,11 +21,11 @@ export interface CardActions {
   errorMessage: string | null;
 }
 
-export function useCardActions(draft: Draft): CardActions {
+export function useCardActions(draft: Draft, onSettled: () => void): CardActions {
   const { t } = useTranslation(['assistant', 'entries']);
   const { dialogs, toast } = useServices();
   const { customersById } = useLedger();
-  const { approveDraft, rejectDraft } = useDraftDecision(draft.id);
+  const { approveDraft, rejectDraft } = useDraftDecision(draft.id, onSettled);
   const { requestPermission } = useNotificationPermission();
   const guardWrite = useWriteGuard();
   const checkLimit = useLimitCheck();

@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 
 import type { Draft } from '@/features/drafts';
 import { useBusiness, useToday } from '@/shared/session';
 
+import { buildCardEdits, type CardEdits } from '../model/cardEdits';
 import {
   buildCardInput,
   createCardSchema,
@@ -17,22 +19,32 @@ import {
 export type CardForm = UseFormReturn<CardInput, unknown, CardOutput>;
 
 /** One form serves the card and its edit sheet, so closing the sheet discards nothing. */
-export function useCardForm(draft: Draft) {
+export function useCardForm(draft: Draft, edits: CardEdits, onEdit: (edits: CardEdits) => void) {
   const { currency, timezone } = useBusiness();
   const today = useToday();
   const schema = useMemo(() => createCardSchema(currency, today), [currency, today]);
   const draftInput = buildCardInput(draft, timezone);
+  const [restoredEdits] = useState(edits);
   const form: CardForm = useForm({
     resolver: zodResolver(schema),
-    values: draftInput,
+    values: { ...draftInput, ...restoredEdits },
     resetOptions: { keepDirtyValues: true },
   });
   const input = useWatch({ control: form.control, compute: (values) => values });
 
+  const reportEdits = useEffectEvent((values: CardInput) => {
+    const currentEdits = buildCardEdits(draftInput, values);
+    if (!shallow(currentEdits, edits)) onEdit(currentEdits);
+  });
+  useEffect(() => reportEdits(input), [input]);
+
   // The card asks for what this lacks, so that a field does not vanish at its first character.
   const [baselineInput, setBaselineInput] = useState(draftInput);
+  // A restored edit can be unfinished, so the card shows its field too.
+  const [restoredFields, setRestoredFields] = useState(Object.keys(restoredEdits));
   const [isEditing, setIsEditing] = useState(false);
-  const invalidFields = [
+  const visibleFields = [
+    ...restoredFields,
     ...listInvalidFields(schema, baselineInput),
     ...listInvalidFields(schema, { ...baselineInput, type: input.type }),
   ];
@@ -40,11 +52,12 @@ export function useCardForm(draft: Draft) {
   return {
     form,
     input,
-    requestedFields: listCardFields(input.type).filter((name) => invalidFields.includes(name)),
+    requestedFields: listCardFields(input.type).filter((name) => visibleFields.includes(name)),
     isEditing,
     startEditing: () => setIsEditing(true),
     finishEditing() {
       setBaselineInput(form.getValues());
+      setRestoredFields([]);
       setIsEditing(false);
     },
   };

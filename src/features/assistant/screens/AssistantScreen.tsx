@@ -3,7 +3,13 @@ import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { SubmissionCard, usePendingDrafts, type Draft, type DraftContent } from '@/features/drafts';
+import {
+  SubmissionCard,
+  usePendingDrafts,
+  useSettledEditsCleanup,
+  type Draft,
+  type DraftContent,
+} from '@/features/drafts';
 import { ConnectionError } from '@/shared/api';
 import { useRefreshControl } from '@/shared/lists';
 import { useSyncNow } from '@/shared/outbox';
@@ -16,6 +22,7 @@ import { DraftCard } from '../components/card/DraftCard';
 import { Composer } from '../components/composer/Composer';
 import { Examples } from '../components/Examples';
 import { useUnsentMessages } from '../hooks/useUnsentMessages';
+import { CARD_EDITS_CACHE } from '../model/cardEdits';
 
 /** Keeps a card's focused field, and the buttons below it, clear of the composer. */
 const FOCUSED_FIELD_OFFSET = 160;
@@ -31,6 +38,7 @@ export function AssistantScreen() {
   const refreshControl = useRefreshControl(query.refetch);
   const listContentStyle = useListContentStyle();
   const listRef = useRef<FlatList<Draft>>(null);
+  useSettledEditsCleanup(CARD_EDITS_CACHE.name);
 
   // Cards also arrive from WhatsApp. A sync fetches the list again only if something has changed.
   const syncNow = useSyncNow();

@@ -17,21 +17,27 @@ export function isAlreadySettledError(error: unknown): boolean {
 }
 
 /** Both functions are safe to retry, and resolve once this phone's ledger shows the result. */
-export function useDraftDecision(draftId: string) {
+export function useDraftDecision(draftId: string, onSettled?: () => void) {
   const api = useApi();
   const syncNow = useSyncNow();
   const { createId } = useServices();
   const { removeDraft } = usePendingDraftsCache();
-  // One id for every attempt: a retry after a lost response gets the first result.
+  // One id for every attempt: a retry after a lost response gets the first result. After a
+  // restart the id differs, and the server refuses the retry with `draft_not_pending`.
   const [clientId] = useState(() => createId());
   const params = { path: { id: draftId } };
 
+  async function removeSettledDraft() {
+    await removeDraft(draftId);
+    onSettled?.();
+  }
+
   async function settleDraft(request: Promise<Schemas['WriteResult']>) {
     const result = await request.catch(async (error: unknown) => {
-      if (isAlreadySettledError(error)) await removeDraft(draftId);
+      if (isAlreadySettledError(error)) await removeSettledDraft();
       throw error;
     });
-    await removeDraft(draftId);
+    await removeSettledDraft();
     await syncNow();
     return result;
   }

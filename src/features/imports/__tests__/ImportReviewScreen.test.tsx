@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import type { Draft } from '@/features/drafts';
@@ -7,6 +6,7 @@ import {
   buildCustomerRow,
   buildDraft,
   flushUpdates,
+  listStoredKeys,
   pressButton,
   pressControl,
   renderScreen,
@@ -45,10 +45,6 @@ async function renderReview(
     return result.server.getRequests(APPROVE_ROUTE)[0]?.body as Schemas['DraftApproval'];
   }
   return { ...result, importLines };
-}
-
-async function listStoredEditKeys() {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.includes('importEdits'));
 }
 
 describe('the request', () => {
@@ -200,7 +196,7 @@ describe('edits', () => {
 
     await typeText('Amount for Sam', '75');
 
-    expect(await listStoredEditKeys()).toHaveLength(1);
+    expect(await listStoredKeys('importEdits')).toHaveLength(1);
   });
 
   test('are erased by the import', async () => {
@@ -209,7 +205,7 @@ describe('edits', () => {
 
     await importLines();
 
-    expect(await listStoredEditKeys()).toEqual([]);
+    expect(await listStoredKeys('importEdits')).toEqual([]);
   });
 
   test('are erased when the session ends', async () => {
@@ -220,7 +216,7 @@ describe('edits', () => {
     await syncNow();
     await flushUpdates();
 
-    expect(await listStoredEditKeys()).toEqual([]);
+    expect(await listStoredKeys('importEdits')).toEqual([]);
   });
 });
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { EditsCache } from '@/features/drafts';
+
 const lineEditsSchema = z
   .object({
     name: z.string(),
@@ -14,7 +16,7 @@ const lineEditsSchema = z
   .partial();
 
 /** Holds only what the owner changed, so that it stays small for a file of 10,000 rows. */
-export const reviewEditsSchema = z.object({
+const reviewEditsSchema = z.object({
   editsByLineId: z.record(z.string(), lineEditsSchema),
   /** Newest first. */
   addedLineIds: z.array(z.string()),
@@ -27,7 +29,11 @@ export const reviewEditsSchema = z.object({
 export type LineEdits = z.infer<typeof lineEditsSchema>;
 export type ReviewEdits = z.infer<typeof reviewEditsSchema>;
 
-export const NO_EDITS: ReviewEdits = { editsByLineId: {}, addedLineIds: [] };
+export const REVIEW_EDITS_CACHE: EditsCache<ReviewEdits> = {
+  name: 'importEdits',
+  format: { version: 1, schema: reviewEditsSchema },
+  initialEdits: { editsByLineId: {}, addedLineIds: [] },
+};
 
 export function editLine(edits: ReviewEdits, lineId: string, changes: LineEdits): ReviewEdits {
   const lineEdits = { ...edits.editsByLineId[lineId], ...changes };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDraft } from '@/features/drafts';
+import { useDraft, useStoredEdits } from '@/features/drafts';
 import { useErrorMessage } from '@/shared/api';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useLedger } from '@/shared/outbox';
@@ -13,7 +13,7 @@ import { ReviewSummary } from '../components/review/ReviewSummary';
 import { useLineFilter } from '../hooks/useLineFilter';
 import { useReviewDecision } from '../hooks/useReviewDecision';
 import { useReviewLines } from '../hooks/useReviewLines';
-import { useStoredEdits } from '../hooks/useStoredEdits';
+import { REVIEW_EDITS_CACHE } from '../model/reviewEdits';
 import type { DraftLine } from '../model/reviewLine';
 
 const NO_LINES: DraftLine[] = [];
@@ -25,7 +25,10 @@ export function ImportReviewScreen({ navigation, route }: StackScreenProps<'Impo
   const getErrorMessage = useErrorMessage();
   const { isLoaded: isLedgerLoaded } = useLedger();
   const { data: draft, error, refetch } = useDraft(draftId);
-  const { edits, setEdits, eraseEdits, isRestored, storageError } = useStoredEdits(draftId);
+  const { edits, setEdits, eraseEdits, isRestored, storageError } = useStoredEdits(
+    REVIEW_EDITS_CACHE,
+    draftId,
+  );
   const lines = useReviewLines(draft?.lines ?? NO_LINES, edits);
   const filter = useLineFilter(lines);
   const { importLines, discardImport, dismissError, isImporting, errorMessage } = useReviewDecision(

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { SubmissionCard, useDraftSubmissions, usePendingDrafts } from '@/features/drafts';
+import {
+  SubmissionCard,
+  useDraftSubmissions,
+  usePendingDrafts,
+  useSettledEditsCleanup,
+} from '@/features/drafts';
 import { useRefreshControl } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useIsOnline } from '@/shared/outbox';
@@ -9,7 +14,7 @@ import { Banner, ScreenHeader, ScrollScreen } from '@/shared/ui';
 import { NotebookCard } from '../components/start/NotebookCard';
 import { PendingImports } from '../components/start/PendingImports';
 import { SpreadsheetCard } from '../components/start/SpreadsheetCard';
-import { useSettledEditsCleanup } from '../hooks/useStoredEdits';
+import { REVIEW_EDITS_CACHE } from '../model/reviewEdits';
 
 export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
   const { t } = useTranslation('imports');
@@ -24,7 +29,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
     },
   );
   const [submission] = submissions;
-  useSettledEditsCleanup();
+  useSettledEditsCleanup(REVIEW_EDITS_CACHE.name);
 
   return (
     <ScrollScreen

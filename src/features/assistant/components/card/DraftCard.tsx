@@ -1,33 +1,37 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 
-import type { Draft } from '@/features/drafts';
+import { useStoredEdits, type Draft } from '@/features/drafts';
 import { Banner, Card } from '@/shared/ui';
 
+import { CardSkeleton } from './CardSkeleton';
 import { DraftSource } from './DraftSource';
 import { FailedContent } from './FailedContent';
 import { LinesContent } from './LinesContent';
 import { ProcessingContent } from './ProcessingContent';
 import { TransactionContent } from './TransactionContent';
 import { useCardActions } from '../../hooks/useCardActions';
+import { CARD_EDITS_CACHE } from '../../model/cardEdits';
 
 // Memoised, since the screen renders on each keystroke in the composer.
 export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }) {
-  const actions = useCardActions(draft);
-  const [isEnteredManually, setIsEnteredManually] = useState(false);
+  // After a storage error, the edits are still on screen and can be approved.
+  const { edits, setEdits, eraseEdits, isRestored } = useStoredEdits(CARD_EDITS_CACHE, draft.id);
+  const actions = useCardActions(draft, eraseEdits);
+  if (!isRestored) return <CardSkeleton />;
 
   function renderContent() {
     if (draft.isProcessing) return <ProcessingContent draft={draft} actions={actions} />;
     if (draft.lineCount > 0) return <LinesContent draft={draft} actions={actions} />;
-    if (draft.errorCode === null || isEnteredManually) {
-      return <TransactionContent draft={draft} actions={actions} />;
+    if (draft.errorCode === null || edits !== null) {
+      return (
+        <TransactionContent draft={draft} actions={actions} edits={edits ?? {}} onEdit={setEdits} />
+      );
     }
     return (
       <FailedContent
         draft={draft}
         actions={actions}
-        onEnterManually={
-          draft.rawKind === 'spreadsheet' ? undefined : () => setIsEnteredManually(true)
-        }
+        onEnterManually={draft.rawKind === 'spreadsheet' ? undefined : () => setEdits({})}
       />
     );
   }

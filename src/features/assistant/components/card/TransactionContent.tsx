@@ -14,15 +14,26 @@ import { RejectButton } from './RejectButton';
 import { TransactionSummary } from './TransactionSummary';
 import type { CardActions } from '../../hooks/useCardActions';
 import { useCardForm } from '../../hooks/useCardForm';
+import type { CardEdits } from '../../model/cardEdits';
 import { hasEmptyRequiredField, listCardFields } from '../../model/cardForm';
 
-export function TransactionContent({ draft, actions }: { draft: Draft; actions: CardActions }) {
+interface TransactionContentProps {
+  draft: Draft;
+  actions: CardActions;
+  edits: CardEdits;
+  onEdit: (edits: CardEdits) => void;
+}
+
+export function TransactionContent({ draft, actions, edits, onEdit }: TransactionContentProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const { currency, subscriptionStatus } = useBusiness();
   const guardWrite = useWriteGuard();
   const { customersById } = useLedger();
-  const { form, input, requestedFields, isEditing, startEditing, finishEditing } =
-    useCardForm(draft);
+  const { form, input, requestedFields, isEditing, startEditing, finishEditing } = useCardForm(
+    draft,
+    edits,
+    onEdit,
+  );
   const customer = input.customerId === null ? undefined : customersById.get(input.customerId);
   const { amount } = parseAmount(input.amount, currency);
 
