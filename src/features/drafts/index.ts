@@ -11,5 +11,5 @@ export { useDraftErrorMessage } from './hooks/useDraftErrorMessage';
 export { useDraftSubmissions } from './hooks/useDraftSubmissions';
 export { useFormatCreationTime } from './hooks/useFormatCreationTime';
 export { useSettledEditsCleanup, useStoredEdits, type EditsCache } from './hooks/useStoredEdits';
-export { draftContentSchema, type DraftContent } from './model/draftContent';
+export { storedSubmissionSchema, type DraftContent } from './model/draftContent';
 export { RAW_KIND_ICONS } from './model/rawKindIcons';

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 
-import { draftContentSchema, useDraftSubmissions } from '@/features/drafts';
+import { storedSubmissionSchema, useDraftSubmissions } from '@/features/drafts';
 import { ignoreError } from '@/shared/async';
 import { useMemberCache } from '@/shared/session';
 
 // One record holds both, so that a text moves from the composer to a submission atomically.
 const unsentSchema = z.object({
   text: z.string(),
-  submissions: z.array(z.object({ clientId: z.string(), content: draftContentSchema })),
+  submissions: z.array(storedSubmissionSchema),
 });
 const UNSENT_FORMAT = { version: 1, schema: unsentSchema };
 

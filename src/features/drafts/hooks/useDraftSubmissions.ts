@@ -18,8 +18,14 @@ export interface Submission {
   error: Error | null;
 }
 
+interface SubmissionCallbacks {
+  onCreated?: (drafts: Draft[]) => void;
+  /** Called when a submission has reached the server, or the user has removed it. */
+  onRemoved?: (clientId: string) => void;
+}
+
 /** `submissions` holds those that are in progress or have failed, newest first. */
-export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
+export function useDraftSubmissions({ onCreated, onRemoved }: SubmissionCallbacks = {}) {
   const api = useApi();
   const syncNow = useSyncNow();
   const uploadMedia = useUploadMedia();
@@ -36,6 +42,7 @@ export function useDraftSubmissions(onCreated?: (drafts: Draft[]) => void) {
 
   function removeSubmission({ clientId }: Submission) {
     setSubmissions((current) => current.filter((item) => item.clientId !== clientId));
+    onRemoved?.(clientId);
   }
 
   async function uploadFile(submission: Submission, file: LocalFile): Promise<string> {

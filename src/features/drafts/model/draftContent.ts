@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const draftContentSchema = z.discriminatedUnion('kind', [
+const draftContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
   z.object({
     kind: z.enum(['voice', 'image', 'spreadsheet']),
@@ -10,3 +10,9 @@ export const draftContentSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type DraftContent = z.infer<typeof draftContentSchema>;
+
+/** What is needed to send a submission again after a restart. */
+export const storedSubmissionSchema = z.object({
+  clientId: z.string(),
+  content: draftContentSchema,
+});

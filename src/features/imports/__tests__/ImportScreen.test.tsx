@@ -4,8 +4,11 @@ import { PermissionDeniedError } from '@/shared/services';
 import {
   buildDraft,
   buildDraftPage,
+  flushUpdates,
+  listStoredKeys,
   pressButton,
   renderScreen,
+  withRestartButton,
   type RenderOptions,
 } from '@/shared/testing';
 
@@ -15,12 +18,13 @@ const draft = buildDraft({}, { rawKind: 'image', documentType: 'notebook', lineC
 const reviewRoute = { name: 'ImportReview', params: { draftId: draft.id } };
 
 function renderImport(options: RenderOptions = {}) {
-  return renderScreen(ImportScreen, {
+  return renderScreen(withRestartButton(ImportScreen), {
     ...options,
     routes: {
       'GET /drafts': buildDraftPage([draft, buildDraft()]),
       'POST /media': { mediaKey: 'media-1' },
       'POST /drafts': { items: [draft] },
+      ...options.routes,
     },
   });
 }
@@ -45,6 +49,41 @@ test('a retried upload opens the review', async () => {
   await pressButton('Retry');
 
   expect(getCurrentRoute()).toEqual(reviewRoute);
+});
+
+test('an unsent file is sent with its clientId after a restart', async () => {
+  const routes = { 'POST /drafts': () => Promise.reject(new TypeError('Connection lost')) };
+  const { server } = await renderImport({ routes });
+  await pressButton('Choose a file');
+
+  await pressButton('Restart');
+
+  const [firstRequest, secondRequest] = server.getRequests('POST /drafts');
+  expect(secondRequest?.body).toEqual({ ...firstRequest?.body });
+});
+
+test('a removed file is not sent after a restart', async () => {
+  const { server } = await renderImport({ isOffline: true });
+  await pressButton('Choose a file');
+  await pressButton('Remove');
+  server.isOffline = false;
+
+  await pressButton('Restart');
+
+  expect(server.getRequests('POST /media')).toEqual([]);
+});
+
+test('an upload that finishes after the screen has closed leaves no record', async () => {
+  let finishUpload = (_body: object) => {};
+  const upload = new Promise((resolve) => (finishUpload = resolve));
+  await renderImport({ routes: { 'POST /media': () => upload } });
+  await pressButton('Choose a file');
+  await pressButton('Back');
+
+  finishUpload({ mediaKey: 'media-1' });
+  await flushUpdates();
+
+  expect(await listStoredKeys('importFiles')).toEqual([]);
 });
 
 test('a denied camera leads to the system settings', async () => {

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  SubmissionCard,
-  useDraftSubmissions,
-  usePendingDrafts,
-  useSettledEditsCleanup,
-} from '@/features/drafts';
+import { SubmissionCard, usePendingDrafts, useSettledEditsCleanup } from '@/features/drafts';
 import { useRefreshControl } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useIsOnline } from '@/shared/outbox';
@@ -14,6 +9,7 @@ import { Banner, ScreenHeader, ScrollScreen } from '@/shared/ui';
 import { NotebookCard } from '../components/start/NotebookCard';
 import { PendingImports } from '../components/start/PendingImports';
 import { SpreadsheetCard } from '../components/start/SpreadsheetCard';
+import { useUnsentFiles } from '../hooks/useUnsentFiles';
 import { REVIEW_EDITS_CACHE } from '../model/reviewEdits';
 
 export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
@@ -21,7 +17,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
   const isOnline = useIsOnline();
   const { drafts, query } = usePendingDrafts();
   const refreshControl = useRefreshControl(query.refetch);
-  const { submissions, submitContent, retrySubmission, removeSubmission } = useDraftSubmissions(
+  const { submissions, submitFile, retrySubmission, removeSubmission } = useUnsentFiles(
     ([draft]) => {
       if (draft && navigation.isFocused()) {
         navigation.navigate('ImportReview', { draftId: draft.id });
@@ -49,10 +45,10 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
         <Banner tone="info" icon="cloud-offline-outline" message={t('start.offline')} />
       )}
       <NotebookCard
-        onPhoto={(file) => submitContent({ kind: 'image', file, documentType: 'notebook' })}
+        onPhoto={(file) => submitFile({ kind: 'image', file, documentType: 'notebook' })}
       />
       <SpreadsheetCard
-        onFile={(file) => submitContent({ kind: 'spreadsheet', file, documentType: 'spreadsheet' })}
+        onFile={(file) => submitFile({ kind: 'spreadsheet', file, documentType: 'spreadsheet' })}
       />
       <PendingImports drafts={drafts} />
     </ScrollScreen>
