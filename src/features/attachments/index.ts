@@ -6,6 +6,6 @@ export { PhotoFieldCard } from './components/PhotoFieldCard';
 export { PhotoFieldNotice } from './components/PhotoFieldNotice';
 export { PhotoUploader } from './components/PhotoUploader';
 export { RecordPhoto } from './components/RecordPhoto';
-export { useAttachPhoto } from './hooks/useAttachPhoto';
+export { useEnqueueWithPhoto } from './hooks/useEnqueueWithPhoto';
 export { usePhotoField, type PhotoField } from './hooks/usePhotoField';
 export { deleteOrphanedPhotos } from './photoStorage';

@@ -17,8 +17,12 @@ export function createPhotoStorage(photoFiles: PhotoFiles, memberKeyPrefix: stri
   const prefix = memberKeyPrefix + KEY_SEGMENT;
 
   async function loadPhoto(record: PhotoRecord): Promise<PendingPhoto> {
-    const file = await photoFiles.getFile(record.clientId);
+    const file = record.sourceFile ?? (await photoFiles.getFile(record.clientId));
     return { ...record, file, upload: { status: 'queued' } };
+  }
+
+  function writeRecord(record: PhotoRecord): Promise<void> {
+    return storage.write(PHOTO_FORMAT, [[prefix + record.clientId, record]]);
   }
 
   return {
@@ -26,9 +30,12 @@ export function createPhotoStorage(photoFiles: PhotoFiles, memberKeyPrefix: stri
       const records = await storage.read(PHOTO_FORMAT, await storage.listKeys(prefix));
       return Promise.all(records.filter((record) => record !== undefined).map(loadPhoto));
     },
+    /** If `savePhoto` does not complete, the next launch uploads the photo from `sourceFile`. */
+    reservePhoto: (record: PhotoRecord, sourceFile: LocalFile) =>
+      writeRecord({ ...record, sourceFile }),
     async savePhoto(record: PhotoRecord, file: LocalFile): Promise<PendingPhoto> {
       await photoFiles.saveFile(record.clientId, file);
-      await storage.write(PHOTO_FORMAT, [[prefix + record.clientId, record]]);
+      await writeRecord(record);
       return loadPhoto(record);
     },
     async deletePhoto(clientId: string): Promise<void> {

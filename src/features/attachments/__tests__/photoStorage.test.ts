@@ -22,6 +22,31 @@ test('a stored photo is queued after a restart', async () => {
   expect(photos).toMatchObject([{ ...RECORD, upload: { status: 'queued' } }]);
 });
 
+describe('after a restart, a reserved photo', () => {
+  const sourceFile = { uri: 'file:///cache/picked.jpg', mimeType: 'image/jpeg' };
+
+  async function reservePhoto() {
+    await AsyncStorage.clear();
+    const storage = createPhotoStorage(createTestServices().photoFiles, 'member-1/');
+    await storage.reservePhoto(RECORD, sourceFile);
+    return storage;
+  }
+
+  test('whose copy is incomplete is read from its source', async () => {
+    const storage = await reservePhoto();
+
+    expect(await storage.listPhotos()).toMatchObject([{ file: sourceFile }]);
+  });
+
+  test('whose copy is complete is read from the copy', async () => {
+    const storage = await reservePhoto();
+
+    await storage.savePhoto(RECORD, sourceFile);
+
+    expect(await storage.listPhotos()).toMatchObject([{ file: { uri: 'file:///photo.jpg' } }]);
+  });
+});
+
 test('a photo is not listed for another member', async () => {
   const photoFiles = await storePhoto();
 

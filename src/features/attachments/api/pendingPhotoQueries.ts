@@ -3,7 +3,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices, type LocalFile } from '@/shared/services';
 import { useMemberKeyPrefix } from '@/shared/session';
 
-import { countPendingPhotos, type PendingPhoto, type PhotoTarget } from '../model/pendingPhoto';
+import { countPendingPhotos, type PendingPhoto, type PhotoRecord } from '../model/pendingPhoto';
 import { createPhotoStorage } from '../photoStorage';
 
 /** Storage is read once per session. Every later change updates both it and the query's data. */
@@ -30,7 +30,6 @@ export function usePendingPhotoCounts() {
 
 export function usePendingPhotoActions() {
   const queryClient = useQueryClient();
-  const { createId } = useServices();
   const { storage, query } = usePhotoSource();
 
   function updatePhotos(update: (photos: PendingPhoto[]) => PendingPhoto[]): void {
@@ -38,9 +37,14 @@ export function usePendingPhotoActions() {
   }
 
   return {
-    async addPhoto(target: PhotoTarget, file: LocalFile): Promise<void> {
+    /** Leaves the photo out of the query's data, so that it is not uploaded before `addPhoto`. */
+    async reservePhoto(record: PhotoRecord, file: LocalFile): Promise<void> {
       await queryClient.ensureQueryData(query);
-      const photo = await storage.savePhoto({ ...target, clientId: createId() }, file);
+      await storage.reservePhoto(record, file);
+    },
+    async addPhoto(record: PhotoRecord, file: LocalFile): Promise<void> {
+      await queryClient.ensureQueryData(query);
+      const photo = await storage.savePhoto(record, file);
       updatePhotos((photos) => [...photos, photo]);
     },
     async removePhoto(clientId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PhotoFailureBanner, PhotoPreview } from '@/features/media';
+import { useServices } from '@/shared/services';
 import { useWriteGuard } from '@/shared/session';
 import { radii, sizes } from '@/shared/theme';
 import { Card, Skeleton } from '@/shared/ui';
@@ -25,12 +26,16 @@ interface RecordPhotoProps {
 /** The photo on the detail of an entry or a cheque. */
 export function RecordPhoto({ entryId, customerId, isUndone }: RecordPhotoProps) {
   const { t } = useTranslation('attachments');
+  const { createId } = useServices();
   const guardWrite = useWriteGuard();
   const attachPhoto = useAttachPhoto();
   const { data: attachment, isLoading, isLoadingError } = useAttachment(entryId);
   const pendingPhotos = usePendingPhotos().filter((photo) => photo.entryId === entryId);
   const menu = usePhotoMenu((photo) =>
-    attachPhoto({ entryId, customerId, replacedMediaKey: attachment?.mediaKey }, photo),
+    attachPhoto(
+      { clientId: createId(), entryId, customerId, replacedMediaKey: attachment?.mediaKey },
+      photo,
+    ),
   );
   const canAttach = !isUndone && pendingPhotos.length === 0;
   const openMenu = () => guardWrite(menu.openMenu);

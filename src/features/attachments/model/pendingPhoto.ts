@@ -9,10 +9,11 @@ export const photoRecordSchema = z.object({
   entryId: z.string(),
   customerId: z.string(),
   replacedMediaKey: z.string().optional(),
+  /** The picker's file in the system's cache. It is set until the app's own copy is complete. */
+  sourceFile: z.object({ uri: z.string(), mimeType: z.string() }).optional(),
 });
 
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;
-export type PhotoTarget = Omit<PhotoRecord, 'clientId'>;
 
 /** An `interrupted` upload is retried automatically. A `refused` one waits for the user. */
 type UploadState =

@@ -2,18 +2,12 @@ import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttachPhoto } from '@/features/attachments';
+import { useEnqueueWithPhoto } from '@/features/attachments';
 import { useUndoToast } from '@/features/entries';
 import { useNotificationPermission } from '@/features/notifications';
 import { useErrorMessage } from '@/shared/api';
 import type { CalendarDate } from '@/shared/lib/dates';
-import {
-  buildCheque,
-  useEnqueue,
-  useLedger,
-  type Cheque,
-  type ChequeFields,
-} from '@/shared/outbox';
+import { buildCheque, useLedger, type Cheque, type ChequeFields } from '@/shared/outbox';
 import { useServices, type LocalFile } from '@/shared/services';
 import { useFormatAmount, useToday, useWriteGuard } from '@/shared/session';
 
@@ -30,8 +24,7 @@ export function useSaveCheques(photo: LocalFile | undefined, closeForm: () => vo
   const { customersById } = useLedger();
   const { requestPermission } = useNotificationPermission();
   const today = useToday();
-  const enqueue = useEnqueue();
-  const attachPhoto = useAttachPhoto();
+  const enqueueWithPhoto = useEnqueueWithPhoto();
   const guardWrite = useWriteGuard();
   const showUndoToast = useUndoToast();
   const formatAmount = useFormatAmount();
@@ -56,14 +49,11 @@ export function useSaveCheques(photo: LocalFile | undefined, closeForm: () => vo
         ({ ...cheque, kind: 'createCheque', occurredOn: cheque.occurredOn ?? today }) as const,
     );
     try {
-      await enqueue(...writes);
+      await enqueueWithPhoto(writes, photo);
     } catch (error) {
       setSaveError(getErrorMessage(error));
       return;
     }
-    const [first] = cheques;
-    if (photo && first)
-      attachPhoto({ entryId: first.clientId, customerId: first.customerId }, photo);
     closeForm();
     // The system's prompt would cover the toast for most of the time in which it offers Undo.
     await requestPermission();

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getToday } from '@/shared/lib/dates';
@@ -8,6 +9,7 @@ import {
   buildEntryWrite,
   failNextStorageWrite,
   flushUpdates,
+  listStoredKeys,
   pressButton,
   readPendingPhotos,
   renderScreen,
@@ -249,6 +251,54 @@ test('the sheet closes without waiting for the photo to be stored', async () => 
   await pressButton('Save debt');
 
   expect(getCurrentRoute().name).toBe('Previous');
+});
+
+describe('the record of a photo', () => {
+  async function renderWithPhoto() {
+    const { services } = await renderQuickEntry('debt');
+    pressKeys('5');
+    await takePhoto(services);
+    return services;
+  }
+
+  test('is stored before its entry', async () => {
+    await renderWithPhoto();
+    const multiSet = jest.mocked(AsyncStorage.multiSet).mockClear();
+
+    await pressButton('Save debt');
+
+    const keys = multiSet.mock.calls.flatMap(([pairs]) => pairs.map(([key]) => key));
+    expect(keys.find((key) => /photos|outbox/.test(key))).toContain('/photos/');
+  });
+
+  test('is erased when its entry cannot be stored', async () => {
+    await renderWithPhoto();
+    const multiSet = jest.mocked(AsyncStorage.multiSet);
+    multiSet.mockImplementationOnce(multiSet.getMockImplementation()!);
+    failNextStorageWrite();
+
+    await pressButton('Save debt');
+
+    expect(await readPendingPhotos()).toEqual([]);
+  });
+
+  test('is erased when its file cannot be copied', async () => {
+    const { photoFiles } = await renderWithPhoto();
+    jest.mocked(photoFiles.saveFile).mockRejectedValue(new Error('No space left'));
+
+    await pressButton('Save debt');
+
+    expect(await readPendingPhotos()).toEqual([]);
+  });
+
+  test('that cannot be stored does not fail its entry', async () => {
+    await renderWithPhoto();
+    failNextStorageWrite();
+
+    await pressButton('Save debt');
+
+    expect(await listStoredKeys('outbox')).toHaveLength(1);
+  });
 });
 
 test('offline, the sheet says what happens to the photo', async () => {

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAttachPhoto, usePhotoField } from '@/features/attachments';
+import { useEnqueueWithPhoto, usePhotoField } from '@/features/attachments';
 import { useLimitCheck, useUndoToast } from '@/features/entries';
 import { useErrorMessage } from '@/shared/api';
 import { formatAmountInput } from '@/shared/lib/money';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { useEnqueue, usePendingWrites, useRejectedWrite, type Customer } from '@/shared/outbox';
+import { usePendingWrites, useRejectedWrite, type Customer } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useBusiness, useFormatAmount, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
@@ -29,8 +29,7 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
   const { createId } = useServices();
   const { currency } = useBusiness();
   const today = useToday();
-  const enqueue = useEnqueue();
-  const attachPhoto = useAttachPhoto();
+  const enqueueWithPhoto = useEnqueueWithPhoto();
   const checkLimit = useLimitCheck();
   const showUndoToast = useUndoToast();
   const formatAmount = useFormatAmount();
@@ -61,12 +60,11 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
     if (values.type === 'debt' && !(await checkLimit(customer, values.amount))) return;
     const entry = { ...values, customerId: customer.id };
     try {
-      await enqueue({ kind: 'createEntry', clientId, ...entry });
+      await enqueueWithPhoto([{ kind: 'createEntry', clientId, ...entry }], photo);
     } catch (error) {
       form.setError('root', { message: getErrorMessage(error) });
       return;
     }
-    if (photo) attachPhoto({ entryId: clientId, customerId: customer.id }, photo);
     allowLeaving();
     navigation.goBack();
     const message = t(`saved.${entry.type}`, {
