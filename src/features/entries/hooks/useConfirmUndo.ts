@@ -14,7 +14,7 @@ import { getUndoBalanceChange, type UndoTarget } from '../model/undo';
 export function useConfirmUndo(): (entry: UndoTarget) => void {
   const { t } = useTranslation(['entries', 'common', 'errors']);
   const { dialogs, toast } = useServices();
-  const { customersById } = useLedger();
+  const { customersById, chequesById } = useLedger();
   const undoneEntryIds = useUndoneEntryIds();
   const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
@@ -24,7 +24,9 @@ export function useConfirmUndo(): (entry: UndoTarget) => void {
   function describeEffect(entry: UndoTarget): string | undefined {
     const customer = customersById.get(entry.customerId);
     if (!customer) return undefined;
-    const balance = formatBalance(customer.balance + getUndoBalanceChange(entry));
+    // `entry` can come from a list that was cached before the cheque's status changed.
+    const cheque = entry.cheque && (chequesById.get(entry.cheque.id) ?? entry.cheque);
+    const balance = formatBalance(customer.balance + getUndoBalanceChange({ ...entry, cheque }));
     return t('undo.effect', { name: customer.name, balance });
   }
 

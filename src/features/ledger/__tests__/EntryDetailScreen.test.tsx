@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildChequeRow,
   buildCustomerRow,
   buildEntryWrite,
   buildHistoryRow,
@@ -59,6 +60,23 @@ test('Undo on an outdated page says that another member has undone the entry', a
   await pressButton('Undo');
 
   expect(services.toast.show).toHaveBeenCalledWith({ message: 'This entry was already undone.' });
+});
+
+test("Undo on an outdated page states the balance for the cheque's synced status", async () => {
+  const cheque = buildChequeRow({ id: ENTRY.id, customerId: CUSTOMER.id, status: 'bounced' });
+  const items = [{ ...ENTRY, type: 'payment', amount: cheque.amount, cheque }];
+  const { server, services, syncNow } = await renderEntry({
+    routes: { 'GET /customers/{id}/history': { items, nextCursor: null } },
+  });
+  const cheques = [{ ...cheque, status: 'cleared' }];
+  server.routes['GET /ledger'] = { revision: 2, customers: [], cheques };
+  await syncNow();
+
+  await pressButton('Undo');
+
+  expect(services.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ message: 'The balance of Samir Mansour will be ₪800.00.' }),
+  );
 });
 
 test("a recorder is told who can undo another member's entry", async () => {

@@ -123,6 +123,31 @@ test('undoing a synced bounce restores a cheque that the snapshot lacks', () => 
   expect(view.pendingCheques).toMatchObject([{ id: cheque.id, status: 'pending' }]);
 });
 
+test.each([
+  ['bounced', 'cleared', 1300_00],
+  ['cleared', 'bounced', 800_00],
+  ['pending', 'cleared', 1300_00],
+])(
+  'cancelling a cheque listed as %s uses its synced status %s',
+  (listedStatus, status, balance) => {
+    const cheque = parseCheque(buildChequeRow({ customerId: 'samir', status }));
+    const cancellation = buildChequeUndo({ ...cheque, status: listedStatus }, cheque.id, 'payment');
+
+    expect(getSamir([cancellation], buildSnapshot({}, [cheque])).balance).toBe(balance);
+  },
+);
+
+test('the snapshot keeps the 200 settled cheques that changed last', () => {
+  const [lastCleared, ...others] = Array.from({ length: 201 }, () =>
+    parseCheque(buildChequeRow({ status: 'cleared' })),
+  );
+  const snapshot = buildSnapshot({}, [{ ...lastCleared, status: 'pending' }, ...others]);
+
+  const merged = mergeChanges(snapshot, { revision: 11, customers: [], cheques: [lastCleared] });
+
+  expect([...merged.cheques.values()]).toEqual([...others.slice(1), lastCleared]);
+});
+
 describe('object identity', () => {
   const snapshot = buildSnapshot();
   const debt = buildEntryWrite('samir');

@@ -174,9 +174,11 @@ describe('with 5,000 customers and 500 pending cheques', () => {
 
   test("two revisions, a full cache and 1,000 queued writes fit within Android's limits", async () => {
     const device = await startLargeDevice();
+    const cleared = Array.from({ length: 200 }, () => buildChequeRow({ status: 'cleared' }));
+    await pullChanges(device, { customers: [], cheques: cleared });
     // Usage peaks while the chunks of the earlier revision are not yet removed.
     jest.spyOn(device.store, 'multiRemove').mockResolvedValue();
-    await pullChanges(device, { customers, cheques });
+    await pullChanges(device, { revision: 3, customers, cheques });
     for (const { id } of customers.slice(0, 50)) {
       device.queryClient.setQueryData([LEDGER_QUERY_KEY, id], customers.slice(0, 100));
     }

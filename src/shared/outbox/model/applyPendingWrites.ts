@@ -8,6 +8,7 @@ const UNLOADED_VIEW: LedgerView = {
   customers: [],
   customersById: new Map(),
   pendingCheques: [],
+  chequesById: new Map(),
   unsyncedIds: new Set(),
 };
 
@@ -69,6 +70,7 @@ export function applyPendingWrites(
     customers: reuseEqualList(previousView.customers, [...ledger.customers.values()]),
     customersById: ledger.customers,
     pendingCheques: reuseEqualList(previousView.pendingCheques, pendingCheques),
+    chequesById: ledger.cheques,
     unsyncedIds: new Set(outbox.filter(isQueued).flatMap(getRecordIds)),
   };
 }

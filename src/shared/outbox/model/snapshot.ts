@@ -1,6 +1,7 @@
 import type { Cheque, Customer, Snapshot } from './types';
 
 const MAX_UNDONE_ENTRY_COUNT = 500;
+const MAX_SETTLED_CHEQUE_COUNT = 200;
 
 /** The rows of `GET /ledger`: all of them, or those that changed since a revision. */
 export interface LedgerChanges {
@@ -21,9 +22,13 @@ export function mergeChanges(snapshot: Snapshot | null, changes: LedgerChanges):
 
   const cheques = new Map(snapshot?.cheques);
   for (const cheque of changes.cheques) {
-    if (isPendingCheque(cheque)) cheques.set(cheque.id, cheque);
-    else cheques.delete(cheque.id);
+    // A settled cheque moves to the end, so that the least recently changed ones are evicted.
+    if (!isPendingCheque(cheque)) cheques.delete(cheque.id);
+    cheques.set(cheque.id, cheque);
   }
+  const settledCheques = [...cheques.values()].filter((cheque) => !isPendingCheque(cheque));
+  for (const { id } of settledCheques.slice(0, -MAX_SETTLED_CHEQUE_COUNT)) cheques.delete(id);
+
   const undoneEntryIds = [...(snapshot?.undoneEntryIds ?? []), ...(changes.undoneEntryIds ?? [])];
   return {
     revision: changes.revision,

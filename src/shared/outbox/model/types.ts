@@ -64,7 +64,7 @@ export type Write = { clientId: string } & (
       occurredOn: CalendarDate;
       note: string;
     }
-  // The snapshot holds no entry and no settled cheque, so an undo carries what it reverses.
+  // The snapshot holds no entry and few settled cheques, so an undo carries what it reverses.
   | { kind: 'undoEntry'; entry: UndoneEntry; cheque: Cheque | null }
   | ({ kind: 'createCheque'; occurredOn: CalendarDate } & ChequeFields)
   | { kind: 'clearCheque'; cheque: Cheque; occurredOn: CalendarDate }
@@ -104,6 +104,7 @@ export type RejectedWrite = Extract<OutboxWrite, { status: 'rejected' }>;
 export interface Snapshot {
   revision: number;
   customers: ReadonlyMap<string, Customer>;
+  /** Includes the latest settled or cancelled ones. A cached list may show an earlier status. */
   cheques: ReadonlyMap<string, Cheque>;
   /** The latest undone entries, oldest first. A cached list may still offer to undo one. */
   undoneEntryIds: readonly string[];
@@ -116,6 +117,8 @@ export interface LedgerView {
   customers: readonly Customer[];
   customersById: ReadonlyMap<string, Customer>;
   pendingCheques: readonly Cheque[];
+  /** Every pending cheque, and the latest settled or cancelled ones. */
+  chequesById: ReadonlyMap<string, Cheque>;
   /** The ids of the customers and cheques that a queued write changes. */
   unsyncedIds: ReadonlySet<string>;
 }

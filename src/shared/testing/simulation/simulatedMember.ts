@@ -26,6 +26,7 @@ export const INTENTS = [
   'bounceCheque',
   'undo',
   'repeatedUndo',
+  'outdatedCancellation',
 ] as const;
 
 export const RESOLUTIONS = ['retry', 'correct', 'dismiss', 'skip'] as const;
@@ -156,7 +157,9 @@ export class SimulatedMember {
       case 'undo':
         return this.buildUndo(this.getExpectedLedger(state), index);
       case 'repeatedUndo':
-        return this.buildRepeatedUndo(state, index);
+        return this.buildOutdatedUndo(state, ['undoEntry'], index);
+      case 'outdatedCancellation':
+        return this.buildOutdatedUndo(state, ['clearCheque', 'bounceCheque'], index);
     }
   }
 
@@ -169,15 +172,15 @@ export class SimulatedMember {
     return this.buildUndoOfEntry(ledger, pickItem(entries, index)?.id);
   }
 
-  /** Undoes an entry from a list that was cached before an undo which the snapshot contains. */
-  private buildRepeatedUndo({ snapshot }: LedgerState, index: number): Write[] {
+  /** Undoes the target of a pulled operation of `kinds`, from a list that was cached before it. */
+  private buildOutdatedUndo({ snapshot }: LedgerState, kinds: string[], index: number): Write[] {
     const { log } = this.server;
     const pulled = log.slice(this.initialRevision, snapshot?.revision);
-    const undos = pulled.filter(({ kind }) => kind === 'undoEntry');
-    const undo = pickItem(undos, index);
-    if (!undo) return [];
-    const cachedLedger = new ReferenceLedger(log.slice(0, log.indexOf(undo)));
-    return this.buildUndoOfEntry(cachedLedger, undo.targetId);
+    const operations = pulled.filter(({ kind }) => kinds.includes(kind));
+    const operation = pickItem(operations, index);
+    if (!operation) return [];
+    const cachedLedger = new ReferenceLedger(log.slice(0, log.indexOf(operation)));
+    return this.buildUndoOfEntry(cachedLedger, operation.targetId);
   }
 
   private buildUndoOfEntry({ entries, cheques }: ReferenceLedger, entryId = ''): Write[] {
