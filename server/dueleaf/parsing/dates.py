@@ -3,7 +3,7 @@
 import calendar
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
 from dueleaf.parsing.tokens import Token, get_token_text, tokenize
@@ -44,12 +44,17 @@ def parse_due_date(text: str, today: date) -> date | None:
 
 def match_date(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
     """Return the date that starts at `tokens[index]`."""
-    return (
+    match = (
         _match_numeric_date(tokens, index, today)
         or _match_named_month(tokens, index, today)
         or _match_named_day(tokens, index, today)
+        or _match_end_of_month(tokens, index, today)
         or _match_weekday(tokens, index, today)
     )
+    suffix = match_phrase("date_suffixes", tokens, match.end_index) if match else None
+    if match and suffix and suffix.meaning == "time_of_day":
+        return replace(match, end_index=suffix.end_index)
+    return match
 
 
 def _match_whole_text(text: str, today: date) -> DateMatch | None:
@@ -89,14 +94,35 @@ def _match_named_month(tokens: Sequence[Token], index: int, today: date) -> Date
 
 
 def _match_named_day(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
-    if offset := match_phrase("day_offsets", tokens, index):
-        day = today + timedelta(days=int(offset.meaning))
-        return DateMatch(day, day, offset.end_index, is_relative=True)
-    end_index = _skip_date_word("end_of_month", tokens, index)
-    if end_index == index:
+    offset = match_phrase("day_offsets", tokens, index)
+    if offset is None:
         return None
-    day = today.replace(day=calendar.monthrange(today.year, today.month)[1])
-    return DateMatch(day, day, end_index)
+    day = today + timedelta(days=int(offset.meaning))
+    return DateMatch(day, day, offset.end_index, is_relative=True)
+
+
+def _match_end_of_month(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
+    """Match "end of month", "end of next month" and "end of March"."""
+    words = match_phrase("date_words", tokens, index)
+    if words is None:
+        return None
+    month_name = match_phrase("months", tokens, words.end_index)
+    if words.meaning == "end_of_month":
+        month, end_index = today.month, words.end_index
+    elif words.meaning == "end_of_next_month":
+        month, end_index = today.month % 12 + 1, words.end_index
+    elif words.meaning == "end_of" and month_name:
+        month, end_index = int(month_name.meaning), month_name.end_index
+    else:
+        return None
+    year = today.year + (month < today.month)
+    due_date = _get_last_day(year, month)
+    is_past = words.meaning == "end_of" and month != today.month
+    return DateMatch(_get_last_day(year - 1, month) if is_past else due_date, due_date, end_index)
+
+
+def _get_last_day(year: int, month: int) -> date:
+    return date(year, month, calendar.monthrange(year, month)[1])
 
 
 def _match_weekday(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:

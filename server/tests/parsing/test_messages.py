@@ -172,7 +172,7 @@ def test_unknown_name_starts_its_own_transaction(text, expected_name):
 
 @pytest.mark.parametrize(
     "text",
-    ["Sam took 250, Maria setled 100", "Sam took 250\nMaria 100", "I gave Sam 500 and took 100"],
+    ["Sam took 250, Maria sorted 100", "Sam took 250\nMaria 100", "I gave Sam 500 and took 100"],
 )
 def test_type_is_not_carried_into_an_unclear_clause(text):
     assert parse_transactions(text)[1].type is None

@@ -17,6 +17,8 @@ from dueleaf.parsing.text import normalize_digits
 
 # Before a word that is not a unit, a whole number up to this is a count: "4 tyres".
 _MAX_IMPLIED_QUANTITY = 20
+# From this on, it is money if it is all that was paid or is owed: "owes 15 bread".
+_MIN_IMPLIED_SUM = 10
 # Cheque and phone numbers: a leading zero, or nine digits or more without a separator.
 _IDENTIFIER = re.compile(r"0\d[\d-]*|\d{9,}")
 _GOODS = (TagKind.WORD, TagKind.DETAIL)
@@ -38,7 +40,9 @@ def find_amount(tags: Sequence[Tag]) -> Amount:
         return Amount()
     if len(indexes) > 1 and not has_kind(tags, TagKind.ALTERNATIVE):
         indexes = _drop_descriptions(tags, indexes)
-    if len(indexes) != 1 or _has_neighbour(tags, indexes[0], TagKind.FOREIGN_CURRENCY):
+    if len(indexes) != 1 or _has_neighbour(
+        tags, indexes[0], TagKind.FOREIGN_CURRENCY, TagKind.VAGUE
+    ):
         return Amount()
     return _add_minor_units(tags, tags[indexes[0]])
 
@@ -65,8 +69,8 @@ def is_marked_as_money(tags: Sequence[Tag], index: int) -> bool:
     )
 
 
-def _has_neighbour(tags: Sequence[Tag], index: int, kind: TagKind) -> bool:
-    return kind in (get_kind(tags, index - 1), get_kind(tags, index + 1))
+def _has_neighbour(tags: Sequence[Tag], index: int, *kinds: TagKind) -> bool:
+    return get_kind(tags, index - 1) in kinds or get_kind(tags, index + 1) in kinds
 
 
 def _is_quantity(tags: Sequence[Tag], index: int) -> bool:
@@ -78,8 +82,14 @@ def _is_quantity(tags: Sequence[Tag], index: int) -> bool:
         return False
     if next_kind in (TagKind.UNIT, TagKind.MINOR_UNIT):
         return True
-    is_small = value is not None and value <= _MAX_IMPLIED_QUANTITY and value % 1 == 0
-    return is_small and next_kind in _GOODS and tags[index].end < tags[index + 1].start
+    if value is None or value % 1 or value > _MAX_IMPLIED_QUANTITY or next_kind not in _GOODS:
+        return False
+    is_sum = value >= _MIN_IMPLIED_SUM and _is_only_number_of_money_verb(tags)
+    return tags[index].end < tags[index + 1].start and not is_sum
+
+
+def _is_only_number_of_money_verb(tags: Sequence[Tag]) -> bool:
+    return has_kind(tags, TagKind.PAY, TagKind.OWE) and len(find_indexes(tags, TagKind.NUMBER)) == 1
 
 
 def _is_reference(tags: Sequence[Tag], index: int) -> bool:
@@ -115,8 +125,7 @@ def _drop_descriptions(tags: Sequence[Tag], indexes: list[int]) -> list[int]:
     return [
         index
         for index in indexes
-        if _is_only_money(tags, index)
-        or not any(_has_neighbour(tags, index, kind) for kind in _GOODS)
+        if _is_only_money(tags, index) or not _has_neighbour(tags, index, *_GOODS)
     ]
 
 

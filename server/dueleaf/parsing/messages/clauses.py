@@ -8,6 +8,7 @@ from dueleaf.parsing.messages.tags import (
     BOUNDARIES,
     DATE_MARKERS,
     DIRECTIONS,
+    FILLERS,
     PREPOSITIONS,
     QUALIFIERS,
     VERBS,
@@ -23,7 +24,7 @@ _LEADING_KINDS = (
     *QUALIFIERS,
     *PREPOSITIONS,
     TagKind.OWNER,
-    TagKind.FILLER,
+    *FILLERS,
     TagKind.TITLE,
     TagKind.RELATIVE,
 )

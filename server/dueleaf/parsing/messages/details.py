@@ -1,12 +1,11 @@
-"""Reads the bank, the cheque number, the dates and the note of a clause."""
+"""Reads the bank, the cheque number and the dates of a clause."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
-from itertools import groupby, takewhile
+from itertools import takewhile
 
 from dueleaf.parsing.messages.amount import find_amount_indexes, is_identifier, is_marked_as_money
-from dueleaf.parsing.messages.clauses import Clause
 from dueleaf.parsing.messages.tags import (
     VERBS,
     Tag,
@@ -14,26 +13,11 @@ from dueleaf.parsing.messages.tags import (
     find_indexes,
     get_kind,
     get_previous_kind,
-    get_typed_text,
     has_kind,
 )
 
 # Beside another number, one of this many digits that is not round is the cheque's number.
 _MIN_UNLABELLED_NUMBER_LENGTH = 6
-# A note starts and ends with one of these, so "for the cement," gives "cement".
-_NOTE_KINDS = (
-    TagKind.WORD,
-    TagKind.DETAIL,
-    TagKind.NUMBER,
-    TagKind.UNIT,
-    TagKind.EACH,
-    TagKind.FOREIGN_CURRENCY,
-    TagKind.REFERENCE,
-    TagKind.CUSTOMER,
-    TagKind.RELATIVE,
-    TagKind.DATE,
-    TagKind.BANK_NAME,
-)
 
 
 @dataclass(frozen=True)
@@ -90,22 +74,6 @@ def find_dates(tags: Sequence[Tag], today: date, is_cheque: bool) -> Dates:
         due_date,
         [*(past_dates if occurred_on else ()), *(due_dates if due_date else ())],
     )
-
-
-def build_note(message: str, clause: Clause, used_tags: Collection[Tag]) -> str | None:
-    """Return, as typed, the parts of the clause that no other field holds."""
-    first_verbs = [tag for tag in clause.tags if tag.kind in VERBS][:1]
-    parts = []
-    for is_used, group in groupby(clause.tags, lambda tag: tag in used_tags or tag in first_verbs):
-        tags = list(group)
-        if not is_used and (indexes := find_indexes(tags, *_NOTE_KINDS)):
-            start = indexes[0] - (
-                get_kind(tags, indexes[0] - 1) in (TagKind.DUE, TagKind.FROM, TagKind.TO)
-            )
-            parts.append(get_typed_text(message, tags[start : indexes[-1] + 1]))
-    if clause.remark:
-        parts.append(get_typed_text(message, clause.remark))
-    return ", ".join(parts) or None
 
 
 def _count_leading_words(tags: Sequence[Tag]) -> int:

@@ -23,12 +23,14 @@ _TYPES: dict[TagKind, dict[Role, TransactionType]] = {
     TagKind.BUY: {Role.SUBJECT: "debt"},
     TagKind.OWE: {Role.SUBJECT: "debt"},
     TagKind.PAY: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
+    TagKind.SETTLE: {Role.SUBJECT: "payment"},
     TagKind.RETURN: {Role.SUBJECT: "payment"},
     TagKind.GIVE: {Role.SUBJECT: "payment", Role.RECIPIENT: "debt"},
     TagKind.SELL: {Role.RECIPIENT: "debt", Role.DEBTOR: "debt"},
     TagKind.RECEIVE: {Role.SOURCE: "payment"},
     TagKind.OWNER_GIVE: {Role.SUBJECT: "debt", Role.RECIPIENT: "debt"},
     TagKind.OWNER_RECEIVE: {Role.SUBJECT: "payment", Role.SOURCE: "payment"},
+    TagKind.CLAIM: {Role.SOURCE: "debt"},
     TagKind.REDUCE: {Role.SUBJECT: "payment", Role.SOURCE: "payment", Role.RECIPIENT: "payment"},
     TagKind.OTHER_VERB: {},
     TagKind.DEBT: {Role.SUBJECT: "debt", Role.RECIPIENT: "debt", Role.DEBTOR: "debt"},
@@ -50,13 +52,25 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
         tags[index].kind for index in find_indexes(tags, *_TYPES) if not _names_purpose(tags, index)
     }
     if not kinds:
-        return "debt" if role is Role.DEBTOR else None
+        return _find_implied_type(tags, role)
+    if role is Role.RECIPIENT and has_kind(tags, TagKind.ADD) and not has_kind(tags, *VERBS):
+        # In "add a payment to Sam", Sam's account gets the entry, and Sam gets no money.
+        role = Role.SUBJECT
     # In "paid 100 of his debt", the noun only says what was paid.
     types = {_TYPES[kind].get(role) for kind in kinds - {TagKind.DEBT} or kinds}
     if TagKind.CHEQUE in kinds:
         # A returned cheque has bounced.
         return "cheque" if types == {"payment"} and TagKind.RETURN not in kinds else None
     return types.pop() if len(types) == 1 else None
+
+
+def _find_implied_type(tags: Sequence[Tag], role: Role) -> TransactionType | None:
+    """Read "250 on Sam", "add 250 to Sam", "Sam oil 250 on account" and "250 cash from Sam"."""
+    if role is Role.SUBJECT and has_kind(tags, TagKind.ACCOUNT) and has_kind(tags, TagKind.DETAIL):
+        return None if has_kind(tags, TagKind.METHOD) else "debt"
+    if role is Role.DEBTOR or (role is Role.RECIPIENT and has_kind(tags, TagKind.ADD)):
+        return "debt"
+    return "payment" if role is Role.SOURCE and has_kind(tags, TagKind.METHOD) else None
 
 
 def _names_purpose(tags: Sequence[Tag], index: int) -> bool:

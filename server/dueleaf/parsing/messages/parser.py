@@ -1,5 +1,6 @@
 """Builds one transaction from each clause of a message."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
@@ -10,17 +11,20 @@ from dueleaf.parsing.customers import CustomerMatcher, KnownCustomer
 from dueleaf.parsing.messages.amount import Amount, find_amount, find_amount_indexes
 from dueleaf.parsing.messages.clauses import Clause, split_clauses
 from dueleaf.parsing.messages.details import (
-    build_note,
     find_bank_tags,
     find_cheque_number_tag,
     find_dates,
 )
 from dueleaf.parsing.messages.direction import find_type, is_statement
 from dueleaf.parsing.messages.mention import Mention, Role, find_mention
+from dueleaf.parsing.messages.note import build_note
 from dueleaf.parsing.messages.tagging import Tagger
 from dueleaf.parsing.messages.tags import DIRECTIONS, Tag, TagKind, get_typed_text, has_kind
 from dueleaf.parsing.text import normalize_digits, remove_format_characters
 from dueleaf.parsing.transaction import ParsedTransaction, TransactionType
+
+# The "1." or "2)" of a numbered list, on a line that has a number of its own after a word.
+_LIST_MARKER = re.compile(r"^ *\(?\d\d? ?[-.)](?= *[^\W\d].*\d)", re.MULTILINE)
 
 
 @dataclass(frozen=True)
@@ -39,7 +43,7 @@ def parse_message(
 
     `today` is the day of the message in the business's time zone.
     """
-    message = remove_format_characters(text).strip()
+    message = _LIST_MARKER.sub("", remove_format_characters(text)).strip()
     matcher = CustomerMatcher(customers)
     tags = Tagger(message, matcher, currency, today).tag_message()
     names = {customer.id: customer.name for customer in customers}

@@ -10,19 +10,20 @@ from itertools import takewhile
 from dueleaf.parsing.customers import CustomerMatcher
 from dueleaf.parsing.dates import DateMatch, match_date
 from dueleaf.parsing.messages.offsets import match_date_offset
+from dueleaf.parsing.messages.prefixes import can_attach_prefix, is_name_prefix
 from dueleaf.parsing.messages.tags import (
     BOUNDARIES,
     CUSTOMER_VERBS,
     DATE_MARKERS,
-    DIRECTIONS,
-    OWNER_VERBS,
     PREPOSITIONS,
-    QUALIFIERS,
+    VERBS,
     Tag,
     TagKind,
     get_previous_kind,
     has_kind,
+    starts_line,
 )
+from dueleaf.parsing.messages.unlisted import classify_unlisted_word
 from dueleaf.parsing.names import normalize_name
 from dueleaf.parsing.numbers import match_number
 from dueleaf.parsing.tokens import Token, tokenize
@@ -35,14 +36,6 @@ _PUNCTUATION_KINDS = {"\n": TagKind.NEWLINE} | dict.fromkeys(",;.!", TagKind.SEP
 _FRACTIONS = frozenset({"1/2", "1/4", "3/4", "3/8", "5/8"})
 _MINUS_SIGN = re.compile(r"(?:^|\s)[-−]\Z")
 
-# Many names start with a prefix letter, so a prefix is split off only before these kinds.
-_NOUNS = (TagKind.CHEQUE, TagKind.PAYMENT, TagKind.BANK, TagKind.BANK_NAME, TagKind.REFERENCE)
-_OBJECTS = (*_NOUNS, TagKind.DEBT, TagKind.DATE, TagKind.CUSTOMER, TagKind.TITLE, TagKind.RELATIVE)
-_KINDS_AFTER_PREFIX: dict[TagKind, tuple[TagKind, ...]] = {
-    TagKind.FILLER: _NOUNS,
-    TagKind.PRICE: (*_NOUNS, TagKind.DEBT, TagKind.DATE, TagKind.NUMBER),
-    TagKind.CONJUNCTION: (*_OBJECTS, *DIRECTIONS, *QUALIFIERS, *PREPOSITIONS, TagKind.NUMBER),
-} | dict.fromkeys(PREPOSITIONS, _OBJECTS)
 # Kinds with words that are also first names: Bill, שני, وعد.
 _FIRST_NAME_KINDS = (TagKind.REFERENCE, TagKind.NUMBER, TagKind.PROMISE, TagKind.BANK_NAME)
 
@@ -73,7 +66,7 @@ class Tagger:
             window = tokens[index : index + _WINDOW_SIZE]
             next_tags = self._tag_known_text(window, tags[-_WINDOW_SIZE:])
             if not next_tags and token.is_word:
-                next_tags = [self._build_tag(window, _Match(TagKind.WORD, 1))]
+                next_tags = [self._build_tag(window, _Match(classify_unlisted_word(token), 1))]
             tags += next_tags
         return tags
 
@@ -87,16 +80,19 @@ class Tagger:
         kind, rest = TagKind(prefix[0]), prefix[1]
         prefix_tag = Tag(kind, self.message[tokens[0].start : rest.start], tokens[0].start)
         tags = self._tag_known_text([rest, *tokens[1:]], [*previous_tags, prefix_tag])
-        # A line that starts with وسام or לירון is about Wisam or Liron, not Sam or Yaron.
-        if _starts_line(previous_tags) and has_kind(tags, TagKind.CUSTOMER):
-            verb = self._match_keyword([token for token in tokens if token.start >= tags[-1].end])
-            if verb is None or verb.kind not in OWNER_VERBS:
+        if not tags or not can_attach_prefix(kind, tags[-1].kind):
+            return []
+        if tags[0].kind is TagKind.CUSTOMER:
+            keyword = self._match_keyword([token for token in tokens if token.start >= tags[0].end])
+            if not is_name_prefix(kind, previous_tags, keyword.kind if keyword else None):
                 return []
-        return [prefix_tag, *tags] if has_kind(tags[-1:], *_KINDS_AFTER_PREFIX[kind]) else []
+        return [prefix_tag, *tags]
 
     def _find_best_match(self, tokens: list[Token], previous_tags: list[Tag]) -> _Match | None:
         if kind := _PUNCTUATION_KINDS.get(tokens[0].text):
             return _Match(kind, 1)
+        if preposition := self._match_keyword_before_name(tokens):
+            return preposition
         matches = (
             self._match_keyword_in_context(tokens, previous_tags),
             self._match_value(tokens, previous_tags),
@@ -120,6 +116,18 @@ class Tagger:
             # "Paid the remaining 200" is a payment of 200.
             return replace(match, kind=TagKind.FILLER)
         return match
+
+    def _match_keyword_before_name(self, tokens: list[Token]) -> _Match | None:
+        """Read علي as "on" in "سجل علي سامي 50", where a sentence has no verb and needs no Ali."""
+        keyword = match_phrase("keywords_before_name", tokens, 0)
+        if keyword is None or self._count_name_tokens(tokens) > keyword.end_index:
+            return None
+        line = list(takewhile(lambda token: token.text != "\n", tokens))
+        keywords = (self._match_keyword(line[index:]) for index in range(len(line)))
+        has_verb = any(match and match.kind in VERBS for match in keywords)
+        if has_verb or not self._count_name_tokens(tokens[keyword.end_index :]):
+            return None
+        return _Match(TagKind(keyword.meaning), keyword.end_index)
 
     def _match_keyword(self, tokens: list[Token]) -> _Match | None:
         if currency := match_phrase("currencies", tokens, 0):
@@ -173,7 +181,7 @@ class Tagger:
         if self._count_name_tokens(tokens[name_length:]):
             return False
         verb = self._match_keyword(tokens[name_length:])
-        is_subject = _starts_line(previous_tags) and verb and verb.kind in CUSTOMER_VERBS
+        is_subject = starts_line(previous_tags) and verb and verb.kind in CUSTOMER_VERBS
         if is_subject and match.kind not in (TagKind.OWNER, TagKind.NEGATION):
             return True
         words = [normalize_name(token.text) for token in tokens[:name_length]]
@@ -184,9 +192,7 @@ class Tagger:
         keyword, prefix = self._match_keyword(tokens), split_prefix(tokens[0])
         if keyword and keyword.kind in PREPOSITIONS:
             rest = tokens[keyword.token_count :]
-        elif (
-            previous_tags and prefix and TagKind.CUSTOMER in _KINDS_AFTER_PREFIX[TagKind(prefix[0])]
-        ):
+        elif previous_tags and prefix and can_attach_prefix(TagKind(prefix[0]), TagKind.CUSTOMER):
             rest = [prefix[1], *tokens[1:]]
         else:
             return None
@@ -197,7 +203,3 @@ class Tagger:
         start, end = tokens[0].start, tokens[match.token_count - 1].end
         text = self.message[start:end]
         return Tag(match.kind, text, start, match.value, match.date, match.alternative_name)
-
-
-def _starts_line(previous_tags: list[Tag]) -> bool:
-    return not previous_tags or previous_tags[-1].kind is TagKind.NEWLINE

@@ -14,17 +14,24 @@ class TagKind(StrEnum):
     BUY = auto()
     OWE = auto()
     PAY = auto()
+    SETTLE = auto()
     RETURN = auto()
     GIVE = auto()
     SELL = auto()
     RECEIVE = auto()
     OWNER_GIVE = auto()
     OWNER_RECEIVE = auto()
+    CLAIM = auto()
     REDUCE = auto()
     OTHER_VERB = auto()
     DEBT = auto()
     PAYMENT = auto()
     CHEQUE = auto()
+
+    # These give the direction only in context: "add 50 to Sam", "cash from Sam", "oil on account".
+    ADD = auto()
+    METHOD = auto()
+    ACCOUNT = auto()
 
     # Words that say who gives to whom.
     FROM = auto()
@@ -51,6 +58,7 @@ class TagKind(StrEnum):
     TIMES = auto()
     EACH = auto()
     ALTERNATIVE = auto()
+    VAGUE = auto()
     UNIT = auto()
     REFERENCE = auto()
     NUMBER_MARKER = auto()
@@ -68,6 +76,10 @@ class TagKind(StrEnum):
     DETAIL = auto()
 
     FILLER = auto()
+    # A filler that belongs to the note beside it: "new tyres".
+    MODIFIER = auto()
+    # The Hebrew prefix for "that".
+    SUBORDINATOR = auto()
     CONJUNCTION = auto()
     SEPARATOR = auto()
     NEWLINE = auto()
@@ -78,18 +90,28 @@ class TagKind(StrEnum):
     WORD = auto()
 
 
-CUSTOMER_VERBS = (TagKind.TAKE, TagKind.BUY, TagKind.OWE, TagKind.PAY, TagKind.RETURN, TagKind.GIVE)
+CUSTOMER_VERBS = (
+    TagKind.TAKE,
+    TagKind.BUY,
+    TagKind.OWE,
+    TagKind.PAY,
+    TagKind.SETTLE,
+    TagKind.RETURN,
+    TagKind.GIVE,
+)
 OWNER_VERBS = (
     TagKind.SELL,
     TagKind.RECEIVE,
     TagKind.OWNER_GIVE,
     TagKind.OWNER_RECEIVE,
+    TagKind.CLAIM,
     TagKind.REDUCE,
 )
 VERBS = (*CUSTOMER_VERBS, *OWNER_VERBS, TagKind.OTHER_VERB)
 DIRECTIONS = (*VERBS, TagKind.DEBT, TagKind.PAYMENT, TagKind.CHEQUE)
 PREPOSITIONS = (TagKind.FROM, TagKind.TO, TagKind.ON)
 QUALIFIERS = (TagKind.NEGATION, TagKind.PROMISE, TagKind.REMAINDER)
+FILLERS = (TagKind.FILLER, TagKind.MODIFIER, TagKind.SUBORDINATOR, TagKind.ADD, TagKind.ACCOUNT)
 BOUNDARIES = (TagKind.CONJUNCTION, TagKind.SEPARATOR, TagKind.NEWLINE)
 DATE_MARKERS = (TagKind.DUE, TagKind.DATE_MARKER, TagKind.ON, TagKind.TO, TagKind.PRICE)
 
@@ -128,9 +150,13 @@ def find_indexes(tags: Sequence[Tag], *kinds: TagKind) -> list[int]:
 def get_previous_kind(tags: Sequence[Tag], index: int) -> TagKind | None:
     """Return the kind of the last tag before `index` that is not a filler or a title."""
     index -= 1
-    while get_kind(tags, index) in (TagKind.FILLER, TagKind.TITLE):
+    while get_kind(tags, index) in (*FILLERS, TagKind.TITLE):
         index -= 1
     return get_kind(tags, index)
+
+
+def starts_line(previous_tags: Sequence[Tag]) -> bool:
+    return not previous_tags or previous_tags[-1].kind is TagKind.NEWLINE
 
 
 def get_typed_text(message: str, tags: Sequence[Tag]) -> str:

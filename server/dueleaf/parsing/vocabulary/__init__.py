@@ -1,7 +1,8 @@
 """Loads the word lists of this directory.
 
-Each language has one TOML file. A section maps a meaning to its comma-separated phrases. The
-languages are merged, because people mix them in one message.
+Each language has one TOML file. A section maps a meaning to its comma-separated phrases, in
+which (a|b) is a choice and [a|b] an optional choice. The languages are merged, because people mix
+them in one message.
 """
 
 import tomllib
@@ -12,9 +13,12 @@ from importlib.resources import files
 
 from dueleaf.core.i18n import Language
 from dueleaf.parsing.tokens import Token, tokenize
+from dueleaf.parsing.vocabulary.patterns import expand_pattern
 
 _MAX_PHRASE_TOKEN_COUNT = 6
 _MAX_PREFIXED_WORD_LENGTH = 20
+# Shorter stems occur by chance in names.
+_MIN_STEM_LENGTH = 3
 
 
 @dataclass(frozen=True)
@@ -31,10 +35,11 @@ def _load_sections(language: str) -> dict[str, dict[str, str]]:
 def list_phrases(section: str) -> list[tuple[tuple[str, ...], str]]:
     """Return the token texts and the meaning of each phrase of `section`, in all languages."""
     return [
-        (tuple(token.text for token in tokenize(" ".join(phrase.split()))), meaning)
+        (tuple(token.text for token in tokenize(phrase)), meaning)
         for language in Language
-        for meaning, phrases in _load_sections(language).get(section, {}).items()
-        for phrase in phrases.split(",")
+        for meaning, patterns in _load_sections(language).get(section, {}).items()
+        for pattern in patterns.split(",")
+        for phrase in expand_pattern(pattern)
     ]
 
 
@@ -55,6 +60,8 @@ def match_phrase(section: str, tokens: Sequence[Token], index: int) -> PhraseMat
 
 def split_prefix(token: Token) -> tuple[str, Token] | None:
     """Return the meaning of the prefix that may be attached to `token`, and the rest of it."""
+    if match_phrase("prefixed_names", [token], 0):
+        return None
     for (prefix,), meaning in _index_phrases("prefixes").items():
         rest = token.text.removeprefix(prefix)
         if 1 < len(rest) < len(token.text) <= _MAX_PREFIXED_WORD_LENGTH:
@@ -62,3 +69,12 @@ def split_prefix(token: Token) -> tuple[str, Token] | None:
             text = f"ا{rest}" if token.text.startswith("لل") else rest
             return meaning, Token(text, token.start + len(prefix), token.end)
     return None
+
+
+def list_stems(token: Token) -> list[str]:
+    """Return what may remain of `token` without its prefixes and one suffix."""
+    suffixes = ["", *(suffix for (suffix,) in _index_phrases("suffixes"))]
+    stems = [token.text.removesuffix(suffix) for suffix in suffixes if token.text.endswith(suffix)]
+    if prefix := split_prefix(token):
+        stems += list_stems(prefix[1])
+    return [stem for stem in stems if len(stem) >= _MIN_STEM_LENGTH]

@@ -1,0 +1,53 @@
+"""Decides whether the first letter of an Arabic or Hebrew word is a prefix or part of the word."""
+
+from collections.abc import Sequence
+
+from dueleaf.parsing.messages.tags import (
+    CUSTOMER_VERBS,
+    DIRECTIONS,
+    FILLERS,
+    OWNER_VERBS,
+    PREPOSITIONS,
+    QUALIFIERS,
+    VERBS,
+    Tag,
+    TagKind,
+    has_kind,
+    starts_line,
+)
+
+# Many names start with a prefix letter, so a prefix is split off only before these kinds.
+_NOUNS = (TagKind.CHEQUE, TagKind.PAYMENT, TagKind.BANK, TagKind.BANK_NAME, TagKind.REFERENCE)
+_PEOPLE = (TagKind.CUSTOMER, TagKind.TITLE, TagKind.RELATIVE)
+_OBJECTS = (*_NOUNS, *_PEOPLE, TagKind.DEBT, TagKind.DATE)
+_KINDS_AFTER_PREFIX: dict[TagKind, set[TagKind]] = {
+    TagKind.FILLER: set(_NOUNS),
+    TagKind.PRICE: {*_NOUNS, TagKind.DEBT, TagKind.DATE, TagKind.NUMBER},
+    TagKind.SUBORDINATOR: {*_PEOPLE, *VERBS, *QUALIFIERS, TagKind.DATE},
+    TagKind.CONJUNCTION: set(TagKind)
+    - {TagKind.DETAIL, TagKind.CURRENCY, TagKind.FOREIGN_CURRENCY},
+} | {preposition: set(_OBJECTS) for preposition in PREPOSITIONS}
+
+
+def can_attach_prefix(prefix_kind: TagKind, word_kind: TagKind) -> bool:
+    return word_kind in _KINDS_AFTER_PREFIX[prefix_kind]
+
+
+def is_name_prefix(
+    prefix_kind: TagKind, previous_tags: Sequence[Tag], next_kind: TagKind | None
+) -> bool:
+    """Whether وسام or לירון is "and Sam" or "to Yaron" here, and not Wisam or Liron.
+
+    `next_kind` is the kind of the keyword after the name.
+    """
+    if has_kind(previous_tags[-1:], *PREPOSITIONS, TagKind.TITLE, TagKind.RELATIVE):
+        return False
+    if prefix_kind is TagKind.SUBORDINATOR:
+        return has_kind(previous_tags[-1:], *FILLERS, TagKind.PROMISE)
+    if next_kind in OWNER_VERBS:
+        return True
+    if starts_line(previous_tags):
+        return False
+    if prefix_kind is TagKind.CONJUNCTION:
+        return has_kind(previous_tags, TagKind.NUMBER, TagKind.CUSTOMER, TagKind.WORD)
+    return next_kind not in CUSTOMER_VERBS or has_kind(previous_tags, *DIRECTIONS)
