@@ -30,6 +30,8 @@ class LabelledMessage:
     currency: str
     text: str
     expected: list[Fields]
+    # The parser is known to leave a field of this message empty, or to give it another note.
+    is_known_incomplete: bool = False
 
 
 def load_messages(set_name: str) -> list[LabelledMessage]:

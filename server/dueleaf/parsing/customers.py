@@ -55,7 +55,7 @@ class CustomerMatcher:
 
     def has_leading_words(self, words: Sequence[str]) -> bool:
         """Whether a customer's name starts with the normalised `words`."""
-        ids = self._ids_by_leading_words.get(_build_mention_key(words), [])
+        ids = self._ids_by_leading_words.get(self._build_mention_key(words), [])
         if ids and len(words) > 1 and len(words[-1]) == 1:
             # "Shop A" is a name, but "Sam I" is not a spelling of "Sami".
             return ids[0] in self._ids_by_leading_words.get("".join(words[:-1]), [])
@@ -72,7 +72,7 @@ class CustomerMatcher:
 
     def match_mention(self, name: str) -> CustomerMatch:
         """Match a name in a message, where a first name that no one else bears is enough."""
-        key = _build_mention_key(split_name(name))
+        key = self._build_mention_key(split_name(name))
         plausible_ids = self._ids_by_full_name.get(key, [])
         if not plausible_ids and key in self._ids_by_leading_words:
             plausible_ids = self._ids_by_consecutive_words[key]
@@ -80,6 +80,13 @@ class CustomerMatcher:
         for word in split_name(name):
             similar_ids += self._ids_by_leading_words.get(word, [])[:MAX_SUGGESTION_COUNT]
         return self._build_match(key, plausible_ids, similar_ids)
+
+    def _build_mention_key(self, words: Sequence[str]) -> str:
+        """Join normalised `words`. Standard Arabic declines أبو علي as أبي علي and أبا علي."""
+        key = "".join(words)
+        if len(words) > 1 and words[0] in ("ابي", "ابا") and key not in self._ids_by_leading_words:
+            return "".join(["ابو", *words[1:]])
+        return key
 
     def _build_match(
         self, key: str, plausible_ids: list[UUID], similar_ids: list[UUID]
@@ -98,12 +105,6 @@ class CustomerMatcher:
             if candidate_id != customer_id
         )
         return CustomerMatch(customer_id, tuple(suggested_ids)[:MAX_SUGGESTION_COUNT])
-
-
-def _build_mention_key(words: Sequence[str]) -> str:
-    """Join normalised `words`. In a sentence of standard Arabic, أبو علي is also أبي or أبا علي."""
-    is_declined = len(words) > 1 and words[0] in ("ابي", "ابا")
-    return "".join(["ابو", *words[1:]] if is_declined else words)
 
 
 def _find_similar_ids(keys: list[str], ids_by_key: dict[str, list[UUID]]) -> list[list[UUID]]:

@@ -83,6 +83,11 @@ def _match_named_month(tokens: Sequence[Token], index: int, today: date) -> Date
         month = match_phrase("months", tokens, _skip_date_word("month_link", tokens, end_index))
         if month is None:
             return None
+        if month.end_index == day_index + 2 and _DAY.fullmatch(
+            get_token_text(tokens, day_index + 2)
+        ):
+            # In "paid 20 Feb 3", either number may be the day.
+            return DateMatch(None, None, day_index + 3)
         end_index = month.end_index
 
     year = None

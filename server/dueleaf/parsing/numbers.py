@@ -30,6 +30,29 @@ class _Term:
 
 def match_number(tokens: Sequence[Token], index: int, currency: str) -> NumberMatch | None:
     """Return the number that starts at `tokens[index]`."""
+    number = _match_terms(tokens, index, currency)
+    if number and match_phrase("plural_numbers", tokens, index):
+        # "Thousands" without a count is no number.
+        return NumberMatch(None, number.end_index)
+    return number and _add_fraction_after_currency(tokens, number, currency)
+
+
+def _add_fraction_after_currency(
+    tokens: Sequence[Token], number: NumberMatch, currency: str
+) -> NumberMatch:
+    """Read "7 dinars and a half" as 7.50. From 100 on, the half may be that of a hundred."""
+    unit = match_phrase("currencies", tokens, number.end_index)
+    if not (unit and currency in unit.meaning and number.value and number.value < 100):
+        return number
+    terms, end_index = _match_next_terms(tokens, unit.end_index, _Term(number.value))
+    next_keyword = match_phrase("keywords", tokens, end_index)
+    is_quantity = next_keyword is not None and next_keyword.meaning == "unit"
+    if terms and terms[0].has_conjunction and terms[0].value < 1 and not is_quantity:
+        return NumberMatch(number.value + terms[0].value, end_index)
+    return number
+
+
+def _match_terms(tokens: Sequence[Token], index: int, currency: str) -> NumberMatch | None:
     if index < len(tokens) and tokens[index].is_number:
         digits, end_index = _join_digit_groups(tokens, index)
         value = _parse_digits(digits, currency)

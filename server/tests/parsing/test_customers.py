@@ -50,6 +50,14 @@ def test_part_of_a_compound_name_is_not_preselected():
     assert build_matcher("أبو علي").match_mention("أبو").customer_id is None
 
 
+def test_mention_of_a_declined_compound_name_is_preselected():
+    assert build_matcher("أبو علي").match_mention("أبي علي").customer_id == FIRST_ID
+
+
+def test_name_that_starts_like_a_declined_compound_name_is_preselected():
+    assert build_matcher("أبي سالم").match_mention("أبي سالم").customer_id == FIRST_ID
+
+
 def test_first_name_in_a_list_is_only_suggested():
     matches = build_matcher("Sam Haddad").match_full_names(["Sam"])
 

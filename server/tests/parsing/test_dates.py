@@ -56,3 +56,17 @@ def test_last_weekday_is_never_today(text):
 
 def test_due_weekday_is_the_coming_one():
     assert parse_due_date("Monday", WEDNESDAY) == date(2027, 2, 15)
+
+
+@pytest.mark.parametrize("text", ["yesterday afternoon", "امبارح بالليل", "אתמול בצהריים"])
+def test_time_of_day_is_part_of_the_date(text):
+    assert parse_past_date(text, WEDNESDAY) == date(2027, 2, 9)
+
+
+@pytest.mark.parametrize("text", ["end of next month", "end of March", "آخر آذار", "סוף מרץ"])
+def test_end_of_a_month_is_its_last_day(text):
+    assert parse_due_date(text, WEDNESDAY) == date(2027, 3, 31)
+
+
+def test_past_end_of_a_named_month_is_the_latest_one():
+    assert parse_past_date("end of January", WEDNESDAY) == date(2027, 1, 31)

@@ -24,16 +24,13 @@ def parse_transaction(text, currency="ILS"):
     return transaction
 
 
-@pytest.mark.parametrize("message", load_messages("tuning"), ids=lambda message: message.text)
-def test_labelled_message_is_read_entirely_right(message):
-    assert score_message(message) == "right"
-
-
 @pytest.mark.parametrize(
-    "message", load_messages("free-form-tuning"), ids=lambda message: message.text
+    "message",
+    [*load_messages("tuning"), *load_messages("free-form-tuning")],
+    ids=lambda message: message.text,
 )
-def test_free_form_message_gets_no_wrong_value(message):
-    assert score_message(message) != "wrong"
+def test_labelled_message_is_right_unless_marked_as_incomplete(message):
+    assert score_message(message) == ("incomplete" if message.is_known_incomplete else "right")
 
 
 def test_plain_message_fills_customer_type_and_amount():
@@ -53,6 +50,11 @@ def test_plain_message_fills_customer_type_and_amount():
         "Sam payment 250 not received",
         "Sam paid 250, cancel that",
         "Sam's cheque for 250 returned",
+        "Sam's cheque for 250 cleared",
+        "Sam's check came back 250",
+        "سامي دفع 250 ولا لا",
+        "التزم سامي بسداد 250",
+        "הפקדתי את הצ'ק של דני 250",
     ],
 )
 def test_type_is_empty_unless_the_message_says_that_money_moved(text):
@@ -92,6 +94,11 @@ def test_type_is_empty_when_the_owner_pays_or_owes(text):
         "100 dollars",
         "1000000000000",
         "مية ونص",
+        "a few hundred",
+        "200 something",
+        "אלפים",
+        "2 cheques",
+        "لحمة ب 8 وخبز ب 7",
     ],
 )
 def test_unclear_amount_is_empty(amount_text):
@@ -117,6 +124,13 @@ def test_three_decimals_are_unclear_in_a_three_decimal_currency():
         ("3 bags at 50 total 150", "150.00"),
         ("iPhone 13 for 2500", "2500.00"),
         ("200 0501234567", "200.00"),
+        ("200 at 10:30", "200.00"),
+        ("200 a week ago", "200.00"),
+        ("WD40 8.50", "8.50"),
+        ("a phone 900", "900.00"),
+        ("12 شيكل ونص", "12.50"),
+        ("كيلو ونص لحمة 100", "100.00"),
+        ("ب 15 خبز", "15.00"),
     ],
 )
 def test_amount_is_read_among_words_and_other_numbers(amount_text, expected):
@@ -138,6 +152,10 @@ def test_amount_is_read_among_words_and_other_numbers(amount_text, expected):
         "على حسن 50",
         "לירון לקח 50",
         "קיבלתי מאור 50",
+        "got 50 from Sam Wood",
+        "دفع وسام 50",
+        "היום לירון לקח 50",
+        "קיבלתי מלירון 50",
     ],
 )
 def test_name_that_may_be_someone_else_is_not_preselected(text):
@@ -164,6 +182,8 @@ def test_both_readings_of_a_prefixed_name_are_suggested():
         ("Sam took 250 Kevin paid 100", "Kevin"),
         ("Sam took 250, Bill paid 100", "Bill"),
         ("سامي اخذ 250 وفادي دفع 100", "فادي"),
+        ("سامي اخذ 250، وليد دفع 100", "وليد"),
+        ("سامي اخذ 250 ومنى دفعت 100", "منى"),
     ],
 )
 def test_unknown_name_starts_its_own_transaction(text, expected_name):
@@ -214,3 +234,150 @@ def test_direction_marks_and_vowel_marks_change_nothing():
 @pytest.mark.parametrize("text", ["", "  \n", "👍", "good morning"])
 def test_message_without_a_transaction_gives_one_empty_result(text):
     assert parse_transaction(text).is_empty
+
+
+@pytest.mark.parametrize(
+    "text", ["Sam setled 50", "Sam paiddd 50", "Sam repiad 50", "سامي دفععع 50"]
+)
+def test_verb_with_a_repeated_missing_or_swapped_letter_is_read(text):
+    assert parse_transaction(text).type == "payment"
+
+
+def test_swapped_letters_are_not_corrected_in_hebrew():
+    assert parse_transaction("דני שלים 50").type is None
+
+
+@pytest.mark.parametrize("text", ["add 50 to Sam", "תרשום לדני 50", "سامي سكر 50 عالحساب"])
+def test_charge_to_an_account_is_a_debt(text):
+    assert parse_transaction(text).type == "debt"
+
+
+@pytest.mark.parametrize(
+    "text", ["add 50 cash to Sam", "add 50 credit to Sam", "Sam 50 on account"]
+)
+def test_account_entry_that_may_be_a_payment_has_no_type(text):
+    assert parse_transaction(text).type is None
+
+
+@pytest.mark.parametrize("text", ["50 cash from Sam", "حوالة من سامي 50", "נכנס 50 מדני"])
+def test_money_that_arrives_from_a_customer_is_a_payment(text):
+    assert parse_transaction(text).type == "payment"
+
+
+def test_payment_added_to_an_account_is_the_customers_payment():
+    assert parse_transaction("תרשום לדני תשלום 50").type == "payment"
+
+
+@pytest.mark.parametrize(
+    "text", ["gave Sam back 20", "gave Sam a 20 discount", "נתתי לדני 30 עודף"]
+)
+def test_refund_is_not_a_debt(text):
+    assert parse_transaction(text).type is None
+
+
+@pytest.mark.parametrize("text", ["Sam cleared 50", "سامي بعت 50", "דני שם 50"])
+def test_ambiguous_word_between_name_and_amount_is_a_verb(text):
+    assert parse_transaction(text).type == "payment"
+
+
+def test_ali_before_a_customer_is_the_preposition():
+    assert parse_transaction("سجل علي سامي 50").customer_id == IDS["سامي"]
+
+
+@pytest.mark.parametrize("text", ["תרשום שדני לקח 50", "לדני יש חוב 50", "מדני 50 מזומן"])
+def test_prefix_is_split_from_a_customers_name(text):
+    assert parse_transaction(text).customer_id == IDS["דני"]
+
+
+@pytest.mark.parametrize("goods", ["خبزاً", "كيسين", "البضاعة"])
+def test_inflected_word_for_goods_ends_the_name(goods):
+    assert parse_transaction(f"اشترى سامي {goods} ب 50").customer_id == IDS["سامي"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("Pizza Roma owes 50", "Pizza Roma"),
+        ("Joe's Pizza owes 50", "Joe's Pizza"),
+        ("got 50 from Lee Plumbing", "Lee Plumbing"),
+        ("got 50 from Chase", "Chase"),
+        ("נתן שילם 50", "נתן"),
+    ],
+)
+def test_unknown_name_may_hold_a_listed_word(text, expected_name):
+    assert parse_transaction(text).customer_name == expected_name
+
+
+@pytest.mark.parametrize("text", ["Sam paid 300 of the 500", "سامي دفع 300 من 500"])
+def test_whole_debt_is_not_the_amount_of_a_part_payment(text):
+    assert parse_transaction(text).amount == 300
+
+
+def test_number_before_a_remainder_word_starts_the_note():
+    assert parse_transaction("Sam paid 100, 50 left").note == "50 left"
+
+
+def test_month_between_two_day_numbers_gives_no_date():
+    assert parse_transaction("Sam paid 20 Feb 3").occurred_on is None
+
+
+def test_day_on_which_a_cheque_is_promised_is_not_its_due_date():
+    assert parse_transaction("Sam will bring a cheque tomorrow").due_date is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Sam took 40 yesterday and 25 today",
+        "Sam paid 40 cash and 25 by card",
+        "got 40 from Kevin and 25 from Raj",
+    ],
+)
+def test_parallel_phrases_are_separate_transactions(text):
+    assert [item.amount for item in parse_transactions(text)] == [40, 25]
+
+
+def test_amount_of_another_customer_is_not_given_to_the_first():
+    assert parse_transactions("Sam took 3 sodas, Maria 35")[0].amount is None
+
+
+@pytest.mark.parametrize(
+    "text", ["1. Sam took 40\n2. 25 on Maria", "١- سامي اخذ ٤٠\n٢- حسن دفع ٢٥"]
+)
+def test_line_numbers_are_not_amounts(text):
+    assert [item.amount for item in parse_transactions(text)] == [40, 25]
+
+
+def test_amount_before_a_dash_is_not_a_line_number():
+    assert parse_transaction("50 - Sam paid").amount == 50
+
+
+def test_each_heading_applies_to_the_lines_below_it():
+    transactions = parse_transactions("Debts\nSam 30\nSami 20\n\nPayments\nMaria 40")
+
+    assert [item.type for item in transactions] == ["debt", "debt", "payment"]
+
+
+def test_date_before_the_first_name_applies_to_every_transaction():
+    assert parse_transactions("ok today Sam took 30 and Maria paid 40")[1].occurred_on == TODAY
+
+
+def test_date_of_one_line_is_not_carried_to_the_next():
+    assert parse_transactions("Payments:\nSam 30 yesterday\nMaria 40")[1].occurred_on is None
+
+
+@pytest.mark.parametrize("text", ["guess what, Sam paid 50", "Sam wandered over and paid 50"])
+def test_preamble_is_not_a_note(text):
+    assert parse_transaction(text).note is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Sam paid 45 (his wife brought it)", "his wife brought it"),
+        ("Sam took a new battery 140", "new battery"),
+        ("سامي دفع 210 عن الفاتورة 318", "الفاتورة 318"),
+    ],
+)
+def test_note_keeps_the_fillers_that_belong_to_it(text, expected):
+    assert parse_transaction(text).note == expected

@@ -6,9 +6,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from dueleaf.parsing.messages.tags import (
+    VERBS,
     Tag,
     TagKind,
     find_indexes,
+    find_meaning,
     get_kind,
     get_previous_kind,
     has_kind,
@@ -17,10 +19,13 @@ from dueleaf.parsing.text import normalize_digits
 
 # Before a word that is not a unit, a whole number up to this is a count: "4 tyres".
 _MAX_IMPLIED_QUANTITY = 20
-# From this on, it is money if it is all that was paid or is owed: "owes 15 bread".
-_MIN_IMPLIED_SUM = 10
 # Cheque and phone numbers: a leading zero, or nine digits or more without a separator.
 _IDENTIFIER = re.compile(r"0\d[\d-]*|\d{9,}")
+_MAX_PRODUCT_CODE_LETTER_COUNT = 2
+_PART_PAYMENT_KINDS = (
+    [TagKind.PAY, TagKind.NUMBER, TagKind.PRICE],
+    [TagKind.PAY, TagKind.NUMBER, TagKind.FROM],
+)
 _GOODS = (TagKind.WORD, TagKind.DETAIL)
 
 
@@ -33,6 +38,7 @@ class Amount:
 def find_amount(tags: Sequence[Tag]) -> Amount:
     """Return the clause's amount. It is empty unless exactly one number can be the amount."""
     indexes = find_amount_indexes(tags)
+    indexes = [index for index in indexes if not _is_in_product_code(tags, index)] or indexes
     total_indexes = [index for index in indexes if _is_total(tags, index)]
     if total_indexes:
         indexes = total_indexes
@@ -40,21 +46,18 @@ def find_amount(tags: Sequence[Tag]) -> Amount:
         return Amount()
     if len(indexes) > 1 and not has_kind(tags, TagKind.ALTERNATIVE):
         indexes = _drop_descriptions(tags, indexes)
-    if len(indexes) != 1 or _has_neighbour(
-        tags, indexes[0], TagKind.FOREIGN_CURRENCY, TagKind.VAGUE
-    ):
+    if len(indexes) != 1 or _is_unusable(tags, indexes[0]):
         return Amount()
     return _add_minor_units(tags, tags[indexes[0]])
 
 
 def find_amount_indexes(tags: Sequence[Tag]) -> list[int]:
     """Return the indexes of the numbers that may be money."""
-    return [
-        index
-        for index in find_indexes(tags, TagKind.NUMBER)
-        if get_kind(tags, index + 1) is TagKind.CURRENCY
-        or not (_is_quantity(tags, index) or _is_reference(tags, index))
-    ]
+    return [index for index in range(len(tags)) if _may_be_amount(tags, index)]
+
+
+def has_amount(tags: Sequence[Tag]) -> bool:
+    return any(_may_be_amount(tags, index) for index in range(len(tags)))
 
 
 def is_identifier(tag: Tag) -> bool:
@@ -67,6 +70,13 @@ def is_marked_as_money(tags: Sequence[Tag], index: int) -> bool:
     return _has_neighbour(tags, index, TagKind.CURRENCY) or (
         is_price and get_kind(tags, index + 1) not in _GOODS
     )
+
+
+def _may_be_amount(tags: Sequence[Tag], index: int) -> bool:
+    if tags[index].kind is not TagKind.NUMBER or _is_whole_debt(tags, index):
+        return False
+    has_currency = get_kind(tags, index + 1) is TagKind.CURRENCY
+    return has_currency or not (_is_quantity(tags, index) or _is_reference(tags, index))
 
 
 def _has_neighbour(tags: Sequence[Tag], index: int, *kinds: TagKind) -> bool:
@@ -84,12 +94,10 @@ def _is_quantity(tags: Sequence[Tag], index: int) -> bool:
         return True
     if value is None or value % 1 or value > _MAX_IMPLIED_QUANTITY or next_kind not in _GOODS:
         return False
-    is_sum = value >= _MIN_IMPLIED_SUM and _is_only_number_of_money_verb(tags)
-    return tags[index].end < tags[index + 1].start and not is_sum
-
-
-def _is_only_number_of_money_verb(tags: Sequence[Tag]) -> bool:
-    return has_kind(tags, TagKind.PAY, TagKind.OWE) and len(find_indexes(tags, TagKind.NUMBER)) == 1
+    # Unlike "for", the Arabic ب and the Hebrew ב precede a price and not the goods.
+    if index > 0 and find_meaning("prefixes", tags[index - 1]) == TagKind.PRICE:
+        return False
+    return tags[index].end < tags[index + 1].start
 
 
 def _is_reference(tags: Sequence[Tag], index: int) -> bool:
@@ -102,6 +110,38 @@ def _is_reference(tags: Sequence[Tag], index: int) -> bool:
     return (is_labelled and not is_correction) or is_identifier(tags[index])
 
 
+def _is_whole_debt(tags: Sequence[Tag], index: int) -> bool:
+    """Match the second number of "paid 300 of the 500"."""
+    previous_tags = [
+        tag
+        for tag in tags[max(index - 7, 0) : index]
+        if tag.kind not in (TagKind.FILLER, TagKind.CURRENCY)
+    ]
+    if tags[index].date or [tag.kind for tag in previous_tags[-3:]] not in _PART_PAYMENT_KINDS:
+        return False
+    return _MAX_IMPLIED_QUANTITY < (previous_tags[-2].value or 0) < (tags[index].value or 0)
+
+
+def _is_in_product_code(tags: Sequence[Tag], index: int) -> bool:
+    """Match the digits of "WD40", "7up" and "2x4"."""
+    number = tags[index]
+    return any(
+        tag.kind in (TagKind.WORD, TagKind.FILLER, TagKind.TIMES)
+        and tag.text.isascii()
+        and len(tag.text) <= _MAX_PRODUCT_CODE_LETTER_COUNT
+        and (tag.end == number.start or tag.start == number.end)
+        for tag in tags[max(index - 1, 0) : index + 2]
+    )
+
+
+def _is_unusable(tags: Sequence[Tag], index: int) -> bool:
+    """Match "200 something", "3 cheques" and a sum in another currency."""
+    is_count = any(find_meaning("plural_nouns", tag) for tag in tags[index + 1 : index + 2])
+    is_small = (tags[index].value or 0) <= _MAX_IMPLIED_QUANTITY
+    is_inexact = _has_neighbour(tags, index, TagKind.FOREIGN_CURRENCY, TagKind.VAGUE)
+    return is_inexact or (is_count and is_small)
+
+
 def _is_total(tags: Sequence[Tag], index: int) -> bool:
     if index == len(tags) - 2 and tags[-1].kind is TagKind.TOTAL:
         return True
@@ -110,9 +150,11 @@ def _is_total(tags: Sequence[Tag], index: int) -> bool:
 
 
 def _is_unit_price(tags: Sequence[Tag], index: int) -> bool:
-    """Match "at $45", "45 dollars each" and "3 x 45"."""
+    """Match "at $45", "3 bags, each 45", "45 dollars each" and "3 x 45"."""
+    previous_tags = tags[max(index - 2, 0) : index]
     return (
-        has_kind(tags[max(index - 2, 0) : index], TagKind.RATE)
+        has_kind(previous_tags, TagKind.RATE)
+        or (has_kind(previous_tags, TagKind.EACH) and has_kind(tags[:index], TagKind.NUMBER))
         or has_kind(tags[index + 1 : index + 3], TagKind.EACH)
         or _has_neighbour(tags, index, TagKind.TIMES)
     )
@@ -130,9 +172,13 @@ def _drop_descriptions(tags: Sequence[Tag], indexes: list[int]) -> list[int]:
 
 
 def _is_only_money(tags: Sequence[Tag], index: int) -> bool:
-    """Also match a further sum, as in "$250 cement and 100 sand"."""
+    """Also match a further sum, as in "$250 cement and 100 sand" and "rice for 20 tea for 30"."""
     is_listed = get_kind(tags, index - 1) in (TagKind.CONJUNCTION, TagKind.SEPARATOR)
-    return is_listed or is_marked_as_money(tags, index)
+    is_price = get_kind(tags, index - 1) is TagKind.PRICE and get_kind(tags, index - 2) in (
+        *_GOODS,
+        *VERBS,
+    )
+    return is_listed or is_price or is_marked_as_money(tags, index)
 
 
 def _add_minor_units(tags: Sequence[Tag], number: Tag) -> Amount:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from dueleaf.parsing.messages.amount import find_amount_indexes
+from dueleaf.parsing.messages.amount import find_amount_indexes, has_amount
 from dueleaf.parsing.messages.tags import (
     BOUNDARIES,
     DATE_MARKERS,
@@ -75,13 +75,8 @@ def _has_name(tags: Sequence[Tag]) -> bool:
 
 
 def _starts_transaction(phrase: list[Tag], clause: list[Tag]) -> bool:
-    if not (find_amount_indexes(phrase) and find_amount_indexes(clause)):
-        is_sentence = has_kind(phrase, TagKind.CUSTOMER) and has_kind(phrase, *VERBS, *QUALIFIERS)
-        return (
-            is_sentence
-            and _has_name(clause)
-            and has_kind(clause, TagKind.NUMBER, *VERBS, *QUALIFIERS)
-        )
+    if not (has_amount(phrase) and has_amount(clause)):
+        return _is_about_other_customer(phrase, clause)
     if has_kind(phrase, TagKind.CUSTOMER):
         return True
     if _has_name(phrase):
@@ -92,18 +87,35 @@ def _starts_transaction(phrase: list[Tag], clause: list[Tag]) -> bool:
     if has_kind(phrase, TagKind.CHEQUE) and not has_kind(phrase, *VERBS):
         # "Paid 500, cheque 1234" is one cheque; "paid 500 and a cheque of 1234" is not.
         return phrase[0].kind is TagKind.CONJUNCTION or has_kind(clause, TagKind.CHEQUE)
-    return has_kind(phrase, *DIRECTIONS)
+    return has_kind(phrase, *DIRECTIONS) or _is_parallel(phrase, clause)
+
+
+def _is_about_other_customer(phrase: list[Tag], clause: list[Tag]) -> bool:
+    if not has_kind(phrase, TagKind.CUSTOMER):
+        return False
+    if has_kind(phrase, *VERBS, *QUALIFIERS):
+        return _has_name(clause) and has_kind(clause, TagKind.NUMBER, *VERBS, *QUALIFIERS)
+    has_two_numbers = has_kind(phrase, TagKind.NUMBER) and has_kind(clause, TagKind.NUMBER)
+    return has_two_numbers and has_kind(clause, TagKind.CUSTOMER)
+
+
+def _is_parallel(phrase: list[Tag], clause: list[Tag]) -> bool:
+    """Match the end of "took 40 yesterday and 25 today" and "paid 100 cash and 50 by card"."""
+    return phrase[0].kind is TagKind.CONJUNCTION and any(
+        has_kind(phrase, kind) and has_kind(clause, kind)
+        for kind in (TagKind.DATE, TagKind.METHOD, TagKind.FROM)
+    )
 
 
 def _retag_dotted_dates(tags: list[Tag]) -> list[Tag]:
-    """Read "on 5.3" as a date when another number is the amount."""
+    """Read "on 5.3" and "HSBC 5.3" as a date when another number is the amount."""
     indexes = find_amount_indexes(tags)
     date_indexes = [
         index
         for index in indexes
         if (day := tags[index].date)
         and day.due_date
-        and get_kind(tags, index - 1) in DATE_MARKERS
+        and get_kind(tags, index - 1) in (*DATE_MARKERS, TagKind.BANK_NAME)
         and get_kind(tags, index + 1) is not TagKind.CURRENCY
     ]
     if len(date_indexes) == len(indexes):
@@ -120,5 +132,17 @@ def _split_remark(tags: list[Tag]) -> Clause:
     if amount_indexes and direction_indexes:
         for index in find_indexes(tags, *QUALIFIERS, TagKind.OWE):
             if index > max(amount_indexes[0], direction_indexes[0]):
-                return Clause(tags[:index], tags[index:])
+                start = _find_remark_start(tags, index, amount_indexes)
+                return Clause(tags[:start], tags[start:])
     return Clause(tags, [])
+
+
+def _find_remark_start(tags: list[Tag], keyword_index: int, amount_indexes: list[int]) -> int:
+    """Include the second number of "paid 100, 50 left"."""
+    start = keyword_index
+    while tags[start - 1].kind in (TagKind.NUMBER, TagKind.CURRENCY):
+        start -= 1
+    is_own_phrase = start > amount_indexes[0] and tags[start - 1].kind in BOUNDARIES
+    return (
+        start if is_own_phrase and tags[keyword_index].kind is TagKind.REMAINDER else keyword_index
+    )

@@ -10,6 +10,7 @@ from dueleaf.parsing.messages.tags import (
     Tag,
     TagKind,
     find_indexes,
+    find_meaning,
     get_kind,
     get_previous_kind,
     has_kind,
@@ -51,6 +52,8 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
     kinds = {
         tags[index].kind for index in find_indexes(tags, *_TYPES) if not _names_purpose(tags, index)
     }
+    if _is_refund(tags, role):
+        return None
     if not kinds:
         return _find_implied_type(tags, role)
     if role is Role.RECIPIENT and has_kind(tags, TagKind.ADD) and not has_kind(tags, *VERBS):
@@ -66,11 +69,25 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
 
 def _find_implied_type(tags: Sequence[Tag], role: Role) -> TransactionType | None:
     """Read "250 on Sam", "add 250 to Sam", "Sam oil 250 on account" and "250 cash from Sam"."""
-    if role is Role.SUBJECT and has_kind(tags, TagKind.ACCOUNT) and has_kind(tags, TagKind.DETAIL):
-        return None if has_kind(tags, TagKind.METHOD) else "debt"
-    if role is Role.DEBTOR or (role is Role.RECIPIENT and has_kind(tags, TagKind.ADD)):
-        return "debt"
-    return "payment" if role is Role.SOURCE and has_kind(tags, TagKind.METHOD) else None
+    has_method = has_kind(tags, TagKind.METHOD)
+    if role is Role.SOURCE:
+        has_arrived = has_method or any(find_meaning("arrivals", tag) for tag in tags)
+        return "payment" if has_arrived else None
+    if has_kind(tags, TagKind.ADD):
+        is_charge = role is Role.RECIPIENT
+    else:
+        is_on_account = has_kind(tags, TagKind.ACCOUNT) and has_kind(tags, TagKind.DETAIL)
+        is_charge = role is Role.SUBJECT and is_on_account
+    # "Add 250 cash to Sam" may be a payment.
+    return "debt" if role is Role.DEBTOR or (is_charge and not has_method) else None
+
+
+def _is_refund(tags: Sequence[Tag], role: Role) -> bool:
+    """Match "gave Sam 20 back" and "gave Sam a discount of 20", which are no loans."""
+    owner_gives = has_kind(tags, TagKind.OWNER_GIVE) or (
+        role is Role.RECIPIENT and has_kind(tags, TagKind.GIVE, TagKind.ADD)
+    )
+    return owner_gives and any(find_meaning("refunds", tag) for tag in tags)
 
 
 def _names_purpose(tags: Sequence[Tag], index: int) -> bool:

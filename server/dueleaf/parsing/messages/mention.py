@@ -111,7 +111,8 @@ def _expects_prefix(kind: TagKind, message: str, tags: Sequence[Tag], span: slic
     previous_tags = tags[: span.start]
     if kind is TagKind.CONJUNCTION:
         # A name that directly follows another clause carries its "and": وفادي.
-        return span.start == 0 and any(map(str.isalnum, message[: tags[0].start]))
+        starts_clause = all(tag.kind is TagKind.SEPARATOR for tag in previous_tags)
+        return starts_clause and any(map(str.isalnum, message[: tags[0].start]))
     if precedes_customer_verb(tags, span):
         return kind is TagKind.SUBORDINATOR and has_kind(previous_tags, TagKind.ADD)
     return has_kind(previous_tags, *_KINDS_BEFORE_PREPOSITION.get(kind, ()))

@@ -18,7 +18,6 @@ from dueleaf.parsing.messages.tags import (
     get_previous_kind,
     has_kind,
 )
-from dueleaf.parsing.names import split_name
 
 _NAME_KINDS = (TagKind.CUSTOMER, TagKind.WORD, TagKind.RELATIVE)
 # Between a name and its verb these are a surname: "Sam Wood took", "דני מזרחי לקח".
@@ -44,7 +43,7 @@ def _continues_name(message: str, tags: Sequence[Tag], index: int) -> bool:
     gap = message[previous_tag.end : tag.start]
     if gap.strip() and gap != "-":
         return False
-    if _ends_name(previous_tag, tag):
+    if previous_tag.text[0].isupper() and _ENGLISH_VERB.fullmatch(tag.text):
         return get_kind(tags, index + 1) in VERBS
     if tag.kind is TagKind.POSSESSIVE:
         # "Sam's brother" and "Joe's Pizza", but not "Sam's van".
@@ -61,10 +60,10 @@ def _continues_name(message: str, tags: Sequence[Tag], index: int) -> bool:
 
 def _starts_business_name(tags: Sequence[Tag], index: int) -> bool:
     """Match the listed word of "Pizza Roma owes 80" and "80 from Pizza Roma"."""
-    if tags[index].kind is not TagKind.DETAIL or has_kind(tags, TagKind.CUSTOMER):
+    if tags[index].kind not in (TagKind.DETAIL, TagKind.UNIT) or has_kind(tags, TagKind.CUSTOMER):
         return False
     if get_kind(tags, index - 1) is TagKind.FROM:
-        return get_kind(tags, index + 1) is TagKind.WORD
+        return tags[index].text.istitle() or get_kind(tags, index + 1) is TagKind.WORD
     return get_previous_kind(tags, index) in (None, *BOUNDARIES) and _is_in_subject(tags, index)
 
 
@@ -73,13 +72,6 @@ def _is_in_subject(tags: Sequence[Tag], index: int) -> bool:
     next_tags = tags[index + 1 : index + 1 + _MAX_NAME_TAG_COUNT]
     other_tags = [tag for tag in next_tags if tag.kind not in (*_SURNAME_KINDS, TagKind.WORD)]
     return has_kind(other_tags[:1], *VERBS)
-
-
-def _ends_name(tag: Tag, next_tag: Tag) -> bool:
-    """Whether `tag` is a customer's first and last name, or `next_tag` looks like a verb."""
-    if tag.kind is TagKind.CUSTOMER and len(split_name(tag.text)) > 1:
-        return next_tag.kind is TagKind.WORD
-    return tag.text[0].isupper() and _ENGLISH_VERB.fullmatch(next_tag.text) is not None
 
 
 def choose_name_span(tags: Sequence[Tag], spans: list[slice]) -> slice | None:

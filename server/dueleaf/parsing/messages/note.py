@@ -42,7 +42,9 @@ def build_note(message: str, clause: Clause, used_tags: Collection[Tag]) -> str 
         precedes_verb = any(tags[0].start < verb.start for verb in first_verbs)
         if not is_used and not (precedes_verb and _is_preamble(tags)):
             parts.append(_trim_part(message, tags))
-    parts.append(clause.remark)
+    # In "paid the 60 he owed", the last word adds nothing.
+    if [tag.kind for tag in clause.remark] != [TagKind.OWE]:
+        parts.append(clause.remark)
     return ", ".join(get_typed_text(message, part) for part in parts if part) or None
 
 

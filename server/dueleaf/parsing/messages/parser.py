@@ -1,6 +1,5 @@
 """Builds one transaction from each clause of a message."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
@@ -18,13 +17,11 @@ from dueleaf.parsing.messages.details import (
 from dueleaf.parsing.messages.direction import find_type, is_statement
 from dueleaf.parsing.messages.mention import Mention, Role, find_mention
 from dueleaf.parsing.messages.note import build_note
+from dueleaf.parsing.messages.sections import Section, remove_list_markers, split_sections
 from dueleaf.parsing.messages.tagging import Tagger
 from dueleaf.parsing.messages.tags import DIRECTIONS, Tag, TagKind, get_typed_text, has_kind
 from dueleaf.parsing.text import normalize_digits, remove_format_characters
 from dueleaf.parsing.transaction import ParsedTransaction, TransactionType
-
-# The "1." or "2)" of a numbered list, on a line that has a number of its own after a word.
-_LIST_MARKER = re.compile(r"^ *\(?\d\d? ?[-.)](?= *[^\W\d].*\d)", re.MULTILINE)
 
 
 @dataclass(frozen=True)
@@ -43,33 +40,40 @@ def parse_message(
 
     `today` is the day of the message in the business's time zone.
     """
-    message = _LIST_MARKER.sub("", remove_format_characters(text)).strip()
+    message = remove_list_markers(remove_format_characters(text)).strip()
     matcher = CustomerMatcher(customers)
     tags = Tagger(message, matcher, currency, today).tag_message()
     names = {customer.id: customer.name for customer in customers}
-    has_heading = _has_heading(tags)
+    return [
+        replace(item, customer_name=names[item.customer_id]) if item.customer_id else item
+        for section in split_sections(message, tags)
+        for item in _parse_section(message, section, matcher, today)
+    ]
 
+
+def _parse_section(
+    message: str, section: Section, matcher: CustomerMatcher, today: date
+) -> list[ParsedTransaction]:
+    shares_date = _opens_with_date(section)
     transactions = []
     defaults = _Defaults(Mention())
-    for clause in split_clauses(tags):
+    for clause in split_clauses(section.tags):
         if has_kind(clause.tags[:1], TagKind.NEWLINE):
-            defaults = _carry_to_next_line(defaults, clause, has_heading)
+            defaults = _carry_to_next_line(defaults, clause, section.has_heading)
         transaction, mention = _parse_clause(message, clause, matcher, today, defaults)
-        if transaction.customer_id:
-            transaction = replace(transaction, customer_name=names[transaction.customer_id])
         transactions.append(transaction)
-        # Only a date that opens the message applies to the clauses after it.
-        shared_date = (
-            transaction.occurred_on if has_heading or tags[0].kind is TagKind.DATE else None
-        )
+        shared_date = transaction.occurred_on if shares_date else None
         defaults = _Defaults(mention, transaction.type, shared_date)
     return transactions
 
 
-def _has_heading(tags: Sequence[Tag]) -> bool:
-    """Whether the first line, like "Payments yesterday:", applies to the lines below it."""
-    first_line = list(takewhile(lambda tag: tag.kind is not TagKind.NEWLINE, tags))
-    return not has_kind(first_line, TagKind.NUMBER, TagKind.CUSTOMER)
+def _opens_with_date(section: Section) -> bool:
+    """Whether a date precedes all names and numbers, and so applies to every clause."""
+    entry_kinds = [TagKind.CUSTOMER, TagKind.NUMBER]
+    if not section.has_heading:
+        entry_kinds.append(TagKind.WORD)
+    opening = takewhile(lambda tag: tag.kind not in entry_kinds, section.tags)
+    return has_kind(list(opening), TagKind.DATE)
 
 
 def _carry_to_next_line(defaults: _Defaults, clause: Clause, has_heading: bool) -> _Defaults:
@@ -106,7 +110,7 @@ def _parse_clause(
         occurred_on=(dates.occurred_on or defaults.occurred_on) if has_happened else None,
         bank=get_typed_text(message, bank_tags)[:MAX_NAME_LENGTH] if bank_tags else None,
         number=normalize_digits(number_tag.text) if number_tag else None,
-        due_date=dates.due_date,
+        due_date=dates.due_date if has_happened or has_kind(tags, TagKind.DUE) else None,
         suggested_customer_ids=mention.match.suggested_customer_ids,
     )
     return transaction, mention
@@ -124,7 +128,8 @@ def _find_or_repeat_type(
     other_tags = [tag for tag in tags if tag not in mention.tags]
     has_extended_name = has_kind(mention.tags, TagKind.CUSTOMER) and len(mention.tags) > 1
     may_have_verb = has_extended_name or has_kind(other_tags, TagKind.WORD, *DIRECTIONS)
-    has_same_role = mention.role in (Role.SUBJECT, defaults.mention.role)
+    is_same_name = mention.tags == defaults.mention.tags
+    has_same_role = is_same_name or mention.role in (Role.SUBJECT, defaults.mention.role)
     repeated_type = defaults.type if has_same_role and not may_have_verb else None
     return find_type(tags, mention.role) or repeated_type
 

@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from itertools import takewhile
 
 from dueleaf.parsing.customers import CustomerMatcher
 from dueleaf.parsing.dates import DateMatch, match_date
+from dueleaf.parsing.messages.context import apply_context
 from dueleaf.parsing.messages.offsets import match_date_offset
 from dueleaf.parsing.messages.prefixes import can_attach_prefix, is_name_prefix
 from dueleaf.parsing.messages.tags import (
@@ -16,10 +17,8 @@ from dueleaf.parsing.messages.tags import (
     CUSTOMER_VERBS,
     DATE_MARKERS,
     PREPOSITIONS,
-    VERBS,
     Tag,
     TagKind,
-    get_previous_kind,
     has_kind,
     starts_line,
 )
@@ -34,6 +33,7 @@ _WINDOW_SIZE = 16
 _PUNCTUATION_KINDS = {"\n": TagKind.NEWLINE} | dict.fromkeys(",;.!", TagKind.SEPARATOR)
 # Pipe sizes and weights, unless a word such as "on" makes them a date.
 _FRACTIONS = frozenset({"1/2", "1/4", "3/4", "3/8", "5/8"})
+_TIME = re.compile(r"\d\d?:\d\d")
 _MINUS_SIGN = re.compile(r"(?:^|\s)[-−]\Z")
 
 # Kinds with words that are also first names: Bill, שני, وعد.
@@ -68,7 +68,7 @@ class Tagger:
             if not next_tags and token.is_word:
                 next_tags = [self._build_tag(window, _Match(classify_unlisted_word(token), 1))]
             tags += next_tags
-        return tags
+        return apply_context(tags)
 
     def _tag_known_text(self, tokens: list[Token], previous_tags: list[Tag]) -> list[Tag]:
         """Return the tags of the text that `tokens` start with, and of its attached prefixes."""
@@ -84,15 +84,15 @@ class Tagger:
             return []
         if tags[0].kind is TagKind.CUSTOMER:
             keyword = self._match_keyword([token for token in tokens if token.start >= tags[0].end])
-            if not is_name_prefix(kind, previous_tags, keyword.kind if keyword else None):
+            if not is_name_prefix(
+                tokens[0], kind, previous_tags, keyword.kind if keyword else None
+            ):
                 return []
         return [prefix_tag, *tags]
 
     def _find_best_match(self, tokens: list[Token], previous_tags: list[Tag]) -> _Match | None:
         if kind := _PUNCTUATION_KINDS.get(tokens[0].text):
             return _Match(kind, 1)
-        if preposition := self._match_keyword_before_name(tokens):
-            return preposition
         matches = (
             self._match_keyword_in_context(tokens, previous_tags),
             self._match_value(tokens, previous_tags),
@@ -110,24 +110,7 @@ class Tagger:
         starts_sentence = not previous_tags or previous_tags[-1].kind in _PUNCTUATION_KINDS.values()
         if starts_sentence and (opening := match_phrase("opening_keywords", tokens, 0)):
             return _Match(TagKind(opening.meaning), opening.end_index)
-        match = self._match_keyword(tokens)
-        follows_payment = get_previous_kind(previous_tags, len(previous_tags)) is TagKind.PAY
-        if match and match.kind in (TagKind.REMAINDER, TagKind.OWE) and follows_payment:
-            # "Paid the remaining 200" is a payment of 200.
-            return replace(match, kind=TagKind.FILLER)
-        return match
-
-    def _match_keyword_before_name(self, tokens: list[Token]) -> _Match | None:
-        """Read علي as "on" in "سجل علي سامي 50", where a sentence has no verb and needs no Ali."""
-        keyword = match_phrase("keywords_before_name", tokens, 0)
-        if keyword is None or self._count_name_tokens(tokens) > keyword.end_index:
-            return None
-        line = list(takewhile(lambda token: token.text != "\n", tokens))
-        keywords = (self._match_keyword(line[index:]) for index in range(len(line)))
-        has_verb = any(match and match.kind in VERBS for match in keywords)
-        if has_verb or not self._count_name_tokens(tokens[keyword.end_index :]):
-            return None
-        return _Match(TagKind(keyword.meaning), keyword.end_index)
+        return self._match_keyword(tokens)
 
     def _match_keyword(self, tokens: list[Token]) -> _Match | None:
         if currency := match_phrase("currencies", tokens, 0):
@@ -139,7 +122,7 @@ class Tagger:
         return _Match(TagKind(keyword.meaning), keyword.end_index) if keyword else None
 
     def _match_value(self, tokens: list[Token], previous_tags: list[Tag]) -> _Match | None:
-        if (
+        if _TIME.fullmatch(tokens[0].text) or (
             tokens[0].text in _FRACTIONS
             and not has_kind(previous_tags[-1:], *DATE_MARKERS)
             and not has_kind(previous_tags, TagKind.CHEQUE)

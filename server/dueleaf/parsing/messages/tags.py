@@ -6,6 +6,8 @@ from decimal import Decimal
 from enum import StrEnum, auto
 
 from dueleaf.parsing.dates import DateMatch
+from dueleaf.parsing.tokens import tokenize
+from dueleaf.parsing.vocabulary import match_phrase
 
 
 class TagKind(StrEnum):
@@ -153,6 +155,13 @@ def get_previous_kind(tags: Sequence[Tag], index: int) -> TagKind | None:
     while get_kind(tags, index) in (*FILLERS, TagKind.TITLE):
         index -= 1
     return get_kind(tags, index)
+
+
+def find_meaning(section: str, tag: Tag) -> str | None:
+    """Return the meaning that the vocabulary's `section` gives to the whole text of `tag`."""
+    tokens = tokenize(tag.text)
+    match = match_phrase(section, tokens, 0)
+    return match.meaning if match and match.end_index == len(tokens) else None
 
 
 def starts_line(previous_tags: Sequence[Tag]) -> bool:

@@ -60,7 +60,7 @@ def match_phrase(section: str, tokens: Sequence[Token], index: int) -> PhraseMat
 
 def split_prefix(token: Token) -> tuple[str, Token] | None:
     """Return the meaning of the prefix that may be attached to `token`, and the rest of it."""
-    if match_phrase("prefixed_names", [token], 0):
+    if match_phrase("unprefixed_names", [token], 0):
         return None
     for (prefix,), meaning in _index_phrases("prefixes").items():
         rest = token.text.removeprefix(prefix)

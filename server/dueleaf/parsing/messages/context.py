@@ -1,0 +1,97 @@
+"""Corrects the tags of words whose meaning depends on the tags beside them."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from dueleaf.parsing.messages.tags import (
+    BOUNDARIES,
+    CUSTOMER_VERBS,
+    PREPOSITIONS,
+    VERBS,
+    Tag,
+    TagKind,
+    find_meaning,
+    get_kind,
+    get_previous_kind,
+    has_kind,
+)
+
+_NAME_KINDS = (TagKind.CUSTOMER, TagKind.WORD, TagKind.TITLE, TagKind.RELATIVE)
+
+
+def apply_context(tags: Sequence[Tag]) -> list[Tag]:
+    return [replace(tag, kind=_find_kind(tags, index)) for index, tag in enumerate(tags)]
+
+
+def _find_kind(tags: Sequence[Tag], index: int) -> TagKind:
+    return (
+        _find_kind_before_name(tags, index)
+        or _find_kind_before_amount(tags, index)
+        or _find_kind_after_verb(tags, index)
+        or _find_kind_of_first_name(tags, index)
+        or _find_kind_of_fraction(tags, index)
+        or tags[index].kind
+    )
+
+
+def _find_kind_before_name(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read "bill Sam 80", and "on" in "سجل علي سامي 50", although Bill and Ali are customers."""
+    next_kind = get_kind(tags, index + 1)
+    if next_kind not in _NAME_KINDS:
+        return None
+    if _find_listed_kind("keywords", tags[index]) is TagKind.ON:
+        # Elsewhere, على may be the Egyptian spelling of Ali.
+        return TagKind.ON
+    # In "Bill Sam paid 80" and "from Bill Sam", the two words are one name.
+    is_name = has_kind(tags[max(index - 1, 0) : index + 3], *VERBS, TagKind.FROM)
+    if is_name or next_kind is not TagKind.CUSTOMER:
+        return None
+    return _find_listed_kind("keywords_before_name", tags[index])
+
+
+def _find_kind_before_amount(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read the verb of "Sam cleared 300", which is no payment in "the cheque cleared"."""
+    is_verb = (
+        get_kind(tags, index - 1) in (TagKind.CUSTOMER, TagKind.WORD)
+        and get_previous_kind(tags, index - 1) in (None, TagKind.DATE, *BOUNDARIES)
+        and get_kind(tags, index + 1) in (TagKind.NUMBER, TagKind.CURRENCY)
+    )
+    return _find_listed_kind("keywords_before_amount", tags[index]) if is_verb else None
+
+
+def _find_kind_after_verb(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read "paid the remaining 200" and "took a phone 200" as amounts of 200."""
+    previous_kind = get_previous_kind(tags, index)
+    if previous_kind is TagKind.PAY and tags[index].kind in (TagKind.REMAINDER, TagKind.OWE):
+        return TagKind.FILLER
+    follows_purchase = previous_kind in (TagKind.TAKE, TagKind.BUY)
+    return _find_listed_kind("keywords_after_purchase", tags[index]) if follows_purchase else None
+
+
+def _find_kind_of_first_name(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read "from Chase" and "נתן שילם" as names, not as a bank and "gave"."""
+    previous_kind = get_kind(tags, index - 1)
+    is_subject = (
+        previous_kind in (None, *BOUNDARIES)
+        and get_kind(tags, index + 1) in CUSTOMER_VERBS
+        and get_kind(tags, index + 2) is not TagKind.CUSTOMER
+    )
+    is_object = previous_kind in PREPOSITIONS and not has_kind(tags, TagKind.CHEQUE)
+    is_name = (is_subject or is_object) and find_meaning("first_names", tags[index])
+    return TagKind.WORD if is_name else None
+
+
+def _find_kind_of_fraction(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read "a kilo and a half" and "ربع قهوة" as goods."""
+    if tags[index].kind is not TagKind.NUMBER:
+        return None
+    is_fraction = (find_meaning("numbers", tags[index]) or "").startswith("0.")
+    measures_goods = (
+        get_kind(tags, index - 2) is TagKind.UNIT or get_kind(tags, index + 1) is TagKind.DETAIL
+    )
+    return TagKind.DETAIL if is_fraction and measures_goods else None
+
+
+def _find_listed_kind(section: str, tag: Tag) -> TagKind | None:
+    meaning = find_meaning(section, tag)
+    return TagKind(meaning) if meaning else None
