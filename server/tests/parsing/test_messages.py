@@ -98,6 +98,7 @@ def test_type_is_empty_when_the_owner_pays_or_owes(text):
         "200 something",
         "אלפים",
         "2 cheques",
+        "شيكين كل واحد 500",
         "لحمة ب 8 وخبز ب 7",
     ],
 )
@@ -126,6 +127,7 @@ def test_three_decimals_are_unclear_in_a_three_decimal_currency():
         ("200 0501234567", "200.00"),
         ("200 at 10:30", "200.00"),
         ("200 a week ago", "200.00"),
+        ("3 pounds of beef 45", "45.00"),
         ("WD40 8.50", "8.50"),
         ("a phone 900", "900.00"),
         ("12 شيكل ونص", "12.50"),
@@ -217,6 +219,11 @@ def test_unlisted_bank_is_kept_as_typed():
     assert parse_transaction("Sam cheque 500, Alpha Bank").bank == "Alpha Bank"
 
 
+@pytest.mark.parametrize("bank", ["Capital One Bank", "QNB الأهلي", "بنك الخليج الدولي"])
+def test_listed_bank_keeps_the_rest_of_its_name(bank):
+    assert parse_transaction(f"Sam cheque 500 {bank}").bank == bank
+
+
 def test_due_date_of_a_debt_is_a_note():
     transaction = parse_transaction("Sam took 250 due Friday")
 
@@ -302,6 +309,7 @@ def test_inflected_word_for_goods_ends_the_name(goods):
         ("got 50 from Lee Plumbing", "Lee Plumbing"),
         ("got 50 from Chase", "Chase"),
         ("נתן שילם 50", "נתן"),
+        ("سجل على ام رامي 50", "ام رامي"),
     ],
 )
 def test_unknown_name_may_hold_a_listed_word(text, expected_name):

@@ -152,9 +152,10 @@ def _is_total(tags: Sequence[Tag], index: int) -> bool:
 def _is_unit_price(tags: Sequence[Tag], index: int) -> bool:
     """Match "at $45", "3 bags, each 45", "45 dollars each" and "3 x 45"."""
     previous_tags = tags[max(index - 2, 0) : index]
+    has_several_items = has_kind(tags[:index], TagKind.NUMBER, TagKind.CHEQUE)
     return (
         has_kind(previous_tags, TagKind.RATE)
-        or (has_kind(previous_tags, TagKind.EACH) and has_kind(tags[:index], TagKind.NUMBER))
+        or (has_kind(previous_tags, TagKind.EACH) and has_several_items)
         or has_kind(tags[index + 1 : index + 3], TagKind.EACH)
         or _has_neighbour(tags, index, TagKind.TIMES)
     )

@@ -16,7 +16,16 @@ from dueleaf.parsing.messages.tags import (
     has_kind,
 )
 
-_NAME_KINDS = (TagKind.CUSTOMER, TagKind.WORD, TagKind.TITLE, TagKind.RELATIVE)
+_NOUN_KINDS = (
+    TagKind.CUSTOMER,
+    TagKind.WORD,
+    TagKind.TITLE,
+    TagKind.RELATIVE,
+    TagKind.DETAIL,
+    TagKind.METHOD,
+    TagKind.BANK,
+    TagKind.BANK_NAME,
+)
 
 
 def apply_context(tags: Sequence[Tag]) -> list[Tag]:
@@ -25,7 +34,8 @@ def apply_context(tags: Sequence[Tag]) -> list[Tag]:
 
 def _find_kind(tags: Sequence[Tag], index: int) -> TagKind:
     return (
-        _find_kind_before_name(tags, index)
+        _find_kind_before_noun(tags, index)
+        or _find_kind_before_name(tags, index)
         or _find_kind_before_amount(tags, index)
         or _find_kind_after_verb(tags, index)
         or _find_kind_of_first_name(tags, index)
@@ -34,17 +44,18 @@ def _find_kind(tags: Sequence[Tag], index: int) -> TagKind:
     )
 
 
+def _find_kind_before_noun(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read على as "on" before a noun. Elsewhere it may be the Egyptian spelling of Ali."""
+    if tags[index].kind is not TagKind.CUSTOMER or get_kind(tags, index + 1) not in _NOUN_KINDS:
+        return None
+    return TagKind.ON if find_meaning("keywords", tags[index]) == TagKind.ON else None
+
+
 def _find_kind_before_name(tags: Sequence[Tag], index: int) -> TagKind | None:
     """Read "bill Sam 80", and "on" in "سجل علي سامي 50", although Bill and Ali are customers."""
-    next_kind = get_kind(tags, index + 1)
-    if next_kind not in _NAME_KINDS:
-        return None
-    if _find_listed_kind("keywords", tags[index]) is TagKind.ON:
-        # Elsewhere, على may be the Egyptian spelling of Ali.
-        return TagKind.ON
     # In "Bill Sam paid 80" and "from Bill Sam", the two words are one name.
     is_name = has_kind(tags[max(index - 1, 0) : index + 3], *VERBS, TagKind.FROM)
-    if is_name or next_kind is not TagKind.CUSTOMER:
+    if is_name or get_kind(tags, index + 1) is not TagKind.CUSTOMER:
         return None
     return _find_listed_kind("keywords_before_name", tags[index])
 

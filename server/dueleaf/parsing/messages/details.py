@@ -18,6 +18,7 @@ from dueleaf.parsing.messages.tags import (
 
 # Beside another number, one of this many digits that is not round is the cheque's number.
 _MIN_UNLABELLED_NUMBER_LENGTH = 6
+_ARABIC_ARTICLE = "ال"
 
 
 @dataclass(frozen=True)
@@ -30,7 +31,7 @@ class Dates:
 def find_bank_tags(tags: Sequence[Tag]) -> Sequence[Tag]:
     """Return a listed bank, or the word "bank" with the unknown words beside it."""
     if name_indexes := find_indexes(tags, TagKind.BANK_NAME):
-        return [tags[name_indexes[-1]]]
+        return _extend_bank_name(tags, name_indexes[-1])
     for index in find_indexes(tags, TagKind.BANK):
         # "Bank of Cyprus"
         start = index + 1 + (get_kind(tags, index + 1) is TagKind.PRICE)
@@ -74,6 +75,14 @@ def find_dates(tags: Sequence[Tag], today: date, is_cheque: bool) -> Dates:
         due_date,
         [*(past_dates if occurred_on else ()), *(due_dates if due_date else ())],
     )
+
+
+def _extend_bank_name(tags: Sequence[Tag], index: int) -> Sequence[Tag]:
+    """Return all of "QNB الأهلي", "Capital One Bank" and "بنك الخليج الدولي"."""
+    start = index - (get_kind(tags, index - 1) is TagKind.BANK_NAME)
+    next_kind = get_kind(tags, index + 1)
+    has_adjective = next_kind is TagKind.WORD and tags[index + 1].text.startswith(_ARABIC_ARTICLE)
+    return tags[start : index + 1 + (has_adjective or next_kind is TagKind.BANK)]
 
 
 def _count_leading_words(tags: Sequence[Tag]) -> int:

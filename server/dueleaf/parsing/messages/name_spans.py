@@ -62,7 +62,7 @@ def _starts_business_name(tags: Sequence[Tag], index: int) -> bool:
     """Match the listed word of "Pizza Roma owes 80" and "80 from Pizza Roma"."""
     if tags[index].kind not in (TagKind.DETAIL, TagKind.UNIT) or has_kind(tags, TagKind.CUSTOMER):
         return False
-    if get_kind(tags, index - 1) is TagKind.FROM:
+    if get_kind(tags, index - 1) in (TagKind.FROM, TagKind.ON):
         return tags[index].text.istitle() or get_kind(tags, index + 1) is TagKind.WORD
     return get_previous_kind(tags, index) in (None, *BOUNDARIES) and _is_in_subject(tags, index)
 

@@ -113,12 +113,13 @@ class Tagger:
         return self._match_keyword(tokens)
 
     def _match_keyword(self, tokens: list[Token]) -> _Match | None:
-        if currency := match_phrase("currencies", tokens, 0):
-            is_own = self.currency in currency.meaning
-            return _Match(
-                TagKind.CURRENCY if is_own else TagKind.FOREIGN_CURRENCY, currency.end_index
-            )
         keyword = match_phrase("keywords", tokens, 0)
+        if currency := match_phrase("currencies", tokens, 0):
+            if self.currency in currency.meaning:
+                return _Match(TagKind.CURRENCY, currency.end_index)
+            # Where the currency is the dollar, "pounds of" is a weight.
+            if keyword is None or keyword.end_index <= currency.end_index:
+                return _Match(TagKind.FOREIGN_CURRENCY, currency.end_index)
         return _Match(TagKind(keyword.meaning), keyword.end_index) if keyword else None
 
     def _match_value(self, tokens: list[Token], previous_tags: list[Tag]) -> _Match | None:

@@ -15,7 +15,10 @@ _REPEATED_LETTER = re.compile(r"(.)\1+")
 
 def classify_unlisted_word(token: Token) -> TagKind:
     """Return DETAIL for "tomatoes" and "بالسيارة", PAY for "setled", and otherwise WORD."""
-    if _find_kinds(token, list_stems(token)) & {TagKind.DETAIL, TagKind.METHOD, TagKind.UNIT}:
+    stem_kinds = _find_kinds(token, list_stems(token))
+    if TagKind.METHOD in stem_kinds:
+        return TagKind.METHOD
+    if stem_kinds & {TagKind.DETAIL, TagKind.UNIT}:
         return TagKind.DETAIL
     kinds = _find_kinds(token, _list_corrections(token.text))
     return kinds.pop() if len(kinds) == 1 and kinds.issubset(VERBS) else TagKind.WORD
