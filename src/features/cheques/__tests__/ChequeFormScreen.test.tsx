@@ -20,6 +20,8 @@ import {
 
 import { ChequeFormScreen } from '../screens/ChequeFormScreen';
 
+jest.mock('../hooks/useDebouncedValue');
+
 const CUSTOMER = buildCustomerRow({ balance: '300.00' });
 const RECORDED = buildChequeRow({ customerId: CUSTOMER.id, bank: 'Leumi', number: '000998' });
 

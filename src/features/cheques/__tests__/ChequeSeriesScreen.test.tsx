@@ -13,6 +13,8 @@ import {
 
 import { ChequeSeriesScreen } from '../screens/ChequeSeriesScreen';
 
+jest.mock('../hooks/useDebouncedValue');
+
 const CUSTOMER = buildCustomerRow({ balance: '3000.00' });
 const FIRST_CHEQUE = buildChequeWrite(CUSTOMER.id, { number: '000998', dueDate: '2027-01-31' });
 

@@ -14,6 +14,8 @@ import {
 
 import { ChequesScreen } from '../screens/ChequesScreen';
 
+jest.mock('../hooks/useDebouncedValue');
+
 const TODAY = getToday('Asia/Jerusalem');
 const CUSTOMER = buildCustomerRow({ balance: '100.00' });
 const CHEQUE = buildChequeRow({ customerId: CUSTOMER.id, amount: '200.00', dueDate: TODAY });
