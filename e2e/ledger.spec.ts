@@ -127,6 +127,21 @@ test('a debt past a hard limit is refused', async ({ page, owner, openApp }) => 
   await expect(getRow(page, 'Adam')).toContainText('₪900.00');
 });
 
+test('an over-limit debt shows its note hint on a small phone', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await createCustomer(owner, { name: 'Adam', limitAmount: '500.00' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ account: owner });
+  await getRow(page, 'Adam').tap();
+
+  await tapButtons(page, 'Add debt', ...'750');
+
+  await expect(page.getByText('Shown on the customer’s statement.')).toBeInViewport({ ratio: 1 });
+});
+
 test('amounts that add up to a hard limit are accepted and settle to exactly zero', async ({
   page,
   owner,

@@ -19,10 +19,11 @@ export interface SheetHeaderProps {
 export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
-  const lineCount = useIsShortWindow() && subtitle ? 1 : 2;
+  const isShortWindow = useIsShortWindow();
+  const lineCount = isShortWindow && subtitle ? 1 : 2;
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isShortWindow && styles.compactHeader]}>
       <View style={styles.handle} />
       <View style={styles.row}>
         {leading}
@@ -50,6 +51,7 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   header: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  compactHeader: { gap: spacing.xxs, paddingVertical: spacing.xxs },
   handle: {
     width: 36,
     height: 5,
