@@ -28,6 +28,11 @@ async function sendText(page: Page, text: string) {
   await getButton(page, 'Send').click();
 }
 
+async function sendVoiceNote(page: Page, fileName: string) {
+  await getButton(page, 'Record a voice note').click();
+  await chooseFixture(getButton(page, 'Send the voice note'), `voice/${fileName}`);
+}
+
 /** Posts a signed webhook with the dev command, and returns the assistant's reply. */
 async function sendWhatsAppMessage(
   apiUrl: string,
@@ -126,13 +131,29 @@ test('an approval that is repeated after a restart records once', async ({
 });
 
 test('a voice note becomes a card that plays it', async ({ page }) => {
-  await getButton(page, 'Record a voice note').click();
-
-  await chooseFixture(getButton(page, 'Send the voice note'), 'voice/sam-took-250.m4a');
+  await sendVoiceNote(page, 'sam-took-250.m4a');
 
   await expect(page.getByTestId('draft-card')).toContainText(SAM_DEBT_CARD, RECOGNITION_TIMEOUT);
   await getButton(page, 'Play the voice note').click();
   await expect(getButton(page, 'Stop the voice note')).toBeVisible();
+});
+
+test('a voice note with an ambiguous name is recorded in two taps', async ({ page, owner }) => {
+  await createCustomer(owner, { name: 'Sam' });
+  await sendVoiceNote(page, 'sam-took-250.ogg');
+
+  await page.getByRole('radio', { name: 'Sam' }).first().click(RECOGNITION_TIMEOUT);
+  await getButton(page, 'Approve').click();
+
+  await expect(page.getByTestId('toast')).toContainText('Debt of ₪250.00 saved for Sam');
+});
+
+test("a card's last choice focuses its empty amount", async ({ page }) => {
+  await sendText(page, 'Sam 200 or 300');
+
+  await page.getByRole('radio', { name: 'Debt' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
 });
 
 test('a cheque photo becomes a pending cheque', async ({ page, owner, customerId }) => {

@@ -79,6 +79,23 @@ test.describe('new business', () => {
     await app.captureScene('assistant-recording');
   });
 
+  test('voice notes', async ({ startApp, owner }) => {
+    for (const name of ['Sam Carter', 'Sam Jones', 'Samir Mansour', 'Samira Haddad']) {
+      await createCustomer(owner, { name });
+    }
+    const app = await startApp(owner);
+    const sendButton = app.getControl('button', 'assistant:composer.sendRecording');
+    await app.openTab('assistant');
+    await app.tapButtons('assistant:composer.record');
+    await chooseFixture(sendButton, 'voice/sam-took-250.ogg');
+    await app.getControl('radio', /^Sam Carter/).waitFor(RECOGNITION_TIMEOUT);
+    await app.captureScene('assistant-voice-suggestions');
+    await app.tapButtons('assistant:composer.record');
+    await chooseFixture(sendButton, 'voice/sam-is-coming-at-two.ogg');
+    await app.getControl('radio', 'common:debt').waitFor(RECOGNITION_TIMEOUT);
+    await app.captureScene('assistant-voice-unheard');
+  });
+
   test('photo and undo', async ({ startApp, owner }) => {
     await createDebtor(owner, 'Sam', '1500.00');
     const app = await startApp(owner);

@@ -5,6 +5,7 @@ export { Button, type ButtonAction } from './controls/Button';
 export { ButtonRow } from './controls/ButtonRow';
 export { Checkbox } from './controls/Checkbox';
 export { Chip } from './controls/Chip';
+export { ChipScrollView } from './controls/ChipScrollView';
 export { FloatingButton } from './controls/FloatingButton';
 export { IconButton } from './controls/IconButton';
 export { PressableScale } from './controls/PressableScale';

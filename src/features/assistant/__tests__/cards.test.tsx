@@ -243,6 +243,37 @@ describe('an incomplete card', () => {
   });
 });
 
+describe('the card of a voice note', () => {
+  test.each([
+    [{ customerId: null }, /which customer/],
+    [{ type: null }, /the type/],
+    [{ amount: null }, /the amount/],
+  ])('with %j names the field that was not heard', async (card, expectedText) => {
+    await renderCard(buildDraft({ customerId, ...card }, { rawKind: 'voice' }));
+
+    expect(screen.getByText(/^We couldn’t hear/)).toHaveTextContent(expectedText);
+  });
+
+  test("lists the suggestions in the server's order", async () => {
+    const bestMatch = buildCustomerRow({ name: 'Sami Odeh' });
+    const suggestedCustomerIds = [bestMatch.id, customerId];
+
+    await renderCard(buildDraft({}, { rawKind: 'voice', suggestedCustomerIds }), {
+      customers: [customer, bestMatch],
+    });
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Sami Odeh');
+  });
+
+  test('focuses the empty name of a new customer', async () => {
+    await renderCard(buildDraft({ customerName: null }, { rawKind: 'voice' }));
+
+    await pressControl('radio', 'Create new');
+
+    expect(screen.getByLabelText('Name of the new customer')).toHaveProp('autoFocus', true);
+  });
+});
+
 describe('the card of a file', () => {
   test('shows that recognition is in progress', async () => {
     await renderCard(buildDraft({}, { rawKind: 'voice', isProcessing: true }));

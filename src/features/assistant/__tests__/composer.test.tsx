@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PermissionDeniedError } from '@/shared/services';
 import {
+  buildCustomerRow,
   buildDraft,
   buildDraftPage,
   pressButton,
@@ -195,6 +196,25 @@ test('a photo is uploaded and becomes a draft', async () => {
 
   await screen.findByRole('button', { name: 'Approve' });
   expect(server.getRequests('POST /drafts')[0]?.body.mediaKey).toBe('media-1');
+});
+
+test('the example for a recording names a customer', async () => {
+  await renderComposer({ customers: [buildCustomerRow({ name: 'Dana Levi' })] });
+
+  await pressButton('Record a voice note');
+
+  expect(screen.getByText('“Dana Levi took two hundred and fifty”')).toBeOnTheScreen();
+});
+
+test.each([
+  ['hint', /^In Arabic, say the name/],
+  ['example', /أخذ ميتين وخمسين/],
+])("the %s for a recording follows the business's language", async (_name, expectedText) => {
+  await renderComposer({ business: { language: 'ar' } });
+
+  await pressButton('Record a voice note');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a deleted recording is not uploaded', async () => {

@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ENTRY_APPEARANCES } from '@/features/entries';
+import { useLanguage } from '@/shared/i18n';
 import { removeInvisibleMarks } from '@/shared/lib/bidi';
-import { useLedger } from '@/shared/outbox';
 import { CardRow, EmptyState, IconBadge, ListRow, SectionHeader } from '@/shared/ui';
 
+import { useExampleName } from '../hooks/useExampleName';
 import { CARD_TYPES } from '../model/cardForm';
 
-/** The empty state. An example names one of the business's customers, so that it works as it is. */
+/** The empty state. */
 export function Examples({ onSelect }: { onSelect: (text: string) => void }) {
   const { t } = useTranslation('assistant');
-  const { customers } = useLedger();
-  const name = customers.find((customer) => !customer.archived)?.name ?? t('empty.exampleName');
+  const name = useExampleName(useLanguage());
 
   return (
     <View style={styles.container}>

@@ -78,8 +78,8 @@ export function listInvalidFields(schema: CardSchema, input: CardInput): CardFie
   return listCardFields(input.type).filter((name) => names.includes(name));
 }
 
-export function hasEmptyRequiredField(input: CardInput): boolean {
-  return listCardFields(input.type).some((name) => name !== 'note' && !input[name]);
+export function findEmptyRequiredField(input: CardInput): CardFieldName | undefined {
+  return listCardFields(input.type).find((name) => name !== 'note' && !input[name]);
 }
 
 export function buildApproval(card: CardOutput): DraftApproval {

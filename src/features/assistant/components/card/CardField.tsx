@@ -15,7 +15,7 @@ import {
 
 import { CustomerField } from './CustomerField';
 import type { CardForm } from '../../hooks/useCardForm';
-import { CARD_TYPES, type CardFieldName } from '../../model/cardForm';
+import { CARD_TYPES, findEmptyRequiredField, type CardFieldName } from '../../model/cardForm';
 
 const LABEL_KEYS = {
   customerId: 'common:customer',
@@ -42,14 +42,25 @@ export function CardField({ name, form, draft, isLabelHidden }: CardFieldProps) 
   const today = useToday();
   const { control } = form;
   const isEmpty = !useWatch({ control, name });
-  const isMissing = isEmpty && name !== 'note' && name !== 'occurredOn';
   const label = t(LABEL_KEYS[name]);
-  const frame = { label, isLabelHidden, warning: isMissing ? t(`missing.${name}`) : undefined };
+  const frame = { label, isLabelHidden, warning: isEmpty ? getMissingMessage() : undefined };
   const props = { ...frame, placeholder: isLabelHidden ? label : undefined };
+
+  function getMissingMessage(): string | undefined {
+    if (name === 'note' || name === 'occurredOn') return undefined;
+    const isSpokenField = name === 'customerId' || name === 'type' || name === 'amount';
+    return draft.rawKind === 'voice' && isSpokenField ? t(`unheard.${name}`) : t(`missing.${name}`);
+  }
+
+  /** `setFocus` ignores a field that has no text input. */
+  function focusNextField() {
+    const nextName = findEmptyRequiredField(form.getValues());
+    if (nextName) form.setFocus(nextName);
+  }
 
   switch (name) {
     case 'customerId':
-      return <CustomerField {...frame} form={form} draft={draft} />;
+      return <CustomerField {...frame} form={form} draft={draft} onSelected={focusNextField} />;
     case 'type':
       return (
         <FormField
@@ -65,7 +76,10 @@ export function CardField({ name, form, draft, isLabelHidden }: CardFieldProps) 
                   tone: type,
                 }))}
                 value={value}
-                onChange={onChange}
+                onChange={(type) => {
+                  onChange(type);
+                  focusNextField();
+                }}
               />
             </FieldFrame>
           )}

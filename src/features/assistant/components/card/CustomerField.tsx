@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerPicker, type Draft } from '@/features/drafts';
 import { useLedger } from '@/shared/outbox';
-import { Chip, FieldFrame, FormTextField, IconButton, Row } from '@/shared/ui';
+import {
+  Chip,
+  ChipScrollView,
+  FieldFrame,
+  FormTextField,
+  IconButton,
+  Row,
+  useIsShortWindow,
+} from '@/shared/ui';
 
 import type { CardForm } from '../../hooks/useCardForm';
 import { NEW_CUSTOMER_ID } from '../../model/cardForm';
@@ -13,12 +21,15 @@ import { listSuggestedCustomerIds } from '../../model/suggestedCustomers';
 interface CustomerFieldProps extends ComponentProps<typeof FieldFrame> {
   form: CardForm;
   draft: Draft;
+  /** Called after a tap on a customer's chip. */
+  onSelected: () => void;
 }
 
-export function CustomerField({ form, draft, ...frame }: CustomerFieldProps) {
+export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFieldProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const { customers, customersById } = useLedger();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [shouldFocusName, setShouldFocusName] = useState(false);
   const { value: selectedId, onChange: selectCustomer } = useController({
     control: form.control,
     name: 'customerId',
@@ -30,6 +41,24 @@ export function CustomerField({ form, draft, ...frame }: CustomerFieldProps) {
   );
   const offeredIds = new Set(selectedId ? [...suggestedIds, selectedId] : suggestedIds);
   const offeredCustomers = [...offeredIds].flatMap((id) => customersById.get(id) ?? []);
+  // Several lines of chips would push the card's other fields and its buttons off a short screen.
+  const isScrollable = useIsShortWindow() && offeredCustomers.length > 1;
+  const customerChips = offeredCustomers.map(({ id, name }) => (
+    <Chip
+      key={id}
+      label={name}
+      isSelected={id === selectedId}
+      onPress={() => {
+        selectCustomer(id);
+        onSelected();
+      }}
+    />
+  ));
+
+  function selectNewCustomer() {
+    setShouldFocusName(!form.getValues('customerName'));
+    selectCustomer(NEW_CUSTOMER_ID);
+  }
 
   function createCustomer(name: string) {
     form.setValue('customerName', name, { shouldDirty: true });
@@ -40,20 +69,14 @@ export function CustomerField({ form, draft, ...frame }: CustomerFieldProps) {
   return (
     <>
       <FieldFrame {...frame}>
+        {isScrollable && <ChipScrollView>{customerChips}</ChipScrollView>}
         <Row isWrapping>
-          {offeredCustomers.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={id === selectedId}
-              onPress={() => selectCustomer(id)}
-            />
-          ))}
+          {!isScrollable && customerChips}
           <Chip
             label={t('customer.create')}
             icon="person-add-outline"
             isSelected={selectedId === NEW_CUSTOMER_ID}
-            onPress={() => selectCustomer(NEW_CUSTOMER_ID)}
+            onPress={selectNewCustomer}
           />
           {customers.length > 0 && (
             <IconButton
@@ -71,6 +94,7 @@ export function CustomerField({ form, draft, ...frame }: CustomerFieldProps) {
           name="customerName"
           label={t('customer.newName')}
           autoCapitalize="words"
+          autoFocus={shouldFocusName}
         />
       )}
       {isPickerOpen && (

@@ -15,7 +15,7 @@ import { TransactionSummary } from './TransactionSummary';
 import type { CardActions } from '../../hooks/useCardActions';
 import { useCardForm } from '../../hooks/useCardForm';
 import type { CardEdits } from '../../model/cardEdits';
-import { hasEmptyRequiredField, listCardFields } from '../../model/cardForm';
+import { findEmptyRequiredField, listCardFields } from '../../model/cardForm';
 
 interface TransactionContentProps {
   draft: Draft;
@@ -36,6 +36,7 @@ export function TransactionContent({ draft, actions, edits, onEdit }: Transactio
   );
   const customer = input.customerId === null ? undefined : customersById.get(input.customerId);
   const { amount } = parseAmount(input.amount, currency);
+  const isIncomplete = findEmptyRequiredField(input) !== undefined;
 
   return (
     <>
@@ -63,10 +64,9 @@ export function TransactionContent({ draft, actions, edits, onEdit }: Transactio
         />
         <Button
           label={t('card.approve')}
-          icon="checkmark"
           size="small"
           isLoading={actions.runningAction === 'approve'}
-          isDisabled={hasEmptyRequiredField(input) || actions.runningAction === 'reject'}
+          isDisabled={isIncomplete || actions.runningAction === 'reject'}
           onPress={form.handleSubmit(actions.approveCard)}
         />
       </ButtonRow>

@@ -14,6 +14,7 @@ import { ActionMenu, Banner } from '@/shared/ui';
 
 import { MessageInput } from './MessageInput';
 import { RecordingBar } from './RecordingBar';
+import { RecordingHint } from './RecordingHint';
 import { useVoiceNote } from '../../hooks/useVoiceNote';
 
 /** How far the raised tab button reaches above the tab bar. */
@@ -72,6 +73,7 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
         />
       )}
       <View style={styles.bar}>
+        {voiceNote.isRecording && <RecordingHint />}
         {voiceNote.isRecording ? (
           <RecordingBar
             getInputLevel={voiceNote.getInputLevel}

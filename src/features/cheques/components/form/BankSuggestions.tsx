@@ -1,9 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Cheque } from '@/shared/outbox';
-import { spacing } from '@/shared/theme';
-import { Chip } from '@/shared/ui';
+import { Chip, ChipScrollView } from '@/shared/ui';
 
 import { useRecentBanks } from '../../api/chequeQueries';
 import type { ChequeFormInput } from '../../model/chequeForm';
@@ -22,22 +20,10 @@ export function BankSuggestions({ knownCheques }: { knownCheques: readonly Chequ
 
   if (banks.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScrollView>
       {banks.map((bank) => (
         <Chip key={bank} label={bank} onPress={() => selectBank(bank)} />
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the card's edges, through its padding.
-  scrollView: { marginHorizontal: -spacing.md },
-  chips: { gap: spacing.xs, paddingHorizontal: spacing.md },
-});

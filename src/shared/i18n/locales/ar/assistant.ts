@@ -3,7 +3,7 @@ export default {
   subtitle: 'لا يُحفظ شيء قبل اعتمادك.',
   empty: {
     title: 'يكفي أن تقول ما حدث',
-    message: 'اكتبه، أو سجّله بصوتك، أو صوّر شيكًا أو صفحة من الدفتر الورقي.',
+    message: 'اكتب أو قل الاسم وما حدث والمبلغ، أو صوّر شيكًا أو صفحة من الدفتر الورقي.',
     examplesTitle: 'جرّب مثالًا',
     exampleName: 'سامي',
     // U+200F keeps a sentence right-to-left when it starts with a name in Latin letters.
@@ -24,6 +24,11 @@ export default {
     discardRecording: 'حذف التسجيل',
     offline: 'المساعد يحتاج إلى اتصال. ما زال بإمكانك إضافة القيود من الدفتر.',
     expired: 'المساعد يحتاج إلى اشتراك.',
+  },
+  recording: {
+    hint: 'قل الاسم، ثم ما حدث، ثم المبلغ.',
+    hintWithLanguage: 'قل باللغة {{language}} الاسم، ثم ما حدث، ثم المبلغ.',
+    example: '\u200f{{name}} أخذ ميتين وخمسين',
   },
   card: {
     quote: '«{{text}}»',
@@ -59,6 +64,11 @@ export default {
     bank: 'أدخل اسم البنك.',
     number: 'أدخل رقم الشيك.',
     dueDate: 'اختر تاريخ الاستحقاق.',
+  },
+  unheard: {
+    customerId: 'لم نسمع الاسم بوضوح. اختر الزبون.',
+    type: 'لم نسمع النوع بوضوح. اختره.',
+    amount: 'لم نسمع المبلغ بوضوح. أدخله.',
   },
   rejection: { title: 'رفض هذه البطاقة؟', message: 'لن يُحفظ شيء، وستُزال البطاقة.' },
   whatsapp: {

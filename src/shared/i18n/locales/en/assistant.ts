@@ -3,7 +3,8 @@ export default {
   subtitle: 'Nothing is saved until you approve it.',
   empty: {
     title: 'Just say what happened',
-    message: 'Write it, record it, or take a photo of a cheque or a notebook page.',
+    message:
+      'Say or write who took or paid, and how much. Or send a photo of a cheque or a notebook page.',
     examplesTitle: 'Try an example',
     exampleName: 'Sam',
     examples: {
@@ -23,6 +24,11 @@ export default {
     discardRecording: 'Delete the recording',
     offline: 'The assistant needs a connection. You can still add entries in the Ledger.',
     expired: 'The assistant needs a subscription.',
+  },
+  recording: {
+    hint: 'Say the name, what happened and the amount.',
+    hintWithLanguage: 'In {{language}}, say the name, what happened and the amount.',
+    example: '{{name}} took two hundred and fifty',
   },
   card: {
     quote: '“{{text}}”',
@@ -54,6 +60,11 @@ export default {
     bank: 'Enter the bank.',
     number: 'Enter the cheque number.',
     dueDate: 'Choose the due date.',
+  },
+  unheard: {
+    customerId: 'We couldn’t hear which customer.',
+    type: 'We couldn’t hear the type. Choose one.',
+    amount: 'We couldn’t hear the amount. Enter it.',
   },
   rejection: {
     title: 'Reject this card?',

@@ -3,7 +3,7 @@ export default {
   subtitle: 'שום דבר לא נשמר בלי אישור שלך.',
   empty: {
     title: 'פשוט לספר מה קרה',
-    message: 'אפשר לכתוב, להקליט, או לצלם צ׳ק או דף מחברת.',
+    message: 'אפשר לכתוב או לומר את השם, מה קרה והסכום, או לצלם צ׳ק או דף מחברת.',
     examplesTitle: 'אפשר לנסות דוגמה',
     exampleName: 'דני',
     // U+200F keeps a sentence right-to-left when it starts with a name in Latin letters.
@@ -24,6 +24,11 @@ export default {
     discardRecording: 'מחיקת ההקלטה',
     offline: 'לעוזר נדרש חיבור. עדיין אפשר להוסיף רישומים בפנקס.',
     expired: 'העוזר זמין רק עם מינוי.',
+  },
+  recording: {
+    hint: 'אומרים את השם, מה קרה והסכום.',
+    hintWithLanguage: 'אומרים ב{{language}} את השם, מה קרה והסכום.',
+    example: '\u200f{{name}} לקח מאתיים חמישים',
   },
   card: {
     quote: '״{{text}}״',
@@ -56,6 +61,11 @@ export default {
     bank: 'יש להזין את שם הבנק.',
     number: 'יש להזין את מספר הצ׳ק.',
     dueDate: 'יש לבחור תאריך פירעון.',
+  },
+  unheard: {
+    customerId: 'השם לא נשמע ברור. יש לבחור לקוח.',
+    type: 'הסוג לא נשמע ברור. יש לבחור אותו.',
+    amount: 'הסכום לא נשמע ברור. יש להזין אותו.',
   },
   rejection: { title: 'לדחות את הכרטיס?', message: 'שום דבר לא יישמר, והכרטיס יוסר.' },
   whatsapp: {
