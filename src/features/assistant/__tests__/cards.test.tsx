@@ -366,6 +366,103 @@ describe('the edits of a card', () => {
     expect(screen.getByText('Balance ₪100.00 → ₪140.00')).toBeOnTheScreen();
   });
 
+  describe('with a customer that the ledger lacks', () => {
+    async function restoreUnknownCustomer() {
+      await renderCard(buildDraft({ customerId }, { id: 'draft-1' }));
+      const record = { version: 1, data: { customerId: 'dismissed-customer' } };
+      await AsyncStorage.setItem(`${KEY_PREFIX}draft-1`, JSON.stringify(record));
+      await pressButton('Restart');
+    }
+
+    test('cannot be approved', async () => {
+      await restoreUnknownCustomer();
+
+      expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+    });
+
+    test('ask for another', async () => {
+      await restoreUnknownCustomer();
+
+      expect(screen.getByText('Choose a customer, or create a new one.')).toBeOnTheScreen();
+    });
+  });
+
+  describe('with "Create new"', () => {
+    const unassignedDraft = buildDraft({ customerName: 'Sam Carter' });
+    const assignedDraft = { ...unassignedDraft, parsed: { ...unassignedDraft.parsed, customerId } };
+
+    async function renderNewCustomerCard(initialDraft: Draft) {
+      const result = await renderCard(initialDraft);
+      await pressButton('Edit');
+      await pressControl('radio', 'Create new');
+      await pressButton('Done');
+      return result;
+    }
+
+    test('take the customer that another card has created', async () => {
+      const result = await renderNewCustomerCard(unassignedDraft);
+      await syncDraftPage(result, buildDraftPage([assignedDraft]));
+
+      await pressButton('Approve');
+
+      expect(result.server.getRequests(APPROVE_ROUTE)[0]?.body.parsed.customerId).toBe(customerId);
+    });
+
+    test('take that customer after a restart', async () => {
+      const result = await renderNewCustomerCard(unassignedDraft);
+      await pressButton('Restart');
+      await syncDraftPage(result, buildDraftPage([assignedDraft]));
+
+      await pressButton('Approve');
+
+      expect(result.server.getRequests(APPROVE_ROUTE)[0]?.body.parsed.customerId).toBe(customerId);
+    });
+
+    test('take a customer that was assigned while the app was closed', async () => {
+      await renderNewCustomerCard(unassignedDraft);
+      const storedRecords = await AsyncStorage.multiGet(await listStoredKeys('cardEdits'));
+      screen.unmount();
+      const result = await renderCard(assignedDraft);
+      await AsyncStorage.multiSet(storedRecords);
+      await pressButton('Restart');
+
+      await pressButton('Approve');
+
+      expect(result.server.getRequests(APPROVE_ROUTE)[0]?.body.parsed.customerId).toBe(customerId);
+    });
+
+    test('and another name still create a customer', async () => {
+      const result = await renderCard(unassignedDraft);
+      await pressControl('radio', 'Create new');
+      await typeText('Name of the new customer', 'Sam Carter Jr');
+      await syncDraftPage(result, buildDraftPage([assignedDraft]));
+
+      await pressButton('Approve');
+
+      expect(result.server.getRequests(APPROVE_ROUTE)[0]?.body.createCustomer).toBe(true);
+    });
+
+    test('in place of a matched customer still create one after a restart', async () => {
+      const { server } = await renderNewCustomerCard(assignedDraft);
+      await pressButton('Restart');
+
+      await pressButton('Approve');
+
+      expect(server.getRequests(APPROVE_ROUTE)[0]?.body.createCustomer).toBe(true);
+    });
+  });
+
+  test('of a failed draft are not rejected without a confirmation', async () => {
+    const { server, services } = await renderCard({ ...draft, errorCode: 'recognition_failed' });
+    await pressButton('Fill in by hand');
+    await typeText('Amount', '40');
+    jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
+
+    await pressButton('Reject');
+
+    expect(server.getRequests(REJECT_ROUTE)).toEqual([]);
+  });
+
   test('are truncated to 1,000 characters a field', async () => {
     await renderCard(draft);
     await typeText('Amount', '9'.repeat(5000));

@@ -21,7 +21,15 @@ export interface CardActions {
   errorMessage: string | null;
 }
 
-export function useCardActions(draft: Draft, onSettled: () => void): CardActions {
+interface CardActionOptions {
+  hasEdits: boolean;
+  onSettled: () => void;
+}
+
+export function useCardActions(
+  draft: Draft,
+  { hasEdits, onSettled }: CardActionOptions,
+): CardActions {
   const { t } = useTranslation(['assistant', 'entries']);
   const { dialogs, toast } = useServices();
   const { customersById } = useLedger();
@@ -63,8 +71,9 @@ export function useCardActions(draft: Draft, onSettled: () => void): CardActions
   }
 
   async function confirmRejection() {
+    const isEmpty = draft.errorCode !== null && !hasEdits;
     const isConfirmed =
-      draft.errorCode !== null ||
+      isEmpty ||
       (await dialogs.confirm({
         title: t('rejection.title'),
         message: t('rejection.message'),

@@ -6,7 +6,12 @@ import { shallow } from 'zustand/shallow';
 import type { Draft } from '@/features/drafts';
 import { useBusiness, useToday } from '@/shared/session';
 
-import { buildCardEdits, type CardEdits } from '../model/cardEdits';
+import {
+  buildCardEdits,
+  getEditedFields,
+  isCustomerAlreadyCreated,
+  type CardEdits,
+} from '../model/cardEdits';
 import {
   buildCardInput,
   createCardSchema,
@@ -24,13 +29,19 @@ export function useCardForm(draft: Draft, edits: CardEdits, onEdit: (edits: Card
   const today = useToday();
   const schema = useMemo(() => createCardSchema(currency, today), [currency, today]);
   const draftInput = buildCardInput(draft, timezone);
-  const [restoredEdits] = useState(edits);
+  const [restoredEdits] = useState(() => getEditedFields(edits));
   const form: CardForm = useForm({
     resolver: zodResolver(schema),
     values: { ...draftInput, ...restoredEdits },
     resetOptions: { keepDirtyValues: true },
   });
   const input = useWatch({ control: form.control, compute: (values) => values });
+
+  const selectCreatedCustomer = useEffectEvent((customerId: string | null) => {
+    if (!isCustomerAlreadyCreated(draftInput, edits)) return;
+    form.setValue('customerId', customerId, { shouldDirty: true });
+  });
+  useEffect(() => selectCreatedCustomer(draftInput.customerId), [draftInput.customerId]);
 
   const reportEdits = useEffectEvent((values: CardInput) => {
     const currentEdits = buildCardEdits(draftInput, values);

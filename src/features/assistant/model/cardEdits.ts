@@ -3,12 +3,12 @@ import { z } from 'zod';
 import type { EditsCache } from '@/features/drafts';
 import { MAX_NOTE_LENGTH } from '@/shared/lib/formFields';
 
-import { CARD_TYPES, type CardInput } from './cardForm';
+import { CARD_TYPES, NEW_CUSTOMER_ID, type CardInput } from './cardForm';
 
 /** It exceeds every field's limit, so a text that was truncated to it still fails validation. */
 const MAX_STORED_TEXT_LENGTH = 2 * MAX_NOTE_LENGTH;
 
-const cardEditsSchema = z
+const editedFieldsSchema = z
   .object({
     customerId: z.string().nullable(),
     customerName: z.string(),
@@ -22,8 +22,13 @@ const cardEditsSchema = z
   })
   .partial();
 
+const cardEditsSchema = editedFieldsSchema.extend({
+  /** The draft's `customerId` at the time of the edit. It is set together with `customerId`. */
+  replacedCustomerId: z.string().nullable().optional(),
+});
+
 /** The fields that the owner has changed, as typed. The others follow the server's draft. */
-export type CardEdits = Partial<CardInput>;
+export type CardEdits = z.infer<typeof cardEditsSchema>;
 
 export const CARD_EDITS_CACHE: EditsCache<CardEdits | null> = {
   name: 'cardEdits',
@@ -32,10 +37,24 @@ export const CARD_EDITS_CACHE: EditsCache<CardEdits | null> = {
 };
 
 export function buildCardEdits(draftInput: CardInput, input: CardInput): CardEdits {
-  const changedNames = cardEditsSchema
+  const changedNames = editedFieldsSchema
     .keyof()
     .options.filter((name) => input[name] !== draftInput[name]);
-  return Object.fromEntries(
+  const fields = Object.fromEntries(
     changedNames.map((name) => [name, input[name]?.slice(0, MAX_STORED_TEXT_LENGTH) ?? null]),
+  );
+  return 'customerId' in fields ? { ...fields, replacedCustomerId: draftInput.customerId } : fields;
+}
+
+export function getEditedFields(edits: CardEdits): Partial<CardInput> {
+  return editedFieldsSchema.parse(edits);
+}
+
+/** Whether another card's approval has since created the customer that `edits` would create. */
+export function isCustomerAlreadyCreated(draftInput: CardInput, edits: CardEdits): boolean {
+  const createsNamedCustomer =
+    edits.customerId === NEW_CUSTOMER_ID && edits.customerName === undefined;
+  return (
+    createsNamedCustomer && edits.replacedCustomerId === null && draftInput.customerId !== null
   );
 }

@@ -41,6 +41,8 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
   );
   const offeredIds = new Set(selectedId ? [...suggestedIds, selectedId] : suggestedIds);
   const offeredCustomers = [...offeredIds].flatMap((id) => customersById.get(id) ?? []);
+  const isSelectionUnknown =
+    selectedId !== null && selectedId !== NEW_CUSTOMER_ID && !customersById.has(selectedId);
   // Several lines of chips would push the card's other fields and its buttons off a short screen.
   const isScrollable = useIsShortWindow() && offeredCustomers.length > 1;
   const customerChips = offeredCustomers.map(({ id, name }) => (
@@ -68,7 +70,7 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
 
   return (
     <>
-      <FieldFrame {...frame}>
+      <FieldFrame {...frame} warning={isSelectionUnknown ? t('missing.customerId') : frame.warning}>
         {isScrollable && <ChipScrollView>{customerChips}</ChipScrollView>}
         <Row isWrapping>
           {!isScrollable && customerChips}

@@ -16,7 +16,7 @@ import { CARD_EDITS_CACHE } from '../../model/cardEdits';
 export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }) {
   // After a storage error, the edits are still on screen and can be approved.
   const { edits, setEdits, eraseEdits, isRestored } = useStoredEdits(CARD_EDITS_CACHE, draft.id);
-  const actions = useCardActions(draft, eraseEdits);
+  const actions = useCardActions(draft, { hasEdits: edits !== null, onSettled: eraseEdits });
   if (!isRestored) return <CardSkeleton />;
 
   function renderContent() {

@@ -15,7 +15,7 @@ import { TransactionSummary } from './TransactionSummary';
 import type { CardActions } from '../../hooks/useCardActions';
 import { useCardForm } from '../../hooks/useCardForm';
 import type { CardEdits } from '../../model/cardEdits';
-import { findEmptyRequiredField, listCardFields } from '../../model/cardForm';
+import { findEmptyRequiredField, listCardFields, NEW_CUSTOMER_ID } from '../../model/cardForm';
 
 interface TransactionContentProps {
   draft: Draft;
@@ -36,7 +36,9 @@ export function TransactionContent({ draft, actions, edits, onEdit }: Transactio
   );
   const customer = input.customerId === null ? undefined : customersById.get(input.customerId);
   const { amount } = parseAmount(input.amount, currency);
-  const isIncomplete = findEmptyRequiredField(input) !== undefined;
+  // For an id that the ledger lacks, the card would show the message's name and no balance.
+  const hasCustomer = customer !== undefined || input.customerId === NEW_CUSTOMER_ID;
+  const isIncomplete = !hasCustomer || findEmptyRequiredField(input) !== undefined;
 
   return (
     <>
