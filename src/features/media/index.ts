@@ -1,5 +1,5 @@
 // Photos, voice notes and uploads, for any feature. It imports no other feature.
-export { useMediaUri, useUploadMedia } from './api/mediaQueries';
+export { isContentRefusal, useMediaUri, useUploadMedia } from './api/mediaQueries';
 export { CaptureFailureBanner } from './components/CaptureFailureBanner';
 export { PhotoFailureBanner } from './components/PhotoFailureBanner';
 export { PhotoViewer } from './components/PhotoViewer';

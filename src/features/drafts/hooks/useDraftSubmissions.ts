@@ -20,12 +20,13 @@ export interface Submission {
 
 interface SubmissionCallbacks {
   onCreated?: (drafts: Draft[]) => void;
+  onFailed?: (clientId: string, error: Error) => void;
   /** Called when a submission has reached the server, or the user has removed it. */
   onRemoved?: (clientId: string) => void;
 }
 
 /** `submissions` holds those that are in progress or have failed, newest first. */
-export function useDraftSubmissions({ onCreated, onRemoved }: SubmissionCallbacks = {}) {
+export function useDraftSubmissions({ onCreated, onFailed, onRemoved }: SubmissionCallbacks = {}) {
   const api = useApi();
   const syncNow = useSyncNow();
   const uploadMedia = useUploadMedia();
@@ -73,8 +74,9 @@ export function useDraftSubmissions({ onCreated, onRemoved }: SubmissionCallback
   function sendSubmission(submission: Submission) {
     createDrafts(submission).catch((error: Error) => {
       // This code means that an earlier upload of the same file has already become a draft.
-      if (hasErrorCode(error, 'client_id_reused')) removeSubmission(submission);
-      else updateSubmission(submission, { error });
+      if (hasErrorCode(error, 'client_id_reused')) return removeSubmission(submission);
+      updateSubmission(submission, { error });
+      onFailed?.(submission.clientId, error);
     });
   }
 

@@ -8,6 +8,7 @@ import {
   listStoredKeys,
   pressButton,
   renderScreen,
+  respondWithError,
   withRestartButton,
   type RenderOptions,
 } from '@/shared/testing';
@@ -71,6 +72,16 @@ test('a removed file is not sent after a restart', async () => {
   await pressButton('Restart');
 
   expect(server.getRequests('POST /media')).toEqual([]);
+});
+
+test('an unsupported file is not uploaded again after a restart', async () => {
+  const routes = { 'POST /media': respondWithError(415, 'unsupported_media') };
+  const { server } = await renderImport({ routes });
+  await pressButton('Choose a file');
+
+  await pressButton('Restart');
+
+  expect(server.getRequests('POST /media')).toHaveLength(1);
 });
 
 test('an upload that finishes after the screen has closed leaves no record', async () => {

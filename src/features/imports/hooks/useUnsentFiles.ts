@@ -6,6 +6,7 @@ import {
   type Draft,
   type DraftContent,
 } from '@/features/drafts';
+import { isContentRefusal } from '@/features/media';
 import { ignoreError } from '@/shared/async';
 import { useServices } from '@/shared/services';
 import { useMemberCache } from '@/shared/session';
@@ -19,8 +20,15 @@ export function useUnsentFiles(onCreated: (drafts: Draft[]) => void) {
   const { submissions, submitContent, retrySubmission, removeSubmission } = useDraftSubmissions({
     onCreated,
     // An effect would miss an upload that finishes after the screen has closed.
-    onRemoved: (clientId) => void storage.remove([keyPrefix + clientId]).catch(ignoreError),
+    onRemoved: eraseRecord,
+    onFailed(clientId, error) {
+      if (isContentRefusal(error)) eraseRecord(clientId);
+    },
   });
+
+  function eraseRecord(clientId: string) {
+    storage.remove([keyPrefix + clientId]).catch(ignoreError);
+  }
 
   const restoreSubmissions = useEffectEvent(async () => {
     for (const record of await storage.read(FILE_FORMAT, await storage.listKeys(keyPrefix))) {

@@ -1,9 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { unwrapResponse, useApi, type Schemas } from '@/shared/api';
+import { hasErrorCode, unwrapResponse, useApi, type Schemas } from '@/shared/api';
 import { useServices, type LocalFile } from '@/shared/services';
 
 const TRANSFER_TIMEOUT_MS = 120_000;
+
+/** Whether sending the same content again would fail with the same `error`. */
+export function isContentRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'unsupported_media') || hasErrorCode(error, 'payload_too_large');
+}
 
 /** Returns a function that uploads a file. It rejects with `ApiError` or `ConnectionError`. */
 export function useUploadMedia() {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, useErrorMessage } from '@/shared/api';
+import { useErrorMessage } from '@/shared/api';
 import { Banner, Button, ButtonRow, ProgressBar, Text } from '@/shared/ui';
 
-/** Sending the same content again cannot succeed after these. */
-const FINAL_ERROR_CODES = ['unsupported_media', 'payload_too_large'];
+import { isContentRefusal } from '../api/mediaQueries';
 
 interface UploadStatusProps {
   /** From 0 to 1. */
@@ -30,7 +29,7 @@ export function UploadStatus({ progress, error, onRetry, onRemove }: UploadStatu
     );
   }
 
-  const canRetry = !FINAL_ERROR_CODES.some((code) => hasErrorCode(error, code));
+  const canRetry = !isContentRefusal(error);
   return (
     <>
       <Banner tone="error" title={t('notSent')} message={getErrorMessage(error)} />
