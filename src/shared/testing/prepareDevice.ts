@@ -21,6 +21,8 @@ export interface DeviceOptions {
   writes?: Write[];
   /** Raw AsyncStorage values by key. */
   storedValues?: Record<string, string>;
+  /** Replaces all of AsyncStorage after the sign-in, which would erase its cache keys. */
+  storageAtLaunch?: Record<string, string>;
   routes?: Routes;
   isOffline?: boolean;
   services?: Partial<Services>;
@@ -57,6 +59,10 @@ export async function prepareDevice(
       await ledger?.syncNow();
     }
     await session.close();
+  }
+  if (options.storageAtLaunch) {
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet(Object.entries(options.storageAtLaunch));
   }
   return { server, services };
 }

@@ -1,0 +1,97 @@
+// `releasedStorage.json` holds the records that a released build stores, in format version 1.
+import { screen, waitFor } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+
+import { AssistantScreen } from '@/features/assistant';
+import { PhotoUploader } from '@/features/attachments';
+import { ImportReviewScreen } from '@/features/imports';
+import { useLedger, type LedgerView } from '@/shared/outbox';
+import { buildDraft, renderScreen, type RenderOptions } from '@/shared/testing';
+
+import releasedStorage from './releasedStorage.json';
+
+const WRITE_RESULT = { id: 'record-1', revision: 2 };
+
+function renderAfterUpgrade(Screen: ComponentType<never>, options: RenderOptions) {
+  const storageAtLaunch = Object.fromEntries(
+    Object.entries(releasedStorage).map(([key, record]) => [key, JSON.stringify(record)]),
+  );
+  return renderScreen(Screen, { ...options, storageAtLaunch });
+}
+
+function renderWithAcceptingServer() {
+  const routes = { 'POST /media': { mediaKey: 'media-1' }, '*': WRITE_RESULT };
+  return renderAfterUpgrade(PhotoUploader, { routes });
+}
+
+test('the snapshot and its queued writes give the balances without a connection', async () => {
+  const onLedger = jest.fn<void, [LedgerView]>();
+  function LedgerConsumer() {
+    onLedger(useLedger());
+    return null;
+  }
+
+  await renderAfterUpgrade(LedgerConsumer, { isOffline: true });
+
+  expect(onLedger.mock.lastCall?.[0].customers).toMatchObject([
+    // 800 in the snapshot, a debt of 100, an undone debt of 30, a cheque of 200, a bounce of 500.
+    { name: 'Samir Mansour', balance: 1170_00, limitAmount: 5000_00 },
+    { name: 'Nour Auto', balance: 0 },
+  ]);
+});
+
+test('a queued write of each kind is sent once, in order, with its clientId', async () => {
+  const { server, syncNow } = await renderWithAcceptingServer();
+
+  await syncNow();
+
+  const writes = server.getRequests().filter(({ route }) => !/^GET|media|photo/.test(route));
+  expect(writes.map(({ route, body }) => [route, body.clientId])).toEqual([
+    ['POST /entries', 'entry-1'],
+    ['POST /customers', 'customer-2'],
+    ['PATCH /customers/customer-1', 'update-1'],
+    ['POST /entries/entry-0/undo', 'undo-1'],
+    ['POST /cheques', 'cheque-3'],
+    ['POST /cheques/cheque-1/clear', 'clear-1'],
+    ['POST /cheques/cheque-2/bounce', 'bounce-1'],
+  ]);
+});
+
+test('an unsent photo is attached to its entry', async () => {
+  const { server } = await renderWithAcceptingServer();
+
+  await waitFor(() =>
+    expect(server.getRequests('POST /entries/entry-1/photo')).toMatchObject([
+      { body: { clientId: 'photo-1', mediaKey: 'media-1' } },
+    ]),
+  );
+});
+
+test('the composer keeps its text', async () => {
+  await renderAfterUpgrade(AssistantScreen, { isOffline: true });
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Nour paid');
+});
+
+test('unsent messages are sent with their clientId', async () => {
+  const routes = { 'POST /media': { mediaKey: 'media-1' } };
+
+  const { server } = await renderAfterUpgrade(AssistantScreen, { routes });
+
+  expect(server.getRequests('POST /drafts').map(({ body }) => body)).toEqual([
+    { clientId: 'message-1', text: 'Samir took 250' },
+    { clientId: 'message-2', mediaKey: 'media-1' },
+  ]);
+});
+
+test('an import keeps its edits', async () => {
+  const line = { id: 'line-1', name: 'Dana', amount: '100.00', suggestedCustomerIds: [] };
+  const draft = buildDraft({}, { id: 'draft-1', lines: [line], lineCount: 1 });
+
+  await renderAfterUpgrade(ImportReviewScreen, {
+    params: { draftId: draft.id },
+    routes: { 'GET /drafts/{id}': draft },
+  });
+
+  expect(screen.getByLabelText('Amount for Dana Levi')).toBeOnTheScreen();
+});
