@@ -23,6 +23,9 @@ from dueleaf.writes.service import Write
 
 BodyT = TypeVar("BodyT", bound=BaseModel)
 
+# Set in `Draft.parsed` when the approval of another card has created this card's customer.
+_IS_ASSIGNED_KEY = "is_customer_assigned"
+
 
 async def record_card(write: Write, draft: Draft, approval: CardApproval) -> UUID:
     """Record the edited card under `approval.client_id`, and return its customer's id."""
@@ -32,6 +35,8 @@ async def record_card(write: Write, draft: Draft, approval: CardApproval) -> UUI
     if card.customer_id is None:
         if not approval.create_customer:
             raise ValidationFailedError("customerId is null and createCustomer is false")
+        card.customer_id = _get_assigned_customer_id(draft, card.customer_name)
+    if card.customer_id is None:
         card.customer_id = await _create_customer(write, approval.client_id, card.customer_name)
 
     values = card.model_dump() | {"client_id": approval.client_id}
@@ -72,7 +77,15 @@ async def _assign_pending_cards(write: Write, customer: CustomerCreate) -> None:
     )
     for draft in drafts:
         if normalize_name(draft.parsed["customer_name"]) == normalize_name(customer.name):
-            draft.parsed = draft.parsed | {"customer_id": str(customer.client_id)}
+            assignment = {"customer_id": str(customer.client_id), _IS_ASSIGNED_KEY: True}
+            draft.parsed = draft.parsed | assignment
+
+
+def _get_assigned_customer_id(draft: Draft, name: str | None) -> UUID | None:
+    """A phone that has not seen the assignment yet still asks to create the customer `name`."""
+    card = Card.model_validate(draft.parsed)
+    has_same_name = normalize_name(name or "") == normalize_name(card.customer_name or "")
+    return card.customer_id if draft.parsed.get(_IS_ASSIGNED_KEY) and has_same_name else None
 
 
 def _build_body(schema: type[BodyT], values: dict[str, object]) -> BodyT:

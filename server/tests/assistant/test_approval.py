@@ -112,6 +112,24 @@ async def test_two_cards_with_one_new_name_create_one_customer(owner):
     assert await list_balances(owner) == [("Fadi", "60.00")]
 
 
+async def test_outdated_second_card_takes_the_customer_that_the_first_created(owner):
+    drafts = read_json(await post_draft(owner, text="Fadi took 100\nFadi paid 40"))["items"]
+    await post_approval(owner, drafts[0], createCustomer=True)
+
+    await post_approval(owner, drafts[1], createCustomer=True, parsed={"customerId": None})
+
+    assert await list_balances(owner) == [("Fadi", "60.00")]
+
+
+async def test_namesake_of_a_matched_customer_is_created_on_request(owner):
+    await post_approval(owner, await create_text_draft(owner, "Fadi took 100"), createCustomer=True)
+    draft = await create_text_draft(owner, "Fadi took 40")
+
+    await post_approval(owner, draft, createCustomer=True, parsed={"customerId": None})
+
+    assert sorted(await list_balances(owner)) == [("Fadi", "100.00"), ("Fadi", "40.00")]
+
+
 async def test_rejected_draft_cannot_be_approved(owner, draft):
     await post_rejection(owner, draft)
 
