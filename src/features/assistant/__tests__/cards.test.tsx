@@ -230,6 +230,14 @@ describe('an incomplete card', () => {
     expect(screen.getByRole('radio', { name: 'Sam Carter' })).not.toBeChecked();
   });
 
+  test('shows the first balance of a new customer', async () => {
+    await renderCard(buildDraft({ customerName: 'Fadi' }));
+
+    await pressControl('radio', 'Create new');
+
+    expect(screen.getByText('Balance ₪0.00 → ₪250.00')).toBeOnTheScreen();
+  });
+
   test('can create its customer', async () => {
     const { server } = await renderCard(buildDraft({ customerName: 'Fadi' }));
     await pressControl('radio', 'Create new');

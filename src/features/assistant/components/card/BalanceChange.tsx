@@ -7,8 +7,8 @@ import { useFormatAmount } from '@/shared/session';
 import { Banner, Text } from '@/shared/ui';
 
 interface BalanceChangeProps {
-  /** As this phone shows it, queued writes included. */
-  customer: Customer;
+  /** As this phone shows it, queued writes included. Undefined for a new customer. */
+  customer: Customer | undefined;
   /** Positive for a debt. */
   change: MinorUnits;
 }
@@ -17,14 +17,15 @@ export function BalanceChange({ customer, change }: BalanceChangeProps) {
   const { t } = useTranslation(['assistant', 'entries']);
   const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
-  const violation = change > 0 ? findLimitViolation(customer, change) : null;
+  const balance = customer?.balance ?? 0;
+  const violation = customer && change > 0 ? findLimitViolation(customer, change) : null;
 
   return (
     <>
       <Text variant="secondary" color="textSecondary">
         {t('card.balanceChange', {
-          before: formatBalance(customer.balance),
-          after: formatBalance(customer.balance + change),
+          before: formatBalance(balance),
+          after: formatBalance(balance + change),
         })}
       </Text>
       {violation && (

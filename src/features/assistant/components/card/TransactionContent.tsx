@@ -48,7 +48,7 @@ export function TransactionContent({ draft, actions, edits, onEdit }: Transactio
         requestedFields.map((name) => (
           <CardField key={name} isLabelHidden name={name} form={form} draft={draft} />
         ))}
-      {customer && input.type && amount !== null && (
+      {hasCustomer && input.type && amount !== null && (
         <BalanceChange customer={customer} change={input.type === 'debt' ? amount : -amount} />
       )}
       {input.type === 'cheque' && (
