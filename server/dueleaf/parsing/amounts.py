@@ -6,8 +6,7 @@ from decimal import Decimal
 from typing import Literal
 
 from dueleaf.parsing.text import normalize_text
-from dueleaf.parsing.tokens import tokenize
-from dueleaf.parsing.vocabulary import match_phrase
+from dueleaf.parsing.vocabulary import find_meaning
 
 AmountErrorReason = Literal["empty", "invalid", "ambiguous", "not_positive", "too_large"]
 
@@ -72,9 +71,7 @@ def parse_balance(text: str, currency: str) -> Decimal:
 
 def list_currency_codes(text: str) -> list[str]:
     """Return the codes that `text` may stand for; none unless all of it names a currency."""
-    tokens = tokenize(text)
-    match = match_phrase("currencies", tokens, 0)
-    return match.meaning.split() if match and match.end_index == len(tokens) else []
+    return (find_meaning("currencies", text) or "").split()
 
 
 def _is_currency_label(label: str, currency: str) -> bool:

@@ -6,16 +6,17 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from dueleaf.parsing.messages.tags import (
+    GOODS,
     VERBS,
     Tag,
     TagKind,
     find_indexes,
-    find_meaning,
     get_kind,
     get_previous_kind,
     has_kind,
 )
 from dueleaf.parsing.text import normalize_digits
+from dueleaf.parsing.vocabulary import find_meaning
 
 # Before a word that is not a unit, a whole number up to this is a count: "4 tyres".
 _MAX_IMPLIED_QUANTITY = 20
@@ -26,7 +27,6 @@ _PART_PAYMENT_KINDS = (
     [TagKind.PAY, TagKind.NUMBER, TagKind.PRICE],
     [TagKind.PAY, TagKind.NUMBER, TagKind.FROM],
 )
-_GOODS = (TagKind.WORD, TagKind.DETAIL)
 
 
 @dataclass(frozen=True)
@@ -46,7 +46,9 @@ def find_amount(tags: Sequence[Tag]) -> Amount:
         return Amount()
     if len(indexes) > 1 and not has_kind(tags, TagKind.ALTERNATIVE):
         indexes = _drop_descriptions(tags, indexes)
-    if len(indexes) != 1 or _is_unusable(tags, indexes[0]):
+    if len(indexes) != 1 or _is_cheque_or_payment_count(tags, indexes[0]):
+        return Amount()
+    if _has_neighbour(tags, indexes[0], TagKind.FOREIGN_CURRENCY, TagKind.VAGUE):
         return Amount()
     return _add_minor_units(tags, tags[indexes[0]])
 
@@ -57,7 +59,7 @@ def find_amount_indexes(tags: Sequence[Tag]) -> list[int]:
 
 
 def has_amount(tags: Sequence[Tag]) -> bool:
-    return any(_may_be_amount(tags, index) for index in range(len(tags)))
+    return bool(find_amount_indexes(tags))
 
 
 def is_identifier(tag: Tag) -> bool:
@@ -68,7 +70,7 @@ def is_marked_as_money(tags: Sequence[Tag], index: int) -> bool:
     """Whether the number has a currency or, as in "for 250", ends a price."""
     is_price = get_previous_kind(tags, index) in (TagKind.PRICE, TagKind.ON)
     return _has_neighbour(tags, index, TagKind.CURRENCY) or (
-        is_price and get_kind(tags, index + 1) not in _GOODS
+        is_price and get_kind(tags, index + 1) not in GOODS
     )
 
 
@@ -92,10 +94,10 @@ def _is_quantity(tags: Sequence[Tag], index: int) -> bool:
         return False
     if next_kind in (TagKind.UNIT, TagKind.MINOR_UNIT):
         return True
-    if value is None or value % 1 or value > _MAX_IMPLIED_QUANTITY or next_kind not in _GOODS:
+    if value is None or value % 1 or value > _MAX_IMPLIED_QUANTITY or next_kind not in GOODS:
         return False
     # Unlike "for", the Arabic ب and the Hebrew ב precede a price and not the goods.
-    if index > 0 and find_meaning("prefixes", tags[index - 1]) == TagKind.PRICE:
+    if index > 0 and find_meaning("prefixes", tags[index - 1].text) == TagKind.PRICE:
         return False
     return tags[index].end < tags[index + 1].start
 
@@ -134,12 +136,10 @@ def _is_in_product_code(tags: Sequence[Tag], index: int) -> bool:
     )
 
 
-def _is_unusable(tags: Sequence[Tag], index: int) -> bool:
-    """Match "200 something", "3 cheques" and a sum in another currency."""
-    is_count = any(find_meaning("plural_nouns", tag) for tag in tags[index + 1 : index + 2])
-    is_small = (tags[index].value or 0) <= _MAX_IMPLIED_QUANTITY
-    is_inexact = _has_neighbour(tags, index, TagKind.FOREIGN_CURRENCY, TagKind.VAGUE)
-    return is_inexact or (is_count and is_small)
+def _is_cheque_or_payment_count(tags: Sequence[Tag], index: int) -> bool:
+    """Match "3 cheques" and "2 payments"."""
+    has_noun = any(find_meaning("plural_nouns", tag.text) for tag in tags[index + 1 : index + 2])
+    return has_noun and (tags[index].value or 0) <= _MAX_IMPLIED_QUANTITY
 
 
 def _is_total(tags: Sequence[Tag], index: int) -> bool:
@@ -168,15 +168,15 @@ def _drop_descriptions(tags: Sequence[Tag], indexes: list[int]) -> list[int]:
     return [
         index
         for index in indexes
-        if _is_only_money(tags, index) or not _has_neighbour(tags, index, *_GOODS)
+        if _is_sum_of_money(tags, index) or not _has_neighbour(tags, index, *GOODS)
     ]
 
 
-def _is_only_money(tags: Sequence[Tag], index: int) -> bool:
-    """Also match a further sum, as in "$250 cement and 100 sand" and "rice for 20 tea for 30"."""
+def _is_sum_of_money(tags: Sequence[Tag], index: int) -> bool:
+    """Match each number of "$250 cement and 100 sand" and "rice for 20 tea for 30"."""
     is_listed = get_kind(tags, index - 1) in (TagKind.CONJUNCTION, TagKind.SEPARATOR)
     is_price = get_kind(tags, index - 1) is TagKind.PRICE and get_kind(tags, index - 2) in (
-        *_GOODS,
+        *GOODS,
         *VERBS,
     )
     return is_listed or is_price or is_marked_as_money(tags, index)

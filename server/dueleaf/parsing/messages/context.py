@@ -10,11 +10,11 @@ from dueleaf.parsing.messages.tags import (
     VERBS,
     Tag,
     TagKind,
-    find_meaning,
     get_kind,
     get_previous_kind,
     has_kind,
 )
+from dueleaf.parsing.vocabulary import find_meaning
 
 _NOUN_KINDS = (
     TagKind.CUSTOMER,
@@ -48,7 +48,7 @@ def _find_kind_before_noun(tags: Sequence[Tag], index: int) -> TagKind | None:
     """Read على as "on" before a noun. Elsewhere it may be the Egyptian spelling of Ali."""
     if tags[index].kind is not TagKind.CUSTOMER or get_kind(tags, index + 1) not in _NOUN_KINDS:
         return None
-    return TagKind.ON if find_meaning("keywords", tags[index]) == TagKind.ON else None
+    return TagKind.ON if find_meaning("keywords", tags[index].text) == TagKind.ON else None
 
 
 def _find_kind_before_name(tags: Sequence[Tag], index: int) -> TagKind | None:
@@ -88,7 +88,7 @@ def _find_kind_of_first_name(tags: Sequence[Tag], index: int) -> TagKind | None:
         and get_kind(tags, index + 2) is not TagKind.CUSTOMER
     )
     is_object = previous_kind in PREPOSITIONS and not has_kind(tags, TagKind.CHEQUE)
-    is_name = (is_subject or is_object) and find_meaning("first_names", tags[index])
+    is_name = (is_subject or is_object) and find_meaning("first_names", tags[index].text)
     return TagKind.WORD if is_name else None
 
 
@@ -96,7 +96,7 @@ def _find_kind_of_fraction(tags: Sequence[Tag], index: int) -> TagKind | None:
     """Read "a kilo and a half" and "ربع قهوة" as goods."""
     if tags[index].kind is not TagKind.NUMBER:
         return None
-    is_fraction = (find_meaning("numbers", tags[index]) or "").startswith("0.")
+    is_fraction = (find_meaning("numbers", tags[index].text) or "").startswith("0.")
     measures_goods = (
         get_kind(tags, index - 2) is TagKind.UNIT or get_kind(tags, index + 1) is TagKind.DETAIL
     )
@@ -104,5 +104,5 @@ def _find_kind_of_fraction(tags: Sequence[Tag], index: int) -> TagKind | None:
 
 
 def _find_listed_kind(section: str, tag: Tag) -> TagKind | None:
-    meaning = find_meaning(section, tag)
+    meaning = find_meaning(section, tag.text)
     return TagKind(meaning) if meaning else None

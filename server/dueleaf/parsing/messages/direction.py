@@ -5,17 +5,18 @@ from collections.abc import Sequence
 from dueleaf.parsing.messages.clauses import Clause
 from dueleaf.parsing.messages.mention import Role
 from dueleaf.parsing.messages.tags import (
+    GOODS,
     QUALIFIERS,
     VERBS,
     Tag,
     TagKind,
     find_indexes,
-    find_meaning,
     get_kind,
     get_previous_kind,
     has_kind,
 )
 from dueleaf.parsing.transaction import TransactionType
+from dueleaf.parsing.vocabulary import find_meaning
 
 # What each word records, by the customer's role. A missing role, as in "I paid Sam" or "bought
 # from Sam", records nothing: the ledger has no entry for what the business owes.
@@ -71,7 +72,7 @@ def _find_implied_type(tags: Sequence[Tag], role: Role) -> TransactionType | Non
     """Read "250 on Sam", "add 250 to Sam", "Sam oil 250 on account" and "250 cash from Sam"."""
     has_method = has_kind(tags, TagKind.METHOD)
     if role is Role.SOURCE:
-        has_arrived = has_method or any(find_meaning("arrivals", tag) for tag in tags)
+        has_arrived = has_method or any(find_meaning("arrivals", tag.text) for tag in tags)
         return "payment" if has_arrived else None
     if has_kind(tags, TagKind.ADD):
         is_charge = role is Role.RECIPIENT
@@ -87,7 +88,7 @@ def _is_refund(tags: Sequence[Tag], role: Role) -> bool:
     owner_gives = has_kind(tags, TagKind.OWNER_GIVE) or (
         role is Role.RECIPIENT and has_kind(tags, TagKind.GIVE, TagKind.ADD)
     )
-    return owner_gives and any(find_meaning("refunds", tag) for tag in tags)
+    return owner_gives and any(find_meaning("refunds", tag.text) for tag in tags)
 
 
 def _names_purpose(tags: Sequence[Tag], index: int) -> bool:
@@ -95,7 +96,7 @@ def _names_purpose(tags: Sequence[Tag], index: int) -> bool:
     if tags[index].kind is TagKind.DEBT:
         return get_previous_kind(tags, index) is TagKind.FROM
     return (
-        get_kind(tags, index - 1) in (TagKind.WORD, TagKind.DETAIL)
+        get_kind(tags, index - 1) in GOODS
         and get_previous_kind(tags, index - 1) is TagKind.PRICE
         and has_kind(tags[:index], *VERBS)
     )

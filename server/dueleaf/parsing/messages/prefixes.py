@@ -9,6 +9,7 @@ from dueleaf.parsing.messages.tags import (
     OWNER_VERBS,
     PREPOSITIONS,
     QUALIFIERS,
+    SENTENCE_STARTS,
     VERBS,
     Tag,
     TagKind,
@@ -29,7 +30,6 @@ _KINDS_AFTER_PREFIX: dict[TagKind, set[TagKind]] = {
     TagKind.SUBORDINATOR: {*_PEOPLE, *VERBS, *QUALIFIERS, TagKind.DATE},
     TagKind.CONJUNCTION: set(TagKind) - {TagKind.DETAIL, *_CURRENCIES},
 } | {preposition: set(_OBJECTS) for preposition in PREPOSITIONS}
-_OPENINGS = (None, TagKind.NEWLINE, TagKind.SEPARATOR)
 
 
 def can_attach_prefix(prefix_kind: TagKind, word_kind: TagKind) -> bool:
@@ -50,7 +50,7 @@ def is_name_prefix(
     if next_kind in OWNER_VERBS:
         return True
     is_common_name = match_phrase("ambiguous_names", [token], 0) is not None
-    if is_common_name and get_previous_kind(previous_tags, len(previous_tags)) in _OPENINGS:
+    if is_common_name and get_previous_kind(previous_tags, len(previous_tags)) in SENTENCE_STARTS:
         return has_kind(previous_tags[-1:], TagKind.ADD) and next_kind not in CUSTOMER_VERBS
     if prefix_kind is TagKind.CONJUNCTION:
         return has_kind(previous_tags, TagKind.NUMBER, TagKind.CUSTOMER) or not is_common_name

@@ -17,10 +17,11 @@ from dueleaf.parsing.messages.tags import (
     CUSTOMER_VERBS,
     DATE_MARKERS,
     PREPOSITIONS,
+    SENTENCE_STARTS,
     Tag,
     TagKind,
+    get_kind,
     has_kind,
-    starts_line,
 )
 from dueleaf.parsing.messages.unlisted import classify_unlisted_word
 from dueleaf.parsing.names import normalize_name
@@ -107,7 +108,7 @@ class Tagger:
     def _match_keyword_in_context(
         self, tokens: list[Token], previous_tags: list[Tag]
     ) -> _Match | None:
-        starts_sentence = not previous_tags or previous_tags[-1].kind in _PUNCTUATION_KINDS.values()
+        starts_sentence = get_kind(previous_tags, len(previous_tags) - 1) in SENTENCE_STARTS
         if starts_sentence and (opening := match_phrase("opening_keywords", tokens, 0)):
             return _Match(TagKind(opening.meaning), opening.end_index)
         return self._match_keyword(tokens)
@@ -165,7 +166,8 @@ class Tagger:
         if self._count_name_tokens(tokens[name_length:]):
             return False
         verb = self._match_keyword(tokens[name_length:])
-        is_subject = starts_line(previous_tags) and verb and verb.kind in CUSTOMER_VERBS
+        starts_line = get_kind(previous_tags, len(previous_tags) - 1) in (None, TagKind.NEWLINE)
+        is_subject = starts_line and verb and verb.kind in CUSTOMER_VERBS
         if is_subject and match.kind not in (TagKind.OWNER, TagKind.NEGATION):
             return True
         words = [normalize_name(token.text) for token in tokens[:name_length]]

@@ -6,8 +6,6 @@ from decimal import Decimal
 from enum import StrEnum, auto
 
 from dueleaf.parsing.dates import DateMatch
-from dueleaf.parsing.tokens import tokenize
-from dueleaf.parsing.vocabulary import match_phrase
 
 
 class TagKind(StrEnum):
@@ -115,6 +113,9 @@ PREPOSITIONS = (TagKind.FROM, TagKind.TO, TagKind.ON)
 QUALIFIERS = (TagKind.NEGATION, TagKind.PROMISE, TagKind.REMAINDER)
 FILLERS = (TagKind.FILLER, TagKind.MODIFIER, TagKind.SUBORDINATOR, TagKind.ADD, TagKind.ACCOUNT)
 BOUNDARIES = (TagKind.CONJUNCTION, TagKind.SEPARATOR, TagKind.NEWLINE)
+# The kinds that precede the first tag of a sentence.
+SENTENCE_STARTS = (None, TagKind.SEPARATOR, TagKind.NEWLINE)
+GOODS = (TagKind.WORD, TagKind.DETAIL)
 DATE_MARKERS = (TagKind.DUE, TagKind.DATE_MARKER, TagKind.ON, TagKind.TO, TagKind.PRICE)
 
 
@@ -155,17 +156,6 @@ def get_previous_kind(tags: Sequence[Tag], index: int) -> TagKind | None:
     while get_kind(tags, index) in (*FILLERS, TagKind.TITLE):
         index -= 1
     return get_kind(tags, index)
-
-
-def find_meaning(section: str, tag: Tag) -> str | None:
-    """Return the meaning that the vocabulary's `section` gives to the whole text of `tag`."""
-    tokens = tokenize(tag.text)
-    match = match_phrase(section, tokens, 0)
-    return match.meaning if match and match.end_index == len(tokens) else None
-
-
-def starts_line(previous_tags: Sequence[Tag]) -> bool:
-    return not previous_tags or previous_tags[-1].kind is TagKind.NEWLINE
 
 
 def get_typed_text(message: str, tags: Sequence[Tag]) -> str:

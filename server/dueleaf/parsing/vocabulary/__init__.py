@@ -58,6 +58,11 @@ def match_phrase(section: str, tokens: Sequence[Token], index: int) -> PhraseMat
     return None
 
 
+def find_meaning(section: str, text: str) -> str | None:
+    """Return the meaning that `section` gives to the whole of `text`."""
+    return _index_phrases(section).get(tuple(token.text for token in tokenize(text)))
+
+
 def split_prefix(token: Token) -> tuple[str, Token] | None:
     """Return the meaning of the prefix that may be attached to `token`, and the rest of it."""
     if match_phrase("unprefixed_names", [token], 0):
