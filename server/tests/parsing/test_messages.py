@@ -389,3 +389,13 @@ def test_preamble_is_not_a_note(text):
 )
 def test_note_keeps_the_fillers_that_belong_to_it(text, expected):
     assert parse_transaction(text).note == expected
+
+
+@pytest.mark.parametrize("name", ["مايا", "يانا", "موزة", "عبد الباقي", "ضيف الله", "שימי"])
+def test_new_name_that_resembles_a_listed_word_is_kept(name):
+    assert parse_transaction(f"{name} 50").customer_name == name
+
+
+@pytest.mark.parametrize(("text", "name"), [("קיבלתי מארז 50", "ארז"), ("قبضت من جمعة 50", "جمعة")])
+def test_preposition_and_name_are_not_read_as_one_listed_phrase(text, name):
+    assert parse_transaction(text).customer_name == name

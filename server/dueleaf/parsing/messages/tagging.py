@@ -160,6 +160,8 @@ class Tagger:
         name_length = self._count_name_tokens(tokens)
         if name_length != match.token_count:
             return name_length > match.token_count
+        if match.kind is TagKind.WORD:
+            return True
         clause = list(takewhile(lambda tag: tag.kind not in BOUNDARIES, reversed(previous_tags)))
         if has_kind(clause, TagKind.CUSTOMER, TagKind.WORD):
             return False

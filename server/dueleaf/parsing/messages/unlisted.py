@@ -16,6 +16,8 @@ _REPEATED_LETTER = re.compile(r"(.)\1+")
 def classify_unlisted_word(token: Token) -> TagKind:
     """Return DETAIL for "tomatoes" and "بالسيارة", PAY for "setled", and otherwise WORD."""
     stem_kinds = _find_kinds(token, list_stems(token))
+    if TagKind.WORD in stem_kinds:
+        return TagKind.WORD
     if TagKind.METHOD in stem_kinds:
         return TagKind.METHOD
     if stem_kinds & {TagKind.DETAIL, TagKind.UNIT}:
