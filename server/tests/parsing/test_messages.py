@@ -399,3 +399,28 @@ def test_new_name_that_resembles_a_listed_word_is_kept(name):
 @pytest.mark.parametrize(("text", "name"), [("קיבלתי מארז 50", "ארז"), ("قبضت من جمعة 50", "جمعة")])
 def test_preposition_and_name_are_not_read_as_one_listed_phrase(text, name):
     assert parse_transaction(text).customer_name == name
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Sam's check for 500 was stopped",
+        "bad check from Sam 500",
+        "شيك سامي 500 طلع فاضي",
+        "شيك سامي 500 رفضه البنك",
+        "הצ'ק של דני 500 קפץ",
+    ],
+)
+def test_bounced_cheque_has_no_type(text):
+    assert parse_transaction(text).type is None
+
+
+@pytest.mark.parametrize(
+    "text", ["Sam dodged a payment of 500", "سامي ضيع شيك 500", "דני איבד צ'ק 500"]
+)
+def test_payment_after_an_unlisted_verb_has_no_type(text):
+    assert parse_transaction(text).type is None
+
+
+def test_payment_that_is_due_has_no_type():
+    assert parse_transaction("Sam payment 500 due Friday").type is None

@@ -38,6 +38,7 @@ def _find_kind(tags: Sequence[Tag], index: int) -> TagKind:
         or _find_kind_before_name(tags, index)
         or _find_kind_before_amount(tags, index)
         or _find_kind_after_verb(tags, index)
+        or _find_kind_after_cheque(tags, index)
         or _find_kind_of_first_name(tags, index)
         or _find_kind_of_fraction(tags, index)
         or tags[index].kind
@@ -77,6 +78,12 @@ def _find_kind_after_verb(tags: Sequence[Tag], index: int) -> TagKind | None:
         return TagKind.FILLER
     follows_purchase = previous_kind in (TagKind.TAKE, TagKind.BUY)
     return _find_listed_kind("keywords_after_purchase", tags[index]) if follows_purchase else None
+
+
+def _find_kind_after_cheque(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read the verb of "the cheque was stopped", which is a filler in "Sam stopped and paid"."""
+    kind = _find_listed_kind("keywords_after_cheque", tags[index])
+    return kind if kind and has_kind(tags[:index], TagKind.CHEQUE) else None
 
 
 def _find_kind_of_first_name(tags: Sequence[Tag], index: int) -> TagKind | None:

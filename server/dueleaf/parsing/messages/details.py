@@ -15,10 +15,10 @@ from dueleaf.parsing.messages.tags import (
     get_previous_kind,
     has_kind,
 )
+from dueleaf.parsing.messages.unlisted import has_arabic_article
 
 # Beside another number, one of this many digits that is not round is the cheque's number.
 _MIN_UNLABELLED_NUMBER_LENGTH = 6
-_ARABIC_ARTICLE = "ال"
 
 
 @dataclass(frozen=True)
@@ -81,7 +81,7 @@ def _extend_bank_name(tags: Sequence[Tag], index: int) -> Sequence[Tag]:
     """Return all of "QNB الأهلي", "Capital One Bank" and "بنك الخليج الدولي"."""
     start = index - (get_kind(tags, index - 1) is TagKind.BANK_NAME)
     next_kind = get_kind(tags, index + 1)
-    has_adjective = next_kind is TagKind.WORD and tags[index + 1].text.startswith(_ARABIC_ARTICLE)
+    has_adjective = next_kind is TagKind.WORD and has_arabic_article(tags[index + 1])
     return tags[start : index + 1 + (has_adjective or next_kind is TagKind.BANK)]
 
 

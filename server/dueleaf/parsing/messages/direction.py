@@ -15,6 +15,7 @@ from dueleaf.parsing.messages.tags import (
     get_previous_kind,
     has_kind,
 )
+from dueleaf.parsing.messages.unlisted import may_be_verb
 from dueleaf.parsing.transaction import TransactionType
 from dueleaf.parsing.vocabulary import find_meaning
 
@@ -53,7 +54,7 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
     kinds = {
         tags[index].kind for index in find_indexes(tags, *_TYPES) if not _names_purpose(tags, index)
     }
-    if _is_refund(tags, role):
+    if _is_refund(tags, role) or _is_unconfirmed_payment(tags):
         return None
     if not kinds:
         return _find_implied_type(tags, role)
@@ -89,6 +90,17 @@ def _is_refund(tags: Sequence[Tag], role: Role) -> bool:
         role is Role.RECIPIENT and has_kind(tags, TagKind.GIVE, TagKind.ADD)
     )
     return owner_gives and any(find_meaning("refunds", tag.text) for tag in tags)
+
+
+def _is_unconfirmed_payment(tags: Sequence[Tag]) -> bool:
+    """Match "payment due Friday", and "Sam dodged a payment", whose verb is in no list."""
+    noun_indexes = find_indexes(tags, TagKind.PAYMENT, TagKind.CHEQUE)
+    if not noun_indexes or has_kind(tags, *VERBS):
+        return False
+    if has_kind(tags, TagKind.DUE) and not has_kind(tags, TagKind.CHEQUE):
+        return True
+    # Without a customer, the unlisted word is a new name.
+    return has_kind(tags, TagKind.CUSTOMER) and any(map(may_be_verb, tags[: noun_indexes[0]]))
 
 
 def _names_purpose(tags: Sequence[Tag], index: int) -> bool:

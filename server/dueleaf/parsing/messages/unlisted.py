@@ -3,13 +3,14 @@
 import re
 from dataclasses import replace
 
-from dueleaf.parsing.messages.tags import VERBS, TagKind
+from dueleaf.parsing.messages.tags import VERBS, Tag, TagKind
 from dueleaf.parsing.tokens import Token
 from dueleaf.parsing.vocabulary import list_stems, match_phrase
 
 # A shorter word is too close to other words: "tok" may be "took" or "to".
 _MIN_MISSPELT_WORD_LENGTH = 4
 _MAX_MISSPELT_WORD_LENGTH = 14
+_ARABIC_ARTICLE = "ال"
 _REPEATED_LETTER = re.compile(r"(.)\1+")
 
 
@@ -24,6 +25,15 @@ def classify_unlisted_word(token: Token) -> TagKind:
         return TagKind.DETAIL
     kinds = _find_kinds(token, _list_corrections(token.text))
     return kinds.pop() if len(kinds) == 1 and kinds.issubset(VERBS) else TagKind.WORD
+
+
+def has_arabic_article(tag: Tag) -> bool:
+    return tag.text.startswith(_ARABIC_ARTICLE)
+
+
+def may_be_verb(tag: Tag) -> bool:
+    """Whether `tag` is an unlisted word with neither a capital letter nor an article."""
+    return tag.kind is TagKind.WORD and not (tag.text.istitle() or has_arabic_article(tag))
 
 
 def _find_kinds(token: Token, texts: list[str]) -> set[TagKind]:
