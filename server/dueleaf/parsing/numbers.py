@@ -30,26 +30,31 @@ class _Term:
 
 def match_number(tokens: Sequence[Token], index: int, currency: str) -> NumberMatch | None:
     """Return the number that starts at `tokens[index]`."""
+    if dual := match_phrase("dual_currencies", tokens, index):
+        value = Decimal("2.00") if currency in dual.meaning else None
+        return _add_fraction(tokens, value, dual.end_index) or NumberMatch(value, dual.end_index)
     number = _match_terms(tokens, index, currency)
     if number and match_phrase("plural_numbers", tokens, index):
         # "Thousands" without a count is no number.
         return NumberMatch(None, number.end_index)
-    return number and _add_fraction_after_currency(tokens, number, currency)
-
-
-def _add_fraction_after_currency(
-    tokens: Sequence[Token], number: NumberMatch, currency: str
-) -> NumberMatch:
-    """Read "7 dinars and a half" as 7.50. From 100 on, the half may be that of a hundred."""
-    unit = match_phrase("currencies", tokens, number.end_index)
-    if not (unit and currency in unit.meaning and number.value and number.value < 100):
+    unit = match_phrase("currencies", tokens, number.end_index if number else index)
+    if unit is None or currency not in unit.meaning:
         return number
-    terms, end_index = _match_next_terms(tokens, unit.end_index, _Term(number.value))
+    # "دينار ونص", a dinar and a half, has no count.
+    unit_count = number.value if number else Decimal("1.00")
+    return _add_fraction(tokens, unit_count, unit.end_index) or number
+
+
+def _add_fraction(tokens: Sequence[Token], value: Decimal | None, index: int) -> NumberMatch | None:
+    """Match the end of "7 dinars and a half". From 100 on, the half may be that of a hundred."""
+    if value is None or value >= 100:
+        return None
+    terms, end_index = _match_next_terms(tokens, index, _Term(value))
     next_keyword = match_phrase("keywords", tokens, end_index)
     is_quantity = next_keyword is not None and next_keyword.meaning == "unit"
     if terms and terms[0].has_conjunction and terms[0].value < 1 and not is_quantity:
-        return NumberMatch(number.value + terms[0].value, end_index)
-    return number
+        return NumberMatch(value + terms[0].value, end_index)
+    return None
 
 
 def _match_terms(tokens: Sequence[Token], index: int, currency: str) -> NumberMatch | None:

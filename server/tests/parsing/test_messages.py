@@ -11,7 +11,20 @@ from dueleaf.parsing.transaction import ParsedTransaction
 from evaluation.text import load_messages, score_message
 
 TODAY = date(2027, 2, 10)
-NAMES = ["Sam", "Sami", "Maria", "سام", "سامي", "حسن", "علي حسن", "דני", "ירון", "אור", "מאור"]
+NAMES = [
+    "Sam",
+    "Sami",
+    "Maria",
+    "سام",
+    "سامي",
+    "حسن",
+    "علي حسن",
+    "דני",
+    "ירון",
+    "אור",
+    "מאור",
+    "שני",
+]
 IDS = {name: uuid4() for name in NAMES}
 
 
@@ -424,3 +437,58 @@ def test_payment_after_an_unlisted_verb_has_no_type(text):
 
 def test_payment_that_is_due_has_no_type():
     assert parse_transaction("Sam payment 500 due Friday").type is None
+
+
+@pytest.mark.parametrize("text", ["Sam took fifty two days ago", "Sam paid 100 weeks ago"])
+def test_period_count_that_may_be_the_amount_gives_no_date(text):
+    assert parse_transaction(text).occurred_on is None
+
+
+def test_name_that_is_a_number_word_is_not_added_to_the_amount():
+    transactions = parse_transactions("דני לקח חמישים ושני לקחה שלושים")
+
+    assert [(item.customer_name, item.amount) for item in transactions] == [
+        ("דני", 50),
+        ("שני", 30),
+    ]
+
+
+def test_number_word_that_is_a_name_counts_before_a_currency():
+    assert parse_transaction("דני לקח חמישים ושני שקלים").amount == 52
+
+
+@pytest.mark.parametrize(
+    ("amount_text", "expected"),
+    [("بدينارين خبز", "2.00"), ("دينارين ونص", "2.50"), ("دينار وربع", "1.25")],
+)
+def test_currency_word_may_hold_the_count(amount_text, expected):
+    assert str(parse_transaction(f"سامي اخذ {amount_text}", currency="JOD").amount) == expected
+
+
+def test_dual_of_a_foreign_currency_is_not_an_amount():
+    assert parse_transaction("سامي دفع دولارين").amount is None
+
+
+def test_new_name_with_an_amount_repeats_the_type():
+    transaction = parse_transactions("Sam took 20 and Kevin 30")[1]
+
+    assert (transaction.customer_name, transaction.type, transaction.amount) == (
+        "Kevin",
+        "debt",
+        30,
+    )
+
+
+@pytest.mark.parametrize(
+    "text", ["Sam took 20 and gum 3", "Sam took Camel 20 and Heineken 30", "سامي اخذ 20 وفادي 30"]
+)
+def test_amount_is_empty_when_an_unlisted_word_may_be_goods_or_a_name(text):
+    assert parse_transaction(text).amount is None
+
+
+def test_ali_spelt_as_the_preposition_gives_no_type():
+    assert parse_transaction("على صرفلي 50").type is None
+
+
+def test_ali_spelt_as_the_preposition_starts_a_full_name():
+    assert parse_transaction("على سامي دفع 50").customer_name == "على سامي"

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import takewhile
 
 from dueleaf.parsing.messages.tags import (
     GOODS,
@@ -69,15 +70,18 @@ def is_identifier(tag: Tag) -> bool:
 def is_marked_as_money(tags: Sequence[Tag], index: int) -> bool:
     """Whether the number has a currency or, as in "for 250", ends a price."""
     is_price = get_previous_kind(tags, index) in (TagKind.PRICE, TagKind.ON)
-    return _has_neighbour(tags, index, TagKind.CURRENCY) or (
-        is_price and get_kind(tags, index + 1) not in GOODS
-    )
+    has_currency = _has_neighbour(tags, index, TagKind.CURRENCY) or _is_dual_currency(tags[index])
+    return has_currency or (is_price and get_kind(tags, index + 1) not in GOODS)
+
+
+def _is_dual_currency(tag: Tag) -> bool:
+    return find_meaning("dual_currencies", tag.text) is not None
 
 
 def _may_be_amount(tags: Sequence[Tag], index: int) -> bool:
     if tags[index].kind is not TagKind.NUMBER or _is_whole_debt(tags, index):
         return False
-    has_currency = get_kind(tags, index + 1) is TagKind.CURRENCY
+    has_currency = get_kind(tags, index + 1) is TagKind.CURRENCY or _is_dual_currency(tags[index])
     return has_currency or not (_is_quantity(tags, index) or _is_reference(tags, index))
 
 
@@ -99,7 +103,15 @@ def _is_quantity(tags: Sequence[Tag], index: int) -> bool:
     # Unlike "for", the Arabic ب and the Hebrew ב precede a price and not the goods.
     if index > 0 and find_meaning("prefixes", tags[index - 1].text) == TagKind.PRICE:
         return False
-    return tags[index].end < tags[index + 1].start
+    return tags[index].end < tags[index + 1].start and not _precedes_next_entry(tags, index)
+
+
+def _precedes_next_entry(tags: Sequence[Tag], index: int) -> bool:
+    """Match the first number of "20 وفادي 30", where the unlisted word may be "and Fadi"."""
+    words = list(takewhile(lambda tag: tag.kind is TagKind.WORD, tags[index + 1 :]))
+    if not words or get_kind(tags, index + 1 + len(words)) is not TagKind.NUMBER:
+        return False
+    return find_meaning("prefixes", words[0].text[0]) == TagKind.CONJUNCTION
 
 
 def _is_reference(tags: Sequence[Tag], index: int) -> bool:
@@ -179,7 +191,12 @@ def _is_sum_of_money(tags: Sequence[Tag], index: int) -> bool:
         *GOODS,
         *VERBS,
     )
-    return is_listed or is_price or is_marked_as_money(tags, index)
+    return (
+        is_listed
+        or is_price
+        or is_marked_as_money(tags, index)
+        or _precedes_next_entry(tags, index)
+    )
 
 
 def _add_minor_units(tags: Sequence[Tag], number: Tag) -> Amount:

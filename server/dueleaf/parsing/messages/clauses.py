@@ -28,6 +28,7 @@ _LEADING_KINDS = (
     TagKind.TITLE,
     TagKind.RELATIVE,
 )
+_MONEY_KINDS = (TagKind.NUMBER, TagKind.CURRENCY)
 
 
 @dataclass(frozen=True)
@@ -81,7 +82,7 @@ def _starts_transaction(phrase: list[Tag], clause: list[Tag]) -> bool:
         return True
     if _has_name(phrase):
         is_list_item = phrase[0].kind is TagKind.NEWLINE and not has_kind(clause, TagKind.CHEQUE)
-        return is_list_item or has_kind(phrase, *DIRECTIONS)
+        return is_list_item or has_kind(phrase, *DIRECTIONS) or _adds_new_name(phrase, clause)
     if has_kind(phrase, *QUALIFIERS, TagKind.OWE, TagKind.TOTAL):
         return False
     if has_kind(phrase, TagKind.CHEQUE) and not has_kind(phrase, *VERBS):
@@ -97,6 +98,18 @@ def _is_about_other_customer(phrase: list[Tag], clause: list[Tag]) -> bool:
         return _has_name(clause) and has_kind(clause, TagKind.NUMBER, *VERBS, *QUALIFIERS)
     has_two_numbers = has_kind(phrase, TagKind.NUMBER) and has_kind(clause, TagKind.NUMBER)
     return has_two_numbers and has_kind(clause, TagKind.CUSTOMER)
+
+
+def _adds_new_name(phrase: list[Tag], clause: list[Tag]) -> bool:
+    """Match the end of "Sam took 20 and Kevin 30", but not of "took Camel 20 and Heineken 30"."""
+    last_word = [tag for tag in clause if tag.kind not in _MONEY_KINDS][-1:]
+    has_no_goods = has_kind(last_word, *VERBS, TagKind.CUSTOMER) or _is_name_and_amount(clause)
+    return _is_name_and_amount(phrase) and has_no_goods and not has_kind(clause, TagKind.CHEQUE)
+
+
+def _is_name_and_amount(tags: list[Tag]) -> bool:
+    words = [tag for tag in tags if tag.kind not in (*BOUNDARIES, *_MONEY_KINDS)]
+    return all(tag.kind is TagKind.WORD and tag.text.istitle() for tag in words)
 
 
 def _is_parallel(phrase: list[Tag], clause: list[Tag]) -> bool:
@@ -140,7 +153,7 @@ def _split_remark(tags: list[Tag]) -> Clause:
 def _find_remark_start(tags: list[Tag], keyword_index: int, amount_indexes: list[int]) -> int:
     """Include the second number of "paid 100, 50 left"."""
     start = keyword_index
-    while tags[start - 1].kind in (TagKind.NUMBER, TagKind.CURRENCY):
+    while tags[start - 1].kind in _MONEY_KINDS:
         start -= 1
     is_own_phrase = start > amount_indexes[0] and tags[start - 1].kind in BOUNDARIES
     return (

@@ -16,13 +16,11 @@ from dueleaf.parsing.messages.tags import (
 )
 from dueleaf.parsing.vocabulary import find_meaning
 
-_NOUN_KINDS = (
+_NAME_KINDS = (
     TagKind.CUSTOMER,
     TagKind.WORD,
     TagKind.TITLE,
     TagKind.RELATIVE,
-    TagKind.DETAIL,
-    TagKind.METHOD,
     TagKind.BANK,
     TagKind.BANK_NAME,
 )
@@ -34,7 +32,7 @@ def apply_context(tags: Sequence[Tag]) -> list[Tag]:
 
 def _find_kind(tags: Sequence[Tag], index: int) -> TagKind:
     return (
-        _find_kind_before_noun(tags, index)
+        _find_kind_of_ali(tags, index)
         or _find_kind_before_name(tags, index)
         or _find_kind_before_amount(tags, index)
         or _find_kind_after_verb(tags, index)
@@ -45,11 +43,22 @@ def _find_kind(tags: Sequence[Tag], index: int) -> TagKind:
     )
 
 
-def _find_kind_before_noun(tags: Sequence[Tag], index: int) -> TagKind | None:
-    """Read على as "on" before a noun. Elsewhere it may be the Egyptian spelling of Ali."""
-    if tags[index].kind is not TagKind.CUSTOMER or get_kind(tags, index + 1) not in _NOUN_KINDS:
+def _find_kind_of_ali(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Tell the preposition على, "on", from the Egyptian spelling of the name Ali."""
+    if tags[index].text != "على":
         return None
-    return TagKind.ON if find_meaning("keywords", tags[index].text) == TagKind.ON else None
+    previous_kind, next_kind = get_kind(tags, index - 1), get_kind(tags, index + 1)
+    next_tags = tags[index + 1 : index + 3]
+    may_be_subject = previous_kind in (None, TagKind.DATE, *BOUNDARIES) and (
+        next_kind is TagKind.WORD or has_kind(next_tags, *CUSTOMER_VERBS)
+    )
+    if may_be_subject or previous_kind in (*PREPOSITIONS, TagKind.TITLE):
+        return TagKind.CUSTOMER if tags[index].kind is TagKind.CUSTOMER else TagKind.WORD
+    follows_amount = previous_kind in (TagKind.NUMBER, TagKind.CURRENCY)
+    has_object = next_kind in _NAME_KINDS or (
+        follows_amount and next_kind in (TagKind.DETAIL, TagKind.METHOD)
+    )
+    return TagKind.ON if has_object else None
 
 
 def _find_kind_before_name(tags: Sequence[Tag], index: int) -> TagKind | None:

@@ -11,6 +11,8 @@ from dueleaf.parsing.vocabulary import match_phrase
 
 _SIGNS = {"ago": -1, "after": 1}
 _MAX_PERIOD_COUNT = 365
+# A larger count without a word before it may be the amount: "paid 100 weeks ago".
+_MAX_LEADING_PERIOD_COUNT = 30
 
 
 def match_date_offset(tokens: Sequence[Token], currency: str, today: date) -> DateMatch | None:
@@ -25,6 +27,9 @@ def match_date_offset(tokens: Sequence[Token], currency: str, today: date) -> Da
     tense = prefix or match_phrase("date_suffixes", tokens, period.end_index)
     if tense is None or tense.meaning not in _SIGNS:
         return None
+    # "Fifty two days ago" may also be an amount of fifty, two days ago.
+    if number and not prefix and (number.end_index > 1 or period_count > _MAX_LEADING_PERIOD_COUNT):
+        return DateMatch(None, None, tense.end_index, is_relative=True)
 
     length, unit = period.meaning.split()
     offset = _SIGNS[tense.meaning] * int(period_count) * int(length)

@@ -133,13 +133,21 @@ class Tagger:
         day = match_date(tokens, 0, self.today) or match_date_offset(
             tokens, self.currency, self.today
         )
-        number = match_number(tokens, 0, self.currency)
+        number = match_number(self._cut_at_first_name(tokens), 0, self.currency)
         if day and not (number and number.value and number.end_index >= day.end_index):
             return _Match(TagKind.DATE, day.end_index, date=day)
         if number is None:
             return None
         is_negative = _MINUS_SIGN.search(self.message[: tokens[0].start][-2:]) is not None
         return _Match(TagKind.NUMBER, number.end_index, None if is_negative else number.value, day)
+
+    def _cut_at_first_name(self, tokens: list[Token]) -> list[Token]:
+        """Keep the name שני, also "two", out of a longer number unless a currency follows it."""
+        for index in range(len(tokens)):
+            is_name = match_phrase("names_in_numbers", tokens, index)
+            if is_name and not match_phrase("currencies", tokens, index + 1):
+                return tokens[: max(index, 1)]
+        return tokens
 
     def _count_name_tokens(self, tokens: Sequence[Token]) -> int:
         """Return the length of the longest start of a customer's name in `tokens`, or 0."""
