@@ -113,6 +113,9 @@ def test_type_is_empty_when_the_owner_pays_or_owes(text):
         "2 cheques",
         "شيكين كل واحد 500",
         "لحمة ب 8 وخبز ب 7",
+        "3 كيلو لحمة ب 9 الكيلو",
+        "100 بالدولار",
+        "تلت المبلغ",
     ],
 )
 def test_unclear_amount_is_empty(amount_text):
@@ -492,3 +495,20 @@ def test_ali_spelt_as_the_preposition_gives_no_type():
 
 def test_ali_spelt_as_the_preposition_starts_a_full_name():
     assert parse_transaction("على سامي دفع 50").customer_name == "على سامي"
+
+
+def test_money_from_a_name_that_starts_with_a_listed_word_is_not_a_debt():
+    assert parse_transaction("got 300 from Total Auto").type is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Sam dropped off his car, brakes 200", "سامي جاب السيارة تصليح 80", "דני הביא את הרכב 800"],
+)
+def test_car_that_is_brought_for_repair_is_not_a_payment(text):
+    assert parse_transaction(text).type is None
+
+
+@pytest.mark.parametrize("text", ["سامي كان عليه 200 ودفع 50", "דני היה חייב 200 ושילם 50"])
+def test_earlier_balance_is_not_a_new_debt(text):
+    assert [item.type for item in parse_transactions(text)] == [None, "payment"]

@@ -9,6 +9,7 @@ from dueleaf.parsing.messages.tags import (
     DATE_MARKERS,
     DIRECTIONS,
     FILLERS,
+    MONEY,
     PREPOSITIONS,
     QUALIFIERS,
     VERBS,
@@ -28,7 +29,6 @@ _LEADING_KINDS = (
     TagKind.TITLE,
     TagKind.RELATIVE,
 )
-_MONEY_KINDS = (TagKind.NUMBER, TagKind.CURRENCY)
 
 
 @dataclass(frozen=True)
@@ -102,13 +102,13 @@ def _is_about_other_customer(phrase: list[Tag], clause: list[Tag]) -> bool:
 
 def _adds_new_name(phrase: list[Tag], clause: list[Tag]) -> bool:
     """Match the end of "Sam took 20 and Kevin 30", but not of "took Camel 20 and Heineken 30"."""
-    last_word = [tag for tag in clause if tag.kind not in _MONEY_KINDS][-1:]
+    last_word = [tag for tag in clause if tag.kind not in MONEY][-1:]
     has_no_goods = has_kind(last_word, *VERBS, TagKind.CUSTOMER) or _is_name_and_amount(clause)
     return _is_name_and_amount(phrase) and has_no_goods and not has_kind(clause, TagKind.CHEQUE)
 
 
 def _is_name_and_amount(tags: list[Tag]) -> bool:
-    words = [tag for tag in tags if tag.kind not in (*BOUNDARIES, *_MONEY_KINDS)]
+    words = [tag for tag in tags if tag.kind not in (*BOUNDARIES, *MONEY)]
     return all(tag.kind is TagKind.WORD and tag.text.istitle() for tag in words)
 
 
@@ -153,7 +153,7 @@ def _split_remark(tags: list[Tag]) -> Clause:
 def _find_remark_start(tags: list[Tag], keyword_index: int, amount_indexes: list[int]) -> int:
     """Include the second number of "paid 100, 50 left"."""
     start = keyword_index
-    while tags[start - 1].kind in _MONEY_KINDS:
+    while tags[start - 1].kind in MONEY:
         start -= 1
     is_own_phrase = start > amount_indexes[0] and tags[start - 1].kind in BOUNDARIES
     return (

@@ -6,6 +6,7 @@ from dataclasses import replace
 from dueleaf.parsing.messages.tags import (
     BOUNDARIES,
     CUSTOMER_VERBS,
+    MONEY,
     PREPOSITIONS,
     VERBS,
     Tag,
@@ -35,6 +36,7 @@ def _find_kind(tags: Sequence[Tag], index: int) -> TagKind:
         _find_kind_of_ali(tags, index)
         or _find_kind_before_name(tags, index)
         or _find_kind_before_amount(tags, index)
+        or _find_kind_after_amount(tags, index)
         or _find_kind_after_verb(tags, index)
         or _find_kind_after_cheque(tags, index)
         or _find_kind_of_first_name(tags, index)
@@ -54,9 +56,8 @@ def _find_kind_of_ali(tags: Sequence[Tag], index: int) -> TagKind | None:
     )
     if may_be_subject or previous_kind in (*PREPOSITIONS, TagKind.TITLE):
         return TagKind.CUSTOMER if tags[index].kind is TagKind.CUSTOMER else TagKind.WORD
-    follows_amount = previous_kind in (TagKind.NUMBER, TagKind.CURRENCY)
     has_object = next_kind in _NAME_KINDS or (
-        follows_amount and next_kind in (TagKind.DETAIL, TagKind.METHOD)
+        previous_kind in MONEY and next_kind in (TagKind.DETAIL, TagKind.METHOD)
     )
     return TagKind.ON if has_object else None
 
@@ -78,6 +79,12 @@ def _find_kind_before_amount(tags: Sequence[Tag], index: int) -> TagKind | None:
         and get_kind(tags, index + 1) in (TagKind.NUMBER, TagKind.CURRENCY)
     )
     return _find_listed_kind("keywords_before_amount", tags[index]) if is_verb else None
+
+
+def _find_kind_after_amount(tags: Sequence[Tag], index: int) -> TagKind | None:
+    """Read "ب 9 الكيلو" as a price per kilo."""
+    follows_amount = get_kind(tags, index - 1) in MONEY
+    return _find_listed_kind("keywords_after_amount", tags[index]) if follows_amount else None
 
 
 def _find_kind_after_verb(tags: Sequence[Tag], index: int) -> TagKind | None:

@@ -6,6 +6,7 @@ from dueleaf.parsing.messages.clauses import Clause
 from dueleaf.parsing.messages.mention import Role
 from dueleaf.parsing.messages.tags import (
     GOODS,
+    MONEY,
     QUALIFIERS,
     VERBS,
     Tag,
@@ -54,6 +55,8 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
     kinds = {
         tags[index].kind for index in find_indexes(tags, *_TYPES) if not _names_purpose(tags, index)
     }
+    if role is Role.SUBJECT and _opens_with_taking_from(tags):
+        return None
     if _is_refund(tags, role) or _is_unconfirmed_payment(tags):
         return None
     if not kinds:
@@ -82,6 +85,12 @@ def _find_implied_type(tags: Sequence[Tag], role: Role) -> TransactionType | Non
         is_charge = role is Role.SUBJECT and is_on_account
     # "Add 250 cash to Sam" may be a payment.
     return "debt" if role is Role.DEBTOR or (is_charge and not has_method) else None
+
+
+def _opens_with_taking_from(tags: Sequence[Tag]) -> bool:
+    """Match "got 300 from Total Auto", where a listed word parts the name from its preposition."""
+    kinds = [tag.kind for tag in tags if tag.kind not in (*MONEY, TagKind.FILLER, TagKind.DATE)]
+    return kinds[:2] == [TagKind.TAKE, TagKind.FROM]
 
 
 def _is_refund(tags: Sequence[Tag], role: Role) -> bool:

@@ -115,6 +115,7 @@ FILLERS = (TagKind.FILLER, TagKind.MODIFIER, TagKind.SUBORDINATOR, TagKind.ADD, 
 BOUNDARIES = (TagKind.CONJUNCTION, TagKind.SEPARATOR, TagKind.NEWLINE)
 # The kinds that precede the first tag of a sentence.
 SENTENCE_STARTS = (None, TagKind.SEPARATOR, TagKind.NEWLINE)
+MONEY = (TagKind.NUMBER, TagKind.CURRENCY)
 GOODS = (TagKind.WORD, TagKind.DETAIL)
 DATE_MARKERS = (TagKind.DUE, TagKind.DATE_MARKER, TagKind.ON, TagKind.TO, TagKind.PRICE)
 
