@@ -66,6 +66,7 @@ def test_plain_message_fills_customer_type_and_amount():
         "Sam's cheque for 250 cleared",
         "Sam's check came back 250",
         "سامي دفع 250 ولا لا",
+        "فاتورة سامي 250 غير مدفوعة",
         "التزم سامي بسداد 250",
         "הפקדתי את הצ'ק של דני 250",
     ],
@@ -84,6 +85,7 @@ def test_type_is_empty_unless_the_message_says_that_money_moved(text):
         "سامي دفعت له 200",
         "دفعت لفادي 200",
         "سامي له دين 200",
+        "دفعت عن سامي 200",
     ],
 )
 def test_type_is_empty_when_the_owner_pays_or_owes(text):
@@ -116,6 +118,7 @@ def test_type_is_empty_when_the_owner_pays_or_owes(text):
         "3 كيلو لحمة ب 9 الكيلو",
         "100 بالدولار",
         "تلت المبلغ",
+        "750 فلس",
     ],
 )
 def test_unclear_amount_is_empty(amount_text):
@@ -447,8 +450,9 @@ def test_period_count_that_may_be_the_amount_gives_no_date(text):
     assert parse_transaction(text).occurred_on is None
 
 
-def test_name_that_is_a_number_word_is_not_added_to_the_amount():
-    transactions = parse_transactions("דני לקח חמישים ושני לקחה שלושים")
+@pytest.mark.parametrize("name", ["ושני", "שני"])
+def test_name_that_is_a_number_word_is_not_added_to_the_amount(name):
+    transactions = parse_transactions(f"דני לקח חמישים {name} לקחה שלושים")
 
     assert [(item.customer_name, item.amount) for item in transactions] == [
         ("דני", 50),
@@ -512,3 +516,17 @@ def test_car_that_is_brought_for_repair_is_not_a_payment(text):
 @pytest.mark.parametrize("text", ["سامي كان عليه 200 ودفع 50", "דני היה חייב 200 ושילם 50"])
 def test_earlier_balance_is_not_a_new_debt(text):
     assert [item.type for item in parse_transactions(text)] == [None, "payment"]
+
+
+@pytest.mark.parametrize(
+    "text", ["Sam bought 50 cash", "سامي اشترى ب 50 كاش", "דני קנה ב 50 במזומן"]
+)
+def test_cash_sale_is_not_a_debt(text):
+    assert parse_transaction(text).type is None
+
+
+@pytest.mark.parametrize(
+    "text", ["Sam paid yesterday's 40", "سامي دفع 40 حق امبارح", "דני שילם 40 של אתמול"]
+)
+def test_date_of_the_paid_debt_is_not_the_date_of_the_payment(text):
+    assert parse_transaction(text).occurred_on is None

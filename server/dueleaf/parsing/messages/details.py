@@ -16,6 +16,7 @@ from dueleaf.parsing.messages.tags import (
     has_kind,
 )
 from dueleaf.parsing.messages.unlisted import has_arabic_article
+from dueleaf.parsing.vocabulary import find_meaning
 
 # Beside another number, one of this many digits that is not round is the cheque's number.
 _MIN_UNLABELLED_NUMBER_LENGTH = 6
@@ -64,10 +65,10 @@ def find_dates(tags: Sequence[Tag], today: date, is_cheque: bool) -> Dates:
         else:
             has_passed = tag.date.is_relative and (tag.date.past_date or today) <= today
             is_due = (is_cheque and not has_passed) or get_kind(tags, index - 1) is TagKind.TO
-        if not is_due:
-            past_dates[tag] = tag.date.past_date
-        elif is_cheque:
+        if is_due and is_cheque:
             due_dates[tag] = tag.date.due_date
+        elif not is_due and not _is_date_of_paid_debt(tags, index):
+            past_dates[tag] = tag.date.past_date
 
     occurred_on, due_date = _get_only_date(past_dates), _get_only_date(due_dates)
     return Dates(
@@ -75,6 +76,14 @@ def find_dates(tags: Sequence[Tag], today: date, is_cheque: bool) -> Dates:
         due_date,
         [*(past_dates if occurred_on else ()), *(due_dates if due_date else ())],
     )
+
+
+def _is_date_of_paid_debt(tags: Sequence[Tag], index: int) -> bool:
+    """Match "paid 40 for yesterday" and "paid yesterday's 40"."""
+    if not has_kind(tags[:index], TagKind.PAY):
+        return False
+    has_marker = find_meaning("debt_date_markers", tags[index - 1].text) is not None
+    return has_marker or get_kind(tags, index + 1) is TagKind.POSSESSIVE
 
 
 def _extend_bank_name(tags: Sequence[Tag], index: int) -> Sequence[Tag]:

@@ -57,7 +57,7 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
     }
     if role is Role.SUBJECT and _opens_with_taking_from(tags):
         return None
-    if _is_refund(tags, role) or _is_unconfirmed_payment(tags):
+    if _is_refund(tags, role) or _is_cash_sale(tags) or _is_unconfirmed_payment(tags):
         return None
     if not kinds:
         return _find_implied_type(tags, role)
@@ -99,6 +99,10 @@ def _is_refund(tags: Sequence[Tag], role: Role) -> bool:
         role is Role.RECIPIENT and has_kind(tags, TagKind.GIVE, TagKind.ADD)
     )
     return owner_gives and any(find_meaning("refunds", tag.text) for tag in tags)
+
+
+def _is_cash_sale(tags: Sequence[Tag]) -> bool:
+    return {"sale", "cash"} <= {find_meaning("cash_sales", tag.text) for tag in tags}
 
 
 def _is_unconfirmed_payment(tags: Sequence[Tag]) -> bool:

@@ -80,6 +80,9 @@ def _find_role(message: str, tags: Sequence[Tag], index: int) -> Role:
     previous_kind = get_previous_kind(tags, index)
     if previous_kind in _ROLES:
         return _ROLES[previous_kind]
+    if previous_kind is TagKind.PRICE and has_kind(tags[:index], TagKind.PAY):
+        # "Paid 50 for Sam" does not say who paid.
+        return Role.UNKNOWN
     if has_kind(tags[:index], TagKind.GIVE, TagKind.SETTLE):
         return Role.RECIPIENT
     # An Arabic or Hebrew verb may precede its subject. An English one precedes its object.

@@ -168,17 +168,17 @@ class Tagger:
         name_length = self._count_name_tokens(tokens)
         if name_length != match.token_count:
             return name_length > match.token_count
-        if match.kind is TagKind.WORD:
+        keyword = self._match_keyword(tokens[name_length:])
+        precedes_verb = keyword is not None and keyword.kind in CUSTOMER_VERBS
+        if match.kind is TagKind.WORD or (match.kind is TagKind.NUMBER and precedes_verb):
             return True
         clause = list(takewhile(lambda tag: tag.kind not in BOUNDARIES, reversed(previous_tags)))
         if has_kind(clause, TagKind.CUSTOMER, TagKind.WORD):
             return False
         if self._count_name_tokens(tokens[name_length:]):
             return False
-        verb = self._match_keyword(tokens[name_length:])
         starts_line = get_kind(previous_tags, len(previous_tags) - 1) in (None, TagKind.NEWLINE)
-        is_subject = starts_line and verb and verb.kind in CUSTOMER_VERBS
-        if is_subject and match.kind not in (TagKind.OWNER, TagKind.NEGATION):
+        if starts_line and precedes_verb and match.kind not in (TagKind.OWNER, TagKind.NEGATION):
             return True
         words = [normalize_name(token.text) for token in tokens[:name_length]]
         return match.kind in _FIRST_NAME_KINDS or self.matcher.has_full_name(words)
