@@ -50,10 +50,11 @@ def _find_kind_of_ali(tags: Sequence[Tag], index: int) -> TagKind | None:
     if tags[index].text != "على":
         return None
     previous_kind, next_kind = get_kind(tags, index - 1), get_kind(tags, index + 1)
-    next_tags = tags[index + 1 : index + 3]
-    may_be_subject = previous_kind in (None, TagKind.DATE, *BOUNDARIES) and (
-        next_kind is TagKind.WORD or has_kind(next_tags, *CUSTOMER_VERBS)
+    # An unlisted word before the amount may be Ali's verb.
+    may_precede_verb = has_kind(tags[index + 1 : index + 3], *CUSTOMER_VERBS) or (
+        next_kind is TagKind.WORD and has_kind(tags[index + 2 : index + 5], TagKind.NUMBER)
     )
+    may_be_subject = may_precede_verb and previous_kind in (None, TagKind.DATE, *BOUNDARIES)
     if may_be_subject or previous_kind in (*PREPOSITIONS, TagKind.TITLE):
         return TagKind.CUSTOMER if tags[index].kind is TagKind.CUSTOMER else TagKind.WORD
     has_object = next_kind in _NAME_KINDS or (

@@ -55,7 +55,7 @@ def find_type(tags: Sequence[Tag], name_role: Role) -> TransactionType | None:
     kinds = {
         tags[index].kind for index in find_indexes(tags, *_TYPES) if not _names_purpose(tags, index)
     }
-    if role is Role.SUBJECT and _opens_with_taking_from(tags):
+    if role is Role.SUBJECT and _starts_with_take_from(tags):
         return None
     if _is_refund(tags, role) or _is_cash_sale(tags) or _is_unconfirmed_payment(tags):
         return None
@@ -87,8 +87,8 @@ def _find_implied_type(tags: Sequence[Tag], role: Role) -> TransactionType | Non
     return "debt" if role is Role.DEBTOR or (is_charge and not has_method) else None
 
 
-def _opens_with_taking_from(tags: Sequence[Tag]) -> bool:
-    """Match "got 300 from Total Auto", where a listed word parts the name from its preposition."""
+def _starts_with_take_from(tags: Sequence[Tag]) -> bool:
+    """Match "got 300 from Total Auto", where the name starts with a keyword."""
     kinds = [tag.kind for tag in tags if tag.kind not in (*MONEY, TagKind.FILLER, TagKind.DATE)]
     return kinds[:2] == [TagKind.TAKE, TagKind.FROM]
 
@@ -112,8 +112,8 @@ def _is_unconfirmed_payment(tags: Sequence[Tag]) -> bool:
         return False
     if has_kind(tags, TagKind.DUE) and not has_kind(tags, TagKind.CHEQUE):
         return True
-    # Without a customer, the unlisted word is a new name.
-    return has_kind(tags, TagKind.CUSTOMER) and any(map(may_be_verb, tags[: noun_indexes[0]]))
+    customer_index = min(find_indexes(tags, TagKind.CUSTOMER), default=len(tags))
+    return any(map(may_be_verb, tags[customer_index : noun_indexes[0]]))
 
 
 def _names_purpose(tags: Sequence[Tag], index: int) -> bool:
