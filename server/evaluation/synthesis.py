@@ -1,113 +1,66 @@
-"""Builds synthetic voice notes. It needs the programs flite and espeak-ng."""
+"""Synthesises voice notes. It needs the programs flite and espeak-ng, and MBROLA for its voices."""
 
 import io
+import re
 import subprocess
-import tomllib
-from dataclasses import dataclass
-from decimal import Decimal
-from itertools import product
 from pathlib import Path
-from random import Random
 from tempfile import TemporaryDirectory
-from typing import Literal
-from uuid import UUID
 
 import av
 import numpy as np
 
-from dueleaf.parsing.customers import KnownCustomer
-from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, Samples, decode_audio
 
-UtteranceKind = Literal["command", "unknown name", "unrelated"]
-
-_CUSTOMER_COUNT = 200
-# This many customers are stored, and spoken of, by their first name alone.
-_FIRST_NAME_CUSTOMER_COUNT = 10
-_COMMAND_COUNT = 100
-_SIGNAL_TO_NOISE_DECIBELS = 30
 _OPUS_BIT_RATE = 24_000
-
-
-@dataclass(frozen=True)
-class Utterance:
-    kind: UtteranceKind
-    text: str
-    voice: str
-    expected: ParsedTransaction
-
-
-def build_utterances(language: str, seed: int) -> tuple[list[KnownCustomer], list[Utterance]]:
-    """Return a business's customers, and what its owner says."""
-    path = Path(__file__).parent / f"utterances/{language}.toml"
-    data = tomllib.loads(path.read_text("utf-8"))
-    random = Random(seed)
-    first_names, last_names = list(data["first_names"].items()), list(data["last_names"].items())
-    full_names = [
-        (f"{spoken_first} {spoken_last}", f"{first} {last}")
-        for (spoken_first, first), (spoken_last, last) in product(first_names, last_names)
-    ]
-    short_names = random.sample(first_names, _FIRST_NAME_CUSTOMER_COUNT)
-    long_names = random.sample(full_names, _CUSTOMER_COUNT - _FIRST_NAME_CUSTOMER_COUNT)
-    customers = {
-        spoken_name: KnownCustomer(UUID(int=index), name)
-        for index, (spoken_name, name) in enumerate(short_names + long_names)
-    }
-
-    def build_command(spoken_name: str) -> tuple[UtteranceKind, str, ParsedTransaction]:
-        verb, transaction_type = random.choice(list(data["verbs"].items()))
-        number, amount = random.choice(list(data["amounts"].items()))
-        customer_id = customers[spoken_name].id if spoken_name in customers else None
-        expected = ParsedTransaction(None, customer_id, transaction_type, Decimal(amount))
-        return (
-            "command" if customer_id else "unknown name",
-            f"{spoken_name} {verb} {number}",
-            expected,
-        )
-
-    names = [
-        random.choice(random.choice([short_names, long_names]))[0] for _ in range(_COMMAND_COUNT)
-    ]
-    for name in data["unknown_names"]:
-        names += [
-            name,
-            f"{name} {random.choice(last_names)[0]}",
-            f"{random.choice(first_names)[0]} {name}",
-        ]
-    sentences = [build_command(name) for name in names]
-    sentences += [
-        ("unrelated", text, ParsedTransaction())
-        for text in data["unrelated_sentences"]
-        for _ in range(2)
-    ]
-    return list(customers.values()), [
-        Utterance(
-            kind,
-            data.get("text_format", "{}").format(text),
-            data["voices"][index % len(data["voices"])],
-            expected,
-        )
-        for index, (kind, text, expected) in enumerate(sentences)
-    ]
+# Where Debian's packages put the voices.
+_MBROLA_DIRECTORY = "/usr/share/mbrola"
+# MBROLA replaces a symbol that a voice lacks with silence. hb2 also needs a glottal stop, "?",
+# before a vowel that follows no consonant.
+_MBROLA_CORRECTIONS = {
+    "ar1": [("^R", "r")],
+    "ar2": [("^R", "r"), ("^Q", "?")],
+    "hb1": [("/", ""), ("^X", "x")],
+    "hb2": [("/", ""), ("^r", "R"), (r"(\A|^[aeiou_]\t.*\n)(?=[aeiou]\t)", r"\1?\t20\n")],
+}
 
 
 def synthesize_speech(text: str, voice: str) -> bytes:
-    """Return `text` as clean WAV. `voice` is "flite:NAME" or "espeak-ng:NAME"."""
-    program, voice_name = voice.split(":")
+    """Return `text` as clean WAV. `voice` is "flite:NAME", "espeak-ng:NAME" or "mbrola:NAME"."""
+    program, name = voice.split(":")
     with TemporaryDirectory() as directory:
         path = Path(directory, "speech.wav")
         arguments = {
-            "flite": ["-voice", voice_name, "-o", str(path), "-t", text],
-            "espeak-ng": ["-v", voice_name, "-s", "150", "-w", str(path), text],
+            "flite": ["-voice", name, "-o", str(path), "-t", text],
+            "espeak-ng": ["-v", name, "-s", "150", "-w", str(path), text],
+            "mbrola": ["-e", "-v", "0.7", f"{_MBROLA_DIRECTORY}/{name}/{name}", "-", str(path)],
         }
-        subprocess.run([program, *arguments[program]], check=True)
+        phones = _build_mbrola_input(text, name) if program == "mbrola" else ""
+        subprocess.run(
+            [program, *arguments[program]], input=phones.encode(), check=True, capture_output=True
+        )
         return path.read_bytes()
 
 
-def degrade_audio(content: bytes) -> bytes:
+def _build_mbrola_input(text: str, name: str) -> str:
+    """Return the phones of espeak-ng, one a line, corrected for an Arabic or Hebrew voice."""
+    phones = subprocess.check_output(
+        ["espeak-ng", "-q", "--pho", "-v", f"mb-{name}", text], text=True, stderr=subprocess.DEVNULL
+    )
+    for pattern, replacement in _MBROLA_CORRECTIONS[name]:
+        phones = re.sub(pattern, replacement, phones, flags=re.MULTILINE)
+    # espeak-ng gives these voices vowels of about 35 ms, half as long as a person's.
+    return re.sub(
+        r"^([aeiou])\t(\d+)",
+        lambda vowel: f"{vowel[1]}\t{int(vowel[2]) + 30}",
+        phones,
+        flags=re.MULTILINE,
+    )
+
+
+def degrade_audio(content: bytes, signal_to_noise_decibels: float) -> bytes:
     """Return `content` with white noise, as Ogg Opus."""
     samples = np.pad(decode_audio(content), SAMPLE_RATE // 2)
-    noise_level = samples.std() / 10 ** (_SIGNAL_TO_NOISE_DECIBELS / 20)
+    noise_level = samples.std() / 10 ** (signal_to_noise_decibels / 20)
     noisy_samples = samples + np.random.default_rng(0).normal(0, noise_level, len(samples))
     # Halved, so that the noise cannot overflow 16 bits.
     return _encode_opus((noisy_samples / 2).astype(np.int16))

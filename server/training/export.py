@@ -7,9 +7,18 @@ import onnx
 import torch
 from onnx import helper, numpy_helper
 
+from dueleaf.recognition.networks import WEIGHTS_DIRECTORY
+from dueleaf.recognition.speech.phone_network import BAND_COUNT
 from dueleaf.recognition.text.ink import CROP_HEIGHT
-from dueleaf.recognition.text.networks import WEIGHTS_DIRECTORY
 from training.networks import NETWORKS
+
+# The name of each network's input, an example of its size, and its axes of variable length.
+INPUTS = {
+    "reader": ("ink", (CROP_HEIGHT, 128), {3: "width"}),
+    "number_reader": ("ink", (CROP_HEIGHT, 128), {3: "width"}),
+    "detector": ("ink", (CROP_HEIGHT, 128), {2: "height", 3: "width"}),
+    "phone_network": ("spectrogram", (120, BAND_COUNT), {2: "time"}),
+}
 
 
 def halve_weights(model: onnx.ModelProto) -> None:
@@ -35,11 +44,11 @@ def main() -> None:
     network = NETWORKS[arguments.network]().eval()
     network.load_state_dict(torch.load(arguments.checkpoint))
     path = WEIGHTS_DIRECTORY / f"{arguments.network}.onnx"
-    axes = {2: "height", 3: "width"} if arguments.network == "detector" else {3: "width"}
-    inputs = (torch.zeros(1, 1, CROP_HEIGHT, 128),)
+    name, size, axes = INPUTS[arguments.network]
+    inputs = (torch.zeros(1, 1, *size),)
     # The dynamo exporter would record the paths of the source files in the model.
     torch.onnx.export(
-        network, inputs, path, input_names=["ink"], dynamic_axes={"ink": axes}, dynamo=False
+        network, inputs, path, input_names=[name], dynamic_axes={name: axes}, dynamo=False
     )
     model = onnx.load(path)
     halve_weights(model)

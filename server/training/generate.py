@@ -1,7 +1,6 @@
 """Generate shards of training data. A shard's content depends only on its seed."""
 
 import argparse
-import pickle
 from dataclasses import replace
 from pathlib import Path
 from random import Random
@@ -17,7 +16,7 @@ from dueleaf.recognition.text.ink import (
     fit_box,
     scale_image,
 )
-from training.shards import PATCH_SIZE, Crop, Patch
+from training.shards import PATCH_SIZE, Crop, Patch, write_shard
 from training.synthesis.camera import photograph_sheet
 from training.synthesis.cheque import ChequeSheet, choose_cheque
 from training.synthesis.corpus import Corpus
@@ -101,10 +100,9 @@ def main() -> None:
     for seed in range(arguments.first_seed, arguments.first_seed + arguments.shard_count):
         crops, patches = generate_shard(corpus, arguments.kind, seed)
         for suffix, samples in (("crops", crops), ("patches", patches)):
-            # The rename keeps a running trainer from reading half a shard.
-            path = arguments.shards_directory / f"{arguments.kind}-{seed:04}.partial"
-            path.write_bytes(pickle.dumps(samples))
-            path.rename(path.with_suffix(f".{suffix}"))
+            write_shard(
+                arguments.shards_directory / f"{arguments.kind}-{seed:04}.{suffix}", samples
+            )
         print(f"seed={seed} crop_count={len(crops)} patch_count={len(patches)}", flush=True)
 
 

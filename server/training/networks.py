@@ -1,9 +1,10 @@
-"""The two networks. Both take ink in 0..1, shaped (batch, 1, height, width)."""
+"""The networks. Each takes ink in 0..1 or a spectrogram, shaped (batch, 1, height, width)."""
 
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from dueleaf.recognition.speech.phone_network import BAND_COUNT, PHONES
 from dueleaf.recognition.text.alphabet import ALPHABET
 
 
@@ -73,8 +74,53 @@ class Detector(nn.Module):
         return maps
 
 
+class TimeBlock(nn.Module):
+    """Refines features shaped (batch, 1, time, width) from those of the neighbouring frames."""
+
+    def __init__(self, width: int) -> None:
+        super().__init__()
+        self.time_filter = nn.Conv2d(width, width, (1, 5), padding=(0, 2), groups=width)
+        # The average over the whole recording tells the voice and the microphone.
+        self.adaptation = nn.Sequential(
+            nn.LayerNorm(width), nn.Linear(width, 32), nn.Tanh(), nn.Linear(32, 2 * width)
+        )
+        self.normalization = nn.LayerNorm(width)
+        self.expansion = nn.Linear(width, 2 * width)
+        self.reduction = nn.Linear(2 * width, width)
+
+    def forward(self, features: Tensor) -> Tensor:
+        filtered = self.time_filter(features.permute(0, 3, 1, 2)).permute(0, 2, 3, 1)
+        hidden = self.expansion(self.normalization(filtered))
+        hidden = hidden + self.adaptation(features.mean(dim=2, keepdim=True))
+        return features + self.reduction(hidden.relu_())
+
+
+class PhoneNetwork(nn.Module):
+    """For each 3 rows of a spectrogram: log-probabilities of the phones.
+
+    It sees the order of sounds within one second, too little to complete a sentence from memory.
+    """
+
+    def __init__(self, width: int = 256, block_count: int = 7) -> None:
+        super().__init__()
+        self.convolutions = nn.Sequential(
+            create_convolution(1, 24, (3, 2), kernel_size=5), create_convolution(24, 32, (1, 2))
+        )
+        self.projection = nn.Linear(32 * BAND_COUNT // 4, width)
+        self.blocks = nn.Sequential(*(TimeBlock(width) for _ in range(block_count)))
+        self.head = nn.Sequential(nn.LayerNorm(width), nn.Linear(width, len(PHONES)))
+
+    def forward(self, spectrogram: Tensor) -> Tensor:
+        # Relative to the peak, so that the recording's volume does not matter.
+        levels = (spectrogram - spectrogram.amax(dim=(2, 3), keepdim=True)).clamp(min=-18) / 4 + 2.5
+        maps = self.convolutions(levels.contiguous(memory_format=torch.channels_last))
+        features = self.projection(maps.permute(0, 2, 3, 1).flatten(2)).unsqueeze(1)
+        return self.head(self.blocks(features)[:, 0]).log_softmax(dim=2)
+
+
 NETWORKS: dict[str, type[nn.Module]] = {
     "reader": Reader,
     "number_reader": Reader,
     "detector": Detector,
+    "phone_network": PhoneNetwork,
 }

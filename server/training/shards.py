@@ -1,6 +1,9 @@
-"""The samples that `training.generate` writes and `training.train` reads."""
+"""The samples that the `generate` modules write and `training.train` reads."""
 
+import pickle
+from collections.abc import Sequence
 from dataclasses import dataclass
+from pathlib import Path
 
 from dueleaf.recognition.text.ink import Array
 from training.synthesis.sheet import Field
@@ -23,3 +26,18 @@ class Patch:
 
     image: Array
     fields: list[Field]
+
+
+@dataclass(frozen=True)
+class Clip:
+    """A recording and its phones, for the phone network."""
+
+    spectrogram: Array
+    phones: list[str]
+
+
+def write_shard(path: Path, samples: Sequence[Crop | Patch | Clip]) -> None:
+    # The rename keeps a running trainer from reading half a shard.
+    partial_path = path.with_suffix(".partial")
+    partial_path.write_bytes(pickle.dumps(samples))
+    partial_path.rename(path)

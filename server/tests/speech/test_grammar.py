@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from dueleaf.parsing.customers import KnownCustomer
-from dueleaf.recognition.speech.grammar import group_names
+from dueleaf.recognition.speech.grammar import START_STATE, Grammar, group_names
 from dueleaf.recognition.speech.language_data import load_language_data
 
 
@@ -21,3 +21,11 @@ def test_long_name_may_end_after_its_second_word():
 
 def test_name_with_an_unpronounceable_first_word_is_not_split():
     assert group_customer_names("🙂 Sam") == {"🙂 Sam": []}
+
+
+def test_homophone_of_a_customer_is_no_common_name():
+    grammar = Grammar(load_language_data("en"), [KnownCustomer(uuid4(), "Sara")])
+
+    phrases = {transition.phrase for transition in grammar.list_transitions(START_STATE)}
+
+    assert phrases & {"Sara", "Sarah", "Tara"} == {"Sara", "Tara"}

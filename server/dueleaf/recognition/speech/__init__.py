@@ -1,1 +1,1 @@
-"""Recognises a spoken transaction with pocketsphinx. `recognizer.py` is the entry point."""
+"""Recognises a spoken transaction. `recognizer.py` is the entry point."""

@@ -1,104 +1,86 @@
-"""Runs pocketsphinx on a finite-state grammar."""
+"""Decodes speech with pocketsphinx, on a grammar of candidate sentences."""
 
 import math
 from collections.abc import Sequence
-from dataclasses import dataclass
 
 from pocketsphinx import Decoder
 
 from dueleaf.recognition.speech.audio import Samples
-from dueleaf.recognition.speech.silence import has_loud_background
-
-START_STATE, FINAL_STATE = 0, 1
+from dueleaf.recognition.speech.grammar import UNKNOWN_SPEECH
+from dueleaf.recognition.speech.pronunciation import get_first_choice_phones
+from dueleaf.recognition.speech.search import Sentence
 
 _CONFIGURATION = {
     "lm": None,
     "dict": None,
     "loglevel": "FATAL",
     "bestpath": False,
-    # Makes each score relative to the best of all sounds, so that two decodings can be compared.
-    "compallsen": True,
     # The default makes a pause cost more than a short word, which is then heard in its place.
     "silprob": 0.3,
-    # The default beams would prune a path for its costs before its audio is heard.
-    **dict.fromkeys(("beam", "pbeam", "wbeam"), 1e-70),
+    # No pruning, so that every sentence gets a score.
+    "maxhmmpf": -1,
+    **dict.fromkeys(("beam", "pbeam", "wbeam"), 0.0),
 }
 # pocketsphinx divides its log-likelihoods by this.
 _SCORE_SCALE = 1024
-# A shorter segment, such as the word "a", has too few frames for a meaningful average.
-_MIN_FRAME_COUNT = 10
+_START_STATE = 0
+
+# The pronunciations of one word.
+_Variants = tuple[str, ...]
 
 
-@dataclass(frozen=True)
-class Transition:
-    """`cost` is a negative log-probability. A transition without a phrase consumes no audio."""
+def compute_decoder_costs(samples: Samples, sentences: Sequence[Sentence]) -> list[float]:
+    """Return the negative log-likelihood of `samples` given each sentence, less a constant."""
+    # A prefix tree, in which each sentence ends in a state of its own.
+    targets: dict[tuple[int, _Variants], int] = {}
+    final_states = []
+    for sentence in sentences:
+        state = _START_STATE
+        for variants in _list_word_variants(sentence):
+            state = targets.setdefault((state, variants), len(targets) + 1)
+        final_states.append(state)
 
-    source: int
-    target: int
-    phrase: str = ""
-    pronunciations: Sequence[str] = ()
-    cost: float = 0
-    is_name: bool = False
-
-
-@dataclass(frozen=True)
-class Segment:
-    """`cost` is the negative log-likelihood of the audio. A pause has no phrase."""
-
-    phrase: str
-    pronunciation: str
-    is_name: bool
-    cost: float
-    frame_count: int
-
-
-def decode_segments(samples: Samples, transitions: Sequence[Transition]) -> list[Segment]:
-    """Return the likeliest path from START_STATE to FINAL_STATE; empty if none fits."""
     decoder = Decoder(**_CONFIGURATION)
-    # Noise removal also removes weak consonants, such as the "t" of "took". It is set here because
-    # the model's feat.params overrides the constructor's arguments.
-    decoder.config["remove_noise"] = has_loud_background(samples)
-    decoder.reinit_feat()
-    entries = _activate_grammar(decoder, transitions)
+    transitions = [
+        (source, target, 1.0, _add_word(decoder, phones))
+        for (source, variants), target in targets.items()
+        for phones in variants
+    ]
+    grammar = decoder.create_fsg("grammar", _START_STATE, final_states[0], transitions)
+    decoder.add_fsg("grammar", grammar)
+    decoder.activate_search("grammar")
     decoder.start_utt()
     decoder.process_raw(samples.tobytes(), full_utt=True)
     decoder.end_utt()
+
+    costs = []
+    for state in final_states:
+        # The hypothesis is the best path to the final state, so one decoding scores them all.
+        grammar.set_final_state(state)
+        hypothesis = decoder.hyp()
+        costs.append(-math.log(hypothesis.score) * _SCORE_SCALE if hypothesis else math.inf)
+    return costs
+
+
+def _list_word_variants(sentence: Sentence) -> list[_Variants]:
+    """Return each word as the phone network heard it, and as the grammar has it."""
+    words: list[list[tuple[str, ...]]] = []
+    for transition, phones in sentence.words:
+        if not transition.phrase:
+            words[-1][0] += phones
+        elif transition.phrase == UNKNOWN_SPEECH:
+            words.append([phones])
+        else:
+            words.append([phones, *map(get_first_choice_phones, transition.pronunciations)])
+    # The English acoustic model has no KH.
     return [
-        Segment(
-            *entries.get(segment.word, ("", "", False)),
-            cost=-math.log(segment.ascore) * _SCORE_SCALE,
-            frame_count=segment.end_frame - segment.start_frame + 1,
-        )
-        for segment in decoder.seg() or []
-        if segment.word != "(NULL)"
+        tuple(sorted({" ".join(phones).replace("KH", "HH") for phones in word})) for word in words
     ]
 
 
-def get_cost_per_frame(segments: Sequence[Segment]) -> float:
-    frame_count = sum(segment.frame_count for segment in segments)
-    return sum(segment.cost for segment in segments) / max(frame_count, _MIN_FRAME_COUNT)
-
-
-def _activate_grammar(
-    decoder: Decoder, transitions: Sequence[Transition]
-) -> dict[str, tuple[str, str, bool]]:
-    """Return the phrase, pronunciation and `is_name` of each word of the decoder's dictionary."""
-    # The words are numbers, so that no customer's name reaches the decoder.
-    words: dict[tuple[str, str, bool], str] = {}
-    arcs: list[tuple[object, ...]] = []
-    # Renumbered without gaps, because the decoder visits every state number in every frame.
-    states = {START_STATE: START_STATE, FINAL_STATE: FINAL_STATE}
-    for transition in transitions:
-        source = states.setdefault(transition.source, len(states))
-        target = states.setdefault(transition.target, len(states))
-        arc = (source, target, math.exp(-transition.cost))
-        if not transition.phrase:
-            arcs.append(arc)
-        for phones in transition.pronunciations:
-            entry = (transition.phrase, phones, transition.is_name)
-            arcs.append((*arc, words.setdefault(entry, str(len(words)))))
-    for (_, phones, _), word in words.items():
+def _add_word(decoder: Decoder, phones: str) -> str:
+    # Named after its phones, so that no customer's name reaches the decoder.
+    word = phones.replace(" ", "_")
+    if decoder.lookup_word(word) is None:
         decoder.add_word(word, phones, update=False)
-    decoder.add_fsg("grammar", decoder.create_fsg("grammar", START_STATE, FINAL_STATE, arcs))
-    decoder.activate_search("grammar")
-    return {word: entry for entry, word in words.items()}
+    return word

@@ -1,24 +1,39 @@
-"""Expands a language's rules and a business's names into the transitions of a grammar."""
+"""Expands a language's rules and a business's names into a finite-state grammar."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
 from itertools import chain, count, pairwise
 
 from dueleaf.parsing.customers import KnownCustomer
-from dueleaf.recognition.speech.decoder import FINAL_STATE, START_STATE, Transition
 from dueleaf.recognition.speech.language_data import LanguageData
-from dueleaf.recognition.speech.pronunciation import pronounce_phrase
+from dueleaf.recognition.speech.phone_network import PHONES
+from dueleaf.recognition.speech.pronunciation import get_first_choice_phones, pronounce_phrase
 
-# Stands for speech outside the grammar, which is matched as any sequence of _UNKNOWN_PHONES.
-UNKNOWN = "<unknown>"
-_UNKNOWN_PHONES = ("AA", "EH", "IY", "OW", "ER", "L", "N", "D", "K", "F", "S", "SH", "+SPN+")
+START_STATE, FINAL_STATE = 0, 1
 
-# Shared among the names, which bounds the search for a business with many customers.
-_MAX_NAME_PRONUNCIATION_COUNT = 4000
+# The phrase of speech outside the grammar, which is matched as any sequence of phones.
+UNKNOWN_SPEECH = "…"
+_ANY_PHONE = ["|".join(PHONES[1:])]
 
-# Maps the first word of names to their endings: {"Sam": ["Cohen", "Haddad"]}. The two parts are
-# separate words of the grammar, so any pronunciation of one combines with any of the other.
+# Maps the first word of names to their endings: {"Sam": ["Cohen", "Haddad"]}.
 Names = Mapping[str, Sequence[str]]
+# Maps phrases to their pronunciations.
+Lexicon = Mapping[str, Sequence[str]]
+
+
+@dataclass(frozen=True)
+class Transition:
+    """`cost` is a negative log-probability. An empty `phrase` continues the previous one.
+
+    `is_unknown` marks speech that is neither a word of the rules nor in a customer's name.
+    """
+
+    target: int
+    phrase: str
+    pronunciations: Sequence[str]
+    cost: float
+    is_unknown: bool = False
 
 
 def group_names(customers: Sequence[KnownCustomer], language: LanguageData) -> Names:
@@ -33,82 +48,104 @@ def group_names(customers: Sequence[KnownCustomer], language: LanguageData) -> N
     return {start: list(dict.fromkeys(filter(None, endings))) for start, endings in names.items()}
 
 
-def pronounce_name_parts(names: Names, language: LanguageData) -> dict[str, list[str]]:
-    parts = [*names, *chain.from_iterable(names.values())]
-    limit = 1 + _MAX_NAME_PRONUNCIATION_COUNT // (len(parts) + 1)
-    return {part: pronounce_phrase(part, language, is_name=True)[:limit] for part in parts}
+def _pronounce_names(names: Iterable[str], language: LanguageData) -> Lexicon:
+    return {name: pronounce_phrase(name, language, is_name=True) for name in dict.fromkeys(names)}
 
 
-def build_grammar(language: LanguageData, names: Names) -> list[Transition]:
-    builder = _GrammarBuilder(language, names)
-    builder.add_item("<sentence>", START_STATE, FINAL_STATE)
-    return builder.list_transitions()
+def _remove_homophones(names: Lexicon, other_names: Lexicon) -> Lexicon:
+    """A customer "Sara" could never be told from the common name "Sarah"."""
+    other_phones = set(map(get_first_choice_phones, chain(*other_names.values())))
+    return {
+        name: pronunciations
+        for name, pronunciations in names.items()
+        if other_phones.isdisjoint(map(get_first_choice_phones, pronunciations))
+    }
 
 
-class _GrammarBuilder:
-    def __init__(self, language: LanguageData, names: Names) -> None:
+class Grammar:
+    def __init__(self, language: LanguageData, customers: Sequence[KnownCustomer]) -> None:
         self._language = language
-        self._transitions: list[Transition] = []
+        self._transitions: dict[int, list[Transition]] = defaultdict(list)
+        # The states that each state leads to without any speech.
         self._null_targets: dict[int, set[int]] = defaultdict(set)
         self._states = count(FINAL_STATE + 1)
-        self._names = names
-        self._name_pronunciations = pronounce_name_parts(names, language)
+        self._names = group_names(customers, language)
+        self._name_parts = _pronounce_names(chain(self._names, *self._names.values()), language)
+        self._common_names = _remove_homophones(
+            _pronounce_names(language.common_names, language), self._name_parts
+        )
+        self._add_item("<sentence>", START_STATE, FINAL_STATE)
 
-    def add_item(self, item: str, source: int, target: int) -> None:
+    def list_transitions(self, state: int) -> list[Transition]:
+        sources = sorted(self._find_reachable_states(state))
+        return [transition for source in sources for transition in self._transitions[source]]
+
+    def is_final(self, state: int) -> bool:
+        return FINAL_STATE in self._find_reachable_states(state)
+
+    def _find_reachable_states(self, state: int) -> set[int]:
+        return {state}.union(*map(self._find_reachable_states, self._null_targets[state]))
+
+    def _add_item(self, item: str, source: int, target: int) -> None:
         if item.endswith("?"):
             self._null_targets[source].add(target)
-            self.add_item(item.removesuffix("?"), source, target)
+            self._add_item(item.removesuffix("?"), source, target)
         elif item == "<name>":
-            self._add_names(source, target)
-            self._add_phone_loop(source, target)
-        elif item == "<pause>":
-            # Dearer than a word, so that a mumbled verb is not heard as a pause.
-            cost = self._language.costs.unknown_phone
-            self._transitions.append(Transition(source, target, "–", ["SIL"], cost))
-        elif item == UNKNOWN:
-            self._add_phone_loop(source, target)
+            self._add_customer_names(source, target)
+            self._add_other_names(source, target)
+        elif item == "<unknown>":
+            self._add_unknown_speech(source, target, self._language.costs.unknown_speech)
         elif item.startswith("<"):
             for items in self._language.rules[item.strip("<>")]:
                 states = [source, *(next(self._states) for _ in items[1:]), target]
                 for child_item, state_pair in zip(items, pairwise(states), strict=True):
-                    self.add_item(child_item, *state_pair)
+                    self._add_item(child_item, *state_pair)
         else:
-            self._add_phrase(item, source, target)
+            pronunciations = pronounce_phrase(item, self._language)
+            cost = self._language.get_cost(item)
+            self._transitions[source].append(Transition(target, item, pronunciations, cost))
 
-    def list_transitions(self) -> list[Transition]:
-        # The decoder follows one null transition at a time, so it needs their transitive closure.
-        return self._transitions + [
-            Transition(source, target)
-            for source in self._null_targets
-            for target in self._find_reachable_states(source)
-        ]
-
-    def _add_names(self, source: int, target: int) -> None:
+    def _add_customer_names(self, source: int, target: int) -> None:
+        cost = self._language.costs.name_part
         for first_word, endings in self._names.items():
-            self._add_phrase(first_word, source, target, is_name=True)
-            if endings:
-                middle = next(self._states)
-                self._add_phrase(first_word, source, middle, is_name=True)
-                for ending in endings:
-                    self._add_phrase(ending, middle, target, is_name=True)
+            middle = next(self._states)
+            self._null_targets[middle].add(target)
+            self._transitions[source].append(
+                Transition(middle, first_word, self._name_parts[first_word], cost)
+            )
+            self._transitions[middle] = [
+                Transition(target, ending, self._name_parts[ending], cost) for ending in endings
+            ]
 
-    def _add_phrase(self, phrase: str, source: int, target: int, is_name: bool = False) -> None:
-        pronunciations = (
-            self._name_pronunciations[phrase]
-            if is_name
-            else pronounce_phrase(phrase, self._language)
+    def _add_other_names(self, source: int, target: int) -> None:
+        """Without these, a person who is no customer would be heard as the nearest customer."""
+        costs = self._language.costs
+        middle = next(self._states)
+        self._null_targets[middle].add(target)
+        self._add_any_name_part(source, middle, costs.name_part + costs.other_name)
+        self._add_any_name_part(middle, target, costs.name_part + costs.other_ending)
+
+    def _add_any_name_part(self, source: int, target: int, cost: float) -> None:
+        costs = self._language.costs
+        self._transitions[source] += [
+            Transition(target, part, pronunciations, cost)
+            for part, pronunciations in self._name_parts.items()
+            # Outside "Garage 24", the chat parser would read "24" as the amount.
+            if not part.isdigit()
+        ]
+        self._transitions[source] += [
+            Transition(target, name, pronunciations, cost + costs.common_name, is_unknown=True)
+            for name, pronunciations in self._common_names.items()
+        ]
+        self._add_unknown_speech(source, target, cost + costs.rare_name)
+
+    def _add_unknown_speech(self, source: int, target: int, cost: float) -> None:
+        loop = next(self._states)
+        phone_cost = self._language.costs.unknown_phone
+        self._transitions[source].append(
+            Transition(loop, UNKNOWN_SPEECH, _ANY_PHONE, cost, is_unknown=True)
         )
-        cost = self._language.get_cost(phrase)
-        self._transitions.append(Transition(source, target, phrase, pronunciations, cost, is_name))
-
-    def _add_phone_loop(self, source: int, target: int) -> None:
-        start, end = next(self._states), next(self._states)
-        self._null_targets[source].add(start)
-        self._null_targets[end] |= {start, target}
-        self._transitions.append(
-            Transition(start, end, UNKNOWN, _UNKNOWN_PHONES, self._language.costs.unknown_phone)
+        self._transitions[loop].append(
+            Transition(loop, "", _ANY_PHONE, phone_cost, is_unknown=True)
         )
-
-    def _find_reachable_states(self, source: int) -> set[int]:
-        targets = self._null_targets.get(source, set())
-        return targets.union(*map(self._find_reachable_states, targets))
+        self._null_targets[loop].add(target)

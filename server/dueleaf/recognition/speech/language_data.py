@@ -9,8 +9,6 @@ from typing import Any
 
 # Maps a rule's name to its alternatives. Each alternative is a sequence of items.
 Rules = Mapping[str, Sequence[Sequence[str]]]
-# A phrase pays at its start, so the full cost of a long name would get it pruned.
-_MAX_COSTED_WORD_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -18,15 +16,25 @@ class Costs:
     """Negative natural logarithms of probabilities. data/en.toml explains the fields."""
 
     word: float
-    rare_word: float
-    unknown_phone: float
-    confirmation: float
-    name_confirmation: float
+    name_part: float
+    other_name: float
+    other_ending: float
     common_name: float
-    edited_name: float
-    max_sentence_frame: float
-    max_word_frame: float
-    max_name_frame: float
+    rare_name: float
+    unknown_speech: float
+    unknown_phone: float
+
+
+@dataclass(frozen=True)
+class Scoring:
+    """data/en.toml explains the fields."""
+
+    decoder_weight: float
+    phone_bonus: float
+    temperature: float
+    no_type_prior: float
+    min_probability: float
+    min_customer_probability: float
 
 
 @dataclass(frozen=True)
@@ -36,16 +44,17 @@ class LanguageData:
     rules: Rules
     prefixes: Sequence[str]
     two_digit_format: str
-    rare_words: Sequence[str]
+    zero: str
+    word_adjustments: Mapping[str, float]
     common_names: Sequence[str]
     costs: Costs
+    scoring: Scoring
 
-    def get_cost(self, phrase: str) -> float:
-        word_cost = self.costs.rare_word if phrase in self.rare_words else self.costs.word
-        return word_cost * min(len(phrase.split()), _MAX_COSTED_WORD_COUNT)
+    def get_cost(self, word: str) -> float:
+        return self.costs.word + self.word_adjustments.get(word, 0)
 
     def spell_number(self, digits: str) -> str:
-        """Return "24" as "twenty four", and a longer number digit by digit, without zeros."""
+        """Return "24" as "twenty four", and a longer number digit by digit."""
         if len(digits) > 2:
             return " ".join(map(self.spell_number, digits))
         tens, units = divmod(int(digits), 10)
@@ -55,7 +64,7 @@ class LanguageData:
         units_word = self.rules["units"][units - 1][0] if units else ""
         if tens and units:
             return self.two_digit_format.format(tens=tens_word, units=units_word)
-        return tens_word or units_word
+        return tens_word or units_word or self.zero
 
 
 @cache
@@ -72,7 +81,9 @@ def load_language_data(language: str) -> LanguageData:
         },
         prefixes=data["prefixes"],
         two_digit_format=data["two_digit_format"],
-        rare_words=data["rare_words"].split(),
-        common_names=data["common_names"].split(),
+        zero=data["zero"],
+        word_adjustments=data["word_adjustments"],
+        common_names=list(load_data_file("common_names")[language]),
         costs=Costs(**data["costs"]),
+        scoring=Scoring(**data["scoring"]),
     )

@@ -1,144 +1,133 @@
 """Turns a voice note into a transaction.
 
-The first decoding finds the likeliest sentence. Two more are biased against it: one checks the
-command and one the name. The chat parser reads each result, and a field is filled only if its
-check agrees with the first decoding.
+The phone network narrows the grammar to a few sentences, among which pocketsphinx decodes. The two
+make different errors, so both scores count. The chat parser reads each sentence, and a field is
+filled if the likely ones agree on it.
 """
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
-from itertools import pairwise
-from typing import TypeVar
+from itertools import chain, pairwise
 
-from dueleaf.parsing.customers import MAX_SUGGESTION_COUNT, KnownCustomer
+import numpy as np
+
+from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.parsing.messages import parse_message
+from dueleaf.parsing.names import split_name
 from dueleaf.parsing.tokens import tokenize
 from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.parsing.vocabulary import match_phrase
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, Samples, decode_audio
-from dueleaf.recognition.speech.confidence import (
-    build_command_check,
-    build_name_check,
-    list_clear_phrases,
-    mask_unclear_names,
-)
-from dueleaf.recognition.speech.decoder import decode_segments
-from dueleaf.recognition.speech.grammar import (
-    UNKNOWN,
-    build_grammar,
-    group_names,
-    pronounce_name_parts,
-)
+from dueleaf.recognition.speech.confidence import HEARD_FIELDS, Reading, keep_confident_fields
+from dueleaf.recognition.speech.decoder import compute_decoder_costs
+from dueleaf.recognition.speech.grammar import Grammar
 from dueleaf.recognition.speech.language_data import LanguageData, load_language_data
+from dueleaf.recognition.speech.phone_network import compute_phone_costs
+from dueleaf.recognition.speech.search import BeamSearch, Sentence
 from dueleaf.recognition.speech.silence import add_noise_floor, shorten_silences
 
 # One transaction takes a few seconds to say. More speech than this is not decoded.
 _MAX_SPEECH_SECONDS = 20
+_MAX_SENTENCE_COUNT = 40
 # What the chat parser reads for unknown speech. A real word could be a customer's name.
 _UNKNOWN_WORD = "qxqxqx"
 
-Value = TypeVar("Value")
+Phrases = tuple[str, ...]
 
 
 @dataclass(frozen=True)
 class VoiceNoteResult:
-    """`transcript` is None unless every word was heard confidently."""
+    """`transcript` is the likeliest sentence, if its words are known and agree with the card."""
 
     transaction: ParsedTransaction
     transcript: str | None
-    duration_seconds: float
 
 
 def recognize_voice_note(
     content: bytes, language: str, customers: Sequence[KnownCustomer], currency: str, today: date
 ) -> VoiceNoteResult:
     """Raises UnreadableAudioError and AudioTooLongError. It is CPU-bound and holds the GIL."""
-    samples = decode_audio(content)
-    duration_seconds = len(samples) / SAMPLE_RATE
-    speech = shorten_silences(samples)
-    if not 0 < len(speech) <= _MAX_SPEECH_SECONDS * SAMPLE_RATE:
-        return VoiceNoteResult(ParsedTransaction(), None, duration_seconds)
-
     language_data = load_language_data(language)
-    hypotheses = _decode_hypotheses(add_noise_floor(speech), language_data, customers)
-    transaction = _keep_confirmed_fields(
-        *(_parse_phrases(phrases, customers, currency, today) for phrases in hypotheses)
+    costs = _score_sentences(shorten_silences(decode_audio(content)), language_data, customers)
+    if not costs:
+        return VoiceNoteResult(ParsedTransaction(), None)
+
+    sentences = sorted(costs, key=costs.__getitem__)
+    named_customers = _list_named_customers(sentences, customers)
+    readings = [
+        Reading(_parse_phrases(phrases, named_customers, currency, today), costs[phrases])
+        for phrases in sentences
+    ]
+    transaction = keep_confident_fields(readings, language_data.scoring)
+    is_certain = _UNKNOWN_WORD not in sentences[0] and all(
+        getattr(transaction, field) == getattr(readings[0].transaction, field)
+        for field in HEARD_FIELDS
     )
-    is_certain = all(phrases == hypotheses[0] and UNKNOWN not in phrases for phrases in hypotheses)
-    transcript = _format_transcript(hypotheses[0], language_data) if is_certain else None
-    return VoiceNoteResult(transaction, transcript, duration_seconds)
+    transcript = _format_transcript(sentences[0], language_data) if is_certain else None
+    return VoiceNoteResult(transaction, transcript)
 
 
-def _decode_hypotheses(
+def _score_sentences(
     speech: Samples, language: LanguageData, customers: Sequence[KnownCustomer]
-) -> tuple[list[str], list[str], list[str]]:
-    """Return the likeliest phrases, those of the command check and those of the name check."""
-    costs = language.costs
-    names = group_names(customers, language)
-    grammar = build_grammar(language, names)
-    segments = decode_segments(speech, grammar)
-    phrases = list_clear_phrases(segments, costs)
-    if set(phrases) <= {UNKNOWN}:
-        return phrases, phrases, phrases
+) -> dict[Phrases, float]:
+    """Return the negative log-probability of each likely sentence, less a constant."""
+    if not 0 < len(speech) <= _MAX_SPEECH_SECONDS * SAMPLE_RATE:
+        return {}
+    speech = add_noise_floor(speech)
+    search = BeamSearch(Grammar(language, customers))
+    sentences = search.find_sentences(compute_phone_costs(speech))[:_MAX_SENTENCE_COUNT]
+    if not sentences:
+        return {}
 
-    command_segments = decode_segments(speech, build_command_check(grammar, segments, costs))
-    name_check = build_name_check(segments, pronounce_name_parts(names, language), language)
-    name_segments = mask_unclear_names(decode_segments(speech, name_check), costs)
-    return (
-        phrases,
-        list_clear_phrases(command_segments, costs),
-        list_clear_phrases(name_segments, costs),
+    scoring = language.scoring
+    costs: dict[Phrases, float] = {}
+    for sentence, decoder_cost in zip(
+        sentences, compute_decoder_costs(speech, sentences), strict=True
+    ):
+        cost = (
+            sentence.cost
+            + scoring.decoder_weight * decoder_cost
+            - scoring.phone_bonus * sentence.phone_count
+        ) / scoring.temperature
+        # Sentences that differ only in their unknown words add up.
+        phrases = _list_phrases(sentence)
+        costs[phrases] = -np.logaddexp(-cost, -costs.get(phrases, math.inf))
+    return {phrases: cost for phrases, cost in costs.items() if cost < math.inf}
+
+
+def _list_phrases(sentence: Sentence) -> Phrases:
+    return tuple(
+        _UNKNOWN_WORD if transition.is_unknown else transition.phrase
+        for transition, _ in sentence.words
+        if transition.phrase
     )
+
+
+def _list_named_customers(
+    sentences: Sequence[Phrases], customers: Sequence[KnownCustomer]
+) -> list[KnownCustomer]:
+    """The chat parser would take long to index every customer again for each sentence."""
+    words = set(split_name(" ".join(chain(*sentences))))
+    return [customer for customer in customers if words.intersection(split_name(customer.name))]
 
 
 def _parse_phrases(
-    phrases: list[str], customers: Sequence[KnownCustomer], currency: str, today: date
+    phrases: Phrases, customers: Sequence[KnownCustomer], currency: str, today: date
 ) -> ParsedTransaction:
-    text = " ".join(_UNKNOWN_WORD if phrase == UNKNOWN else phrase for phrase in phrases)
-    transaction = parse_message(text, customers, currency, today)[0]
-    # Unknown speech next to a number word may be the rest of the number.
+    transaction = parse_message(" ".join(phrases), customers, currency, today)[0]
+    # Unknown speech next to an amount may be the rest of it, or may correct it.
     is_amount_unclear = any(
-        match_phrase("numbers", tokenize(phrase), 0)
+        match_phrase(section, tokenize(phrase), 0)
         for pair in pairwise(phrases)
-        if UNKNOWN in pair
+        if _UNKNOWN_WORD in pair
         for phrase in pair
+        for section in ("numbers", "currencies")
     )
     return replace(transaction, amount=None) if is_amount_unclear else transaction
 
 
-def _keep_confirmed_fields(
-    first: ParsedTransaction, command_check: ParsedTransaction, name_check: ParsedTransaction
-) -> ParsedTransaction:
-    transaction_type = _get_agreed_value(first.type, command_check.type)
-    amount = _get_agreed_value(first.amount, command_check.amount)
-    # "Sam took the van" names a customer but is no entry, so the customer is only suggested.
-    is_command = transaction_type is not None and amount is not None
-    customer_id = (
-        _get_agreed_value(first.customer_id, name_check.customer_id) if is_command else None
-    )
-    candidate_ids = dict.fromkeys(
-        [first.customer_id, name_check.customer_id, *first.suggested_customer_ids]
-    )
-    suggested_ids = [
-        candidate_id
-        for candidate_id in candidate_ids
-        if candidate_id and candidate_id != customer_id
-    ]
-    return ParsedTransaction(
-        customer_name=first.customer_name if customer_id else None,
-        customer_id=customer_id,
-        type=transaction_type,
-        amount=amount,
-        occurred_on=_get_agreed_value(first.occurred_on, command_check.occurred_on),
-        suggested_customer_ids=tuple(suggested_ids[:MAX_SUGGESTION_COUNT]),
-    )
-
-
-def _get_agreed_value(first: Value | None, second: Value | None) -> Value | None:
-    return first if first == second else None
-
-
-def _format_transcript(phrases: list[str], language: LanguageData) -> str:
+def _format_transcript(phrases: Phrases, language: LanguageData) -> str:
     parts = (phrase if phrase in language.prefixes else f"{phrase} " for phrase in phrases)
     return "".join(parts).strip()

@@ -1,4 +1,4 @@
-"""Makes the silences of a recording like those that the acoustic model was trained on."""
+"""Makes the silences of a recording like those that the acoustic models were trained on."""
 
 import numpy as np
 
@@ -9,15 +9,13 @@ _FRAME_LENGTH = SAMPLE_RATE // 50
 _MARGIN_FRAME_COUNT = 15
 # A frame is speech if its level exceeds this share of the loudest frame's.
 _MIN_RELATIVE_LEVEL = 0.05
-# This percentile of the frames' levels is the background's level.
-_BACKGROUND_PERCENTILE = 10
-# 40 dB below the recording's level.
-_RELATIVE_NOISE_LEVEL = 0.01
+# 60 dB below the recording's level.
+_RELATIVE_NOISE_LEVEL = 0.001
 
 
 def shorten_silences(samples: Samples) -> Samples:
     """Long silences cost decoding time and skew the decoder's level normalisation."""
-    frames = _split_frames(samples)
+    frames = np.pad(samples, (0, -len(samples) % _FRAME_LENGTH)).reshape(-1, _FRAME_LENGTH)
     levels = frames.std(axis=1)
     is_speech = levels > _MIN_RELATIVE_LEVEL * levels.max()
     window = np.ones(2 * _MARGIN_FRAME_COUNT + 1)
@@ -26,17 +24,7 @@ def shorten_silences(samples: Samples) -> Samples:
 
 
 def add_noise_floor(samples: Samples) -> Samples:
-    """A noise gate leaves exact zeros between sounds, which match no phone of the model."""
+    """A noise gate leaves exact zeros between sounds, which match no phone."""
     noise = np.random.default_rng(0).normal(0, _RELATIVE_NOISE_LEVEL * samples.std(), len(samples))
     limits = np.iinfo(np.int16)
     return np.clip(samples + noise, limits.min, limits.max).astype(np.int16)
-
-
-def has_loud_background(samples: Samples) -> bool:
-    """Return whether even the background's level would count as speech."""
-    levels = _split_frames(samples).std(axis=1)
-    return bool(np.percentile(levels, _BACKGROUND_PERCENTILE) > _MIN_RELATIVE_LEVEL * levels.max())
-
-
-def _split_frames(samples: Samples) -> Samples:
-    return np.pad(samples, (0, -len(samples) % _FRAME_LENGTH)).reshape(-1, _FRAME_LENGTH)

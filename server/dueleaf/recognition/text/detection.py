@@ -11,8 +11,8 @@ from dataclasses import dataclass, replace
 import cv2
 import numpy as np
 
+from dueleaf.recognition.networks import run_network
 from dueleaf.recognition.text.ink import NETWORK_STRIDE, Array, TextBox, fit_box, scale_image
-from dueleaf.recognition.text.networks import run_network
 
 # All in pixels. The detector is most accurate near _PREFERRED_TEXT_HEIGHT.
 _FIRST_PASS_SIDE = 1000
@@ -82,7 +82,7 @@ def _detect_transformed(ink: Array, scale: float, angle: float) -> list[Detectio
     transform[:, 2] = -corners.min(axis=0)
     size = np.ceil(np.ptp(corners, axis=0) / _INPUT_SIZE_MULTIPLE) * _INPUT_SIZE_MULTIPLE
     levelled = cv2.warpAffine(scaled, transform, size.astype(int).tolist(), flags=cv2.INTER_CUBIC)
-    [maps] = run_network("detector", levelled)
+    [maps] = run_network("detector", levelled / 255)
     return [
         replace(found, box=fit_box((found.box.get_corners() - transform[:, 2]) @ rotation / scale))
         for found in _extract_detections(maps)

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+from dueleaf.recognition.networks import run_network
 from dueleaf.recognition.text.detection import Detection
 from dueleaf.recognition.text.ink import HORIZONTAL_MARGIN, Array, TextBox, crop_text
-from dueleaf.recognition.text.networks import run_network
 from dueleaf.recognition.text.rows import group_rows
 from dueleaf.recognition.text.words import Word, split_words
 
@@ -41,8 +41,10 @@ def _read_run(ink: Array, detection: Detection) -> TextRun:
     # The detector tends to miss a final Arabic-Indic zero, which is only a dot.
     box = detection.box.extend_right(0.25 * detection.box.height)
     crop = crop_text(ink, box)
-    general_output, strike_logits = run_network("reader", crop)
-    number_outputs = [run_network("number_reader", image)[0] for image in _list_crop_variants(crop)]
+    general_output, strike_logits = run_network("reader", crop / 255)
+    number_outputs = [
+        run_network("number_reader", image / 255)[0] for image in _list_crop_variants(crop)
+    ]
     outputs = np.exp(np.array([general_output, *number_outputs], np.float64))
     half_width = box.width / 2 + HORIZONTAL_MARGIN * box.height
     frame_edges = box.center_x + np.linspace(-half_width, half_width, len(general_output) + 1)
