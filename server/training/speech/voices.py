@@ -61,8 +61,8 @@ def format_input(random: Random, voice: Voice, sentence: str | Transcription) ->
     """Return what the voice's program must be given to say `sentence`."""
     if voice.program == "festival":
         if isinstance(sentence, str):
-            return f'(Clip Text "{sentence}")'
-        return f"(Clip Segments ({_format_festival_segments(random, sentence)}))"
+            return f'(Utterance Text "{sentence}")'
+        return f"(Utterance Segments ({_format_festival_segments(random, sentence)}))"
     if isinstance(sentence, str):
         return sentence
     markup = " ".join(_format_pico_word(random, word) for word in sentence)
