@@ -238,9 +238,17 @@ def test_unlisted_bank_is_kept_as_typed():
     assert parse_transaction("Sam cheque 500, Alpha Bank").bank == "Alpha Bank"
 
 
-@pytest.mark.parametrize("bank", ["Capital One Bank", "QNB الأهلي", "بنك الخليج الدولي"])
+@pytest.mark.parametrize("bank", ["QNB الأهلي", "بنك الخليج الدولي"])
 def test_listed_bank_keeps_the_rest_of_its_name(bank):
     assert parse_transaction(f"Sam cheque 500 {bank}").bank == bank
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("bank Leumi", "Leumi"), ("Chase bank", "Chase"), ("بنك الراجحي", "الراجحي")],
+)
+def test_word_bank_is_no_part_of_a_name_that_stands_alone(text, expected):
+    assert parse_transaction(f"Sam cheque 500 {text}").bank == expected
 
 
 def test_due_date_of_a_debt_is_a_note():

@@ -87,11 +87,11 @@ def _is_date_of_paid_debt(tags: Sequence[Tag], index: int) -> bool:
 
 
 def _extend_bank_name(tags: Sequence[Tag], index: int) -> Sequence[Tag]:
-    """Return all of "QNB الأهلي", "Capital One Bank" and "بنك الخليج الدولي"."""
+    """Return all of "QNB الأهلي" and "بنك الخليج الدولي"."""
     start = index - (get_kind(tags, index - 1) is TagKind.BANK_NAME)
-    next_kind = get_kind(tags, index + 1)
-    has_adjective = next_kind is TagKind.WORD and has_arabic_article(tags[index + 1])
-    return tags[start : index + 1 + (has_adjective or next_kind is TagKind.BANK)]
+    end = index + 1
+    has_adjective = get_kind(tags, end) is TagKind.WORD and has_arabic_article(tags[end])
+    return tags[start : end + has_adjective]
 
 
 def _count_leading_words(tags: Sequence[Tag]) -> int:
