@@ -90,6 +90,8 @@ test.describe('new business', () => {
     await chooseFixture(sendButton, 'voice/sam-took-250.ogg');
     await app.getControl('radio', /^Sam Carter/).waitFor(RECOGNITION_TIMEOUT);
     await app.captureScene('assistant-voice-suggestions');
+    await app.getControl('radio', 'assistant:customer.create').click();
+    await app.captureScene('assistant-voice-new-customer');
     await app.tapButtons('assistant:composer.record');
     await chooseFixture(sendButton, 'voice/sam-is-coming-at-two.ogg');
     await app.getControl('radio', 'common:debt').waitFor(RECOGNITION_TIMEOUT);
