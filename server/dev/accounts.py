@@ -1,7 +1,7 @@
 from uuid import UUID, uuid4
 
 from dueleaf.core.container import Container
-from dueleaf.team.models import Member, MemberStatus, Role
+from dueleaf.tenancy.models import Member, MemberStatus, Role
 
 OWNER_EMAIL = "owner@dueleaf.example"
 RECORDER_EMAIL = "recorder@dueleaf.example"

@@ -6,9 +6,9 @@ from fastapi import APIRouter, status
 from sqlalchemy import delete
 
 from dueleaf.billing.models import StoreReceipt
-from dueleaf.businesses.subscription import SubscriptionStatus
 from dueleaf.core.dependencies import ContainerDep, NowDep, PathId
 from dueleaf.core.schemas import RequestSchema
+from dueleaf.tenancy.subscription import SubscriptionStatus
 from dueleaf.writes.service import lock_business
 
 # Short enough for the Ledger to show its countdown.

@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
-from dueleaf.activity.routes import router as activity_router
+from dueleaf.activity_feed.routes import router as activity_router
 from dueleaf.assistant.routes import router as assistant_router
 from dueleaf.attachments.routes import router as attachments_router
 from dueleaf.auth.routes import router as auth_router

@@ -30,15 +30,17 @@ async def _seed_files(shop: DemoShop) -> None:
     for path in FIXTURE_PATHS:
         prepared = prepare_media(read_fixture(path))
         media = await store_media(shop.container, shop.business.id, prepared)
-        async with shop.begin_write(shop.owner, FILE_AGE) as write:
-            origin = MessageOrigin(DraftChannel.APP, str(uuid4()), write.now)
-            await create_media_draft(write, origin, media.id)
+        async with shop.begin_transaction(shop.owner, FILE_AGE) as transaction:
+            origin = MessageOrigin(DraftChannel.APP, str(uuid4()), transaction.now)
+            await create_media_draft(transaction, origin, media.id)
 
 
 async def _seed_texts(shop: DemoShop) -> None:
     for age_minutes, channel, text in MESSAGES:
         age = timedelta(minutes=age_minutes)
         origin = MessageOrigin(channel, str(uuid4()), shop.container.clock.now() - age)
-        transactions = await parse_text(shop.container, shop.business.id, text, origin.sent_at)
-        async with shop.begin_write(shop.owner, age) as write:
-            await create_text_drafts(write, origin, text, transactions)
+        parsed_transactions = await parse_text(
+            shop.container, shop.business.id, text, origin.sent_at
+        )
+        async with shop.begin_transaction(shop.owner, age) as transaction:
+            await create_text_drafts(transaction, origin, text, parsed_transactions)

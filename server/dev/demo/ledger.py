@@ -23,7 +23,7 @@ from dueleaf.ledger.entries import create_entries
 from dueleaf.ledger.models import Customer, EntrySource, Tone
 from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate, EntryCreate
 from dueleaf.ledger.undo import undo_entry
-from dueleaf.writes.service import Write
+from dueleaf.writes.service import BusinessTransaction
 
 
 async def seed_ledger(shop: DemoShop) -> None:
@@ -36,13 +36,13 @@ async def seed_ledger(shop: DemoShop) -> None:
         for index, customer in enumerate(customers_by_age[age_days]):
             member = random.choice([shop.owner, shop.recorder])
             age = timedelta(days=age_days, minutes=200 / (index + 1))
-            async with shop.begin_write(member, age) as write:
+            async with shop.begin_transaction(member, age) as transaction:
                 customer_id = shop.customer_id_by_name[customer.name]
                 is_last = age_days == customer.idle_days
-                await _record_entries(write, customer_id, customer, random, is_last=is_last)
+                await _record_entries(transaction, customer_id, customer, random, is_last=is_last)
             if is_last and customer.limit_percent:
-                async with shop.begin_write(shop.owner, age) as write:
-                    await _set_limit(write, customer_id, customer)
+                async with shop.begin_transaction(shop.owner, age) as transaction:
+                    await _set_limit(transaction, customer_id, customer)
 
 
 async def _create_customers(shop: DemoShop, random: Random) -> None:
@@ -57,8 +57,8 @@ async def _create_customers(shop: DemoShop, random: Random) -> None:
         )
         for index, customer in enumerate(CUSTOMERS)
     ]
-    async with shop.begin_write(shop.owner, timedelta(days=HISTORY_DAYS + 1)) as write:
-        await create_customers(write, bodies)
+    async with shop.begin_transaction(shop.owner, timedelta(days=HISTORY_DAYS + 1)) as transaction:
+        await create_customers(transaction, bodies)
     shop.customer_id_by_name.update({body.name: body.client_id for body in bodies})
 
 
@@ -74,25 +74,30 @@ def _schedule_entries(random: Random) -> dict[int, list[DemoCustomer]]:
 
 
 async def _record_entries(
-    write: Write, customer_id: UUID, customer: DemoCustomer, random: Random, *, is_last: bool
+    transaction: BusinessTransaction,
+    customer_id: UUID,
+    customer: DemoCustomer,
+    random: Random,
+    *,
+    is_last: bool,
 ) -> None:
     """Record a purchase, and a payment towards the earlier balance."""
-    balance = (await write.get_record(Customer, customer_id)).balance
+    balance = (await transaction.get_record(Customer, customer_id)).balance
     debt = Decimal(customer.typical_debt * random.randint(80, 320) // 100) / 2
     payment = round(balance * random.randint(25, 70) / 100, -2)
     if is_last and customer.final_balance is not None:
         payment = balance + debt - customer.final_balance
 
     debt_note = random.choice(DEBT_NOTES[customer.language])
-    entries = [_build_entry(write, customer_id, "debt", debt, debt_note)]
+    entries = [_build_entry(transaction, customer_id, "debt", debt, debt_note)]
     if payment > 0:
         payment_note = random.choice(PAYMENT_NOTES[customer.language])
-        entries.append(_build_entry(write, customer_id, "payment", payment, payment_note))
-    await create_entries(write, entries, EntrySource.MANUAL)
+        entries.append(_build_entry(transaction, customer_id, "payment", payment, payment_note))
+    await create_entries(transaction, entries, EntrySource.MANUAL)
 
 
 def _build_entry(
-    write: Write,
+    transaction: BusinessTransaction,
     customer_id: UUID,
     entry_type: Literal["debt", "payment"],
     amount: Decimal,
@@ -103,19 +108,21 @@ def _build_entry(
         customer_id=customer_id,
         type=entry_type,
         amount=amount,
-        occurred_on=write.today,
+        occurred_on=transaction.today,
         note=note,
     )
 
 
-async def _set_limit(write: Write, customer_id: UUID, customer: DemoCustomer) -> None:
-    balance = (await write.get_record(Customer, customer_id)).balance
+async def _set_limit(
+    transaction: BusinessTransaction, customer_id: UUID, customer: DemoCustomer
+) -> None:
+    balance = (await transaction.get_record(Customer, customer_id)).balance
     body = CustomerUpdate(
         client_id=uuid4(),
         limit_amount=round(balance * customer.limit_percent / 100, -2),
         limit_mode=customer.limit_mode,
     )
-    await update_customer(write, customer_id, body)
+    await update_customer(transaction, customer_id, body)
 
 
 async def _advance_cheque(shop: DemoShop, cheque: DemoCheque, age_days: int) -> None:
@@ -124,34 +131,34 @@ async def _advance_cheque(shop: DemoShop, cheque: DemoCheque, age_days: int) -> 
     age = timedelta(days=age_days, hours=4)
     outcome_age_days = cheque.age_days if cheque.outcome == "cancelled" else -cheque.due_in_days
     if age_days == cheque.age_days:
-        async with shop.begin_write(shop.recorder, age) as write:
+        async with shop.begin_transaction(shop.recorder, age) as transaction:
             customer_id = shop.customer_id_by_name[cheque.customer_name]
-            await _record_cheque(write, cheque_id, customer_id, cheque)
+            await _record_cheque(transaction, cheque_id, customer_id, cheque)
     if cheque.outcome and age_days == outcome_age_days:
-        async with shop.begin_write(shop.owner, age) as write:
+        async with shop.begin_transaction(shop.owner, age) as transaction:
             match cheque.outcome:
                 case "cleared":
-                    await clear_cheque(write, cheque_id, ChequeSettlement(client_id=uuid4()))
+                    await clear_cheque(transaction, cheque_id, ChequeSettlement(client_id=uuid4()))
                 case "bounced":
-                    await bounce_cheque(write, cheque_id, ChequeSettlement(client_id=uuid4()))
+                    await bounce_cheque(transaction, cheque_id, ChequeSettlement(client_id=uuid4()))
                 case "cancelled":
-                    await undo_entry(write, cheque_id)
+                    await undo_entry(transaction, cheque_id)
 
 
 async def _record_cheque(
-    write: Write, cheque_id: UUID, customer_id: UUID, cheque: DemoCheque
+    transaction: BusinessTransaction, cheque_id: UUID, customer_id: UUID, cheque: DemoCheque
 ) -> None:
     """Record the cheque, after the purchase that it pays for."""
     amount = Decimal(cheque.amount)
-    debt = _build_entry(write, customer_id, "debt", amount)
-    await create_entries(write, [debt], EntrySource.MANUAL)
+    debt = _build_entry(transaction, customer_id, "debt", amount)
+    await create_entries(transaction, [debt], EntrySource.MANUAL)
     body = ChequeCreate(
         client_id=cheque_id,
         customer_id=customer_id,
         amount=amount,
         bank=cheque.bank,
         number=cheque.number,
-        due_date=write.today + timedelta(days=cheque.age_days + cheque.due_in_days),
-        occurred_on=write.today,
+        due_date=transaction.today + timedelta(days=cheque.age_days + cheque.due_in_days),
+        occurred_on=transaction.today,
     )
-    await create_cheques(write, [body], EntrySource.MANUAL)
+    await create_cheques(transaction, [body], EntrySource.MANUAL)

@@ -12,10 +12,9 @@ from dev.demo.team import seed_team
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
 from dueleaf.auth.models import UserIdentity
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.settings import Settings
-from dueleaf.team.models import Member, MemberStatus
+from dueleaf.tenancy.models import Business, Member, MemberStatus
 
 SEED_STEPS: list[Callable[[DemoShop], Awaitable[None]]] = [
     seed_ledger,

@@ -9,13 +9,12 @@ from dev.accounts import OWNER_EMAIL, RECORDER_EMAIL, add_recorder
 from dev.fakes.clock import FakeClock
 from dueleaf.auth.models import IdentityProvider
 from dueleaf.auth.users import get_or_create_user_id
-from dueleaf.businesses.models import Business
 from dueleaf.businesses.schemas import BusinessCreate
 from dueleaf.businesses.service import create_business
 from dueleaf.core.container import Container
 from dueleaf.core.i18n import Language
-from dueleaf.team.models import Member
-from dueleaf.writes.service import Write, begin_write
+from dueleaf.tenancy.models import Business, Member
+from dueleaf.writes.service import BusinessTransaction, begin_transaction
 
 HISTORY_DAYS = 183
 
@@ -38,10 +37,12 @@ class DemoShop:
     recorder: Member
     customer_id_by_name: dict[str, UUID] = field(default_factory=dict)
 
-    def begin_write(self, member: Member, age: timedelta) -> AbstractAsyncContextManager[Write]:
+    def begin_transaction(
+        self, member: Member, age: timedelta
+    ) -> AbstractAsyncContextManager[BusinessTransaction]:
         """Begin a write that takes place `age` before now."""
         clock = FakeClock(self.container.clock.now() - age)
-        return begin_write(replace(self.container, clock=clock), member)
+        return begin_transaction(replace(self.container, clock=clock), member)
 
 
 async def create_demo_shop(container: Container) -> DemoShop:

@@ -2,11 +2,11 @@ from fastapi import APIRouter
 
 from dueleaf.assistant import queries, service
 from dueleaf.assistant.schemas import DraftApproval, DraftCreate, DraftList, DraftPage, DraftRead
+from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.core.database import get_record
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
 from dueleaf.drafts import service as draft_service
 from dueleaf.drafts.models import Draft, DraftStatus
-from dueleaf.team.dependencies import OwnerDep
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
 
@@ -47,7 +47,9 @@ async def get_draft(draft_id: PathId, owner: OwnerDep, session: SnapshotDep) -> 
 async def approve_draft(draft_id: PathId, body: DraftApproval, writer: WriterDep) -> WriteResult:
     """Record the draft. The entry or cheque of a card takes `clientId` as its id."""
     return await writer.apply_once(
-        body.client_id, lambda write: service.approve_draft(write, draft_id, body), owner_only=True
+        body.client_id,
+        lambda transaction: service.approve_draft(transaction, draft_id, body),
+        owner_only=True,
     )
 
 
@@ -55,7 +57,7 @@ async def approve_draft(draft_id: PathId, body: DraftApproval, writer: WriterDep
 async def reject_draft(draft_id: PathId, body: WriteRequest, writer: WriterDep) -> WriteResult:
     return await writer.apply_once(
         body.client_id,
-        lambda write: draft_service.reject_draft(write, draft_id),
+        lambda transaction: draft_service.reject_draft(transaction, draft_id),
         record_id=draft_id,
         owner_only=True,
     )

@@ -2,8 +2,8 @@ from fastapi import APIRouter
 
 from dueleaf.attachments import service
 from dueleaf.attachments.schemas import AttachmentCreate, EntryPhoto
+from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import NowDep, PathId, SnapshotDep
-from dueleaf.team.dependencies import MemberDep
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteResult
 
@@ -22,8 +22,8 @@ async def attach_photo(entry_id: PathId, body: AttachmentCreate, writer: WriterD
     """Attach an uploaded image to an entry. For a cheque, `id` is the cheque's id."""
     return await writer.apply_once(
         body.client_id,
-        lambda write: service.attach_photo(
-            write, entry_id, body.media_key, body.replaced_media_key
+        lambda transaction: service.attach_photo(
+            transaction, entry_id, body.media_key, body.replaced_media_key
         ),
         record_id=entry_id,
     )

@@ -15,8 +15,8 @@ from dueleaf.ledger.undo import RECORDER_UNDO_PERIOD
 from dueleaf.media.content import MediaKind
 from dueleaf.media.models import Media
 from dueleaf.media.service import release_media
-from dueleaf.team.models import Member, Role
-from dueleaf.writes.service import Write
+from dueleaf.tenancy.models import Member, Role
+from dueleaf.writes.service import BusinessTransaction
 
 
 def can_replace(member: Member, attachment: Attachment, now: datetime) -> bool:
@@ -43,37 +43,41 @@ async def get_attachment(
 
 
 async def attach_photo(
-    write: Write, entry_id: UUID, media_key: UUID, replaced_media_key: UUID | None = None
+    transaction: BusinessTransaction,
+    entry_id: UUID,
+    media_key: UUID,
+    replaced_media_key: UUID | None = None,
 ) -> None:
-    entry = await write.get_record(Entry, entry_id)
-    media = await write.get_record(Media, media_key)
+    entry = await transaction.get_record(Entry, entry_id)
+    media = await transaction.get_record(Media, media_key)
     if media.kind is not MediaKind.IMAGE:
         raise UnsupportedMediaError(f"media_key={media_key} has kind={media.kind}, expected image")
 
-    attachment = await write.session.get(Attachment, (entry.business_id, entry.id))
+    attachment = await transaction.session.get(Attachment, (entry.business_id, entry.id))
     if attachment is None:
         attachment = Attachment(business_id=entry.business_id, entry_id=entry.id)
-        write.session.add(attachment)
+        transaction.session.add(attachment)
     else:
-        await _release_photo(write, attachment, replaced_media_key)
+        await _release_photo(transaction, attachment, replaced_media_key)
     attachment.media_key = media_key
-    attachment.attached_by = write.member.id
-    attachment.attached_at = write.now
+    attachment.attached_by = transaction.member.id
+    attachment.attached_at = transaction.now
 
-    customer = await write.get_record(Customer, entry.customer_id)
+    customer = await transaction.get_record(Customer, entry.customer_id)
     await log_activity(
-        write, build_money_activity(ActivityAction.PHOTO_ATTACHED, entry.id, customer, entry.amount)
+        transaction,
+        build_money_activity(ActivityAction.PHOTO_ATTACHED, entry.id, customer, entry.amount),
     )
 
 
 async def _release_photo(
-    write: Write, attachment: Attachment, replaced_media_key: UUID | None
+    transaction: BusinessTransaction, attachment: Attachment, replaced_media_key: UUID | None
 ) -> None:
     media_key = attachment.media_key
     if replaced_media_key != media_key:
         raise PhotoConflictError(
             f"replaced_media_key={replaced_media_key} is not the entry's media_key={media_key}"
         )
-    if not can_replace(write.member, attachment, write.now):
+    if not can_replace(transaction.member, attachment, transaction.now):
         raise OwnerRequiredError(f"media_key={media_key} is another member's or over 24 hours old")
-    await release_media(write.session, attachment.business_id, media_key, write.now)
+    await release_media(transaction.session, attachment.business_id, media_key, transaction.now)

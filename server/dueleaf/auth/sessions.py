@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.auth.models import DeletedAccountToken, UserSession
 from dueleaf.core.database import Database
 from dueleaf.core.errors import AccountDeletedError, UnauthenticatedError
-from dueleaf.team.models import Member, MemberStatus
+from dueleaf.tenancy.models import Member, MemberStatus
 
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 # `last_used_at` is rewritten at most this often, so that nearly every read stays a read.

@@ -2,11 +2,11 @@ import anyio
 
 from dueleaf.backups import texts
 from dueleaf.backups.service import create_workbook
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.i18n import format_date, isolate_text
 from dueleaf.core.protocols import Attachment, Email
 from dueleaf.media.content import XLSX_MEDIA_TYPE
+from dueleaf.tenancy.models import Business
 
 
 async def build_backup_email(container: Container, business: Business, recipient: str) -> Email:

@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.backups.emails import build_backup_email
 from dueleaf.backups.models import BackupFailure, BackupState
 from dueleaf.backups.periods import is_backup_due
-from dueleaf.businesses.models import BackupFrequency, Business
 from dueleaf.core.container import Container
 from dueleaf.core.jobs import process_due_rows
 from dueleaf.core.logs import logger
 from dueleaf.core.protocols import DeliveryError
+from dueleaf.tenancy.models import BackupFrequency, Business
 
 # The last delay repeats until an attempt succeeds.
 RETRY_DELAYS = [timedelta(minutes=minutes) for minutes in (0, 5, 15, 60)]

@@ -1,6 +1,6 @@
 from datetime import date, datetime, timedelta
 
-from dueleaf.businesses.models import BackupFrequency, Business
+from dueleaf.tenancy.models import BackupFrequency, Business
 
 
 def get_next_backup_date(

@@ -5,12 +5,12 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 from fastapi.responses import FileResponse
 
+from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.backups import service
 from dueleaf.backups.schemas import BackupStatus
-from dueleaf.businesses.models import Business
 from dueleaf.core.dependencies import ContainerDep, NowDep, SnapshotDep
 from dueleaf.media.content import XLSX_MEDIA_TYPE
-from dueleaf.team.dependencies import OwnerDep
+from dueleaf.tenancy.models import Business
 
 router = APIRouter(tags=["backups"])
 

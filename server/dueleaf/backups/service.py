@@ -11,8 +11,8 @@ from dueleaf.backups.models import BackupState
 from dueleaf.backups.periods import get_next_backup_date
 from dueleaf.backups.schemas import BackupStatus
 from dueleaf.backups.workbook.export import export_workbook
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
+from dueleaf.tenancy.models import Business
 
 EXPORT_TIMEOUT_SECONDS = 900
 

@@ -4,10 +4,10 @@ from sqlalchemy import select
 
 from dueleaf.billing.models import StoreReceipt
 from dueleaf.billing.service import is_extension
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.logs import logger
 from dueleaf.core.protocols import ReceiptVerifier
+from dueleaf.tenancy.models import Business
 from dueleaf.writes.service import lock_business
 
 # The date in UTC can be a day behind the business's.

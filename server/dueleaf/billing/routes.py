@@ -1,11 +1,11 @@
 from fastapi import APIRouter
 
+from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.billing.schemas import ReceiptSubmission
 from dueleaf.billing.service import apply_receipt
 from dueleaf.businesses.schemas import BusinessRead
 from dueleaf.businesses.service import serialize_business
 from dueleaf.core.dependencies import ContainerDep
-from dueleaf.team.dependencies import OwnerDep
 
 router = APIRouter(tags=["billing"])
 

@@ -3,11 +3,10 @@ from datetime import date
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
 from dueleaf.billing.models import StoreReceipt
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.errors import NotFoundError, ValidationFailedError
-from dueleaf.team.models import Member
-from dueleaf.writes.service import begin_write
+from dueleaf.tenancy.models import Business, Member
+from dueleaf.writes.service import begin_transaction
 
 
 async def apply_receipt(container: Container, owner: Member, receipt: str) -> Business:
@@ -18,14 +17,14 @@ async def apply_receipt(container: Container, owner: Member, receipt: str) -> Bu
     if paid_until is None:
         raise ValidationFailedError(f"receipt was refused for business_id={owner.business_id}")
 
-    async with begin_write(container, owner, allow_expired=True) as write:
-        business = write.business
+    async with begin_transaction(container, owner, allow_expired=True) as transaction:
+        business = transaction.business
         if is_extension(business, paid_until):
             business.paid_until = paid_until
-            await write.session.merge(StoreReceipt(business_id=business.id, receipt=receipt))
+            await transaction.session.merge(StoreReceipt(business_id=business.id, receipt=receipt))
             parameters = ActivityParameters(name=business.name)
             await log_activity(
-                write,
+                transaction,
                 NewActivity(
                     ActivityAction.SUBSCRIPTION_PAID, TargetType.BUSINESS, business.id, parameters
                 ),

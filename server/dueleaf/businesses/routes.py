@@ -1,12 +1,11 @@
 from fastapi import APIRouter
 
-from dueleaf.auth.dependencies import CallerDep
+from dueleaf.auth.dependencies import CallerDep, OwnerDep
 from dueleaf.businesses import service
-from dueleaf.businesses.models import BackupFrequency
 from dueleaf.businesses.schemas import Account, BusinessCreate, BusinessRead, BusinessUpdate
 from dueleaf.core.dependencies import ContainerDep, SnapshotDep, TransactionDep
-from dueleaf.team.dependencies import OwnerDep
-from dueleaf.writes.service import begin_write
+from dueleaf.tenancy.models import BackupFrequency
+from dueleaf.writes.service import begin_transaction
 
 router = APIRouter(tags=["businesses"])
 
@@ -30,6 +29,6 @@ async def update_business(
 ) -> BusinessRead:
     # Backups continue after expiry, so stopping them must not need a subscription.
     only_stops_backups = body.model_dump() == {"backup_frequency": BackupFrequency.OFF}
-    async with begin_write(container, owner, allow_expired=only_stops_backups) as write:
-        await service.update_business(write, body)
-    return service.serialize_business(container, write.business)
+    async with begin_transaction(container, owner, allow_expired=only_stops_backups) as transaction:
+        await service.update_business(transaction, body)
+    return service.serialize_business(container, transaction.business)

@@ -6,13 +6,12 @@ from zoneinfo import available_timezones
 from babel.numbers import is_currency
 from pydantic import MISSING, AfterValidator, StringConstraints
 
-from dueleaf.businesses.models import BackupFrequency
-from dueleaf.businesses.subscription import SubscriptionStatus
 from dueleaf.core.contacts import EmailAddress
 from dueleaf.core.fields import Name
 from dueleaf.core.i18n import Language
 from dueleaf.core.schemas import RequestSchema, ResponseSchema
-from dueleaf.team.models import Role
+from dueleaf.tenancy.models import BackupFrequency, Role
+from dueleaf.tenancy.subscription import SubscriptionStatus
 
 # These two files of the system's database name no place, and phones do not know them.
 TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}

@@ -1,8 +1,6 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
@@ -10,7 +8,6 @@ from dueleaf.activity.service import NewActivity, log_activity
 from dueleaf.auth.models import User
 from dueleaf.auth.sessions import Caller
 from dueleaf.auth.users import select_contacts
-from dueleaf.businesses.models import BackupFrequency, Business
 from dueleaf.businesses.schemas import (
     Account,
     BusinessCreate,
@@ -19,12 +16,13 @@ from dueleaf.businesses.schemas import (
     Invitation,
     Membership,
 )
-from dueleaf.businesses.subscription import get_subscription_status
 from dueleaf.core.container import Container
-from dueleaf.core.errors import AlreadyMemberError, ValidationFailedError
-from dueleaf.team.models import Member, MemberStatus, Role
+from dueleaf.core.errors import ValidationFailedError
 from dueleaf.team.queries import select_invitations
-from dueleaf.writes.service import Write
+from dueleaf.tenancy.memberships import flush_membership
+from dueleaf.tenancy.models import BackupFrequency, Business, Member, MemberStatus, Role
+from dueleaf.tenancy.subscription import get_subscription_status
+from dueleaf.writes.service import BusinessTransaction
 
 SETUP_PERIOD = timedelta(days=14)
 
@@ -58,18 +56,8 @@ async def create_business(
     return business
 
 
-async def flush_membership(session: AsyncSession, user_id: UUID) -> None:
-    """Flush a member who became active. A unique index refuses a user's second business."""
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        if isinstance(error.orig, UniqueViolation):
-            raise AlreadyMemberError(f"user_id={user_id} already has a business") from error
-        raise
-
-
-async def update_business(write: Write, body: BusinessUpdate) -> None:
-    business = write.business
+async def update_business(transaction: BusinessTransaction, body: BusinessUpdate) -> None:
+    business = transaction.business
     changed_fields = business.apply_changes(body.model_dump())
     if business.backup_frequency is not BackupFrequency.OFF and business.backup_email is None:
         raise ValidationFailedError(
@@ -78,7 +66,7 @@ async def update_business(write: Write, body: BusinessUpdate) -> None:
     if changed_fields:
         parameters = ActivityParameters(name=business.name, changed_fields=changed_fields)
         await log_activity(
-            write,
+            transaction,
             NewActivity(
                 ActivityAction.BUSINESS_UPDATED, TargetType.BUSINESS, business.id, parameters
             ),

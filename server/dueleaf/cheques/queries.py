@@ -5,7 +5,6 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.models import ActivityLog
-from dueleaf.cheques.models import Cheque
 from dueleaf.cheques.schemas import ChequeDetail, ChequeEvent, ChequeFilter, ChequeItem, ChequePage
 from dueleaf.cheques.service import build_number_key
 from dueleaf.core.database import get_record
@@ -13,9 +12,9 @@ from dueleaf.core.fields import Counter
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import Cursor, fetch_page
 from dueleaf.ledger.history import get_entry_detail
-from dueleaf.ledger.models import Customer, Entry
+from dueleaf.ledger.models import Cheque, Customer, Entry
 from dueleaf.parsing.names import normalize_name
-from dueleaf.team.models import Member
+from dueleaf.tenancy.models import Member
 
 # Bounds the cost of the bank suggestions, however many cheques a business has.
 BANK_SAMPLE_SIZE = 1000

@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from dueleaf.auth.dependencies import MemberDep
 from dueleaf.cheques import queries, service
 from dueleaf.cheques.schemas import (
     BankList,
@@ -13,7 +14,6 @@ from dueleaf.cheques.schemas import (
 )
 from dueleaf.core.dependencies import NowDep, PathId, SnapshotDep
 from dueleaf.ledger.models import EntrySource
-from dueleaf.team.dependencies import MemberDep
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteResult
 
@@ -36,7 +36,8 @@ async def list_banks(member: MemberDep, session: SnapshotDep) -> BankList:
 @router.post("/cheques")
 async def create_cheque(body: ChequeCreate, writer: WriterDep) -> WriteResult:
     return await writer.apply_once(
-        body.client_id, lambda write: service.create_cheques(write, [body], EntrySource.MANUAL)
+        body.client_id,
+        lambda transaction: service.create_cheques(transaction, [body], EntrySource.MANUAL),
     )
 
 
@@ -51,7 +52,7 @@ async def get_cheque(
 async def clear_cheque(cheque_id: PathId, body: ChequeSettlement, writer: WriterDep) -> WriteResult:
     return await writer.apply_once(
         body.client_id,
-        lambda write: service.clear_cheque(write, cheque_id, body),
+        lambda transaction: service.clear_cheque(transaction, cheque_id, body),
         record_id=cheque_id,
     )
 
@@ -62,5 +63,5 @@ async def bounce_cheque(
 ) -> WriteResult:
     """Add the cheque back to the balance, with a bounce entry whose id is `clientId`."""
     return await writer.apply_once(
-        body.client_id, lambda write: service.bounce_cheque(write, cheque_id, body)
+        body.client_id, lambda transaction: service.bounce_cheque(transaction, cheque_id, body)
     )

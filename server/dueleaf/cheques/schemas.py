@@ -5,11 +5,11 @@ from uuid import UUID
 from pydantic import StringConstraints
 
 from dueleaf.activity.actions import ActivityAction
-from dueleaf.cheques.models import ChequeStatus
 from dueleaf.core.fields import CalendarDate, Name, Note, SearchText, SingleLine, WithoutNul
 from dueleaf.core.money import PositiveAmount
 from dueleaf.core.pagination import Page
 from dueleaf.core.schemas import ResponseSchema, Schema
+from dueleaf.ledger.models import ChequeStatus
 from dueleaf.ledger.schemas import ChequeRead, EntryDetail
 from dueleaf.writes.schemas import WriteRequest
 

@@ -6,82 +6,87 @@ from uuid import UUID, uuid5
 
 from dueleaf.activity.actions import ActivityAction
 from dueleaf.activity.service import log_activity
-from dueleaf.cheques.models import Cheque, ChequeStatus
 from dueleaf.cheques.schemas import ChequeCreate, ChequeSettlement
 from dueleaf.core.database import insert_rows
 from dueleaf.core.errors import ChequeNotPendingError
 from dueleaf.ledger.activities import build_money_activity
 from dueleaf.ledger.entries import NewEntry, check_entry_date, insert_entries
-from dueleaf.ledger.models import Customer, EntrySource, EntryType
+from dueleaf.ledger.models import Cheque, ChequeStatus, Customer, EntrySource, EntryType
 from dueleaf.parsing.names import normalize_name
-from dueleaf.writes.service import Write
+from dueleaf.writes.service import BusinessTransaction
 
 
 def build_number_key(number: str) -> str:
     return normalize_name(number).lstrip("0")
 
 
-async def create_cheques(write: Write, bodies: Sequence[ChequeCreate], source: EntrySource) -> None:
+async def create_cheques(
+    transaction: BusinessTransaction, bodies: Sequence[ChequeCreate], source: EntrySource
+) -> None:
     """Record a pending cheque and its payment entry per body, both with its `client_id` as id."""
     entries = [entry for body in bodies for entry in _build_entries(body)]
-    customers = await insert_entries(write, entries, source)
+    customers = await insert_entries(transaction, entries, source)
     rows = [
         {
             **body.model_dump(exclude={"client_id", "note"}),
-            "business_id": write.business.id,
+            "business_id": transaction.business.id,
             "id": body.client_id,
             "bank_key": normalize_name(body.bank),
             "number_key": build_number_key(body.number),
             "status": ChequeStatus.PENDING,
-            "created_by": write.member.id,
-            "created_at": write.now,
-            "revision": write.revision,
+            "created_by": transaction.member.id,
+            "created_at": transaction.now,
+            "revision": transaction.revision,
         }
         for body in bodies
     ]
-    await insert_rows(write.session, Cheque, rows)
+    await insert_rows(transaction.session, Cheque, rows)
     activities = [
         build_money_activity(
             ActivityAction.CHEQUE_RECORDED, body.client_id, customers[body.customer_id], body.amount
         )
         for body in bodies
     ]
-    await log_activity(write, *activities)
+    await log_activity(transaction, *activities)
 
 
-async def clear_cheque(write: Write, cheque_id: UUID, body: ChequeSettlement) -> None:
-    cheque = await _get_pending_cheque(write, cheque_id)
+async def clear_cheque(
+    transaction: BusinessTransaction, cheque_id: UUID, body: ChequeSettlement
+) -> None:
+    cheque = await _get_pending_cheque(transaction, cheque_id)
     cheque.status = ChequeStatus.CLEARED
-    cheque.settled_on = body.occurred_on or write.today
-    cheque.revision = write.revision
-    check_entry_date(write, cheque.settled_on, cheque.id)
+    cheque.settled_on = body.occurred_on or transaction.today
+    cheque.revision = transaction.revision
+    check_entry_date(transaction, cheque.settled_on, cheque.id)
 
-    customer = await write.get_record(Customer, cheque.customer_id)
+    customer = await transaction.get_record(Customer, cheque.customer_id)
     await log_activity(
-        write,
+        transaction,
         build_money_activity(ActivityAction.CHEQUE_CLEARED, cheque.id, customer, cheque.amount),
     )
 
 
-async def bounce_cheque(write: Write, cheque_id: UUID, body: ChequeSettlement) -> None:
-    cheque = await _get_pending_cheque(write, cheque_id)
+async def bounce_cheque(
+    transaction: BusinessTransaction, cheque_id: UUID, body: ChequeSettlement
+) -> None:
+    cheque = await _get_pending_cheque(transaction, cheque_id)
     bounce = NewEntry(
         id=body.client_id,
         customer_id=cheque.customer_id,
         type=EntryType.CHEQUE_BOUNCE,
         amount=cheque.amount,
-        occurred_on=body.occurred_on or write.today,
+        occurred_on=body.occurred_on or transaction.today,
         cheque_id=cheque.id,
     )
-    customers = await insert_entries(write, [bounce], EntrySource.MANUAL)
+    customers = await insert_entries(transaction, [bounce], EntrySource.MANUAL)
     cheque.status = ChequeStatus.BOUNCED
     cheque.settled_on = bounce.occurred_on
     cheque.bounce_entry_id = bounce.id
-    cheque.revision = write.revision
+    cheque.revision = transaction.revision
 
     customer = customers[cheque.customer_id]
     await log_activity(
-        write,
+        transaction,
         build_money_activity(ActivityAction.CHEQUE_BOUNCED, bounce.id, customer, cheque.amount),
     )
 
@@ -102,8 +107,8 @@ def _build_entries(body: ChequeCreate) -> list[NewEntry]:
     return [matching_debt, payment]
 
 
-async def _get_pending_cheque(write: Write, cheque_id: UUID) -> Cheque:
-    cheque = await write.get_record(Cheque, cheque_id)
+async def _get_pending_cheque(transaction: BusinessTransaction, cheque_id: UUID) -> Cheque:
+    cheque = await transaction.get_record(Cheque, cheque_id)
     if cheque.is_cancelled:
         raise ChequeNotPendingError(f"cheque_id={cheque_id} is cancelled")
     if cheque.status is not ChequeStatus.PENDING:

@@ -3,11 +3,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.models import User
 from dueleaf.auth.providers import revoke_apple_tokens
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.jobs import process_due_rows
 from dueleaf.deletion.models import DeletedUser
 from dueleaf.media.service import delete_business_files
+from dueleaf.tenancy.models import Business
 
 
 async def purge_deleted_accounts(container: Container) -> None:

@@ -7,9 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.models import DeletedAccountToken, SignInCode, UserIdentity, UserSession
 from dueleaf.auth.users import select_contacts
-from dueleaf.businesses.models import Business
 from dueleaf.deletion.models import DeletedUser
-from dueleaf.team.models import Member, MemberStatus, Role
+from dueleaf.tenancy.models import Business, Member, MemberStatus, Role
 
 
 async def mark_account_deleted(session: AsyncSession, user_id: UUID, now: datetime) -> None:

@@ -19,7 +19,7 @@ from dueleaf.ledger.entries import create_entries
 from dueleaf.ledger.models import Customer, EntrySource
 from dueleaf.ledger.schemas import CustomerCreate, EntryCreate
 from dueleaf.parsing.names import normalize_name
-from dueleaf.writes.service import Write
+from dueleaf.writes.service import BusinessTransaction
 
 BodyT = TypeVar("BodyT", bound=BaseModel)
 
@@ -27,25 +27,31 @@ BodyT = TypeVar("BodyT", bound=BaseModel)
 _IS_ASSIGNED_KEY = "is_customer_assigned"
 
 
-async def record_card(write: Write, draft: Draft, approval: CardApproval) -> UUID:
+async def record_card(
+    transaction: BusinessTransaction, draft: Draft, approval: CardApproval
+) -> UUID:
     """Record the edited card under `approval.client_id`, and return its customer's id."""
     edits = approval.parsed.model_dump(exclude_unset=True) if approval.parsed else {}
     card = Card.model_validate(draft.parsed | edits)
-    card.occurred_on = card.occurred_on or get_message_date(write.business, draft)
+    card.occurred_on = card.occurred_on or get_message_date(transaction.business, draft)
     if card.customer_id is None:
         if not approval.create_customer:
             raise ValidationFailedError("customerId is null and createCustomer is false")
         card.customer_id = _get_assigned_customer_id(draft, card.customer_name)
     if card.customer_id is None:
-        card.customer_id = await _create_customer(write, approval.client_id, card.customer_name)
+        card.customer_id = await _create_customer(
+            transaction, approval.client_id, card.customer_name
+        )
 
     values = card.model_dump() | {"client_id": approval.client_id}
     if card.type == "cheque":
-        await create_cheques(write, [_build_body(ChequeCreate, values)], EntrySource.ASSISTANT)
+        await create_cheques(
+            transaction, [_build_body(ChequeCreate, values)], EntrySource.ASSISTANT
+        )
     else:
-        await create_entries(write, [_build_body(EntryCreate, values)], EntrySource.ASSISTANT)
+        await create_entries(transaction, [_build_body(EntryCreate, values)], EntrySource.ASSISTANT)
     if draft.raw_kind is RawKind.IMAGE and draft.media_key is not None:
-        await attach_photo(write, approval.client_id, draft.media_key)
+        await attach_photo(transaction, approval.client_id, draft.media_key)
     draft.parsed = card.to_stored_fields()
     return card.customer_id
 
@@ -57,19 +63,21 @@ async def is_name_taken(session: AsyncSession, business_id: UUID, name: str) -> 
     return await session.scalar(query.limit(1)) is not None
 
 
-async def _create_customer(write: Write, client_id: UUID, name: str | None) -> UUID:
+async def _create_customer(
+    transaction: BusinessTransaction, client_id: UUID, name: str | None
+) -> UUID:
     body = _build_body(CustomerCreate, {"client_id": uuid5(client_id, "customer"), "name": name})
-    if not await is_name_taken(write.session, write.business.id, body.name):
-        await _assign_pending_cards(write, body)
-    await create_customers(write, [body])
+    if not await is_name_taken(transaction.session, transaction.business.id, body.name):
+        await _assign_pending_cards(transaction, body)
+    await create_customers(transaction, [body])
     return body.client_id
 
 
-async def _assign_pending_cards(write: Write, customer: CustomerCreate) -> None:
+async def _assign_pending_cards(transaction: BusinessTransaction, customer: CustomerCreate) -> None:
     """Otherwise the second card of "Fadi took 100, Fadi paid 40" would create a second Fadi."""
-    drafts = await write.session.scalars(
+    drafts = await transaction.session.scalars(
         select(Draft).where(
-            Draft.business_id == write.business.id,
+            Draft.business_id == transaction.business.id,
             Draft.status == DraftStatus.PENDING,
             Draft.parsed.has_key("customer_name"),
             ~Draft.parsed.has_key("customer_id"),

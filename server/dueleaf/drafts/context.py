@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.i18n import Language
 from dueleaf.ledger.models import Customer
 from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.parsing.messages import parse_message
 from dueleaf.parsing.transaction import ParsedTransaction
+from dueleaf.tenancy.models import Business
 
 
 @dataclass(frozen=True)

@@ -10,14 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
-from dueleaf.businesses.models import Business
 from dueleaf.core.errors import DraftNotPendingError, UnsupportedMediaError
 from dueleaf.drafts.models import DocumentType, Draft, DraftChannel, DraftStatus, RawKind
 from dueleaf.drafts.schemas import Card
 from dueleaf.media.content import MediaKind
 from dueleaf.media.models import Media
 from dueleaf.parsing.transaction import ParsedTransaction
-from dueleaf.writes.service import Write
+from dueleaf.tenancy.models import Business
+from dueleaf.writes.service import BusinessTransaction
 
 RAW_KIND_BY_MEDIA_KIND = {
     MediaKind.AUDIO: RawKind.VOICE,
@@ -39,39 +39,42 @@ class MessageOrigin:
 
 
 async def create_text_drafts(
-    write: Write, origin: MessageOrigin, text: str, transactions: Sequence[ParsedTransaction]
+    transaction: BusinessTransaction,
+    origin: MessageOrigin,
+    text: str,
+    parsed_transactions: Sequence[ParsedTransaction],
 ) -> None:
     # Reversed, so that a list with the newest first shows them in the order of the text.
-    for transaction in reversed(transactions):
-        draft = _build_draft(write, origin, RawKind.TEXT)
+    for parsed in reversed(parsed_transactions):
+        draft = _build_draft(transaction, origin, RawKind.TEXT)
         draft.raw_text = text
-        set_transaction(draft, transaction)
-        write.session.add(draft)
+        set_transaction(draft, parsed)
+        transaction.session.add(draft)
 
 
 async def create_media_draft(
-    write: Write,
+    transaction: BusinessTransaction,
     origin: MessageOrigin,
     media_key: UUID,
     document_type: DocumentType | None = None,
     caption: str | None = None,
 ) -> None:
     """Queue a file for the recognition job."""
-    media = await write.get_record(Media, media_key)
+    media = await transaction.get_record(Media, media_key)
     if document_type and MEDIA_KIND_BY_DOCUMENT_TYPE[document_type] is not media.kind:
         raise UnsupportedMediaError(f"kind={media.kind} cannot be document_type={document_type}")
-    draft = _build_draft(write, origin, RAW_KIND_BY_MEDIA_KIND[media.kind])
+    draft = _build_draft(transaction, origin, RAW_KIND_BY_MEDIA_KIND[media.kind])
     draft.media_key = media.id
     draft.raw_text = caption
     is_spreadsheet = media.kind is MediaKind.SPREADSHEET
     draft.document_type = DocumentType.SPREADSHEET if is_spreadsheet else document_type
     draft.is_processing = True
-    write.session.add(draft)
+    transaction.session.add(draft)
 
 
-def set_transaction(draft: Draft, transaction: ParsedTransaction) -> None:
-    draft.parsed = Card.from_entity(transaction).to_stored_fields()
-    draft.suggested_customer_ids = list(transaction.suggested_customer_ids)
+def set_transaction(draft: Draft, parsed: ParsedTransaction) -> None:
+    draft.parsed = Card.from_entity(parsed).to_stored_fields()
+    draft.suggested_customer_ids = list(parsed.suggested_customer_ids)
 
 
 def get_message_date(business: Business, draft: Draft) -> date:
@@ -88,31 +91,36 @@ async def list_message_drafts(
     return list(await session.scalars(query.order_by(Draft.sequence.desc())))
 
 
-async def settle_draft(write: Write, draft_id: UUID, status: DraftStatus) -> Draft:
+async def settle_draft(
+    transaction: BusinessTransaction, draft_id: UUID, status: DraftStatus
+) -> Draft:
     """Give a pending draft its final `status`. A later refusal in the same write reverts this."""
-    draft = await write.get_record(Draft, draft_id)
+    draft = await transaction.get_record(Draft, draft_id)
     if draft.status is not DraftStatus.PENDING:
         raise DraftNotPendingError(f"draft_id={draft_id} has status={draft.status}")
     if draft.is_processing and status is DraftStatus.APPROVED:
         raise DraftNotPendingError(f"draft_id={draft_id} is still being recognized")
     draft.status = status
-    draft.settled_at = write.now
+    draft.settled_at = transaction.now
     draft.is_processing = False
     return draft
 
 
-async def reject_draft(write: Write, draft_id: UUID) -> None:
-    draft = await settle_draft(write, draft_id, DraftStatus.REJECTED)
+async def reject_draft(transaction: BusinessTransaction, draft_id: UUID) -> None:
+    draft = await settle_draft(transaction, draft_id, DraftStatus.REJECTED)
     card = Card.model_validate(draft.parsed)
     parameters = ActivityParameters(customer_id=card.customer_id, customer_name=card.customer_name)
     await log_activity(
-        write, NewActivity(ActivityAction.DRAFT_REJECTED, TargetType.DRAFT, draft.id, parameters)
+        transaction,
+        NewActivity(ActivityAction.DRAFT_REJECTED, TargetType.DRAFT, draft.id, parameters),
     )
 
 
-def _build_draft(write: Write, origin: MessageOrigin, raw_kind: RawKind) -> Draft:
+def _build_draft(
+    transaction: BusinessTransaction, origin: MessageOrigin, raw_kind: RawKind
+) -> Draft:
     return Draft(
-        business_id=write.business.id,
+        business_id=transaction.business.id,
         id=uuid4(),
         channel=origin.channel,
         channel_message_id=origin.message_id,

@@ -20,29 +20,31 @@ from dueleaf.ledger.customers import create_customers
 from dueleaf.ledger.entries import create_entries
 from dueleaf.ledger.models import EntrySource
 from dueleaf.ledger.schemas import CustomerCreate, EntryCreate
-from dueleaf.writes.service import Write
+from dueleaf.writes.service import BusinessTransaction
 
 
-async def record_lines(write: Write, draft: Draft, approval: LinesApproval) -> None:
+async def record_lines(
+    transaction: BusinessTransaction, draft: Draft, approval: LinesApproval
+) -> None:
     """A refusal that one line causes has the line's id as its `record_id`."""
-    lines_by_draft_id = await load_stored_lines(write.session, draft.business_id, [draft])
+    lines_by_draft_id = await load_stored_lines(transaction.session, draft.business_id, [draft])
     stored_lines = {line.id: line for line in lines_by_draft_id[draft.id]}
-    lines = await _list_checked_lines(write, stored_lines, approval)
+    lines = await _list_checked_lines(transaction, stored_lines, approval)
     if not lines:
         raise ValidationFailedError(f"draft_id={draft.id} has no checked line")
-    await refuse_repeated_lines(write.session, draft, lines, stored_lines)
-    await _create_missing_customers(write, draft, lines)
-    await match_pending_lines(write.session, draft, lines, stored_lines)
-    default_date = approval.occurred_on or get_message_date(write.business, draft)
-    await _create_line_entries(write, draft, lines, default_date)
+    await refuse_repeated_lines(transaction.session, draft, lines, stored_lines)
+    await _create_missing_customers(transaction, draft, lines)
+    await match_pending_lines(transaction.session, draft, lines, stored_lines)
+    default_date = approval.occurred_on or get_message_date(transaction.business, draft)
+    await _create_line_entries(transaction, draft, lines, default_date)
 
 
 async def _list_checked_lines(
-    write: Write, stored_lines: dict[UUID, Line], approval: LinesApproval
+    transaction: BusinessTransaction, stored_lines: dict[UUID, Line], approval: LinesApproval
 ) -> list[Line]:
     if approval.lines is None:
         lines = list(stored_lines.values())
-        await flag_existing_balances(write.session, write.business.id, lines)
+        await flag_existing_balances(transaction.session, transaction.business.id, lines)
     else:
         lines = [_apply_edits(stored_lines.get(edits.id), edits) for edits in approval.lines]
     return [line for line in lines if line.checked]
@@ -53,7 +55,9 @@ def _apply_edits(stored_line: Line | None, edits: LineEdits) -> Line:
     return line.model_copy(update=edits.model_dump(exclude_unset=True))
 
 
-async def _create_missing_customers(write: Write, draft: Draft, lines: list[Line]) -> None:
+async def _create_missing_customers(
+    transaction: BusinessTransaction, draft: Draft, lines: list[Line]
+) -> None:
     """Create one customer per distinct name of the unmatched `lines`, and match those to them."""
     bodies: dict[UUID, CustomerCreate] = {}
     for line in lines:
@@ -62,7 +66,7 @@ async def _create_missing_customers(write: Write, draft: Draft, lines: list[Line
             body = bodies.setdefault(customer_id, _build_customer(customer_id, line))
             body.phone_e164 = body.phone_e164 or line.phone_e164
             line.matched_customer_id = customer_id
-    await create_customers(write, list(bodies.values()))
+    await create_customers(transaction, list(bodies.values()))
 
 
 def _build_customer(customer_id: UUID, line: Line) -> CustomerCreate:
@@ -73,7 +77,7 @@ def _build_customer(customer_id: UUID, line: Line) -> CustomerCreate:
 
 
 async def _create_line_entries(
-    write: Write, draft: Draft, lines: list[Line], default_date: date
+    transaction: BusinessTransaction, draft: Draft, lines: list[Line], default_date: date
 ) -> None:
     lines_by_entry_id = {uuid5(draft.id, f"entry:{line.id}"): line for line in lines}
     bodies = [
@@ -82,7 +86,7 @@ async def _create_line_entries(
         if line.amount != 0
     ]
     try:
-        await create_entries(write, bodies, EntrySource.IMPORT)
+        await create_entries(transaction, bodies, EntrySource.IMPORT)
     except ApiError as error:
         if error.record_id is not None:
             error.record_id = lines_by_entry_id[error.record_id].id

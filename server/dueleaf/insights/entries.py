@@ -3,9 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import Subquery, or_, select
 
-from dueleaf.cheques.models import Cheque, ChequeStatus
 from dueleaf.core.models import build_join_condition
-from dueleaf.ledger.models import Entry, EntryType
+from dueleaf.ledger.models import Cheque, ChequeStatus, Entry, EntryType
 
 
 def select_net_entries(business_id: UUID, start_date: date) -> Subquery:

@@ -2,11 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path
 
+from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.core.dependencies import NowDep, SnapshotDep
 from dueleaf.insights import service
 from dueleaf.insights.ageing import BUCKET_COUNT
 from dueleaf.insights.schemas import AgeingBucket, Insights
-from dueleaf.team.dependencies import OwnerDep
 
 router = APIRouter(tags=["insights"])
 

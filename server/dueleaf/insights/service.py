@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.businesses.models import Business
 from dueleaf.insights import ageing, totals
 from dueleaf.insights.schemas import AgeingBucket, Insights
+from dueleaf.tenancy.models import Business
 
 
 async def get_insights(session: AsyncSession, business_id: UUID, now: datetime) -> Insights:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.insights.entries import select_net_entries
 from dueleaf.insights.schemas import MemberTotals, MonthTotals
 from dueleaf.ledger.models import EntryType
-from dueleaf.team.models import Member
+from dueleaf.tenancy.models import Member
 
 MONTH_COUNT = 6
 

@@ -9,7 +9,7 @@ from dueleaf.ledger.activities import build_customer_activity
 from dueleaf.ledger.models import Customer
 from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate
 from dueleaf.parsing.names import normalize_name
-from dueleaf.writes.service import Write
+from dueleaf.writes.service import BusinessTransaction
 
 STATEMENT_TOKEN_BYTES = 18
 
@@ -19,42 +19,46 @@ def generate_statement_token() -> str:
     return secrets.token_hex(STATEMENT_TOKEN_BYTES)
 
 
-async def create_customers(write: Write, bodies: Sequence[CustomerCreate]) -> None:
+async def create_customers(
+    transaction: BusinessTransaction, bodies: Sequence[CustomerCreate]
+) -> None:
     """Create a customer per body, with its `client_id` as the id."""
     if any(body.limit_amount is not None for body in bodies):
-        write.member.require_owner()
+        transaction.member.require_owner()
     rows = [
         {
             **body.model_dump(exclude={"client_id"}),
-            "business_id": write.business.id,
+            "business_id": transaction.business.id,
             "id": body.client_id,
             "name_key": normalize_name(body.name),
-            "language": body.language or write.business.language,
+            "language": body.language or transaction.business.language,
             "statement_token": generate_statement_token(),
-            "created_at": write.now,
-            "revision": write.revision,
+            "created_at": transaction.now,
+            "revision": transaction.revision,
         }
         for body in bodies
     ]
-    await insert_rows(write.session, Customer, rows)
+    await insert_rows(transaction.session, Customer, rows)
     activities = [
         build_customer_activity(ActivityAction.CUSTOMER_CREATED, body.client_id, body.name)
         for body in bodies
     ]
-    await log_activity(write, *activities)
+    await log_activity(transaction, *activities)
 
 
-async def update_customer(write: Write, customer_id: UUID, body: CustomerUpdate) -> None:
+async def update_customer(
+    transaction: BusinessTransaction, customer_id: UUID, body: CustomerUpdate
+) -> None:
     """Change only the fields that `body` has, so that edits from two phones both survive."""
-    customer = await write.get_record(Customer, customer_id)
+    customer = await transaction.get_record(Customer, customer_id)
     changed_fields = customer.apply_changes(body.model_dump(exclude={"client_id"}))
     customer.name_key = normalize_name(customer.name)
-    customer.revision = write.revision
+    customer.revision = transaction.revision
 
     if edited_fields := [name for name in changed_fields if name != "archived"]:
         action = ActivityAction.CUSTOMER_UPDATED
         await log_activity(
-            write, build_customer_activity(action, customer.id, customer.name, edited_fields)
+            transaction, build_customer_activity(action, customer.id, customer.name, edited_fields)
         )
     if "archived" in changed_fields:
         action = (
@@ -62,4 +66,4 @@ async def update_customer(write: Write, customer_id: UUID, body: CustomerUpdate)
             if customer.archived
             else ActivityAction.CUSTOMER_RESTORED
         )
-        await log_activity(write, build_customer_activity(action, customer.id, customer.name))
+        await log_activity(transaction, build_customer_activity(action, customer.id, customer.name))

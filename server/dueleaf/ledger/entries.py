@@ -16,7 +16,7 @@ from dueleaf.core.money import MAX_AMOUNT
 from dueleaf.ledger.activities import build_money_activity
 from dueleaf.ledger.models import Customer, Entry, EntrySource, EntryType, LimitMode
 from dueleaf.ledger.schemas import EntryCreate
-from dueleaf.writes.service import Write
+from dueleaf.writes.service import BusinessTransaction
 
 RECORD_ACTION_BY_TYPE = {
     EntryType.DEBT: ActivityAction.DEBT_RECORDED,
@@ -39,7 +39,9 @@ class NewEntry:
     cheque_id: UUID | None = None
 
 
-async def create_entries(write: Write, bodies: Sequence[EntryCreate], source: EntrySource) -> None:
+async def create_entries(
+    transaction: BusinessTransaction, bodies: Sequence[EntryCreate], source: EntrySource
+) -> None:
     """Record a debt or a payment per body, in order, with its `client_id` as the id."""
     entries = [
         NewEntry(
@@ -52,74 +54,81 @@ async def create_entries(write: Write, bodies: Sequence[EntryCreate], source: En
         )
         for body in bodies
     ]
-    customers = await insert_entries(write, entries, source)
+    customers = await insert_entries(transaction, entries, source)
     activities = [
         build_money_activity(
             RECORD_ACTION_BY_TYPE[entry.type], entry.id, customers[entry.customer_id], entry.amount
         )
         for entry in entries
     ]
-    await log_activity(write, *activities)
+    await log_activity(transaction, *activities)
 
 
 async def insert_entries(
-    write: Write, entries: Sequence[NewEntry], source: EntrySource
+    transaction: BusinessTransaction, entries: Sequence[NewEntry], source: EntrySource
 ) -> dict[UUID, Customer]:
     """Check and insert `entries`, and return their customers by id. The caller logs the activity.
 
     A refusal has the id of the first refused entry as its `record_id`.
     """
-    keys = {"business_id": write.business.id, "ids": list({entry.customer_id for entry in entries})}
-    rows = await write.session.scalars(CUSTOMERS_QUERY, keys)
+    keys = {
+        "business_id": transaction.business.id,
+        "ids": list({entry.customer_id for entry in entries}),
+    }
+    rows = await transaction.session.scalars(CUSTOMERS_QUERY, keys)
     customers = {customer.id: customer for customer in rows}
     for entry in entries:
         customer = customers.get(entry.customer_id)
         if customer is None:
             raise NotFoundError(f"customers has no id={entry.customer_id}", entry.id)
-        check_entry_date(write, entry.occurred_on, entry.id)
+        check_entry_date(transaction, entry.occurred_on, entry.id)
         _check_debt_limit(customer, entry)
         _add_to_aggregates(customer, entry)
         _check_balance_range(customer, entry.id)
         customer.archived = False
-        customer.revision = write.revision
+        customer.revision = transaction.revision
 
     shared_values = {
-        "business_id": write.business.id,
+        "business_id": transaction.business.id,
         "source": source,
-        "created_by": write.member.id,
-        "created_at": write.now,
+        "created_by": transaction.member.id,
+        "created_at": transaction.now,
     }
-    await insert_rows(write.session, Entry, [vars(entry) | shared_values for entry in entries])
+    await insert_rows(
+        transaction.session, Entry, [vars(entry) | shared_values for entry in entries]
+    )
     return customers
 
 
-async def reverse_entries(write: Write, customer: Customer, entries: Sequence[Entry]) -> None:
+async def reverse_entries(
+    transaction: BusinessTransaction, customer: Customer, entries: Sequence[Entry]
+) -> None:
     """Mark `entries` of `customer` as undone. The caller checks the rules and logs the activity."""
     for entry in entries:
         customer.balance -= entry.balance_change
         if entry.type is EntryType.CHEQUE_BOUNCE:
             customer.bounced_cheque_count -= 1
-        entry.undone_at = write.now
-        entry.undone_by = write.member.id
+        entry.undone_at = transaction.now
+        entry.undone_by = transaction.member.id
     _check_balance_range(customer, entries[0].id)
-    customer.revision = write.revision
+    customer.revision = transaction.revision
 
     is_remaining = (
         (Entry.business_id == customer.business_id)
         & (Entry.customer_id == customer.id)
         & Entry.undone_at.is_(None)
     )
-    customer.first_debt_on = await write.session.scalar(
+    customer.first_debt_on = await transaction.session.scalar(
         select(func.min(Entry.occurred_on)).where(is_remaining, Entry.type == EntryType.DEBT)
     )
-    customer.last_payment_on = await write.session.scalar(
+    customer.last_payment_on = await transaction.session.scalar(
         select(func.max(Entry.occurred_on)).where(is_remaining, Entry.type == EntryType.PAYMENT)
     )
 
 
-def check_entry_date(write: Write, occurred_on: date, record_id: UUID) -> None:
+def check_entry_date(transaction: BusinessTransaction, occurred_on: date, record_id: UUID) -> None:
     # Just before midnight, a phone whose clock runs ahead is already on the next day.
-    max_date = write.today + timedelta(days=1)
+    max_date = transaction.today + timedelta(days=1)
     if occurred_on > max_date:
         message = f"occurred_on={occurred_on} is after max_date={max_date}"
         raise ValidationFailedError(message, record_id)

@@ -8,17 +8,15 @@ from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from dueleaf.businesses.models import Business
-from dueleaf.cheques.models import Cheque
 from dueleaf.core.database import get_record
 from dueleaf.core.errors import NotFoundError
 from dueleaf.core.fields import Counter
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import Cursor, fetch_page
-from dueleaf.ledger.models import Customer, Entry
+from dueleaf.ledger.models import Cheque, Customer, Entry
 from dueleaf.ledger.schemas import EntryDetail, HistoryItem, HistoryPage
 from dueleaf.ledger.undo import can_undo
-from dueleaf.team.models import Member
+from dueleaf.tenancy.models import Business, Member
 
 UndoAuthor = aliased(Member)
 

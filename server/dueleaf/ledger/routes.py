@@ -1,5 +1,6 @@
 from fastapi import APIRouter, Response
 
+from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import ContainerDep, NowDep, PathId, SnapshotDep
 from dueleaf.core.fields import Counter
 from dueleaf.ledger import customers, entries, history, snapshot, undo
@@ -12,7 +13,6 @@ from dueleaf.ledger.schemas import (
     HistoryPage,
     Ledger,
 )
-from dueleaf.team.dependencies import MemberDep
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
 
@@ -34,7 +34,7 @@ async def get_ledger(
 @router.post("/customers")
 async def create_customer(body: CustomerCreate, writer: WriterDep) -> WriteResult:
     return await writer.apply_once(
-        body.client_id, lambda write: customers.create_customers(write, [body])
+        body.client_id, lambda transaction: customers.create_customers(transaction, [body])
     )
 
 
@@ -44,7 +44,7 @@ async def update_customer(
 ) -> WriteResult:
     return await writer.apply_once(
         body.client_id,
-        lambda write: customers.update_customer(write, customer_id, body),
+        lambda transaction: customers.update_customer(transaction, customer_id, body),
         record_id=customer_id,
         owner_only=True,
     )
@@ -64,7 +64,8 @@ async def list_history(
 @router.post("/entries")
 async def create_entry(body: EntryCreate, writer: WriterDep) -> WriteResult:
     return await writer.apply_once(
-        body.client_id, lambda write: entries.create_entries(write, [body], EntrySource.MANUAL)
+        body.client_id,
+        lambda transaction: entries.create_entries(transaction, [body], EntrySource.MANUAL),
     )
 
 
@@ -82,5 +83,7 @@ async def undo_entry(entry_id: PathId, body: WriteRequest, writer: WriterDep) ->
     Undoing a bounce makes its cheque pending. Undoing another entry of a cheque cancels the cheque.
     """
     return await writer.apply_once(
-        body.client_id, lambda write: undo.undo_entry(write, entry_id), record_id=entry_id
+        body.client_id,
+        lambda transaction: undo.undo_entry(transaction, entry_id),
+        record_id=entry_id,
     )

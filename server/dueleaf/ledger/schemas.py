@@ -4,14 +4,13 @@ from uuid import UUID
 
 from pydantic import MISSING
 
-from dueleaf.cheques.models import ChequeStatus
 from dueleaf.core.contacts import PhoneNumber
 from dueleaf.core.fields import CalendarDate, Name, Note
 from dueleaf.core.i18n import Language
 from dueleaf.core.money import Money, NonNegativeAmount, PositiveAmount
 from dueleaf.core.pagination import Page
 from dueleaf.core.schemas import ResponseSchema, Schema
-from dueleaf.ledger.models import EntrySource, EntryType, LimitMode, Tone
+from dueleaf.ledger.models import ChequeStatus, EntrySource, EntryType, LimitMode, Tone
 from dueleaf.writes.schemas import WriteRequest
 
 

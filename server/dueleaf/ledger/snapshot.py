@@ -17,13 +17,12 @@ from sqlalchemy import (
 )
 
 from dueleaf.activity.undos import UNDONE_ENTRY_IDS_JSON
-from dueleaf.businesses.models import Business
-from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
 from dueleaf.core.database import Database
 from dueleaf.core.errors import MembershipRequiredError
 from dueleaf.core.models import BusinessRecord
-from dueleaf.ledger.models import Customer
+from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer
 from dueleaf.ledger.schemas import ChequeRead, CustomerRead
+from dueleaf.tenancy.models import Business
 
 
 def _select_json_items(

@@ -1,11 +1,11 @@
 from fastapi import APIRouter, Response, UploadFile
 
-from dueleaf.businesses.models import Business
-from dueleaf.businesses.subscription import require_subscription
+from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import ContainerDep, PathId
 from dueleaf.media import service
 from dueleaf.media.schemas import MediaRead
-from dueleaf.team.dependencies import MemberDep
+from dueleaf.tenancy.models import Business
+from dueleaf.tenancy.subscription import require_subscription
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 DOWNLOAD_HEADERS = {

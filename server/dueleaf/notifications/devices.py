@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.core.errors import MembershipRequiredError
 from dueleaf.notifications.models import Device
 from dueleaf.notifications.schemas import DeviceRegistration
-from dueleaf.team.models import Member, MemberStatus
+from dueleaf.tenancy.models import Member, MemberStatus
 
 MAX_DEVICES_PER_MEMBER = 10
 

@@ -7,17 +7,16 @@ from sqlalchemy import ColumnElement, and_, delete, exists, func, literal, selec
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.businesses.models import Business
-from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
 from dueleaf.core.container import Container
 from dueleaf.core.jobs import process_due_rows
 from dueleaf.core.logs import logger
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.protocols import DeliveryError
 from dueleaf.core.push import PushMessage, UnregisteredDeviceError
-from dueleaf.ledger.models import Customer
+from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer
 from dueleaf.notifications.messages import ONE_DAY, build_push_message, is_notification_due
 from dueleaf.notifications.models import Device, PushDelivery
+from dueleaf.tenancy.models import Business
 from dueleaf.writes.service import lock_business
 
 # Longer than a notification is due, so that a purged delivery is never sent again.

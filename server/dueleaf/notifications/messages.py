@@ -1,12 +1,12 @@
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from dueleaf.businesses.models import Business
-from dueleaf.cheques.models import Cheque
 from dueleaf.core.i18n import format_date, format_money, isolate_text
 from dueleaf.core.push import PushMessage
+from dueleaf.ledger.models import Cheque
 from dueleaf.notifications.models import Device
 from dueleaf.notifications.texts import CHEQUE_BODY, DUE_TODAY_TITLE, DUE_TOMORROW_TITLE
+from dueleaf.tenancy.models import Business
 
 NOTIFICATION_TIME = time(9)
 ONE_DAY = timedelta(days=1)

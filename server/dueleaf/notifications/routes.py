@@ -1,10 +1,9 @@
 from fastapi import APIRouter, status
 
-from dueleaf.auth.dependencies import CallerDep
+from dueleaf.auth.dependencies import CallerDep, MemberDep
 from dueleaf.core.dependencies import NowDep, TransactionDep
 from dueleaf.notifications import devices
 from dueleaf.notifications.schemas import DeviceRegistration
-from dueleaf.team.dependencies import MemberDep
 
 router = APIRouter(tags=["notifications"])
 

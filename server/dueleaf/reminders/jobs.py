@@ -4,11 +4,11 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.logs import logger
 from dueleaf.reminders.models import ReminderQueue
 from dueleaf.reminders.service import queue_reminders
+from dueleaf.tenancy.models import Business
 from dueleaf.writes.service import lock_business
 
 # A month starts here before it starts anywhere else.

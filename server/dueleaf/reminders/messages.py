@@ -5,16 +5,15 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.businesses.models import Business
-from dueleaf.cheques.models import Cheque, ChequeStatus
 from dueleaf.core.database import get_record
 from dueleaf.core.errors import AlreadyUndoneError, NothingOwedError
 from dueleaf.core.i18n import Language, LocalizedText, format_date, format_money, isolate_text
 from dueleaf.core.settings import Settings
-from dueleaf.ledger.models import Customer, Entry, EntryType, Tone
+from dueleaf.ledger.models import Cheque, ChequeStatus, Customer, Entry, EntryType, Tone
 from dueleaf.reminders import texts
 from dueleaf.reminders.schemas import CustomerMessage
 from dueleaf.statements.links import build_statement_url
+from dueleaf.tenancy.models import Business
 
 
 async def render_reminder(

@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
+from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
 from dueleaf.ledger.models import Tone
 from dueleaf.reminders import messages, service
 from dueleaf.reminders.schemas import CustomerMessage, ReminderItem, ReminderList
-from dueleaf.team.dependencies import MemberDep
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
 
@@ -32,7 +32,7 @@ async def record_reminder(
     """Record that a member sent a reminder."""
     return await writer.apply_once(
         body.client_id,
-        lambda write: service.record_reminder(write, customer_id),
+        lambda transaction: service.record_reminder(transaction, customer_id),
         record_id=customer_id,
     )
 

@@ -14,7 +14,7 @@ from dueleaf.core.models import build_join_condition
 from dueleaf.ledger.activities import build_customer_activity
 from dueleaf.ledger.models import Customer, Entry
 from dueleaf.reminders.models import QueuedReminder, ReminderQueue
-from dueleaf.writes.service import Write
+from dueleaf.writes.service import BusinessTransaction
 
 IS_REMINDABLE_CUSTOMER = and_(
     Customer.auto_remind, Customer.balance > 0, Customer.phone_e164.is_not(None), ~Customer.archived
@@ -75,13 +75,15 @@ def _select_paid_customer_ids(queue: ReminderQueue) -> Select[UUID]:
     )
 
 
-async def record_reminder(write: Write, customer_id: UUID) -> None:
+async def record_reminder(transaction: BusinessTransaction, customer_id: UUID) -> None:
     """The message has already been sent, so no state of the customer refuses this."""
-    customer = await write.get_record(Customer, customer_id)
-    customer.last_reminded_at = write.now
-    customer.revision = write.revision
-    await write.session.execute(
-        delete(QueuedReminder).filter_by(business_id=write.business.id, customer_id=customer_id)
+    customer = await transaction.get_record(Customer, customer_id)
+    customer.last_reminded_at = transaction.now
+    customer.revision = transaction.revision
+    await transaction.session.execute(
+        delete(QueuedReminder).filter_by(
+            business_id=transaction.business.id, customer_id=customer_id
+        )
     )
     activity = build_customer_activity(ActivityAction.REMINDER_SENT, customer.id, customer.name)
-    await log_activity(write, activity)
+    await log_activity(transaction, activity)

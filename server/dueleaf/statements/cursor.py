@@ -3,10 +3,10 @@ from datetime import date
 from decimal import Decimal
 from typing import Self
 
-from dueleaf.businesses.models import Business
 from dueleaf.core.fields import Counter
 from dueleaf.core.pagination import Cursor
 from dueleaf.ledger.models import Customer
+from dueleaf.tenancy.models import Business
 
 
 class StatementCursor(Cursor):

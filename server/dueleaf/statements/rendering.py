@@ -8,7 +8,6 @@ from urllib.parse import urlencode
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.businesses.models import Business
 from dueleaf.core.errors import ValidationFailedError
 from dueleaf.core.i18n import Language, format_date, format_money
 from dueleaf.ledger.models import Customer
@@ -17,6 +16,7 @@ from dueleaf.statements import texts
 from dueleaf.statements.cursor import StatementCursor
 from dueleaf.statements.schemas import DateRange, StatementQuery
 from dueleaf.statements.service import get_statement_page, list_open_cheques
+from dueleaf.tenancy.models import Business
 
 STATEMENT_PAGE = PageTemplate(
     "statements/templates/statement.html",

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 from fastapi.responses import HTMLResponse
 
+from dueleaf.auth.dependencies import MemberDep, OwnerDep
 from dueleaf.core.database import get_record
 from dueleaf.core.dependencies import ContainerDep, NowDep, PathId, SnapshotDep
 from dueleaf.ledger.models import Customer
@@ -10,8 +11,7 @@ from dueleaf.statements import rendering
 from dueleaf.statements.links import build_statement_url, replace_statement_token
 from dueleaf.statements.schemas import StatementLink, StatementQuery
 from dueleaf.statements.service import find_statement_account
-from dueleaf.team.dependencies import MemberDep, OwnerDep
-from dueleaf.writes.service import begin_write
+from dueleaf.writes.service import begin_transaction
 
 router = APIRouter(tags=["statements"])
 
@@ -29,8 +29,8 @@ async def replace_statement_link(
     customer_id: PathId, owner: OwnerDep, container: ContainerDep
 ) -> StatementLink:
     """Give the customer a new link. The previous one stops working at once."""
-    async with begin_write(container, owner, allow_expired=True) as write:
-        customer = await replace_statement_token(write, customer_id)
+    async with begin_transaction(container, owner, allow_expired=True) as transaction:
+        customer = await replace_statement_token(transaction, customer_id)
     return StatementLink(url=build_statement_url(container.settings, customer))
 
 

@@ -7,13 +7,19 @@ from decimal import Decimal
 from sqlalchemy import ColumnElement, and_, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.businesses.models import Business
-from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import fetch_page
-from dueleaf.ledger.models import SIGNED_ENTRY_AMOUNT, Customer, Entry, EntryType
+from dueleaf.ledger.models import (
+    IS_OPEN_CHEQUE,
+    SIGNED_ENTRY_AMOUNT,
+    Cheque,
+    Customer,
+    Entry,
+    EntryType,
+)
 from dueleaf.statements.cursor import StatementCursor
 from dueleaf.statements.schemas import DateRange
+from dueleaf.tenancy.models import Business
 
 STATEMENT_PAGE_SIZE = 100
 TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")

@@ -9,15 +9,15 @@ from dueleaf.activity.actions import ActivityAction
 from dueleaf.auth.models import UserIdentity
 from dueleaf.auth.sessions import Caller
 from dueleaf.auth.users import get_contact_provider
-from dueleaf.businesses.service import flush_membership
 from dueleaf.core.contacts import is_email_address
 from dueleaf.core.container import Container
 from dueleaf.core.errors import AlreadyMemberError, NotFoundError, ValidationFailedError
 from dueleaf.team.members import log_member_activity
-from dueleaf.team.models import Member, MemberStatus, Role
 from dueleaf.team.queries import select_invitations
 from dueleaf.team.schemas import InvitationCreate
-from dueleaf.writes.service import Write, begin_write, lock_business
+from dueleaf.tenancy.memberships import flush_membership
+from dueleaf.tenancy.models import Member, MemberStatus, Role
+from dueleaf.writes.service import BusinessTransaction, begin_transaction, lock_business
 
 
 async def invite_member(container: Container, owner: Member, body: InvitationCreate) -> Member:
@@ -25,23 +25,23 @@ async def invite_member(container: Container, owner: Member, body: InvitationCre
     if container.code_sender is None and not is_email_address(body.contact):
         raise ValidationFailedError("contact is a phone number, and phone sign-in is off")
 
-    async with begin_write(container, owner) as write:
-        await _refuse_current_member(write, body.contact)
-        invitation = await _find_open_invitation(write, body.contact)
+    async with begin_transaction(container, owner) as transaction:
+        await _refuse_current_member(transaction, body.contact)
+        invitation = await _find_open_invitation(transaction, body.contact)
         if invitation is None:
             invitation = Member(
-                business_id=write.business.id,
+                business_id=transaction.business.id,
                 id=uuid4(),
                 role=Role.RECORDER,
                 invited_contact=body.contact,
                 status=MemberStatus.INVITED,
-                created_at=write.now,
+                created_at=transaction.now,
             )
-            write.session.add(invitation)
+            transaction.session.add(invitation)
         # A retry after a lost response changes nothing, so it is not logged.
         if invitation.display_name != body.display_name:
             invitation.display_name = body.display_name
-            await log_member_activity(write, ActivityAction.MEMBER_INVITED, invitation)
+            await log_member_activity(transaction, ActivityAction.MEMBER_INVITED, invitation)
     return invitation
 
 
@@ -58,19 +58,21 @@ async def accept_invitation(container: Container, caller: Caller, invitation_id:
         member.user_id = caller.user_id
         member.status = MemberStatus.ACTIVE
         await flush_membership(session, caller.user_id)
-        write = Write(session, business, member, container.clock.now(), client_id=None)
-        await log_member_activity(write, ActivityAction.MEMBER_JOINED, member)
+        transaction = BusinessTransaction(
+            session, business, member, container.clock.now(), client_id=None
+        )
+        await log_member_activity(transaction, ActivityAction.MEMBER_JOINED, member)
 
 
-async def _refuse_current_member(write: Write, contact: str) -> None:
+async def _refuse_current_member(transaction: BusinessTransaction, contact: str) -> None:
     """Checks this business only: an owner must not learn who belongs to another."""
-    member_id = await write.session.scalar(
+    member_id = await transaction.session.scalar(
         select(Member.id)
         .join(UserIdentity, UserIdentity.user_id == Member.user_id)
         .where(
             UserIdentity.provider == get_contact_provider(contact),
             UserIdentity.subject == contact,
-            Member.business_id == write.business.id,
+            Member.business_id == transaction.business.id,
             Member.status == MemberStatus.ACTIVE,
         )
     )
@@ -78,10 +80,10 @@ async def _refuse_current_member(write: Write, contact: str) -> None:
         raise AlreadyMemberError(f"contact belongs to member_id={member_id}")
 
 
-async def _find_open_invitation(write: Write, contact: str) -> Member | None:
-    return await write.session.scalar(
+async def _find_open_invitation(transaction: BusinessTransaction, contact: str) -> Member | None:
+    return await transaction.session.scalar(
         select(Member).where(
-            Member.business_id == write.business.id,
+            Member.business_id == transaction.business.id,
             Member.invited_contact == contact,
             Member.status == MemberStatus.INVITED,
         )

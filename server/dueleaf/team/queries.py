@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.users import select_contacts
 from dueleaf.core.pagination import Cursor, fetch_page
-from dueleaf.team.models import Member, MemberStatus
 from dueleaf.team.schemas import MemberPage, MemberRead
+from dueleaf.tenancy.models import Member, MemberStatus
 
 
 class MemberCursor(Cursor):

@@ -1,11 +1,10 @@
 from fastapi import APIRouter, status
 
-from dueleaf.auth.dependencies import CallerDep
+from dueleaf.auth.dependencies import CallerDep, MemberDep, OwnerDep
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
 from dueleaf.team import invitations, members, queries
-from dueleaf.team.dependencies import MemberDep, OwnerDep
 from dueleaf.team.schemas import InvitationCreate, MemberPage, MemberRead, MemberUpdate
-from dueleaf.writes.service import begin_write
+from dueleaf.writes.service import begin_transaction
 
 router = APIRouter(tags=["team"])
 
@@ -28,8 +27,8 @@ async def invite_member(
 @router.delete("/members/{id}", status_code=status.HTTP_204_NO_CONTENT)
 async def remove_member(member_id: PathId, owner: OwnerDep, container: ContainerDep) -> None:
     """Remove a recorder or cancel an invitation."""
-    async with begin_write(container, owner, allow_expired=True) as write:
-        await members.remove_member(write, member_id)
+    async with begin_transaction(container, owner, allow_expired=True) as transaction:
+        await members.remove_member(transaction, member_id)
 
 
 @router.patch("/me")
@@ -37,9 +36,9 @@ async def rename_member(
     body: MemberUpdate, member: MemberDep, container: ContainerDep
 ) -> MemberRead:
     """Change the caller's own name."""
-    async with begin_write(container, member, allow_expired=True) as write:
-        await members.rename_member(write, body.display_name)
-    return MemberRead.from_entity(write.member)
+    async with begin_transaction(container, member, allow_expired=True) as transaction:
+        await members.rename_member(transaction, body.display_name)
+    return MemberRead.from_entity(transaction.member)
 
 
 @router.post("/invitations/{id}/accept", status_code=status.HTTP_204_NO_CONTENT)

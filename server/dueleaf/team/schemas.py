@@ -5,7 +5,7 @@ from dueleaf.core.contacts import Contact
 from dueleaf.core.fields import Name
 from dueleaf.core.pagination import Page
 from dueleaf.core.schemas import RequestSchema, ResponseSchema
-from dueleaf.team.models import MemberStatus, Role
+from dueleaf.tenancy.models import MemberStatus, Role
 
 
 class InvitationCreate(RequestSchema):

@@ -7,7 +7,6 @@ from decimal import Decimal
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.businesses.models import Business
 from dueleaf.cheques.queries import is_cheque_recorded
 from dueleaf.core.chat import ChatReply, ReplyButton
 from dueleaf.core.database import get_record
@@ -17,6 +16,7 @@ from dueleaf.drafts.models import Draft
 from dueleaf.drafts.schemas import Card
 from dueleaf.drafts.service import get_message_date
 from dueleaf.ledger.models import Customer
+from dueleaf.tenancy.models import Business
 from dueleaf.whatsapp import texts
 
 APPROVE_ACTION = "approve"

@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.chat import ChatUser
-from dueleaf.team.models import Member, MemberStatus, Role
+from dueleaf.tenancy.models import Member, MemberStatus, Role
 from dueleaf.whatsapp.models import WhatsAppLink, WhatsAppLinkCode
 from dueleaf.whatsapp.schemas import LinkCode
 

@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from dueleaf.businesses.models import Business
-from dueleaf.businesses.subscription import require_subscription
 from dueleaf.core.chat import ChatChannel, ChatReply
 from dueleaf.core.container import Container
 from dueleaf.core.errors import ApiError, PayloadTooLargeError
@@ -18,13 +16,14 @@ from dueleaf.drafts.service import (
     list_message_drafts,
 )
 from dueleaf.media.service import MAX_UPLOAD_BYTES, import_media
-from dueleaf.team.models import Member
+from dueleaf.tenancy.models import Business, Member
+from dueleaf.tenancy.subscription import require_subscription
 from dueleaf.whatsapp import texts
 from dueleaf.whatsapp.buttons import apply_button
 from dueleaf.whatsapp.cards import build_draft_reply
 from dueleaf.whatsapp.links import find_link_code, find_linked_owner, redeem_link_code
 from dueleaf.whatsapp.webhooks import IncomingMessage
-from dueleaf.writes.service import begin_write
+from dueleaf.writes.service import begin_transaction
 
 IGNORED_MESSAGE_TYPES = {"reaction", "system"}
 
@@ -50,8 +49,8 @@ async def handle_message(
         return [_build_welcome_reply(business)]
     try:
         if button := message.interactive.button_reply:
-            async with begin_write(container, owner) as write:
-                return await apply_button(write, button.id)
+            async with begin_transaction(container, owner) as transaction:
+                return await apply_button(transaction, button.id)
         if not await _list_drafts(container, business.id, message):
             require_subscription(container, business)
             await _create_drafts(container, channel, owner, message)
@@ -71,15 +70,15 @@ async def _create_drafts(
         caption = _clean_text(message.file.caption) or None
         content = await channel.download_media(message.file.id, MAX_UPLOAD_BYTES)
         media = await import_media(container, owner.business_id, content)
-        async with begin_write(container, owner) as write:
-            await create_media_draft(write, origin, media.id, caption=caption)
+        async with begin_transaction(container, owner) as transaction:
+            await create_media_draft(transaction, origin, media.id, caption=caption)
     elif message.text:
         text = _clean_text(message.text.body)
-        transactions = await parse_text(container, owner.business_id, text, sent_at)
+        parsed_transactions = await parse_text(container, owner.business_id, text, sent_at)
         # A greeting gets the help text, not an empty card.
-        if not all(transaction.is_empty for transaction in transactions):
-            async with begin_write(container, owner) as write:
-                await create_text_drafts(write, origin, text, transactions)
+        if not all(parsed.is_empty for parsed in parsed_transactions):
+            async with begin_transaction(container, owner) as transaction:
+                await create_text_drafts(transaction, origin, text, parsed_transactions)
 
 
 def _clean_text(text: str) -> str:

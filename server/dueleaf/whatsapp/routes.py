@@ -3,10 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Header, Query, Request, Response, status
 from fastapi.responses import PlainTextResponse
 
+from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.core.chat import ChatChannel
 from dueleaf.core.dependencies import ContainerDep, NowDep, SnapshotDep, TransactionDep
 from dueleaf.core.errors import NotFoundError, UnauthenticatedError
-from dueleaf.team.dependencies import OwnerDep
 from dueleaf.whatsapp import links
 from dueleaf.whatsapp.models import WhatsAppLink
 from dueleaf.whatsapp.schemas import LinkCode, WhatsAppLinkRead, WhatsAppStatus

@@ -4,9 +4,9 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import ContainerDep
 from dueleaf.core.errors import ValidationFailedError
-from dueleaf.team.dependencies import MemberDep
 from dueleaf.writes.service import Writer
 
 

@@ -11,15 +11,14 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.businesses.models import Business
-from dueleaf.businesses.subscription import require_subscription
 from dueleaf.core.container import Container
 from dueleaf.core.database import RecordT, get_record, insert_rows
 from dueleaf.core.errors import (
     ClientIdReusedError,
     MembershipRequiredError,
 )
-from dueleaf.team.models import Member, MemberStatus
+from dueleaf.tenancy.models import Business, Member, MemberStatus
+from dueleaf.tenancy.subscription import require_subscription
 from dueleaf.writes.models import AppliedWrite
 from dueleaf.writes.schemas import WriteResult
 
@@ -43,7 +42,7 @@ MEMBER_AND_REPLAY_QUERY = (
 
 
 @dataclass(frozen=True)
-class Write:
+class BusinessTransaction:
     """A transaction that holds the business lock. Its session loaded nothing before the lock."""
 
     session: AsyncSession
@@ -65,7 +64,7 @@ class Write:
         return await get_record(self.session, model, self.business.id, record_id)
 
 
-Operation = Callable[[Write], Awaitable[object]]
+Operation = Callable[[BusinessTransaction], Awaitable[object]]
 
 
 @asynccontextmanager
@@ -74,7 +73,7 @@ async def lock_business(
 ) -> AsyncIterator[tuple[AsyncSession, Business]]:
     """Begin a transaction that holds the business lock, at the business's next revision.
 
-    A job calls this directly. A member's change goes through `begin_write` or `Writer`.
+    A job calls this directly. A member's change goes through `begin_transaction` or `Writer`.
     """
     timeout_ms = container.settings.lock_timeout_ms
     async with (
@@ -90,14 +89,14 @@ async def lock_business(
 
 
 @asynccontextmanager
-async def begin_write(
+async def begin_transaction(
     container: Container, member: Member, *, allow_expired: bool = False
-) -> AsyncIterator[Write]:
+) -> AsyncIterator[BusinessTransaction]:
     """Begin a change that has no `clientId`. It commits on exit, and a refusal rolls it back."""
-    async with _begin_member_write(container, member, client_id=None) as (write, _):
+    async with _begin_member_transaction(container, member, client_id=None) as (transaction, _):
         if not allow_expired:
-            require_subscription(container, write.business)
-        yield write
+            require_subscription(container, transaction.business)
+        yield transaction
 
 
 @dataclass(frozen=True)
@@ -121,26 +120,29 @@ class Writer:
         `record_id` is the result's id, and defaults to `client_id`. A refusal rolls everything
         back, and leaves `client_id` unused.
         """
-        async with _begin_member_write(self.container, self.member, client_id) as (write, applied):
+        async with _begin_member_transaction(self.container, self.member, client_id) as (
+            transaction,
+            applied,
+        ):
             if applied is not None:
                 result = self._replay(applied)
                 # A replay changes nothing, so it must not advance the revision.
-                await write.session.rollback()
+                await transaction.session.rollback()
                 return result
 
-            require_subscription(self.container, write.business)
+            require_subscription(self.container, transaction.business)
             if owner_only:
-                write.member.require_owner()
-            await _run_operation(operation, write)
-            result = WriteResult(id=record_id or client_id, revision=write.revision)
+                transaction.member.require_owner()
+            await _run_operation(operation, transaction)
+            result = WriteResult(id=record_id or client_id, revision=transaction.revision)
             row = {
-                "business_id": write.business.id,
+                "business_id": transaction.business.id,
                 "client_id": client_id,
                 "request_hash": self.request_hash,
                 "record_id": result.id,
                 "revision": result.revision,
             }
-            await insert_rows(write.session, AppliedWrite, [row])
+            await insert_rows(transaction.session, AppliedWrite, [row])
         return result
 
     def _replay(self, applied: AppliedWrite) -> WriteResult:
@@ -150,25 +152,32 @@ class Writer:
 
 
 @asynccontextmanager
-async def _begin_member_write(
+async def _begin_member_transaction(
     container: Container, member: Member, client_id: UUID | None
-) -> AsyncIterator[tuple[Write, AppliedWrite | None]]:
-    """Yield the write, and the earlier result of `client_id` if there is one."""
+) -> AsyncIterator[tuple[BusinessTransaction, AppliedWrite | None]]:
+    """Yield the transaction, and the earlier result of `client_id` if there is one."""
     async with lock_business(container, member.business_id) as (session, business):
         keys = {"business_id": business.id, "member_id": member.id, "client_id": client_id}
         current_member, applied = (await session.execute(MEMBER_AND_REPLAY_QUERY, keys)).one()
         # The member may have been removed while this write waited for the lock.
         if current_member.status is not MemberStatus.ACTIVE:
             raise MembershipRequiredError(f"member_id={member.id} is not active")
-        yield Write(session, business, current_member, container.clock.now(), client_id), applied
+        yield (
+            BusinessTransaction(
+                session, business, current_member, container.clock.now(), client_id
+            ),
+            applied,
+        )
 
 
-async def _run_operation(operation: Operation, write: Write) -> None:
+async def _run_operation(operation: Operation, transaction: BusinessTransaction) -> None:
     try:
-        await operation(write)
+        await operation(transaction)
     except IntegrityError as error:
         # An id that the server derived is taken, although no applied write has it as `client_id`.
         cause = error.orig
         if isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).startswith("pk_"):
-            raise ClientIdReusedError(f"client_id={write.client_id} is a record's id") from error
+            raise ClientIdReusedError(
+                f"client_id={transaction.client_id} is a record's id"
+            ) from error
         raise

@@ -3,7 +3,7 @@ from unittest.mock import ANY
 
 import pytest
 
-from dueleaf.businesses.models import Business
+from dueleaf.tenancy.models import Business
 from tests.support.accounts import build_business_payload, create_user
 from tests.support.concurrency import count_statuses
 from tests.support.database import count_rows

@@ -2,7 +2,7 @@ from datetime import date, datetime, timedelta
 
 import pytest
 
-from dueleaf.writes.service import begin_write
+from dueleaf.writes.service import begin_transaction
 from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import get_balance, post_entry
 
@@ -36,8 +36,8 @@ async def test_setup_period_never_ends_without_a_verifier(owner, clock, override
 async def test_subscription_covers_its_last_day_in_business_time(
     owner, container, clock, now, expected_status
 ):
-    async with begin_write(container, owner.member) as write:
-        write.business.paid_until = date(2027, 4, 30)
+    async with begin_transaction(container, owner.member) as transaction:
+        transaction.business.paid_until = date(2027, 4, 30)
 
     clock.freeze(datetime.fromisoformat(now))
 

@@ -7,7 +7,7 @@ from dev.container import create_dev_container
 from dev.demo.seed import seed_demo_shop
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
-from dueleaf.businesses.models import Business
+from dueleaf.tenancy.models import Business
 from tests.support.accounts import create_user
 from tests.support.database import count_rows
 from tests.support.http import get_json, list_items

@@ -1,7 +1,6 @@
 import pytest
 
-from dueleaf.cheques.models import Cheque
-from dueleaf.ledger.models import Customer
+from dueleaf.ledger.models import Cheque, Customer
 from dueleaf.ledger.schemas import Ledger
 from tests.support.database import list_rows
 from tests.support.http import get_json, read_error, read_json

@@ -6,7 +6,7 @@ import pytest
 from dueleaf.notifications.devices import MAX_DEVICES_PER_MEMBER
 from dueleaf.notifications.models import Device
 from dueleaf.team.members import remove_member
-from dueleaf.writes.service import begin_write
+from dueleaf.writes.service import begin_transaction
 from tests.support.concurrency import wait_until_blocked
 from tests.support.database import list_rows
 from tests.support.http import get_json, read_error
@@ -36,8 +36,8 @@ async def test_removal_from_the_team_unregisters_the_devices(owner, recorder, da
 
 
 async def test_registration_that_races_a_removal_is_refused(owner, recorder, container, database):
-    async with begin_write(container, owner.member) as write:
-        await remove_member(write, recorder.member.id)
+    async with begin_transaction(container, owner.member) as transaction:
+        await remove_member(transaction, recorder.member.id)
         registration = asyncio.create_task(put_device(recorder, "phone"))
         await wait_until_blocked(database)
 

@@ -1,7 +1,7 @@
 from sqlalchemy import delete, func, select
 
-from dueleaf.businesses.models import Business
 from dueleaf.tables import load_metadata
+from dueleaf.tenancy.models import Business
 
 TABLES = load_metadata().sorted_tables
 

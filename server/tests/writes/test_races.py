@@ -6,10 +6,10 @@ from uuid import UUID
 
 import pytest
 
-from dueleaf.cheques.models import Cheque
 from dueleaf.core.database import get_record
-from dueleaf.team.models import Member, MemberStatus
-from dueleaf.writes.service import begin_write, lock_business
+from dueleaf.ledger.models import Cheque
+from dueleaf.tenancy.models import Member, MemberStatus
+from dueleaf.writes.service import begin_transaction, lock_business
 from tests.support.concurrency import NullKeyedLock, count_statuses, wait_until_blocked
 from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import (
@@ -122,10 +122,10 @@ async def test_job_that_holds_the_business_lock_can_change_a_contended_cheque(
 async def test_member_removed_while_waiting_for_the_lock_cannot_write(
     container, owner, recorder, customer_id
 ):
-    async with begin_write(container, owner.member) as write:
+    async with begin_transaction(container, owner.member) as transaction:
         request = asyncio.create_task(post_entry(recorder, customer_id))
         await wait_until_blocked(container.database)
-        member = await write.get_record(Member, recorder.member.id)
+        member = await transaction.get_record(Member, recorder.member.id)
         member.status = MemberStatus.REMOVED
 
     assert read_error(await request) == (403, "membership_required")

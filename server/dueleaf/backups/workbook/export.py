@@ -12,8 +12,8 @@ from dueleaf.backups.workbook import labels
 from dueleaf.backups.workbook.summary import list_summary_rows
 from dueleaf.backups.workbook.tables import build_tables
 from dueleaf.backups.workbook.writer import WorkbookWriter
-from dueleaf.businesses.models import Business
 from dueleaf.core.database import build_driver_url
+from dueleaf.tenancy.models import Business
 
 FETCH_ROW_COUNT = 2000
 

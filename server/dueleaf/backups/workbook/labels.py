@@ -1,8 +1,7 @@
 from dataclasses import dataclass
 
-from dueleaf.cheques.models import ChequeStatus
 from dueleaf.core.i18n import Language, LocalizedText
-from dueleaf.ledger.models import EntrySource, LimitMode, Tone
+from dueleaf.ledger.models import ChequeStatus, EntrySource, LimitMode, Tone
 from dueleaf.statements.texts import ENTRY_TYPES
 
 

@@ -6,10 +6,9 @@ from sqlalchemy.orm import Session
 
 from dueleaf.backups.workbook import labels
 from dueleaf.backups.workbook.writer import CellValue
-from dueleaf.businesses.models import Business
-from dueleaf.cheques.models import IS_OPEN_CHEQUE, Cheque
 from dueleaf.core.i18n import LocalizedText
-from dueleaf.ledger.models import Customer, Entry
+from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer, Entry
+from dueleaf.tenancy.models import Business
 
 
 def list_summary_rows(

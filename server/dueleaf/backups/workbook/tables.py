@@ -6,11 +6,10 @@ from sqlalchemy import Select, SQLColumnExpression, Subquery, case, func, select
 from sqlalchemy.orm import aliased
 
 from dueleaf.backups.workbook import labels
-from dueleaf.cheques.models import Cheque
 from dueleaf.core.i18n import LocalizedText
 from dueleaf.core.models import build_join_condition
-from dueleaf.ledger.models import SIGNED_ENTRY_AMOUNT, Customer, Entry
-from dueleaf.team.models import Member
+from dueleaf.ledger.models import SIGNED_ENTRY_AMOUNT, Cheque, Customer, Entry
+from dueleaf.tenancy.models import Member
 
 
 @dataclass(frozen=True)

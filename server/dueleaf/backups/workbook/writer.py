@@ -7,8 +7,8 @@ from xlsxwriter import Workbook
 from xlsxwriter.worksheet import Worksheet
 
 from dueleaf.backups.workbook.labels import VALUE_LABELS, Column
-from dueleaf.businesses.models import Business
 from dueleaf.core.i18n import LocalizedText
+from dueleaf.tenancy.models import Business
 
 # Excel's limit, less the header. XlsxWriter drops later rows without an error.
 MAX_ROWS_PER_SHEET = 1_048_575

@@ -1,8 +1,8 @@
 from enum import StrEnum, auto
 
-from dueleaf.businesses.models import Business
 from dueleaf.core.container import Container
 from dueleaf.core.errors import SubscriptionExpiredError
+from dueleaf.tenancy.models import Business
 
 
 class SubscriptionStatus(StrEnum):

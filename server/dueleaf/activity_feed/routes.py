@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from dueleaf.activity import queries
-from dueleaf.activity.schemas import ActivityPage
+from dueleaf.activity_feed import queries
+from dueleaf.activity_feed.schemas import ActivityPage
+from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import NowDep, SnapshotDep
-from dueleaf.team.dependencies import MemberDep
 
 router = APIRouter(tags=["activity"])
 

@@ -5,14 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction
 from dueleaf.activity.models import ActivityLog
-from dueleaf.activity.schemas import ActivityItem, ActivityPage
-from dueleaf.cheques.models import Cheque
+from dueleaf.activity_feed.schemas import ActivityItem, ActivityPage
 from dueleaf.core.fields import Counter
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import Cursor, fetch_page
-from dueleaf.ledger.models import Entry
+from dueleaf.ledger.models import Cheque, Entry
 from dueleaf.ledger.undo import can_undo
-from dueleaf.team.models import Member
+from dueleaf.tenancy.models import Member
 
 UNDOABLE_ACTIONS = {
     ActivityAction.DEBT_RECORDED,
