@@ -60,7 +60,7 @@ test.describe('long content', () => {
     await page.reload();
     await app.tapButtons('sync:banner.notSaved');
     await app.waitForToastToClose();
-    await app.captureScene('sync-rejected');
+    await app.captureScene('sync-refused');
     await app.tapButtons('common:dismiss', 'common:dismiss');
     await app.waitForText('sync:status.synced');
     await app.captureScene('sync-empty');

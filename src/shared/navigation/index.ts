@@ -13,7 +13,7 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** `rejectedClientId` opens a form on a refused write, to correct it under the same client id. */
+/** `refusedClientId` opens a form on a refused write, to correct it under the same client id. */
 export type StackParamList = {
   SignIn: undefined;
   ContactEntry: { channel: 'email' | 'phone' };
@@ -24,10 +24,10 @@ export type StackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CustomerDetail: { customerId: string };
-  CustomerForm: { customerId?: string; initialName?: string; rejectedClientId?: string };
-  QuickEntry: { customerId: string; type: 'debt' | 'payment'; rejectedClientId?: string };
+  CustomerForm: { customerId?: string; initialName?: string; refusedClientId?: string };
+  QuickEntry: { customerId: string; type: 'debt' | 'payment'; refusedClientId?: string };
   EntryDetail: { customerId: string; entryId: string };
-  ChequeForm: { customerId?: string; bouncedCheque?: Cheque; rejectedClientId?: string };
+  ChequeForm: { customerId?: string; bouncedCheque?: Cheque; refusedClientId?: string };
   /** `photo` belongs to the first cheque. */
   ChequeSeries: { firstCheque: ChequeFields; chequeCount: number; photo?: LocalFile };
   /** `cheque` is the opener's copy, which lets a settled cheque open offline. */

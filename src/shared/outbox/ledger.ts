@@ -73,7 +73,7 @@ export async function openLedger(
   };
 }
 
-/** Erases what the server also has from a closed ledger. Unsent and rejected writes stay. */
+/** Erases what the server also has from a closed ledger. Unsent and refused writes stay. */
 export async function eraseSyncedData(storage: RecordStorage, keyPrefix: string): Promise<void> {
   await storage.remove(await storage.listKeys(`${keyPrefix}cache/`));
   const outboxStorage = createOutboxStorage(storage, keyPrefix);

@@ -6,8 +6,8 @@ import type { RecordStorage } from '@/shared/storage';
 import type { LedgerView, OutboxWrite, Refusal, Snapshot, Write } from './model';
 import { applyPendingWrites } from './model/applyPendingWrites';
 import { mergeChanges, type LedgerChanges } from './model/snapshot';
-import { enqueueWrites, findObsoleteWrites, rejectWrite, retryWrites } from './model/transitions';
-import { isQueued, isRejected } from './model/writes';
+import { enqueueWrites, findObsoleteWrites, refuseWrite, retryWrites } from './model/transitions';
+import { isQueued, isRefused } from './model/writes';
 import { createOutboxStorage } from './storage/outboxStorage';
 import { createSnapshotStorage } from './storage/snapshotStorage';
 
@@ -25,14 +25,14 @@ export interface LedgerState {
 export interface LedgerStore {
   state: StoreApi<LedgerState>;
   enqueue(writes: Write[]): Promise<void>;
-  /** Requeues these rejected writes and their dependents. */
+  /** Requeues these refused writes and their dependents. */
   retry(clientIds: string[]): Promise<void>;
   /** Removes only these, so that a dependent which the user has not seen listed survives. */
   dismiss(clientIds: string[]): Promise<void>;
   discardUnreadableWrites(): Promise<void>;
   getNextWrite(): Promise<OutboxWrite | undefined>;
   acknowledge(write: OutboxWrite, revision: number): Promise<void>;
-  reject(write: OutboxWrite, refusal: Refusal): Promise<void>;
+  refuse(write: OutboxWrite, refusal: Refusal): Promise<void>;
   applyChanges(changes: LedgerChanges): Promise<void>;
   /** Waits for the operations already requested. Later ones reject and touch no storage. */
   close(): Promise<void>;
@@ -133,7 +133,7 @@ export async function openLedgerStore({
     dismiss: (clientIds) =>
       runOperation(({ outbox }) =>
         removeWrites(
-          outbox.filter((write) => isRejected(write) && clientIds.includes(write.clientId)),
+          outbox.filter((write) => isRefused(write) && clientIds.includes(write.clientId)),
         ),
       ),
     discardUnreadableWrites: () =>
@@ -144,8 +144,8 @@ export async function openLedgerStore({
     getNextWrite: () => runOperation(async ({ outbox }) => outbox.find(isQueued)),
     acknowledge: (write, revision) =>
       runOperation(() => saveWrites([{ ...write, status: 'acknowledged', revision }])),
-    reject: (write, refusal) =>
-      runOperation(({ outbox }) => saveWrites(rejectWrite(outbox, write, refusal))),
+    refuse: (write, refusal) =>
+      runOperation(({ outbox }) => saveWrites(refuseWrite(outbox, write, refusal))),
     applyChanges: (changes) => runOperation((current) => applyChanges(current, changes)),
     close: () =>
       runExclusive(async () => {

@@ -28,7 +28,7 @@ export interface SyncLoop {
   status: StoreApi<SyncStatus>;
   /** Resolves when a run that started after the call has ended. It never rejects. */
   syncNow(): Promise<void>;
-  /** Moves the blocking write to the rejected ones, so that those behind it can be sent. */
+  /** Moves the blocking write to the refused ones, so that those behind it can be sent. */
   skipBlockingWrite(): Promise<void>;
   stop(): void;
 }
@@ -40,7 +40,7 @@ interface SyncLoopOptions {
   isForeground: () => boolean;
 }
 
-/** Whether the API has rejected the write itself, so that the error is not retryable. */
+/** Whether the API has refused the write itself, so that the error is not retryable. */
 export function isRefusal({ status, code }: ApiError): boolean {
   return (
     status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status) && code !== 'membership_required'
@@ -86,7 +86,7 @@ export function createSyncLoop(
         status.setState({ blockingClientId: write.clientId });
       }
       if (!isRefusal(error)) throw error;
-      await store.reject(write, error);
+      await store.refuse(write, error);
     }
     resetServerErrors();
   }
@@ -134,7 +134,7 @@ export function createSyncLoop(
       runExclusive(async () => {
         const write = await store.getNextWrite();
         if (write?.clientId !== status.getState().blockingClientId) return;
-        await store.reject(write, { status: 500, code: 'internal_error' });
+        await store.refuse(write, { status: 500, code: 'internal_error' });
         resetServerErrors();
         void syncNow();
       }),

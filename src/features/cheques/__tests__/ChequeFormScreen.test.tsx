@@ -165,7 +165,7 @@ test('a refused cheque is corrected under its own id and date', async () => {
   const write = buildChequeWrite(CUSTOMER.id, { occurredOn: '2020-05-01' });
   const { server } = await renderForm({
     writes: [write],
-    params: { rejectedClientId: write.clientId },
+    params: { refusedClientId: write.clientId },
     routes: { 'POST /cheques': respondWithError(422, 'validation_failed') },
   });
   fireEvent.changeText(screen.getByLabelText('Amount'), '450');

@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { usePhotoField } from '@/features/attachments';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import type { StackScreenProps } from '@/shared/navigation';
-import { useRejectedWrite } from '@/shared/outbox';
+import { useRefusedWrite } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useBusiness, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
@@ -23,17 +23,17 @@ import {
 } from '../model/chequeForm';
 
 export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeForm'>) {
-  const { customerId = '', bouncedCheque, rejectedClientId } = route.params;
+  const { customerId = '', bouncedCheque, refusedClientId } = route.params;
   const { createId, toast } = useServices();
   const { currency } = useBusiness();
   const today = useToday();
   const isFocused = useIsFocused();
-  const rejectedWrite = useRejectedWrite(rejectedClientId);
-  const rejectedCheque = rejectedWrite?.kind === 'createCheque' ? rejectedWrite : undefined;
-  const initialCheque = rejectedCheque ?? (bouncedCheque && buildRedeposit(bouncedCheque, today));
+  const refusedWrite = useRefusedWrite(refusedClientId);
+  const refusedCheque = refusedWrite?.kind === 'createCheque' ? refusedWrite : undefined;
+  const initialCheque = refusedCheque ?? (bouncedCheque && buildRedeposit(bouncedCheque, today));
 
   // One id for the form's lifetime: however often Save is pressed, there is one cheque.
-  const [clientId] = useState(() => rejectedClientId ?? createId());
+  const [clientId] = useState(() => refusedClientId ?? createId());
   const form = useForm({
     resolver: zodResolver(createChequeFormSchema(currency)),
     defaultValues: {
@@ -59,7 +59,7 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
     }
     // A correction keeps its day, unless a wrong clock put that in the future.
     const occurredOn =
-      rejectedCheque && rejectedCheque.occurredOn < today ? rejectedCheque.occurredOn : today;
+      refusedCheque && refusedCheque.occurredOn < today ? refusedCheque.occurredOn : today;
     await saveCheques([{ ...cheque, clientId, occurredOn }]);
   }
 

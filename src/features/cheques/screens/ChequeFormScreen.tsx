@@ -13,8 +13,8 @@ import { ChequePhotoField } from '../components/form/ChequePhotoField';
 import { CustomerField } from '../components/form/CustomerField';
 import { useChequeForm } from '../hooks/useChequeForm';
 
-function getFormMode({ rejectedClientId, bouncedCheque }: StackParamList['ChequeForm']) {
-  if (rejectedClientId) return 'correction';
+function getFormMode({ refusedClientId, bouncedCheque }: StackParamList['ChequeForm']) {
+  if (refusedClientId) return 'correction';
   return bouncedCheque ? 'redeposit' : 'new';
 }
 

@@ -139,7 +139,7 @@ test('a refused customer is corrected under its original client id', async () =>
   const { getWrites, server } = await renderForm({
     writes: [write],
     routes: { 'POST /customers': respondWithError(422, 'validation_failed') },
-    params: { rejectedClientId: write.clientId },
+    params: { refusedClientId: write.clientId },
   });
   server.isOffline = true;
   fillFields({ Phone: '00970 59 912 3456' });

@@ -220,7 +220,7 @@ test('a refused entry is corrected under its original client id', async () => {
     {
       writes: [write],
       routes: { 'POST /entries': respondWithError(409, 'limit_reached') },
-      params: { rejectedClientId: write.clientId },
+      params: { refusedClientId: write.clientId },
     },
   );
   server.isOffline = true;

@@ -6,7 +6,7 @@ import { useErrorMessage } from '@/shared/api';
 import { getBusinessCountry } from '@/shared/lib/phone';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import type { StackScreenProps } from '@/shared/navigation';
-import { useCustomer, useEnqueue, useRejectedWrite } from '@/shared/outbox';
+import { useCustomer, useEnqueue, useRefusedWrite } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useBusiness, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
@@ -20,23 +20,23 @@ import {
 import { buildCreationWrites, buildUpdateWrites, getWrittenFields } from '../model/customerWrites';
 
 export function useCustomerForm({ navigation, route }: StackScreenProps<'CustomerForm'>) {
-  const { customerId, initialName = '', rejectedClientId } = route.params;
+  const { customerId, initialName = '', refusedClientId } = route.params;
   const { createId } = useServices();
   const { currency, language, timezone } = useBusiness();
   const today = useToday();
   const enqueue = useEnqueue();
   const getErrorMessage = useErrorMessage();
-  const rejectedWrite = useRejectedWrite(rejectedClientId);
+  const refusedWrite = useRefusedWrite(refusedClientId);
 
   // Kept from the first render. Against the live customer, a field that another member changes
   // while this form is open would count as edited here, and be changed back.
   const [originalCustomer] = useState(useCustomer(customerId));
-  const [clientId] = useState(() => rejectedClientId ?? createId());
+  const [clientId] = useState(() => refusedClientId ?? createId());
   const [openingDebtId] = useState(createId);
   const [defaultValues] = useState(() => {
     const country = getBusinessCountry(timezone);
     const fields = originalCustomer ?? createDefaultFields(initialName, language, country);
-    return convertToFormInput({ ...fields, ...getWrittenFields(rejectedWrite) }, country);
+    return convertToFormInput({ ...fields, ...getWrittenFields(refusedWrite) }, country);
   });
   const form = useForm({ resolver: zodResolver(createCustomerSchema(currency)), defaultValues });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
@@ -52,7 +52,7 @@ export function useCustomerForm({ navigation, route }: StackScreenProps<'Custome
       return;
     }
     allowLeaving();
-    if (originalCustomer || rejectedClientId) {
+    if (originalCustomer || refusedClientId) {
       navigation.goBack();
     } else {
       navigation.replace('CustomerDetail', { customerId: clientId });

@@ -9,7 +9,7 @@ import { useLimitCheck, useUndoToast } from '@/features/entries';
 import { useErrorMessage } from '@/shared/api';
 import { formatAmountInput } from '@/shared/lib/money';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { usePendingWrites, useRejectedWrite, type Customer } from '@/shared/outbox';
+import { usePendingWrites, useRefusedWrite, type Customer } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useBusiness, useFormatAmount, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
@@ -20,10 +20,10 @@ export interface EntryFormOptions {
   customer: Customer;
   initialType: EntryType;
   /** A refused write to correct. It is queued again under the same id. */
-  rejectedClientId?: string;
+  refusedClientId?: string;
 }
 
-export function useEntryForm({ customer, initialType, rejectedClientId }: EntryFormOptions) {
+export function useEntryForm({ customer, initialType, refusedClientId }: EntryFormOptions) {
   const { t } = useTranslation('entries');
   const navigation = useNavigation();
   const { createId } = useServices();
@@ -36,18 +36,18 @@ export function useEntryForm({ customer, initialType, rejectedClientId }: EntryF
   const getErrorMessage = useErrorMessage();
 
   // One id for the form's lifetime: however often Save is pressed, there is one entry.
-  const [clientId] = useState(() => rejectedClientId ?? createId());
+  const [clientId] = useState(() => refusedClientId ?? createId());
   const isSaved = usePendingWrites().some((write) => write.clientId === clientId);
-  const rejected = useRejectedWrite(rejectedClientId);
+  const refused = useRefusedWrite(refusedClientId);
   const form = useForm({
     resolver: zodResolver(createEntrySchema({ currency, balance: customer.balance, today })),
     defaultValues:
-      rejected?.kind === 'createEntry'
+      refused?.kind === 'createEntry'
         ? {
-            type: rejected.type,
-            amount: formatAmountInput(rejected.amount),
-            note: rejected.note,
-            occurredOn: rejected.occurredOn,
+            type: refused.type,
+            amount: formatAmountInput(refused.amount),
+            note: refused.note,
+            occurredOn: refused.occurredOn,
           }
         : { type: initialType, amount: '', note: '', occurredOn: today },
   });

@@ -13,13 +13,13 @@ import { MissingCustomer } from '../components/MissingCustomer';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 
 export function CustomerFormScreen(screenProps: StackScreenProps<'CustomerForm'>) {
-  const { customerId, rejectedClientId } = screenProps.route.params;
+  const { customerId, refusedClientId } = screenProps.route.params;
   const { t } = useTranslation(['ledger', 'common']);
   const isOwner = useIsOwner();
   const { form, isCustomerMissing, submitForm } = useCustomerForm(screenProps);
   const saveError = form.formState.errors.root?.message;
   // A refused customer's opening debt is a write of its own, which is retried with it.
-  const hasOpeningDebt = customerId === undefined && rejectedClientId === undefined;
+  const hasOpeningDebt = customerId === undefined && refusedClientId === undefined;
 
   if (isCustomerMissing) return <MissingCustomer />;
 

@@ -8,7 +8,7 @@ import { MissingCustomer } from '../components/MissingCustomer';
 import { QuickEntrySheet } from '../components/quickEntry/QuickEntrySheet';
 
 export function QuickEntryScreen({ route }: StackScreenProps<'QuickEntry'>) {
-  const { customerId, type, rejectedClientId } = route.params;
+  const { customerId, type, refusedClientId } = route.params;
   const customer = useCustomer(customerId);
   const { toast } = useServices();
 
@@ -19,6 +19,6 @@ export function QuickEntryScreen({ route }: StackScreenProps<'QuickEntry'>) {
 
   if (!customer) return <MissingCustomer />;
   return (
-    <QuickEntrySheet customer={customer} initialType={type} rejectedClientId={rejectedClientId} />
+    <QuickEntrySheet customer={customer} initialType={type} refusedClientId={refusedClientId} />
   );
 }

@@ -1,7 +1,7 @@
 import {
   useIsOnline,
   usePendingWrites,
-  useRejectedWrites,
+  useRefusedWrites,
   useUnreadableWriteCount,
 } from '@/shared/outbox';
 
@@ -11,7 +11,7 @@ export function useSyncBlocker(customerId: string): SyncBlocker | null {
   return findSyncBlocker(customerId, {
     isOnline: useIsOnline(),
     pendingWrites: usePendingWrites(),
-    rejectedWrites: useRejectedWrites(),
+    refusedWrites: useRefusedWrites(),
     unreadableWriteCount: useUnreadableWriteCount(),
   });
 }

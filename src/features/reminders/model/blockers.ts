@@ -7,7 +7,7 @@ export type ReminderBlocker = SyncBlocker | 'nothingOwed';
 interface SyncState {
   isOnline: boolean;
   pendingWrites: readonly Write[];
-  rejectedWrites: readonly Write[];
+  refusedWrites: readonly Write[];
   unreadableWriteCount: number;
 }
 
@@ -26,7 +26,7 @@ export function findSyncBlocker(customerId: string, state: SyncState): SyncBlock
   if (!state.isOnline) return 'offline';
   // A write that cannot be read may be this customer's.
   if (state.unreadableWriteCount > 0) return 'notSaved';
-  if (state.rejectedWrites.some(affectsMessage)) return 'notSaved';
+  if (state.refusedWrites.some(affectsMessage)) return 'notSaved';
   if (state.pendingWrites.some(affectsMessage)) return 'unsent';
   return null;
 }

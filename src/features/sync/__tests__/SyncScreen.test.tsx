@@ -106,7 +106,7 @@ test.each([
 
   expect(getCurrentRoute()).toMatchObject({
     name,
-    params: { rejectedClientId: write.clientId, customerId: write.customerId },
+    params: { refusedClientId: write.clientId, customerId: write.customerId },
   });
 });
 

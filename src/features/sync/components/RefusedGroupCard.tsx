@@ -7,14 +7,14 @@ import { Button, ButtonRow, Card, Divider, Icon, Row, Text } from '@/shared/ui';
 
 import { WriteRow } from './WriteRow';
 import { useRefusalMessage } from '../hooks/useRefusalMessage';
-import { useRejectedWriteActions } from '../hooks/useRejectedWriteActions';
-import { canCorrect, canRetry, type RejectedGroup } from '../model/rejectedGroups';
+import { useRefusedWriteActions } from '../hooks/useRefusedWriteActions';
+import { canCorrect, canRetry, type RefusedGroup } from '../model/refusedGroups';
 
-export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
+export function RefusedGroupCard({ group }: { group: RefusedGroup }) {
   const { t } = useTranslation(['sync', 'common']);
   const business = useBusiness();
   const getRefusalMessage = useRefusalMessage();
-  const { retryGroups, correctGroup, dismissGroup } = useRejectedWriteActions();
+  const { retryGroups, correctGroup, dismissGroup } = useRefusedWriteActions();
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -37,7 +37,7 @@ export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
           )}
           {canCorrect(group) && (
             <Button
-              label={t('rejected.correct')}
+              label={t('refused.correct')}
               variant="tinted"
               size="small"
               onPress={() => correctGroup(group)}
@@ -56,7 +56,7 @@ export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
         <>
           <Divider />
           <Text variant="label" color="textSecondary" style={styles.dependentsTitle}>
-            {t('rejected.dependents')}
+            {t('refused.dependents')}
           </Text>
           {group.dependents.map((write) => (
             <WriteRow key={write.clientId} write={write} business={business} />

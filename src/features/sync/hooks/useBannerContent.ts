@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePendingPhotoCounts } from '@/features/attachments';
 import {
   usePendingWrites,
-  useRejectedWrites,
+  useRefusedWrites,
   useSyncStatus,
   useUnreadableWriteCount,
 } from '@/shared/outbox';
@@ -34,7 +34,7 @@ export function useBannerContent(): BannerContent | null {
   const pendingWriteCount = usePendingWrites().length;
   const pendingCount = pendingWriteCount + photoCounts.waitingCount;
   const notSavedCount =
-    useRejectedWrites().length + useUnreadableWriteCount() + photoCounts.refusedCount;
+    useRefusedWrites().length + useUnreadableWriteCount() + photoCounts.refusedCount;
   // An ordinary upload is slower than the delay, so a photo counts only once it is interrupted.
   const isSendingSlowly = useIsSendingSlowly(pendingWriteCount + photoCounts.interruptedCount > 0);
   return getBannerContent({ failure, pendingCount, notSavedCount, isSendingSlowly }, t);

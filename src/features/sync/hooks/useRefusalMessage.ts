@@ -7,5 +7,5 @@ export function useRefusalMessage(): (refusal: Refusal) => string {
   const { t } = useTranslation('sync');
   const getErrorMessage = useErrorMessage();
   return ({ status, code }) =>
-    status >= 500 ? t('rejected.unconfirmed') : getErrorMessage(new ApiError(status, code));
+    status >= 500 ? t('refused.unconfirmed') : getErrorMessage(new ApiError(status, code));
 }

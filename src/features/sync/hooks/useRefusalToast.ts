@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRejectedWrites } from '@/shared/outbox';
+import { useRefusedWrites } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 
 import { useRefusalMessage } from './useRefusalMessage';
@@ -11,15 +11,15 @@ export function useRefusalToast(): void {
   const { t } = useTranslation('sync');
   const { toast } = useServices();
   const getRefusalMessage = useRefusalMessage();
-  const rejectedWrites = useRejectedWrites();
-  const reportedWrites = useRef(rejectedWrites);
+  const refusedWrites = useRefusedWrites();
+  const reportedWrites = useRef(refusedWrites);
 
   useEffect(() => {
     const reported = new Set(reportedWrites.current);
-    const write = rejectedWrites.find((rejectedWrite) => !reported.has(rejectedWrite));
-    reportedWrites.current = rejectedWrites;
+    const write = refusedWrites.find((refusedWrite) => !reported.has(refusedWrite));
+    reportedWrites.current = refusedWrites;
     if (!write) return;
     const reason = getRefusalMessage(write.refusal);
-    toast.show({ message: t('rejected.toast', { name: write.customerName, reason }) });
+    toast.show({ message: t('refused.toast', { name: write.customerName, reason }) });
   });
 }

@@ -6,18 +6,18 @@ import { useOutboxActions } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useWriteGuard } from '@/shared/session';
 
-import type { RejectedGroup } from '../model/rejectedGroups';
+import type { RefusedGroup } from '../model/refusedGroups';
 
-interface RejectedWriteActions {
-  retryGroups(groups: RejectedGroup[]): void;
-  correctGroup(group: RejectedGroup): void;
-  dismissGroup(group: RejectedGroup): Promise<void>;
+interface RefusedWriteActions {
+  retryGroups(groups: RefusedGroup[]): void;
+  correctGroup(group: RefusedGroup): void;
+  dismissGroup(group: RefusedGroup): Promise<void>;
   dismissUnreadableWrites(count: number): Promise<void>;
   skipBlockingWrite(): Promise<void>;
 }
 
 /** The outbox's actions, with their confirmations, the paywall and a toast on failure. */
-export function useRejectedWriteActions(): RejectedWriteActions {
+export function useRefusedWriteActions(): RefusedWriteActions {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useNavigation();
   const { dialogs, toast } = useServices();
@@ -31,8 +31,8 @@ export function useRejectedWriteActions(): RejectedWriteActions {
 
   async function confirmDismissal(count: number, dismiss: () => Promise<void>): Promise<void> {
     const isConfirmed = await dialogs.confirm({
-      title: t('rejected.dismissTitle', { count }),
-      message: t('rejected.dismissMessage'),
+      title: t('refused.dismissTitle', { count }),
+      message: t('refused.dismissMessage'),
       confirmLabel: t('common:dismiss'),
       cancelLabel: t('common:cancel'),
       isDestructive: true,
@@ -40,19 +40,19 @@ export function useRejectedWriteActions(): RejectedWriteActions {
     if (isConfirmed) await dismiss().catch(showError);
   }
 
-  function openForm({ write }: RejectedGroup): void {
-    const rejectedClientId = write.clientId;
+  function openForm({ write }: RefusedGroup): void {
+    const refusedClientId = write.clientId;
     const customerId = 'customerId' in write ? write.customerId : undefined;
     if (write.kind === 'createEntry') {
       navigation.navigate('QuickEntry', {
         customerId: write.customerId,
         type: write.type,
-        rejectedClientId,
+        refusedClientId,
       });
     } else if (write.kind === 'createCheque') {
-      navigation.navigate('ChequeForm', { customerId, rejectedClientId });
+      navigation.navigate('ChequeForm', { customerId, refusedClientId });
     } else {
-      navigation.navigate('CustomerForm', { customerId, rejectedClientId });
+      navigation.navigate('CustomerForm', { customerId, refusedClientId });
     }
   }
 

@@ -14,7 +14,7 @@ export const STATUS_APPEARANCES = {
 interface SyncSummary {
   failure: SyncFailure | null;
   pendingCount: number;
-  /** Rejected and unreadable writes, and refused photos. */
+  /** Refused and unreadable writes, and refused photos. */
   notSavedCount: number;
   isSendingSlowly: boolean;
 }

@@ -1,17 +1,17 @@
-import { getRecordIds, type RejectedWrite } from '@/shared/outbox/model';
+import { getRecordIds, type RefusedWrite } from '@/shared/outbox/model';
 
 /** A refused write, and the writes that cannot be sent without it. */
-export interface RejectedGroup {
-  write: RejectedWrite;
-  dependents: RejectedWrite[];
+export interface RefusedGroup {
+  write: RefusedWrite;
+  dependents: RefusedWrite[];
 }
 
 /** The server already has the effect of a write refused with one of these codes. */
 const FINAL_CODES = ['already_undone', 'client_id_reused'];
 
 /** `writes` are in outbox order, in which a write follows those that it depends on. */
-export function groupRejectedWrites(writes: RejectedWrite[]): RejectedGroup[] {
-  const groupsByClientId = new Map<string, RejectedGroup>();
+export function groupRefusedWrites(writes: RefusedWrite[]): RefusedGroup[] {
+  const groupsByClientId = new Map<string, RefusedGroup>();
   for (const write of writes) {
     const group = getRecordIds(write)
       .map((id) => groupsByClientId.get(id))
@@ -22,11 +22,11 @@ export function groupRejectedWrites(writes: RejectedWrite[]): RejectedGroup[] {
   return [...new Set(groupsByClientId.values())];
 }
 
-export function canRetry({ write }: RejectedGroup): boolean {
+export function canRetry({ write }: RefusedGroup): boolean {
   return !FINAL_CODES.includes(write.refusal.code);
 }
 
-export function canCorrect(group: RejectedGroup): boolean {
+export function canCorrect(group: RefusedGroup): boolean {
   const { write, dependents } = group;
   if (!canRetry(group)) return false;
   if (write.kind === 'createCustomer') return true;

@@ -5,7 +5,7 @@ import { PendingPhotoList, usePendingPhotoCounts } from '@/features/attachments'
 import type { StackScreenProps } from '@/shared/navigation';
 import {
   usePendingWrites,
-  useRejectedWrites,
+  useRefusedWrites,
   useSyncStatus,
   useUnreadableWriteCount,
   type OutboxWrite,
@@ -23,16 +23,16 @@ import {
 } from '@/shared/ui';
 
 import { QueuedWriteRow } from '../components/QueuedWriteRow';
-import { RejectedGroupCard } from '../components/RejectedGroupCard';
+import { RefusedGroupCard } from '../components/RefusedGroupCard';
 import { SyncStatusCard } from '../components/SyncStatusCard';
-import { useRejectedWriteActions } from '../hooks/useRejectedWriteActions';
-import { canRetry, groupRejectedWrites, type RejectedGroup } from '../model/rejectedGroups';
+import { useRefusedWriteActions } from '../hooks/useRefusedWriteActions';
+import { canRetry, groupRefusedWrites, type RefusedGroup } from '../model/refusedGroups';
 
 interface Section {
   key: string;
   title: string;
   hasRetryAll?: boolean;
-  data: (RejectedGroup | OutboxWrite)[];
+  data: (RefusedGroup | OutboxWrite)[];
 }
 
 export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
@@ -40,16 +40,16 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
   const listContentStyle = useListContentStyle();
   const { failure } = useSyncStatus();
   const pendingWrites = usePendingWrites();
-  const groups = groupRejectedWrites(useRejectedWrites());
+  const groups = groupRefusedWrites(useRefusedWrites());
   const unreadableCount = useUnreadableWriteCount();
   const hasPendingPhotos = usePendingPhotoCounts().totalCount > 0;
-  const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRejectedWriteActions();
+  const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRefusedWriteActions();
 
   const hasPendingWrites = pendingWrites.length > 0;
   const retryableGroups = groups.filter(canRetry);
   const sections: Section[] = [
     {
-      key: 'rejected',
+      key: 'refused',
       title: t('common:notSaved'),
       hasRetryAll: retryableGroups.length > 1,
       data: groups,
@@ -100,7 +100,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
             trailing={
               section.hasRetryAll && (
                 <TextLink
-                  label={t('rejected.retryAll')}
+                  label={t('refused.retryAll')}
                   onPress={() => retryGroups(retryableGroups)}
                 />
               )
@@ -109,7 +109,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
         )}
         renderItem={({ item, index }) =>
           'dependents' in item ? (
-            <RejectedGroupCard group={item} />
+            <RefusedGroupCard group={item} />
           ) : (
             <CardRow index={index} rowCount={pendingWrites.length} dividerInset="icon">
               <QueuedWriteRow write={item} onSkip={skipBlockingWrite} />

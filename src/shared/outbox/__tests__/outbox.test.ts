@@ -143,7 +143,7 @@ describe('the writes that depend on a refused customer', () => {
     return { ...setup, customer, debt };
   }
 
-  test('are rejected with it and never sent', async () => {
+  test('are refused with it and never sent', async () => {
     const { device, customer, debt } = await recordRefusedCustomer();
 
     expect(device.listWriteIds('rejected')).toEqual([customer.clientId, debt.clientId]);

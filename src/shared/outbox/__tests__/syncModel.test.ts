@@ -95,16 +95,16 @@ function checkObservations(server, member) {
 function checkOutcome(server, member) {
   const { outbox, view } = member.device.ledger.state.getState();
   const appliedIds = listClientIds(server.log);
-  const rejectedWrites = outbox.filter(({ status }) => status === 'rejected');
-  const settledIds = [...appliedIds, ...listClientIds(rejectedWrites)];
+  const refusedWrites = outbox.filter(({ status }) => status === 'rejected');
+  const settledIds = [...appliedIds, ...listClientIds(refusedWrites)];
   const unsavedIds = [
     ...member.failedIds,
-    ...listClientIds(rejectedWrites.filter((write) => !write.mayBeApplied)),
+    ...listClientIds(refusedWrites.filter((write) => !write.mayBeApplied)),
   ];
 
   expect([...member.confirmedIds].filter((id) => !settledIds.includes(id))).toEqual([]);
   expect(unsavedIds.filter((id) => appliedIds.includes(id))).toEqual([]);
-  expect(rejectedWrites.filter(({ refusal }) => [401, 408, 429].includes(refusal.status))).toEqual(
+  expect(refusedWrites.filter(({ refusal }) => [401, 408, 429].includes(refusal.status))).toEqual(
     [],
   );
   expect(summarizeView(view)).toEqual(summarizeLedger(server.ledger));

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Ledger } from '../ledger';
-import type { OutboxWrite, RejectedWrite } from '../model';
-import { isQueued, isRejected } from '../model/writes';
+import type { OutboxWrite, RefusedWrite } from '../model';
+import { isQueued, isRefused } from '../model/writes';
 import type { SyncStatus } from '../syncLoop';
 import { useLedgerContext, useLedgerState } from './LedgerContext';
 
@@ -19,12 +19,12 @@ export function usePendingWrites(): OutboxWrite[] {
   return useMemo(() => outbox.filter(isQueued), [outbox]);
 }
 
-export function useRejectedWrites(): RejectedWrite[] {
-  return useLedgerState(useShallow((state) => state.outbox.filter(isRejected)));
+export function useRefusedWrites(): RefusedWrite[] {
+  return useLedgerState(useShallow((state) => state.outbox.filter(isRefused)));
 }
 
-export function useRejectedWrite(clientId: string | undefined): RejectedWrite | undefined {
-  return useRejectedWrites().find((write) => write.clientId === clientId);
+export function useRefusedWrite(clientId: string | undefined): RefusedWrite | undefined {
+  return useRefusedWrites().find((write) => write.clientId === clientId);
 }
 
 export function useUnreadableWriteCount(): number {

@@ -98,7 +98,7 @@ interface WriteMetadata {
 }
 
 export type OutboxWrite = Write & WriteMetadata & Delivery;
-export type RejectedWrite = Extract<OutboxWrite, { status: 'rejected' }>;
+export type RefusedWrite = Extract<OutboxWrite, { status: 'rejected' }>;
 
 /** Every customer and pending cheque of the business, as of `revision`. */
 export interface Snapshot {

@@ -1,10 +1,10 @@
-import type { OutboxWrite, RejectedWrite, Write } from './types';
+import type { OutboxWrite, RefusedWrite, Write } from './types';
 
 export function isQueued(write: OutboxWrite): boolean {
   return write.status === 'queued';
 }
 
-export function isRejected(write: OutboxWrite): write is RejectedWrite {
+export function isRefused(write: OutboxWrite): write is RefusedWrite {
   return write.status === 'rejected';
 }
 

@@ -100,18 +100,18 @@ export class SimulatedMember {
     if (resolution === 'skip') return void ledger?.skipBlockingWrite().catch(ignoreError);
 
     const outbox = ledger?.state.getState().outbox ?? [];
-    const rejectedWrites = outbox.filter(({ status }) => status === 'rejected');
+    const refusedWrites = outbox.filter(({ status }) => status === 'rejected');
     const isDependent = (write: Write, { clientId }: Write) =>
       write.clientId !== clientId && getRecordIds(write).includes(clientId);
     const write = pickItem(
-      rejectedWrites.filter(
-        (candidate) => !rejectedWrites.some((other) => isDependent(candidate, other)),
+      refusedWrites.filter(
+        (candidate) => !refusedWrites.some((other) => isDependent(candidate, other)),
       ),
       index,
     );
     if (!ledger || !write) return;
 
-    const dependents = rejectedWrites.filter((other) => isDependent(other, write));
+    const dependents = refusedWrites.filter((other) => isDependent(other, write));
     if (resolution === 'dismiss') {
       const clientIds = [write, ...dependents].map(({ clientId }) => clientId);
       clientIds.forEach((clientId) => this.confirmedIds.delete(clientId));

@@ -2,7 +2,7 @@ import { buildCustomerUpdate } from '@/shared/testing/builders';
 
 import { findSyncBlocker } from '../blockers';
 
-const SYNCED = { isOnline: true, pendingWrites: [], rejectedWrites: [], unreadableWriteCount: 0 };
+const SYNCED = { isOnline: true, pendingWrites: [], refusedWrites: [], unreadableWriteCount: 0 };
 
 test('blocks every customer while a stored write cannot be read', () => {
   expect(findSyncBlocker('sam', { ...SYNCED, unreadableWriteCount: 1 })).toBe('notSaved');

@@ -50,7 +50,7 @@ export default {
     undoCheque: 'تراجع عن الشيك {{number}}',
     undoBounce: 'تراجع عن رجوع الشيك {{number}}',
   },
-  rejected: {
+  refused: {
     toast: 'لم يُحفظ للزبون {{name}}: {{reason}}',
     dependents: 'بانتظار هذا التغيير',
     correct: 'تصحيح',

@@ -41,7 +41,7 @@ export default {
     undoCheque: 'Cheque {{number}} undone',
     undoBounce: 'Bounce of cheque {{number}} undone',
   },
-  rejected: {
+  refused: {
     toast: 'Not saved for {{name}}: {{reason}}',
     dependents: 'Waiting for this change',
     correct: 'Correct',

@@ -41,7 +41,7 @@ export default {
     undoCheque: 'ביטול צ׳ק {{number}}',
     undoBounce: 'ביטול החזרה של צ׳ק {{number}}',
   },
-  rejected: {
+  refused: {
     toast: 'לא נשמר עבור {{name}}: {{reason}}',
     dependents: 'ממתינים לשינוי הזה',
     correct: 'תיקון',
