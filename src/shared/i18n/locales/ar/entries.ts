@@ -1,4 +1,17 @@
 export default {
+  categories: {
+    sale: 'دين',
+    opening_debt: 'رصيد افتتاحي',
+    fee: 'رسوم',
+    refund: 'مبلغ مُعاد للزبون',
+    payment: 'دفعة',
+    return: 'مرتجع',
+    discount: 'خصم',
+    write_off: 'شطب دين',
+    opening_payment: 'رصيد افتتاحي دائن',
+    cheque_bounce: 'شيك راجع',
+  },
+  paymentMethods: { cash: 'نقدًا', transfer: 'حوالة', card: 'بطاقة' },
   dateTooLate: 'اختر تاريخًا لا يتعدى الغد.',
   saved: {
     debt: 'حُفظ دين بقيمة {{amount}} على {{name}}',

@@ -1,4 +1,17 @@
 export default {
+  categories: {
+    sale: 'Debt',
+    opening_debt: 'Opening balance',
+    fee: 'Fee',
+    refund: 'Money given back',
+    payment: 'Payment',
+    return: 'Return',
+    discount: 'Discount',
+    write_off: 'Write-off',
+    opening_payment: 'Opening credit',
+    cheque_bounce: 'Bounced cheque',
+  },
+  paymentMethods: { cash: 'Cash', transfer: 'Transfer', card: 'Card' },
   dateTooLate: 'Choose a date no later than tomorrow.',
   saved: {
     debt: 'Debt of {{amount}} saved for {{name}}',

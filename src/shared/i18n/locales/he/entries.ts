@@ -1,4 +1,17 @@
 export default {
+  categories: {
+    sale: 'חוב',
+    opening_debt: 'יתרת פתיחה',
+    fee: 'עמלה',
+    refund: 'החזר כספי',
+    payment: 'תשלום',
+    return: 'החזרת סחורה',
+    discount: 'הנחה',
+    write_off: 'מחיקת חוב',
+    opening_payment: 'יתרת פתיחה בזכות',
+    cheque_bounce: 'צ׳ק שחזר',
+  },
+  paymentMethods: { cash: 'מזומן', transfer: 'העברה', card: 'אשראי' },
   dateTooLate: 'יש לבחור תאריך עד מחר.',
   saved: {
     debt: 'חוב בסך {{amount}} נשמר אצל {{name}}',
