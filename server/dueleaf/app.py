@@ -7,7 +7,6 @@ from pydantic.alias_generators import to_camel
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from dueleaf.activity_feed.routes import router as activity_router
-from dueleaf.assistant.routes import router as assistant_router
 from dueleaf.attachments.routes import router as attachments_router
 from dueleaf.auth.routes import router as auth_router
 from dueleaf.backups.routes import router as backups_router
@@ -18,6 +17,7 @@ from dueleaf.core.container import Container
 from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
 from dueleaf.core.middleware import BodyLimitMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from dueleaf.deletion.routes import router as deletion_router
+from dueleaf.drafts.routes import router as drafts_router
 from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
 from dueleaf.legal.routes import router as legal_router
@@ -38,7 +38,7 @@ UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, XLSX_MEDIA_TYPE)
 
 ROUTERS = [
     activity_router,
-    assistant_router,
+    drafts_router,
     attachments_router,
     auth_router,
     backups_router,

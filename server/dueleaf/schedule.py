@@ -1,12 +1,12 @@
 from datetime import timedelta
 
-from dueleaf.assistant.jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.auth.jobs import purge_expired_credentials
 from dueleaf.backups.jobs import send_due_backups
 from dueleaf.billing.jobs import renew_subscriptions
 from dueleaf.core.jobs import Job
 from dueleaf.deletion.jobs import purge_deleted_accounts
 from dueleaf.drafts.jobs import purge_settled_drafts
+from dueleaf.drafts.recognition_jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.media.jobs import purge_unused_media
 from dueleaf.notifications.jobs import purge_push_deliveries, send_cheque_notifications
 from dueleaf.reminders.jobs import queue_monthly_reminders

@@ -3,8 +3,8 @@ from uuid import uuid4
 
 from dev.demo.shop import DemoShop
 from dev.fixtures import read_fixture
+from dueleaf.draft_store.models import DraftChannel
 from dueleaf.drafts.context import parse_text
-from dueleaf.drafts.models import DraftChannel
 from dueleaf.drafts.service import MessageOrigin, create_media_draft, create_text_drafts
 from dueleaf.media.content import prepare_media
 from dueleaf.media.service import store_media

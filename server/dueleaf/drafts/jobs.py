@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.container import Container
 from dueleaf.core.jobs import process_due_rows
-from dueleaf.drafts.models import Draft
+from dueleaf.draft_store.models import Draft
 from dueleaf.media.service import release_media
 
 SETTLED_DRAFT_RETENTION = timedelta(days=30)

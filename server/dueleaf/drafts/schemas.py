@@ -1,13 +1,18 @@
-from datetime import date
-from typing import Annotated, Any
+from datetime import date, datetime
+from typing import Annotated, Any, Self
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import StringConstraints, model_validator
 
 from dueleaf.cheques.schemas import ChequeNumber
 from dueleaf.core.fields import CalendarDate, Name, Note, WithoutNul
 from dueleaf.core.money import Money, PositiveAmount
+from dueleaf.core.pagination import Page
 from dueleaf.core.schemas import RequestSchema, ResponseSchema
+from dueleaf.draft_store.errors import DraftErrorCode, DraftErrorDetail
+from dueleaf.draft_store.models import DocumentType, DraftChannel, DraftStatus, RawKind
+from dueleaf.imports.schemas import Line, LinesApproval
+from dueleaf.media.schemas import MediaRead
 from dueleaf.parsing.transaction import TransactionType
 from dueleaf.writes.schemas import WriteRequest
 
@@ -56,3 +61,53 @@ class CardApproval(WriteRequest):
     parsed: CardEdits | None = None
     create_customer: bool = False
     """Creates the customer `customerName`, for a card that has no `customerId`."""
+
+
+class DraftCreate(WriteRequest):
+    text: MessageText | None = None
+    media_key: UUID | None = None
+    document_type: DocumentType | None = None
+    """What the file shows. Without it, recognition decides."""
+
+    @model_validator(mode="after")
+    def check_content(self) -> Self:
+        if (self.text is None) == (self.media_key is None):
+            raise ValueError("expected exactly one of text and mediaKey")
+        if self.text and self.document_type:
+            raise ValueError("documentType needs mediaKey")
+        return self
+
+
+class DraftApproval(CardApproval, LinesApproval):
+    pass
+
+
+class DraftRead(ResponseSchema):
+    id: UUID
+    status: DraftStatus
+    channel: DraftChannel
+    channel_message_id: str
+    """For a message from the app, its `clientId`."""
+    raw_kind: RawKind
+    raw_text: str | None
+    """The message as typed, or the transcript of a voice note that was heard in full."""
+    media: MediaRead | None
+    document_type: DocumentType | None
+    is_processing: bool
+    error_code: DraftErrorCode | None
+    error_detail: DraftErrorDetail | None
+    parsed: Card
+    suggested_customer_ids: list[UUID]
+    """Customers whose names are near `parsed.customerName`, best first."""
+    lines: list[Line]
+    """Only `GET /drafts/{id}` returns more than the first 100."""
+    line_count: int
+    created_at: datetime
+
+
+class DraftList(ResponseSchema):
+    items: list[DraftRead]
+
+
+class DraftPage(Page[DraftRead]):
+    pending_count: int

@@ -1,8 +1,8 @@
 """Creates and settles drafts. Each change holds the business lock, so a draft settles once."""
 
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -10,13 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
+from dueleaf.core.container import Container
 from dueleaf.core.errors import DraftNotPendingError, UnsupportedMediaError
-from dueleaf.drafts.models import DocumentType, Draft, DraftChannel, DraftStatus, RawKind
-from dueleaf.drafts.schemas import Card
+from dueleaf.draft_store.models import DocumentType, Draft, DraftChannel, DraftStatus, RawKind
+from dueleaf.drafts.context import parse_text
+from dueleaf.drafts.schemas import Card, DraftCreate
 from dueleaf.media.content import MediaKind
 from dueleaf.media.models import Media
 from dueleaf.parsing.transaction import ParsedTransaction
-from dueleaf.tenancy.models import Business
 from dueleaf.writes.service import BusinessTransaction
 
 RAW_KIND_BY_MEDIA_KIND = {
@@ -36,6 +37,20 @@ class MessageOrigin:
     channel: DraftChannel
     message_id: str
     sent_at: datetime
+
+
+async def prepare_drafts(
+    container: Container, business_id: UUID, body: DraftCreate
+) -> Callable[[BusinessTransaction], Awaitable[None]]:
+    """Parse a text before the business lock, and return the write that creates the drafts."""
+    origin = MessageOrigin(DraftChannel.APP, str(body.client_id), container.clock.now())
+    if media_key := body.media_key:
+        return lambda transaction: create_media_draft(
+            transaction, origin, media_key, body.document_type
+        )
+    text = body.text or ""
+    parsed_transactions = await parse_text(container, business_id, text, origin.sent_at)
+    return lambda transaction: create_text_drafts(transaction, origin, text, parsed_transactions)
 
 
 async def create_text_drafts(
@@ -75,10 +90,6 @@ async def create_media_draft(
 def set_transaction(draft: Draft, parsed: ParsedTransaction) -> None:
     draft.parsed = Card.from_entity(parsed).to_stored_fields()
     draft.suggested_customer_ids = list(parsed.suggested_customer_ids)
-
-
-def get_message_date(business: Business, draft: Draft) -> date:
-    return business.to_local_date(draft.created_at)
 
 
 async def list_message_drafts(

@@ -6,8 +6,7 @@ from uuid import UUID, uuid5
 from pydantic import ValidationError
 
 from dueleaf.core.errors import ApiError, ValidationFailedError
-from dueleaf.drafts.models import Draft
-from dueleaf.drafts.service import get_message_date
+from dueleaf.draft_store.models import Draft, get_message_date
 from dueleaf.imports.duplicates import (
     flag_existing_balances,
     get_name_key,

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.errors import AlreadyImportedError
 from dueleaf.core.models import build_join_condition
-from dueleaf.drafts.models import Draft, DraftStatus, RawKind
+from dueleaf.draft_store.models import Draft, DraftStatus, RawKind
 from dueleaf.imports.models import ImportLine, ReviewReason
 from dueleaf.imports.schemas import Line
 from dueleaf.ledger.models import Customer, Entry, EntrySource

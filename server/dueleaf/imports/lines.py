@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.database import insert_rows
-from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.draft_store.models import Draft, DraftStatus
 from dueleaf.imports.duplicates import flag_existing_balances
 from dueleaf.imports.models import ImportLine, ReviewReason
 from dueleaf.imports.schemas import Line, LineBox

@@ -4,8 +4,8 @@ from uuid import UUID, uuid4
 from dueleaf.core.chat import ChatReply
 from dueleaf.core.errors import NotFoundError
 from dueleaf.core.i18n import isolate_text
-from dueleaf.drafts.cards import record_card
-from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.draft_store.models import Draft, DraftStatus
+from dueleaf.drafts.approval import record_card
 from dueleaf.drafts.schemas import CardApproval
 from dueleaf.drafts.service import reject_draft, settle_draft
 from dueleaf.ledger.models import Customer

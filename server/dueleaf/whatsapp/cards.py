@@ -11,10 +11,9 @@ from dueleaf.cheques.queries import is_cheque_recorded
 from dueleaf.core.chat import ChatReply, ReplyButton
 from dueleaf.core.database import get_record
 from dueleaf.core.i18n import LocalizedText, format_date, format_money, isolate_text
-from dueleaf.drafts.cards import is_name_taken
-from dueleaf.drafts.models import Draft
+from dueleaf.draft_store.models import Draft, get_message_date
+from dueleaf.drafts.approval import is_name_taken
 from dueleaf.drafts.schemas import Card
-from dueleaf.drafts.service import get_message_date
 from dueleaf.ledger.models import Customer
 from dueleaf.tenancy.models import Business
 from dueleaf.whatsapp import texts

@@ -6,8 +6,8 @@ from dueleaf.core.chat import ChatChannel, ChatReply
 from dueleaf.core.container import Container
 from dueleaf.core.errors import ApiError, PayloadTooLargeError
 from dueleaf.core.i18n import isolate_text
+from dueleaf.draft_store.models import Draft, DraftChannel, DraftStatus
 from dueleaf.drafts.context import parse_text
-from dueleaf.drafts.models import Draft, DraftChannel, DraftStatus
 from dueleaf.drafts.schemas import MAX_MESSAGE_LENGTH
 from dueleaf.drafts.service import (
     MessageOrigin,

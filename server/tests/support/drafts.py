@@ -7,7 +7,7 @@ from unittest.mock import AsyncMock
 
 from PIL import Image
 
-from dueleaf.assistant.jobs import recognize_drafts
+from dueleaf.drafts.recognition_jobs import recognize_drafts
 from tests.support.http import build_payload, get_json, list_items, read_json
 
 

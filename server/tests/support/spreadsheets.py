@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from xlsxwriter import Workbook
 
-from dueleaf.drafts.errors import RecognitionError
+from dueleaf.draft_store.errors import RecognitionError
 from dueleaf.imports.spreadsheet.reader import read_spreadsheet
 from tests.support.http import get_json
 

@@ -1,7 +1,7 @@
 from datetime import date
 from decimal import Decimal
 
-from dueleaf.assistant.jobs import recognize_drafts
+from dueleaf.drafts.recognition_jobs import recognize_drafts
 from dueleaf.recognition.results import ChequeReading, PhotoRefusal
 from dueleaf.whatsapp.jobs import process_whatsapp_messages
 from tests.support.attachments import get_attachment

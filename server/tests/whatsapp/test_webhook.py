@@ -5,7 +5,7 @@ import pytest
 
 from dev.fixtures import read_fixture
 from dev.whatsapp import build_message, build_webhook_request
-from dueleaf.assistant.jobs import recognize_drafts
+from dueleaf.drafts.recognition_jobs import recognize_drafts
 from dueleaf.whatsapp.jobs import (
     MAX_FAILURE_COUNT,
     process_whatsapp_messages,

@@ -3,7 +3,7 @@
 import re
 from decimal import Decimal
 
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.labels import is_other_currency
 from dueleaf.imports.spreadsheet.layout import Layout
 from dueleaf.parsing.amounts import InvalidAmountError, parse_balance

@@ -2,7 +2,7 @@ import csv
 from collections.abc import Iterator
 from io import StringIO
 
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.layout import MAX_HEADER_INDEX, Layout, find_header_index
 from dueleaf.imports.spreadsheet.table import Table, collect_rows
 

@@ -3,7 +3,7 @@
 import re
 from datetime import date, timedelta
 
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.layout import Layout
 from dueleaf.parsing.dates import parse_past_date
 

@@ -5,7 +5,7 @@ from collections import Counter, defaultdict
 from dataclasses import dataclass
 from itertools import zip_longest
 
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.labels import ColumnRole, classify_header
 from dueleaf.imports.spreadsheet.table import Row
 from dueleaf.parsing.amounts import InvalidAmountError, parse_balance

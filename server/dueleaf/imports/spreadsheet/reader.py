@@ -9,7 +9,7 @@ from datetime import date
 from decimal import Decimal
 
 from dueleaf.core.fields import MAX_NAME_LENGTH
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.models import ReviewReason
 from dueleaf.imports.schemas import MAX_LINE_COUNT, Line
 from dueleaf.imports.spreadsheet.balances import read_balances

@@ -5,7 +5,7 @@ import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.schemas import MAX_LINE_COUNT
 
 # The margin is for titles, headers and totals.

@@ -16,7 +16,7 @@ from python_calamine import (
 )
 from xlsxwriter.utility import xl_cell_to_rowcol
 
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.labels import is_customer_sheet
 from dueleaf.imports.spreadsheet.layout import find_header_index
 from dueleaf.imports.spreadsheet.table import Row, Table, collect_rows

@@ -5,11 +5,11 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from dueleaf.assistant.recognition import RecognitionResult, recognize_file
 from dueleaf.core.container import Container
 from dueleaf.core.logs import logger
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
-from dueleaf.drafts.models import Draft
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.models import Draft
+from dueleaf.drafts.recognition import RecognitionResult, recognize_file
 from dueleaf.drafts.service import set_transaction
 from dueleaf.imports.lines import save_lines
 from dueleaf.writes.service import lock_business

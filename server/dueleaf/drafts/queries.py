@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.assistant.schemas import DraftPage, DraftRead
 from dueleaf.core.fields import Counter
 from dueleaf.core.pagination import Cursor, fetch_page
-from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.draft_store.models import Draft, DraftStatus
+from dueleaf.drafts.schemas import DraftPage, DraftRead
 from dueleaf.imports.lines import list_lines
 from dueleaf.media.models import Media
 from dueleaf.media.schemas import MediaRead

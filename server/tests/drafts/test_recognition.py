@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from dev.fixtures import read_fixture
-from dueleaf.assistant.jobs import fail_abandoned_drafts, recognize_drafts
+from dueleaf.drafts.recognition_jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.recognition.results import ChequeReading
 from tests.support.drafts import (
     build_silent_wav,

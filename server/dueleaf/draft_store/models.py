@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
@@ -8,7 +8,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.core.models import BusinessRecord, build_enum_type, build_foreign_key
-from dueleaf.drafts.errors import DraftErrorCode
+from dueleaf.draft_store.errors import DraftErrorCode
+from dueleaf.tenancy.models import Business
 
 
 class DraftStatus(StrEnum):
@@ -75,3 +76,7 @@ class Draft(BusinessRecord):
     # When the message was sent. A webhook can arrive days later.
     created_at: Mapped[datetime]
     settled_at: Mapped[datetime | None]
+
+
+def get_message_date(business: Business, draft: Draft) -> date:
+    return business.to_local_date(draft.created_at)

@@ -1,12 +1,11 @@
 from fastapi import APIRouter
 
-from dueleaf.assistant import queries, service
-from dueleaf.assistant.schemas import DraftApproval, DraftCreate, DraftList, DraftPage, DraftRead
 from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.core.database import get_record
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
-from dueleaf.drafts import service as draft_service
-from dueleaf.drafts.models import Draft, DraftStatus
+from dueleaf.draft_store.models import Draft, DraftStatus
+from dueleaf.drafts import approval, queries, service
+from dueleaf.drafts.schemas import DraftApproval, DraftCreate, DraftList, DraftPage, DraftRead
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
 
@@ -22,7 +21,7 @@ async def create_drafts(
     operation = await service.prepare_drafts(container, business_id, body)
     await writer.apply_once(body.client_id, operation)
     async with container.database.begin_snapshot() as session:
-        drafts = await draft_service.list_message_drafts(session, business_id, str(body.client_id))
+        drafts = await service.list_message_drafts(session, business_id, str(body.client_id))
         return DraftList(items=await queries.describe_drafts(session, business_id, drafts))
 
 
@@ -48,7 +47,7 @@ async def approve_draft(draft_id: PathId, body: DraftApproval, writer: WriterDep
     """Record the draft. The entry or cheque of a card takes `clientId` as its id."""
     return await writer.apply_once(
         body.client_id,
-        lambda transaction: service.approve_draft(transaction, draft_id, body),
+        lambda transaction: approval.approve_draft(transaction, draft_id, body),
         owner_only=True,
     )
 
@@ -57,7 +56,7 @@ async def approve_draft(draft_id: PathId, body: DraftApproval, writer: WriterDep
 async def reject_draft(draft_id: PathId, body: WriteRequest, writer: WriterDep) -> WriteResult:
     return await writer.apply_once(
         body.client_id,
-        lambda transaction: draft_service.reject_draft(transaction, draft_id),
+        lambda transaction: service.reject_draft(transaction, draft_id),
         record_id=draft_id,
         owner_only=True,
     )

@@ -1,4 +1,4 @@
-"""Records an approved card through the ordinary write path."""
+"""Records an approved draft through the ordinary write path."""
 
 from typing import TypeVar
 from uuid import UUID, uuid5
@@ -11,9 +11,10 @@ from dueleaf.attachments.service import attach_photo
 from dueleaf.cheques.schemas import ChequeCreate
 from dueleaf.cheques.service import create_cheques
 from dueleaf.core.errors import ValidationFailedError
-from dueleaf.drafts.models import Draft, DraftStatus, RawKind
-from dueleaf.drafts.schemas import Card, CardApproval
-from dueleaf.drafts.service import get_message_date
+from dueleaf.draft_store.models import Draft, DraftStatus, RawKind, get_message_date
+from dueleaf.drafts.schemas import Card, CardApproval, DraftApproval
+from dueleaf.drafts.service import settle_draft
+from dueleaf.imports.approval import record_lines
 from dueleaf.ledger.customers import create_customers
 from dueleaf.ledger.entries import create_entries
 from dueleaf.ledger.models import Customer, EntrySource
@@ -25,6 +26,16 @@ BodyT = TypeVar("BodyT", bound=BaseModel)
 
 # Set in `Draft.parsed` when the approval of another card has created this card's customer.
 _IS_ASSIGNED_KEY = "is_customer_assigned"
+
+
+async def approve_draft(
+    transaction: BusinessTransaction, draft_id: UUID, approval: DraftApproval
+) -> None:
+    draft = await settle_draft(transaction, draft_id, DraftStatus.APPROVED)
+    if draft.line_count > 0:
+        await record_lines(transaction, draft, approval)
+    else:
+        await record_card(transaction, draft, approval)
 
 
 async def record_card(

@@ -4,9 +4,9 @@ from dataclasses import dataclass, field
 from typing import Any, Literal
 
 from dueleaf.core.container import Container
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
+from dueleaf.draft_store.models import DocumentType, Draft, RawKind
 from dueleaf.drafts.context import RecognitionContext, load_context, parse_text
-from dueleaf.drafts.errors import DraftErrorCode, RecognitionError
-from dueleaf.drafts.models import DocumentType, Draft, RawKind
 from dueleaf.imports.lines import build_page_lines
 from dueleaf.imports.schemas import Line
 from dueleaf.imports.spreadsheet.reader import read_spreadsheet

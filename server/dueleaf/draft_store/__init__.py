@@ -1,0 +1,1 @@
+"""The draft table and its error codes, which `drafts` and `imports` share."""
