@@ -8,7 +8,7 @@ import { fetchDevMessages } from './devMessages';
 
 const POLL_INTERVAL_MS = 3_000;
 const TOKEN_KEY = 'dev.push.token';
-const LAST_CHEQUE_ID_KEY = 'dev.push.lastChequeId';
+const LAST_MESSAGE_KEY = 'dev.push.lastMessage';
 
 async function getOrCreateToken(): Promise<string> {
   const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? `dev-${randomUUID()}`;
@@ -23,12 +23,12 @@ export function withFakePushService(push: Omit<Push, 'register'>, apiUrl: string
 
   async function showNewMessages(token: string): Promise<void> {
     const messages = await fetchDevMessages(apiUrl, token);
-    const lastChequeId = await AsyncStorage.getItem(LAST_CHEQUE_ID_KEY);
-    const lastIndex = messages.findIndex(({ data }) => data.chequeId === lastChequeId);
-    for (const { text, data } of messages.slice(lastIndex + 1)) {
-      const [title = '', body = ''] = text.split('\n');
-      const { chequeId = '' } = data;
-      await AsyncStorage.setItem(LAST_CHEQUE_ID_KEY, chequeId);
+    const lastMessage = await AsyncStorage.getItem(LAST_MESSAGE_KEY);
+    const lastIndex = messages.findLastIndex((message) => JSON.stringify(message) === lastMessage);
+    for (const message of messages.slice(lastIndex + 1)) {
+      const [title = '', body = ''] = message.text.split('\n');
+      const { chequeId = '' } = message.data;
+      await AsyncStorage.setItem(LAST_MESSAGE_KEY, JSON.stringify(message));
       await push.scheduleNotification({ chequeId, title, body, triggerAt: Date.now() });
     }
   }

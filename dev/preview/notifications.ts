@@ -68,6 +68,8 @@ export const notifications: Omit<Push, 'register'> = {
     const others = omitCheque(getState().scheduled, notification.chequeId);
     setState({ scheduled: [...others, notification] });
   },
+  wasShown: async ({ chequeId }) =>
+    getState().scheduled.every((item) => item.chequeId !== chequeId),
   async cancelNotification(chequeId) {
     setState({ scheduled: omitCheque(getState().scheduled, chequeId) });
   },

@@ -39,6 +39,11 @@ function subscribeToTaps(listener: (chequeId: string) => void): () => void {
 }
 
 export function createPush(): Push {
+  // React Native's `performance.now()` counts from the system's boot. It leaves out deep sleep,
+  // so the boot was at this instant or earlier.
+  const latestBootTime = Date.now() - performance.now();
+  const tappedChequeIds = new Set<string>();
+
   // Without a handler, a notification that arrives in the foreground is not shown.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -64,9 +69,15 @@ export function createPush(): Push {
       const subscription = Notifications.addNotificationReceivedListener(() => listener());
       return () => subscription.remove();
     },
-    onOpen: subscribeToTaps,
+    onOpen: (listener) =>
+      subscribeToTaps((chequeId) => {
+        tappedChequeIds.add(chequeId);
+        listener(chequeId);
+      }),
     async scheduleNotification({ chequeId, title, body, triggerAt }) {
       await createChannel();
+      // On Android, a notification that shows at once would leave the scheduled one in place.
+      await Notifications.cancelScheduledNotificationAsync(chequeId);
       const channelId = ANDROID_CHANNEL_ID;
       await Notifications.scheduleNotificationAsync({
         identifier: chequeId,
@@ -77,6 +88,18 @@ export function createPush(): Push {
             ? { channelId, type: Notifications.SchedulableTriggerInputTypes.DATE, date: triggerAt }
             : { channelId },
       });
+    },
+    async wasShown({ chequeId, triggerAt }) {
+      // A force stop erases Android's alarm and leaves the request scheduled.
+      const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+      if (scheduled.some(({ identifier }) => identifier === chequeId)) return false;
+      if (Platform.OS !== 'android' || latestBootTime < triggerAt) return true;
+      // When Android boots, expo-notifications drops past triggers without showing them.
+      const presented = await Notifications.getPresentedNotificationsAsync();
+      return (
+        tappedChequeIds.has(chequeId) ||
+        presented.some(({ request }) => request.identifier === chequeId)
+      );
     },
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
     async clearNotifications() {

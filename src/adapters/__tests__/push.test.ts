@@ -7,9 +7,12 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -87,4 +90,48 @@ test.each([
   nativeModule.addNotificationResponseReceivedListener.mock.lastCall[0](buildResponse(data));
 
   expect(listener.mock.calls).toEqual(expected);
+});
+
+describe('on Android, a notification that was due two hours ago', () => {
+  const HOUR_MS = 3_600_000;
+  const request = { identifier: 'cheque-1' };
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    { name: 'the phone stayed on', uptimeHours: 3, scheduled: [], presented: [], expected: true },
+    {
+      name: 'a force stop left it scheduled',
+      uptimeHours: 3,
+      scheduled: [request],
+      presented: [],
+      expected: false,
+    },
+    {
+      name: 'the phone has booted since',
+      uptimeHours: 1,
+      scheduled: [],
+      presented: [],
+      expected: false,
+    },
+    {
+      name: 'it is still visible',
+      uptimeHours: 1,
+      scheduled: [],
+      presented: [{ request }],
+      expected: true,
+    },
+  ])('has wasShown=$expected if $name', async ({ uptimeHours, scheduled, presented, expected }) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(performance, 'now').mockReturnValue(uptimeHours * HOUR_MS);
+    nativeModule.getAllScheduledNotificationsAsync.mockResolvedValue(scheduled);
+    nativeModule.getPresentedNotificationsAsync.mockResolvedValue(presented);
+
+    const wasShown = await createPush().wasShown({
+      ...CONTENT,
+      triggerAt: Date.now() - 2 * HOUR_MS,
+    });
+
+    expect(wasShown).toBe(expected);
+  });
 });

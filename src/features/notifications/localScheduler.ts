@@ -10,7 +10,14 @@ import { buildSchedule, type NotificationRecord, type ScheduleInput } from './mo
 const STORAGE_KEY = 'notifications/records';
 const RECORDS_FORMAT = {
   version: 1,
-  schema: z.array(z.object({ chequeId: z.string(), triggerAt: z.number() })),
+  schema: z.array(
+    z.object({
+      chequeId: z.string(),
+      triggerAt: z.number(),
+      dueDate: z.string().optional(),
+      isShown: z.boolean().default(false),
+    }),
+  ),
 };
 
 const storage = createRecordStorage(AsyncStorage);
@@ -29,22 +36,36 @@ export function createLocalScheduler(push: Push): (input: ScheduleInput) => Prom
   // Empty at launch, so everything is scheduled again: a force stop erases Android's alarms.
   let scheduledKeys = new Set<string>();
 
+  async function checkRecord(record: NotificationRecord, now: number): Promise<NotificationRecord> {
+    if (record.isShown || record.triggerAt > now) return record;
+    return { ...record, isShown: await push.wasShown(record) };
+  }
+
   async function updateSchedule(input: ScheduleInput): Promise<void> {
     records ??= await loadRecords();
-    const { triggered, upcoming } = buildSchedule(input, records, Date.now());
-    const nextRecords = [...triggered, ...upcoming].map(({ chequeId, triggerAt }) => ({
-      chequeId,
-      triggerAt,
-    }));
-    const nextIds = new Set(nextRecords.map(({ chequeId }) => chequeId));
-    const obsolete = records.filter(({ chequeId }) => !nextIds.has(chequeId));
+    const now = Date.now();
+    const hasTriggered = records.some(({ isShown, triggerAt }) => !isShown && triggerAt <= now);
+    const checkedRecords = await Promise.all(records.map((record) => checkRecord(record, now)));
+    const { shown, upcoming } = buildSchedule(input, checkedRecords, now);
+    const upcomingIds = new Set(upcoming.map(({ chequeId }) => chequeId));
+    const obsolete = checkedRecords.filter(
+      ({ chequeId, isShown }) => !isShown && !upcomingIds.has(chequeId),
+    );
     const changed = upcoming.filter((item) => !scheduledKeys.has(JSON.stringify(item)));
-    if (obsolete.length === 0 && changed.length === 0) return;
+    if (!hasTriggered && obsolete.length === 0 && changed.length === 0) return;
 
     for (const { chequeId } of obsolete) await push.cancelNotification(chequeId);
     // Those that show at once go last, so that a failure before the records are saved repeats none.
     for (const notification of changed.reverse()) await push.scheduleNotification(notification);
-    records = nextRecords;
+    records = [
+      ...shown,
+      ...upcoming.map(({ chequeId, dueDate, triggerAt }) => ({
+        chequeId,
+        dueDate,
+        triggerAt,
+        isShown: triggerAt <= now,
+      })),
+    ];
     scheduledKeys = new Set(upcoming.map((item) => JSON.stringify(item)));
     await storage.write(RECORDS_FORMAT, [[STORAGE_KEY, records]]);
   }

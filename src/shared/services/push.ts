@@ -27,6 +27,8 @@ export interface Push {
   onOpen(listener: (chequeId: string) => void): Unsubscribe;
   /** Replaces any notification that is scheduled for the same cheque. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** Whether the system showed a notification whose `triggerAt` has passed. */
+  wasShown(notification: Pick<LocalNotification, 'chequeId' | 'triggerAt'>): Promise<boolean>;
   cancelNotification(chequeId: string): Promise<void>;
   /** Cancels the scheduled notifications and dismisses the visible ones. */
   clearNotifications(): Promise<void>;

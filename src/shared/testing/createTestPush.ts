@@ -9,6 +9,7 @@ export function createTestPush(overrides: Partial<Push> = {}): Push {
     onReceive: jest.fn(() => jest.fn()),
     onOpen: jest.fn(() => jest.fn()),
     scheduleNotification: jest.fn().mockResolvedValue(undefined),
+    wasShown: jest.fn().mockResolvedValue(true),
     cancelNotification: jest.fn().mockResolvedValue(undefined),
     clearNotifications: jest.fn().mockResolvedValue(undefined),
     ...overrides,

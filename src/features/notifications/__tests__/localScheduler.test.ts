@@ -83,3 +83,41 @@ test('a notification that the system refused is scheduled at the next update', a
 
   expect(push.scheduleNotification).toHaveBeenCalledTimes(2);
 });
+
+describe('once the time of a scheduled notification has passed', () => {
+  beforeEach(async () => {
+    await updateSchedule(buildInput(DUE_LATER));
+    jest.mocked(push.scheduleNotification).mockClear();
+    jest.useFakeTimers({ now: Date.parse(`${addDays(DUE_LATER.dueDate, -1)}T11:00Z`) });
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('one that the system dropped is shown once, however often the app restarts', async () => {
+    jest.mocked(push.wasShown).mockResolvedValue(false);
+
+    await createLocalScheduler(push)(buildInput(DUE_LATER));
+    await createLocalScheduler(push)(buildInput(DUE_LATER));
+
+    expect(jest.mocked(push.scheduleNotification).mock.calls).toMatchObject([
+      [{ chequeId: DUE_LATER.id, triggerAt: Date.now() }],
+    ]);
+  });
+
+  test('one that the system showed is not repeated after a reboot', async () => {
+    jest.mocked(push.wasShown).mockResolvedValueOnce(true).mockResolvedValue(false);
+
+    await createLocalScheduler(push)(buildInput(DUE_LATER));
+    await createLocalScheduler(push)(buildInput(DUE_LATER));
+
+    expect(push.scheduleNotification).not.toHaveBeenCalled();
+  });
+
+  test('the second one of a postponed cheque is cancelled when it clears', async () => {
+    await updateSchedule(buildInput({ ...DUE_LATER, dueDate: addDays(DUE_LATER.dueDate, 2) }));
+
+    await updateSchedule(buildInput());
+
+    expect(push.cancelNotification).toHaveBeenCalledWith(DUE_LATER.id);
+  });
+});

@@ -1,6 +1,12 @@
 import { i18n, type Language } from '@/shared/i18n';
 import { compareStrings } from '@/shared/lib/compareStrings';
-import { addDays, formatDate, getCalendarDate, getInstant } from '@/shared/lib/dates';
+import {
+  addDays,
+  formatDate,
+  getCalendarDate,
+  getInstant,
+  type CalendarDate,
+} from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
 import type { Cheque, Customer } from '@/shared/outbox/model';
 import type { LocalNotification } from '@/shared/services';
@@ -11,7 +17,13 @@ const NOTIFICATION_HOUR = 9;
 /** Longer than a notification is due, so that a cheque whose record is dropped is past due. */
 const RETENTION_MS = 4 * 24 * 60 * 60 * 1000;
 
-export type NotificationRecord = Pick<LocalNotification, 'chequeId' | 'triggerAt'>;
+export interface NotificationRecord extends Pick<LocalNotification, 'chequeId' | 'triggerAt'> {
+  /** A stored record without it stands for any due date. */
+  dueDate?: CalendarDate;
+  isShown: boolean;
+}
+
+type ChequeNotification = LocalNotification & Pick<Cheque, 'dueDate'>;
 
 export interface ScheduleInput {
   pendingCheques: readonly Cheque[];
@@ -22,12 +34,12 @@ export interface ScheduleInput {
 }
 
 interface Schedule {
-  /** Already shown. They are remembered so that no cheque is notified twice. */
-  triggered: NotificationRecord[];
-  upcoming: LocalNotification[];
+  /** Kept so that no cheque is notified twice for one due date. */
+  shown: NotificationRecord[];
+  upcoming: ChequeNotification[];
 }
 
-function buildNotification(cheque: Cheque, input: ScheduleInput, now: number): LocalNotification {
+function buildNotification(cheque: Cheque, input: ScheduleInput, now: number): ChequeNotification {
   const { customersById, timezone, currency, language } = input;
   const t = i18n.getFixedT(language, 'cheques', 'notifications');
   const startsAt = getInstant(addDays(cheque.dueDate, -1), NOTIFICATION_HOUR, timezone);
@@ -35,6 +47,7 @@ function buildNotification(cheque: Cheque, input: ScheduleInput, now: number): L
   const isDueToday = getCalendarDate(new Date(triggerAt), timezone) === cheque.dueDate;
   return {
     chequeId: cheque.id,
+    dueDate: cheque.dueDate,
     triggerAt,
     title: t(isDueToday ? 'dueToday' : 'dueTomorrow'),
     body: t('body', {
@@ -47,6 +60,10 @@ function buildNotification(cheque: Cheque, input: ScheduleInput, now: number): L
   };
 }
 
+function isRecordOf(cheque: Cheque, { chequeId, dueDate = cheque.dueDate }: NotificationRecord) {
+  return chequeId === cheque.id && dueDate === cheque.dueDate;
+}
+
 /** Follows the server's rule for pushes. `records` are the notifications scheduled so far. */
 export function buildSchedule(
   input: ScheduleInput,
@@ -54,14 +71,15 @@ export function buildSchedule(
   now: number,
 ): Schedule {
   const today = getCalendarDate(new Date(now), input.timezone);
-  const triggered = records.filter(
-    ({ triggerAt }) => triggerAt <= now && now - triggerAt < RETENTION_MS,
+  const shown = records.filter(
+    ({ isShown, triggerAt }) => isShown && now - triggerAt < RETENTION_MS,
   );
-  const triggeredIds = new Set(triggered.map(({ chequeId }) => chequeId));
   const upcoming = input.pendingCheques
-    .filter((cheque) => cheque.dueDate >= today && !triggeredIds.has(cheque.id))
+    .filter(
+      (cheque) => cheque.dueDate >= today && !shown.some((record) => isRecordOf(cheque, record)),
+    )
     .sort((first, second) => compareStrings(first.dueDate, second.dueDate))
     .slice(0, MAX_SCHEDULED_COUNT)
     .map((cheque) => buildNotification(cheque, input, now));
-  return { triggered, upcoming };
+  return { shown, upcoming };
 }

@@ -56,10 +56,24 @@ test('a cheque is never notified after its due date', () => {
   expect(buildSchedule(INPUT, [], Date.parse('2027-03-20T22:00Z')).upcoming).toEqual([]);
 });
 
-test('a cheque whose notification has triggered gets no second one', () => {
-  const { upcoming: records } = buildSchedule(INPUT, [], NOW);
+describe('after its notification was shown', () => {
+  const now = Date.parse('2027-03-20T08:00Z');
+  const records = buildSchedule(INPUT, [], NOW).upcoming.map((item) => ({
+    ...item,
+    isShown: true,
+  }));
 
-  expect(buildSchedule(INPUT, records, Date.parse('2027-03-20T08:00Z')).upcoming).toEqual([]);
+  test('a cheque gets no second one', () => {
+    expect(buildSchedule(INPUT, records, now).upcoming).toEqual([]);
+  });
+
+  test('a postponed cheque is notified for its new date', () => {
+    const input = { ...INPUT, pendingCheques: [{ ...CHEQUE, dueDate: '2027-03-22' }] };
+
+    expect(buildSchedule(input, records, now).upcoming).toMatchObject([
+      { triggerAt: Date.parse('2027-03-21T07:00Z') },
+    ]);
+  });
 });
 
 test("the latest cheques wait when the system's limit is reached", () => {
