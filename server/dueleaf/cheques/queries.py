@@ -5,8 +5,8 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.models import ActivityLog
+from dueleaf.cheques.duplicates import build_number_key, is_same_bank
 from dueleaf.cheques.schemas import ChequeDetail, ChequeEvent, ChequeFilter, ChequeItem, ChequePage
-from dueleaf.cheques.service import build_number_key
 from dueleaf.core.database import get_record
 from dueleaf.core.fields import Counter
 from dueleaf.core.models import build_join_condition
@@ -50,13 +50,14 @@ async def list_cheques(
 async def is_cheque_recorded(
     session: AsyncSession, business_id: UUID, bank: str, number: str
 ) -> bool:
-    query = select(Cheque.id).where(
-        Cheque.business_id == business_id,
-        Cheque.bank_key == normalize_name(bank),
-        Cheque.number_key == build_number_key(number),
-        IS_LISTED,
+    banks = await session.scalars(
+        select(Cheque.bank).where(
+            Cheque.business_id == business_id,
+            Cheque.number_key == build_number_key(number),
+            ~Cheque.is_cancelled,
+        )
     )
-    return await session.scalar(query.limit(1)) is not None
+    return any(is_same_bank(bank, recorded_bank) for recorded_bank in banks)
 
 
 async def list_banks(session: AsyncSession, business_id: UUID) -> list[str]:

@@ -6,6 +6,7 @@ from uuid import UUID, uuid5
 
 from dueleaf.activity.actions import ActivityAction
 from dueleaf.activity.service import log_activity
+from dueleaf.cheques.duplicates import build_number_key
 from dueleaf.cheques.schemas import ChequeCreate, ChequeSettlement
 from dueleaf.core.database import insert_rows
 from dueleaf.core.errors import ChequeNotPendingError
@@ -14,10 +15,6 @@ from dueleaf.ledger.entries import NewEntry, check_entry_date, insert_entries
 from dueleaf.ledger.models import Cheque, ChequeStatus, Customer, EntrySource, EntryType
 from dueleaf.parsing.names import normalize_name
 from dueleaf.writes.service import BusinessTransaction
-
-
-def build_number_key(number: str) -> str:
-    return normalize_name(number).lstrip("0")
 
 
 async def create_cheques(

@@ -15,8 +15,9 @@ import { useMember } from '@/shared/session';
 
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { listEvents, listKnownEntries, resolveCheque } from '../model/chequeDetail';
+import type { ChequeIdentity } from '../model/duplicates';
 import { buildSettledList, type SettledStatus } from '../model/localCheques';
-import { searchCheques, type ChequeIdentity } from '../model/matching';
+import { searchCheques } from '../model/matching';
 
 function useChequePages(status: SettledStatus, search: string) {
   const api = useApi();

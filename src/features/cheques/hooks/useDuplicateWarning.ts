@@ -7,7 +7,7 @@ import { useCustomer, type Cheque } from '@/shared/outbox';
 import { useFormatAmount } from '@/shared/session';
 
 import { useServerDuplicates } from '../api/chequeQueries';
-import { findDuplicates, type ChequeIdentity } from '../model/matching';
+import { findDuplicates, type ChequeIdentity } from '../model/duplicates';
 
 interface DuplicateCheck extends ChequeIdentity {
   /** The id that the new cheque takes. It is in the ledger while the form closes. */

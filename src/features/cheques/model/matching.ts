@@ -2,7 +2,7 @@ import { getNameKey } from '@/shared/lib/customerSearch';
 import { createSearchMatcher, normalizeSearchText } from '@/shared/lib/search';
 import type { Cheque, Customer } from '@/shared/outbox/model';
 
-export type ChequeIdentity = Pick<Cheque, 'bank' | 'number'>;
+import type { ChequeIdentity } from './duplicates';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -16,20 +16,6 @@ function getKeys(cheque: ChequeIdentity): ChequeIdentity {
     keysByCheque.set(cheque, keys);
   }
   return keys;
-}
-
-function getIdentityKey(cheque: ChequeIdentity): string {
-  const { bank, number } = getKeys(cheque);
-  return `${bank} ${number.replace(/^0+(?=.)/, '')}`;
-}
-
-/** Compares as the server does: any spelling of the bank, with or without leading zeros. */
-export function findDuplicates<Candidate extends ChequeIdentity>(
-  candidates: readonly Candidate[],
-  cheque: ChequeIdentity,
-): Candidate[] {
-  const key = getIdentityKey(cheque);
-  return candidates.filter((candidate) => getIdentityKey(candidate) === key);
 }
 
 /** Returns the cheques that have each word of `query` in the customer's name, bank or number. */

@@ -19,7 +19,7 @@ import { useKnownCheques } from '../api/chequeQueries';
 import { SeriesRow } from '../components/form/SeriesRow';
 import { SeriesTotals } from '../components/form/SeriesTotals';
 import { useSeriesForm } from '../hooks/useSeriesForm';
-import { findDuplicates } from '../model/matching';
+import { findDuplicates } from '../model/duplicates';
 
 export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>) {
   const { firstCheque, chequeCount } = screenProps.route.params;
@@ -27,8 +27,7 @@ export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>
   const customer = useCustomer(firstCheque.customerId);
   const knownCheques = useKnownCheques();
   const { form, saveError, submitForm } = useSeriesForm(screenProps);
-  // Copied, because the form mutates its values and `findDuplicates` caches by identity.
-  const cheques = useWatch({ control: form.control, name: 'cheques' }).map((row) => ({ ...row }));
+  const cheques = useWatch({ control: form.control, name: 'cheques' });
 
   return (
     <FormProvider {...form}>

@@ -3,6 +3,7 @@ export default {
   add: 'إضافة شيك',
   numberedCheque: 'شيك {{number}}',
   bankAndNumber: '{{bank}} · {{number}}',
+  overLimit: 'مع الشيكات المعلّقة يتجاوز السقف بمبلغ {{excess}}',
   tabs: {
     label: 'حالة الشيك',
     pending: 'معلّقة',

@@ -3,6 +3,7 @@ export default {
   add: 'Add cheque',
   numberedCheque: 'Cheque {{number}}',
   bankAndNumber: '{{bank}} · {{number}}',
+  overLimit: 'With pending cheques, {{excess}} over the limit',
   tabs: {
     label: 'Cheque status',
     pending: 'Pending',

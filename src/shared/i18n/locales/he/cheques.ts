@@ -3,6 +3,7 @@ export default {
   add: 'הוספת צ׳ק',
   numberedCheque: 'צ׳ק {{number}}',
   bankAndNumber: '{{bank}} · {{number}}',
+  overLimit: 'עם הצ׳קים הממתינים, חריגה של {{excess}} מהמסגרת',
   tabs: {
     label: 'מצב הצ׳ק',
     pending: 'ממתינים',
