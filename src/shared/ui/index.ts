@@ -28,6 +28,7 @@ export { DateField } from './fields/DateField';
 export { FieldFrame } from './fields/FieldFrame';
 export { FormField } from './fields/FormField';
 export { FormTextField } from './fields/FormTextField';
+export { PeriodPicker } from './fields/PeriodPicker';
 export { PhoneField, type PhoneValue } from './fields/PhoneField';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';

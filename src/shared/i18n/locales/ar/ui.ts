@@ -6,4 +6,15 @@ export default {
   noOptions: 'لا توجد خيارات بعد',
   noResults: 'لا توجد نتائج لـ «{{query}}»',
   noResultsHint: 'يُرجى التأكد من الكتابة أو البحث بحروف أقل.',
+  period: {
+    label: 'الفترة',
+    thisMonth: 'هذا الشهر',
+    lastMonth: 'الشهر الماضي',
+    thisYear: 'هذه السنة',
+    otherDates: 'تواريخ أخرى',
+    startDate: 'من',
+    endDate: 'إلى',
+    previous: { month: 'الشهر السابق', year: 'السنة السابقة' },
+    next: { month: 'الشهر التالي', year: 'السنة التالية' },
+  },
 } as const;

@@ -6,4 +6,15 @@ export default {
   noOptions: 'Nothing to choose from yet',
   noResults: 'No results for “{{query}}”',
   noResultsHint: 'Check the spelling, or try fewer letters.',
+  period: {
+    label: 'Period',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    otherDates: 'Other dates',
+    startDate: 'From',
+    endDate: 'To',
+    previous: { month: 'Previous month', year: 'Previous year' },
+    next: { month: 'Next month', year: 'Next year' },
+  },
 } as const;

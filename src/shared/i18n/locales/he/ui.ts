@@ -6,4 +6,15 @@ export default {
   noOptions: 'עדיין אין מה לבחור',
   noResults: 'אין תוצאות עבור ״{{query}}״',
   noResultsHint: 'כדאי לבדוק את האיות או לנסות פחות אותיות.',
+  period: {
+    label: 'תקופה',
+    thisMonth: 'החודש',
+    lastMonth: 'החודש שעבר',
+    thisYear: 'השנה',
+    otherDates: 'תאריכים אחרים',
+    startDate: 'מתאריך',
+    endDate: 'עד תאריך',
+    previous: { month: 'החודש הקודם', year: 'השנה הקודמת' },
+    next: { month: 'החודש הבא', year: 'השנה הבאה' },
+  },
 } as const;
