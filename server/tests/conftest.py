@@ -11,9 +11,10 @@ from dev.logs import configure_console_logging
 from dev.settings import DevSettings
 from dueleaf.app import create_app
 from dueleaf.core.database import Database
-from tests.support.accounts import create_client, create_owner, create_recorder
+from tests.support.accounts import create_client, create_owner, create_recorder, create_user
 from tests.support.database import delete_all_rows
 from tests.support.ledger import create_customer
+from tests.support.migrations import OWNER_EMAIL, create_upgraded_database, serve_database
 
 # 10:00 on 15 March 2027 in the test business's time zone.
 START_TIME = datetime(2027, 3, 15, 8, 0, tzinfo=UTC)
@@ -104,3 +105,11 @@ async def other_owner(app):
 @pytest.fixture
 async def customer_id(owner):
     return await create_customer(owner)
+
+
+@pytest.fixture
+async def upgraded_owner(app):
+    """The owner of the business in `tests.support.migrations`, whose database `app` now uses."""
+    with create_upgraded_database() as database_url:
+        async with serve_database(app, database_url):
+            yield await create_user(app, OWNER_EMAIL)

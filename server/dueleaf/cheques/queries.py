@@ -8,9 +8,9 @@ from dueleaf.activity.models import ActivityLog
 from dueleaf.cheques.duplicates import build_number_key, is_same_bank
 from dueleaf.cheques.schemas import ChequeDetail, ChequeEvent, ChequeFilter, ChequeItem, ChequePage
 from dueleaf.core.database import get_record
-from dueleaf.core.fields import Counter
 from dueleaf.core.models import build_join_condition
-from dueleaf.core.pagination import Cursor, fetch_page
+from dueleaf.core.pagination import fetch_page
+from dueleaf.ledger.change_pages import ChequeCursor
 from dueleaf.ledger.history import get_entry_detail
 from dueleaf.ledger.models import Cheque, Customer, Entry
 from dueleaf.parsing.names import normalize_name
@@ -21,11 +21,6 @@ BANK_SAMPLE_SIZE = 1000
 
 # Every revision is positive. The condition lets PostgreSQL order by the column's partial index.
 IS_LISTED = ~Cheque.is_cancelled & (Cheque.revision > 0)
-
-
-class ChequeCursor(Cursor):
-    revision: Counter
-    id: UUID
 
 
 async def list_cheques(

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from dueleaf.auth.dependencies import MemberDep
 from dueleaf.cheques import queries, service
@@ -13,6 +13,7 @@ from dueleaf.cheques.schemas import (
     ChequeSettlement,
 )
 from dueleaf.core.dependencies import NowDep, PathId, SnapshotDep
+from dueleaf.ledger.change_pages import get_cheque_page_json
 from dueleaf.ledger.models import EntrySource
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteResult
@@ -20,11 +21,17 @@ from dueleaf.writes.schemas import WriteResult
 router = APIRouter(tags=["cheques"])
 
 
-@router.get("/cheques")
+@router.get("/cheques", response_model=ChequePage)
 async def list_cheques(
     filters: Annotated[ChequeFilter, Query()], member: MemberDep, session: SnapshotDep
-) -> ChequePage:
-    """Return the cheques that are not cancelled, the most recently changed first."""
+) -> ChequePage | Response:
+    """Return the cheques that are not cancelled, the most recently changed first.
+
+    With `since`, return those in a range of revisions instead, cancelled ones included.
+    """
+    if filters.since is not None:
+        body = await get_cheque_page_json(session, member.business_id, filters)
+        return Response(body, media_type="application/json")
     return await queries.list_cheques(session, member.business_id, filters)
 
 

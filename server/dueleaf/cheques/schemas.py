@@ -8,9 +8,9 @@ from dueleaf.activity.actions import ActivityAction
 from dueleaf.core.fields import CalendarDate, Name, Note, SearchText, SingleLine, WithoutNul
 from dueleaf.core.money import PositiveAmount
 from dueleaf.core.pagination import Page
-from dueleaf.core.schemas import ResponseSchema, Schema
+from dueleaf.core.schemas import ResponseSchema
 from dueleaf.ledger.models import ChequeStatus
-from dueleaf.ledger.schemas import ChequeRead, EntryDetail
+from dueleaf.ledger.schemas import ChangeFilter, ChequeRead, EntryDetail
 from dueleaf.writes.schemas import WriteRequest
 
 # Text, since a number has leading zeros.
@@ -40,7 +40,7 @@ class ChequeSettlement(WriteRequest):
     """Defaults to today in the business's time zone."""
 
 
-class ChequeFilter(Schema):
+class ChequeFilter(ChangeFilter):
     status: ChequeStatus | None = None
     customer_id: UUID | None = None
     search: SearchText | None = None
@@ -49,7 +49,6 @@ class ChequeFilter(Schema):
     """The whole name, in any letter case or spelling variant. With `number`, finds a duplicate."""
     number: SearchText | None = None
     """The whole number, with or without its leading zeros."""
-    cursor: str | None = None
 
 
 class ChequeItem(ChequeRead):

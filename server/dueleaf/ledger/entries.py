@@ -93,6 +93,8 @@ async def insert_entries(
         "source": source,
         "created_by": transaction.member.id,
         "created_at": transaction.now,
+        "recorded_at": transaction.recorded_at,
+        "revision": transaction.revision,
     }
     await insert_rows(
         transaction.session, Entry, [vars(entry) | shared_values for entry in entries]
@@ -110,6 +112,8 @@ async def reverse_entries(
             customer.bounced_cheque_count -= 1
         entry.undone_at = transaction.now
         entry.undone_by = transaction.member.id
+        entry.undo_recorded_at = transaction.recorded_at
+        entry.revision = transaction.revision
     _check_balance_range(customer, entries[0].id)
     customer.revision = transaction.revision
 

@@ -1,15 +1,20 @@
-from fastapi import APIRouter, Response
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
 
 from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import ContainerDep, NowDep, PathId, SnapshotDep
 from dueleaf.core.fields import Counter
-from dueleaf.ledger import customers, entries, history, snapshot, undo
+from dueleaf.ledger import change_pages, customers, entries, history, snapshot, undo
 from dueleaf.ledger.models import EntrySource
 from dueleaf.ledger.schemas import (
+    ChangeFilter,
     CustomerCreate,
     CustomerUpdate,
     EntryCreate,
     EntryDetail,
+    EntryPage,
     HistoryPage,
     Ledger,
 )
@@ -21,13 +26,16 @@ router = APIRouter(tags=["ledger"])
 
 @router.get("/ledger", response_model=Ledger)
 async def get_ledger(
-    member: MemberDep, container: ContainerDep, since: Counter | None = None
+    member: MemberDep,
+    container: ContainerDep,
+    since: Counter | None = None,
+    checkpoint: UUID | None = None,
 ) -> Response:
-    """Return every customer and pending cheque.
+    """Return every customer, pending cheque and member.
 
     With `since`, return only the rows changed after that revision, cheques of any status included.
     """
-    body = await snapshot.get_ledger_json(container.database, member.business_id, since)
+    body = await snapshot.get_ledger_json(container.database, member.business_id, since, checkpoint)
     return Response(body, media_type="application/json")
 
 
@@ -59,6 +67,15 @@ async def list_history(
     cursor: str | None = None,
 ) -> HistoryPage:
     return await history.list_history(session, member, customer_id, cursor, now)
+
+
+@router.get("/entries", response_model=EntryPage)
+async def list_entries(
+    filters: Annotated[ChangeFilter, Query()], member: MemberDep, session: SnapshotDep
+) -> Response:
+    """Return the entries in a range of revisions, undone ones included, the highest first."""
+    body = await change_pages.get_entry_page_json(session, member.business_id, filters)
+    return Response(body, media_type="application/json")
 
 
 @router.post("/entries")

@@ -1,69 +1,85 @@
-"""Builds the body of `GET /ledger` in PostgreSQL, which is several times faster than the ORM."""
+"""Builds the body of `GET /ledger`, in one statement and so from one database snapshot."""
 
+import json
 from uuid import UUID
 
-from pydantic import BaseModel
-from sqlalchemy import (
-    ColumnElement,
-    Numeric,
-    Select,
-    Text,
-    bindparam,
-    cast,
-    func,
-    null,
-    select,
-    true,
-)
+from sqlalchemy import ColumnElement, Select, bindparam, case, func, null, select
 
+from dueleaf.activity.actions import TargetType
+from dueleaf.activity.checkpoints import CHECKPOINT_AT_SINCE, CURRENT_CHECKPOINT, IS_AFTER_SINCE
+from dueleaf.activity.models import ActivityLog
 from dueleaf.activity.undos import UNDONE_ENTRY_IDS_JSON
 from dueleaf.core.database import Database
 from dueleaf.core.errors import MembershipRequiredError
-from dueleaf.core.models import BusinessRecord
-from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer
-from dueleaf.ledger.schemas import ChequeRead, CustomerRead
-from dueleaf.tenancy.models import Business
+from dueleaf.ledger.json_rows import select_json_rows
+from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer, Entry
+from dueleaf.ledger.schemas import ChequeRead, CustomerRead, EntryRead, MemberName
+from dueleaf.tenancy.models import Business, Member, MemberStatus
+
+MAX_DELTA_ENTRY_COUNT = 500
+
+CUSTOMERS = select_json_rows(Customer, CustomerRead)
+CHEQUES = select_json_rows(Cheque, ChequeRead)
+ENTRIES = select_json_rows(Entry, EntryRead).order_by(Entry.revision, Entry.sequence)
+MEMBERS = select_json_rows(Member, MemberName).where(Member.status != MemberStatus.INVITED)
+
+# A member has no revision, but is the target of an activity row whenever it changes.
+CHANGED_MEMBER_IDS = select(ActivityLog.target_id).where(
+    IS_AFTER_SINCE, ActivityLog.target_type == TargetType.MEMBER
+)
 
 
-def _select_json_items(
-    model: type[BusinessRecord], schema: type[BaseModel], condition: ColumnElement[bool]
-) -> ColumnElement[str]:
-    """Select the business's matching rows as comma-separated JSON objects of `schema`."""
-    columns = []
-    for name, field in schema.model_fields.items():
-        column = getattr(model, name)
-        value = cast(column, Text) if isinstance(column.type, Numeric) else column
-        columns.append(value.label(field.alias))
-    rows = select(*columns).where(model.business_id == bindparam("business_id"), condition)
-    json_object = cast(func.row_to_json(rows.subquery().table_valued()), Text)
-    return select(func.coalesce(func.string_agg(json_object, ","), "")).scalar_subquery()
+def _select_array(query: Select[str], max_count: int | None = None) -> ColumnElement[str]:
+    """Select the rows of `query` as a JSON array, or as NULL if they exceed `max_count`."""
+    rows = (query if max_count is None else query.limit(max_count + 1)).subquery()
+    array = func.concat("[", func.string_agg(rows.c.json, ","), "]")
+    if max_count is None:
+        return select(array).scalar_subquery()
+    return select(case((func.count() <= max_count, array))).scalar_subquery()
 
 
-def _select_ledger(
-    customer_condition: ColumnElement[bool], cheque_condition: ColumnElement[bool]
-) -> Select[int, str, str]:
-    # One statement, so the revision and the rows come from one database snapshot.
-    return select(
-        Business.revision,
-        _select_json_items(Customer, CustomerRead, customer_condition),
-        _select_json_items(Cheque, ChequeRead, cheque_condition),
-    ).where(Business.id == bindparam("business_id"), Business.deleted_at.is_(None))
+BUSINESS_QUERY = select(Business.revision, CURRENT_CHECKPOINT).where(
+    Business.id == bindparam("business_id"), Business.deleted_at.is_(None)
+)
+FULL_QUERY = BUSINESS_QUERY.add_columns(
+    _select_array(CUSTOMERS),
+    _select_array(CHEQUES.where(IS_OPEN_CHEQUE)),
+    _select_array(MEMBERS),
+    null(),
+    null(),
+)
+# Has no row if the database has lost the state that `since` and `checkpoint` name.
+DELTA_QUERY = BUSINESS_QUERY.add_columns(
+    _select_array(CUSTOMERS.where(Customer.revision > bindparam("since"))),
+    _select_array(CHEQUES.where(Cheque.revision > bindparam("since"))),
+    _select_array(MEMBERS.where(Member.id.in_(CHANGED_MEMBER_IDS))),
+    _select_array(ENTRIES.where(Entry.revision > bindparam("since")), MAX_DELTA_ENTRY_COUNT),
+    UNDONE_ENTRY_IDS_JSON,
+).where(
+    Business.revision >= bindparam("since"),
+    # The comparison is NULL for a request without `checkpoint`.
+    (bindparam("checkpoint") == CHECKPOINT_AT_SINCE).is_not(False),
+)
 
 
-FULL_QUERY = _select_ledger(true(), IS_OPEN_CHEQUE).add_columns(null())
-DELTA_QUERY = _select_ledger(
-    Customer.revision > bindparam("since"), Cheque.revision > bindparam("since")
-).add_columns(UNDONE_ENTRY_IDS_JSON)
-
-
-async def get_ledger_json(database: Database, business_id: UUID, since: int | None) -> str:
-    """Return every customer and open cheque or, with `since`, the rows changed after it."""
-    query = FULL_QUERY if since is None else DELTA_QUERY
-    row = await database.fetch_row(query, business_id=business_id, since=since)
+async def get_ledger_json(
+    database: Database, business_id: UUID, since: int | None, checkpoint: UUID | None
+) -> str:
+    """Return the rows changed after `since` or, without it or after a restore, the whole ledger."""
+    delta = None
+    if since is not None:
+        delta = await database.fetch_row(
+            DELTA_QUERY, business_id=business_id, since=since, checkpoint=checkpoint
+        )
+    row = delta or await database.fetch_row(FULL_QUERY, business_id=business_id)
     if row is None:
         raise MembershipRequiredError(f"business_id={business_id} was deleted")
-    revision, customers, cheques, undone_ids = row
+
+    is_restored = since is not None and delta is None
+    revision, current_checkpoint, customers, cheques, members, entries, undone_ids = row
     undone_field = f',"undoneEntryIds":{undone_ids}' if undone_ids else ""
     return (
-        f'{{"revision":{revision},"customers":[{customers}],"cheques":[{cheques}]{undone_field}}}'
+        f'{{"revision":{revision},"checkpoint":"{current_checkpoint}",'
+        f'"isRestored":{json.dumps(is_restored)},"customers":{customers},"cheques":{cheques},'
+        f'"members":{members},"entries":{entries or "null"}{undone_field}}}'
     )

@@ -2,8 +2,8 @@
 
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
-from datetime import date, datetime
+from dataclasses import dataclass, replace
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
@@ -50,10 +50,18 @@ class BusinessTransaction:
     member: Member
     now: datetime
     client_id: UUID | None
+    # How long the write waited on the phone, by the phone's account.
+    queue_duration: timedelta = timedelta()
+
+    @property
+    def recorded_at(self) -> datetime:
+        """When the member saved the write. A clock that was reset meanwhile yields `now`."""
+        is_possible = timedelta() <= self.queue_duration <= self.now - self.member.created_at
+        return self.now - self.queue_duration if is_possible else self.now
 
     @property
     def revision(self) -> int:
-        """The revision with which to stamp each changed customer and cheque."""
+        """The revision with which to stamp each changed customer, entry and cheque."""
         return self.business.revision
 
     @property
@@ -106,6 +114,7 @@ class Writer:
     container: Container
     member: Member
     request_hash: bytes
+    queue_duration: timedelta
 
     async def apply_once(
         self,
@@ -133,7 +142,9 @@ class Writer:
             require_subscription(self.container, transaction.business)
             if owner_only:
                 transaction.member.require_owner()
-            await _run_operation(operation, transaction)
+            await _run_operation(
+                operation, replace(transaction, queue_duration=self.queue_duration)
+            )
             result = WriteResult(id=record_id or client_id, revision=transaction.revision)
             row = {
                 "business_id": transaction.business.id,

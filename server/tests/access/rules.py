@@ -52,6 +52,7 @@ RULES = {
     "POST /customers": Rule(MEMBER, json=WRITE | {"name": "Sam"}),
     "PATCH /customers/{id}": Rule(OWNER, json=WRITE | {"name": "Samir"}),
     "GET /customers/{id}/history": Rule(MEMBER),
+    "GET /entries": Rule(MEMBER),
     "POST /entries": Rule(MEMBER, json=build_entry_payload("<customers>") | WRITE),
     "GET /entries/{id}": Rule(MEMBER),
     # The entry is the owner's, and a recorder can undo only their own.

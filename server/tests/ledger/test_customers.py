@@ -36,6 +36,7 @@ async def test_new_customer_has_the_defaults_and_no_statement_token(app):
         "lastPaymentOn": None,
         "firstDebtOn": None,
         "bouncedChequeCount": 0,
+        "revision": 1,
     }
 
 

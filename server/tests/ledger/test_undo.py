@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import ANY
 
 import pytest
 
@@ -16,7 +17,7 @@ async def test_undo_restores_the_balance_and_dates(owner, customer_id, create_en
 
     await post_undo(owner, entry_id)
 
-    assert await get_customer(owner, customer_id) == customer
+    assert await get_customer(owner, customer_id) == customer | {"revision": ANY}
 
 
 async def test_undone_entry_stays_and_names_both_members(owner, recorder, customer_id):

@@ -1,5 +1,9 @@
 """`post_*` returns the response. `create_*` must succeed, and returns the new record's id."""
 
+from dueleaf.ledger.entries import create_entries
+from dueleaf.ledger.models import EntrySource
+from dueleaf.ledger.schemas import EntryCreate
+from dueleaf.writes.service import begin_transaction
 from tests.support.http import build_payload, get_json, list_items, read_json
 
 TODAY = "2027-03-15"
@@ -34,8 +38,8 @@ async def post_entry(client, customer_id, amount="100.00", **fields):
     return await client.post("/entries", json=build_entry_payload(customer_id, amount, **fields))
 
 
-async def post_undo(client, entry_id):
-    return await client.post(f"/entries/{entry_id}/undo", json=build_payload())
+async def post_undo(client, entry_id, **fields):
+    return await client.post(f"/entries/{entry_id}/undo", json=build_payload(**fields))
 
 
 async def post_cheque(client, customer_id, amount="200.00", **fields):
@@ -68,6 +72,17 @@ async def create_cheque(client, customer_id, amount="200.00", **fields):
 
 async def create_bounce(client, cheque_id, **fields):
     return read_json(await post_bounce(client, cheque_id, **fields))["id"]
+
+
+async def insert_debts(container, client, customer_id, count):
+    """Record `count` debts in one write."""
+    bodies = [EntryCreate(**build_entry_payload(customer_id)) for _ in range(count)]
+    async with begin_transaction(container, client.member) as transaction:
+        await create_entries(transaction, bodies, EntrySource.MANUAL)
+
+
+async def get_entry(client, entry_id):
+    return {entry["id"]: entry for entry in await list_items(client, "/entries")}[entry_id]
 
 
 async def get_customer(client, customer_id):

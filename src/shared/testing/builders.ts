@@ -23,6 +23,7 @@ export function buildCustomerRow(overrides: Partial<CustomerRow> = {}): Customer
     lastPaymentOn: null,
     firstDebtOn: null,
     bouncedChequeCount: 0,
+    revision: 1,
     ...overrides,
   };
 }
@@ -46,6 +47,7 @@ export function buildChequeRow(overrides: Partial<ChequeRow> = {}): ChequeRow {
     occurredOn: '2027-01-01',
     settledOn: null,
     notifiedAt: null,
+    revision: 1,
     ...overrides,
   };
 }

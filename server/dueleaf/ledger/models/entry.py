@@ -66,6 +66,7 @@ class Entry(BusinessRecord):
         ),
         Index(None, "business_id", "occurred_on", postgresql_where=text("undone_at IS NULL")),
         build_index("cheque_id"),
+        build_index("revision", "sequence"),
     )
 
     # Write order.
@@ -79,8 +80,12 @@ class Entry(BusinessRecord):
     source: Mapped[EntrySource]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]
+    # When the member saved the entry, and its undo. Neither time grants a right.
+    recorded_at: Mapped[datetime]
+    undo_recorded_at: Mapped[datetime | None]
     undone_by: Mapped[UUID | None]
     undone_at: Mapped[datetime | None]
+    revision: Mapped[int] = mapped_column(BigInteger)
 
     @property
     def balance_change(self) -> Decimal:

@@ -1,0 +1,30 @@
+"""Detects a database restore. The expressions bind `business_id`, and some of them `since`.
+
+The checkpoint of a revision is the id of the newest activity row at that revision. Revisions are
+used again after a restore, even by the same writes, but those random ids are not.
+"""
+
+from sqlalchemy import Uuid, bindparam, func, select
+
+from dueleaf.activity.models import ActivityLog
+
+BUSINESS_ID = bindparam("business_id", type_=Uuid)
+
+NEWEST_ID = (
+    select(ActivityLog.id)
+    .where(ActivityLog.business_id == BUSINESS_ID)
+    .order_by(ActivityLog.sequence.desc())
+    .limit(1)
+    .correlate(None)
+)
+# `revision` has no index. Reading the primary key backwards visits only the rows after `since`.
+ID_AT_SINCE = NEWEST_ID.where(ActivityLog.revision <= bindparam("since"))
+SEQUENCE_AT_SINCE = ID_AT_SINCE.with_only_columns(ActivityLog.sequence)
+
+# Before the first activity row, the checkpoint is the business's id.
+CURRENT_CHECKPOINT = func.coalesce(NEWEST_ID.scalar_subquery(), BUSINESS_ID)
+CHECKPOINT_AT_SINCE = func.coalesce(ID_AT_SINCE.scalar_subquery(), BUSINESS_ID)
+
+IS_AFTER_SINCE = (ActivityLog.business_id == BUSINESS_ID) & (
+    ActivityLog.sequence > func.coalesce(SEQUENCE_AT_SINCE.scalar_subquery(), 0)
+)

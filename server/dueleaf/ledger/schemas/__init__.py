@@ -1,0 +1,27 @@
+from dueleaf.ledger.schemas.cheque import ChequeRead
+from dueleaf.ledger.schemas.customer import CustomerCreate, CustomerRead, CustomerUpdate
+from dueleaf.ledger.schemas.entry import (
+    EntryCreate,
+    EntryDetail,
+    EntryPage,
+    EntryRead,
+    HistoryItem,
+    HistoryPage,
+)
+from dueleaf.ledger.schemas.sync import ChangeFilter, Ledger, MemberName
+
+__all__ = [
+    "ChangeFilter",
+    "ChequeRead",
+    "CustomerCreate",
+    "CustomerRead",
+    "CustomerUpdate",
+    "EntryCreate",
+    "EntryDetail",
+    "EntryPage",
+    "EntryRead",
+    "HistoryItem",
+    "HistoryPage",
+    "Ledger",
+    "MemberName",
+]

@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from pydantic import MISSING
+
+from dueleaf.core.fields import Counter
+from dueleaf.core.schemas import ResponseSchema, Schema
+from dueleaf.ledger.schemas.cheque import ChequeRead
+from dueleaf.ledger.schemas.customer import CustomerRead
+from dueleaf.ledger.schemas.entry import EntryRead
+
+
+class MemberName(ResponseSchema):
+    id: UUID
+    display_name: str
+
+
+class Ledger(Schema):
+    revision: int
+    checkpoint: UUID
+    """Identifies the history that led to `revision`. Send it back with `since`."""
+    is_restored: bool
+    """The database was restored to before `since`. This is the whole ledger: discard the copy."""
+    customers: list[CustomerRead]
+    cheques: list[ChequeRead]
+    members: list[MemberName]
+    entries: list[EntryRead] | None
+    """Null in the whole ledger, and in a delta with too many. `GET /entries` has them."""
+    undone_entry_ids: list[UUID] | MISSING = MISSING
+    """The entries undone after `since`. Absent if there are none."""
+
+
+class ChangeFilter(Schema):
+    since: Counter | None = None
+    """Selects the rows whose `revision` is above this."""
+    until: Counter | None = None
+    """Selects the rows whose `revision` is at most this."""
+    cursor: str | None = None
