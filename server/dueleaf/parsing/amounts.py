@@ -21,6 +21,8 @@ _GROUPED_NUMBER = re.compile(
     r"(?P<integer>[1-9]\d{0,2}(?P<separator>[.,٬' ])\d{3}(?:(?P=separator)\d{3})*)"
     r"(?:(?!(?P=separator))[.,٫](?P<fraction>\d*))?"
 )
+# Indian grouping, in lakhs and crores: "1,21,840.50".
+_LAKH_NUMBER = re.compile(r"(?P<integer>[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(?P<fraction>\d*))?")
 _SIGN = re.compile(r"[-+()]")
 # The signs before and after the number. Accounting programs write "60-" and "(60)" for -60.
 _SIGN_FACTORS = {("", ""): 1, ("+", ""): 1, ("-", ""): -1, ("", "-"): -1, ("(", ")"): -1}
@@ -56,13 +58,15 @@ def parse_balance(text: str, currency: str) -> Decimal:
     prefix, suffix = normalized_text[: number.start()], normalized_text[number.end() :]
     factor = _SIGN_FACTORS.get(("".join(_SIGN.findall(prefix)), "".join(_SIGN.findall(suffix))))
     label = _SIGN.sub("", f"{prefix} {suffix}").strip()
-    parts = _GROUPED_NUMBER.fullmatch(number[0]) or _UNGROUPED_NUMBER.fullmatch(number[0])
+    parts = _split_number(number[0], currency)
     if factor is None or parts is None or (label and not _is_currency_label(label, currency)):
         raise InvalidAmountError(text, "invalid")
 
     integer = re.sub(r"\D", "", parts["integer"]).lstrip("0")
     fraction = parts["fraction"] or ""
-    if len(fraction) > 2 or _may_have_three_decimals(number[0], currency):
+    if currency in _THREE_DECIMAL_CURRENCIES and len(fraction) == 3:
+        fraction = fraction.removesuffix("0")
+    if len(fraction) > 2 or _may_have_three_decimals(parts, currency):
         raise InvalidAmountError(text, "ambiguous")
     if len(integer) > _MAX_INTEGER_DIGIT_COUNT:
         raise InvalidAmountError(text, "too_large")
@@ -80,6 +84,19 @@ def _is_currency_label(label: str, currency: str) -> bool:
     return currency in list_currency_codes(label.rstrip("."))
 
 
-def _may_have_three_decimals(number: str, currency: str) -> bool:
-    separators = ".," if currency in _THREE_DECIMAL_CURRENCIES else "."
-    return re.fullmatch(rf"\d+[{separators}]\d{{3}}", number) is not None
+def _split_number(number: str, currency: str) -> re.Match[str] | None:
+    """Return the groups `integer` and `fraction`. In dinars, "12.500" is twelve and a half."""
+    if currency in _THREE_DECIMAL_CURRENCIES and re.fullmatch(r"\d+\.\d{3}", number):
+        return _UNGROUPED_NUMBER.fullmatch(number)
+    return (
+        _GROUPED_NUMBER.fullmatch(number)
+        or _LAKH_NUMBER.fullmatch(number)
+        or _UNGROUPED_NUMBER.fullmatch(number)
+    )
+
+
+def _may_have_three_decimals(parts: re.Match[str], currency: str) -> bool:
+    """Whether the only separator was read as a group separator, but may be a decimal one."""
+    separator = "," if currency in _THREE_DECIMAL_CURRENCIES else "."
+    has_one_group = re.fullmatch(rf"\d+[{separator}]\d{{3}}", parts["integer"]) is not None
+    return has_one_group and parts["fraction"] is None

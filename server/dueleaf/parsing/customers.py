@@ -9,7 +9,8 @@ from uuid import UUID
 import numpy as np
 from rapidfuzz import fuzz, process
 
-from dueleaf.parsing.names import normalize_name, split_name
+from dueleaf.parsing.names import split_name
+from dueleaf.parsing.transliteration import is_transliteration
 
 MAX_SUGGESTION_COUNT = 5
 # RapidFuzz's ratio, 0 to 100. Three-letter names that differ in one letter score 67.
@@ -22,6 +23,7 @@ _BATCH_SIZE = 1000
 class KnownCustomer:
     id: UUID
     name: str
+    is_archived: bool = False
 
 
 @dataclass(frozen=True)
@@ -37,14 +39,22 @@ class CustomerMatcher:
         self._ids_by_full_name: dict[str, list[UUID]] = defaultdict(list)
         self._ids_by_leading_words: dict[str, list[UUID]] = defaultdict(list)
         self._ids_by_consecutive_words: dict[str, list[UUID]] = defaultdict(list)
+        self._keys_by_key_without_articles: dict[str, set[str]] = defaultdict(set)
+        self._words_by_id: dict[UUID, list[str]] = {}
+        self._archived_ids: set[UUID] = set()
         for customer in customers:
             if words := split_name(customer.name):
                 self._index_customer(customer.id, words)
+            if customer.is_archived:
+                self._archived_ids.add(customer.id)
 
     def _index_customer(self, customer_id: UUID, words: list[str]) -> None:
         self._ids_by_full_name["".join(words)].append(customer_id)
-        for key in accumulate(words):
+        self._words_by_id[customer_id] = words
+        short_keys = accumulate(_remove_articles(words))
+        for key, short_key in zip(accumulate(words), short_keys, strict=True):
             self._ids_by_leading_words[key].append(customer_id)
+            self._keys_by_key_without_articles[short_key].add(key)
         keys = (key for index in range(len(words)) for key in accumulate(words[index:]))
         for key in dict.fromkeys(keys):
             self._ids_by_consecutive_words[key].append(customer_id)
@@ -55,7 +65,7 @@ class CustomerMatcher:
 
     def has_leading_words(self, words: Sequence[str]) -> bool:
         """Whether a customer's name starts with the normalised `words`."""
-        ids = self._ids_by_leading_words.get(self._build_mention_key(words), [])
+        ids = self._ids_by_leading_words.get(self._find_key(words), [])
         if ids and len(words) > 1 and len(words[-1]) == 1:
             # "Shop A" is a name, but "Sam I" is not a spelling of "Sami".
             return ids[0] in self._ids_by_leading_words.get("".join(words[:-1]), [])
@@ -63,7 +73,7 @@ class CustomerMatcher:
 
     def match_full_names(self, names: Sequence[str]) -> list[CustomerMatch]:
         """Match the rows of a list. Only a whole name that one customer has is preselected."""
-        keys = [normalize_name(name) for name in names]
+        keys = [self._find_key(split_name(name)) for name in names]
         similar_ids = _find_similar_ids(keys, self._ids_by_full_name)
         return [
             self._build_match(key, self._ids_by_full_name.get(key, []), ids)
@@ -72,26 +82,42 @@ class CustomerMatcher:
 
     def match_mention(self, name: str) -> CustomerMatch:
         """Match a name in a message, where a first name that no one else bears is enough."""
-        key = self._build_mention_key(split_name(name))
-        plausible_ids = self._ids_by_full_name.get(key, [])
-        if not plausible_ids and key in self._ids_by_leading_words:
-            plausible_ids = self._ids_by_consecutive_words[key]
+        key = self._find_key(split_name(name))
+        candidate_ids = self._ids_by_full_name.get(key, [])
+        # The whole name of an archived customer does not outrank a part of another's name.
+        has_active_candidate = not self._archived_ids.issuperset(candidate_ids)
+        if not has_active_candidate and key in self._ids_by_leading_words:
+            candidate_ids = self._ids_by_consecutive_words[key]
         [similar_ids] = _find_similar_ids([key], self._ids_by_consecutive_words)
         for word in split_name(name):
             similar_ids += self._ids_by_leading_words.get(word, [])[:MAX_SUGGESTION_COUNT]
-        return self._build_match(key, plausible_ids, similar_ids)
+        if not candidate_ids:
+            similar_ids = self._find_transliterated_ids(split_name(name)) + similar_ids
+        return self._build_match(key, candidate_ids, similar_ids)
 
-    def _build_mention_key(self, words: Sequence[str]) -> str:
-        """Join normalised `words`. Standard Arabic declines أبو علي as أبي علي and أبا علي."""
+    def _find_transliterated_ids(self, words: Sequence[str]) -> list[UUID]:
+        """Return the customers whose name starts like `words` in another script."""
+        return [
+            customer_id
+            for customer_id, customer_words in self._words_by_id.items()
+            if words and all(map(is_transliteration, words, customer_words))
+        ]
+
+    def _find_key(self, words: Sequence[str]) -> str:
+        """Join normalised `words`, in the form that a customer's name has if there is one."""
         key = "".join(words)
-        if len(words) > 1 and words[0] in ("ابي", "ابا") and key not in self._ids_by_leading_words:
+        if key in self._ids_by_leading_words:
+            return key
+        # Standard Arabic declines أبو علي as أبي علي and أبا علي.
+        if len(words) > 1 and words[0] in ("ابي", "ابا"):
             return "".join(["ابو", *words[1:]])
-        return key
+        keys = self._keys_by_key_without_articles.get("".join(_remove_articles(words)), set())
+        return next(iter(keys)) if len(keys) == 1 else key
 
     def _build_match(
-        self, key: str, plausible_ids: list[UUID], similar_ids: list[UUID]
+        self, key: str, candidate_ids: list[UUID], similar_ids: list[UUID]
     ) -> CustomerMatch:
-        customer_id = plausible_ids[0] if len(plausible_ids) == 1 else None
+        customer_id = candidate_ids[0] if len(candidate_ids) == 1 else None
         ranked_groups = (
             self._ids_by_full_name.get(key, []),
             self._ids_by_leading_words.get(key, []),
@@ -104,7 +130,14 @@ class CustomerMatcher:
             for candidate_id in group[: MAX_SUGGESTION_COUNT + 1]
             if candidate_id != customer_id
         )
-        return CustomerMatch(customer_id, tuple(suggested_ids)[:MAX_SUGGESTION_COUNT])
+        best_ids = list(suggested_ids)[:MAX_SUGGESTION_COUNT]
+        best_ids.sort(key=lambda suggested_id: suggested_id in self._archived_ids)
+        return CustomerMatch(customer_id, tuple(best_ids))
+
+
+def _remove_articles(words: Sequence[str]) -> list[str]:
+    """فادي الزعبي is فادي زعبي. The first word keeps its article, since الأمل is not أمل."""
+    return [*words[:1], *(word.removeprefix("ال") for word in words[1:])]
 
 
 def _find_similar_ids(keys: list[str], ids_by_key: dict[str, list[UUID]]) -> list[list[UUID]]:

@@ -88,3 +88,57 @@ def test_long_list_keeps_its_order():
     matches = build_matcher("Sam", "Maria").match_full_names(["Sam"] * 1500 + ["Maria"])
 
     assert [match.customer_id for match in matches] == [FIRST_ID] * 1500 + [SECOND_ID]
+
+
+@pytest.mark.parametrize(
+    ("name", "query"), [("فادي زعبي", "فادي الزعبي"), ("فادي الزعبي", "فادي زعبي")]
+)
+def test_arabic_article_of_a_last_name_is_ignored(name, query):
+    assert build_matcher(name).match_full_names([query]) == [CustomerMatch(FIRST_ID)]
+
+
+def test_name_with_the_same_article_is_preferred():
+    matcher = build_matcher("فادي زعبي", "فادي الزعبي")
+
+    assert matcher.match_mention("فادي الزعبي").customer_id == SECOND_ID
+
+
+def test_first_word_without_its_article_is_only_suggested():
+    assert build_matcher("الأمل").match_mention("أمل") == CustomerMatch(None, (FIRST_ID,))
+
+
+@pytest.mark.parametrize(
+    ("name", "query"),
+    [
+        ("Fadi Khoury", "فادي خوري"),
+        ("رامي حداد", "rami"),
+        ("Alex Petrov", "אלכס"),
+        ("محمد", "Mohammed"),
+        ("خالد منصور", "חאלד"),
+        ("משה פרץ", "Moshe"),
+        ("مصطفى", "mustafa"),
+        ("أبو سامر", "abu samer"),
+        ("Sarah", "سارة"),
+    ],
+)
+def test_name_in_another_script_is_suggested(name, query):
+    assert build_matcher(name).match_mention(query) == CustomerMatch(None, (FIRST_ID,))
+
+
+@pytest.mark.parametrize(("name", "query"), [("سامي", "Sam"), ("رامي", "Omar"), ("王伟", "Ян")])
+def test_different_name_in_another_script_is_not_suggested(name, query):
+    assert build_matcher(name).match_mention(query) == CustomerMatch()
+
+
+def test_archived_customer_is_suggested_after_an_active_one_with_that_first_name():
+    matcher = CustomerMatcher(
+        [KnownCustomer(FIRST_ID, "Yusuf", is_archived=True), KnownCustomer(SECOND_ID, "Yusuf K")]
+    )
+
+    assert matcher.match_mention("Yusuf") == CustomerMatch(None, (SECOND_ID, FIRST_ID))
+
+
+def test_archived_customer_without_a_namesake_is_preselected():
+    matcher = CustomerMatcher([KnownCustomer(FIRST_ID, "Yusuf", is_archived=True)])
+
+    assert matcher.match_mention("Yusuf").customer_id == FIRST_ID
