@@ -15,6 +15,7 @@ from dueleaf.businesses.routes import router as businesses_router
 from dueleaf.cheques.routes import router as cheques_router
 from dueleaf.core.container import Container
 from dueleaf.core.error_handlers import ErrorResponse, add_error_handlers
+from dueleaf.core.export_directories import delete_orphaned_export_directories
 from dueleaf.core.middleware import BodyLimitMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from dueleaf.deletion.routes import router as deletion_router
 from dueleaf.drafts.routes import router as drafts_router
@@ -62,6 +63,7 @@ ROUTERS = [
 def create_app(container: Container) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        delete_orphaned_export_directories()
         # Otherwise each full collection scans every library's objects, and stalls all requests.
         gc.freeze()
         yield

@@ -17,7 +17,7 @@ async def run_worker() -> None:
 
     load_metadata()
     container = create_production_container()
-    stop_requested = asyncio.Event()
+    stop_requested = container.stop_requested
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
 

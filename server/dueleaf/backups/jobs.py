@@ -1,13 +1,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, DateTime, Text, column, select, values
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.backups.emails import build_backup_email
 from dueleaf.backups.models import BackupFailure, BackupState
-from dueleaf.backups.periods import is_backup_due
+from dueleaf.backups.periods import get_period_start, is_backup_due
 from dueleaf.core.container import Container
 from dueleaf.core.jobs import process_due_rows
 from dueleaf.core.logs import logger
@@ -42,14 +42,33 @@ async def _insert_missing_states(session: AsyncSession) -> None:
 
 
 async def _list_due_business_ids(session: AsyncSession, now: datetime) -> list[UUID]:
-    rows = await session.execute(
-        select(Business, BackupState.emailed_at)
-        .join(BackupState)
-        .where(HAS_BACKUP_SCHEDULE, _can_attempt(now))
+    """Businesses with one frequency and time zone share their period, so none is loaded."""
+    schedules = await session.execute(
+        select(Business.backup_frequency, Business.timezone).where(HAS_BACKUP_SCHEDULE).distinct()
     )
-    return [
-        business.id for business, emailed_at in rows if is_backup_due(business, emailed_at, now)
+    rows = [
+        (frequency.value, timezone, get_period_start(frequency, timezone, now))
+        for frequency, timezone in schedules
     ]
+    if not rows:
+        return []
+    periods = values(
+        column("frequency", Text),
+        column("timezone", Text),
+        column("start", DateTime(timezone=True)),
+        name="periods",
+    ).data(rows)
+    business_ids = await session.scalars(
+        select(Business.id)
+        .join(BackupState)
+        .where(
+            Business.backup_frequency == periods.c.frequency,
+            Business.timezone == periods.c.timezone,
+            BackupState.emailed_at.is_(None) | (BackupState.emailed_at < periods.c.start),
+            _can_attempt(now),
+        )
+    )
+    return list(business_ids)
 
 
 def _can_attempt(now: datetime) -> ColumnElement[bool]:

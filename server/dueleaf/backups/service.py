@@ -4,7 +4,6 @@ from datetime import datetime
 from pathlib import Path
 from uuid import UUID
 
-import anyio
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.backups.models import BackupState
@@ -12,6 +11,7 @@ from dueleaf.backups.periods import get_next_backup_date
 from dueleaf.backups.schemas import BackupStatus
 from dueleaf.backups.workbook.export import export_workbook
 from dueleaf.core.container import Container
+from dueleaf.core.export_directories import create_export_directory
 from dueleaf.tenancy.models import Business
 
 EXPORT_TIMEOUT_SECONDS = 900
@@ -21,11 +21,9 @@ EXPORT_TIMEOUT_SECONDS = 900
 async def create_workbook(container: Container, business: Business) -> AsyncIterator[Path]:
     """Write the business's workbook in another process, and delete the file on exit."""
     now = container.clock.now()
-    async with anyio.TemporaryDirectory(prefix="dueleaf-backup-") as output_directory:
-        path = Path(output_directory, f"Dueleaf-{business.to_local_date(now)}.xlsx")
-        # One export at a time, so that a business cannot occupy the whole process pool.
-        lock_key = ("export", business.id)
-        async with container.business_locks.acquire(lock_key, container.settings.lock_timeout_ms):
+    async with create_export_directory() as output_directory:
+        path = output_directory / f"Dueleaf-{business.to_local_date(now)}.xlsx"
+        async with container.concurrency_limiter.acquire("export", business.id):
             await container.process_pool.run(
                 export_workbook,
                 str(container.settings.database_url),

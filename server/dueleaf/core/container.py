@@ -1,7 +1,9 @@
+import asyncio
 from dataclasses import dataclass, field
 
 from dueleaf.core.chat import ChatChannel
 from dueleaf.core.clock import Clock
+from dueleaf.core.concurrency_limiter import ConcurrencyLimiter
 from dueleaf.core.database import Database
 from dueleaf.core.locks import KeyedLock
 from dueleaf.core.process_pool import ProcessPool
@@ -16,6 +18,8 @@ from dueleaf.core.protocols import (
 from dueleaf.core.push import PushSender
 from dueleaf.core.settings import Settings
 
+PARSER_POOL_SIZE = 2
+
 
 @dataclass(frozen=True, kw_only=True)
 class Container:
@@ -25,7 +29,12 @@ class Container:
     clock: Clock
     database: Database
     process_pool: ProcessPool
+    # A chat message takes milliseconds, and must not wait for a workbook in `process_pool`.
+    parser_pool: ProcessPool = field(default_factory=lambda: ProcessPool(PARSER_POOL_SIZE))
+    concurrency_limiter: ConcurrencyLimiter = field(default_factory=ConcurrencyLimiter)
     business_locks: KeyedLock = field(default_factory=KeyedLock)
+    # Once it is set, jobs finish the work that they hold and claim no more.
+    stop_requested: asyncio.Event = field(default_factory=asyncio.Event)
     media_storage: MediaStorage
     email_sender: EmailSender
     code_sender: CodeSender | None = None

@@ -12,6 +12,7 @@ from sqlalchemy import (
     Select,
     Table,
     cast,
+    event,
     func,
     literal,
     literal_column,
@@ -19,20 +20,14 @@ from sqlalchemy import (
     select,
     text,
 )
-from sqlalchemy.exc import DBAPIError
-from sqlalchemy.ext.asyncio import (
-    AsyncEngine,
-    AsyncSession,
-    async_sessionmaker,
-    create_async_engine,
-)
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_engine
 
 from dueleaf.core.errors import NotFoundError
 from dueleaf.core.locks import acquire_within
 from dueleaf.core.models import Base, BusinessRecord
 from dueleaf.core.settings import DatabaseSettings
 
-AUTOCOMMIT_POOL_SIZE = 4
 QUEUE_TIMEOUT_MS = 30_000
 LARGE_BATCH_ROW_COUNT = 200
 
@@ -44,83 +39,82 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def _create_engine(settings: DatabaseSettings, **options: object) -> AsyncEngine:
-    session_options = (
-        f"-c statement_timeout={settings.statement_timeout_ms}"
-        f" -c lock_timeout={settings.lock_timeout_ms}"
-        " -c timezone=UTC"
-    )
-    return create_async_engine(
-        build_driver_url(str(settings.database_url)),
-        connect_args={"options": session_options, "connect_timeout": 5},
-        max_overflow=0,
-        hide_parameters=True,
-        **options,
-    )
+class ConnectionPool:
+    """Hands out connections first in, first out."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self._settings = settings
+        self._engine = create_async_engine(
+            build_driver_url(str(settings.database_url)),
+            connect_args={"connect_timeout": 5},
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_pre_ping=True,
+            hide_parameters=True,
+        )
+        event.listen(self._engine.sync_engine, "connect", self._configure_connection)
+        # In the engine's own queue, newcomers can overtake a task indefinitely.
+        self._queue = asyncio.Semaphore(settings.database_pool_size)
+
+    @asynccontextmanager
+    async def connect(self, **execution_options: str | bool) -> AsyncIterator[AsyncConnection]:
+        async with (
+            acquire_within(self._queue, QUEUE_TIMEOUT_MS, "a database connection"),
+            self._engine.connect() as connection,
+        ):
+            yield await connection.execution_options(**execution_options)
+
+    @asynccontextmanager
+    async def begin(self, **execution_options: str | bool) -> AsyncIterator[AsyncSession]:
+        async with (
+            self.connect(**execution_options) as connection,
+            AsyncSession(connection, expire_on_commit=False) as session,
+            session.begin(),
+        ):
+            yield session
+
+    async def close(self) -> None:
+        await self._engine.dispose()
+
+    def _configure_connection(self, connection: DBAPIConnection, _record: object) -> None:
+        # PgBouncer refuses a connection that sets these in the `options` start-up parameter.
+        connection.cursor().execute(
+            f"SET statement_timeout = {self._settings.statement_timeout_ms};"
+            f" SET lock_timeout = {self._settings.lock_timeout_ms};"
+            " SET timezone = 'UTC'"
+        )
+        connection.commit()
 
 
 class Database:
-    """A connection pool for transactions, and a smaller one for single statements."""
+    """Writes have a pool of their own, so that no number of slow reads can delay them."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.engine = _create_engine(
-            settings, pool_size=settings.database_pool_size, pool_pre_ping=True
-        )
-        self._autocommit_engine = _create_engine(
-            settings,
-            pool_size=AUTOCOMMIT_POOL_SIZE,
-            isolation_level="AUTOCOMMIT",
-            skip_autocommit_rollback=True,
-        )
-        snapshot_engine = self.engine.execution_options(
-            isolation_level="REPEATABLE READ", postgresql_readonly=True
-        )
-        self._sessions = async_sessionmaker(self.engine, expire_on_commit=False)
-        self._snapshot_sessions = async_sessionmaker(snapshot_engine, expire_on_commit=False)
-        # First in, first out. In the pool's own queue, newcomers can overtake a task indefinitely.
-        self._queue = asyncio.Semaphore(settings.database_pool_size)
+        self.general_pool = ConnectionPool(settings)
+        # Only for `lock_business`, which takes at most one connection per business.
+        self.write_pool = ConnectionPool(settings)
 
-    def begin(self, *, skip_queue: bool = False) -> AbstractAsyncContextManager[AsyncSession]:
+    def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a transaction that commits on exit and rolls back on an exception."""
-        return self._sessions.begin() if skip_queue else self._begin_queued(self._sessions)
+        return self.general_pool.begin()
 
     def begin_snapshot(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a read-only transaction whose statements all see the same data."""
-        return self._begin_queued(self._snapshot_sessions)
-
-    @asynccontextmanager
-    async def _begin_queued(
-        self, sessions: async_sessionmaker[AsyncSession]
-    ) -> AsyncIterator[AsyncSession]:
-        async with (
-            acquire_within(self._queue, QUEUE_TIMEOUT_MS, "a database connection"),
-            sessions.begin() as session,
-        ):
-            yield session
+        return self.general_pool.begin(isolation_level="REPEATABLE READ", postgresql_readonly=True)
 
     async def fetch_row(
         self, query: Select[*ColumnTs], **parameters: object
     ) -> Row[*ColumnTs] | None:
-        """Select columns in one round trip, where a session adds a ping, BEGIN and COMMIT.
+        """Select columns without the BEGIN and COMMIT of a session.
 
         No ORM event runs, so `query` must itself exclude a deleted business.
         """
-
-        async def execute_query() -> Row[*ColumnTs] | None:
-            async with self._autocommit_engine.connect() as connection:
-                return (await connection.execute(query, parameters)).one_or_none()
-
-        try:
-            return await execute_query()
-        except DBAPIError as error:
-            if not error.connection_invalidated:
-                raise
-            # The pool has now discarded every connection from before the database's restart.
-            return await execute_query()
+        async with self.general_pool.connect(isolation_level="AUTOCOMMIT") as connection:
+            return (await connection.execute(query, parameters)).one_or_none()
 
     async def close(self) -> None:
-        await self.engine.dispose()
-        await self._autocommit_engine.dispose()
+        await self.general_pool.close()
+        await self.write_pool.close()
 
 
 async def insert_rows(

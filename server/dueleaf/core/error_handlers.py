@@ -69,6 +69,10 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_framework_error(request: Request, error: HTTPException) -> Response:
         if error.status_code == PayloadTooLargeError.status_code:
             return build_error_response(build_body_size_error(request.scope))
+        # FastAPI reports a full temporary directory as a malformed body.
+        if isinstance(error.__cause__, OSError):
+            logger.error("request_body_not_buffered", exc_info=error.__cause__)
+            return build_error_response(ServiceUnavailableError("the body could not be buffered"))
         error_class = ERROR_CLASS_BY_FRAMEWORK_STATUS.get(error.status_code, ValidationFailedError)
         return build_error_response(error_class(error.detail), error.headers)
 
@@ -80,7 +84,9 @@ def add_error_handlers(app: FastAPI) -> None:
         )
         return build_error_response(ValidationFailedError(message))
 
-    # A lost connection, a statement or lock timeout, or an exhausted pool: a retry can succeed.
+    # A lost connection, a timeout or an exhausted pool: a retry can succeed. psycopg classes
+    # `idle_in_transaction_session_timeout` as an internal error.
+    @app.exception_handler(exc.InternalError)
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_error(_request: Request, error: Exception) -> Response:

@@ -71,6 +71,7 @@ async def run_scheduler(container: Container, jobs: Sequence[Job]) -> AsyncItera
     finally:
         # `shutdown` alone would cancel them, and a cancelled recognition fails its draft.
         scheduler.pause()
+        container.stop_requested.set()
         with anyio.move_on_after(SHUTDOWN_TIMEOUT_SECONDS):
             for idle_event in idle_events.values():
                 await idle_event.wait()
@@ -94,6 +95,8 @@ async def process_due_rows(
 
     claim_query = due_query.with_for_update(of=model, skip_locked=True)
     for key in keys:
+        if container.stop_requested.is_set():
+            return
         try:
             async with container.database.begin() as session:
                 row = await session.scalar(claim_query.where(tuple_(*key_columns) == tuple(key)))

@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator, Hashable
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from weakref import WeakValueDictionary
 
 from sqlalchemy import func, select
@@ -32,13 +32,9 @@ class KeyedLock:
         # A lock is dropped once no task holds it or waits for it.
         self._locks: WeakValueDictionary[Hashable, asyncio.Lock] = WeakValueDictionary()
 
-    @asynccontextmanager
-    async def acquire(self, key: Hashable, timeout_ms: int) -> AsyncIterator[bool]:
-        """Yield whether another task held the lock or waited for it."""
-        is_contended = key in self._locks
+    def acquire(self, key: Hashable, timeout_ms: int) -> AbstractAsyncContextManager[None]:
         lock = self._locks.setdefault(key, asyncio.Lock())
-        async with acquire_within(lock, timeout_ms, f"the lock of key={key}"):
-            yield is_contended
+        return acquire_within(lock, timeout_ms, f"the lock of key={key}")
 
 
 async def acquire_advisory_lock(session: AsyncSession, key: str) -> None:

@@ -1,12 +1,28 @@
 import asyncio
+import os
+import signal
 from collections.abc import Callable
+from functools import cache, partial
 from typing import TypeVar, TypeVarTuple
 
 import anyio
 import anyio.to_process
 
+from dueleaf.core.errors import ServiceUnavailableError
+
+# Requests get the CPU before a child process does.
+CHILD_NICE_INCREMENT = 5
+
 ArgumentTs = TypeVarTuple("ArgumentTs")
 ResultT = TypeVar("ResultT")
+
+
+class ProcessTimeoutError(ServiceUnavailableError):
+    """A child process exceeded its timeout, and was killed."""
+
+
+class ProcessExitedError(ServiceUnavailableError):
+    """A child process did not start, or exited without a result."""
 
 
 class ProcessPool:
@@ -19,6 +35,8 @@ class ProcessPool:
 
     def __init__(self, size: int) -> None:
         self._semaphore = asyncio.Semaphore(size)
+        # Every pool would otherwise share anyio's default limiter, and wait for the others.
+        self._limiter = anyio.CapacityLimiter(size)
 
     async def run(
         self,
@@ -26,11 +44,41 @@ class ProcessPool:
         *arguments: *ArgumentTs,
         timeout_seconds: float,
     ) -> ResultT:
-        """Call a module-level `function` whose arguments and result can be pickled.
+        """Call an idempotent, module-level `function` whose arguments and result can be pickled.
 
-        After `timeout_seconds`, which exclude the wait for a free process, kill the process and
-        raise `TimeoutError`. If the process dies, raise `anyio.BrokenWorkerProcess`.
+        `timeout_seconds` exclude the wait for a free process. Raises `ProcessTimeoutError` and
+        `ProcessExitedError`.
         """
+        call = partial(function, *arguments)
         async with self._semaphore:
+            try:
+                return await self._run_once(call, timeout_seconds)
+            except ProcessExitedError:
+                # A signal may have ended the process while it was idle or starting.
+                return await self._run_once(call, timeout_seconds)
+
+    async def _run_once(self, call: Callable[[], ResultT], timeout_seconds: float) -> ResultT:
+        try:
             with anyio.fail_after(timeout_seconds):
-                return await anyio.to_process.run_sync(function, *arguments, cancellable=True)
+                return await anyio.to_process.run_sync(
+                    _call_in_child, call, cancellable=True, limiter=self._limiter
+                )
+        except TimeoutError as error:
+            message = f"a child process exceeded timeout_seconds={timeout_seconds}"
+            raise ProcessTimeoutError(message) from error
+        except (anyio.BrokenWorkerProcess, ProcessLookupError) as error:
+            raise ProcessExitedError("a child process exited without a result") from error
+
+
+def _call_in_child(call: Callable[[], ResultT]) -> ResultT:
+    _configure_child()
+    return call()
+
+
+@cache
+def _configure_child() -> None:
+    os.nice(CHILD_NICE_INCREMENT)
+    # A supervisor signals the whole process group. The parent waits for the work in progress, and
+    # the child exits when the parent closes its pipe.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, signal.SIG_IGN)

@@ -38,9 +38,11 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: PostgresDsn
-    database_pool_size: PositiveInt = 10
+    database_pool_size: PositiveInt = 7
     statement_timeout_ms: PositiveInt = 30_000
     lock_timeout_ms: PositiveInt = 15_000
+    # PostgreSQL disconnects a process that holds a business lock and sends nothing for this long.
+    idle_lock_timeout_ms: PositiveInt = 20_000
 
 
 class Settings(DatabaseSettings):

@@ -1,9 +1,12 @@
+import asyncio
+
 from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.models import User
 from dueleaf.auth.providers import revoke_apple_tokens
 from dueleaf.core.container import Container
+from dueleaf.core.export_directories import delete_orphaned_export_directories
 from dueleaf.core.jobs import process_due_rows
 from dueleaf.deletion.models import DeletedUser
 from dueleaf.media.service import delete_business_files
@@ -11,6 +14,8 @@ from dueleaf.tenancy.models import Business
 
 
 async def purge_deleted_accounts(container: Container) -> None:
+    # A killed export may have left one of these ledgers on this host.
+    await asyncio.to_thread(delete_orphaned_export_directories)
     businesses = select(Business).where(Business.deleted_at.is_not(None))
     await process_due_rows(
         container, businesses.execution_options(include_deleted=True), _purge_business

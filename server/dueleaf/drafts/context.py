@@ -1,4 +1,3 @@
-import asyncio
 from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
@@ -47,7 +46,13 @@ async def parse_text(
     container: Container, business_id: UUID, text: str, sent_at: datetime
 ) -> list[ParsedTransaction]:
     """Its cost grows with the customer count, so call it outside the business lock."""
-    context = await load_context(container, business_id, sent_at)
-    return await asyncio.to_thread(
-        parse_message, text, context.customers, context.currency, context.message_date
-    )
+    async with container.concurrency_limiter.acquire("chat", business_id):
+        context = await load_context(container, business_id, sent_at)
+        return await container.parser_pool.run(
+            parse_message,
+            text,
+            context.customers,
+            context.currency,
+            context.message_date,
+            timeout_seconds=container.settings.recognition_timeout_seconds,
+        )

@@ -35,7 +35,7 @@ class RecognitionResult:
 
 
 async def recognize_file(container: Container, draft: Draft) -> RecognitionResult:
-    """Raises `RecognitionError` and `TimeoutError`."""
+    """Raises `RecognitionError` and `ProcessTimeoutError`."""
     if draft.media_key is None:
         raise ValueError(f"draft_id={draft.id} has no media_key")
     _, content = await read_media(container, draft.business_id, draft.media_key)

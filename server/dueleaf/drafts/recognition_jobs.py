@@ -1,12 +1,14 @@
-"""The recognition job. A draft gets one attempt, so a file that kills a worker cannot loop."""
+"""The recognition job. A draft is claimed once, so a file that kills a worker cannot loop."""
 
 import asyncio
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 
 from dueleaf.core.container import Container
 from dueleaf.core.logs import logger
+from dueleaf.core.process_pool import ProcessTimeoutError
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.draft_store.models import Draft
 from dueleaf.drafts.recognition import RecognitionResult, recognize_file
@@ -23,9 +25,14 @@ async def recognize_drafts(container: Container) -> None:
     """Recognize the queued drafts, and those that arrive meanwhile, several at a time."""
     max_task_count = container.settings.process_pool_size
     tasks: set[asyncio.Task[None]] = set()
+    last_business_id = None
     async with asyncio.TaskGroup() as task_group:
         while True:
-            while len(tasks) < max_task_count and (draft := await _claim_next_draft(container)):
+            while len(tasks) < max_task_count and not container.stop_requested.is_set():
+                draft = await _claim_next_draft(container, last_business_id)
+                if draft is None:
+                    break
+                last_business_id = draft.business_id
                 tasks.add(task_group.create_task(_process_draft(container, draft)))
             if not tasks:
                 return
@@ -46,8 +53,12 @@ async def fail_abandoned_drafts(container: Container) -> None:
         await _save_result(container, draft, result)
 
 
-async def _claim_next_draft(container: Container) -> Draft | None:
+async def _claim_next_draft(container: Container, last_business_id: UUID | None) -> Draft | None:
+    """Claim the oldest draft of the business that follows `last_business_id`, round-robin."""
     query = select(Draft).where(Draft.is_processing, Draft.processing_started_at.is_(None))
+    if last_business_id is not None:
+        is_in_next_round = Draft.business_id <= last_business_id
+        query = query.order_by(is_in_next_round, Draft.business_id)
     async with container.database.begin() as session:
         draft = await session.scalar(
             query.order_by(Draft.sequence).limit(1).with_for_update(skip_locked=True)
@@ -62,7 +73,7 @@ async def _process_draft(container: Container, draft: Draft) -> None:
         result = await recognize_file(container, draft)
     except RecognitionError as error:
         result = RecognitionResult(error_code=error.code, error_detail=error.detail.model_dump())
-    except TimeoutError:
+    except ProcessTimeoutError:
         result = RecognitionResult(error_code=DraftErrorCode.RECOGNITION_TIMEOUT)
     except Exception:
         logger.exception("recognition_failed", draft_id=str(draft.id))

@@ -2,15 +2,16 @@
 
 import codecs
 import re
-import wave
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from io import BytesIO
 from zipfile import BadZipFile, ZipFile
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image, UnidentifiedImageError
 
 from dueleaf.core.errors import PayloadTooLargeError, UnsupportedMediaError
+from dueleaf.media.images import MAX_PIXEL_COUNT, convert_to_jpeg
+from dueleaf.media.playback import WAV_MEDIA_TYPE
 from dueleaf.recognition.speech.audio import (
     SAMPLE_RATE,
     AudioTooLongError,
@@ -18,11 +19,7 @@ from dueleaf.recognition.speech.audio import (
     decode_audio,
 )
 
-MAX_PIXEL_COUNT = 50_000_000
-# In pixels. Recognition works at this size, so a larger image would only take more space.
-MAX_IMAGE_SIDE = 2400
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
-JPEG_QUALITY = 90
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 _NOT_CSV_PATTERN = re.compile(rb"[\x00-\x08]|\A\s*(%PDF|<[?!]|<html|<svg)", re.IGNORECASE)
@@ -38,6 +35,7 @@ class MediaKind(StrEnum):
 @dataclass(frozen=True)
 class PreparedMedia:
     kind: MediaKind
+    # The Content-Type of a download.
     media_type: str
     content: bytes
     width: int | None = None
@@ -77,23 +75,12 @@ def _is_csv(content: bytes) -> bool:
 
 
 def _prepare_image(image: Image.Image) -> PreparedMedia:
-    pixel_count = image.width * image.height
-    if pixel_count > MAX_PIXEL_COUNT:
-        raise PayloadTooLargeError(f"pixel_count={pixel_count} exceeds {MAX_PIXEL_COUNT}")
-    # A large JPEG is then decoded at a fraction of its size.
-    image.draft(None, (MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
-    upright = ImageOps.exif_transpose(image).convert("RGBA")
-    upright.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
-    # Only pixels reach the new image, so it has none of the original's metadata.
-    flattened = Image.new("RGB", upright.size, "white")
-    flattened.paste(upright, mask=upright)
-    output = BytesIO()
-    flattened.save(output, "JPEG", quality=JPEG_QUALITY)
-    return PreparedMedia(MediaKind.IMAGE, "image/jpeg", output.getvalue(), *flattened.size)
+    content, (width, height) = convert_to_jpeg(image)
+    return PreparedMedia(MediaKind.IMAGE, "image/jpeg", content, width, height)
 
 
 def _prepare_audio(content: bytes) -> PreparedMedia:
-    """Store the samples that recognition uses as WAV, since not every phone plays Ogg or WebM."""
+    """Keep a voice note as it was uploaded. A download converts it to WAV."""
     try:
         samples = decode_audio(content)
     except AudioTooLongError as error:
@@ -101,12 +88,7 @@ def _prepare_audio(content: bytes) -> PreparedMedia:
     except UnreadableAudioError as error:
         message = "file is not a JPEG, PNG or WebP image, a voice note, XLSX or CSV"
         raise UnsupportedMediaError(message) from error
-    output = BytesIO()
-    with wave.open(output, "wb") as writer:
-        writer.setnchannels(1)
-        writer.setsampwidth(samples.itemsize)
-        writer.setframerate(SAMPLE_RATE)
-        writer.writeframes(samples.tobytes())
+    duration_seconds = len(samples) / SAMPLE_RATE
     return PreparedMedia(
-        MediaKind.AUDIO, "audio/wav", output.getvalue(), duration_seconds=len(samples) / SAMPLE_RATE
+        MediaKind.AUDIO, WAV_MEDIA_TYPE, content, duration_seconds=duration_seconds
     )

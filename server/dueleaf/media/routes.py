@@ -19,9 +19,14 @@ router = APIRouter(tags=["media"])
 @router.post("/media", max_body_size=service.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES)
 async def upload_media(file: UploadFile, member: MemberDep, container: ContainerDep) -> MediaRead:
     """Store a photo, a voice note or a spreadsheet. Unless it is used, it is purged after a day."""
-    async with container.database.begin() as session:
-        require_subscription(container, await session.get_one(Business, member.business_id))
-    media = await service.import_media(container, member.business_id, await file.read())
+    business_id = member.business_id
+    # A waiting upload stays in its temporary file, and takes no memory.
+    async with container.concurrency_limiter.acquire(
+        "upload", business_id, service.MAX_TRANSFER_COUNT
+    ):
+        async with container.database.begin() as session:
+            require_subscription(container, await session.get_one(Business, business_id))
+        media = await service.import_media(container, business_id, await file.read())
     return MediaRead.from_media(media)
 
 
@@ -32,5 +37,5 @@ async def upload_media(file: UploadFile, member: MemberDep, container: Container
 )
 async def download_media(media_key: PathId, member: MemberDep, container: ContainerDep) -> Response:
     """Return a photo as JPEG, a voice note as WAV, and a spreadsheet as it was uploaded."""
-    media, content = await service.read_media(container, member.business_id, media_key)
+    media, content = await service.download_media(container, member.business_id, media_key)
     return Response(content, media_type=media.media_type, headers=DOWNLOAD_HEADERS)

@@ -6,11 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.core.container import Container
 from dueleaf.core.database import get_record
 from dueleaf.core.errors import NotFoundError, PayloadTooLargeError, ServiceUnavailableError
-from dueleaf.media.content import PreparedMedia, prepare_media
+from dueleaf.media.content import MediaKind, PreparedMedia, prepare_media
 from dueleaf.media.models import Media
+from dueleaf.media.playback import convert_to_wav
 
 MAX_UPLOAD_BYTES = 16 * 1024 * 1024
-PREPARATION_TIMEOUT_SECONDS = 60
+# The uploads, or the downloads, that one business can have in progress.
+MAX_TRANSFER_COUNT = 64
+CONVERSION_TIMEOUT_SECONDS = 60
 UNUSED_MEDIA_RETENTION = timedelta(days=1)
 
 
@@ -18,13 +21,9 @@ async def import_media(container: Container, business_id: UUID, content: bytes) 
     """Check, re-encode and store a file that a user sent."""
     if len(content) > MAX_UPLOAD_BYTES:
         raise PayloadTooLargeError(f"byte_count={len(content)} exceeds {MAX_UPLOAD_BYTES}")
-    try:
-        prepared = await container.process_pool.run(
-            prepare_media, content, timeout_seconds=PREPARATION_TIMEOUT_SECONDS
-        )
-    except TimeoutError as error:
-        message = f"decoding the file exceeded timeout_seconds={PREPARATION_TIMEOUT_SECONDS}"
-        raise ServiceUnavailableError(message) from error
+    prepared = await container.process_pool.run(
+        prepare_media, content, timeout_seconds=CONVERSION_TIMEOUT_SECONDS
+    )
     return await store_media(container, business_id, prepared)
 
 
@@ -44,7 +43,14 @@ async def store_media(container: Container, business_id: UUID, prepared: Prepare
     # The row comes first: the purge job could never find a file that has none.
     async with container.database.begin() as session:
         session.add(media)
-    await container.media_storage.write_file(media.storage_path, prepared.content)
+    try:
+        await container.media_storage.write_file(media.storage_path, prepared.content)
+    except ServiceUnavailableError:
+        # If the partial file cannot be deleted either, the row stays for the purge job.
+        await container.media_storage.delete_path(media.storage_path)
+        async with container.database.begin() as session:
+            await session.delete(media)
+        raise
     return media
 
 
@@ -57,6 +63,19 @@ async def read_media(
         return media, await container.media_storage.read_file(media.storage_path)
     except FileNotFoundError as error:
         raise NotFoundError(f"the storage has no file for media_key={media_key}") from error
+
+
+async def download_media(
+    container: Container, business_id: UUID, media_key: UUID
+) -> tuple[Media, bytes]:
+    """Return the row, and the file in the format of its `media_type`."""
+    async with container.concurrency_limiter.acquire("download", business_id, MAX_TRANSFER_COUNT):
+        media, content = await read_media(container, business_id, media_key)
+        if media.kind is MediaKind.AUDIO:
+            content = await container.process_pool.run(
+                convert_to_wav, content, timeout_seconds=CONVERSION_TIMEOUT_SECONDS
+            )
+    return media, content
 
 
 async def release_media(

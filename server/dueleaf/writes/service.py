@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, func, select, true, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,7 +27,11 @@ LOCK_STATEMENT = (
     update(Business)
     .where(Business.id == bindparam("business_id"))
     .values(revision=Business.revision + 1)
-    .returning(Business)
+    .returning(
+        Business,
+        # For this transaction only: a job's claim on a row of its own table can idle for long.
+        func.set_config("idle_in_transaction_session_timeout", bindparam("timeout_ms"), true()),
+    )
     .execution_options(synchronize_session=False)
 )
 MEMBER_AND_REPLAY_QUERY = (
@@ -83,14 +87,14 @@ async def lock_business(
 
     A job calls this directly. A member's change goes through `begin_transaction` or `Writer`.
     """
-    timeout_ms = container.settings.lock_timeout_ms
+    settings = container.settings
+    parameters = {"business_id": business_id, "timeout_ms": str(settings.idle_lock_timeout_ms)}
     async with (
         # Writers queue in the process first: waiting in PostgreSQL, they would exhaust the pool.
-        container.business_locks.acquire(business_id, timeout_ms) as is_contended,
-        # If each of them then queued for a busy pool, those waits would add up to the timeout.
-        container.database.begin(skip_queue=is_contended) as session,
+        container.business_locks.acquire(business_id, settings.lock_timeout_ms),
+        container.database.write_pool.begin() as session,
     ):
-        business = await session.scalar(LOCK_STATEMENT, {"business_id": business_id})
+        business = await session.scalar(LOCK_STATEMENT, parameters)
         if business is None:
             raise MembershipRequiredError(f"business_id={business_id} was deleted")
         yield session, business

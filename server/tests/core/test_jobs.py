@@ -62,3 +62,13 @@ async def test_failure_of_a_job_is_logged_and_not_raised(container):
         await run_job(container, Job(raise_error, timedelta(days=1)))
 
     assert [log["event"] for log in logs] == ["job_failed"]
+
+
+async def test_stopping_worker_claims_no_further_row(container, user_ids):
+    async def process_row(_container, session, row):
+        container.stop_requested.set()
+        await session.delete(row)
+
+    await process_due_rows(container, DUE_QUERY, process_row)
+
+    assert len(await list_rows(container.database, UserSession)) == len(user_ids) - 1

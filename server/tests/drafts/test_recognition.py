@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from dev.fixtures import read_fixture
+from dueleaf.core.process_pool import ProcessTimeoutError
 from dueleaf.drafts.recognition_jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.recognition.results import ChequeReading
 from tests.support.drafts import (
@@ -58,7 +59,10 @@ async def test_file_draft_is_processing_until_the_job_runs(owner):
 
 @pytest.mark.parametrize(
     ("error", "error_code"),
-    [(TimeoutError, "recognition_timeout"), (MemoryError, "recognition_failed")],
+    [
+        (ProcessTimeoutError("injected fault"), "recognition_timeout"),
+        (MemoryError, "recognition_failed"),
+    ],
 )
 async def test_failed_recognition_gets_an_error_code(owner, container, error, error_code):
     draft = await create_file_draft(owner)
@@ -79,7 +83,7 @@ async def test_failed_recognition_is_not_retried(owner, container):
 
 
 async def test_two_workers_recognize_each_draft_once(owner, container):
-    worker = mock_recognition(container, TimeoutError)
+    worker = mock_recognition(container, ProcessTimeoutError("injected fault"))
     for _ in range(3):
         await create_file_draft(owner)
 

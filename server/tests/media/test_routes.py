@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from dev.fixtures import read_fixture
 from dueleaf.media.service import MAX_UPLOAD_BYTES
 from tests.support.drafts import build_image, post_media, upload_media
 from tests.support.http import read_error, read_json
@@ -11,6 +12,14 @@ async def test_member_downloads_a_photo_of_the_business(owner, recorder):
     response = await owner.get(f"/media/{media_key}")
 
     assert (response.status_code, response.headers["Content-Type"]) == (200, "image/jpeg")
+
+
+async def test_voice_note_is_downloaded_as_wav(owner):
+    media_key = await upload_media(owner, read_fixture("voice/sam-took-250.ogg"))
+
+    response = await owner.get(f"/media/{media_key}")
+
+    assert (response.headers["Content-Type"], response.content[:4]) == ("audio/wav", b"RIFF")
 
 
 async def test_media_of_another_business_is_not_found(owner, other_owner):

@@ -13,7 +13,13 @@ import av
 import numpy as np
 import pytest
 
-from tests.support.drafts import create_text_draft, post_approval, post_draft, post_media
+from tests.support.drafts import (
+    build_image,
+    create_text_draft,
+    post_approval,
+    post_draft,
+    post_media,
+)
 from tests.support.http import JSON_HEADERS, MEGABYTE, stream_megabytes
 from tests.support.ledger import create_customer, create_debt, post_customer, post_entry
 from tests.support.production import run_api, sign_up_owner
@@ -124,6 +130,16 @@ async def test_upload_over_16_mb_is_refused(client):
 @pytest.mark.parametrize("side", [12_000, 40_000])
 async def test_image_over_50_megapixels_is_refused(client, side):
     assert_refusal(await post_media(client, build_png(side)), 413, "50000000")
+
+
+@pytest.mark.parametrize(
+    ("image_format", "side", "options"),
+    [("PNG", 7000, {"compress_level": 1}), ("WEBP", 4100, {"method": 0})],
+)
+async def test_largest_permitted_image_fits_the_memory_cap(client, image_format, side, options):
+    content = build_image((side, side), image_format, "RGBA", **options)
+
+    assert (await post_media(client, content)).status_code == 200
 
 
 async def test_audio_over_120_seconds_is_refused(client):
