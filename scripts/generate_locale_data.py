@@ -6,6 +6,7 @@ Then: npx prettier --write src/shared/lib/data
 """
 
 import json
+import unicodedata
 from importlib.resources import files
 from pathlib import Path
 
@@ -35,6 +36,16 @@ def build_currency_table() -> Table:
             **{language: get_currency_name(code, locale=language) for language in LANGUAGES},
         }
         for code in sorted(codes)
+    }
+
+
+def build_arabic_symbol_table() -> Table:
+    """Keep the symbols in Arabic script, without their trailing right-to-left mark."""
+    symbols = {code: get_currency_symbol(code, locale="ar") for code in build_currency_table()}
+    return {
+        code: {"symbol": symbol.rstrip("\N{RIGHT-TO-LEFT MARK}")}
+        for code, symbol in symbols.items()
+        if unicodedata.bidirectional(symbol[0]) == "AL"
     }
 
 
@@ -68,4 +79,5 @@ def write_table(file_name: str, table: Table) -> None:
 if __name__ == "__main__":
     write_table("countries.json", build_country_table())
     write_table("currencies.json", build_currency_table())
+    write_table("arabicCurrencySymbols.json", build_arabic_symbol_table())
     write_table("timeZones.json", build_time_zone_table())

@@ -1,7 +1,6 @@
 export { useKnownCheques } from './api/chequeQueries';
 export { ChequeTile } from './components/ChequeTile';
 export { PendingChequesNotice } from './components/PendingChequesNotice';
-export { useCustomerOptions } from './hooks/useCustomerOptions';
 export { useDuplicateWarning } from './hooks/useDuplicateWarning';
 export { createChequeNumberField } from './model/chequeForm';
 export { ChequeDetailScreen } from './screens/ChequeDetailScreen';

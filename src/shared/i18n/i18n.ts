@@ -29,6 +29,11 @@ function isolateValue(value: unknown): string {
   return isSentenceRightToLeft || hasRightToLeftText(value) ? isolateText(value) : value;
 }
 
+/** Joins the parts that are present into one line: `7 Jan · Rami`. */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).map(isolateValue).join(' · ');
+}
+
 void i18n.use(initReactI18next).init({
   resources: { en, ar, he },
   lng: 'en',

@@ -1,5 +1,5 @@
 export { getDeviceLanguage } from './deviceLanguage';
-export { i18n } from './i18n';
+export { i18n, joinDetails } from './i18n';
 export {
   isRightToLeft,
   LANGUAGE_ENDONYMS,
@@ -7,4 +7,4 @@ export {
   LANGUAGES,
   type Language,
 } from './languages';
-export { useLanguage } from './useLanguage';
+export { getLanguage, useLanguage } from './useLanguage';

@@ -1,9 +1,21 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
+import { i18n } from './i18n';
 import { isLanguage, type Language } from './languages';
 
-/** Returns the active language, and renders again when it changes. */
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+export function getLanguage(): Language {
+  return isLanguage(i18n.language) ? i18n.language : 'en';
+}
+
+/**
+ * Returns the active language, and renders again when it changes. Every Text calls this hook, so
+ * it avoids the heavier `useTranslation`.
+ */
 export function useLanguage(): Language {
-  const { language } = useTranslation().i18n;
-  return isLanguage(language) ? language : 'en';
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }

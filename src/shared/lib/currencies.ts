@@ -1,5 +1,6 @@
 import type { Language } from '@/shared/i18n';
 
+import arabicSymbolData from './data/arabicCurrencySymbols.json';
 import currencyData from './data/currencies.json';
 
 export interface Currency {
@@ -10,9 +11,11 @@ export interface Currency {
 }
 
 const CURRENCIES: Record<string, Record<Language | 'symbol', string>> = currencyData;
+const ARABIC_SYMBOLS: Record<string, { symbol: string }> = arabicSymbolData;
 
-export function getCurrencySymbol(code: string): string {
-  return CURRENCIES[code]?.symbol ?? code;
+export function getCurrencySymbol(code: string, language: Language): string {
+  const arabicSymbol = language === 'ar' ? ARABIC_SYMBOLS[code]?.symbol : undefined;
+  return arabicSymbol ?? CURRENCIES[code]?.symbol ?? code;
 }
 
 /** Lists the currencies in circulation, sorted by code, with their names in `language`. */
@@ -20,6 +23,6 @@ export function listCurrencies(language: Language): Currency[] {
   return Object.entries(CURRENCIES).map(([code, currency]) => ({
     code,
     name: currency[language],
-    symbol: currency.symbol,
+    symbol: getCurrencySymbol(code, language),
   }));
 }

@@ -1,31 +1,35 @@
 import { extractDigits } from './digits';
-import { createSearchMatcher, normalizeSearchText } from './search';
+import { memoizeByObject } from './memoizeByObject';
+import { buildWordKey, createSearchMatcher, normalizeSearchText, rankMatches } from './search';
 
 interface SearchableCustomer {
   readonly name: string;
   readonly phoneE164: string | null;
 }
 
-/** Customers are immutable, so a name is normalised once and not on every keystroke. */
-const nameKeys = new WeakMap<SearchableCustomer, string>();
+// Customers are immutable, so a name is normalised once and not on every keystroke.
+export const getNameKey = memoizeByObject(({ name }: SearchableCustomer) =>
+  normalizeSearchText(name),
+);
+const getWordKey = memoizeByObject(({ name }: SearchableCustomer) => buildWordKey(name));
 
-export function getNameKey(customer: SearchableCustomer): string {
-  let nameKey = nameKeys.get(customer);
-  if (nameKey === undefined) {
-    nameKey = normalizeSearchText(customer.name);
-    nameKeys.set(customer, nameKey);
-  }
-  return nameKey;
+/** Returns the digits to look for in an E.164 number, or `null` if `query` has a letter. */
+export function getPhoneQuery(query: string): string | null {
+  // An E.164 number has neither the national prefix 0 nor the international prefix 00.
+  return /^\d+$/.test(normalizeSearchText(query)) ? extractDigits(query).replace(/^00?/, '') : null;
 }
 
-/** Returns a test for whether a customer's name or phone number matches `query`. */
-export function createCustomerMatcher(query: string): (customer: SearchableCustomer) => boolean {
+/** Returns the customers whose name or phone number matches `query`, word starts first. */
+export function searchCustomers<Item extends SearchableCustomer>(
+  customers: readonly Item[],
+  query: string,
+): Item[] {
   const matchesName = createSearchMatcher(query);
-  const isPhoneQuery = /^\d+$/.test(normalizeSearchText(query));
-  // An E.164 number has neither the national prefix 0 nor the international prefix 00.
-  const phoneDigits = extractDigits(query).replace(/^00?/, '');
-
-  return (customer) =>
-    matchesName(getNameKey(customer)) ||
-    (isPhoneQuery && customer.phoneE164 !== null && customer.phoneE164.includes(phoneDigits));
+  const phoneQuery = getPhoneQuery(query);
+  const matches = customers.filter(
+    (customer) =>
+      matchesName(getNameKey(customer)) ||
+      (phoneQuery !== null && customer.phoneE164?.includes(phoneQuery)),
+  );
+  return rankMatches(matches, query, getWordKey);
 }

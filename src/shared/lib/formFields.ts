@@ -9,6 +9,9 @@ import { parsePhone, type CountryCode } from './phone';
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 500;
 
+/** Anything but a space, a control character or a direction mark. */
+const VISIBLE_CHARACTER = /[^\p{C}\p{Z}]/u;
+
 function unwrapAmount(parsed: ParsedAmount, context: z.RefinementCtx): MinorUnits {
   if (parsed.error !== null) {
     context.addIssue({ code: 'custom', message: i18n.t(`amountErrors.${parsed.error}`) });
@@ -23,9 +26,9 @@ export function createAmountField(currency: string, parse = parseAmount) {
 }
 
 /** A text input whose value is an amount, or `null` when it is left empty. */
-export function createOptionalAmountField(currency: string) {
+export function createOptionalAmountField(currency: string, parse = parseAmount) {
   return z.string().transform((text, context) => {
-    const parsed = parseAmount(text, currency);
+    const parsed = parse(text, currency);
     return parsed.error === 'empty' ? null : unwrapAmount(parsed, context);
   });
 }
@@ -49,5 +52,7 @@ export function createTextField(maxLength: number) {
 }
 
 export function createRequiredTextField(maxLength: number) {
-  return createTextField(maxLength).min(1, { error: () => i18n.t('validation.required') });
+  return createTextField(maxLength).regex(VISIBLE_CHARACTER, {
+    error: () => i18n.t('validation.required'),
+  });
 }

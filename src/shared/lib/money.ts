@@ -1,4 +1,6 @@
-import { isolateLeftToRight } from './bidi';
+import { getLanguage } from '@/shared/i18n';
+
+import { hasRightToLeftText, isolateLeftToRight, isolateText } from './bidi';
 import { getCurrencySymbol } from './currencies';
 
 /** An integer count of hundredths of the business's currency: 12.50 is 1250. */
@@ -34,22 +36,38 @@ export function groupThousands(decimalText: string): string {
   return decimalText.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 }
 
-/** Returns what precedes the digits of an amount: `₪`, or `JOD` and a space. */
-export function getCurrencyPrefix(currency: string): string {
-  const symbol = getCurrencySymbol(currency);
-  return /[A-Za-z.]$/.test(symbol) ? symbol + NO_BREAK_SPACE : symbol;
+/** Puts `sign` and `symbol` before `digits`, except that an Arabic symbol is read after them. */
+export function addCurrencySymbol(digits: string, symbol: string, sign = ''): string {
+  if (hasRightToLeftText(symbol)) {
+    return isolateText(isolateLeftToRight(sign + digits) + NO_BREAK_SPACE + symbol);
+  }
+  const text = symbol + (/[A-Za-z.]$/.test(symbol) ? NO_BREAK_SPACE : '') + digits;
+  return sign === '' ? text : isolateLeftToRight(sign + text);
 }
 
-/** Formats an amount for display, the same in every language: `₪1,250.00`. */
-export function formatMoney(amount: MinorUnits, currency: string): string {
-  const text = getCurrencyPrefix(currency) + groupThousands(formatApiAmount(Math.abs(amount)));
-  return amount < 0 ? isolateLeftToRight(MINUS_SIGN + text) : text;
+function formatMagnitude(amount: MinorUnits): string {
+  return groupThousands(formatApiAmount(Math.abs(amount)));
+}
+
+/** Formats an amount for display: `₪1,250.00`. Only the symbol depends on `language`. */
+export function formatMoney(
+  amount: MinorUnits,
+  currency: string,
+  language = getLanguage(),
+): string {
+  const symbol = getCurrencySymbol(currency, language);
+  return addCurrencySymbol(formatMagnitude(amount), symbol, amount < 0 ? MINUS_SIGN : '');
 }
 
 /** Formats a change of balance with its sign: `+₪850.00` or `−₪1,200.00`. */
-export function formatMoneyChange(change: MinorUnits, currency: string): string {
-  const text = formatMoney(change, currency);
-  return change > 0 ? isolateLeftToRight(`+${text}`) : text;
+export function formatMoneyChange(
+  change: MinorUnits,
+  currency: string,
+  language = getLanguage(),
+): string {
+  return change > 0
+    ? addCurrencySymbol(formatMagnitude(change), getCurrencySymbol(currency, language), '+')
+    : formatMoney(change, currency, language);
 }
 
 export function sumAmounts(amounts: readonly MinorUnits[]): MinorUnits {

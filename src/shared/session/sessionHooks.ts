@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useLanguage } from '@/shared/i18n';
 import { formatMoney, type MinorUnits } from '@/shared/lib/money';
 
 import { getKeyPrefix } from './memberships';
@@ -58,5 +59,6 @@ export function useIsSubscriptionExpired(): boolean {
 /** Returns a formatter for amounts in the business's currency. */
 export function useFormatAmount(): (amount: MinorUnits) => string {
   const { currency } = useBusiness();
-  return useCallback((amount) => formatMoney(amount, currency), [currency]);
+  const language = useLanguage();
+  return useCallback((amount) => formatMoney(amount, currency, language), [currency, language]);
 }

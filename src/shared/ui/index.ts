@@ -30,6 +30,7 @@ export { FormField } from './fields/FormField';
 export { FormTextField } from './fields/FormTextField';
 export { PeriodPicker } from './fields/PeriodPicker';
 export { PhoneField, type PhoneValue } from './fields/PhoneField';
+export { RoundingOffer } from './fields/RoundingOffer';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCustomerOptions } from '@/features/cheques';
+import { useCustomerOptions } from '@/features/customers';
 import { PickerSheet } from '@/shared/ui';
 
 interface CustomerPickerProps {

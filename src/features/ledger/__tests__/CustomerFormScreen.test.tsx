@@ -6,6 +6,7 @@ import {
   pressButton,
   renderScreen,
   respondWithError,
+  selectDate,
   type RenderOptions,
 } from '@/shared/testing';
 
@@ -66,6 +67,8 @@ test('what a new customer already owes is saved as a debt', async () => {
 
 test.each<[Record<string, string>, RegExp]>([
   [{ Name: ' ' }, /Fill in this field/],
+  [{ Name: '\u200f' }, /Fill in this field/],
+  [{ Name: 'Dana', 'Debt limit': '-5' }, /below zero/],
   [{ Name: 'x'.repeat(121) }, /120/],
   [{ Name: 'Dana', Phone: '052' }, /Check the phone number/],
   [{ Name: 'Dana', 'Debt limit': '18.375' }, /two decimals/],
@@ -76,6 +79,34 @@ test.each<[Record<string, string>, RegExp]>([
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
+});
+
+test('an opening debt keeps the date that was chosen', async () => {
+  const { getWrites, services } = await renderForm();
+  fillFields({ Name: 'Dana', 'Already owes': '900' });
+  await selectDate(services, 'Owed since, Today', '2020-11-08');
+
+  await pressButton('Save');
+
+  expect(getWrites()[1]).toMatchObject({ occurredOn: '2020-11-08' });
+});
+
+test('a limit of 0 is accepted', async () => {
+  const { getWrites } = await renderForm();
+  fillFields({ Name: 'Dana', 'Debt limit': '0' });
+
+  await pressButton('Save');
+
+  expect(getWrites()).toMatchObject([{ fields: { limitAmount: 0 } }]);
+});
+
+test('a third decimal in dinars is rounded in one tap', async () => {
+  await renderForm({ business: { currency: 'JOD' } });
+  fillFields({ 'Already owes': '18.375' });
+
+  await pressButton('Round to 18.38');
+
+  expect(screen.getByLabelText('Already owes')).toHaveDisplayValue('18.38');
 });
 
 test('a hard limit below the opening debt is refused', async () => {
@@ -89,9 +120,10 @@ test('a hard limit below the opening debt is refused', async () => {
 });
 
 test.each<[Record<string, string>, RegExp]>([
-  [{ Name: 'اسامه' }, /already have a customer named/],
-  [{ Phone: '+972 052-345-6789' }, /already saved for/],
-])('%j gets a duplicate warning', async (values, expected) => {
+  [{ Name: 'اسامه' }, /Same name/],
+  [{ Name: 'كراج اسامه' }, /Similar name/],
+  [{ Phone: '+972 052-345-6789' }, /Same phone/],
+])('%j shows the customer that it may duplicate', async (values, expected) => {
   await renderForm();
 
   fillFields(values);

@@ -92,6 +92,23 @@ test('Pay in full brings the new balance to zero', async () => {
   expect(screen.getByText('New balance ₪0.00')).toBeOnTheScreen();
 });
 
+test('digits typed after Pay in full replace the amount', async () => {
+  await renderQuickEntry('payment');
+
+  pressKeys('Pay in full', '5', '0');
+
+  expect(screen.getByText('₪50')).toBeOnTheScreen();
+});
+
+test('18.375 dinars are saved as 18.38 once the offer is accepted', async () => {
+  const { getWrites } = await renderQuickEntry('debt', {}, { business: { currency: 'JOD' } });
+  pressKeys(...'18', 'Decimal point', ...'375', 'Round to 18.38');
+
+  await pressButton('Save debt');
+
+  expect(getWrites()).toMatchObject([{ amount: 18_38 }]);
+});
+
 test('a debt shows the pending cheques of the customer', async () => {
   await renderQuickEntry('debt', {}, { cheques: [buildChequeRow({ customerId: CUSTOMER.id })] });
 

@@ -36,15 +36,18 @@ export function useCustomerForm({ navigation, route }: StackScreenProps<'Custome
   const [defaultValues] = useState(() => {
     const country = getBusinessCountry(timezone);
     const fields = originalCustomer ?? createDefaultFields(initialName, language, country);
-    return convertToFormInput({ ...fields, ...getWrittenFields(refusedWrite) }, country);
+    return convertToFormInput({ ...fields, ...getWrittenFields(refusedWrite) }, country, today);
   });
-  const form = useForm({ resolver: zodResolver(createCustomerSchema(currency)), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(createCustomerSchema(currency, today)),
+    defaultValues,
+  });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveCustomer(values: CustomerFormOutput) {
     const writes = originalCustomer
       ? buildUpdateWrites(values, originalCustomer, clientId)
-      : buildCreationWrites(values, { clientId, openingDebtId, today });
+      : buildCreationWrites(values, { clientId, openingDebtId });
     try {
       await enqueue(...writes);
     } catch (error) {
@@ -61,6 +64,7 @@ export function useCustomerForm({ navigation, route }: StackScreenProps<'Custome
 
   return {
     form,
+    clientId,
     isCustomerMissing: customerId !== undefined && !originalCustomer,
     submitForm: useSingleFlight(form.handleSubmit(saveCustomer)),
   };

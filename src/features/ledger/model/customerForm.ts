@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { findLimitViolation } from '@/features/entries';
+import { createEntryDateField, findLimitViolation } from '@/features/entries';
 import { REMINDER_TONES } from '@/features/reminders';
 import { i18n, LANGUAGES, type Language } from '@/shared/i18n';
-import { getNameKey } from '@/shared/lib/customerSearch';
+import { parseNonNegativeAmount } from '@/shared/lib/amountParser';
+import type { CalendarDate } from '@/shared/lib/dates';
 import {
   createOptionalAmountField,
   createOptionalPhoneField,
@@ -12,22 +13,22 @@ import {
 } from '@/shared/lib/formFields';
 import { formatAmountInput } from '@/shared/lib/money';
 import { parsePhone, splitPhone, type CountryCode } from '@/shared/lib/phone';
-import { normalizeSearchText } from '@/shared/lib/search';
-import type { Customer, CustomerFields } from '@/shared/outbox/model';
+import type { CustomerFields } from '@/shared/outbox/model';
 
 export const LIMIT_MODES = ['warn', 'block'] as const;
 
-export function createCustomerSchema(currency: string) {
+export function createCustomerSchema(currency: string, today: CalendarDate) {
   return z
     .object({
       name: createRequiredTextField(MAX_NAME_LENGTH),
       phoneE164: createOptionalPhoneField(),
       language: z.enum(LANGUAGES),
       tone: z.enum(REMINDER_TONES),
-      limitAmount: createOptionalAmountField(currency),
+      limitAmount: createOptionalAmountField(currency, parseNonNegativeAmount),
       limitMode: z.enum(LIMIT_MODES),
       autoRemind: z.boolean(),
-      openingDebt: createOptionalAmountField(currency),
+      openingDebt: createOptionalAmountField(currency, parseNonNegativeAmount),
+      openingDebtDate: createEntryDateField(today),
     })
     .refine(
       (values) =>
@@ -61,6 +62,7 @@ export function createDefaultFields(
 export function convertToFormInput(
   fields: CustomerFields,
   defaultCountry: CountryCode,
+  today: CalendarDate,
 ): CustomerFormInput {
   const { name, phoneE164, language, tone, limitAmount, limitMode, autoRemind } = fields;
   return {
@@ -72,24 +74,6 @@ export function convertToFormInput(
     limitMode,
     autoRemind,
     openingDebt: '',
+    openingDebtDate: today,
   };
-}
-
-export function findCustomerByName(
-  customers: readonly Customer[],
-  name: string,
-): Customer | undefined {
-  const nameKey = normalizeSearchText(name);
-  return nameKey === ''
-    ? undefined
-    : customers.find((customer) => getNameKey(customer) === nameKey);
-}
-
-export function findCustomerByPhone(
-  customers: readonly Customer[],
-  phoneE164: string | null,
-): Customer | undefined {
-  return phoneE164 === null
-    ? undefined
-    : customers.find((customer) => customer.phoneE164 === phoneE164);
 }

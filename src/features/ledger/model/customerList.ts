@@ -1,5 +1,5 @@
 import { compareStrings } from '@/shared/lib/compareStrings';
-import { createCustomerMatcher, getNameKey } from '@/shared/lib/customerSearch';
+import { getNameKey, searchCustomers } from '@/shared/lib/customerSearch';
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox/model';
 
@@ -61,6 +61,8 @@ export function filterCustomers(
   customers: readonly Customer[],
   options: FilterOptions,
 ): Customer[] {
-  const matchesQuery = createCustomerMatcher(options.query);
-  return customers.filter((customer) => matchesFilter(customer, options) && matchesQuery(customer));
+  const filteredCustomers = customers.filter((customer) => matchesFilter(customer, options));
+  return options.query === ''
+    ? filteredCustomers
+    : searchCustomers(filteredCustomers, options.query);
 }

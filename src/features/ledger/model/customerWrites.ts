@@ -1,4 +1,3 @@
-import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer, CustomerFields, Write } from '@/shared/outbox/model';
 
 import type { CustomerFormOutput } from './customerForm';
@@ -6,22 +5,21 @@ import type { CustomerFormOutput } from './customerForm';
 interface CreationContext {
   clientId: string;
   openingDebtId: string;
-  today: CalendarDate;
 }
 
 export function buildCreationWrites(
-  { openingDebt, ...fields }: CustomerFormOutput,
-  { clientId, openingDebtId, today }: CreationContext,
+  { openingDebt, openingDebtDate, ...fields }: CustomerFormOutput,
+  { clientId, openingDebtId }: CreationContext,
 ): Write[] {
   const writes: Write[] = [{ kind: 'createCustomer', clientId, fields }];
-  if (openingDebt !== null) {
+  if (openingDebt !== null && openingDebt > 0) {
     writes.push({
       kind: 'createEntry',
       clientId: openingDebtId,
       customerId: clientId,
       type: 'debt',
       amount: openingDebt,
-      occurredOn: today,
+      occurredOn: openingDebtDate,
       note: '',
     });
   }
@@ -30,7 +28,7 @@ export function buildCreationWrites(
 
 /** Sends only the changed fields, so that another member's edit of a different field survives. */
 export function buildUpdateWrites(
-  { openingDebt, ...fields }: CustomerFormOutput,
+  { openingDebt, openingDebtDate, ...fields }: CustomerFormOutput,
   original: Customer,
   clientId: string,
 ): Write[] {

@@ -16,7 +16,7 @@ export function CustomerFormScreen(screenProps: StackScreenProps<'CustomerForm'>
   const { customerId, refusedClientId } = screenProps.route.params;
   const { t } = useTranslation(['ledger', 'common']);
   const isOwner = useIsOwner();
-  const { form, isCustomerMissing, submitForm } = useCustomerForm(screenProps);
+  const { form, clientId, isCustomerMissing, submitForm } = useCustomerForm(screenProps);
   const saveError = form.formState.errors.root?.message;
   // A refused customer's opening debt is a write of its own, which is retried with it.
   const hasOpeningDebt = customerId === undefined && refusedClientId === undefined;
@@ -39,7 +39,11 @@ export function CustomerFormScreen(screenProps: StackScreenProps<'CustomerForm'>
           </>
         }
       >
-        <ContactFields customerId={customerId} />
+        <ContactFields
+          customerId={customerId ?? clientId}
+          isNew={customerId === undefined}
+          onOpenCustomer={(id) => screenProps.navigation.push('CustomerDetail', { customerId: id })}
+        />
         {(hasOpeningDebt || isOwner) && (
           <Card>
             {hasOpeningDebt && <OpeningDebtField />}

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
+import { LANGUAGES } from '@/shared/i18n';
+
 import examples from '../../../../fixtures/amount-examples.json';
-import { parseAmount, parseBalance } from '../amountParser';
+import { findRoundedAmount, parseAmount, parseBalance } from '../amountParser';
 import { formatMoney, MAX_AMOUNT, parseApiAmount } from '../money';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
@@ -29,9 +31,14 @@ test('every displayed amount parses back to itself', () => {
   const currencies = fc.constantFrom('ILS', 'JOD', 'USD', 'CAD', 'EUR');
 
   fc.assert(
-    fc.property(amounts, currencies, (amount, currency) => {
-      expect(parseBalance(formatMoney(amount, currency), currency).amount).toBe(amount);
-    }),
+    fc.property(
+      amounts,
+      currencies,
+      fc.constantFrom(...LANGUAGES),
+      (amount, currency, language) => {
+        expect(parseBalance(formatMoney(amount, currency, language), currency).amount).toBe(amount);
+      },
+    ),
     PROPERTY_OPTIONS,
   );
 });
@@ -48,4 +55,18 @@ test('an accepted amount keeps every significant digit that was typed', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each([
+  ['18.375', 'JOD', 18_38],
+  ['18.374', 'KWD', 18_37],
+  ['1,200.505', 'JOD', 1200_51],
+  ['-١٨٫٣٧٥', 'JOD', -18_38],
+  ['12.500', 'JOD', null],
+  ['18,375', 'JOD', null],
+  ['18.3751', 'JOD', null],
+  ['0.004', 'JOD', null],
+  ['18.375', 'ILS', null],
+])('"%s" in %s is offered the rounded amount %s', (input, currency, expected) => {
+  expect(findRoundedAmount(input, currency)).toBe(expected);
 });

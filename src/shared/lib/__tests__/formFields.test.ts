@@ -18,6 +18,9 @@ test('an optional amount left empty is null', () => {
   expect(createOptionalAmountField('ILS').parse(' ')).toBeNull();
 });
 
-test.each(['  ', 'sixsix'])('a required text of at most 5 characters refuses "%s"', (text) => {
-  expect(createRequiredTextField(5).safeParse(text).success).toBe(false);
-});
+test.each(['  ', '\u200f', 'sixsix'])(
+  'a required text of at most 5 characters refuses "%s"',
+  (text) => {
+    expect(createRequiredTextField(5).safeParse(text).success).toBe(false);
+  },
+);

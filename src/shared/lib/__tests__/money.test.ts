@@ -44,3 +44,7 @@ test.each([
 ])('%d minor units fill an input as %s', (amount, expected) => {
   expect(formatAmountInput(amount)).toBe(expected);
 });
+
+test('in Arabic, an Arabic symbol follows the signed digits', () => {
+  expect(formatMoney(-1250_50, 'JOD', 'ar')).toBe('\u2068\u2066−1,250.50\u2069\u00a0د.أ.\u2069');
+});

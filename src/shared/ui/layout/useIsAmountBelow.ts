@@ -7,5 +7,5 @@ const MAX_AMOUNT_LENGTHS = { regular: 14, narrow: 11, stacked: 0 };
 
 /** Returns whether `amount` is too long to fit beside the text of a row. */
 export function useIsAmountBelow(amount: MinorUnits, currency: string): boolean {
-  return formatMoney(amount, currency).length > MAX_AMOUNT_LENGTHS[useRowLayout()];
+  return formatMoney(amount, currency, 'en').length > MAX_AMOUNT_LENGTHS[useRowLayout()];
 }

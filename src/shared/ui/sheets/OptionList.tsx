@@ -2,7 +2,12 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { createSearchMatcher, normalizeSearchText } from '@/shared/lib/search';
+import {
+  buildWordKey,
+  createSearchMatcher,
+  normalizeSearchText,
+  rankMatches,
+} from '@/shared/lib/search';
 import { spacing } from '@/shared/theme';
 
 import type { ButtonAction } from '../controls/Button';
@@ -36,15 +41,17 @@ function useMatchingOptions<Option extends SelectOption>(
 ) {
   const hasQuery = query !== '';
   // Built on the first keystroke, so that a long list opens without this cost.
-  const searchKeys = useMemo(
-    () => (hasQuery ? options.map(getSearchKey) : []),
+  const indexedOptions = useMemo(
+    () => (hasQuery ? options.map(indexOption) : null),
     [options, hasQuery],
   );
 
   return useMemo(() => {
+    if (!indexedOptions) return options;
     const isMatch = createSearchMatcher(query);
-    return options.filter((_, index) => isMatch(searchKeys[index] ?? ''));
-  }, [options, searchKeys, query]);
+    const matches = indexedOptions.filter(({ searchKey }) => isMatch(searchKey));
+    return rankMatches(matches, query, ({ wordKey }) => wordKey).map(({ option }) => option);
+  }, [options, indexedOptions, query]);
 }
 
 function moveToFront<Option extends SelectOption>(
@@ -57,8 +64,10 @@ function moveToFront<Option extends SelectOption>(
   ];
 }
 
-function getSearchKey({ label, description, keywords }: SelectOption): string {
-  return normalizeSearchText([label, description, keywords].join(' '));
+function indexOption<Option extends SelectOption>(option: Option) {
+  const { label, description, keywords } = option;
+  const searchKey = normalizeSearchText([label, description, keywords].join(' '));
+  return { option, searchKey, wordKey: buildWordKey(label) };
 }
 
 export function OptionList<Value extends string>({

@@ -1,3 +1,4 @@
+import { useLanguage } from '@/shared/i18n';
 import { formatMoney, formatMoneyChange, type MinorUnits } from '@/shared/lib/money';
 
 import { NumericText, type NumericTextProps } from './NumericText';
@@ -10,9 +11,12 @@ interface AmountProps extends Omit<NumericTextProps, 'children'> {
 }
 
 export function Amount({ amount, currency, isSigned, ...textProps }: AmountProps) {
+  const language = useLanguage();
+  const format = isSigned ? formatMoneyChange : formatMoney;
+
   return (
     <NumericText weight={textProps.variant ? undefined : 'bold'} {...textProps}>
-      {isSigned ? formatMoneyChange(amount, currency) : formatMoney(amount, currency)}
+      {format(amount, currency, language)}
     </NumericText>
   );
 }

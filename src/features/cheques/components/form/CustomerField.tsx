@@ -1,9 +1,9 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCustomerOptions } from '@/features/customers';
 import { FormField, SelectField } from '@/shared/ui';
 
-import { useCustomerOptions } from '../../hooks/useCustomerOptions';
 import type { ChequeFormInput } from '../../model/chequeForm';
 
 export function CustomerField() {

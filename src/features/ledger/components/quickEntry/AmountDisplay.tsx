@@ -2,40 +2,53 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '@/shared/i18n';
+import { findRoundedAmount, parseAmount } from '@/shared/lib/amountParser';
 import { isolateLeftToRight } from '@/shared/lib/bidi';
-import { formatMoney, getCurrencyPrefix } from '@/shared/lib/money';
+import { getCurrencySymbol } from '@/shared/lib/currencies';
+import { addCurrencySymbol, type MinorUnits } from '@/shared/lib/money';
 import { useBusiness } from '@/shared/session';
-import { NumericText, Text } from '@/shared/ui';
+import type { Tone } from '@/shared/theme';
+import { NumericText, RoundingOffer, Text } from '@/shared/ui';
 
 import {
-  evaluateExpression,
+  computeResultText,
   formatExpression,
   hasOperator,
   type Expression,
 } from '../../model/calculator';
-import type { EntryType } from '../../model/entryForm';
 
 interface AmountDisplayProps extends PropsWithChildren {
-  type: EntryType;
+  tone: Tone;
   expression: Expression;
   error?: string;
+  onRound: (amount: MinorUnits) => void;
 }
 
 /** The amount that will be saved, under its calculation. */
-export function AmountDisplay({ type, expression, error, children }: AmountDisplayProps) {
-  const { t } = useTranslation('common');
+export function AmountDisplay({ tone, expression, error, onRound, children }: AmountDisplayProps) {
+  const { t } = useTranslation(['common', 'ledger']);
   const { currency } = useBusiness();
-  const result = evaluateExpression(expression);
+  const symbol = getCurrencySymbol(currency, useLanguage());
+  const resultText = computeResultText(expression, currency);
+  const result = parseAmount(resultText, currency);
   const isCalculation = hasOperator(expression);
-  // More typing cannot fix these two errors, so they are shown before Save is pressed.
-  const isUnfixable = result.error === 'ambiguous' || result.error === 'too_large';
-  const errorMessage = isUnfixable ? t(`amountErrors.${result.error}`) : error;
+  const canRound = findRoundedAmount(resultText, currency) !== null;
 
-  function formatResult(): string {
-    if (!isCalculation) return getCurrencyPrefix(currency) + formatExpression(expression || '0');
-    return result.amount === null ? '—' : formatMoney(result.amount, currency);
+  function getErrorMessage(): string | undefined {
+    if (canRound) return t('ledger:quickEntry.twoDecimals');
+    // More typing cannot fix these two errors, so they are shown before Save is pressed.
+    const isUnfixable = result.error === 'ambiguous' || result.error === 'too_large';
+    return isUnfixable ? t(`amountErrors.${result.error}`) : error;
   }
 
+  function formatResult(): string {
+    if (!isCalculation) return addCurrencySymbol(formatExpression(expression || '0'), symbol);
+    const hasResult = result.amount !== null || canRound;
+    return hasResult ? addCurrencySymbol(formatExpression(resultText), symbol) : '—';
+  }
+
+  const errorMessage = getErrorMessage();
   return (
     <View>
       <View accessible aria-live="polite" testID="entry-amount" style={styles.amount}>
@@ -46,7 +59,7 @@ export function AmountDisplay({ type, expression, error, children }: AmountDispl
         )}
         <NumericText
           variant={isCalculation ? 'total' : 'display'}
-          color={expression === '' ? 'textSecondary' : type}
+          color={expression === '' ? 'textSecondary' : tone}
           align="center"
         >
           {formatResult()}
@@ -57,7 +70,11 @@ export function AmountDisplay({ type, expression, error, children }: AmountDispl
           {errorMessage}
         </Text>
       )}
-      {children}
+      {canRound ? (
+        <RoundingOffer amountText={resultText} currency={currency} onAccept={onRound} />
+      ) : (
+        children
+      )}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { PhotoFieldNotice } from '@/features/attachments';
-import { formatAmountInput } from '@/shared/lib/money';
+import { useBusiness } from '@/shared/session';
 import { Avatar, Banner, Button, FormField, SegmentedControl, Sheet } from '@/shared/ui';
 
 import { AmountDisplay } from './AmountDisplay';
@@ -16,6 +16,7 @@ import { useBalanceDescription } from '../../hooks/useBalanceDescription';
 import { useEntryForm, type EntryFormOptions } from '../../hooks/useEntryForm';
 import {
   applyKey,
+  createResultExpression,
   evaluateExpression,
   type CalculatorKey,
   type Expression,
@@ -26,6 +27,7 @@ export function QuickEntrySheet(options: EntryFormOptions) {
   const { customer } = options;
   const { t } = useTranslation(['ledger', 'common']);
   const navigation = useNavigation();
+  const { currency } = useBusiness();
   const balanceDescription = useBalanceDescription(customer.balance);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { form, isSaved, photoField, submitForm } = useEntryForm(options);
@@ -42,8 +44,8 @@ export function QuickEntrySheet(options: EntryFormOptions) {
     [clearErrors, setValue],
   );
   const handlePressKey = useCallback(
-    (key: CalculatorKey) => setExpression(applyKey(getValues('amount'), key)),
-    [getValues, setExpression],
+    (key: CalculatorKey) => setExpression(applyKey(getValues('amount'), key, currency)),
+    [currency, getValues, setExpression],
   );
 
   return (
@@ -75,13 +77,18 @@ export function QuickEntrySheet(options: EntryFormOptions) {
           />
         )}
       />
-      <AmountDisplay type={type} expression={expression} error={errors.amount?.message}>
+      <AmountDisplay
+        tone={type}
+        onRound={(amount) => setExpression(createResultExpression(amount))}
+        expression={expression}
+        error={errors.amount?.message}
+      >
         <BalancePreview
           customer={customer}
           type={type}
           // While the sheet closes, the customer's balance already counts the entry.
-          amount={isSaved ? null : evaluateExpression(expression).amount}
-          onPayInFull={() => setExpression(formatAmountInput(customer.balance))}
+          amount={isSaved ? null : evaluateExpression(expression, currency).amount}
+          onPayInFull={() => setExpression(createResultExpression(customer.balance))}
         />
       </AmountDisplay>
       <EntryDetailFields control={form.control} photoField={photoField} />

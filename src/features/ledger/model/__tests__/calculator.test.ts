@@ -1,4 +1,10 @@
-import { applyKey, evaluateExpression, formatExpression, type CalculatorKey } from '../calculator';
+import {
+  applyKey,
+  computeResultText,
+  evaluateExpression,
+  formatExpression,
+  type CalculatorKey,
+} from '../calculator';
 
 test.each<[string, string, CalculatorKey, string]>([
   ['a digit is appended', '12', '5', '125'],
@@ -7,12 +13,16 @@ test.each<[string, string, CalculatorKey, string]>([
   ['a second decimal point is ignored', '1.5', '.', '1.5'],
   ['an operator cannot come first', '', '−', ''],
   ['an operator replaces the one before it', '5+', '×', '5×'],
-  ['equals replaces the expression with its result', '40×12.5', '=', '500'],
+  ['equals replaces the expression with its result', '40×12.5', '=', '=500'],
+  ['a digit replaces a result', '=120', '5', '5'],
+  ['a decimal point replaces a result', '=120', '.', '0.'],
+  ['an operator continues from a result', '=120', '+', '120+'],
+  ['backspace edits a result', '=120', 'backspace', '12'],
   ['equals keeps an expression that has no valid result', '5−9', '=', '5−9'],
   ['backspace removes one character', '5+3', 'backspace', '5+'],
   ['clear removes everything', '5+3', 'clear', ''],
 ])('%s', (_, expression, key, expected) => {
-  expect(applyKey(expression, key)).toBe(expected);
+  expect(applyKey(expression, key, 'ILS')).toBe(expected);
 });
 
 test.each([
@@ -24,7 +34,7 @@ test.each([
   ['a large product is exact', '99999999999.99×9.99', 99899999999990],
   ['a trailing operator is ignored', '25×', 2500],
 ])('%s', (_, expression, expected) => {
-  expect(evaluateExpression(expression).amount).toBe(expected);
+  expect(evaluateExpression(expression, 'ILS').amount).toBe(expected);
 });
 
 test.each([
@@ -32,10 +42,24 @@ test.each([
   ['0', 'not_positive'],
   ['5−9', 'not_positive'],
   ['18.375', 'ambiguous'],
+  ['12.500', 'ambiguous'],
+  ['2×18.375', 'ambiguous'],
   ['1000000000000', 'too_large'],
   ['999999999999×2', 'too_large'],
 ])('"%s" is refused as %s', (expression, expected) => {
-  expect(evaluateExpression(expression).error).toBe(expected);
+  expect(evaluateExpression(expression, 'ILS').error).toBe(expected);
+});
+
+test.each([
+  ['12.500', 12_50],
+  ['0.250', 25],
+  ['4×0.125', 50],
+])('"%s" in dinars is %d minor units', (expression, expected) => {
+  expect(evaluateExpression(expression, 'JOD').amount).toBe(expected);
+});
+
+test('a result in dinars keeps its third decimal', () => {
+  expect(computeResultText('3×6.125', 'JOD')).toBe('18.375');
 });
 
 test('an expression is displayed with grouped digits and spaced operators', () => {

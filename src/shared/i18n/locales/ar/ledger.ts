@@ -98,6 +98,7 @@ export default {
     bouncedCheques_few: '{{count}} شيكات راجعة',
     bouncedCheques_many: '{{count}} شيكًا راجعًا',
     bouncedCheques_other: '{{count}} شيك راجع',
+    addedAt: 'أُضيف {{date}}، {{time}}',
   },
   missingCustomer: {
     title: 'هذا الزبون غير موجود في الدفتر',
@@ -156,6 +157,7 @@ export default {
       debt: 'حفظ الدين',
       payment: 'حفظ الدفعة',
     },
+    twoDecimals: 'للمبلغ خانتان عشريتان فقط.',
   },
   keypad: {
     times: 'ضرب',
@@ -169,11 +171,8 @@ export default {
     newTitle: 'زبون جديد',
     editTitle: 'تعديل الزبون',
     namePlaceholder: 'شخص أو منشأة',
-    duplicateName: 'لديك زبون آخر باسم {{name}}.',
     phoneHint: 'اختياري. لتذكيرات واتساب وللاتصال.',
-    duplicatePhone: 'هذا الرقم محفوظ باسم {{name}}.',
     openingDebt: 'دين سابق',
-    openingDebtHint: 'اختياري. يُسجَّل دينًا بتاريخ اليوم.',
     limit: 'سقف الدين',
     limitHint: 'اتركه فارغًا إن لم يكن هناك سقف.',
     limitBelowDebt: 'السقف الملزم لا يكون أقل من الدين السابق. ارفعه أو اختر التنبيه.',
@@ -189,5 +188,13 @@ export default {
     reminders: 'التذكيرات وكشف الحساب',
     language: 'لغة الزبون',
     tone: 'أسلوب التذكير',
+    openingDebtHint: 'اختياري. يُسجَّل رصيدًا افتتاحيًا.',
+    openingDebtDate: 'تاريخ الدين',
+  },
+  similarCustomers: {
+    title: 'هل هو موجود في دفترك؟',
+    samePhone: 'الهاتف نفسه',
+    sameName: 'الاسم نفسه',
+    similarName: 'اسم مشابه',
   },
 } as const;

@@ -62,5 +62,7 @@ export default {
     ambiguous: 'Amounts have two decimals. Write it like 2400 or 2.40.',
     not_positive: 'The amount must be more than zero.',
     too_large: 'An amount can have up to 12 digits before the decimal point.',
+    negative: 'The amount cannot be below zero.',
   },
+  roundTo: 'Round to {{amount}}',
 } as const;

@@ -82,6 +82,7 @@ export default {
     pendingCheques: '{{amount}} in pending cheques',
     bouncedCheques_one: '{{count}} bounced cheque',
     bouncedCheques_other: '{{count}} bounced cheques',
+    addedAt: 'Added {{date}}, {{time}}',
   },
   missingCustomer: {
     title: 'This customer is not in the ledger',
@@ -140,6 +141,7 @@ export default {
       debt: 'Save debt',
       payment: 'Save payment',
     },
+    twoDecimals: 'Amounts have two decimals.',
   },
   keypad: {
     times: 'Times',
@@ -153,11 +155,8 @@ export default {
     newTitle: 'New customer',
     editTitle: 'Edit customer',
     namePlaceholder: 'Person or business',
-    duplicateName: 'You already have a customer named {{name}}.',
     phoneHint: 'Optional. For WhatsApp reminders and calls.',
-    duplicatePhone: 'This number is already saved for {{name}}.',
     openingDebt: 'Already owes',
-    openingDebtHint: 'Optional. Saved as a debt dated today.',
     limit: 'Debt limit',
     limitHint: 'Leave empty for no limit.',
     limitBelowDebt: 'A hard limit cannot be below what is already owed. Raise it or choose Warn.',
@@ -173,5 +172,13 @@ export default {
     reminders: 'Reminders and statement',
     language: 'Customer’s language',
     tone: 'Reminder tone',
+    openingDebtHint: 'Optional. Saved as the opening balance.',
+    openingDebtDate: 'Owed since',
+  },
+  similarCustomers: {
+    title: 'Already in your ledger?',
+    samePhone: 'Same phone',
+    sameName: 'Same name',
+    similarName: 'Similar name',
   },
 } as const;

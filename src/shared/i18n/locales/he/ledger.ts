@@ -86,6 +86,7 @@ export default {
     bouncedCheques_one: 'צ׳ק אחד חזר',
     bouncedCheques_two: '{{count}} צ׳קים חזרו',
     bouncedCheques_other: '{{count}} צ׳קים חזרו',
+    addedAt: 'נוסף ב־{{date}}, {{time}}',
   },
   missingCustomer: {
     title: 'הלקוח לא נמצא בפנקס',
@@ -144,6 +145,7 @@ export default {
       debt: 'שמירת החוב',
       payment: 'שמירת התשלום',
     },
+    twoDecimals: 'לסכום יש שתי ספרות אחרי הנקודה.',
   },
   keypad: {
     times: 'כפול',
@@ -157,11 +159,8 @@ export default {
     newTitle: 'לקוח חדש',
     editTitle: 'עריכת לקוח',
     namePlaceholder: 'אדם או עסק',
-    duplicateName: 'כבר יש לך לקוח בשם {{name}}.',
     phoneHint: 'לא חובה. לתזכורות בוואטסאפ ולשיחות.',
-    duplicatePhone: 'המספר הזה כבר שמור אצל {{name}}.',
     openingDebt: 'חוב קיים',
-    openingDebtHint: 'לא חובה. יירשם כחוב בתאריך של היום.',
     limit: 'מסגרת חוב',
     limitHint: 'אם אין מסגרת, משאירים ריק.',
     limitBelowDebt: 'מסגרת קשיחה לא יכולה להיות נמוכה מהחוב הקיים. יש להגדיל אותה או לבחור באזהרה.',
@@ -177,5 +176,13 @@ export default {
     reminders: 'תזכורות ודף חשבון',
     language: 'שפת הלקוח',
     tone: 'סגנון התזכורת',
+    openingDebtHint: 'לא חובה. יירשם כיתרת פתיחה.',
+    openingDebtDate: 'תאריך החוב',
+  },
+  similarCustomers: {
+    title: 'אולי הלקוח כבר בפנקס?',
+    samePhone: 'אותו טלפון',
+    sameName: 'אותו שם',
+    similarName: 'שם דומה',
   },
 } as const;
