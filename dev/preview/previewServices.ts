@@ -12,10 +12,10 @@ import { deviceLock } from './deviceLock';
 import { dialogs } from './DialogHost';
 import { camera, mediaFiles, voiceRecorder } from './media';
 import { notifications } from './notifications';
-import { photoFiles } from './photoFiles';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { toast } from './ToastHost';
+import { uploadFiles } from './uploadFiles';
 
 export function createPreviewServices(): Services {
   // Each end-to-end worker points the same export at its own server.
@@ -33,7 +33,7 @@ export function createPreviewServices(): Services {
     camera,
     useVoiceRecorder: () => voiceRecorder,
     mediaFiles,
-    photoFiles,
+    uploadFiles,
     contacts,
     pickSpreadsheet: () => chooseFile('.xlsx,.csv'),
     // expo-linking would replace the preview's own page.

@@ -15,12 +15,12 @@ import { dialogs } from './dialogs';
 import { googleSignIn } from './googleSignIn';
 import { setLayoutDirection } from './layoutDirection';
 import { createMediaFiles } from './mediaFiles';
-import { createPhotoFiles } from './photoFiles';
 import { pickSpreadsheet } from './pickSpreadsheet';
 import { createPush } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { toast } from './toast';
+import { createUploadFiles } from './uploadFiles';
 import { useVoiceRecorder } from './useVoiceRecorder';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -38,7 +38,7 @@ export function createNativeServices(apiUrl: string): Services {
     camera,
     useVoiceRecorder,
     mediaFiles: createMediaFiles(),
-    photoFiles: createPhotoFiles(),
+    uploadFiles: createUploadFiles(),
     contacts,
     pickSpreadsheet,
     appleSignIn,

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import { deleteOrphanedPhotos } from '@/features/attachments';
 import { ignoreError } from '@/shared/async';
 import { useServices } from '@/shared/services';
-import { useSession } from '@/shared/session';
+import { deviceStorage, useSession } from '@/shared/session';
+import { deleteOrphanedFiles } from '@/shared/uploads';
 
 /** Erases a business's files after a sign-out, a removal from the team or a deletion. */
 export function useEraseCachedFiles(): void {
-  const { eraseCachedFiles, photoFiles } = useServices();
+  const { eraseCachedFiles, uploadFiles } = useServices();
   const { profile, endedMembership } = useSession();
   const isMember = Boolean(profile?.member);
 
@@ -17,6 +17,7 @@ export function useEraseCachedFiles(): void {
 
   // The records of an ended membership are erased only when its notice is dismissed.
   useEffect(() => {
-    if (!isMember && !endedMembership) deleteOrphanedPhotos(photoFiles).catch(ignoreError);
-  }, [endedMembership, isMember, photoFiles]);
+    if (isMember || endedMembership) return;
+    deleteOrphanedFiles({ storage: deviceStorage, uploadFiles }).catch(ignoreError);
+  }, [endedMembership, isMember, uploadFiles]);
 }

@@ -1,5 +1,4 @@
 import { WhatsAppLinkScreen } from '@/features/assistant';
-import { PhotoUploader } from '@/features/attachments';
 import { BackupScreen } from '@/features/backups';
 import { PaywallScreen, useReceiptRecovery } from '@/features/billing';
 import { ChequeDetailScreen, ChequeFormScreen, ChequeSeriesScreen } from '@/features/cheques';
@@ -26,7 +25,6 @@ export function MemberNavigator() {
 
   return (
     <SyncBannerLayout>
-      <PhotoUploader />
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />

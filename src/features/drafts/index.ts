@@ -8,8 +8,7 @@ export {
 export { CustomerPicker } from './components/CustomerPicker';
 export { SubmissionCard } from './components/SubmissionCard';
 export { useDraftErrorMessage } from './hooks/useDraftErrorMessage';
-export { useDraftSubmissions } from './hooks/useDraftSubmissions';
+export { useDraftSubmissions, type Submission } from './hooks/useDraftSubmissions';
 export { useFormatCreationTime } from './hooks/useFormatCreationTime';
-export { useSettledEditsCleanup, useStoredEdits, type EditsCache } from './hooks/useStoredEdits';
-export { storedSubmissionSchema, type DraftContent } from './model/draftContent';
+export { useSettledEditsCleanup, useStoredEdits, type EditsStore } from './hooks/useStoredEdits';
 export { RAW_KIND_ICONS } from './model/rawKindIcons';

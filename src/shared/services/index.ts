@@ -3,6 +3,6 @@ export type * from './contacts';
 export type * from './deviceLock';
 export * from './media';
 export { ServicesContext, useServices } from './ServicesContext';
-export type * from './photoFiles';
+export type * from './uploadFiles';
 export type * from './push';
 export type * from './types';

@@ -6,8 +6,8 @@ import type { Billing } from './billing';
 import type { Contacts } from './contacts';
 import type { DeviceLock } from './deviceLock';
 import type { Camera, LocalFile, MediaFiles, VoiceRecorder } from './media';
-import type { PhotoFiles } from './photoFiles';
 import type { Push } from './push';
+import type { UploadFiles } from './uploadFiles';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -107,7 +107,7 @@ export interface Services {
   /** A hook, because the native recorder lives as long as the component that uses it. */
   useVoiceRecorder(): VoiceRecorder;
   mediaFiles: MediaFiles;
-  photoFiles: PhotoFiles;
+  uploadFiles: UploadFiles;
   contacts: Contacts;
   /** Opens the system's file picker for XLSX and CSV. Resolves to null if the user cancels. */
   pickSpreadsheet(): Promise<LocalFile | null>;

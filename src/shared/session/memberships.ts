@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { eraseSyncedData, readUnsentWrites, type OutboxWrite } from '@/shared/outbox';
+import { eraseSyncedData } from '@/shared/outbox';
 import type { RecordStorage } from '@/shared/storage';
 
 import type { Profile } from './profile';
+import { readUnsentData, type UnsentData } from './unsentData';
 
 const ROOT_PREFIX = 'ledger/';
 const MEMBERSHIP_KEY = 'membership';
@@ -15,7 +16,7 @@ const membershipSchema = z.object({
 const MEMBERSHIP_FORMAT = { version: 1, schema: membershipSchema };
 
 /** A membership whose data is on this device although the user no longer has it. */
-export type EndedMembership = z.infer<typeof membershipSchema> & { unsentWrites: OutboxWrite[] };
+export type EndedMembership = z.infer<typeof membershipSchema> & UnsentData;
 
 /** Returns the prefix of every storage key of the profile's member, or null without a member. */
 export function getKeyPrefix(profile: Profile | null): string | null {
@@ -33,7 +34,7 @@ export async function saveMembership(storage: RecordStorage, profile: Profile): 
   ]);
 }
 
-/** Finds a membership that the user has lost, and erases all of its data but the unsent writes. */
+/** Finds a membership that the user has lost, and erases all of its data but what is unsent. */
 export async function collectEndedMembership(
   storage: RecordStorage,
   profile: Profile,
@@ -49,7 +50,7 @@ export async function collectEndedMembership(
   if (!ended) return null;
 
   await eraseSyncedData(storage, ended.keyPrefix);
-  return { ...ended, unsentWrites: await readUnsentWrites(storage, ended.keyPrefix) };
+  return { ...ended, ...(await readUnsentData(storage, ended.keyPrefix)) };
 }
 
 /** Erases every ledger of the user, and other users' copies of the user's business. */

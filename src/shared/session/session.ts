@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient, removeMemberQueries, type ApiClient, type ApiError } from '@/shared/api';
 import { createMutex, ignoreError } from '@/shared/async';
 import { eraseSyncedData, openLedger, type Ledger, type LedgerDependencies } from '@/shared/outbox';
+import { openUploadQueue, type UploadDependencies, type UploadQueue } from '@/shared/uploads';
 
 import { createCredentialStore, type CredentialDependencies } from './credentials';
 import {
@@ -13,6 +14,7 @@ import {
   saveMembership,
   type EndedMembership,
 } from './memberships';
+import { migrateUnsentData } from './migrateUnsentData';
 import { fetchProfile, type Profile } from './profile';
 
 export interface SessionState {
@@ -24,6 +26,7 @@ export interface SessionState {
   endedMembership: EndedMembership | null;
   api: ApiClient;
   ledger: Ledger | null;
+  uploads: UploadQueue | null;
 }
 
 export interface SessionActions {
@@ -40,10 +43,14 @@ export interface Session extends SessionActions {
   restore(): Promise<void>;
   /** Refreshes the profile and completes any offline sign-out. It never rejects. */
   refreshInBackground(): Promise<void>;
+  /** Sends the queued writes, pulls, and then sends the uploads. It never rejects. */
+  syncNow(): Promise<void>;
   close(): Promise<void>;
 }
 
-export function createSession(dependencies: LedgerDependencies & CredentialDependencies): Session {
+type SessionDependencies = LedgerDependencies & UploadDependencies & CredentialDependencies;
+
+export function createSession(dependencies: SessionDependencies): Session {
   const { apiUrl, fetch, storage, queryClient } = dependencies;
   const credentials = createCredentialStore(dependencies);
   const signedOutState = {
@@ -52,6 +59,7 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
     endedMembership: null,
     api: createApiClient({ apiUrl, fetch }),
     ledger: null,
+    uploads: null,
   };
   const state = createStore<SessionState>(() => ({ ...signedOutState, isRestored: false }));
   /** Guards every change of session. No request is awaited while it is held. */
@@ -70,7 +78,8 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
   }
 
   async function closeLedger(): Promise<void> {
-    await state.getState().ledger?.close();
+    const { ledger, uploads } = state.getState();
+    await Promise.all([uploads?.close(), ledger?.close()]);
     removeMemberQueries(queryClient);
   }
 
@@ -87,7 +96,9 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
     await closeLedger();
     const endedMembership = await collectEndedMembership(storage, profile).catch(() => null);
     const ledger = keyPrefix ? await openLedger(dependencies, api, keyPrefix) : null;
-    state.setState({ api, profile, ledger, endedMembership, hasExpired: false });
+    const uploads =
+      keyPrefix && ledger ? openUploadQueue(dependencies, { api, ledger, keyPrefix }) : null;
+    state.setState({ api, profile, ledger, uploads, endedMembership, hasExpired: false });
     void ledger?.syncNow();
   }
 
@@ -181,9 +192,15 @@ export function createSession(dependencies: LedgerDependencies & CredentialDepen
     refreshProfile,
     refreshInBackground,
     async restore() {
+      await migrateUnsentData(storage).catch(ignoreError);
       await restoreCredentials().catch(ignoreError);
       state.setState({ isRestored: true });
       void refreshInBackground();
+    },
+    async syncNow() {
+      const { ledger, uploads } = state.getState();
+      await ledger?.syncNow();
+      await uploads?.sendNow();
     },
     async signOut() {
       await runInSession(state.getState().api, async (profile) => {

@@ -14,7 +14,7 @@ export function isForeground(): boolean {
 export function subscribeToDeviceEvents(session: Session): () => void {
   function syncSession(): void {
     void session.refreshInBackground();
-    void session.state.getState().ledger?.syncNow();
+    void session.syncNow();
   }
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

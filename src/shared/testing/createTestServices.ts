@@ -53,11 +53,12 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       cacheFile: (name) => `file:///${name}`,
     },
     pickSpreadsheet: jest.fn().mockResolvedValue({ uri: 'file:///a.csv', mimeType: 'text/csv' }),
-    photoFiles: {
+    uploadFiles: {
       saveFile: jest.fn().mockResolvedValue(undefined),
-      getFile: async () => photo,
+      getUri: async (name) => `file:///uploads/${name}`,
+      hasFile: jest.fn().mockResolvedValue(true),
       deleteFile: jest.fn().mockResolvedValue(undefined),
-      listIds: jest.fn().mockResolvedValue([]),
+      listNames: jest.fn().mockResolvedValue([]),
     },
     contacts: { pickContact: jest.fn().mockResolvedValue(null) },
     billing: {

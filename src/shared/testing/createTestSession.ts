@@ -5,7 +5,7 @@ import { createRecordStorage, type KeyValueStore } from '@/shared/storage';
 
 /** The real session, outbox and sync loop, without React and with timers that never fire. */
 export function createTestSession(
-  services: Pick<Services, 'apiUrl' | 'fetch' | 'secureStorage'>,
+  services: Services,
   store: KeyValueStore,
   overrides: Partial<Parameters<typeof createSession>[0]> = {},
 ): Session {

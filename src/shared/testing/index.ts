@@ -10,4 +10,5 @@ export { listStoredKeys } from './listStoredKeys';
 export * from './photos';
 export { prepareDevice } from './prepareDevice';
 export { renderScreen, type RenderOptions } from './renderScreen';
+export * from './uploadBuilders';
 export { withRestartButton } from './withRestartButton';

@@ -14,9 +14,9 @@ export async function takePhoto({ camera }: Services, name = /^Attach a photo/):
   await flushUpdates();
 }
 
-/** Returns the stored records of the photos that wait to be uploaded. */
+/** Returns the stored contents of the photos that wait to be uploaded. */
 export async function readPendingPhotos(): Promise<unknown[]> {
   await flushUpdates();
-  const keys = await listStoredKeys('photos');
-  return (await AsyncStorage.multiGet(keys)).map(([, text]) => JSON.parse(text ?? '').data);
+  const keys = await listStoredKeys('uploads');
+  return (await AsyncStorage.multiGet(keys)).map(([, text]) => JSON.parse(text ?? '').data.content);
 }

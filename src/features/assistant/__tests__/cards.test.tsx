@@ -308,7 +308,7 @@ describe('the card of a file', () => {
 });
 
 describe('the edits of a card', () => {
-  const KEY_PREFIX = 'ledger/user-1/business-1/member-1/cache/cardEdits/';
+  const KEY_PREFIX = 'ledger/user-1/business-1/member-1/edits/cardEdits/';
   const draft = buildDraft({ customerId, amount: null });
   const changedLedger = { revision: 2, customers: [], cheques: [] };
 

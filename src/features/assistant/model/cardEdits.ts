@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { EditsCache } from '@/features/drafts';
+import type { EditsStore } from '@/features/drafts';
 import { MAX_NOTE_LENGTH } from '@/shared/lib/formFields';
 
 import { CARD_TYPES, NEW_CUSTOMER_ID, type CardInput } from './cardForm';
@@ -30,7 +30,7 @@ const cardEditsSchema = editedFieldsSchema.extend({
 /** The fields that the owner has changed, as typed. The others follow the server's draft. */
 export type CardEdits = z.infer<typeof cardEditsSchema>;
 
-export const CARD_EDITS_CACHE: EditsCache<CardEdits | null> = {
+export const CARD_EDITS_STORE: EditsStore<CardEdits | null> = {
   name: 'cardEdits',
   format: { version: 1, schema: cardEditsSchema },
   initialEdits: null,

@@ -5,24 +5,25 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import {
   SubmissionCard,
+  useDraftSubmissions,
   usePendingDrafts,
   useSettledEditsCleanup,
   type Draft,
-  type DraftContent,
 } from '@/features/drafts';
 import { ConnectionError } from '@/shared/api';
 import { useRefreshControl } from '@/shared/lists';
 import { useSyncNow } from '@/shared/outbox';
 import { spacing } from '@/shared/theme';
 import { ErrorBanner, Screen, useListContentStyle } from '@/shared/ui';
+import { useUploadQueue, type DraftContent } from '@/shared/uploads';
 
 import { AssistantHeader } from '../components/AssistantHeader';
 import { CardSkeleton } from '../components/card/CardSkeleton';
 import { DraftCard } from '../components/card/DraftCard';
 import { Composer } from '../components/composer/Composer';
 import { Examples } from '../components/Examples';
-import { useUnsentMessages } from '../hooks/useUnsentMessages';
-import { CARD_EDITS_CACHE } from '../model/cardEdits';
+import { useComposerText } from '../hooks/useComposerText';
+import { CARD_EDITS_STORE } from '../model/cardEdits';
 
 /** Keeps a card's focused field, and the buttons below it, clear of the composer. */
 const FOCUSED_FIELD_OFFSET = 160;
@@ -33,19 +34,20 @@ function renderScrollView(props: ScrollViewProps) {
 
 export function AssistantScreen() {
   const { drafts, query } = usePendingDrafts();
-  const { text, setText, submissions, submitContent, retrySubmission, removeSubmission } =
-    useUnsentMessages();
+  const [text, setText] = useComposerText();
+  const submissions = useDraftSubmissions();
+  const uploadQueue = useUploadQueue();
   const refreshControl = useRefreshControl(query.refetch);
   const listContentStyle = useListContentStyle();
   const listRef = useRef<FlatList<Draft>>(null);
-  useSettledEditsCleanup(CARD_EDITS_CACHE.name);
+  useSettledEditsCleanup(CARD_EDITS_STORE.name);
 
   // Cards also arrive from WhatsApp. A sync fetches the list again only if something has changed.
   const syncNow = useSyncNow();
   useFocusEffect(useCallback(() => void syncNow(), [syncNow]));
 
   function sendContent(content: DraftContent) {
-    submitContent(content);
+    void uploadQueue.add(content);
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
@@ -61,12 +63,7 @@ export function AssistantScreen() {
         <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
       )}
       {submissions.map((submission) => (
-        <SubmissionCard
-          key={submission.clientId}
-          submission={submission}
-          onRetry={retrySubmission}
-          onRemove={removeSubmission}
-        />
+        <SubmissionCard key={submission.clientId} submission={submission} />
       ))}
     </View>
   );

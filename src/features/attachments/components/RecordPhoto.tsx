@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { PhotoFailureBanner, PhotoPreview } from '@/features/media';
-import { useServices } from '@/shared/services';
+import { AttachPhotoCard, PhotoFailureBanner, PhotoMenu, usePhotoMenu } from '@/features/media';
 import { useWriteGuard } from '@/shared/session';
 import { radii, sizes } from '@/shared/theme';
 import { Card, Skeleton } from '@/shared/ui';
+import { usePendingPhotos, useUploadQueue } from '@/shared/uploads';
 
 import { AttachmentCard } from './AttachmentCard';
-import { AttachPhotoCard } from './AttachPhotoCard';
-import { PendingPhotoStatus } from './PendingPhotoStatus';
-import { PhotoMenu } from './PhotoMenu';
+import { PendingPhoto } from './PendingPhoto';
 import { useAttachment } from '../api/attachmentQueries';
-import { usePendingPhotos } from '../api/pendingPhotoQueries';
-import { useAttachPhoto } from '../hooks/useAttachPhoto';
-import { usePhotoMenu } from '../hooks/usePhotoMenu';
 
 interface RecordPhotoProps {
   /** For a cheque, the cheque's id. */
@@ -26,16 +21,13 @@ interface RecordPhotoProps {
 /** The photo on the detail of an entry or a cheque. */
 export function RecordPhoto({ entryId, customerId, isUndone }: RecordPhotoProps) {
   const { t } = useTranslation('attachments');
-  const { createId } = useServices();
   const guardWrite = useWriteGuard();
-  const attachPhoto = useAttachPhoto();
+  const queue = useUploadQueue();
   const { data: attachment, isLoading, isLoadingError } = useAttachment(entryId);
-  const pendingPhotos = usePendingPhotos().filter((photo) => photo.entryId === entryId);
-  const menu = usePhotoMenu((photo) =>
-    attachPhoto(
-      { clientId: createId(), entryId, customerId, replacedMediaKey: attachment?.mediaKey },
-      photo,
-    ),
+  const pendingPhotos = usePendingPhotos(entryId);
+  const replacedMediaKey = attachment?.mediaKey;
+  const menu = usePhotoMenu(
+    (file) => void queue.add({ kind: 'attachment', file, entryId, customerId, replacedMediaKey }),
   );
   const canAttach = !isUndone && pendingPhotos.length === 0;
   const openMenu = () => guardWrite(menu.openMenu);
@@ -46,8 +38,7 @@ export function RecordPhoto({ entryId, customerId, isUndone }: RecordPhotoProps)
     <>
       {pendingPhotos.map((photo) => (
         <Card key={photo.clientId}>
-          <PhotoPreview uri={photo.file.uri} />
-          <PendingPhotoStatus photo={photo} attachment={attachment} />
+          <PendingPhoto photo={photo} attachment={attachment} />
         </Card>
       ))}
       {attachment && (

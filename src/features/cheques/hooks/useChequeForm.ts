@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { usePhotoField } from '@/features/attachments';
+import { usePhotoField } from '@/features/media';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useRefusedWrite } from '@/shared/outbox';
@@ -41,9 +41,9 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
       ...(initialCheque ? convertToInput(initialCheque) : { customerId }),
     },
   });
-  const photoField = usePhotoField();
+  const photoField = usePhotoField(clientId);
   const { photo } = photoField;
-  const hasChanges = form.formState.isDirty || photo !== undefined;
+  const hasChanges = form.formState.isDirty || photoField.isDirty;
   // The series preview closes this form from above after saving, which must not ask.
   const allowLeaving = useDiscardGuard(hasChanges && isFocused);
   const { saveCheques, saveError } = useSaveCheques(photo, () => {

@@ -2,7 +2,6 @@ import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEnqueueWithPhoto } from '@/features/attachments';
 import { useUndoToast } from '@/features/entries';
 import { useNotificationPermission } from '@/features/notifications';
 import { useErrorMessage } from '@/shared/api';
@@ -10,6 +9,7 @@ import type { CalendarDate } from '@/shared/lib/dates';
 import { buildCheque, useLedger, type Cheque, type ChequeFields } from '@/shared/outbox';
 import { useServices, type LocalFile } from '@/shared/services';
 import { useFormatAmount, useToday, useWriteGuard } from '@/shared/session';
+import { useEnqueueWithPhoto } from '@/shared/uploads';
 
 /** `occurredOn` defaults to today. */
 type NewCheque = ChequeFields & { clientId: string; occurredOn?: CalendarDate };

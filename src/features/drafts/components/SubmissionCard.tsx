@@ -8,21 +8,19 @@ import { Card, IconBadge, Row, Text } from '@/shared/ui';
 import type { Submission } from '../hooks/useDraftSubmissions';
 import { RAW_KIND_ICONS } from '../model/rawKindIcons';
 
-interface SubmissionCardProps {
-  submission: Submission;
-  onRetry: (submission: Submission) => void;
-  onRemove: (submission: Submission) => void;
-}
-
-export function SubmissionCard({ submission, onRetry, onRemove }: SubmissionCardProps) {
+export function SubmissionCard({ submission }: { submission: Submission }) {
   const { t } = useTranslation('media');
-  const { content, progress, error } = submission;
+  const { content, copyUri } = submission;
 
   return (
     <Card>
       <Row gap="sm">
         {content.kind === 'image' ? (
-          <Image aria-hidden source={{ uri: content.file.uri }} style={styles.thumbnail} />
+          <Image
+            aria-hidden
+            source={{ uri: copyUri ?? content.file.uri }}
+            style={styles.thumbnail}
+          />
         ) : (
           <IconBadge icon={RAW_KIND_ICONS[content.kind]} tone="neutral" />
         )}
@@ -30,12 +28,7 @@ export function SubmissionCard({ submission, onRetry, onRemove }: SubmissionCard
           {content.kind === 'text' ? content.text : t(`kinds.${content.kind}`)}
         </Text>
       </Row>
-      <UploadStatus
-        progress={progress}
-        error={error}
-        onRetry={() => onRetry(submission)}
-        onRemove={() => onRemove(submission)}
-      />
+      <UploadStatus upload={submission} />
     </Card>
   );
 }

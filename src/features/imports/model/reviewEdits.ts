@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { EditsCache } from '@/features/drafts';
+import type { EditsStore } from '@/features/drafts';
 
 const lineEditsSchema = z
   .object({
@@ -29,7 +29,7 @@ const reviewEditsSchema = z.object({
 export type LineEdits = z.infer<typeof lineEditsSchema>;
 export type ReviewEdits = z.infer<typeof reviewEditsSchema>;
 
-export const REVIEW_EDITS_CACHE: EditsCache<ReviewEdits> = {
+export const REVIEW_EDITS_STORE: EditsStore<ReviewEdits> = {
   name: 'importEdits',
   format: { version: 1, schema: reviewEditsSchema },
   initialEdits: { editsByLineId: {}, addedLineIds: [] },

@@ -13,7 +13,7 @@ import { ReviewSummary } from '../components/review/ReviewSummary';
 import { useLineFilter } from '../hooks/useLineFilter';
 import { useReviewDecision } from '../hooks/useReviewDecision';
 import { useReviewLines } from '../hooks/useReviewLines';
-import { REVIEW_EDITS_CACHE } from '../model/reviewEdits';
+import { REVIEW_EDITS_STORE } from '../model/reviewEdits';
 import type { DraftLine } from '../model/reviewLine';
 
 const NO_LINES: DraftLine[] = [];
@@ -26,7 +26,7 @@ export function ImportReviewScreen({ navigation, route }: StackScreenProps<'Impo
   const { isLoaded: isLedgerLoaded } = useLedger();
   const { data: draft, error, refetch } = useDraft(draftId);
   const { edits, setEdits, eraseEdits, isRestored, storageError } = useStoredEdits(
-    REVIEW_EDITS_CACHE,
+    REVIEW_EDITS_STORE,
     draftId,
   );
   const lines = useReviewLines(draft?.lines ?? NO_LINES, edits);

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useEnqueueWithPhoto, usePhotoField } from '@/features/attachments';
 import { useLimitCheck, useUndoToast } from '@/features/entries';
+import { usePhotoField } from '@/features/media';
 import { useErrorMessage } from '@/shared/api';
 import { formatAmountInput } from '@/shared/lib/money';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
@@ -13,6 +13,7 @@ import { usePendingWrites, useRefusedWrite, type Customer } from '@/shared/outbo
 import { useServices } from '@/shared/services';
 import { useBusiness, useFormatAmount, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
+import { useEnqueueWithPhoto } from '@/shared/uploads';
 
 import { createEntrySchema, type EntryFormOutput, type EntryType } from '../model/entryForm';
 
@@ -51,10 +52,12 @@ export function useEntryForm({ customer, initialType, refusedClientId }: EntryFo
           }
         : { type: initialType, amount: '', note: '', occurredOn: today },
   });
-  const photoField = usePhotoField();
+  const photoField = usePhotoField(clientId);
   const { photo } = photoField;
   const { dirtyFields } = form.formState;
-  const allowLeaving = useDiscardGuard(Boolean(dirtyFields.amount || dirtyFields.note || photo));
+  const allowLeaving = useDiscardGuard(
+    Boolean(dirtyFields.amount || dirtyFields.note || photoField.isDirty),
+  );
 
   async function saveEntry(values: EntryFormOutput) {
     if (values.type === 'debt' && !(await checkLimit(customer, values.amount))) return;

@@ -1,30 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { hasErrorCode, unwrapResponse, useApi, type Schemas } from '@/shared/api';
-import { useServices, type LocalFile } from '@/shared/services';
-
-const TRANSFER_TIMEOUT_MS = 120_000;
-
-/** Whether sending the same content again would fail with the same `error`. */
-export function isContentRefusal(error: unknown): boolean {
-  return hasErrorCode(error, 'unsupported_media') || hasErrorCode(error, 'payload_too_large');
-}
-
-/** Returns a function that uploads a file. It rejects with `ApiError` or `ConnectionError`. */
-export function useUploadMedia() {
-  const api = useApi();
-  const { mediaFiles } = useServices();
-
-  return (
-    file: LocalFile,
-    onProgress: (progress: number) => void,
-  ): Promise<Schemas['MediaRead']> => {
-    const client = api.withTimeout(TRANSFER_TIMEOUT_MS, (request, { signal }) =>
-      mediaFiles.uploadFile(request, file, { signal, onProgress }),
-    );
-    return unwrapResponse(client.POST('/media', { body: { file: file.uri } }));
-  };
-}
+import { unwrapResponse, useApi } from '@/shared/api';
+import { useServices } from '@/shared/services';
+import { TRANSFER_TIMEOUT_MS } from '@/shared/uploads';
 
 /** Downloads a stored photo (`jpg`) or voice note (`wav`) once, and returns its local URI. */
 export function useMediaUri(mediaKey: string, extension: 'jpg' | 'wav'): UseQueryResult<string> {

@@ -1,24 +1,74 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/shared/api';
+import { useIsOnline } from '@/shared/outbox';
+import { useServices } from '@/shared/services';
+import { useWriteGuard } from '@/shared/session';
 import { Banner, Button, ButtonRow, ProgressBar, Text } from '@/shared/ui';
+import {
+  getUploadError,
+  isRetryableError,
+  MissingFileError,
+  useUploadQueue,
+  type Upload,
+} from '@/shared/uploads';
 
-import { isContentRefusal } from '../api/mediaQueries';
+import { WaitingNote } from './WaitingNote';
 
-interface UploadStatusProps {
-  /** From 0 to 1. */
-  progress: number;
-  error: Error | null;
-  onRetry: () => void;
-  onRemove: () => void;
+interface UploadStatusProps extends PropsWithChildren {
+  upload: Upload;
+  /** What the upload waits for, other than a connection. */
+  waitingMessage?: string;
 }
 
-/** The progress of an upload or, after a failure, its cause with Retry. Place it in a Card. */
-export function UploadStatus({ progress, error, onRetry, onRemove }: UploadStatusProps) {
+/**
+ * What an upload waits for, its progress or its failure. Place it in a Card. `children` are further
+ * actions on a failure.
+ */
+export function UploadStatus({ upload, waitingMessage, children }: UploadStatusProps) {
+  const { delivery } = upload;
   const { t } = useTranslation(['media', 'common']);
+  const { dialogs, toast } = useServices();
+  const queue = useUploadQueue();
+  const guardWrite = useWriteGuard();
   const getErrorMessage = useErrorMessage();
+  const waitingReason = useIsOnline() ? waitingMessage : t('waitingForConnection');
+  const error = getUploadError(upload);
+
+  async function confirmRemoval() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('removal.title'),
+      message: t('removal.message'),
+      confirmLabel: t('common:remove'),
+      cancelLabel: t('common:cancel'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await queue.remove(upload).catch((cause) => toast.show({ message: getErrorMessage(cause) }));
+  }
+
+  const removeButton = (
+    <Button
+      label={t('common:remove')}
+      variant="tinted"
+      tone="neutral"
+      size="small"
+      onPress={confirmRemoval}
+    />
+  );
+
+  if (waitingReason && delivery.status !== 'refused' && delivery.status !== 'sending') {
+    return (
+      <>
+        <WaitingNote message={waitingReason} />
+        {removeButton}
+      </>
+    );
+  }
 
   if (!error) {
+    const progress = delivery.status === 'sending' ? delivery.progress : 0;
     return (
       <>
         <ProgressBar progress={progress} accessibilityLabel={t('sending')} />
@@ -29,20 +79,23 @@ export function UploadStatus({ progress, error, onRetry, onRemove }: UploadStatu
     );
   }
 
-  const canRetry = !isContentRefusal(error);
   return (
     <>
-      <Banner tone="error" title={t('notSent')} message={getErrorMessage(error)} />
+      <Banner
+        tone={delivery.status === 'refused' ? 'error' : 'warning'}
+        title={t('notSent')}
+        message={error instanceof MissingFileError ? t('fileMissing') : getErrorMessage(error)}
+      />
+      {children}
       <ButtonRow>
-        <Button
-          label={t('common:remove')}
-          variant="tinted"
-          tone="neutral"
-          size="small"
-          onPress={onRemove}
-        />
-        {canRetry && (
-          <Button label={t('common:retry')} icon="refresh" size="small" onPress={onRetry} />
+        {removeButton}
+        {isRetryableError(error) && (
+          <Button
+            label={t('common:retry')}
+            icon="refresh"
+            size="small"
+            onPress={() => guardWrite(() => queue.retry(upload))}
+          />
         )}
       </ButtonRow>
     </>

@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
-import { usePendingPhotoCounts } from '@/features/attachments';
 import { LegalLinks } from '@/features/auth';
 import type { TabScreenProps } from '@/shared/navigation';
 import { useServices } from '@/shared/services';
@@ -17,7 +16,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation(['settings', 'auth', 'navigation']);
   const { SettingsAccessory } = useServices();
   const isOwner = useIsOwner();
-  const signOut = useSignOut(usePendingPhotoCounts().totalCount);
+  const signOut = useSignOut();
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('navigation:settings')} />}>

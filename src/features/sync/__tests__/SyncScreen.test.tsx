@@ -190,6 +190,6 @@ test('lists a pending photo instead of reporting that everything is synced', asy
 
   await renderWrites([], {}, { storedValues: { [key]: JSON.stringify({ version: 1, data }) } });
 
-  await screen.findByText('Photos not sent yet');
+  await screen.findByText('Photos, files and messages');
   expect(screen.queryByText('Everything is synced')).toBeNull();
 });

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { SyncBanner } from './SyncBanner';
 import { useBannerContent } from '../hooks/useBannerContent';
 import { useRefusalToast } from '../hooks/useRefusalToast';
+import { useUploadNotices } from '../hooks/useUploadNotices';
 
 /** Shows the sync status above `children`. A visible banner takes over the top safe area. */
 export function SyncBannerLayout({ children }: PropsWithChildren) {
@@ -13,6 +14,7 @@ export function SyncBannerLayout({ children }: PropsWithChildren) {
   const top = content ? 0 : insets.top;
   const screenInsets = useMemo(() => ({ ...insets, top }), [insets, top]);
   useRefusalToast();
+  useUploadNotices();
 
   return (
     <View style={styles.layout}>

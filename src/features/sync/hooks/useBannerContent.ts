@@ -1,41 +1,36 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePendingPhotoCounts } from '@/features/attachments';
-import {
-  usePendingWrites,
-  useRefusedWrites,
-  useSyncStatus,
-  useUnreadableWriteCount,
-} from '@/shared/outbox';
+import { useSyncStatus } from '@/shared/outbox';
 
+import { useSyncCounts } from './useSyncCounts';
 import { getBannerContent, type BannerContent } from '../model/bannerContent';
 
-/** The banner moves the screen, so it stays hidden during an ordinary, quick send. */
-const SENDING_DELAY_MS = 1_500;
+// The banner moves the screen, so it stays hidden for as long as an ordinary send takes.
+const WRITE_DELAY_MS = 1_500;
+const UPLOAD_DELAY_MS = 8_000;
 
-function useIsSendingSlowly(isSending: boolean): boolean {
+/** Returns true once `condition` has held for `delayMs` without a break. */
+function useIsProlonged(condition: boolean, delayMs: number): boolean {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useEffect(() => {
-    if (!isSending) return;
-    const timeout = setTimeout(() => setHasDelayElapsed(true), SENDING_DELAY_MS);
+    if (!condition) return;
+    const timeout = setTimeout(() => setHasDelayElapsed(true), delayMs);
     return () => {
       clearTimeout(timeout);
       setHasDelayElapsed(false);
     };
-  }, [isSending]);
-  return isSending && hasDelayElapsed;
+  }, [condition, delayMs]);
+  return condition && hasDelayElapsed;
 }
 
 export function useBannerContent(): BannerContent | null {
   const { t } = useTranslation('sync');
   const { failure } = useSyncStatus();
-  const photoCounts = usePendingPhotoCounts();
-  const pendingWriteCount = usePendingWrites().length;
-  const pendingCount = pendingWriteCount + photoCounts.waitingCount;
-  const notSavedCount =
-    useRefusedWrites().length + useUnreadableWriteCount() + photoCounts.refusedCount;
-  // An ordinary upload is slower than the delay, so a photo counts only once it is interrupted.
-  const isSendingSlowly = useIsSendingSlowly(pendingWriteCount + photoCounts.interruptedCount > 0);
+  const { waitingWriteCount, waitingUploadCount, notSavedCount } = useSyncCounts();
+  const areWritesSlow = useIsProlonged(waitingWriteCount > 0, WRITE_DELAY_MS);
+  const areUploadsSlow = useIsProlonged(waitingUploadCount > 0, UPLOAD_DELAY_MS);
+  const pendingCount = waitingWriteCount + waitingUploadCount;
+  const isSendingSlowly = areWritesSlow || areUploadsSlow;
   return getBannerContent({ failure, pendingCount, notSavedCount, isSendingSlowly }, t);
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { PendingPhotoList, usePendingPhotoCounts } from '@/features/attachments';
 import type { StackScreenProps } from '@/shared/navigation';
 import {
   usePendingWrites,
@@ -25,6 +24,8 @@ import {
 import { QueuedWriteRow } from '../components/QueuedWriteRow';
 import { RefusedGroupCard } from '../components/RefusedGroupCard';
 import { SyncStatusCard } from '../components/SyncStatusCard';
+import { UploadList } from '../components/UploadList';
+import { useListedUploads } from '../hooks/useListedUploads';
 import { useRefusedWriteActions } from '../hooks/useRefusedWriteActions';
 import { canRetry, groupRefusedWrites, type RefusedGroup } from '../model/refusedGroups';
 
@@ -42,7 +43,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
   const pendingWrites = usePendingWrites();
   const groups = groupRefusedWrites(useRefusedWrites());
   const unreadableCount = useUnreadableWriteCount();
-  const hasPendingPhotos = usePendingPhotoCounts().totalCount > 0;
+  const hasUploads = useListedUploads((uploads) => uploads.length > 0);
   const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRefusedWriteActions();
 
   const hasPendingWrites = pendingWrites.length > 0;
@@ -83,9 +84,9 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
             )}
           </View>
         }
-        ListFooterComponent={PendingPhotoList}
+        ListFooterComponent={UploadList}
         ListEmptyComponent={
-          failure || unreadableCount > 0 || hasPendingPhotos ? null : (
+          failure || unreadableCount > 0 || hasUploads ? null : (
             <EmptyState
               icon="cloud-done-outline"
               title={t('status.synced')}

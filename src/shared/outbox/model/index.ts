@@ -2,4 +2,4 @@ export { parseCheque, parseCustomer, type ChequeRow, type CustomerRow } from './
 export { buildCheque, getBalanceChange } from './applyWrite';
 export { isPendingCheque } from './snapshot';
 export type * from './types';
-export { getChequeId, getCustomerId, getRecordIds } from './writes';
+export { getChequeId, getCustomerId, getRecordIds, isRefused } from './writes';

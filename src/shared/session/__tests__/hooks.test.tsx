@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { AppState, Button, Text } from 'react-native';
 
 import { useIsOnline } from '@/shared/outbox';
-import { buildCustomerWrite, flushUpdates, pressButton, renderScreen } from '@/shared/testing';
+import {
+  buildCustomerWrite,
+  buildStoredEdits,
+  buildStoredUpload,
+  flushUpdates,
+  pressButton,
+  renderScreen,
+} from '@/shared/testing';
 
 import { useSignOut, useWriteGuard } from '..';
 
@@ -37,8 +44,8 @@ describe('useWriteGuard', () => {
 });
 
 describe('useSignOut', () => {
-  function SignOutButton({ photoCount = 0 }) {
-    return <Button title="Sign out" onPress={useSignOut(photoCount)} />;
+  function SignOutButton() {
+    return <Button title="Sign out" onPress={useSignOut()} />;
   }
 
   test('signs out without a question when everything is sent', async () => {
@@ -50,8 +57,13 @@ describe('useSignOut', () => {
     expect(getProfile()).toBeNull();
   });
 
-  test('counts unsent photos in the question', async () => {
-    const { services } = await renderScreen(() => <SignOutButton photoCount={2} />);
+  test('counts unsent uploads and edits in the question', async () => {
+    const { services } = await renderScreen(SignOutButton, {
+      storedValues: {
+        ...buildStoredUpload({ kind: 'text', text: 'Sam took 250' }),
+        ...buildStoredEdits('cardEdits/draft-1', { amount: '40' }),
+      },
+    });
 
     await pressButton(/sign out/i);
 

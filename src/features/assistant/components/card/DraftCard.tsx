@@ -10,12 +10,12 @@ import { LinesContent } from './LinesContent';
 import { ProcessingContent } from './ProcessingContent';
 import { TransactionContent } from './TransactionContent';
 import { useCardActions } from '../../hooks/useCardActions';
-import { CARD_EDITS_CACHE } from '../../model/cardEdits';
+import { CARD_EDITS_STORE } from '../../model/cardEdits';
 
 // Memoised, since the screen renders on each keystroke in the composer.
 export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }) {
   // After a storage error, the edits are still on screen and can be approved.
-  const { edits, setEdits, eraseEdits, isRestored } = useStoredEdits(CARD_EDITS_CACHE, draft.id);
+  const { edits, setEdits, eraseEdits, isRestored } = useStoredEdits(CARD_EDITS_STORE, draft.id);
   const actions = useCardActions(draft, { hasEdits: edits !== null, onSettled: eraseEdits });
   if (!isRestored) return <CardSkeleton />;
 

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import type { DraftContent } from '@/features/drafts';
 import { CaptureFailureBanner, PhotoFailureBanner, usePhotoPicker } from '@/features/media';
 import { useIsOnline } from '@/shared/outbox';
 import { useIsSubscriptionExpired } from '@/shared/session';
 import { createStyles } from '@/shared/theme';
 import { ActionMenu, Banner } from '@/shared/ui';
+import type { DraftContent } from '@/shared/uploads';
 
 import { MessageInput } from './MessageInput';
 import { RecordingBar } from './RecordingBar';

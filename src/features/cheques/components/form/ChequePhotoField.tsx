@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PhotoFieldCard, type PhotoField } from '@/features/attachments';
+import { PhotoFieldCard, type PhotoField } from '@/features/media';
 
 import type { ChequeFormInput } from '../../model/chequeForm';
 

@@ -2,8 +2,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PhotoFieldButton, type PhotoField } from '@/features/attachments';
 import { getMaxEntryDate } from '@/features/entries';
+import { PhotoFieldButton, type PhotoField } from '@/features/media';
 import { useToday } from '@/shared/session';
 import { DateField, FieldFrame, FormField, FormTextField, Row } from '@/shared/ui';
 

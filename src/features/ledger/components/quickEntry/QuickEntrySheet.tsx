@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { PhotoFieldNotice } from '@/features/attachments';
 import { useBusiness } from '@/shared/session';
+import { PhotoFieldNotice } from '@/features/media';
 import { Avatar, Banner, Button, FormField, SegmentedControl, Sheet } from '@/shared/ui';
 
 import { AmountDisplay } from './AmountDisplay';

@@ -13,6 +13,17 @@ export default {
   },
   sending: 'Sending…',
   notSent: 'Not sent',
+  waitingForConnection: 'It stays on this phone and is sent when you are back online.',
+  fileMissing: 'The file is no longer on this phone. Remove it and choose it again.',
+  removal: {
+    title: 'Remove without sending?',
+    message: 'It has not been sent, so it will be deleted.',
+  },
+  notStored: {
+    title: 'Not stored on this phone',
+    message:
+      'This phone could not store your photo, file or message. Keep the app open until it is sent, and free up some space.',
+  },
   openPhoto: 'Open the photo',
   photoNotLoaded: 'The photo did not load. Tap to try again.',
   playAudio: 'Play the voice note',

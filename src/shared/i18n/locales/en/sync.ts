@@ -26,6 +26,7 @@ export default {
     storageMessage:
       'Free up some space or restart the phone. Changes that were already saved on it are kept.',
   },
+  uploads: 'Photos, files and messages',
   sendNow: 'Send now',
   waiting: 'Waiting to be sent',
   kinds: {

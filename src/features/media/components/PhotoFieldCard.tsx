@@ -1,10 +1,11 @@
-import { PhotoPreview } from '@/features/media';
-import { Card, Text } from '@/shared/ui';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Text } from '@/shared/ui';
 
 import { AttachPhotoCard } from './AttachPhotoCard';
 import { PhotoFieldNotice } from './PhotoFieldNotice';
 import { PhotoMenu } from './PhotoMenu';
-import { RemovePhotoButton } from './RemovePhotoButton';
+import { PhotoPreview } from './PhotoPreview';
 import type { PhotoField } from '../hooks/usePhotoField';
 
 interface PhotoFieldCardProps {
@@ -14,6 +15,7 @@ interface PhotoFieldCardProps {
 
 export function PhotoFieldCard({ field, hint }: PhotoFieldCardProps) {
   const { photo, menu, removePhoto } = field;
+  const { t } = useTranslation('attachments');
 
   if (!photo) {
     return (
@@ -34,7 +36,14 @@ export function PhotoFieldCard({ field, hint }: PhotoFieldCardProps) {
         </Text>
       )}
       <PhotoFieldNotice field={field} />
-      <RemovePhotoButton onPress={removePhoto} />
+      <Button
+        label={t('remove')}
+        icon="trash-outline"
+        variant="tinted"
+        tone="neutral"
+        size="small"
+        onPress={removePhoto}
+      />
     </Card>
   );
 }

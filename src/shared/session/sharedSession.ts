@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { createQueryClient } from '@/shared/api';
+import { createMutex, scheduleTimeout } from '@/shared/async';
+import type { Services } from '@/shared/services';
+import { createRecordStorage } from '@/shared/storage';
+
+import { createSession, type Session } from './session';
+import { isForeground } from './subscribeToDeviceEvents';
+
+export const deviceStorage = createRecordStorage(AsyncStorage);
+
+/**
+ * The React tree and the background task run in one JavaScript runtime, apart or together. They
+ * share a session, so that there is one sync loop, one upload queue and one database connection.
+ */
+interface SharedSession {
+  session: Session;
+  queryClient: QueryClient;
+  /** Resolves once the session is restored. */
+  acquire(): Promise<void>;
+  /** Closes the session unless it has another holder. */
+  release(): Promise<void>;
+}
+
+const sharedSessions = new WeakMap<Services, SharedSession>();
+
+function createSharedSession(services: Services): SharedSession {
+  const queryClient = createQueryClient();
+  const session = createSession({
+    ...services,
+    storage: deviceStorage,
+    queryClient,
+    scheduleTimeout,
+    isForeground,
+    now: () => new Date(),
+    random: Math.random,
+  });
+  const runExclusive = createMutex();
+  let holderCount = 0;
+
+  return {
+    session,
+    queryClient,
+    acquire: () =>
+      runExclusive(async () => {
+        holderCount += 1;
+        if (holderCount === 1) await session.restore();
+      }),
+    release: () =>
+      runExclusive(async () => {
+        holderCount -= 1;
+        if (holderCount === 0) await session.close();
+      }),
+  };
+}
+
+export function getSharedSession(services: Services): SharedSession {
+  const sharedSession = sharedSessions.get(services) ?? createSharedSession(services);
+  sharedSessions.set(services, sharedSession);
+  return sharedSession;
+}
+
+/** Sends the signed-in member's writes and uploads. It needs no React tree. */
+export async function syncInBackground(services: Services): Promise<void> {
+  const { session, acquire, release } = getSharedSession(services);
+  await acquire();
+  await session.syncNow().finally(release);
+}

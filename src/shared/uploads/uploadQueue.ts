@@ -1,0 +1,185 @@
+import { ApiError, hasErrorCode, type ApiClient } from '@/shared/api';
+import { ignoreError, type ScheduleTimeout } from '@/shared/async';
+import { isRefusal, isRefused, type Ledger, type OutboxWrite } from '@/shared/outbox';
+
+import {
+  filterAttachments,
+  getUploadError,
+  MissingFileError,
+  type SubmissionResult,
+  type Upload,
+  type UploadContent,
+} from './model';
+import { createUploadSender, type UploadSenderDependencies } from './uploadSender';
+import { createUploadStorage, type UploadStorageDependencies } from './uploadStorage';
+import { createUploadStore, type UploadStore } from './uploadStore';
+
+const RETRY_DELAY_MS = 30_000;
+
+export type UploadEvent =
+  | { type: 'sent'; upload: Upload; result: SubmissionResult | null }
+  | { type: 'refused' | 'storageFailed'; upload: Upload };
+
+/** An upload keeps its state until the result has settled, so a screen can fetch what replaces it. */
+export type UploadListener = (event: UploadEvent) => unknown;
+
+export interface UploadDependencies extends UploadSenderDependencies, UploadStorageDependencies {
+  createId: () => string;
+  scheduleTimeout: ScheduleTimeout;
+  isForeground: () => boolean;
+}
+
+/** One member's photos, voice notes, messages and import files that the server does not have. */
+export interface UploadQueue extends Pick<
+  UploadStore,
+  'state' | 'reserve' | 'commit' | 'remove' | 'close'
+> {
+  /** It never rejects: an upload that cannot be stored is sent all the same. */
+  add(content: UploadContent): Promise<void>;
+  /** Queues the upload again, with the given `content`. */
+  retry(upload: Upload): void;
+  retryRefused(code: string): void;
+  /** Resolves when every upload that can be sent has had an attempt. It never rejects. */
+  sendNow(): Promise<void>;
+  addListener(listener: UploadListener): () => void;
+}
+
+/** Restores the uploads stored under `keyPrefix` and starts to send them. */
+export function openUploadQueue(
+  dependencies: UploadDependencies,
+  { api, ledger, keyPrefix }: { api: ApiClient; ledger: Ledger; keyPrefix: string },
+): UploadQueue {
+  const { scheduleTimeout, isForeground } = dependencies;
+  const store = createUploadStore(createUploadStorage(dependencies, keyPrefix), {
+    ...dependencies,
+    onStorageFailure: (upload) => void emitEvent({ type: 'storageFailed', upload }),
+  });
+  const sendUpload = createUploadSender(dependencies, api, ledger);
+  const listeners = new Set<UploadListener>();
+  /** One attempt runs per kind, so that a slow photo does not hold up a text. */
+  const attempts = new Map<UploadContent['kind'], Promise<void>>();
+  let cancelRetry: (() => void) | undefined;
+  let isStopped = false;
+
+  const getUploads = () => store.state.getState().uploads;
+
+  async function emitEvent(event: UploadEvent): Promise<void> {
+    await Promise.allSettled([...listeners].map(async (listener) => listener(event)));
+  }
+
+  function isReady({ content, delivery }: Upload): boolean {
+    if (delivery.status !== 'queued' || attempts.has(content.kind)) return false;
+    if (content.kind !== 'attachment') return true;
+    const { outbox, isOutboxLoaded } = ledger.state.getState();
+    const write = outbox.find(({ clientId }) => clientId === content.entryId);
+    return isOutboxLoaded && (!write || write.status === 'acknowledged');
+  }
+
+  function requeueInterrupted(): void {
+    for (const upload of getUploads()) {
+      if (upload.delivery.status === 'interrupted') store.setDelivery(upload, { status: 'queued' });
+    }
+  }
+
+  async function recordFailure(upload: Upload, error: Error): Promise<void> {
+    if (isStopped) return;
+    if (error instanceof MissingFileError || (error instanceof ApiError && isRefusal(error))) {
+      await emitEvent({ type: 'refused', upload });
+      await store.update(upload, { delivery: { status: 'refused', error } }).catch(ignoreError);
+      return;
+    }
+    store.setDelivery(upload, { status: 'interrupted', error });
+    cancelRetry ??= scheduleTimeout(() => {
+      cancelRetry = undefined;
+      if (isForeground()) requeueInterrupted();
+    }, RETRY_DELAY_MS);
+  }
+
+  async function deliverUpload(upload: Upload): Promise<void> {
+    let isSettled = false;
+    // A native progress event can arrive after the result, and must not overwrite a failure.
+    const result = await sendUpload(upload, (progress) => {
+      if (!isSettled) store.setDelivery(upload, { status: 'sending', progress });
+    }).finally(() => (isSettled = true));
+    await emitEvent({ type: 'sent', upload, result });
+    await store.remove(upload);
+  }
+
+  async function runAttempt(upload: Upload): Promise<void> {
+    await deliverUpload(upload).catch((error: Error) => recordFailure(upload, error));
+    attempts.delete(upload.content.kind);
+    if (isStopped) return;
+    // This pulls what the upload changed, or finds that the device is offline.
+    void ledger.syncNow();
+    startNextAttempt();
+  }
+
+  function startNextAttempt(): void {
+    if (isStopped || ledger.status.getState().failure === 'connection') return;
+    const upload = getUploads().find(isReady);
+    if (!upload) return;
+    attempts.set(upload.content.kind, runAttempt(upload));
+    // The store notifies this function, which then starts an upload of another kind.
+    store.setDelivery(upload, { status: 'sending', progress: 0 });
+  }
+
+  /** A refused write leaves the outbox only when it is dismissed, and its photo goes with it. */
+  function removeDismissedPhotos(
+    outbox: readonly OutboxWrite[],
+    previousOutbox: readonly OutboxWrite[],
+  ): void {
+    const photos = previousOutbox
+      .filter(
+        (write) => isRefused(write) && !outbox.some((kept) => kept.clientId === write.clientId),
+      )
+      .flatMap((write) => filterAttachments(getUploads(), write.clientId));
+    for (const photo of photos) store.remove(photo).catch(ignoreError);
+  }
+
+  function retry(upload: Upload): void {
+    const changes = { content: upload.content, delivery: { status: 'queued' } } as const;
+    store.update(upload, changes).catch(ignoreError);
+  }
+
+  const unsubscribers = [
+    store.state.subscribe(startNextAttempt),
+    ledger.state.subscribe(({ outbox }, previous) => {
+      removeDismissedPhotos(outbox, previous.outbox);
+      startNextAttempt();
+    }),
+    ledger.status.subscribe(({ failure }, previous) => {
+      if (previous.failure !== 'connection' || failure === 'connection') return;
+      requeueInterrupted();
+      startNextAttempt();
+    }),
+  ];
+  void store.load();
+
+  return {
+    state: store.state,
+    reserve: store.reserve,
+    commit: store.commit,
+    remove: store.remove,
+    add: async (content) => store.commit(await store.reserve(content)),
+    retry,
+    retryRefused: (code) =>
+      getUploads()
+        .filter((upload) => hasErrorCode(getUploadError(upload), code))
+        .forEach(retry),
+    async sendNow() {
+      await store.load();
+      requeueInterrupted();
+      while (attempts.size > 0) await Promise.all(attempts.values());
+    },
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close() {
+      isStopped = true;
+      cancelRetry?.();
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      return store.close();
+    },
+  };
+}
