@@ -50,7 +50,7 @@ test('writes recorded offline survive a restart and reach the server once', asyn
   await page.reload();
 
   await expect(page.getByTestId('total-receivable')).toContainText('₪560.00');
-  await page.getByLabel('Search name or phone').fill('bas');
+  await page.getByLabel('Search the ledger').fill('bas');
   await expect(getRow(page, '(Adam|Basma)')).toHaveText([/Basma₪500\.00.*Pending sync/]);
 
   await tapButtons(page, 'Offline · 3 changes waiting');

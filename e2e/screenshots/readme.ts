@@ -4,7 +4,7 @@ const OUTPUT_DIRECTORY = 'docs/screenshots';
 
 test('English', async ({ startApp }) => {
   const app = await startApp(DEMO_OWNER);
-  await app.tapButtons('common:dismiss');
+  await app.waitForText(DEMO_CUSTOMER_NAME);
   await app.saveScreenshot(`${OUTPUT_DIRECTORY}/ledger.png`);
   await app.openTab('cheques');
   await app.tapButtons('cheques:notifications.banner.turnOn', /^Allow$/);

@@ -45,6 +45,16 @@ test('a row shows the days since the last payment and the stale badge', async ()
   expect(getRow(/Samir/)).toHaveTextContent(/Paid 74 days ago.*Stale/);
 });
 
+test('two customers of one name show what tells them apart', async () => {
+  const namesake = buildCustomerRow({ name: 'Samir', phoneE164: '+972523456789' });
+
+  await renderScreen(LedgerScreen, { customers: [SAMIR, namesake] });
+
+  const [first, second] = screen.getAllByRole('button', { name: /Samir/ });
+  expect(first).toHaveTextContent(/Added 1 Jan 2027/);
+  expect(second).toHaveTextContent(/52 345 6789/);
+});
+
 test('a row shows the limit badge', async () => {
   await renderScreen(LedgerScreen, { customers });
 
@@ -98,14 +108,14 @@ test('a search scrolls the list to its top', async () => {
   await renderScreen(LedgerScreen, { customers });
   const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
 
-  fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'Sa');
+  fireEvent.changeText(screen.getByLabelText('Search the ledger'), 'Sa');
 
   expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });
 
 test('a search with no result offers to add that customer', async () => {
   const { getCurrentRoute } = await renderScreen(LedgerScreen, { customers });
-  fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'Dana ');
+  fireEvent.changeText(screen.getByLabelText('Search the ledger'), 'Dana ');
 
   await pressButton('Add as a new customer');
 
@@ -142,7 +152,7 @@ test('a swipe opens the paywall when the subscription has expired', async () => 
 
 test('the first swipe removes the swipe hint', async () => {
   await renderScreen(LedgerScreen, { customers });
-  const hint = screen.getByText(/^Swipe a customer/);
+  const hint = screen.getByText(/^Swipe right/);
 
   performRowAction(/Samir/, 'debt');
 

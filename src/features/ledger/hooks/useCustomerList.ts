@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
@@ -26,9 +26,9 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
     [sortedCustomers, filter, query, today],
   );
 
-  function updateOptions(changes: Partial<ListOptions>) {
+  const updateOptions = useCallback((changes: Partial<ListOptions>) => {
     setOptions((current) => ({ ...current, ...changes }));
-  }
+  }, []);
 
   return { visibleCustomers, options, updateOptions };
 }

@@ -23,23 +23,15 @@ function isPastThreshold(distance: number): boolean {
 }
 
 /** Tracks a row's horizontal drag, and calls `onSwipe` when it is released past the threshold. */
-export function useSwipeGesture(
-  customerId: string,
-  onSwipe: (customerId: string, type: EntryType) => void,
-) {
+export function useSwipeGesture(onSwipe: (type: EntryType) => void) {
   // Translations are physical: they are not mirrored in a right-to-left layout.
   const readingDirection = useTheme().isRtl ? -1 : 1;
   const offset = useSharedValue(0);
-  // Rows are keyed by position, so a sync can give this row another customer during the drag.
-  const touchedCustomerId = useSharedValue(customerId);
   const [isSwiping, setIsSwiping] = useState(false);
 
   const gesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onBegin(() => {
-      touchedCustomerId.set(customerId);
-    })
     .onStart(() => {
       scheduleOnRN(setIsSwiping, true);
     })
@@ -52,7 +44,7 @@ export function useSwipeGesture(
     .onEnd(({ translationX }, isReleased) => {
       if (isReleased && isPastThreshold(translationX)) {
         const type = translationX * readingDirection > 0 ? 'payment' : 'debt';
-        scheduleOnRN(onSwipe, touchedCustomerId.get(), type);
+        scheduleOnRN(onSwipe, type);
       }
       offset.set(
         withTiming(0, { duration: motion.entranceDurationMs }, (isFinished) => {

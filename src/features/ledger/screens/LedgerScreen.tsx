@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { findNamesakeIds } from '@/features/customers';
 import { useRefreshControl } from '@/shared/lists';
 import { useLedger, type Customer } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
-import { CardRow, FloatingButton, Screen, useListContentStyle, useRowLayout } from '@/shared/ui';
+import { CardRow, Screen, useListContentStyle, useRowLayout } from '@/shared/ui';
 
 import { ArchivedRow } from '../components/list/ArchivedRow';
 import { CustomerRow } from '../components/list/CustomerRow';
@@ -14,16 +14,14 @@ import { LedgerHeader } from '../components/list/LedgerHeader';
 import { LedgerPlaceholder } from '../components/list/LedgerPlaceholder';
 import { useCustomerList } from '../hooks/useCustomerList';
 import { useCustomerRowHeight } from '../hooks/useCustomerRowHeight';
-import { useLedgerNavigation } from '../hooks/useLedgerNavigation';
 import { summarizeLedger } from '../model/ledgerSummary';
 
 export function LedgerScreen() {
-  const { t } = useTranslation('ledger');
   const today = useToday();
   const { customers, unsyncedIds } = useLedger();
   const { visibleCustomers, options, updateOptions } = useCustomerList(customers, today);
   const summary = useMemo(() => summarizeLedger(customers, today), [customers, today]);
-  const { openCustomerForm } = useLedgerNavigation();
+  const namesakeIds = findNamesakeIds(customers);
 
   const listRef = useRef<FlatList<Customer>>(null);
   useScrollToTop(listRef);
@@ -47,11 +45,15 @@ export function LedgerScreen() {
       <FlatList
         ref={listRef}
         data={visibleCustomers}
-        // Keyed by position: a search then updates the mounted rows instead of replacing them.
-        keyExtractor={(_, index) => String(index)}
+        keyExtractor={(customer) => customer.id}
         renderItem={({ item, index }) => (
           <CardRow index={index} rowCount={visibleCustomers.length} dividerInset={dividerInset}>
-            <CustomerRow customer={item} today={today} isPendingSync={unsyncedIds.has(item.id)} />
+            <CustomerRow
+              customer={item}
+              today={today}
+              isPendingSync={unsyncedIds.has(item.id)}
+              hasNamesake={namesakeIds.has(item.id)}
+            />
           </CardRow>
         )}
         getItemLayout={(_, index) => ({
@@ -84,9 +86,6 @@ export function LedgerScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       />
-      {customers.length > 0 && (
-        <FloatingButton accessibilityLabel={t('addCustomer')} onPress={openCustomerForm} />
-      )}
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
 import { createStyles } from '@/shared/theme';
 
 import type { ButtonAction } from './Button';
@@ -10,9 +12,20 @@ interface ChipProps extends ButtonAction {
   isSelected?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
+  /** Marks a chip that opens further options. */
+  hasChevron?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, icon, onPress, isSelected, accessibilityLabel = label }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  onPress,
+  isSelected,
+  accessibilityLabel = label,
+  hasChevron,
+  style,
+}: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'brand' : 'text';
 
@@ -22,12 +35,13 @@ export function Chip({ label, icon, onPress, isSelected, accessibilityLabel = la
       aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {hasChevron && <Icon name="chevron-down" size={14} color={color} />}
     </PressableScale>
   );
 }

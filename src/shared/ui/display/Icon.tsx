@@ -11,9 +11,9 @@ interface IconProps {
   color?: ColorName;
 }
 
-// `backspace` is absent because keypads stay left-to-right.
+// `backspace` is absent because keypads stay left-to-right. A mirrored `undo` reads as redo.
 const DIRECTIONAL_ICON_PATTERN =
-  /^((arrow|chevron|caret)-(back|forward|undo|redo)|send|log-in|log-out|enter|exit|open)/;
+  /^((arrow|chevron|caret)-(back|forward)|send|log-in|log-out|enter|exit|open)/;
 
 /** Decorative: the control or the text beside it carries the accessibility label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps) {

@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFormatIdentity } from '@/features/customers';
+import { joinDetails } from '@/shared/i18n';
 import { countDaysBetween, type CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
 import { spacing } from '@/shared/theme';
@@ -18,18 +20,26 @@ interface CustomerRowProps {
   customer: Customer;
   today: CalendarDate;
   isPendingSync: boolean;
+  hasNamesake: boolean;
 }
+
+/** Above this font scale, a row's fixed height has room for only one line of the name. */
+const MAX_WRAPPING_FONT_SCALE = 1.3;
 
 export const CustomerRow = memo(function CustomerRow({
   customer,
   today,
   isPendingSync,
+  hasNamesake,
 }: CustomerRowProps) {
   const { t } = useTranslation('ledger');
   const { openCustomer, openQuickEntry } = useLedgerNavigation();
+  const formatIdentity = useFormatIdentity();
   const height = useCustomerRowHeight();
   const layout = useRowLayout();
   const isStacked = layout === 'stacked';
+  const nameLineCount =
+    useWindowDimensions().fontScale > MAX_WRAPPING_FONT_SCALE || isStacked ? 1 : 2;
   const lineStyle = !isStacked && styles.line;
 
   function describeLastPayment(): string {
@@ -40,18 +50,22 @@ export const CustomerRow = memo(function CustomerRow({
 
   return (
     <SwipeableRow
-      customerId={customer.id}
       onPress={() => openCustomer(customer.id)}
-      onSwipe={(customerId, type) => {
+      onSwipe={(type) => {
         dismissSwipeHint();
-        openQuickEntry(customerId, type);
+        openQuickEntry(customer.id, type);
       }}
     >
       <View style={[styles.row, layout !== 'regular' && styles.narrow, { height }]}>
         {layout === 'regular' && <Avatar name={customer.name} />}
         <View style={styles.lines}>
           <View style={lineStyle}>
-            <Text variant="row" numberOfLines={1} style={!isStacked && styles.text}>
+            <Text
+              variant="row"
+              numberOfLines={nameLineCount}
+              ellipsizeMode={nameLineCount === 1 ? 'middle' : 'tail'}
+              style={!isStacked && styles.text}
+            >
               {customer.name}
             </Text>
             <View style={!isStacked && styles.balance}>
@@ -65,7 +79,7 @@ export const CustomerRow = memo(function CustomerRow({
               numberOfLines={1}
               style={!isStacked && styles.text}
             >
-              {describeLastPayment()}
+              {joinDetails([hasNamesake && formatIdentity(customer), describeLastPayment()])}
             </Text>
             <CustomerTags customer={customer} today={today} isPendingSync={isPendingSync} />
           </View>
@@ -83,7 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   narrow: { paddingHorizontal: spacing.sm },
-  lines: { flex: 1, gap: 2 },
+  lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   text: { flex: 1 },
   balance: { maxWidth: '58%' },

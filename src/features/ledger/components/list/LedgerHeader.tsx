@@ -1,50 +1,54 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SubscriptionBanner } from '@/features/billing';
-import { InsightsButton } from '@/features/insights';
-import { ReminderBell } from '@/features/reminders';
 import { useLedger } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { ScreenHeader } from '@/shared/ui';
+import { TotalCard } from '@/shared/ui';
 
+import { LedgerTitle } from './LedgerTitle';
 import { SearchBar, type ListOptionsProps } from './SearchBar';
 import { SummaryCard } from './SummaryCard';
 import { SwipeHint } from './SwipeHint';
-import { TotalCard } from './TotalCard';
 import type { LedgerSummary } from '../../model/ledgerSummary';
 
 interface LedgerHeaderProps extends ListOptionsProps {
   summary: LedgerSummary;
 }
 
+/** Renders after every write, so its parts that show no balance are memoised. */
 export function LedgerHeader({ summary, options, onChangeOptions }: LedgerHeaderProps) {
-  const business = useBusiness();
+  const { t } = useTranslation('ledger');
+  const { currency } = useBusiness();
   const { isLoaded, customers } = useLedger();
+  const { receivable, stale } = summary;
   const hasCustomers = customers.length > 0;
   // During a search the totals are hidden, or the keyboard would cover the results.
   const isSearching = options.query !== '';
 
   return (
     <>
-      <ScreenHeader
-        title={business.name}
-        hasGutter={false}
-        actions={
-          <>
-            <InsightsButton />
-            <ReminderBell />
-          </>
-        }
-      />
+      <LedgerTitle />
       <View style={styles.content}>
         {!isSearching && <SubscriptionBanner />}
         {!isSearching && (
-          <TotalCard receivable={isLoaded ? summary.receivable : null}>
+          <TotalCard
+            testID="total-receivable"
+            icon="wallet-outline"
+            label={
+              isLoaded && receivable.customerCount > 0
+                ? t('total.owedBy', { count: receivable.customerCount })
+                : t('total.owed')
+            }
+            amount={isLoaded ? receivable.amount : null}
+            currency={currency}
+          >
             {hasCustomers && (
               <SummaryCard
-                stale={summary.stale}
-                onPressStale={() => onChangeOptions({ filter: 'stale' })}
+                staleCount={stale.customerCount}
+                staleAmount={stale.amount}
+                onChangeOptions={onChangeOptions}
               />
             )}
           </TotalCard>

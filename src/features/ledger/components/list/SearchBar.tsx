@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button, Chip, IconButton, ModalSheet, Row, SearchField } from '@/shared/ui';
+import { Button, Chip, ChipGroup, IconButton, ModalSheet, Row, SearchField } from '@/shared/ui';
 
-import { ChipGroup } from './ChipGroup';
+import { useLedgerNavigation } from '../../hooks/useLedgerNavigation';
 import {
   CUSTOMER_FILTERS,
   CUSTOMER_SORT_ORDERS,
@@ -17,9 +17,10 @@ export interface ListOptionsProps {
   onChangeOptions: (changes: Partial<ListOptions>) => void;
 }
 
-/** The search field, the filter sheet, and a removable chip for each option that is set. */
-export function SearchBar({ options, onChangeOptions }: ListOptionsProps) {
+/** The search field, the filter and add buttons, and a removable chip for each option that is set. */
+export const SearchBar = memo(function SearchBar({ options, onChangeOptions }: ListOptionsProps) {
   const { t } = useTranslation(['ledger', 'common']);
+  const { openCustomerForm } = useLedgerNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const labels = {
     filter: t(`filters.${options.filter}`),
@@ -48,6 +49,14 @@ export function SearchBar({ options, onChangeOptions }: ListOptionsProps) {
           accessibilityLabel={t('listOptions.title')}
           onPress={openSheet}
         />
+        {options.query === '' && (
+          <IconButton
+            icon="add"
+            variant="filled"
+            accessibilityLabel={t('addCustomer')}
+            onPress={openCustomerForm}
+          />
+        )}
       </Row>
       {changedKeys.length > 0 && (
         <Row isWrapping>
@@ -86,7 +95,7 @@ export function SearchBar({ options, onChangeOptions }: ListOptionsProps) {
       </ModalSheet>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   searchField: { flex: 1 },

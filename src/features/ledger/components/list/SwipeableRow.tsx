@@ -11,20 +11,19 @@ import { useSwipeGesture } from '../../hooks/useSwipeGesture';
 import { ENTRY_TYPES, type EntryType } from '../../model/entryForm';
 
 interface SwipeableRowProps extends PropsWithChildren {
-  customerId: string;
   onPress: () => void;
-  onSwipe: (customerId: string, type: EntryType) => void;
+  onSwipe: (type: EntryType) => void;
 }
 
 /** A swipe in the reading direction records a payment, and one against it a debt. */
-export function SwipeableRow({ customerId, onPress, onSwipe, children }: SwipeableRowProps) {
+export function SwipeableRow({ onPress, onSwipe, children }: SwipeableRowProps) {
   const { t } = useTranslation('ledger');
   const styles = useStyles();
-  const { gesture, contentStyle, isSwiping } = useSwipeGesture(customerId, onSwipe);
+  const { gesture, contentStyle, isSwiping } = useSwipeGesture(onSwipe);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const type = ENTRY_TYPES.find((entryType) => entryType === nativeEvent.actionName);
-    if (type) onSwipe(customerId, type);
+    if (type) onSwipe(type);
   }
 
   return (

@@ -11,7 +11,7 @@ export default {
   customerCount_many: '{{count}} زبونًا',
   customerCount_other: '{{count}} زبون',
   loadFailed: 'تعذّر تحميل الدفتر',
-  swipeHint: 'اسحب الزبون إلى اليسار لتسجيل دفعة، أو إلى اليمين لتسجيل دين.',
+  swipeHint: 'اسحب يسارًا لدفعة، ويمينًا لدين',
   total: {
     owed: 'المستحق لك',
     owedBy_zero: 'المستحق لك · لا زبائن',
@@ -29,7 +29,7 @@ export default {
     recorderMessage: 'أضف أول زبون.',
   },
   search: {
-    label: 'ابحث بالاسم أو الهاتف',
+    label: 'ابحث في الدفتر',
     noResults: 'لا يوجد زبون يطابق «{{query}}»',
     addCustomer: 'إضافة كزبون جديد',
   },

@@ -7,7 +7,7 @@ export default {
   customerCount_one: '{{count}} customer',
   customerCount_other: '{{count}} customers',
   loadFailed: 'The ledger could not be loaded',
-  swipeHint: 'Swipe a customer right to record a payment, or left to record a debt.',
+  swipeHint: 'Swipe right for a payment, left for a debt',
   total: {
     owed: 'Owed to you',
     owedBy_one: 'Owed to you · {{count}} customer',
@@ -21,7 +21,7 @@ export default {
     recorderMessage: 'Add your first customer.',
   },
   search: {
-    label: 'Search name or phone',
+    label: 'Search the ledger',
     noResults: 'No customer matches “{{query}}”',
     addCustomer: 'Add as a new customer',
   },

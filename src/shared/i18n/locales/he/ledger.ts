@@ -8,7 +8,7 @@ export default {
   customerCount_two: '{{count}} לקוחות',
   customerCount_other: '{{count}} לקוחות',
   loadFailed: 'לא הצלחנו לטעון את הפנקס',
-  swipeHint: 'מחליקים לקוח שמאלה כדי לרשום תשלום, או ימינה כדי לרשום חוב.',
+  swipeHint: 'החלקה שמאלה לתשלום, ימינה לחוב',
   total: {
     owed: 'חייבים לך',
     owedBy_one: 'חייבים לך · לקוח אחד',
@@ -23,7 +23,7 @@ export default {
     recorderMessage: 'אפשר להוסיף לקוח ראשון.',
   },
   search: {
-    label: 'חיפוש לפי שם או טלפון',
+    label: 'חיפוש בפנקס',
     noResults: 'לא נמצא לקוח עבור ״{{query}}״',
     addCustomer: 'הוספה כלקוח חדש',
   },

@@ -1,4 +1,6 @@
-import { Chip, FieldFrame, Row } from '@/shared/ui';
+import { FieldFrame } from './FieldFrame';
+import { Chip } from '../controls/Chip';
+import { Row } from '../layout/Row';
 
 interface ChipGroupProps<Value extends string> {
   label: string;
