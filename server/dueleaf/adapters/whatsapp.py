@@ -2,16 +2,22 @@ from collections.abc import Mapping
 from urllib.parse import quote
 
 import httpx
-from pydantic import HttpUrl, SecretStr
+from pydantic import BaseModel, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import SettingsConfigDict
 
-from dueleaf.core.errors import PayloadTooLargeError, ServiceUnavailableError
+from dueleaf.core.errors import PayloadTooLargeError, ServiceUnavailableError, UnsupportedMediaError
 from dueleaf.core.i18n import Language
-from dueleaf.core.protocols import DeliveryError
+from dueleaf.core.logs import logger
+from dueleaf.core.protocols import DeliveryError, PermanentDeliveryError
 from dueleaf.core.settings import EnvironmentSettings
 
 TIMEOUT_SECONDS = 15
 META_HOST_SUFFIXES = (".facebook.com", ".fbcdn.net", ".fbsbx.com", ".whatsapp.com", ".whatsapp.net")
+# Meta answers most errors with status 400, so the code decides whether a retry can succeed.
+OUTAGE_ERROR_CODES = {1, 2, 131000, 131016, 131057, 133004}
+THROTTLING_ERROR_CODES = {4, 80007, 130429, 131048, 131056, 131064}
+# For a media id, it means that the file has expired.
+INVALID_PARAMETER_ERROR_CODE = 100
 
 
 class WhatsAppSettings(EnvironmentSettings):
@@ -22,6 +28,32 @@ class WhatsAppSettings(EnvironmentSettings):
     api_url: HttpUrl = HttpUrl("https://graph.facebook.com/v26.0")
     # An authentication template that is approved in every `Language`. It enables phone sign-in.
     code_template: str | None = None
+
+
+class GraphError(BaseModel):
+    code: int
+
+
+class GraphErrorResponse(BaseModel):
+    error: GraphError
+
+
+def _read_error_code(response: httpx.Response) -> int | None:
+    """Return Meta's error code, or None if the body has none, as a proxy's does not."""
+    try:
+        return GraphErrorResponse.model_validate_json(response.content).error.code
+    except ValidationError:
+        return None
+
+
+def _build_delivery_error(response: httpx.Response) -> DeliveryError:
+    status_code, error_code = response.status_code, _read_error_code(response)
+    logger.warning("whatsapp_message_refused", status=status_code, error_code=error_code)
+    message = f"the WhatsApp Cloud API answered status_code={status_code}, error_code={error_code}"
+    is_transient = error_code is None or error_code in OUTAGE_ERROR_CODES | THROTTLING_ERROR_CODES
+    if is_transient or response.is_server_error:
+        return DeliveryError(message)
+    return PermanentDeliveryError(message)
 
 
 def is_trusted_media_url(url: httpx.URL, api_url: httpx.URL) -> bool:
@@ -52,9 +84,7 @@ class WhatsAppClient:
         except httpx.HTTPError as error:
             raise DeliveryError("the WhatsApp Cloud API did not answer") from error
         if not response.is_success:
-            raise DeliveryError(
-                f"the WhatsApp Cloud API answered with status_code={response.status_code}"
-            )
+            raise _build_delivery_error(response)
 
     async def download_media(self, media_id: str, max_byte_count: int) -> bytes:
         try:
@@ -64,6 +94,8 @@ class WhatsAppClient:
 
     async def _fetch_media_url(self, media_id: str) -> httpx.URL:
         response = await self._http_client.get(f"/{quote(media_id, safe='')}")
+        if _read_error_code(response) == INVALID_PARAMETER_ERROR_CODE:
+            raise UnsupportedMediaError(f"media_id={media_id} has expired")
         url = httpx.URL(response.raise_for_status().json()["url"])
         if not is_trusted_media_url(url, self._http_client.base_url):
             raise ServiceUnavailableError(f"media_id={media_id} is on untrusted host={url.host}")

@@ -14,6 +14,10 @@ class DeliveryError(ServiceUnavailableError):
     """An outside service did not accept a message."""
 
 
+class PermanentDeliveryError(DeliveryError):
+    """The service would refuse the same message again."""
+
+
 @dataclass(frozen=True, kw_only=True)
 class Attachment:
     filename: str

@@ -9,8 +9,10 @@ from dueleaf.core.chat import ChatChannel
 from dueleaf.core.container import Container
 from dueleaf.core.jobs import process_due_rows
 from dueleaf.core.logs import logger
+from dueleaf.core.protocols import PermanentDeliveryError
 from dueleaf.whatsapp.messages import RecognitionPendingError, handle_message
 from dueleaf.whatsapp.models import WhatsAppMessage
+from dueleaf.whatsapp.sender_changes import apply_sender_change
 from dueleaf.whatsapp.webhooks import IncomingMessage
 
 # The delay doubles, so the last attempt follows the first by 11 hours: replies are allowed for 24.
@@ -42,12 +44,15 @@ async def _process_message(
 ) -> None:
     try:
         message = IncomingMessage.model_validate(json.loads(row.payload))
+        await apply_sender_change(container, message)
         replies = await handle_message(container, channel, message)
         for reply in replies[row.sent_reply_count :]:
             await channel.send_reply(message.sender, reply)
             row.sent_reply_count += 1
     except RecognitionPendingError:
         return
+    except PermanentDeliveryError as error:
+        logger.error("whatsapp_reply_refused", sequence=row.sequence, reason=str(error))
     except Exception:
         # A message id encodes the sender's number, so the log has the sequence number.
         logger.exception("whatsapp_message_failed", sequence=row.sequence)

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.chat import ChatUser
 from dueleaf.core.errors import ValidationFailedError
+from dueleaf.core.logs import logger
 from dueleaf.whatsapp.models import WhatsAppMessage
 
 
@@ -30,6 +31,14 @@ class InteractiveContent(BaseModel):
     button_reply: Reference | None = None
 
 
+class SystemContent(BaseModel):
+    type: str
+    # The digits of the sender's new number, unless WhatsApp withholds it.
+    wa_id: str | None = None
+    user_id: str | None = None
+    previous_user_id: str | None = None
+
+
 class IncomingMessage(BaseModel):
     id: str
     type: str
@@ -41,6 +50,7 @@ class IncomingMessage(BaseModel):
     audio: FileReference | None = None
     image: FileReference | None = None
     document: FileReference | None = None
+    system: SystemContent | None = None
     interactive: InteractiveContent = InteractiveContent()
 
     @property
@@ -56,10 +66,20 @@ class Metadata(BaseModel):
     phone_number_id: str | None = None
 
 
+class StatusError(BaseModel):
+    code: int
+
+
+class DeliveryStatus(BaseModel):
+    status: str
+    errors: list[StatusError] = []
+
+
 class ChangeValue(BaseModel):
     metadata: Metadata = Metadata()
     # The job validates each one, so that a malformed message does not lose the others.
     messages: list[dict[str, Any]] = []
+    statuses: list[DeliveryStatus] = []
 
 
 class Change(BaseModel):
@@ -82,14 +102,28 @@ async def store_messages(
         webhook = Webhook.model_validate(json.loads(body))
     except ValueError as error:
         raise ValidationFailedError("body is not a WhatsApp Cloud API webhook") from error
-    rows = [
-        {"id_hash": hashlib.sha256(message["id"].encode()).digest(), "payload": json.dumps(message)}
+    values = [
+        change.value
         for entry in webhook.entry
         for change in entry.changes
         if change.value.metadata.phone_number_id == phone_number_id
-        for message in change.value.messages
+    ]
+    for value in values:
+        _log_failed_deliveries(value.statuses)
+    rows = [
+        {"id_hash": hashlib.sha256(message["id"].encode()).digest(), "payload": json.dumps(message)}
+        for value in values
+        for message in value.messages
         if isinstance(message.get("id"), str)
     ]
     if rows:
         statement = insert(WhatsAppMessage).values(received_at=now, next_attempt_at=now)
         await session.execute(statement.on_conflict_do_nothing(), rows)
+
+
+def _log_failed_deliveries(statuses: list[DeliveryStatus]) -> None:
+    """Meta accepts a message, and only here reports an unpaid account or a paused template."""
+    for status in statuses:
+        if status.status == "failed":
+            error_codes = [error.code for error in status.errors]
+            logger.error("whatsapp_delivery_failed", error_codes=error_codes)

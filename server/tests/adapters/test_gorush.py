@@ -2,6 +2,7 @@ import json
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from pydantic import ValidationError
 
 from dev.fakes.clock import FakeClock
 from dueleaf.adapters.gorush import GorushPushSender, GorushSettings
@@ -21,7 +22,9 @@ COMMON_FIELDS = {
 
 @pytest.fixture
 def gateway():
-    with run_mock_server({"success": "ok", "counts": 1, "logs": []}) as server:
+    """One body serves as the answer to a push and as the statistics."""
+    with run_mock_server({"counts": 1, "logs": [], "android": {"push_success": 1}}) as server:
+        server.required_authorization = "Bearer secret"
         yield server
 
 
@@ -40,15 +43,28 @@ async def send_push(gateway, platform=DevicePlatform.IOS):
 
 
 def read_notification(gateway):
-    [notification] = json.loads(gateway.requests[0].body)["notifications"]
+    [request] = [request for request in gateway.requests if request.path == "/api/push"]
+    [notification] = json.loads(request.body)["notifications"]
     return notification
 
 
-async def test_push_is_posted_with_the_bearer_token(gateway):
-    await send_push(gateway)
+def test_gateway_on_another_host_needs_a_token():
+    with pytest.raises(ValidationError, match="needs a proxy that checks a token"):
+        GorushSettings(url="https://push.dueleaf.example")
 
-    [request] = gateway.requests
-    assert (request.path, request.headers["Authorization"]) == ("/api/push", "Bearer secret")
+
+async def test_gateway_that_ignores_the_token_is_a_delivery_error(gateway):
+    gateway.required_authorization = None
+
+    with pytest.raises(DeliveryError, match="without PUSH_GATEWAY_TOKEN"):
+        await send_push(gateway)
+
+
+async def test_gateway_without_its_fcm_key_is_a_delivery_error(gateway):
+    gateway.response_body["android"]["push_success"] = 0
+
+    with pytest.raises(DeliveryError, match="key_path"):
+        await send_push(gateway, DevicePlatform.ANDROID)
 
 
 async def test_ios_push_carries_its_data_as_an_object(gateway):
@@ -111,7 +127,7 @@ async def test_refused_request_is_a_delivery_error(gateway):
 async def test_answer_of_another_service_is_a_delivery_error(gateway):
     gateway.response_body = "It works!"
 
-    with pytest.raises(DeliveryError, match="lacks `counts`"):
+    with pytest.raises(DeliveryError, match="is not gorush's"):
         await send_push(gateway)
 
 

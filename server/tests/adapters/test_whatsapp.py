@@ -4,7 +4,7 @@ import pytest
 
 from dueleaf.adapters.whatsapp import WhatsAppClient, WhatsAppCodeSender, WhatsAppSettings
 from dueleaf.core.i18n import Language
-from dueleaf.core.protocols import DeliveryError
+from dueleaf.core.protocols import DeliveryError, PermanentDeliveryError
 from tests.support.mock_server import run_mock_server
 
 
@@ -63,3 +63,16 @@ async def test_dropped_connection_is_a_delivery_error(cloud_api):
 
     with pytest.raises(DeliveryError, match="did not answer"):
         await send_code(cloud_api)
+
+
+@pytest.mark.parametrize(
+    ("error_code", "expected_type"), [(131047, PermanentDeliveryError), (130429, DeliveryError)]
+)
+async def test_error_code_decides_whether_to_retry(cloud_api, error_code, expected_type):
+    cloud_api.status_code = 400
+    cloud_api.response_body = {"error": {"code": error_code}}
+
+    with pytest.raises(DeliveryError, match=f"error_code={error_code}") as raised:
+        await send_code(cloud_api)
+
+    assert raised.type is expected_type

@@ -7,7 +7,7 @@ from dev.fakes.whatsapp import CHAT_SETTINGS
 from dueleaf.adapters.whatsapp import WhatsAppClient, WhatsAppSettings, is_trusted_media_url
 from dueleaf.adapters.whatsapp_chat import WhatsAppChatChannel
 from dueleaf.core.chat import ChatReply, ChatUser, ReplyButton
-from dueleaf.core.errors import PayloadTooLargeError, ServiceUnavailableError
+from dueleaf.core.errors import PayloadTooLargeError, ServiceUnavailableError, UnsupportedMediaError
 from tests.support.mock_server import run_mock_server
 
 
@@ -65,6 +65,14 @@ async def test_failed_lookup_can_be_retried(channel, cloud_api):
     cloud_api.status_code = 500
 
     with pytest.raises(ServiceUnavailableError):
+        await channel.download_media("77", max_byte_count=1000)
+
+
+async def test_expired_file_is_not_retried(channel, cloud_api):
+    cloud_api.status_code = 400
+    cloud_api.response_body = {"error": {"code": 100}}
+
+    with pytest.raises(UnsupportedMediaError):
         await channel.download_media("77", max_byte_count=1000)
 
 

@@ -11,7 +11,8 @@ class RecordingHandler(BaseHTTPRequestHandler):
         self.server.requests.append(
             SimpleNamespace(path=self.path, headers=self.headers, body=body)
         )
-        self.send_response(self.server.status_code)
+        is_authorized = self.server.required_authorization in (None, self.headers["Authorization"])
+        self.send_response(self.server.status_code if is_authorized else 401)
         self.end_headers()
         self.wfile.write(json.dumps(self.server.response_body).encode())
 
@@ -26,6 +27,7 @@ def run_mock_server(response_body):
         server.url = f"http://127.0.0.1:{server.server_port}"
         server.requests = []
         server.status_code = 200
+        server.required_authorization = None
         server.response_body = response_body
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
