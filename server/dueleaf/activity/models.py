@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.activity.actions import ActivityAction, TargetType
-from dueleaf.core.models import BusinessOwned, build_enum_type, build_foreign_key
+from dueleaf.core.models import BusinessOwned, build_enum_type, build_foreign_key, build_index
 
 
 class ActivityLog(BusinessOwned):
@@ -14,6 +14,8 @@ class ActivityLog(BusinessOwned):
     __table_args__ = (
         build_foreign_key("member_id", "members"),
         Index(None, "business_id", "target_id"),
+        build_index("member_id", "sequence"),
+        build_index("at", "sequence"),
     )
 
     # Write order. The business lock makes it the commit order within a business.

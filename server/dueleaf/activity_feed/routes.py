@@ -1,7 +1,9 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from dueleaf.activity_feed import queries
-from dueleaf.activity_feed.schemas import ActivityPage
+from dueleaf.activity_feed.schemas import ActivityFilter, ActivityPage
 from dueleaf.auth.dependencies import MemberDep
 from dueleaf.core.dependencies import NowDep, SnapshotDep
 
@@ -10,6 +12,9 @@ router = APIRouter(tags=["activity"])
 
 @router.get("/activity")
 async def list_activity(
-    member: MemberDep, session: SnapshotDep, now: NowDep, cursor: str | None = None
+    filters: Annotated[ActivityFilter, Query()],
+    member: MemberDep,
+    session: SnapshotDep,
+    now: NowDep,
 ) -> ActivityPage:
-    return await queries.list_activity(session, member, cursor, now)
+    return await queries.list_activity(session, member, filters, now)

@@ -1,10 +1,22 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
+from dueleaf.core.fields import CalendarDate
 from dueleaf.core.pagination import Page
-from dueleaf.core.schemas import ResponseSchema
+from dueleaf.core.schemas import ResponseSchema, Schema
 from dueleaf.ledger.schemas import ChequeRead, EntryRead
+
+
+class ActivityFilter(Schema):
+    member_id: UUID | None = None
+    start_date: CalendarDate | None = Field(default=None, alias="from")
+    """The first day, in the business's time zone."""
+    end_date: CalendarDate | None = Field(default=None, alias="to")
+    """The last day."""
+    cursor: str | None = None
 
 
 class ActivityItem(ResponseSchema):

@@ -1,16 +1,16 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction
 from dueleaf.activity.service import log_activity
-from dueleaf.attachments.models import Attachment
 from dueleaf.attachments.schemas import AttachmentRead
 from dueleaf.core.database import get_record
 from dueleaf.core.errors import OwnerRequiredError, PhotoConflictError, UnsupportedMediaError
 from dueleaf.ledger.activities import build_money_activity
-from dueleaf.ledger.models import Customer, Entry
+from dueleaf.ledger.models import Attachment, Customer, Entry
 from dueleaf.ledger.undo import RECORDER_UNDO_PERIOD
 from dueleaf.media.content import MediaKind
 from dueleaf.media.models import Media
@@ -30,7 +30,7 @@ def can_replace(member: Member, attachment: Attachment, now: datetime) -> bool:
 async def get_attachment(
     session: AsyncSession, member: Member, entry_id: UUID, now: datetime
 ) -> AttachmentRead | None:
-    entry = await get_record(session, Entry, member.business_id, entry_id)
+    entry = await _get_latest_entry(session, member.business_id, entry_id)
     attachment = await session.get(Attachment, (entry.business_id, entry.id))
     if attachment is None:
         return None
@@ -48,7 +48,7 @@ async def attach_photo(
     media_key: UUID,
     replaced_media_key: UUID | None = None,
 ) -> None:
-    entry = await transaction.get_record(Entry, entry_id)
+    entry = await _get_latest_entry(transaction.session, transaction.business.id, entry_id)
     media = await transaction.get_record(Media, media_key)
     if media.kind is not MediaKind.IMAGE:
         raise UnsupportedMediaError(f"media_key={media_key} has kind={media.kind}, expected image")
@@ -68,6 +68,14 @@ async def attach_photo(
         transaction,
         build_money_activity(ActivityAction.PHOTO_ATTACHED, entry.id, customer, entry.amount),
     )
+
+
+async def _get_latest_entry(session: AsyncSession, business_id: UUID, entry_id: UUID) -> Entry:
+    """Follow the entry's corrections, since a photo's upload can finish after one of them."""
+    query = select(Entry.id).where(Entry.business_id == business_id)
+    while replacement_id := await session.scalar(query.where(Entry.corrects_entry_id == entry_id)):
+        entry_id = replacement_id
+    return await get_record(session, Entry, business_id, entry_id)
 
 
 async def _release_photo(

@@ -11,8 +11,16 @@ from dueleaf.cheques.schemas import ChequeCreate, ChequeSettlement
 from dueleaf.core.database import insert_rows
 from dueleaf.core.errors import ChequeNotPendingError
 from dueleaf.ledger.activities import build_money_activity
-from dueleaf.ledger.entries import NewEntry, check_entry_date, insert_entries
-from dueleaf.ledger.models import Cheque, ChequeStatus, Customer, EntrySource, EntryType
+from dueleaf.ledger.entries import check_entry_date, insert_entries
+from dueleaf.ledger.models import (
+    Cheque,
+    ChequeStatus,
+    Customer,
+    EntryCategory,
+    EntrySource,
+    EntryType,
+)
+from dueleaf.ledger.new_entry import NewEntry
 from dueleaf.parsing.names import normalize_name
 from dueleaf.writes.service import BusinessTransaction
 
@@ -28,6 +36,7 @@ async def create_cheques(
             **body.model_dump(exclude={"client_id", "note"}),
             "business_id": transaction.business.id,
             "id": body.client_id,
+            "customer_id": customers[body.customer_id].id,
             "bank_key": normalize_name(body.bank),
             "number_key": build_number_key(body.number),
             "status": ChequeStatus.PENDING,
@@ -71,6 +80,8 @@ async def bounce_cheque(
         id=body.client_id,
         customer_id=cheque.customer_id,
         type=EntryType.CHEQUE_BOUNCE,
+        category=None,
+        already_deducted=cheque.already_deducted,
         amount=cheque.amount,
         occurred_on=body.occurred_on or transaction.today,
         cheque_id=cheque.id,
@@ -93,6 +104,8 @@ def _build_entries(body: ChequeCreate) -> list[NewEntry]:
         id=body.client_id,
         customer_id=body.customer_id,
         type=EntryType.PAYMENT,
+        category=EntryCategory.PAYMENT,
+        already_deducted=body.already_deducted,
         amount=body.amount,
         occurred_on=body.occurred_on,
         note=body.note or "",
@@ -100,7 +113,13 @@ def _build_entries(body: ChequeCreate) -> list[NewEntry]:
     )
     if not body.already_deducted:
         return [payment]
-    matching_debt = replace(payment, id=uuid5(payment.id, "debt"), type=EntryType.DEBT, note="")
+    matching_debt = replace(
+        payment,
+        id=uuid5(payment.id, "debt"),
+        type=EntryType.DEBT,
+        category=EntryCategory.SALE,
+        note="",
+    )
     return [matching_debt, payment]
 
 

@@ -17,11 +17,11 @@ async def undo_cheque_entry(
 ) -> None:
     customer = await transaction.get_record(Customer, entry.customer_id)
     if entry.type is EntryType.CHEQUE_BOUNCE:
-        await reverse_entries(transaction, customer, [entry])
+        await reverse_entries(transaction, [entry])
         await _reopen_cheque(transaction, cheque_id)
         action, target_id = ActivityAction.CHEQUE_BOUNCE_UNDONE, entry.id
     else:
-        await _cancel_cheque(transaction, customer, cheque_id)
+        await _cancel_cheque(transaction, cheque_id)
         action, target_id = ActivityAction.CHEQUE_CANCELLED, cheque_id
     await log_activity(transaction, build_money_activity(action, target_id, customer, entry.amount))
 
@@ -34,9 +34,7 @@ async def _reopen_cheque(transaction: BusinessTransaction, cheque_id: UUID) -> N
     cheque.revision = transaction.revision
 
 
-async def _cancel_cheque(
-    transaction: BusinessTransaction, customer: Customer, cheque_id: UUID
-) -> None:
+async def _cancel_cheque(transaction: BusinessTransaction, cheque_id: UUID) -> None:
     """Reverse the cheque's payment together with its bounce and its matching debt, if any."""
     cheque = await transaction.get_record(Cheque, cheque_id)
     cheque.is_cancelled = True
@@ -48,4 +46,4 @@ async def _cancel_cheque(
             Entry.undone_at.is_(None),
         )
     )
-    await reverse_entries(transaction, customer, entries.all())
+    await reverse_entries(transaction, entries.all())

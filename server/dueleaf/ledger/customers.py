@@ -2,16 +2,18 @@ import secrets
 from collections.abc import Sequence
 from uuid import UUID
 
-from dueleaf.activity.actions import ActivityAction
+from dueleaf.activity.actions import ActivityAction, list_changes
 from dueleaf.activity.service import log_activity
 from dueleaf.core.database import insert_rows
 from dueleaf.ledger.activities import build_customer_activity
 from dueleaf.ledger.models import Customer
+from dueleaf.ledger.resolution import resolve_customer
 from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate
 from dueleaf.parsing.names import normalize_name
 from dueleaf.writes.service import BusinessTransaction
 
 STATEMENT_TOKEN_BYTES = 18
+RECORDER_FIELDS = {"private_note", "promised_payment_date", "phone_e164"}
 
 
 def generate_statement_token() -> str:
@@ -23,7 +25,7 @@ async def create_customers(
     transaction: BusinessTransaction, bodies: Sequence[CustomerCreate]
 ) -> None:
     """Create a customer per body, with its `client_id` as the id."""
-    if any(body.limit_amount is not None for body in bodies):
+    if any(body.limit_amount is not None or body.term_days is not None for body in bodies):
         transaction.member.require_owner()
     rows = [
         {
@@ -50,15 +52,19 @@ async def update_customer(
     transaction: BusinessTransaction, customer_id: UUID, body: CustomerUpdate
 ) -> None:
     """Change only the fields that `body` has, so that edits from two phones both survive."""
-    customer = await transaction.get_record(Customer, customer_id)
-    changed_fields = customer.apply_changes(body.model_dump(exclude={"client_id"}))
+    customer = await resolve_customer(transaction.session, transaction.business.id, customer_id)
+    values = body.model_dump(exclude={"client_id"})
+    if not _can_recorder_set(customer, values):
+        transaction.member.require_owner()
+    changes = list_changes({name: getattr(customer, name) for name in values}, values)
+    changed_fields = customer.apply_changes(values)
     customer.name_key = normalize_name(customer.name)
     customer.revision = transaction.revision
 
-    if edited_fields := [name for name in changed_fields if name != "archived"]:
+    if edits := [change for change in changes if change.field != "archived"]:
         action = ActivityAction.CUSTOMER_UPDATED
         await log_activity(
-            transaction, build_customer_activity(action, customer.id, customer.name, edited_fields)
+            transaction, build_customer_activity(action, customer.id, customer.name, edits)
         )
     if "archived" in changed_fields:
         action = (
@@ -67,3 +73,10 @@ async def update_customer(
             else ActivityAction.CUSTOMER_RESTORED
         )
         await log_activity(transaction, build_customer_activity(action, customer.id, customer.name))
+
+
+def _can_recorder_set(customer: Customer, values: dict[str, object]) -> bool:
+    """A recorder may add a missing phone number, but not redirect a customer's messages."""
+    phone = customer.phone_e164
+    replaces_phone = phone is not None and values.get("phone_e164", phone) != phone
+    return values.keys() <= RECORDER_FIELDS and not replaces_phone

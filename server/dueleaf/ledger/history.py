@@ -8,12 +8,12 @@ from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from dueleaf.core.database import get_record
 from dueleaf.core.errors import NotFoundError
 from dueleaf.core.fields import Counter
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import Cursor, fetch_page
-from dueleaf.ledger.models import Cheque, Customer, Entry
+from dueleaf.ledger.models import Cheque, Entry
+from dueleaf.ledger.resolution import resolve_customer
 from dueleaf.ledger.schemas import EntryDetail, HistoryItem, HistoryPage
 from dueleaf.ledger.undo import can_undo
 from dueleaf.tenancy.models import Business, Member
@@ -52,7 +52,7 @@ async def list_history(
 ) -> HistoryPage:
     """Return a page of entries, with running balances computed backwards from the stored one."""
     position = HistoryCursor.decode(cursor)
-    customer = await get_record(session, Customer, member.business_id, customer_id)
+    customer = await resolve_customer(session, member.business_id, customer_id)
     if position is None:
         business = await session.get_one(Business, member.business_id)
         balance, revision = customer.balance, business.revision
@@ -60,7 +60,7 @@ async def list_history(
         balance, revision = position.balance, position.revision
 
     query = ENTRY_DETAIL_QUERY.where(
-        Entry.business_id == member.business_id, Entry.customer_id == customer_id
+        Entry.business_id == member.business_id, Entry.customer_id == customer.id
     )
     rows, has_more = await fetch_page(session, query, [Entry.occurred_on, Entry.sequence], position)
     items = []

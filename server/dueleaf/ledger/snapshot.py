@@ -3,7 +3,18 @@
 import json
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, case, func, null, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    bindparam,
+    case,
+    exists,
+    func,
+    null,
+    select,
+)
 
 from dueleaf.activity.actions import TargetType
 from dueleaf.activity.checkpoints import CHECKPOINT_AT_SINCE, CURRENT_CHECKPOINT, IS_AFTER_SINCE
@@ -13,8 +24,9 @@ from dueleaf.core.database import Database
 from dueleaf.core.errors import MembershipRequiredError
 from dueleaf.ledger.json_rows import select_json_rows
 from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer, Entry
-from dueleaf.ledger.schemas import ChequeRead, CustomerRead, EntryRead, MemberName
+from dueleaf.ledger.schemas import ChequeRead, CustomerRead, EntryRead, LedgerQuery, MemberName
 from dueleaf.tenancy.models import Business, Member, MemberStatus
+from dueleaf.writes.models import AppliedWrite
 
 MAX_DELTA_ENTRY_COUNT = 500
 
@@ -38,7 +50,13 @@ def _select_array(query: Select[str], max_count: int | None = None) -> ColumnEle
     return select(case((func.count() <= max_count, array))).scalar_subquery()
 
 
-BUSINESS_QUERY = select(Business.revision, CURRENT_CHECKPOINT).where(
+WRITE_IDS = func.unnest(bindparam("write_ids", type_=ARRAY(Uuid))).column_valued("write_id")
+IS_WRITE_APPLIED = exists().where(
+    AppliedWrite.business_id == bindparam("business_id"), AppliedWrite.client_id == WRITE_IDS
+)
+HAS_LOST_WRITES = select(WRITE_IDS).where(~IS_WRITE_APPLIED).exists()
+
+BUSINESS_QUERY = select(Business.revision, CURRENT_CHECKPOINT, HAS_LOST_WRITES).where(
     Business.id == bindparam("business_id"), Business.deleted_at.is_(None)
 )
 FULL_QUERY = BUSINESS_QUERY.add_columns(
@@ -48,7 +66,7 @@ FULL_QUERY = BUSINESS_QUERY.add_columns(
     null(),
     null(),
 )
-# Has no row if the database has lost the state that `since` and `checkpoint` name.
+# Has no row if the database has lost a state or a write that the request names.
 DELTA_QUERY = BUSINESS_QUERY.add_columns(
     _select_array(CUSTOMERS.where(Customer.revision > bindparam("since"))),
     _select_array(CHEQUES.where(Cheque.revision > bindparam("since"))),
@@ -57,29 +75,25 @@ DELTA_QUERY = BUSINESS_QUERY.add_columns(
     UNDONE_ENTRY_IDS_JSON,
 ).where(
     Business.revision >= bindparam("since"),
+    ~HAS_LOST_WRITES,
     # The comparison is NULL for a request without `checkpoint`.
     (bindparam("checkpoint") == CHECKPOINT_AT_SINCE).is_not(False),
 )
 
 
-async def get_ledger_json(
-    database: Database, business_id: UUID, since: int | None, checkpoint: UUID | None
-) -> str:
+async def get_ledger_json(database: Database, business_id: UUID, query: LedgerQuery) -> str:
     """Return the rows changed after `since` or, without it or after a restore, the whole ledger."""
-    delta = None
-    if since is not None:
-        delta = await database.fetch_row(
-            DELTA_QUERY, business_id=business_id, since=since, checkpoint=checkpoint
-        )
-    row = delta or await database.fetch_row(FULL_QUERY, business_id=business_id)
+    parameters = {"business_id": business_id, **vars(query)}
+    delta = None if query.since is None else await database.fetch_row(DELTA_QUERY, **parameters)
+    row = delta or await database.fetch_row(FULL_QUERY, **parameters)
     if row is None:
         raise MembershipRequiredError(f"business_id={business_id} was deleted")
 
-    is_restored = since is not None and delta is None
-    revision, current_checkpoint, customers, cheques, members, entries, undone_ids = row
+    revision, checkpoint, has_lost_writes, customers, cheques, members, entries, undone_ids = row
+    is_restored = has_lost_writes or (query.since is not None and delta is None)
     undone_field = f',"undoneEntryIds":{undone_ids}' if undone_ids else ""
     return (
-        f'{{"revision":{revision},"checkpoint":"{current_checkpoint}",'
+        f'{{"revision":{revision},"checkpoint":"{checkpoint}",'
         f'"isRestored":{json.dumps(is_restored)},"customers":{customers},"cheques":{cheques},'
         f'"members":{members},"entries":{entries or "null"}{undone_field}}}'
     )

@@ -4,10 +4,10 @@ from uuid import UUID
 from dueleaf.activity.actions import ActivityAction
 from dueleaf.activity.service import log_activity
 from dueleaf.core.errors import AlreadyUndoneError, OwnerRequiredError
-from dueleaf.ledger.activities import build_money_activity
+from dueleaf.ledger.activities import build_entry_activity
 from dueleaf.ledger.cheque_undo import undo_cheque_entry
 from dueleaf.ledger.entries import reverse_entries
-from dueleaf.ledger.models import Customer, Entry, EntryType
+from dueleaf.ledger.models import Entry, EntryType
 from dueleaf.tenancy.models import Member, Role
 from dueleaf.writes.service import BusinessTransaction
 
@@ -24,7 +24,7 @@ def can_undo(member: Member, entry: Entry, now: datetime) -> bool:
         return False
     if member.role is Role.OWNER:
         return True
-    return entry.created_by == member.id and now - entry.created_at <= RECORDER_UNDO_PERIOD
+    return entry.created_by == member.id and now - entry.first_created_at <= RECORDER_UNDO_PERIOD
 
 
 async def get_undoable_entry(transaction: BusinessTransaction, entry_id: UUID) -> Entry:
@@ -41,7 +41,8 @@ async def undo_entry(transaction: BusinessTransaction, entry_id: UUID) -> None:
     if entry.cheque_id is not None:
         await undo_cheque_entry(transaction, entry, entry.cheque_id)
         return
-    customer = await transaction.get_record(Customer, entry.customer_id)
-    await reverse_entries(transaction, customer, [entry])
+    customers = await reverse_entries(transaction, [entry])
     action = UNDO_ACTION_BY_TYPE[entry.type]
-    await log_activity(transaction, build_money_activity(action, entry.id, customer, entry.amount))
+    await log_activity(
+        transaction, build_entry_activity(action, entry, customers[entry.customer_id])
+    )

@@ -1,11 +1,18 @@
+from datetime import datetime
+
+import pytest
+
 from tests.support.http import build_payload, get_json, list_items, read_json
 from tests.support.ledger import (
     create_bounce,
     create_cheque,
+    create_correction,
+    create_customer,
     create_debt,
     create_payment,
     patch_customer,
     post_clear,
+    post_merge,
     post_undo,
 )
 
@@ -101,3 +108,86 @@ async def test_clearing_offers_no_undo_since_it_moves_no_money(owner, customer_i
     rows = await list_items(owner, "/activity")
 
     assert [row["action"] for row in rows if row["canUndo"]] == ["cheque_recorded"]
+
+
+async def test_entry_row_has_the_note_date_category_and_method(owner, customer_id):
+    fields = {
+        "note": "Deposit",
+        "occurredOn": "2027-02-01",
+        "category": "refund",
+        "paymentMethod": "card",
+    }
+    await create_debt(owner, customer_id, **fields)
+
+    row = await get_newest_row(owner)
+
+    assert fields.items() <= row["parameters"].items()
+
+
+async def test_edit_has_the_old_and_new_values(owner, customer_id):
+    await patch_customer(
+        owner, customer_id, name="Samir", limitAmount="5", autoRemind=True, termDays=1
+    )
+
+    row = await get_newest_row(owner)
+
+    assert row["parameters"]["changes"] == [
+        {"field": "name", "oldValue": "Sam", "newValue": "Samir"},
+        {"field": "limitAmount", "oldValue": None, "newValue": "5.00"},
+        {"field": "autoRemind", "oldValue": False, "newValue": True},
+        {"field": "termDays", "oldValue": None, "newValue": 1},
+    ]
+
+
+async def test_correction_has_the_old_and_new_values(owner, customer_id):
+    entry_id = await create_debt(owner, customer_id, "100.00")
+    await create_correction(owner, entry_id, await create_customer(owner, "Lina"), "70")
+
+    row = await get_newest_row(owner)
+
+    assert (row["action"], row["canUndo"]) == ("entry_corrected", True)
+    assert row["parameters"]["changes"] == [
+        {"field": "customerName", "oldValue": "Sam", "newValue": "Lina"},
+        {"field": "amount", "oldValue": "100.00", "newValue": "70.00"},
+    ]
+
+
+async def test_merge_names_both_customers_and_the_moved_balance(owner, customer_id):
+    await create_debt(owner, customer_id, "100.00")
+    await post_merge(owner, customer_id, await create_customer(owner, "Samir"))
+
+    row = await get_newest_row(owner)
+
+    assert {"name": "Sam", "customerName": "Samir", "amount": "100.00"}.items() <= row[
+        "parameters"
+    ].items()
+
+
+async def test_filter_by_member(owner, recorder, customer_id):
+    entry_id = await create_debt(recorder, customer_id)
+    await create_debt(owner, customer_id)
+
+    rows = await list_items(owner, "/activity", memberId=str(recorder.member.id))
+
+    assert [row["targetId"] for row in rows] == [entry_id]
+
+
+@pytest.mark.parametrize(
+    ("dates", "expected_names"),
+    [
+        ({"from": "2027-03-16", "to": "2027-03-16"}, ["16T23:59", "16T00:00"]),
+        ({"from": "2027-03-17"}, ["17T00:00"]),
+        ({"to": "2027-03-15"}, ["15T23:59"]),
+    ],
+)
+async def test_filter_by_date_uses_the_days_of_the_business(
+    owner, clock, monkeypatch, dates, expected_names
+):
+    monkeypatch.setattr("dueleaf.core.pagination.PAGE_SIZE", 1)
+    for local_time in ["15T23:59", "16T00:00", "16T23:59", "17T00:00"]:
+        clock.freeze(datetime.fromisoformat(f"2027-03-{local_time}+02:00"))
+        await create_customer(owner, name=local_time)
+
+    rows = await list_items(owner, "/activity", **dates)
+
+    assert [row["parameters"]["customerName"] for row in rows] == expected_names

@@ -36,6 +36,12 @@ async def test_new_customer_has_the_defaults_and_no_statement_token(app):
         "lastPaymentOn": None,
         "firstDebtOn": None,
         "bouncedChequeCount": 0,
+        "lastPaymentBouncedOn": None,
+        "mergedIntoId": None,
+        "privateNote": None,
+        "promisedPaymentDate": None,
+        "termDays": None,
+        "termStart": "entry_date",
         "revision": 1,
     }
 

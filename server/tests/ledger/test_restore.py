@@ -18,9 +18,9 @@ def restore_backup(app, settings, customer_id):
         yield lambda: serve_database(app, database_url)
 
 
-async def get_delta(client, ledger):
+async def get_delta(client, ledger, **params):
     return await get_json(
-        client, "/ledger", since=ledger["revision"], checkpoint=ledger["checkpoint"]
+        client, "/ledger", since=ledger["revision"], checkpoint=ledger["checkpoint"], **params
     )
 
 
@@ -76,3 +76,33 @@ async def test_copy_that_the_backup_contains_gets_a_delta(owner, customer_id, re
 
     assert not delta["isRestored"]
     assert [entry["id"] for entry in delta["entries"]] == [entry_id]
+
+
+async def test_restore_is_detected_by_a_write_that_was_never_pulled(
+    owner, customer_id, restore_backup
+):
+    ledger = await get_json(owner, "/ledger")
+    entry_id = await create_debt(owner, customer_id)
+
+    async with restore_backup():
+        delta = await get_delta(owner, ledger, writeIds=[customer_id, entry_id])
+
+    assert (delta["isRestored"], len(delta["customers"])) == (True, 1)
+
+
+async def test_lost_write_is_detected_without_a_copy(owner, customer_id, restore_backup):
+    entry_id = await create_debt(owner, customer_id)
+
+    async with restore_backup():
+        ledger = await get_json(owner, "/ledger", writeIds=[entry_id])
+
+    assert ledger["isRestored"]
+
+
+async def test_applied_writes_are_no_sign_of_a_restore(owner, customer_id):
+    ledger = await get_json(owner, "/ledger")
+    entry_id = await create_debt(owner, customer_id)
+
+    delta = await get_delta(owner, ledger, writeIds=[customer_id, entry_id])
+
+    assert not delta["isRestored"]

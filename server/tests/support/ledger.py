@@ -42,6 +42,17 @@ async def post_undo(client, entry_id, **fields):
     return await client.post(f"/entries/{entry_id}/undo", json=build_payload(**fields))
 
 
+async def post_correction(client, entry_id, customer_id, amount="100.00", **fields):
+    payload = build_entry_payload(customer_id, amount, **fields)
+    return await client.post(f"/entries/{entry_id}/correct", json=payload)
+
+
+async def post_merge(client, duplicate_id, kept_id):
+    return await client.post(
+        f"/customers/{duplicate_id}/merge", json=build_payload(targetId=kept_id)
+    )
+
+
 async def post_cheque(client, customer_id, amount="200.00", **fields):
     return await client.post("/cheques", json=build_cheque_payload(customer_id, amount, **fields))
 
@@ -64,6 +75,10 @@ async def create_debt(client, customer_id, amount="100.00", **fields):
 
 async def create_payment(client, customer_id, amount="40.00", **fields):
     return read_json(await post_entry(client, customer_id, amount, type="payment", **fields))["id"]
+
+
+async def create_correction(client, entry_id, customer_id, amount="100.00", **fields):
+    return read_json(await post_correction(client, entry_id, customer_id, amount, **fields))["id"]
 
 
 async def create_cheque(client, customer_id, amount="200.00", **fields):

@@ -23,6 +23,12 @@ export function buildCustomerRow(overrides: Partial<CustomerRow> = {}): Customer
     lastPaymentOn: null,
     firstDebtOn: null,
     bouncedChequeCount: 0,
+    lastPaymentBouncedOn: null,
+    mergedIntoId: null,
+    privateNote: null,
+    promisedPaymentDate: null,
+    termDays: null,
+    termStart: 'entry_date',
     revision: 1,
     ...overrides,
   };

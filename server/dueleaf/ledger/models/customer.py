@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy import (
     BigInteger,
@@ -9,7 +10,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.core.i18n import Language
-from dueleaf.core.models import BusinessRecord, build_index
+from dueleaf.core.models import BusinessRecord, build_foreign_key, build_index
 
 
 class Tone(StrEnum):
@@ -23,10 +24,21 @@ class LimitMode(StrEnum):
     BLOCK = auto()
 
 
+class TermStart(StrEnum):
+    ENTRY_DATE = auto()
+    MONTH_END = auto()
+
+
 class Customer(BusinessRecord):
     __tablename__ = "customers"
     __table_args__ = (
         CheckConstraint("limit_amount >= 0", name="limit_not_negative"),
+        CheckConstraint("term_days >= 0", name="term_not_negative"),
+        CheckConstraint(
+            "merged_into_id IS NULL OR (archived AND balance = 0)", name="merged_is_empty"
+        ),
+        build_foreign_key("merged_into_id", "customers"),
+        build_index("merged_into_id"),
         build_index("revision"),
     )
 
@@ -39,14 +51,21 @@ class Customer(BusinessRecord):
     limit_amount: Mapped[Decimal | None]
     limit_mode: Mapped[LimitMode]
     auto_remind: Mapped[bool]
+    private_note: Mapped[str | None]
+    promised_payment_date: Mapped[date | None]
+    term_days: Mapped[int | None]
+    term_start: Mapped[TermStart] = mapped_column(server_default=TermStart.ENTRY_DATE.value)
     last_reminded_at: Mapped[datetime | None]
     statement_token: Mapped[str] = mapped_column(unique=True)
     archived: Mapped[bool] = mapped_column(server_default="false")
+    # Set on a merged duplicate. `dueleaf.ledger.resolution` follows it.
+    merged_into_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     revision: Mapped[int] = mapped_column(BigInteger)
 
-    # Aggregates of the entries that are not undone. Only `dueleaf.ledger.entries` changes them.
+    # Of the entries that are not undone. Only `dueleaf.ledger.aggregates` changes these.
     balance: Mapped[Decimal] = mapped_column(server_default="0")
     last_payment_on: Mapped[date | None]
+    last_payment_bounced_on: Mapped[date | None]
     first_debt_on: Mapped[date | None]
     bounced_cheque_count: Mapped[int] = mapped_column(server_default="0")

@@ -14,6 +14,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
+from dueleaf.core.categories import EntryCategory, PaymentMethod
 from dueleaf.core.models import BusinessRecord, build_foreign_key, build_index
 
 
@@ -25,7 +26,11 @@ class EntryType(StrEnum):
     @property
     def sign(self) -> int:
         """The direction in which an entry of this type moves the balance."""
-        return -1 if self is EntryType.PAYMENT else 1
+        match self:
+            case EntryType.DEBT | EntryType.CHEQUE_BOUNCE:
+                return 1
+            case EntryType.PAYMENT:
+                return -1
 
 
 class EntrySource(StrEnum):
@@ -39,7 +44,9 @@ class Entry(BusinessRecord):
     __table_args__ = (
         build_foreign_key("customer_id", "customers"),
         build_foreign_key("created_by", "members"),
+        build_foreign_key("first_created_by", "members"),
         build_foreign_key("undone_by", "members"),
+        build_foreign_key("corrects_entry_id", "entries"),
         # Deferred, since a cheque and its payment entry refer to each other.
         ForeignKeyConstraint(
             ["business_id", "cheque_id"],
@@ -53,6 +60,8 @@ class Entry(BusinessRecord):
         CheckConstraint(
             "type <> 'cheque_bounce' OR cheque_id IS NOT NULL", name="bounce_has_cheque"
         ),
+        CheckConstraint("(type = 'cheque_bounce') = (category IS NULL)", name="has_category"),
+        build_index("corrects_entry_id"),
         build_index("customer_id", "occurred_on", "sequence"),
         Index(
             "ix_entries_dates_by_type",
@@ -73,10 +82,18 @@ class Entry(BusinessRecord):
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     customer_id: Mapped[UUID]
     type: Mapped[EntryType]
+    category: Mapped[EntryCategory | None]
+    payment_method: Mapped[PaymentMethod | None]
     amount: Mapped[Decimal]
     note: Mapped[str]
     occurred_on: Mapped[date]
     cheque_id: Mapped[UUID | None]
+    # Copied from the cheque to its payment, matching debt and bounces, so that sums need no join.
+    already_deducted: Mapped[bool] = mapped_column(server_default="false")
+    corrects_entry_id: Mapped[UUID | None]
+    # `created_by` and `created_at` of the first entry in a chain of corrections.
+    first_created_by: Mapped[UUID]
+    first_created_at: Mapped[datetime]
     source: Mapped[EntrySource]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]
@@ -92,4 +109,6 @@ class Entry(BusinessRecord):
         return Decimal(0) if self.undone_at else self.type.sign * self.amount
 
 
-SIGNED_ENTRY_AMOUNT = case((Entry.type == EntryType.PAYMENT, -Entry.amount), else_=Entry.amount)
+SIGNED_ENTRY_AMOUNT = case(
+    *((Entry.type == entry_type, Entry.amount * entry_type.sign) for entry_type in EntryType)
+)

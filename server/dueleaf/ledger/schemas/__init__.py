@@ -1,5 +1,10 @@
 from dueleaf.ledger.schemas.cheque import ChequeRead
-from dueleaf.ledger.schemas.customer import CustomerCreate, CustomerRead, CustomerUpdate
+from dueleaf.ledger.schemas.customer import (
+    CustomerCreate,
+    CustomerMerge,
+    CustomerRead,
+    CustomerUpdate,
+)
 from dueleaf.ledger.schemas.entry import (
     EntryCreate,
     EntryDetail,
@@ -8,12 +13,13 @@ from dueleaf.ledger.schemas.entry import (
     HistoryItem,
     HistoryPage,
 )
-from dueleaf.ledger.schemas.sync import ChangeFilter, Ledger, MemberName
+from dueleaf.ledger.schemas.sync import ChangeFilter, Ledger, LedgerQuery, MemberName
 
 __all__ = [
     "ChangeFilter",
     "ChequeRead",
     "CustomerCreate",
+    "CustomerMerge",
     "CustomerRead",
     "CustomerUpdate",
     "EntryCreate",
@@ -23,5 +29,6 @@ __all__ = [
     "HistoryItem",
     "HistoryPage",
     "Ledger",
+    "LedgerQuery",
     "MemberName",
 ]

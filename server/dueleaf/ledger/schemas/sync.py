@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import MISSING
+from pydantic import MISSING, Field
 
 from dueleaf.core.fields import Counter
 from dueleaf.core.schemas import ResponseSchema, Schema
@@ -14,12 +14,20 @@ class MemberName(ResponseSchema):
     display_name: str
 
 
+class LedgerQuery(Schema):
+    since: Counter | None = None
+    checkpoint: UUID | None = None
+    """The checkpoint that came with the revision `since`."""
+    write_ids: list[UUID] = Field(default_factory=list, max_length=50)
+    """The `clientId` of writes that were acknowledged after it. An unknown one means a restore."""
+
+
 class Ledger(Schema):
     revision: int
     checkpoint: UUID
     """Identifies the history that led to `revision`. Send it back with `since`."""
     is_restored: bool
-    """The database was restored to before `since`. This is the whole ledger: discard the copy."""
+    """A restore lost what the request names. This is the whole ledger: discard the copy."""
     customers: list[CustomerRead]
     cheques: list[ChequeRead]
     members: list[MemberName]

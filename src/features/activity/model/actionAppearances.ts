@@ -19,6 +19,8 @@ export const ACTION_APPEARANCES: Record<ActivityAction, { icon: IconName; tone: 
   customer_updated: { icon: 'create-outline', tone: 'neutral' },
   customer_archived: { icon: 'archive-outline', tone: 'neutral' },
   customer_restored: { icon: 'refresh', tone: 'neutral' },
+  customer_merged: { icon: 'git-merge-outline', tone: 'neutral' },
+  entry_corrected: { icon: 'create-outline', tone: 'neutral' },
   reminder_sent: { icon: 'logo-whatsapp', tone: 'neutral' },
   statement_link_replaced: { icon: 'link-outline', tone: 'neutral' },
   draft_rejected: { icon: 'close', tone: 'neutral' },

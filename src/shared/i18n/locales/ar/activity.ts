@@ -21,6 +21,8 @@ export default {
     customer_updated: 'تعديل بيانات الزبون',
     customer_archived: 'أرشفة الزبون',
     customer_restored: 'استعادة الزبون',
+    customer_merged: 'دمج زبونين',
+    entry_corrected: 'تصحيح قيد',
     reminder_sent: 'إرسال تذكير',
     statement_link_replaced: 'استبدال رابط كشف الحساب',
     draft_rejected: 'رفض بطاقة',

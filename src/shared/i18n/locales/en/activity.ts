@@ -21,6 +21,8 @@ export default {
     customer_updated: 'Customer edited',
     customer_archived: 'Customer archived',
     customer_restored: 'Customer restored',
+    customer_merged: 'Customers merged',
+    entry_corrected: 'Entry corrected',
     reminder_sent: 'Reminder sent',
     statement_link_replaced: 'Statement link replaced',
     draft_rejected: 'Card rejected',

@@ -21,6 +21,8 @@ export default {
     customer_updated: 'פרטי הלקוח עודכנו',
     customer_archived: 'הלקוח הועבר לארכיון',
     customer_restored: 'הלקוח שוחזר',
+    customer_merged: 'הלקוחות מוזגו',
+    entry_corrected: 'הרישום תוקן',
     reminder_sent: 'נשלחה תזכורת',
     statement_link_replaced: 'הקישור לדף החשבון הוחלף',
     draft_rejected: 'כרטיס נדחה',

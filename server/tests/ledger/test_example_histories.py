@@ -1,0 +1,69 @@
+"""The app's projection runs the same histories."""
+
+import json
+from datetime import date
+from uuid import UUID
+
+import pytest
+from pydantic.alias_generators import to_snake
+
+from dev.fixtures import FIXTURES_DIRECTORY
+from dueleaf.ledger.resolution import resolve_customer
+from dueleaf.ledger.totals import get_period_totals
+from tests.support.http import build_payload, read_json
+from tests.support.ledger import create_customer, get_customer
+
+EXAMPLES = json.loads((FIXTURES_DIRECTORY / "ledger-histories.json").read_bytes())
+HISTORIES = EXAMPLES["histories"]
+ROUTES = {
+    "createEntry": "POST /entries",
+    "undoEntry": "POST /entries/{}/undo",
+    "correctEntry": "POST /entries/{}/correct",
+    "createCheque": "POST /cheques",
+    "bounceCheque": "POST /cheques/{}/bounce",
+    "updateCustomer": "PATCH /customers/{}",
+    "mergeCustomers": "POST /customers/{}/merge",
+}
+
+
+async def apply_history(client, history):
+    """Return the id of each customer and labelled write."""
+    ids = {name: await create_customer(client, name) for name in EXAMPLES["customers"]}
+    for write in history["writes"]:
+        method, path = ROUTES[write["kind"]].format(ids.get(write.get("target"))).split()
+        payload = build_payload(**write["body"])
+        for name in payload.keys() & {"customerId", "targetId"}:
+            payload[name] = ids[payload[name]]
+        read_json(await client.request(method, path, json=payload))
+        if "label" in write:
+            ids[write["label"]] = payload["clientId"]
+    return ids
+
+
+@pytest.mark.parametrize("history", HISTORIES, ids=lambda history: history["name"])
+async def test_customers_are_as_expected(owner, history):
+    ids = await apply_history(owner, history)
+
+    for name, expected in history["expectedCustomers"].items():
+        customer = await get_customer(owner, ids[name])
+        assert {field: customer[field] for field in expected} == expected
+
+
+@pytest.mark.parametrize(
+    ("history", "period"),
+    [
+        pytest.param(history, period, id=f"{history['name']} from {period['from']}")
+        for history in HISTORIES
+        for period in history["expectedPeriods"]
+    ],
+)
+async def test_period_totals_are_as_expected(owner, database, history, period):
+    customer_id = UUID((await apply_history(owner, history))[period["customer"]])
+    dates = date.fromisoformat(period["from"]), date.fromisoformat(period["to"])
+
+    async with database.begin_snapshot() as session:
+        customer = await resolve_customer(session, owner.member.business_id, customer_id)
+        totals = await get_period_totals(session, customer, *dates)
+
+    expected = period["totals"]
+    assert {name: f"{getattr(totals, to_snake(name)):.2f}" for name in expected} == expected
