@@ -119,6 +119,7 @@ module.exports = {
         enableBackgroundRecording: false,
       },
     ],
+    'expo-background-task',
     ['expo-contacts', { contactsPermission: permissionTexts.NSContactsUsageDescription }],
     [
       'expo-image-picker',

@@ -2,9 +2,11 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { createNativeServices } from '@/adapters';
+import { scheduleBackgroundTask } from '@/adapters/backgroundTask';
 import type * as CrashReports from '@/adapters/crashReports';
 import { App } from '@/app/App';
 import type { Services } from '@/shared/services';
+import { syncInBackground } from '@/shared/session';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -20,4 +22,5 @@ if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
 
 const services = { ...createNativeServices(apiUrl), reportError };
 
+scheduleBackgroundTask(() => syncInBackground(services));
 registerRootComponent(() => createElement(App, { services }));

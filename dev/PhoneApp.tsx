@@ -1,5 +1,7 @@
 import { createNativeServices } from '@/adapters';
+import { scheduleBackgroundTask } from '@/adapters/backgroundTask';
 import { App } from '@/app/App';
+import { syncInBackground } from '@/shared/session';
 
 import { getDevApiUrl } from './apiUrl';
 import { createDevServices } from './devServices';
@@ -12,6 +14,8 @@ const services = {
   ...createDevServices(apiUrl, nativeServices.dialogs),
   push: withFakePushService(nativeServices.push, apiUrl),
 };
+
+scheduleBackgroundTask(() => syncInBackground(services));
 
 export default function PhoneApp() {
   return <App services={services} />;

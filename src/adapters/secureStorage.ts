@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { SecureStorage } from '@/shared/services';
 
-// A session must not move to another phone through a backup.
+// The background task reads the token on a locked phone. A backup must not move it to another.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage: SecureStorage = {

@@ -7,7 +7,7 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 
-test('a secret is stored for this device only', async () => {
+test('a secret is readable while the phone is locked, and on this device only', async () => {
   await secureStorage.setItem('sessionToken', 'secret');
 
   expect(setItemAsync).toHaveBeenCalledWith('sessionToken', 'secret', {

@@ -118,3 +118,15 @@ test('never locks when it is off', async () => {
 
   expect(isCovered()).toBe(false);
 });
+
+test('after a background launch, the prompt waits until the app is opened', async () => {
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  await launchApp('refused');
+  AppState.currentState = currentState;
+  deviceLock.authenticate.mockResolvedValue('authenticated');
+
+  await changeAppState('active');
+
+  expect(isCovered()).toBe(false);
+});

@@ -18,6 +18,8 @@ export function useLockState(isEnabled: boolean): LockState {
   const { deviceLock } = useServices();
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isActive, setIsActive] = useState(true);
+  // iOS mounts the app for a background task, during which it cannot show the prompt.
+  const [hasBeenOpened, setHasBeenOpened] = useState(AppState.currentState !== 'background');
   const inactiveSinceMs = useRef<number | null>(null);
 
   const requestUnlock = useCallback(() => {
@@ -31,14 +33,15 @@ export function useLockState(isEnabled: boolean): LockState {
   }, [deviceLock]);
 
   useEffect(() => {
-    if (isLocked) requestUnlock();
-  }, [isLocked, requestUnlock]);
+    if (isLocked && hasBeenOpened) requestUnlock();
+  }, [isLocked, hasBeenOpened, requestUnlock]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       setIsActive(appState === 'active');
       inactiveSinceMs.current ??= Date.now();
       if (appState !== 'active') return;
+      setHasBeenOpened(true);
       // The absolute value also catches a clock that was set back.
       const inactiveMs = Math.abs(Date.now() - inactiveSinceMs.current);
       inactiveSinceMs.current = null;

@@ -1,0 +1,108 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { ServicesContext } from '@/shared/services';
+import {
+  buildAttachment,
+  buildCustomerRow,
+  buildEntryWrite,
+  buildStoredEdits,
+  buildStoredUpload,
+  flushUpdates,
+  listStoredKeys,
+  prepareDevice,
+  renderScreen,
+  respondWithError,
+} from '@/shared/testing';
+
+import { SessionProvider, syncInBackground } from '..';
+
+const CUSTOMER = buildCustomerRow();
+const DEBT = buildEntryWrite(CUSTOMER.id);
+const WRITE_RESULT = { id: DEBT.clientId, revision: 2 };
+const QUEUED_DEBT = { customers: [CUSTOMER], writes: [DEBT] };
+
+test('with no React tree, the task sends a queued write and then its photo', async () => {
+  const { server, services } = await prepareDevice({
+    ...QUEUED_DEBT,
+    storedValues: buildStoredUpload(buildAttachment(DEBT)),
+  });
+  Object.assign(server.routes, {
+    'POST /entries': WRITE_RESULT,
+    'POST /media': { mediaKey: 'media-1' },
+    'POST /entries/{id}/photo': WRITE_RESULT,
+  });
+  const earlierCount = server.getRequests().length;
+
+  await syncInBackground(services);
+
+  const routes = server.getRequests().map(({ route }) => route);
+  expect(routes.slice(earlierCount).filter((route) => route.startsWith('POST'))).toEqual([
+    'POST /entries',
+    'POST /media',
+    `POST /entries/${DEBT.clientId}/photo`,
+  ]);
+});
+
+test('a later run in the same runtime sends what an offline run could not', async () => {
+  const { server, services } = await prepareDevice({ ...QUEUED_DEBT, isOffline: true });
+  await syncInBackground(services);
+  server.isOffline = false;
+  server.routes['POST /entries'] = WRITE_RESULT;
+
+  await syncInBackground(services);
+
+  expect(server.getRequests('POST /entries')).toHaveLength(1);
+});
+
+test('signed out, the task makes no request', async () => {
+  const { server, services } = await prepareDevice({ isSignedOut: true });
+
+  await syncInBackground(services);
+
+  expect(server.getRequests()).toEqual([]);
+});
+
+test('an app that opens during the task does not send its write again', async () => {
+  const { server, services } = await prepareDevice(QUEUED_DEBT);
+  server.routes['POST /entries'] = () => new Promise(jest.fn());
+  void syncInBackground(services);
+
+  render(
+    <ServicesContext value={services}>
+      <SessionProvider>
+        <Text>Open</Text>
+      </SessionProvider>
+    </ServicesContext>,
+  );
+
+  await screen.findByText('Open');
+  await flushUpdates();
+  expect(server.getRequests('POST /entries')).toHaveLength(1);
+});
+
+test("a live app's ledger stays open after the task", async () => {
+  const { server, services, syncNow, getWrites } = await renderScreen(() => null, QUEUED_DEBT);
+  await act(() => syncInBackground(services));
+  server.routes['POST /entries'] = WRITE_RESULT;
+
+  await syncNow();
+
+  expect(getWrites()).toMatchObject([{ status: 'acknowledged' }]);
+});
+
+test('edits outlive a session that a 401 ends', async () => {
+  const storedValues = {
+    ...buildStoredEdits('cardEdits/draft-1', { amount: '40' }),
+    ...buildStoredEdits('importEdits/draft-2', { editsByLineId: {}, addedLineIds: ['line-1'] }),
+    ...buildStoredEdits('composer/text', 'Nour paid'),
+  };
+  const { server, syncNow, getProfile } = await renderScreen(() => null, { storedValues });
+  server.routes['GET /ledger'] = respondWithError(401, 'unauthenticated');
+
+  await syncNow();
+  await flushUpdates();
+
+  expect(getProfile()).toBeNull();
+  expect(await listStoredKeys('edits')).toEqual(Object.keys(storedValues));
+});
