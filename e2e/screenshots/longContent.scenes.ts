@@ -51,7 +51,7 @@ test.describe('long content', () => {
     await app.tapButtons('ledger:quickEntry.save.debt', 'entries:limit.saveAnyway', 'common:back');
     await app.waitForToastToClose();
     await app.captureScene('ledger-pending-sync', { isScrolled: true });
-    await app.tapButtons('sync:banner.offlinePending');
+    await app.tapButtons('sync:banner.offline');
     await app.captureScene('sync-offline');
 
     // With this debt, the queued one would make the balance longer than 12 digits.

@@ -33,6 +33,8 @@ export interface SessionActions {
   signIn(token: string): Promise<void>;
   signOut(): Promise<void>;
   refreshProfile(): Promise<void>;
+  /** Sends the queued writes, pulls, and then sends the uploads. It never rejects. */
+  syncNow(): Promise<void>;
   /** Signs out and erases the account's data from this device, unsent writes included. */
   eraseAccount(): Promise<void>;
   dismissEndedMembership(): Promise<void>;
@@ -43,8 +45,6 @@ export interface Session extends SessionActions {
   restore(): Promise<void>;
   /** Refreshes the profile and completes any offline sign-out. It never rejects. */
   refreshInBackground(): Promise<void>;
-  /** Sends the queued writes, pulls, and then sends the uploads. It never rejects. */
-  syncNow(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppLockSwitch } from '@/features/appLock';
+import { SyncSettingsRow } from '@/features/sync';
 import { LANGUAGE_ENDONYMS, LANGUAGE_OPTIONS } from '@/shared/i18n';
 import { APPEARANCES, updatePreferences, usePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
@@ -44,6 +45,7 @@ export function DeviceGroup() {
         value={preferences.isAppLockEnabled}
         onChange={(isAppLockEnabled) => savePreferences({ isAppLockEnabled })}
       />
+      <SyncSettingsRow />
     </SettingsGroup>
   );
 }

@@ -2,9 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { useSession } from '@/shared/session';
 import {
+  buildAttachment,
   buildCustomerRow,
   buildEntryWrite,
   buildProfile,
+  buildStoredEdits,
+  buildStoredUpload,
   flushUpdates,
   pressButton,
   renderScreen,
@@ -22,10 +25,11 @@ function NoticeWhenRemoved() {
   return endedMembership && <RemovalNoticeScreen membership={endedMembership} />;
 }
 
-async function removeMember(writes) {
+async function removeMember(writes, storedValues = {}) {
   const app = await renderScreen(NoticeWhenRemoved, {
     customers: [customer],
     writes,
+    storedValues,
     needsMember: false,
   });
   Object.assign(app.server.routes, {
@@ -72,4 +76,26 @@ test('Continue closes the notice', async () => {
   await pressButton('Continue');
 
   expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+describe('with unsent uploads and edits', () => {
+  const storedValues = {
+    ...buildStoredUpload(buildAttachment(debt)),
+    ...buildStoredUpload({ kind: 'text', text: 'Nour paid 40' }),
+    ...buildStoredEdits('cardEdits/draft-1', { amount: '40' }),
+  };
+
+  test('counts them with the writes', async () => {
+    await removeMember([debt], storedValues);
+
+    expect(screen.getByText('4 changes were not sent')).toBeOnTheScreen();
+  });
+
+  test('shares the text of a message', async () => {
+    const { services } = await removeMember([], storedValues);
+
+    await pressButton('Share the list');
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith('Nour paid 40');
+  });
 });

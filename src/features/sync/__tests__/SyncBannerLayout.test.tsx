@@ -1,12 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Button } from 'react-native';
 
 import {
+  buildAttachment,
   buildCustomerRow,
+  buildCustomerWrite,
   buildEntryWrite,
+  buildStoredUpload,
   pressButton,
   renderScreen,
   respondWithError,
 } from '@/shared/testing';
+import { useUploadQueue } from '@/shared/uploads';
 
 import { SyncBannerLayout } from '..';
 
@@ -27,8 +32,12 @@ test('shows no banner while everything is synced', async () => {
 test.each([
   ['Offline', { isOffline: true }],
   ['Offline · 2 changes waiting', { isOffline: true, writes }],
-  ['The server has a problem', { writes }],
-  ['2 not saved', { isOffline: true, writes, routes: refusals }],
+  ['The server has a problem · 2 changes waiting', { writes }],
+  ['2 not saved', { writes, routes: refusals }],
+  [
+    '2 not saved · Offline · 1 change waiting',
+    { isOffline: true, writes: [...writes, buildCustomerWrite()], routes: refusals },
+  ],
 ])('shows "%s", which opens the Sync screen', async (message, options) => {
   const { getCurrentRoute } = await renderLayout(options);
 
@@ -63,4 +72,58 @@ test('does not repeat the toast after a restart', async () => {
   const { services } = await renderLayout({ writes, routes: refusals });
 
   expect(services.toast.show).not.toHaveBeenCalled();
+});
+
+describe('a photo', () => {
+  const photo = buildAttachment(writes[0]);
+  const storedValues = buildStoredUpload(photo);
+
+  test('that stalls is shown', async () => {
+    const mediaFiles = { uploadFile: () => new Promise(jest.fn()) };
+    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+    await renderLayout({ storedValues, services: { mediaFiles } });
+    const [endDelay] = setTimeoutSpy.mock.calls.find(([, delayMs]) => delayMs === 8_000);
+    setTimeoutSpy.mockRestore();
+
+    act(endDelay);
+
+    expect(screen.getByText('Sending 1 change…')).toBeOnTheScreen();
+  });
+
+  test('of a refused entry does not count as waiting', async () => {
+    await renderLayout({ storedValues, writes: [writes[0]], routes: refusals, isOffline: true });
+
+    expect(screen.getByText('1 not saved · Offline')).toBeOnTheScreen();
+  });
+
+  function AttachButton() {
+    const { add } = useUploadQueue();
+    return (
+      <SyncBannerLayout>
+        <Button title="Attach" onPress={() => add(photo)} />
+      </SyncBannerLayout>
+    );
+  }
+
+  test('that is refused is reported in a toast', async () => {
+    const routes = { 'POST /media': respondWithError(415, 'unsupported_media') };
+    const { services } = await renderScreen(AttachButton, { routes });
+
+    await pressButton('Attach');
+
+    expect(services.toast.show.mock.calls).toMatchObject([
+      [{ message: 'A photo was not attached. It is still on this phone.' }],
+    ]);
+  });
+
+  test('that the device cannot store is reported in a dialog', async () => {
+    const { services } = await renderScreen(AttachButton);
+    services.uploadFiles.saveFile.mockRejectedValue(new Error('No space left'));
+
+    await pressButton('Attach');
+
+    expect(services.dialogs.alert.mock.calls).toMatchObject([
+      [{ title: 'Not stored on this phone' }],
+    ]);
+  });
 });

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildAttachment,
   buildChequeWrite,
   buildCustomerRow,
   buildCustomerUpdate,
   buildCustomerWrite,
   buildEntryWrite,
+  buildStoredUpload,
   buildUndoWrite,
   failNextStorageWrite,
   pressButton,
@@ -126,7 +128,7 @@ test('lists dependent writes with the refused one, under its actions', async () 
 
   expect(screen.getByText('Debt undone')).toBeOnTheScreen();
   expect(screen.getAllByText('Nour Auto')).toHaveLength(3);
-  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+  expect(screen.getAllByRole('button', { name: 'Dismiss' })).toHaveLength(1);
 });
 
 test('Dismiss removes the write after a confirmation', async () => {
@@ -185,10 +187,7 @@ describe('an unreadable write', () => {
 });
 
 test('lists a pending photo instead of reporting that everything is synced', async () => {
-  const data = { clientId: 'photo-1', entryId: debt.clientId, customerId: customer.id };
-  const key = 'ledger/user-1/business-1/member-1/photos/photo-1';
-
-  await renderWrites([], {}, { storedValues: { [key]: JSON.stringify({ version: 1, data }) } });
+  await renderWrites([], {}, { storedValues: buildStoredUpload(buildAttachment(debt)) });
 
   await screen.findByText('Photos, files and messages');
   expect(screen.queryByText('Everything is synced')).toBeNull();

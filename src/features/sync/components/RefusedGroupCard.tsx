@@ -1,33 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PhotoPreview } from '@/features/media';
 import { useBusiness } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { Button, ButtonRow, Card, Divider, Icon, Row, Text } from '@/shared/ui';
+import { Button, ButtonRow, Card, Divider, Text } from '@/shared/ui';
+import { getUploadFile, usePendingPhotos } from '@/shared/uploads';
 
+import { RefusalReason } from './RefusalReason';
 import { WriteRow } from './WriteRow';
-import { useRefusalMessage } from '../hooks/useRefusalMessage';
+import { useRefusalContext } from '../hooks/useRefusalContext';
 import { useRefusedWriteActions } from '../hooks/useRefusedWriteActions';
-import { canCorrect, canRetry, type RefusedGroup } from '../model/refusedGroups';
+import { canCorrect, canRetry } from '../model/refusalRules';
+import type { RefusedGroup } from '../model/refusedGroups';
+
+const PHOTO_HEIGHT = 96;
 
 export function RefusedGroupCard({ group }: { group: RefusedGroup }) {
   const { t } = useTranslation(['sync', 'common']);
   const business = useBusiness();
-  const getRefusalMessage = useRefusalMessage();
+  const context = useRefusalContext();
+  const photo = usePendingPhotos(group.write.clientId).at(-1);
   const { retryGroups, correctGroup, dismissGroup } = useRefusedWriteActions();
 
   return (
     <Card isPadded={false} style={styles.card}>
       <WriteRow write={group.write} business={business} />
       <View style={styles.details}>
-        <Row>
-          <Icon name="alert-circle" size={18} color="error" />
-          <Text variant="control" color="error" style={styles.reason}>
-            {getRefusalMessage(group.write.refusal)}
-          </Text>
-        </Row>
+        {photo && <PhotoPreview uri={getUploadFile(photo).uri} height={PHOTO_HEIGHT} />}
+        <RefusalReason write={group.write} />
         <ButtonRow>
-          {canRetry(group) && (
+          {canRetry(group, context) && (
             <Button
               label={t('common:retry')}
               variant="tinted"
@@ -70,6 +73,5 @@ export function RefusedGroupCard({ group }: { group: RefusedGroup }) {
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm },
   details: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  reason: { flex: 1 },
   dependentsTitle: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSyncNow, type SyncFailure } from '@/shared/outbox';
+import type { SyncFailure } from '@/shared/outbox';
+import { useSessionActions } from '@/shared/session';
 import { sizes } from '@/shared/theme';
 import { Button, Card, IconBadge, Row, Text } from '@/shared/ui';
 
@@ -10,12 +11,12 @@ import { STATUS_APPEARANCES } from '../model/bannerContent';
 
 interface SyncStatusCardProps {
   status: SyncFailure | 'sending';
-  hasPendingWrites: boolean;
+  hasWaitingChanges: boolean;
 }
 
-export function SyncStatusCard({ status, hasPendingWrites }: SyncStatusCardProps) {
+export function SyncStatusCard({ status, hasWaitingChanges }: SyncStatusCardProps) {
   const { t } = useTranslation('sync');
-  const sync = useMutation({ mutationFn: useSyncNow() });
+  const sync = useMutation({ mutationFn: useSessionActions().syncNow });
 
   return (
     <Card>
@@ -29,7 +30,7 @@ export function SyncStatusCard({ status, hasPendingWrites }: SyncStatusCardProps
         </View>
       </Row>
       <Button
-        label={t(hasPendingWrites ? 'sendNow' : 'status.checkNow')}
+        label={t(hasWaitingChanges ? 'sendNow' : 'status.checkNow')}
         isLoading={sync.isPending}
         onPress={() => sync.mutate()}
       />

@@ -27,10 +27,8 @@ function useIsProlonged(condition: boolean, delayMs: number): boolean {
 export function useBannerContent(): BannerContent | null {
   const { t } = useTranslation('sync');
   const { failure } = useSyncStatus();
-  const { waitingWriteCount, waitingUploadCount, notSavedCount } = useSyncCounts();
-  const areWritesSlow = useIsProlonged(waitingWriteCount > 0, WRITE_DELAY_MS);
-  const areUploadsSlow = useIsProlonged(waitingUploadCount > 0, UPLOAD_DELAY_MS);
-  const pendingCount = waitingWriteCount + waitingUploadCount;
-  const isSendingSlowly = areWritesSlow || areUploadsSlow;
-  return getBannerContent({ failure, pendingCount, notSavedCount, isSendingSlowly }, t);
+  const counts = useSyncCounts();
+  const areWritesSlow = useIsProlonged(counts.waitingWriteCount > 0, WRITE_DELAY_MS);
+  const areUploadsSlow = useIsProlonged(counts.waitingUploadCount > 0, UPLOAD_DELAY_MS);
+  return getBannerContent({ ...counts, failure, showsSending: areWritesSlow || areUploadsSlow }, t);
 }

@@ -2,13 +2,7 @@ import { usePendingWrites, useRefusedWrites, useUnreadableWriteCount } from '@/s
 import type { Delivery } from '@/shared/uploads';
 
 import { useListedUploads } from './useListedUploads';
-
-export interface SyncCounts {
-  waitingWriteCount: number;
-  waitingUploadCount: number;
-  /** Refused and unreadable writes, and refused uploads. */
-  notSavedCount: number;
-}
+import type { SyncCounts } from '../model/bannerContent';
 
 function useUploadCount(isCounted: (delivery: Delivery) => boolean): number {
   return useListedUploads(

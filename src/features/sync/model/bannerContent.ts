@@ -11,12 +11,17 @@ export const STATUS_APPEARANCES = {
   storage: { icon: 'alert-circle-outline', tone: 'error' },
 } as const;
 
-interface SyncSummary {
-  failure: SyncFailure | null;
-  pendingCount: number;
-  /** Refused and unreadable writes, and refused photos. */
+export interface SyncCounts {
+  waitingWriteCount: number;
+  waitingUploadCount: number;
+  /** Refused and unreadable writes, and refused uploads. */
   notSavedCount: number;
-  isSendingSlowly: boolean;
+}
+
+interface SyncSummary extends SyncCounts {
+  failure: SyncFailure | null;
+  /** Whether to report waiting changes when nothing has failed. */
+  showsSending: boolean;
 }
 
 export interface BannerContent {
@@ -25,21 +30,24 @@ export interface BannerContent {
   tone: Tone;
 }
 
-/** Returns the most urgent state, or null when there is nothing to report. */
-export function getBannerContent(
-  { failure, pendingCount: count, notSavedCount, isSendingSlowly }: SyncSummary,
-  t: TFunction<'sync'>,
-): BannerContent | null {
-  if (notSavedCount > 0) {
-    const message = t('banner.notSaved', { count: notSavedCount });
-    return { icon: 'alert-circle-outline', tone: 'error', message };
+function getSendingContent(summary: SyncSummary, t: TFunction<'sync'>): BannerContent | null {
+  const { failure, showsSending } = summary;
+  const count = summary.waitingWriteCount + summary.waitingUploadCount;
+  if (failure) {
+    const cause = t(failure === 'connection' ? 'banner.offline' : `status.${failure}`);
+    const message = count > 0 ? `${cause} · ${t('banner.waiting', { count })}` : cause;
+    return { ...STATUS_APPEARANCES[failure], message };
   }
-  if (failure === 'connection') {
-    const message = count > 0 ? t('banner.offlinePending', { count }) : t('banner.offline');
-    return { ...STATUS_APPEARANCES.connection, message };
-  }
-  if (failure) return { ...STATUS_APPEARANCES[failure], message: t(`status.${failure}`) };
-  return isSendingSlowly
+  return showsSending && count > 0
     ? { ...STATUS_APPEARANCES.sending, message: t('banner.sending', { count }) }
     : null;
+}
+
+/** Returns what was not saved and what still waits, or null when there is nothing to report. */
+export function getBannerContent(summary: SyncSummary, t: TFunction<'sync'>): BannerContent | null {
+  const sending = getSendingContent(summary, t);
+  if (summary.notSavedCount === 0) return sending;
+  const notSaved = t('banner.notSaved', { count: summary.notSavedCount });
+  const message = sending ? `${notSaved} · ${sending.message}` : notSaved;
+  return { icon: 'alert-circle-outline', tone: 'error', message };
 }

@@ -16,20 +16,24 @@ import {
   useListContentStyle,
 } from '@/shared/ui';
 
+import { UnsentItemRows } from '../components/UnsentItemRows';
 import { WriteRow } from '../components/WriteRow';
 import { formatWriteList } from '../model/formatWriteList';
 
 export function RemovalNoticeScreen({ membership }: { membership: EndedMembership }) {
-  const { business, unsentWrites } = membership;
+  const { business, unsentWrites, unsentUploads, editCount } = membership;
   const { t } = useTranslation(['sync', 'common']);
   const { sharing } = useServices();
   const listContentStyle = useListContentStyle();
   const dismissal = useMutation({ mutationFn: useSessionActions().dismissEndedMembership });
-  const share = useMutation({
-    mutationFn: () => sharing.shareText(formatWriteList(unsentWrites, business.currency, t)),
-  });
+  const sharedLines = [
+    formatWriteList(unsentWrites, business.currency, t),
+    ...unsentUploads.map((content) => content.kind === 'text' && content.text),
+  ].filter(Boolean);
+  const share = useMutation({ mutationFn: () => sharing.shareText(sharedLines.join('\n')) });
   const error = dismissal.error ?? share.error;
-  const count = unsentWrites.length;
+  const count = unsentWrites.length + unsentUploads.length + editCount;
+  const canShare = sharedLines.length > 0;
 
   return (
     <Screen>
@@ -56,20 +60,21 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
             )}
           </>
         }
+        ListFooterComponent={<UnsentItemRows membership={membership} />}
         renderItem={({ item, index }) => (
-          <CardRow index={index} rowCount={count} dividerInset="icon">
+          <CardRow index={index} rowCount={unsentWrites.length} dividerInset="icon">
             <WriteRow write={item} business={business} />
           </CardRow>
         )}
       />
       <ScreenFooter>
         {error && <ErrorBanner error={error} />}
-        {count > 0 && (
+        {canShare && (
           <Button label={t('removal.share')} icon="share-outline" onPress={() => share.mutate()} />
         )}
         <Button
           label={t('common:continue')}
-          variant={count > 0 ? 'tinted' : 'filled'}
+          variant={canShare ? 'tinted' : 'filled'}
           isLoading={dismissal.isPending}
           onPress={() => dismissal.mutate()}
         />

@@ -25,9 +25,11 @@ import { QueuedWriteRow } from '../components/QueuedWriteRow';
 import { RefusedGroupCard } from '../components/RefusedGroupCard';
 import { SyncStatusCard } from '../components/SyncStatusCard';
 import { UploadList } from '../components/UploadList';
-import { useListedUploads } from '../hooks/useListedUploads';
+import { useRefusalContext } from '../hooks/useRefusalContext';
 import { useRefusedWriteActions } from '../hooks/useRefusedWriteActions';
-import { canRetry, groupRefusedWrites, type RefusedGroup } from '../model/refusedGroups';
+import { useSyncCounts } from '../hooks/useSyncCounts';
+import { canRetry } from '../model/refusalRules';
+import { groupRefusedWrites, type RefusedGroup } from '../model/refusedGroups';
 
 interface Section {
   key: string;
@@ -43,11 +45,12 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
   const pendingWrites = usePendingWrites();
   const groups = groupRefusedWrites(useRefusedWrites());
   const unreadableCount = useUnreadableWriteCount();
-  const hasUploads = useListedUploads((uploads) => uploads.length > 0);
+  const { waitingWriteCount, waitingUploadCount, notSavedCount } = useSyncCounts();
+  const refusalContext = useRefusalContext();
   const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRefusedWriteActions();
 
-  const hasPendingWrites = pendingWrites.length > 0;
-  const retryableGroups = groups.filter(canRetry);
+  const hasWaitingChanges = waitingWriteCount + waitingUploadCount > 0;
+  const retryableGroups = groups.filter((group) => canRetry(group, refusalContext));
   const sections: Section[] = [
     {
       key: 'refused',
@@ -68,8 +71,8 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           <View style={styles.header}>
-            {(failure !== null || hasPendingWrites) && (
-              <SyncStatusCard status={failure ?? 'sending'} hasPendingWrites={hasPendingWrites} />
+            {(failure !== null || hasWaitingChanges) && (
+              <SyncStatusCard status={failure ?? 'sending'} hasWaitingChanges={hasWaitingChanges} />
             )}
             {unreadableCount > 0 && (
               <Banner
@@ -86,7 +89,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
         }
         ListFooterComponent={UploadList}
         ListEmptyComponent={
-          failure || unreadableCount > 0 || hasUploads ? null : (
+          failure || notSavedCount > 0 || hasWaitingChanges ? null : (
             <EmptyState
               icon="cloud-done-outline"
               title={t('status.synced')}

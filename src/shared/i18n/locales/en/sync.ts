@@ -2,8 +2,8 @@ export default {
   title: 'Sync',
   banner: {
     offline: 'Offline',
-    offlinePending_one: 'Offline · {{count}} change waiting',
-    offlinePending_other: 'Offline · {{count}} changes waiting',
+    waiting_one: '{{count}} change waiting',
+    waiting_other: '{{count}} changes waiting',
     sending_one: 'Sending {{count}} change…',
     sending_other: 'Sending {{count}} changes…',
     notSaved_one: '{{count}} not saved',
@@ -47,10 +47,14 @@ export default {
     dependents: 'Waiting for this change',
     correct: 'Correct',
     retryAll: 'Retry all',
+    undoRule:
+      'You can undo or correct only your own entries, within 24 hours of recording them. Ask the owner to do it.',
+    expiryRule: 'It is sent by itself once the subscription is renewed.',
     unconfirmed: 'The server did not confirm this change. Retrying cannot record it twice.',
     dismissTitle_one: 'Dismiss this change?',
     dismissTitle_other: 'Dismiss these {{count}} changes?',
-    dismissMessage: 'What you dismiss is removed from this phone and is not sent again.',
+    dismissMessage:
+      'What you dismiss is removed from this phone, with any photo, and is not sent again.',
   },
   blocking: {
     message:
@@ -71,6 +75,7 @@ export default {
     unsent_other: '{{count}} changes were not sent',
     unsentMessage:
       'Pass this list to the owner to check against the ledger. It is erased when you continue.',
+    edits: 'Unfinished edits',
     share: 'Share the list',
   },
   signOut: {

@@ -2,9 +2,9 @@ export default {
   title: 'סנכרון',
   banner: {
     offline: 'אין חיבור',
-    offlinePending_one: 'אין חיבור · שינוי אחד ממתין',
-    offlinePending_two: 'אין חיבור · שני שינויים ממתינים',
-    offlinePending_other: 'אין חיבור · {{count}} שינויים ממתינים',
+    waiting_one: 'שינוי אחד ממתין',
+    waiting_two: 'שני שינויים ממתינים',
+    waiting_other: '{{count}} שינויים ממתינים',
     sending_one: 'שינוי אחד בשליחה…',
     sending_two: 'שני שינויים בשליחה…',
     sending_other: '{{count}} שינויים בשליחה…',
@@ -47,11 +47,13 @@ export default {
     dependents: 'ממתינים לשינוי הזה',
     correct: 'תיקון',
     retryAll: 'ניסיון נוסף לכולם',
+    undoRule: 'אפשר לבטל או לתקן רק רישומים שלך, בתוך 24 שעות מהרישום. יש לבקש זאת מהבעלים.',
+    expiryRule: 'השינוי יישלח אוטומטית אחרי חידוש המנוי.',
     unconfirmed: 'השרת לא אישר את השינוי הזה. ניסיון נוסף לא ירשום אותו פעמיים.',
     dismissTitle_one: 'להתעלם מהשינוי הזה?',
     dismissTitle_two: 'להתעלם משני השינויים?',
     dismissTitle_other: 'להתעלם מ־{{count}} השינויים?',
-    dismissMessage: 'שינוי שמתעלמים ממנו נמחק מהטלפון ולא נשלח שוב.',
+    dismissMessage: 'שינוי שמתעלמים ממנו נמחק מהטלפון, יחד עם התמונה שלו, ולא נשלח שוב.',
   },
   blocking: {
     message:
@@ -72,6 +74,7 @@ export default {
     unsent_two: 'שני שינויים לא נשלחו',
     unsent_other: '{{count}} שינויים לא נשלחו',
     unsentMessage: 'כדאי להעביר את הרשימה לבעלים לבדיקה מול הפנקס. היא תימחק בלחיצה על המשך.',
+    edits: 'עריכות שלא הושלמו',
     share: 'שיתוף הרשימה',
   },
   signOut: {
