@@ -99,6 +99,7 @@ module.exports = {
     // Libraries declare these. The camera needs WRITE_EXTERNAL_STORAGE before Android 10.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_CONTACTS',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -120,6 +121,8 @@ module.exports = {
       },
     ],
     'expo-background-task',
+    // Without a scene manifest, an app that is built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-contacts', { contactsPermission: permissionTexts.NSContactsUsageDescription }],
     [
       'expo-image-picker',

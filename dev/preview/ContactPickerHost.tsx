@@ -4,8 +4,6 @@ import { create } from 'zustand';
 import type { Contacts, DeviceContact } from '@/shared/services';
 import { Avatar, Button, Card, ListRow } from '@/shared/ui';
 
-import { requirePermission } from './media';
-
 const ADDRESS_BOOK: DeviceContact[] = [
   { name: 'Fadi Khoury', phones: [{ label: 'mobile', number: '052-555-0177' }] },
   {
@@ -22,8 +20,7 @@ const ADDRESS_BOOK: DeviceContact[] = [
 const usePicker = create<{ resolve?: (contact: DeviceContact | null) => void }>(() => ({}));
 
 export const contacts: Contacts = {
-  async pickContact() {
-    requirePermission('contacts');
+  pickContact() {
     return new Promise((resolve) => usePicker.setState({ resolve }));
   },
 };

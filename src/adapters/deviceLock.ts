@@ -16,6 +16,8 @@ export const deviceLock: DeviceLock = {
   // Android takes its preview before the app can draw a cover. On iOS the cover is in time.
   async setPreviewHidden(isHidden) {
     if (Platform.OS !== 'android') return;
-    await (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+    // The library skips a repeated request, although a recreated activity has lost the flag.
+    await allowScreenCaptureAsync();
+    if (isHidden) await preventScreenCaptureAsync();
   },
 };

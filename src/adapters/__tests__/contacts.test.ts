@@ -1,38 +1,29 @@
-import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { presentContactPickerAsync } from 'expo-contacts/legacy';
 import { Platform } from 'react-native';
-
-import { PermissionDeniedError } from '@/shared/services';
 
 import { contacts } from '../contacts';
 
-jest.mock('expo-contacts/legacy', () => ({
-  presentContactPickerAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ pickPhone: async () => ({ name: 'Fadi', number: '0525550177' }) }),
 }));
+jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));
 
 const presentPicker = presentContactPickerAsync as jest.Mock;
-const requestPermission = requestPermissionsAsync as jest.Mock;
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   presentPicker.mockResolvedValue(null);
-  requestPermission.mockClear().mockResolvedValue({ granted: true });
 });
 
 afterEach(() => jest.restoreAllMocks());
 
-test('iOS requests no permission', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
-
-  await contacts.pickContact();
-
-  expect(requestPermission).not.toHaveBeenCalled();
-});
-
-test('a denied permission on Android rejects with PermissionDeniedError', async () => {
+test('Android uses the picker that needs no permission', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  requestPermission.mockResolvedValue({ granted: false });
 
-  await expect(contacts.pickContact()).rejects.toThrow(PermissionDeniedError);
+  expect(await contacts.pickContact()).toMatchObject({
+    name: 'Fadi',
+    phones: [{ number: '0525550177' }],
+  });
 });
 
 test('cancelling resolves to null', async () => {

@@ -1,11 +1,17 @@
 import { authenticateAsync } from 'expo-local-authentication';
-import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { deviceLock } from '../deviceLock';
 
 jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
-jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn() }));
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  preventScreenCapture: () => mockSetSecureFlag(),
+  allowScreenCapture: jest.fn(),
+}));
+
+const mockSetSecureFlag = jest.fn();
+
+beforeEach(() => mockSetSecureFlag.mockClear());
 
 const isAndroid = Platform.OS === 'android';
 
@@ -30,5 +36,13 @@ test('a native error does not unlock', async () => {
 test('only Android blocks screen capture to hide its preview', async () => {
   await deviceLock.setPreviewHidden(true);
 
-  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+  expect(mockSetSecureFlag).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+});
+
+test('a recreated activity blocks screen capture again', async () => {
+  await deviceLock.setPreviewHidden(true);
+
+  await deviceLock.setPreviewHidden(true);
+
+  expect(mockSetSecureFlag).toHaveBeenCalledTimes(isAndroid ? 2 : 0);
 });

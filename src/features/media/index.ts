@@ -15,4 +15,5 @@ export { UploadStatus } from './components/UploadStatus';
 export { classifyCaptureError, type CaptureFailure } from './hooks/captureFailure';
 export { usePhotoField, type PhotoField } from './hooks/usePhotoField';
 export { usePhotoMenu } from './hooks/usePhotoMenu';
+export { useIsMicrophoneInUse } from './hooks/useIsMicrophoneInUse';
 export { usePhotoPicker, type PhotoPicker } from './hooks/usePhotoPicker';

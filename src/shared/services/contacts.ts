@@ -6,6 +6,6 @@ export interface DeviceContact {
 }
 
 export interface Contacts {
-  /** Resolves to null if the user cancels. Can reject with `PermissionDeniedError`. */
+  /** Resolves to null if the user cancels. It needs no permission. */
   pickContact(): Promise<DeviceContact | null>;
 }

@@ -3,6 +3,6 @@ export { createStyles } from './createStyles';
 export { useAppFonts } from './fonts';
 export { motion, radii, sizes, spacing } from './metrics';
 export { toastAppearance } from './toastAppearance';
-export { MAX_FONT_SCALE, selectTypeface } from './typography';
+export { interTypeface, MAX_FONT_SCALE, selectTypeface } from './typography';
 export type { FontWeight, TextVariant } from './typography';
 export { useTheme } from './useTheme';

@@ -19,19 +19,33 @@ const rubikFonts: Record<FontWeight, FontName> = {
 
 export const MAX_FONT_SCALE = 2;
 
-function createTypeface(fonts: Record<FontWeight, FontName>, letterSpacing: number) {
+interface TypefaceOptions {
+  letterSpacing: number;
+  /** In em. Native text is clipped at its line box. */
+  minLineHeight: number;
+}
+
+function createTypeface(
+  fonts: Record<FontWeight, FontName>,
+  { letterSpacing, minLineHeight }: TypefaceOptions,
+) {
+  const createStyle = (weight: FontWeight, fontSize: number, lineHeight: number) => ({
+    fontFamily: fonts[weight],
+    fontSize,
+    lineHeight: Math.max(lineHeight, Math.ceil(fontSize * minLineHeight)),
+  });
   const typography = {
-    display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 50, letterSpacing },
-    total: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 38, letterSpacing },
-    title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing },
-    section: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 24, letterSpacing },
-    row: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
-    body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
-    control: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
-    label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
-    secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-    tag: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
-    caption: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
+    display: { ...createStyle('bold', 40, 50), letterSpacing },
+    total: { ...createStyle('bold', 30, 38), letterSpacing },
+    title: { ...createStyle('bold', 22, 28), letterSpacing },
+    section: { ...createStyle('bold', 19, 24), letterSpacing },
+    row: createStyle('semibold', 16, 22),
+    body: createStyle('regular', 16, 24),
+    control: createStyle('semibold', 14, 20),
+    label: createStyle('semibold', 13, 18),
+    secondary: createStyle('regular', 13, 18),
+    tag: createStyle('semibold', 12, 16),
+    caption: createStyle('semibold', 11, 16),
   };
   return { fonts, typography };
 }
@@ -39,9 +53,12 @@ function createTypeface(fonts: Record<FontWeight, FontName>, letterSpacing: numb
 export type Typeface = ReturnType<typeof createTypeface>;
 export type TextVariant = keyof Typeface['typography'];
 
-export const interTypeface = createTypeface(interFonts, -0.4);
-// Letter spacing breaks the joins between Arabic letters.
-export const rubikTypeface = createTypeface(rubikFonts, 0);
+export const interTypeface = createTypeface(interFonts, {
+  letterSpacing: -0.4,
+  minLineHeight: 1.25,
+});
+// Letter spacing breaks the joins between Arabic letters. The dots of a final ي descend 0.42 em.
+export const rubikTypeface = createTypeface(rubikFonts, { letterSpacing: 0, minLineHeight: 1.55 });
 
 /** Inter has no Arabic or Hebrew glyphs, so such `text` uses Rubik in every app language. */
 export function selectTypeface(text: string, defaultTypeface: Typeface): Typeface {

@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { classifyCaptureError, type CaptureFailure } from '@/features/media';
+import { classifyCaptureError, useIsMicrophoneInUse, type CaptureFailure } from '@/features/media';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import { useServices, type LocalFile } from '@/shared/services';
 
@@ -10,6 +10,11 @@ export function useVoiceNote(onRecorded: (recording: LocalFile) => void) {
   const recorder = useVoiceRecorder();
   const [isRecording, setIsRecording] = useState(false);
   const [failure, setFailure] = useState<CaptureFailure | null>(null);
+
+  useEffect(() => {
+    useIsMicrophoneInUse.setState(isRecording);
+    return () => useIsMicrophoneInUse.setState(false);
+  }, [isRecording]);
 
   const runCommand = useSingleFlight(async (command: () => Promise<void>) => {
     setFailure(null);

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/shared/services';
 import { Banner, Button, type PhoneValue } from '@/shared/ui';
 
 import { PhoneOptionList } from './PhoneOptionList';
@@ -16,11 +15,9 @@ interface ContactPickerButtonProps {
 
 /** Place it in a Card, above the fields that it fills. */
 export function ContactPickerButton({ onPickContact, onPickPhone }: ContactPickerButtonProps) {
-  const { t } = useTranslation(['contacts', 'common']);
-  const { links } = useServices();
+  const { t } = useTranslation('contacts');
   const { pickContact, notice, dismissNotice, phoneOptions, dismissPhoneOptions } =
     useContactPicker(onPickContact);
-  const settingsAction = { label: t('common:openSettings'), onPress: links.openSettings };
 
   function selectPhone(phone: PhoneValue) {
     dismissPhoneOptions();
@@ -40,7 +37,6 @@ export function ContactPickerButton({ onPickContact, onPickPhone }: ContactPicke
         <Banner
           tone={NOTICE_TONES[notice]}
           message={t(`notices.${notice}`)}
-          action={notice === 'denied' ? settingsAction : undefined}
           onDismiss={dismissNotice}
         />
       )}

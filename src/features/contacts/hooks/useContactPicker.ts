@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { getBusinessCountry } from '@/shared/lib/phone';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { PermissionDeniedError, useServices } from '@/shared/services';
+import { useServices } from '@/shared/services';
 import { useBusiness } from '@/shared/session';
 import type { PhoneValue } from '@/shared/ui';
 
@@ -15,7 +15,7 @@ export interface PickedContact {
   phone: PhoneValue | null;
 }
 
-type Notice = 'denied' | 'failed' | 'noPhone';
+type Notice = 'failed' | 'noPhone';
 
 export function useContactPicker(onPick: (contact: PickedContact) => void) {
   const { contacts } = useServices();
@@ -26,9 +26,7 @@ export function useContactPicker(onPick: (contact: PickedContact) => void) {
   async function pickContact() {
     Keyboard.dismiss();
     setNotice(null);
-    const contact = await contacts
-      .pickContact()
-      .catch((error) => setNotice(error instanceof PermissionDeniedError ? 'denied' : 'failed'));
+    const contact = await contacts.pickContact().catch(() => setNotice('failed'));
     if (!contact) return;
 
     const options = listPhoneOptions(contact, getBusinessCountry(timezone));

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { PermissionDeniedError, type DeviceContact } from '@/shared/services';
+import type { DeviceContact } from '@/shared/services';
 import { buildCustomerRow, pressButton, renderScreen } from '@/shared/testing';
 
 import { CustomerFormScreen } from '../screens/CustomerFormScreen';
@@ -70,16 +70,6 @@ test('cancelling the picker keeps the typed name', async () => {
   await pressButton('Choose from contacts');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
-});
-
-test('a denied permission leads to the settings', async () => {
-  const { pickContact, services } = await renderForm([]);
-  pickContact.mockRejectedValue(new PermissionDeniedError('contacts'));
-  await pressButton('Choose from contacts');
-
-  await pressButton('Open settings');
-
-  expect(services.links.openSettings).toHaveBeenCalled();
 });
 
 test('an error of the picker is explained', async () => {

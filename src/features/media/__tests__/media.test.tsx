@@ -1,13 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useAudioPlayer } from 'expo-audio';
 
 import { PermissionDeniedError } from '@/shared/services';
 import { pressButton, renderScreen } from '@/shared/testing';
 import { Button } from '@/shared/ui';
 
-import { PhotoFailureBanner, StoredAudio, StoredPhoto, usePhotoPicker } from '..';
+import {
+  PhotoFailureBanner,
+  StoredAudio,
+  StoredPhoto,
+  useIsMicrophoneInUse,
+  usePhotoPicker,
+} from '..';
 
 const DOWNLOAD_ROUTES = { 'GET /media/{id}': () => new Response('content') };
+
+beforeEach(() => useIsMicrophoneInUse.setState(false));
 
 async function renderPhotoPicker() {
   const onPhoto = jest.fn();
@@ -87,4 +95,14 @@ test('a stored voice note plays', async () => {
   await pressButton('Play the voice note');
 
   expect(jest.mocked(useAudioPlayer).mock.results.at(-1)?.value.play).toHaveBeenCalled();
+});
+
+test('a stored voice note cannot play during a recording', async () => {
+  await renderScreen(() => <StoredAudio mediaKey="media-1" durationSeconds={3} />, {
+    routes: DOWNLOAD_ROUTES,
+  });
+
+  act(() => useIsMicrophoneInUse.setState(true));
+
+  expect(screen.getByRole('button', { name: 'Play the voice note' })).toBeDisabled();
 });

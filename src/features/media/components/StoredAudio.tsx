@@ -1,4 +1,5 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { createStyles } from '@/shared/theme';
 import { IconButton, ProgressBar, Row, Text } from '@/shared/ui';
 
 import { useMediaUri } from '../api/mediaQueries';
+import { useIsMicrophoneInUse } from '../hooks/useIsMicrophoneInUse';
 
 const PLAYER_OPTIONS = { updateInterval: 100 };
 
@@ -21,6 +23,11 @@ export function StoredAudio({ mediaKey, durationSeconds }: StoredAudioProps) {
   const { data: uri, isError, refetch } = useMediaUri(mediaKey, 'wav');
   const player = useAudioPlayer(uri, PLAYER_OPTIONS);
   const { playing: isPlaying, currentTime } = useAudioPlayerStatus(player);
+  const isMicrophoneInUse = useIsMicrophoneInUse();
+
+  useEffect(() => {
+    if (isMicrophoneInUse && isPlaying) player.pause();
+  }, [isMicrophoneInUse, isPlaying, player]);
 
   // A voice note lasts a few seconds, so it always plays from its start.
   async function playAudio() {
@@ -52,7 +59,7 @@ export function StoredAudio({ mediaKey, durationSeconds }: StoredAudioProps) {
         variant="plain"
         color="brand"
         accessibilityLabel={t(isPlaying ? 'stopAudio' : 'playAudio')}
-        isDisabled={!uri}
+        isDisabled={!uri || isMicrophoneInUse}
         onPress={isPlaying ? () => player.pause() : playAudio}
       />
       <View style={styles.content}>

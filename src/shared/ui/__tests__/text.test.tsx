@@ -1,9 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nManager, StyleSheet } from 'react-native';
 
+import { i18n } from '@/shared/i18n';
 import { MAX_AMOUNT } from '@/shared/lib/money';
 
-import { Amount, Text } from '..';
+import { Amount, NumericText, Text } from '..';
 import { getInitials } from '../display/getInitials';
 import { estimateTextWidth } from '../text/estimateTextWidth';
 import { resolveTextAlign } from '../text/textAlign';
@@ -19,12 +20,27 @@ function setWidth(element, width) {
   fireEvent(element, 'layout', { nativeEvent: { layout: { width } } });
 }
 
+beforeEach(() => i18n.changeLanguage('en'));
 afterEach(() => jest.restoreAllMocks());
 
 test('an Arabic name uses Rubik in the English app', () => {
   render(<Text>أبو خالد</Text>);
 
   expect(screen.getByText('أبو خالد')).toHaveStyle({ fontFamily: 'Rubik_400Regular' });
+});
+
+test('an Arabic name has room for the dots of a final yeh in the English app', () => {
+  render(<Text variant="row">علي</Text>);
+
+  expect(screen.getByText('علي')).toHaveStyle({ fontSize: 16, lineHeight: 25 });
+});
+
+test('a partly typed amount is isolated left to right in the Hebrew app', async () => {
+  await i18n.changeLanguage('he');
+
+  render(<NumericText>₪250.</NumericText>);
+
+  expect(screen.getByText('\u2066₪250.\u2069')).toBeOnTheScreen();
 });
 
 test.each([

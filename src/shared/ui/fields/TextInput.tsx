@@ -1,11 +1,14 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
-import { MAX_FONT_SCALE, selectTypeface, spacing, useTheme } from '@/shared/theme';
+import { MAX_FONT_SCALE, selectTypeface, useTheme } from '@/shared/theme';
+
+const VERTICAL_PADDING = 10;
 
 export interface TextInputProps extends NativeTextInputProps {
   accessibilityLabel: string;
@@ -17,8 +20,13 @@ export interface TextInputProps extends NativeTextInputProps {
 /** A themed input with no box of its own. It fills the row that contains it. */
 export function TextInput({ isLeftToRight, style, ...inputProps }: TextInputProps) {
   const theme = useTheme();
-  // A line height would move the text of a single-line input off centre on iOS.
-  const { fontFamily, fontSize } = selectTypeface(inputProps.value ?? '', theme).typography.body;
+  const { typography } = selectTypeface(inputProps.value ?? '', theme);
+  const { fontFamily, fontSize, lineHeight } = typography.body;
+  // iOS centres a single line in the input's height, and a line height would move it off centre.
+  const lineStyle =
+    Platform.OS === 'ios' && !inputProps.multiline
+      ? { minHeight: lineHeight + 2 * VERTICAL_PADDING }
+      : { lineHeight };
   // Unlike Text, an input's `textAlign` is not swapped in a right-to-left layout.
   const textAlign = theme.isRtl && !isLeftToRight ? 'right' : 'left';
 
@@ -32,6 +40,7 @@ export function TextInput({ isLeftToRight, style, ...inputProps }: TextInputProp
       style={[
         styles.input,
         { fontFamily, fontSize, textAlign, color: theme.colors.text },
+        lineStyle,
         isLeftToRight && styles.leftToRight,
         style,
       ]}
@@ -45,10 +54,11 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
-    paddingVertical: spacing.sm,
+    paddingVertical: VERTICAL_PADDING,
     // The enclosing box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  leftToRight: { writingDirection: 'ltr' },
+  // Android ignores `writingDirection`, and lays digits out in the direction of their view.
+  leftToRight: Platform.OS === 'android' ? { direction: 'ltr' } : { writingDirection: 'ltr' },
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
-import { MAX_FONT_SCALE, useTheme } from '@/shared/theme';
+import { isolateLeftToRight } from '@/shared/lib/bidi';
+import { interTypeface, MAX_FONT_SCALE, selectTypeface, useTheme } from '@/shared/theme';
 
 import { estimateTextWidth } from './estimateTextWidth';
 import { Text, type TextProps } from './Text';
@@ -19,7 +20,9 @@ export function NumericText({
   children,
   ...textProps
 }: NumericTextProps) {
-  const { fontSize } = useTheme().typography[variant];
+  const { isRtl } = useTheme();
+  // Digits have no descenders, so they keep Inter's shorter lines in every language.
+  const { fontSize, lineHeight } = selectTypeface(children, interTypeface).typography[variant];
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   // The container's width must not depend on the reduced font size, or the layout would loop.
@@ -45,9 +48,12 @@ export function NumericText({
         variant={variant}
         align={align}
         numberOfLines={1}
-        style={[styles.digits, { fontSize: fontSize * Math.min(1, availableWidth / fullWidth) }]}
+        style={[
+          styles.digits,
+          { lineHeight, fontSize: fontSize * Math.min(1, availableWidth / fullWidth) },
+        ]}
       >
-        {children}
+        {isRtl ? isolateLeftToRight(children) : children}
       </Text>
     </View>
   );
@@ -56,5 +62,5 @@ export function NumericText({
 const styles = StyleSheet.create({
   container: { maxWidth: '100%', flexShrink: 1 },
   endAligned: { marginStart: 'auto' },
-  digits: { fontVariant: ['tabular-nums'], writingDirection: 'ltr' },
+  digits: { fontVariant: ['tabular-nums'] },
 });

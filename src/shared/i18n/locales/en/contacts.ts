@@ -3,8 +3,6 @@ export default {
   choosePhone: 'Which number is on WhatsApp?',
   labels: { mobile: 'Mobile', home: 'Home', work: 'Work', other: 'Other' },
   notices: {
-    denied:
-      'Dueleaf is not allowed to read contacts. Allow it in Settings, or type the details below.',
     failed: 'Could not read the contact. Try again, or type the details below.',
     noPhone: 'This contact has no phone number. You can type one below.',
   },
