@@ -97,6 +97,14 @@ module.exports = defineConfig([
           callees: { exclude: ['.*'] },
         },
       ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message: "Use the UI kit's Pressable, which ignores the second tap of a double tap.",
+        },
+      ],
       'no-restricted-syntax': ['error', ...restrictedSyntax],
     },
   },

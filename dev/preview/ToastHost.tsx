@@ -28,7 +28,7 @@ export function ToastHost() {
   }, [options]);
 
   if (!options) return null;
-  const { message, action } = options;
+  const { message, action, marginBottom = spacing.xxl } = options;
 
   function runAction() {
     hideToast();
@@ -36,7 +36,7 @@ export function ToastHost() {
   }
 
   return (
-    <View role="status" testID="toast" style={styles.toast}>
+    <View role="status" testID="toast" style={[styles.toast, { bottom: marginBottom }]}>
       <Text variant="control" weight="regular" style={styles.message}>
         {message}
       </Text>
@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: spacing.gutter,
     end: spacing.gutter,
-    bottom: toastAppearance.marginBottom,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

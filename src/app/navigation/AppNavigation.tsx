@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useTheme } from '@/shared/theme';
 
+import { FeedbackProvider } from '../FeedbackProvider';
 import { useApplyAppearance } from '../useApplyAppearance';
 import { useApplyLanguage } from '../useApplyLanguage';
 import { RootNavigator } from './RootNavigator';
@@ -36,7 +37,9 @@ export function AppNavigation() {
       onStateChange={(state) => setIsOnFirstScreen(!state?.index)}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <RootNavigator />
+      <FeedbackProvider>
+        <RootNavigator />
+      </FeedbackProvider>
     </NavigationContainer>
   );
 }

@@ -18,6 +18,8 @@ export interface SecureStorage {
 export interface ToastOptions {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** In points from the window's bottom. The app sets it for every toast, from its anchors. */
+  marginBottom?: number;
 }
 
 export interface Toast {

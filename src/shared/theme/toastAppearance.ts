@@ -4,6 +4,4 @@ export const toastAppearance = {
   textColor: '#FFFFFF',
   actionColor: '#4ADE80',
   durationMs: 6000,
-  /** Clears the tab bar and the floating button. */
-  marginBottom: 148,
 };

@@ -7,6 +7,7 @@ import { useServices } from '@/shared/services';
 import { LockScreen } from './LockScreen';
 import { WindowOverlay } from './WindowOverlay';
 import { useLockState } from '../hooks/useLockState';
+import { useIsAppLocked } from '../lockStatus';
 
 /** Covers `children` without unmounting them, so that an open form keeps its input. */
 export function AppLock({ children }: PropsWithChildren) {
@@ -19,7 +20,10 @@ export function AppLock({ children }: PropsWithChildren) {
   }, [deviceLock, isEnabled]);
 
   useEffect(() => {
-    if (isLocked) Keyboard.dismiss();
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    useIsAppLocked.setState(true);
+    return () => useIsAppLocked.setState(false);
   }, [isLocked]);
 
   return (

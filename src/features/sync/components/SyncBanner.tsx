@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing, useTheme } from '@/shared/theme';
-import { Icon, Text } from '@/shared/ui';
+import { Icon, Pressable, Text } from '@/shared/ui';
 
 import type { BannerContent } from '../model/bannerContent';
 

@@ -16,6 +16,7 @@ export function Checkbox({ value, onChange, accessibilityLabel }: CheckboxProps)
 
   return (
     <PressableScale
+      isRepeatable
       role="checkbox"
       aria-checked={value}
       accessibilityLabel={accessibilityLabel}

@@ -2,6 +2,7 @@ import { createStyles } from '@/shared/theme';
 
 import { PressableScale } from './PressableScale';
 import { Icon } from '../display/Icon';
+import { ToastAnchor } from '../feedback/ToastAnchor';
 
 interface FloatingButtonProps {
   accessibilityLabel: string;
@@ -18,6 +19,7 @@ export function FloatingButton({ accessibilityLabel, onPress }: FloatingButtonPr
       onPress={() => onPress()}
       style={styles.button}
     >
+      <ToastAnchor />
       <Icon name="add" size={30} color="onBrand" />
     </PressableScale>
   );

@@ -13,6 +13,8 @@ interface IconButtonProps {
   color?: ColorName;
   badgeCount?: number;
   isDisabled?: boolean;
+  /** Counts every tap of a quick succession, as an arrow that steps through dates must. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -23,6 +25,7 @@ export function IconButton({
   color = variant === 'filled' ? 'onBrand' : 'text',
   badgeCount = 0,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
 
@@ -30,6 +33,7 @@ export function IconButton({
     <PressableScale
       accessibilityLabel={badgeCount ? `${accessibilityLabel}, ${badgeCount}` : accessibilityLabel}
       isDisabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant]]}
     >

@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -7,6 +7,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { motion } from '@/shared/theme';
+
+import { Pressable, type PressableProps } from './Pressable';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.8;

@@ -23,6 +23,7 @@ export function PeriodStepper({ unit, value, onChange, today }: PeriodStepperPro
   return (
     <Row>
       <IconButton
+        isRepeatable
         icon="chevron-back"
         variant="tinted"
         accessibilityLabel={t(`period.previous.${unit}`)}
@@ -32,6 +33,7 @@ export function PeriodStepper({ unit, value, onChange, today }: PeriodStepperPro
         {formatPeriod(value, language)}
       </Text>
       <IconButton
+        isRepeatable
         icon="chevron-forward"
         variant="tinted"
         accessibilityLabel={t(`period.next.${unit}`)}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 
 import { createStyles, type ColorName } from '@/shared/theme';
 
 import { useRowLayout } from './useRowLayout';
+import { Pressable } from '../controls/Pressable';
 import { Icon } from '../display/Icon';
 import { Text } from '../text/Text';
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '@/shared/theme';
 
 import { SurfaceContext } from './SurfaceContext';
+import { ToastAnchor } from '../feedback/ToastAnchor';
 
 /** The pinned actions of a stack screen. Covers the bottom safe area and follows the keyboard. */
 export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>) {
@@ -17,6 +18,7 @@ export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' 
         onLayout={onLayout}
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
       >
+        <ToastAnchor />
         <SurfaceContext value="card">{children}</SurfaceContext>
       </View>
     </KeyboardStickyView>

@@ -1,11 +1,12 @@
 import { memo, type PropsWithChildren } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { MinorUnits } from '@/shared/lib/money';
 import { createStyles } from '@/shared/theme';
 
 import { Row } from './Row';
 import { LeafMark } from '../brand/LeafMark';
+import { Pressable } from '../controls/Pressable';
 import { Icon, type IconName } from '../display/Icon';
 import { Skeleton } from '../feedback/Skeleton';
 import { Amount } from '../text/Amount';

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,8 @@ import { createStyles, spacing } from '@/shared/theme';
 
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useSheetMotion } from './useSheetMotion';
+import { Pressable } from '../controls/Pressable';
+import { ToastAnchor } from '../feedback/ToastAnchor';
 import { SurfaceContext } from '../layout/SurfaceContext';
 import { useIsShortWindow } from '../layout/useIsShortWindow';
 
@@ -41,6 +43,7 @@ export function Sheet({ footer, layout = 'content', children, ...headerProps }: 
         onAccessibilityEscape={headerProps.onClose}
         style={[styles.panel, layout === 'fullHeightList' && styles.fullHeight, panelStyle]}
       >
+        <ToastAnchor />
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <SheetHeader {...headerProps} />

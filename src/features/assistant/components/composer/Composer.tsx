@@ -9,7 +9,7 @@ import { CaptureFailureBanner, PhotoFailureBanner, usePhotoPicker } from '@/feat
 import { useIsOnline } from '@/shared/outbox';
 import { useIsSubscriptionExpired } from '@/shared/session';
 import { createStyles } from '@/shared/theme';
-import { ActionMenu, Banner } from '@/shared/ui';
+import { ActionMenu, Banner, ToastAnchor } from '@/shared/ui';
 import type { DraftContent } from '@/shared/uploads';
 
 import { MessageInput } from './MessageInput';
@@ -61,6 +61,7 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
       offset={{ opened: tabBarHeight + RAISED_TAB_CLEARANCE }}
       style={styles.composer}
     >
+      <ToastAnchor />
       {!isOnline && (
         <Banner tone="info" icon="cloud-offline-outline" message={t('composer.offline')} />
       )}

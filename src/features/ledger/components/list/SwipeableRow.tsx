@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { createStyles } from '@/shared/theme';
+import { Pressable } from '@/shared/ui';
 
 import { SwipeAction } from './SwipeAction';
 import { useSwipeGesture } from '../../hooks/useSwipeGesture';

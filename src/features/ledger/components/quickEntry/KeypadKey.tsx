@@ -30,6 +30,7 @@ export function KeypadKey({ value, onPress }: KeypadKeyProps) {
 
   return (
     <PressableScale
+      isRepeatable
       accessibilityLabel={keyName ? t(`keypad.${keyName}`) : value}
       onPress={() => onPress(value)}
       onLongPress={value === 'backspace' ? () => onPress('clear') : undefined}
