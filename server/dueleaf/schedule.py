@@ -5,7 +5,7 @@ from dueleaf.backups.jobs import send_due_backups
 from dueleaf.billing.jobs import renew_subscriptions
 from dueleaf.core.jobs import Job
 from dueleaf.deletion.jobs import purge_deleted_accounts
-from dueleaf.drafts.jobs import purge_settled_drafts
+from dueleaf.drafts.jobs import purge_expired_drafts
 from dueleaf.drafts.recognition_jobs import fail_abandoned_drafts, recognize_drafts
 from dueleaf.media.jobs import purge_unused_media
 from dueleaf.notifications.jobs import purge_push_deliveries, send_cheque_notifications
@@ -22,7 +22,7 @@ JOBS = [
     Job(purge_whatsapp_messages, timedelta(hours=1)),
     Job(recognize_drafts, timedelta(seconds=1)),
     Job(fail_abandoned_drafts, timedelta(minutes=1)),
-    Job(purge_settled_drafts, timedelta(hours=1)),
+    Job(purge_expired_drafts, timedelta(hours=1)),
     Job(purge_unused_media, timedelta(hours=1)),
     Job(renew_subscriptions, timedelta(hours=1)),
     Job(purge_deleted_accounts, timedelta(minutes=1)),

@@ -60,5 +60,7 @@ class Settings(DatabaseSettings):
     recognition_timeout_seconds: PositiveInt = 60
     # Base64 adds 37%, which keeps the email under the common limit of 20 MB.
     max_attachment_bytes: PositiveInt = 14_000_000
+    # About 700 photos.
+    daily_upload_bytes_per_business: PositiveInt = 500_000_000
     hourly_codes_per_contact: PositiveInt = 5
     hourly_codes_per_address: PositiveInt = 60

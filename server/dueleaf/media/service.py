@@ -1,11 +1,17 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.container import Container
 from dueleaf.core.database import get_record
-from dueleaf.core.errors import NotFoundError, PayloadTooLargeError, ServiceUnavailableError
+from dueleaf.core.errors import (
+    NotFoundError,
+    PayloadTooLargeError,
+    RateLimitedError,
+    ServiceUnavailableError,
+)
 from dueleaf.media.content import MediaKind, PreparedMedia, prepare_media
 from dueleaf.media.models import Media
 from dueleaf.media.playback import convert_to_wav
@@ -14,6 +20,7 @@ MAX_UPLOAD_BYTES = 16 * 1024 * 1024
 # The uploads, or the downloads, that one business can have in progress.
 MAX_TRANSFER_COUNT = 64
 CONVERSION_TIMEOUT_SECONDS = 60
+QUOTA_PERIOD = timedelta(days=1)
 UNUSED_MEDIA_RETENTION = timedelta(days=1)
 
 
@@ -21,10 +28,22 @@ async def import_media(container: Container, business_id: UUID, content: bytes) 
     """Check, re-encode and store a file that a user sent."""
     if len(content) > MAX_UPLOAD_BYTES:
         raise PayloadTooLargeError(f"byte_count={len(content)} exceeds {MAX_UPLOAD_BYTES}")
+    await _check_upload_quota(container, business_id)
     prepared = await container.process_pool.run(
         prepare_media, content, timeout_seconds=CONVERSION_TIMEOUT_SECONDS
     )
     return await store_media(container, business_id, prepared)
+
+
+async def _check_upload_quota(container: Container, business_id: UUID) -> None:
+    query = select(func.sum(Media.byte_count)).where(
+        Media.business_id == business_id, Media.created_at > container.clock.now() - QUOTA_PERIOD
+    )
+    async with container.database.begin() as session:
+        byte_count = await session.scalar(query) or 0
+    quota = container.settings.daily_upload_bytes_per_business
+    if byte_count >= quota:
+        raise RateLimitedError(f"byte_count={byte_count} in 24 hours has reached quota={quota}")
 
 
 async def store_media(container: Container, business_id: UUID, prepared: PreparedMedia) -> Media:
@@ -34,6 +53,7 @@ async def store_media(container: Container, business_id: UUID, prepared: Prepare
         id=uuid4(),
         kind=prepared.kind,
         media_type=prepared.media_type,
+        byte_count=len(prepared.content),
         width=prepared.width,
         height=prepared.height,
         duration_seconds=prepared.duration_seconds,

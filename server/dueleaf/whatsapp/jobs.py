@@ -1,8 +1,8 @@
 import json
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import partial
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.chat import ChatChannel
@@ -18,6 +18,8 @@ from dueleaf.whatsapp.webhooks import IncomingMessage
 # The delay doubles, so the last attempt follows the first by 11 hours: replies are allowed for 24.
 FIRST_RETRY_DELAY = timedelta(seconds=10)
 MAX_FAILURE_COUNT = 13
+# In one run of the job.
+MAX_MESSAGE_COUNT_PER_SENDER = 5
 # WhatsApp repeats an event for up to 7 days.
 MESSAGE_ID_RETENTION = timedelta(days=14)
 
@@ -25,11 +27,7 @@ MESSAGE_ID_RETENTION = timedelta(days=14)
 async def process_whatsapp_messages(container: Container) -> None:
     if container.chat_channel is None:
         return
-    due_query = (
-        select(WhatsAppMessage)
-        .where(WhatsAppMessage.next_attempt_at <= container.clock.now())
-        .order_by(WhatsAppMessage.sequence)
-    )
+    due_query = _select_due_messages(container.clock.now())
     await process_due_rows(container, due_query, partial(_process_message, container.chat_channel))
 
 
@@ -37,6 +35,21 @@ async def purge_whatsapp_messages(container: Container) -> None:
     cutoff = container.clock.now() - MESSAGE_ID_RETENTION
     async with container.database.begin() as session:
         await session.execute(delete(WhatsAppMessage).where(WhatsAppMessage.received_at <= cutoff))
+
+
+def _select_due_messages(now: datetime) -> Select[WhatsAppMessage]:
+    """Select the oldest few messages of each sender, so that senders take turns."""
+    is_due = WhatsAppMessage.next_attempt_at <= now
+    rank = func.row_number().over(
+        partition_by=WhatsAppMessage.sender_key, order_by=WhatsAppMessage.sequence
+    )
+    ranks = select(WhatsAppMessage.id_hash, rank.label("rank")).where(is_due).subquery()
+    return (
+        select(WhatsAppMessage)
+        .join(ranks, ranks.c.id_hash == WhatsAppMessage.id_hash)
+        .where(is_due, ranks.c.rank <= MAX_MESSAGE_COUNT_PER_SENDER)
+        .order_by(ranks.c.rank, WhatsAppMessage.sequence)
+    )
 
 
 async def _process_message(

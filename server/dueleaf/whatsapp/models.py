@@ -39,6 +39,8 @@ class WhatsAppMessage(Base):
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     # JSON as text, since JSONB refuses an escaped NUL. Empty once the message is processed.
     payload: Mapped[str]
+    # The sender's number and user id. Empty once the message is processed.
+    sender_key: Mapped[str] = mapped_column(server_default="")
     received_at: Mapped[datetime] = mapped_column(index=True)
     # None once the message is processed.
     next_attempt_at: Mapped[datetime | None]
@@ -47,4 +49,5 @@ class WhatsAppMessage(Base):
 
     def mark_processed(self) -> None:
         self.payload = ""
+        self.sender_key = ""
         self.next_attempt_at = None

@@ -111,7 +111,11 @@ async def store_messages(
     for value in values:
         _log_failed_deliveries(value.statuses)
     rows = [
-        {"id_hash": hashlib.sha256(message["id"].encode()).digest(), "payload": json.dumps(message)}
+        {
+            "id_hash": hashlib.sha256(message["id"].encode()).digest(),
+            "payload": json.dumps(message),
+            "sender_key": json.dumps([message.get("from"), message.get("from_user_id")]),
+        }
         for value in values
         for message in value.messages
         if isinstance(message.get("id"), str)

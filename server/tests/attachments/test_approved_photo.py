@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from dev.fixtures import read_fixture
-from dueleaf.drafts.jobs import purge_settled_drafts
+from dueleaf.drafts.jobs import purge_expired_drafts
 from dueleaf.media.jobs import purge_unused_media
 from tests.support.attachments import get_attachment
 from tests.support.drafts import post_approval, recognize_content
@@ -15,7 +15,7 @@ async def test_photo_of_an_approved_cheque_outlives_its_draft(owner, container, 
     parsed = CHEQUE_FIELDS | {"customerId": customer_id}
     cheque_id = read_json(await post_approval(owner, draft, parsed=parsed))["id"]
     container.clock.advance(timedelta(days=30))
-    await purge_settled_drafts(container)
+    await purge_expired_drafts(container)
 
     await purge_unused_media(container)
 

@@ -48,3 +48,14 @@ async def test_previous_number_loses_the_link(owner, chat, change):
     await chat.send_text("Sam took 250")
 
     assert await list_pending_drafts(owner) == []
+
+
+async def test_senders_take_turns(app, chat, other_owner, messages):
+    other_chat = ChatClient(app, NEW_SENDER)
+    await other_chat.link_to(other_owner)
+    await chat.post_messages(*(chat.build_text("hello") for _ in range(20)))
+    messages.items.clear()
+
+    await other_chat.send_text("hello")
+
+    assert messages.items[1].recipient == other_chat.address
