@@ -20,6 +20,7 @@ export const camera: Camera = {
     return chooseFile('image/*');
   },
   pickPhoto: () => chooseFile('image/*'),
+  getPendingPhoto: async () => null,
 };
 
 /** Sending the recording asks for an audio file to send in its place. */

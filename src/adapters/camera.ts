@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -43,5 +44,10 @@ export const camera: Camera = {
 
   async pickPhoto() {
     return preparePhoto(await launchImageLibraryAsync({ mediaTypes: 'images' }));
+  },
+
+  async getPendingPhoto() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? preparePhoto(result) : null;
   },
 };

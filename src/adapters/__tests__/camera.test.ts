@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -11,6 +12,7 @@ import { camera } from '../camera';
 const mockResize = jest.fn();
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -85,4 +87,11 @@ test('an error of the camera is passed on', async () => {
   jest.mocked(launchCameraAsync).mockRejectedValue(new Error('No camera'));
 
   await expect(camera.takePhoto()).rejects.toThrow('No camera');
+});
+
+test('a photo that was taken while the app was destroyed is prepared too', async () => {
+  const asset = { uri: 'file:///photo.heic', width: 800, height: 600 };
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+  expect(await camera.getPendingPhoto()).toMatchObject({ uri: 'file:///photo.jpeg' });
 });

@@ -10,6 +10,7 @@ import {
   EntryDetailScreen,
   QuickEntryScreen,
 } from '@/features/ledger';
+import { useCaptureRecovery } from '@/features/media';
 import { ReminderQueueScreen, ReminderScreen } from '@/features/reminders';
 import { DeleteAccountScreen, RenameScreen } from '@/features/settings';
 import { SyncBannerLayout, SyncScreen } from '@/features/sync';
@@ -22,6 +23,7 @@ import { TabNavigator } from './TabNavigator';
 export function MemberNavigator() {
   const isOwner = useIsOwner();
   useReceiptRecovery();
+  useCaptureRecovery();
 
   return (
     <SyncBannerLayout>

@@ -15,5 +15,6 @@ export { UploadStatus } from './components/UploadStatus';
 export { classifyCaptureError, type CaptureFailure } from './hooks/captureFailure';
 export { usePhotoField, type PhotoField } from './hooks/usePhotoField';
 export { usePhotoMenu } from './hooks/usePhotoMenu';
+export { useCaptureRecovery } from './hooks/useCaptureRecovery';
 export { useIsMicrophoneInUse } from './hooks/useIsMicrophoneInUse';
 export { usePhotoPicker, type PhotoPicker } from './hooks/usePhotoPicker';

@@ -13,12 +13,14 @@ export class PermissionDeniedError extends Error {
   }
 }
 
-/** Both functions resolve to a photo that is ready to upload, or to null if the user cancels. */
+/** Each function resolves to a photo that is ready to upload, or to null if the user cancels. */
 export interface Camera {
   /** Can reject with `PermissionDeniedError`. */
   takePhoto(): Promise<LocalFile | null>;
   /** Opens the system's gallery picker, which needs no permission. */
   pickPhoto(): Promise<LocalFile | null>;
+  /** Returns the photo that was taken or picked while Android had destroyed the app, once. */
+  getPendingPhoto(): Promise<LocalFile | null>;
 }
 
 export interface VoiceRecorder {

@@ -45,6 +45,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     googleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
     camera: {
       takePhoto: jest.fn().mockResolvedValue(photo),
+      getPendingPhoto: jest.fn().mockResolvedValue(photo),
       pickPhoto: jest.fn().mockResolvedValue(photo),
     },
     useVoiceRecorder: () => voiceRecorder,

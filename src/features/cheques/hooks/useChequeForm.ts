@@ -41,7 +41,7 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
       ...(initialCheque ? convertToInput(initialCheque) : { customerId }),
     },
   });
-  const photoField = usePhotoField(clientId);
+  const photoField = usePhotoField(clientId, form);
   const { photo } = photoField;
   const hasChanges = form.formState.isDirty || photoField.isDirty;
   // The series preview closes this form from above after saving, which must not ask.

@@ -52,7 +52,7 @@ export function useEntryForm({ customer, initialType, refusedClientId }: EntryFo
           }
         : { type: initialType, amount: '', note: '', occurredOn: today },
   });
-  const photoField = usePhotoField(clientId);
+  const photoField = usePhotoField(clientId, form);
   const { photo } = photoField;
   const { dirtyFields } = form.formState;
   const allowLeaving = useDiscardGuard(

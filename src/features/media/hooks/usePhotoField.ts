@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 
 import type { LocalFile } from '@/shared/services';
 import { getUploadFile, usePendingPhotos } from '@/shared/uploads';
 
 import { usePhotoMenu, type PhotoMenuState } from './usePhotoMenu';
+import type { RecoverableForm } from './useRecoverableCapture';
 
 export interface PhotoField {
   photo: LocalFile | undefined;
@@ -13,7 +15,10 @@ export interface PhotoField {
 }
 
 /** Holds a form's photo until its record is saved. It starts with a refused record's photo. */
-export function usePhotoField(recordId: string): PhotoField {
+export function usePhotoField<Values extends FieldValues>(
+  recordId: string,
+  form: RecoverableForm<Values>,
+): PhotoField {
   const pendingPhoto = usePendingPhotos(recordId).at(-1);
   const [initialPhoto] = useState(pendingPhoto && getUploadFile(pendingPhoto));
   const [photo, setPhoto] = useState(initialPhoto);
@@ -21,7 +26,7 @@ export function usePhotoField(recordId: string): PhotoField {
   return {
     photo,
     isDirty: photo !== initialPhoto,
-    menu: usePhotoMenu(setPhoto),
+    menu: usePhotoMenu(setPhoto, form),
     removePhoto: () => setPhoto(undefined),
   };
 }

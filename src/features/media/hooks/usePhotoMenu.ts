@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { usePhotoPicker, type PhotoPicker } from '@/features/media';
 import type { LocalFile } from '@/shared/services';
+
+import { usePhotoPicker, type PhotoPicker } from './usePhotoPicker';
+import type { RecoverableForm } from './useRecoverableCapture';
 
 export interface PhotoMenuState {
   picker: PhotoPicker;
@@ -11,11 +14,14 @@ export interface PhotoMenuState {
   closeMenu: () => void;
 }
 
-export function usePhotoMenu(onPhoto: (photo: LocalFile) => void): PhotoMenuState {
+export function usePhotoMenu<Values extends FieldValues>(
+  onPhoto: (photo: LocalFile) => void,
+  form?: RecoverableForm<Values>,
+): PhotoMenuState {
   const [isOpen, setIsOpen] = useState(false);
 
   return {
-    picker: usePhotoPicker(onPhoto),
+    picker: usePhotoPicker(onPhoto, form),
     isOpen,
     openMenu() {
       Keyboard.dismiss();
