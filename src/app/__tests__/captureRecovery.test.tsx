@@ -24,6 +24,6 @@ test('a form and its photo return after Android destroys the app behind the came
 
   render(<App services={services} />);
 
-  expect(await findButton('')).toBeOnTheScreen();
+  expect(await findButton('Replace the photo')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Invoice 20431');
 });
