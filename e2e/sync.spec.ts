@@ -11,6 +11,7 @@ import {
 import { launchApp } from './support/app';
 import { getRow, tapButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { listClippedAmounts, setFontScale } from './support/fontScale';
 import { blockApi } from './support/network';
 import { createRecorder } from './support/team';
 
@@ -187,6 +188,32 @@ test('when storage is full, the save fails visibly and the form keeps its values
   await expect(page.getByText(/Free up some space/)).toBeVisible();
   await expect(page.getByText('New balance ₪250.00')).toBeVisible();
 });
+
+for (const fontScale of [1.3, 2]) {
+  test(`at font scale ${fontScale}, the Sync screen shows whole amounts`, async ({
+    page,
+    apiUrl,
+    owner,
+    openApp,
+  }) => {
+    await createCustomer(owner, { name: 'Adam' });
+    await openApp({ account: owner });
+    await getRow(page, 'Adam').waitFor();
+    await blockApi(page, apiUrl);
+    await recordEntry(page, 'Adam', 'debt', '888888');
+    await recordEntry(page, 'Adam', 'debt', '888888888888');
+    await setFontScale(page, fontScale);
+    await page.reload();
+
+    await tapButtons(page, 'Offline · 2 changes waiting');
+
+    await page.getByText('₪888,888,888,888.00').waitFor();
+    for (const width of [390, 320]) {
+      await page.setViewportSize({ width, height: 844 });
+      await expect.poll(() => listClippedAmounts(page)).toEqual([]);
+    }
+  });
+}
 
 test('a removed recorder sees the unsent writes, and then keeps no ledger data', async ({
   page,

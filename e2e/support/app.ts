@@ -13,19 +13,29 @@ export interface LaunchOptions {
   language?: 'en' | 'ar' | 'he';
 }
 
+/** The app fetches the profile again when the stored one is unreadable. */
+function buildSessionItems(token: string) {
+  return { 'preview.secure.sessionToken': token, 'session/profile': '{}' };
+}
+
 /** Opens the app against `apiUrl`. A later `page.reload()` restarts it with what it has stored. */
 export async function launchApp(page: Page, apiUrl: string, options: LaunchOptions = {}) {
   const { account, language } = options;
   const storedItems = {
     'preview.apiUrl': apiUrl,
     ...(language && { preferences: JSON.stringify({ state: { language }, version: 1 }) }),
-    // The app fetches the profile again when the stored one is unreadable.
-    ...(account && { 'preview.secure.sessionToken': account.token, 'session/profile': '{}' }),
+    ...(account && buildSessionItems(account.token)),
   };
   await page.addInitScript((items) => {
     if (!localStorage.getItem('preview.apiUrl')) Object.assign(localStorage, items);
   }, storedItems);
   await page.goto('/');
+}
+
+/** Restarts the app with a new session, and with everything else that it has stored. */
+export async function restartSignedIn(page: Page, token: string) {
+  await page.evaluate((items) => void Object.assign(localStorage, items), buildSessionItems(token));
+  await page.reload();
 }
 
 /** Drags a finger across the centre of `target`. A positive `distance` moves it to the right. */
