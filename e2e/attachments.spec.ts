@@ -39,7 +39,10 @@ test('a photo taken offline survives a restart and follows its entry', async ({
   await tapButtons(page, 'Add debt', ...'250');
   await attachPhoto(page);
   await tapButtons(page, 'Save debt');
-  await page.getByText('Offline · 2 changes waiting').waitFor();
+  // Unlike a phone, a browser loses the picker's file at a restart.
+  await page.waitForFunction(() =>
+    Object.values(localStorage).join().includes('"isFileCopied":true'),
+  );
   await page.reload();
   await page.getByText('Offline · 2 changes waiting').waitFor();
 

@@ -162,10 +162,10 @@ export function openUploadQueue(
     remove: store.remove,
     add: async (content) => store.commit(await store.reserve(content)),
     retry,
-    retryRefused: (code) =>
-      getUploads()
-        .filter((upload) => hasErrorCode(getUploadError(upload), code))
-        .forEach(retry),
+    retryRefused(code) {
+      const hasCode = (upload: Upload) => hasErrorCode(getUploadError(upload), code);
+      void store.load().then(() => getUploads().filter(hasCode).forEach(retry));
+    },
     async sendNow() {
       await store.load();
       requeueInterrupted();

@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
+
 import {
   isSubmission,
   useUploadListener,
+  useUploadQueue,
   useUploads,
   type DraftContent,
   type SubmissionResult,
@@ -16,7 +19,7 @@ export type Submission = Upload<DraftContent>;
 export function useDraftSubmissions(
   onSent?: (submission: Submission, result: SubmissionResult) => void,
 ): Submission[] {
-  const submissions = useUploads((uploads) => uploads.filter(isSubmission).reverse());
+  const queue = useUploadQueue();
   const { drafts } = usePendingDrafts();
   const { addDrafts } = usePendingDraftsCache();
 
@@ -28,7 +31,13 @@ export function useDraftSubmissions(
   });
 
   // A message whose response was lost must not stay "not sent" beside its own card.
-  return submissions.filter(
-    ({ clientId }) => !drafts.some((draft) => draft.channelMessageId === clientId),
-  );
+  useEffect(() => {
+    const receivedIds = new Set(drafts.map((draft) => draft.channelMessageId));
+    for (const upload of queue.state.getState().uploads) {
+      const isInterrupted = upload.delivery.status === 'interrupted';
+      if (isInterrupted && receivedIds.has(upload.clientId)) queue.retry(upload);
+    }
+  }, [drafts, queue]);
+
+  return useUploads((uploads) => uploads.filter(isSubmission).reverse());
 }
