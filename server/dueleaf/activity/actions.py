@@ -34,6 +34,7 @@ class ActivityAction(StrEnum):
     CUSTOMER_RESTORED = auto()
     CUSTOMER_MERGED = auto()
     REMINDER_SENT = auto()
+    REMINDERS_ENABLED = auto()
     STATEMENT_LINK_REPLACED = auto()
     DRAFT_REJECTED = auto()
     MEMBER_INVITED = auto()

@@ -6,8 +6,8 @@ from zoneinfo import available_timezones
 from babel.numbers import is_currency
 from pydantic import MISSING, AfterValidator, StringConstraints
 
-from dueleaf.core.contacts import EmailAddress
-from dueleaf.core.fields import Name
+from dueleaf.core.contacts import EmailAddress, PhoneNumber
+from dueleaf.core.fields import Name, Note
 from dueleaf.core.i18n import Language
 from dueleaf.core.schemas import RequestSchema, ResponseSchema
 from dueleaf.tenancy.models import BackupFrequency, Role
@@ -51,6 +51,9 @@ class BusinessUpdate(RequestSchema):
     language: Language | MISSING = MISSING
     backup_frequency: BackupFrequency | MISSING = MISSING
     backup_email: EmailAddress | MISSING | None = MISSING
+    payment_instructions: Note | MISSING | None = MISSING
+    """Bank details or a payment link, for reminders and statements."""
+    phone_e164: PhoneNumber | MISSING | None = MISSING
 
 
 class BusinessRead(ResponseSchema):
@@ -61,6 +64,8 @@ class BusinessRead(ResponseSchema):
     language: Language
     backup_frequency: BackupFrequency
     backup_email: str | None
+    payment_instructions: str | None
+    phone_e164: str | None
     subscription_status: SubscriptionStatus
     setup_ends_at: datetime
     """Has no effect unless the server has the `billing` capability."""

@@ -16,6 +16,7 @@ from dueleaf.core.protocols import (
     ReceiptVerifier,
 )
 from dueleaf.core.push import PushSender
+from dueleaf.core.rate_limiter import RateLimiter
 from dueleaf.core.settings import Settings
 
 PARSER_POOL_SIZE = 2
@@ -32,6 +33,7 @@ class Container:
     # A chat message takes milliseconds, and must not wait for a workbook in `process_pool`.
     parser_pool: ProcessPool = field(default_factory=lambda: ProcessPool(PARSER_POOL_SIZE))
     concurrency_limiter: ConcurrencyLimiter = field(default_factory=ConcurrencyLimiter)
+    rate_limiter: RateLimiter = field(default_factory=RateLimiter)
     business_locks: KeyedLock = field(default_factory=KeyedLock)
     # Once it is set, jobs finish the work that they hold and claim no more.
     stop_requested: asyncio.Event = field(default_factory=asyncio.Event)

@@ -40,6 +40,13 @@ def isolate_text(text: str, language: Language) -> str:
     return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
 
 
+def isolate_left_to_right(text: str, language: Language) -> str:
+    """Keep a leading sign at the left, and groups of digits in order, in a right-to-left text."""
+    if not language.is_right_to_left:
+        return text
+    return f"\N{LEFT-TO-RIGHT ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
+
+
 def format_money(amount: Decimal, currency: str, language: Language) -> str:
     """Format with Western digits and two decimals, whatever the currency's own precision."""
     return numbers.format_currency(amount, currency, locale=language.value, currency_digits=False)

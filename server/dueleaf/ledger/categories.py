@@ -64,7 +64,7 @@ ENTRY_GROUP = case(
     ),
 )
 
-IS_SALE = ReportGroup.SALES.value == ENTRY_GROUP
+IS_SALE = ENTRY_GROUP.in_([ReportGroup.SALES.value])
 
 SETS_LAST_PAYMENT = (
     (Entry.type == EntryType.PAYMENT)

@@ -58,6 +58,8 @@ async def update_customer(
         transaction.member.require_owner()
     changes = list_changes({name: getattr(customer, name) for name in values}, values)
     changed_fields = customer.apply_changes(values)
+    if values.get("auto_remind") and customer.balance > 0:
+        customer.queued_month = transaction.today.replace(day=1)
     customer.name_key = normalize_name(customer.name)
     customer.revision = transaction.revision
 

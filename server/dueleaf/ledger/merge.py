@@ -51,8 +51,8 @@ def _fill_empty_fields(kept: Customer, duplicate: Customer) -> None:
         kept.limit_amount, kept.limit_mode = duplicate.limit_amount, duplicate.limit_mode
     if kept.term_days is None and duplicate.term_days is not None:
         kept.term_days, kept.term_start = duplicate.term_days, duplicate.term_start
-    reminder_times = filter(None, [kept.last_reminded_at, duplicate.last_reminded_at])
-    kept.last_reminded_at = max(reminder_times, default=None)
+    if duplicate.last_reminded_at is not None:
+        kept.keep_latest_reminder(duplicate.last_reminded_at, duplicate.last_reminded_by)
 
 
 def _close_duplicate(transaction: BusinessTransaction, duplicate: Customer, kept: Customer) -> None:

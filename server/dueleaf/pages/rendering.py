@@ -8,6 +8,11 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from dueleaf.core.i18n import Language
 
 LAYOUT_STYLESHEET_PATH = "pages/templates/layout.css"
+PRIVACY_HEADERS = {
+    "Referrer-Policy": "no-referrer",
+    "X-Content-Type-Options": "nosniff",
+    "X-Robots-Tag": "noindex, nofollow",
+}
 
 _environment = Environment(
     loader=PackageLoader("dueleaf", "."),
@@ -46,9 +51,4 @@ def _build_headers(stylesheet: str) -> dict[str, str]:
         "base-uri 'none'",
         "frame-ancestors 'none'",
     ]
-    return {
-        "Content-Security-Policy": "; ".join(directives),
-        "Referrer-Policy": "no-referrer",
-        "X-Content-Type-Options": "nosniff",
-        "X-Robots-Tag": "noindex, nofollow",
-    }
+    return PRIVACY_HEADERS | {"Content-Security-Policy": "; ".join(directives)}

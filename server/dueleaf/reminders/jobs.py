@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from dueleaf.core.container import Container
 from dueleaf.core.logs import logger
 from dueleaf.reminders.models import ReminderQueue
-from dueleaf.reminders.service import queue_reminders
+from dueleaf.reminders.queue import get_month_start, queue_reminders
 from dueleaf.tenancy.models import Business
 from dueleaf.writes.service import lock_business
 
@@ -22,14 +22,9 @@ async def queue_monthly_reminders(container: Container) -> None:
             # The lock serializes workers, and its new revision makes phones fetch the queue.
             async with lock_business(container, business_id) as (session, business):
                 month_start = get_month_start(now, business.timezone)
-                await queue_reminders(session, business_id, month_start)
+                await queue_reminders(session, business_id, month_start.date())
         except Exception:
             logger.exception("reminder_queue_failed", business_id=str(business_id))
-
-
-def get_month_start(now: datetime, timezone: str) -> datetime:
-    local_time = now.astimezone(ZoneInfo(timezone))
-    return datetime(local_time.year, local_time.month, 1, tzinfo=local_time.tzinfo)
 
 
 async def _list_due_business_ids(container: Container, now: datetime) -> list[UUID]:

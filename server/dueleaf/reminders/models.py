@@ -1,23 +1,14 @@
 from datetime import date
-from uuid import UUID
 
-from sqlalchemy import BigInteger
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped
 
-from dueleaf.core.models import BusinessOwned, build_foreign_key
+from dueleaf.core.models import BusinessOwned
 
 
 class ReminderQueue(BusinessOwned):
+    """Its customers are those whose `queued_month` is the current month."""
+
     __tablename__ = "reminder_queues"
 
-    # The first day of the month for which the business's reminders were last queued.
+    # The first day of the month for which the job last queued the business's reminders.
     month: Mapped[date]
-    # The newest activity row at that time. Later rows hold the payments that were recorded since.
-    activity_sequence: Mapped[int] = mapped_column(BigInteger)
-
-
-class QueuedReminder(BusinessOwned):
-    __tablename__ = "queued_reminders"
-    __table_args__ = (build_foreign_key("customer_id", "customers"),)
-
-    customer_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -1,21 +1,20 @@
 """Turns a statement link's query string into HTML."""
 
-from datetime import date, datetime
-from decimal import Decimal
+from datetime import date, datetime, timedelta
 from functools import partial
 from urllib.parse import urlencode
 
-from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.errors import ValidationFailedError
-from dueleaf.core.i18n import Language, format_date, format_money
+from dueleaf.core.i18n import Language, LocalizedText, isolate_text
 from dueleaf.ledger.models import Customer
 from dueleaf.pages.rendering import PageTemplate
-from dueleaf.statements import texts
+from dueleaf.statements import formats, texts
 from dueleaf.statements.cursor import StatementCursor
+from dueleaf.statements.headline import build_headline
 from dueleaf.statements.schemas import DateRange, StatementQuery
-from dueleaf.statements.service import get_statement_page, list_open_cheques
+from dueleaf.statements.service import get_statement, get_statement_page
 from dueleaf.tenancy.models import Business
 
 STATEMENT_PAGE = PageTemplate(
@@ -24,12 +23,16 @@ STATEMENT_PAGE = PageTemplate(
     "statements/templates/tables.css",
 )
 NOT_FOUND_PAGE = PageTemplate(
-    "statements/templates/not_found.html", "statements/templates/not_found.css"
+    "statements/templates/not_found.html", "statements/templates/notice.css"
+)
+PDF_ERROR_PAGE = PageTemplate(
+    "statements/templates/pdf_error.html", "statements/templates/notice.css"
 )
 
 
 async def render_statement(
     session: AsyncSession,
+    token: str,
     business: Business,
     customer: Customer,
     query: StatementQuery,
@@ -38,24 +41,25 @@ async def render_statement(
     requested_range = _parse_date_range(query)
     date_range = requested_range or DateRange()
     cursor = _parse_cursor(query, date_range)
-    page = await get_statement_page(session, business, customer, date_range, cursor)
-    language = customer.language
+    statement = await get_statement(session, business, customer, date_range, now)
+    page = await get_statement_page(session, statement, cursor)
     return STATEMENT_PAGE.render(
-        language,
+        customer.language,
         texts=texts,
+        formats=formats,
+        isolate_text=partial(isolate_text, language=customer.language),
+        build_query=_build_query,
         business=business,
         customer=customer,
-        today=business.to_local_date(now),
-        open_cheques=[] if cursor else await list_open_cheques(session, customer),
+        headline=build_headline(statement),
+        open_cheques=[] if cursor else statement.open_cheques,
         page=page,
         date_range=date_range,
+        preset_ranges=_list_preset_ranges(statement.today),
         is_range_invalid=requested_range is None,
-        first_page_url=cursor and _build_page_url(date_range),
-        next_page_url=page.next_cursor and _build_page_url(date_range, page.next_cursor),
-        format_date=partial(format_date, language=language),
-        format_short_date=_format_short_date,
-        format_money=partial(format_money, currency=business.currency, language=language),
-        format_number=_format_number,
+        pdf_url=f"{token}/pdf{_build_query(date_range)}".removesuffix("?"),
+        first_page_url=cursor and _build_query(date_range),
+        next_page_url=page.next_cursor and _build_query(date_range, page.next_cursor),
     )
 
 
@@ -64,10 +68,14 @@ def render_not_found() -> str:
     return NOT_FOUND_PAGE.render(Language.EN, texts=texts, languages=list(Language))
 
 
+def render_pdf_error(token: str, message: LocalizedText, language: Language) -> str:
+    return PDF_ERROR_PAGE.render(language, texts=texts, message=message, page_url=f"../{token}")
+
+
 def _parse_date_range(query: StatementQuery) -> DateRange | None:
     try:
-        return DateRange.model_validate(query.model_dump(exclude_defaults=True))
-    except ValidationError:
+        return query.parse_date_range()
+    except ValidationFailedError:
         return None
 
 
@@ -80,20 +88,22 @@ def _parse_cursor(query: StatementQuery, date_range: DateRange) -> StatementCurs
     return cursor if cursor and date_range.includes_date(cursor.occurred_on) else None
 
 
-def _build_page_url(date_range: DateRange, cursor: str | None = None) -> str:
-    """Return a URL relative to the statement, so that a saved page does not hold the token."""
+def _list_preset_ranges(today: date) -> dict[LocalizedText, DateRange]:
+    last_month_end = today.replace(day=1) - timedelta(days=1)
+    return {
+        texts.THIS_MONTH: DateRange(start_date=today.replace(day=1)),
+        texts.LAST_MONTH: DateRange(
+            start_date=last_month_end.replace(day=1), end_date=last_month_end
+        ),
+        texts.THIS_YEAR: DateRange(start_date=today.replace(month=1, day=1)),
+        texts.ALL_DATES: DateRange(),
+    }
+
+
+def _build_query(date_range: DateRange, cursor: str | None = None) -> str:
     parameters: dict[str, date | str | None] = {
         "from": date_range.start_date,
         "to": date_range.end_date,
         "cursor": cursor,
     }
     return "?" + urlencode({name: value for name, value in parameters.items() if value})
-
-
-def _format_short_date(value: date) -> str:
-    return f"{value:%d/%m/%Y}"
-
-
-def _format_number(amount: Decimal) -> str:
-    """Omit the sign: the templates add their own, or the word for credit."""
-    return f"{abs(amount):,.2f}"

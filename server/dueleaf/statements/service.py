@@ -1,39 +1,41 @@
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, and_, func, select, tuple_
+from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import fetch_page
-from dueleaf.ledger.models import (
-    IS_OPEN_CHEQUE,
-    SIGNED_ENTRY_AMOUNT,
-    Cheque,
-    Customer,
-    Entry,
-    EntryType,
-)
+from dueleaf.ledger.categories import IS_OFFSET_ENTRY
+from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer, Entry
+from dueleaf.ledger.terms import get_amount_due
 from dueleaf.statements.cursor import StatementCursor
+from dueleaf.statements.lines import (
+    SORT_COLUMNS,
+    StatementLine,
+    build_lines,
+    get_balance_before,
+    select_line_rows,
+)
 from dueleaf.statements.schemas import DateRange
 from dueleaf.tenancy.models import Business
 
 STATEMENT_PAGE_SIZE = 100
-TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
-SORT_COLUMNS = (Entry.occurred_on, Entry.sequence)
 
 
 @dataclass(frozen=True)
-class StatementLine:
-    occurred_on: date
-    type: EntryType
-    note: str
-    cheque_number: str | None
-    balance_change: Decimal
-    balance_after: Decimal
+class Statement:
+    """All of a period's statement but its lines."""
+
+    business: Business
+    customer: Customer
+    today: date
+    date_range: DateRange
+    closing_balance: Decimal
+    # As of `today`, whatever the period.
+    amount_due: Decimal
+    open_cheques: Sequence[Cheque]
 
 
 @dataclass(frozen=True)
@@ -45,91 +47,67 @@ class StatementPage:
     next_cursor: str | None
 
 
-async def find_statement_account(
-    session: AsyncSession, token: str
-) -> tuple[Business, Customer] | None:
-    # PostgreSQL would refuse a token that contains NUL.
-    if not TOKEN_PATTERN.fullmatch(token):
-        return None
-    query = (
-        select(Business, Customer)
-        .join(Customer, Customer.business_id == Business.id)
-        .where(Customer.statement_token == token)
-    )
-    row = (await session.execute(query)).one_or_none()
-    return None if row is None else (row.Business, row.Customer)
-
-
-async def list_open_cheques(session: AsyncSession, customer: Customer) -> Sequence[Cheque]:
-    cheques = await session.scalars(
+async def get_statement(
+    session: AsyncSession,
+    business: Business,
+    customer: Customer,
+    date_range: DateRange,
+    now: datetime,
+) -> Statement:
+    today = business.to_local_date(now)
+    _, end_date = date_range.get_bounds()
+    open_cheques = await session.scalars(
         select(Cheque)
         .where(Cheque.business_id == customer.business_id, Cheque.customer_id == customer.id)
-        .where(IS_OPEN_CHEQUE)
+        # A cheque that was received later is not deducted from the closing balance.
+        .where(IS_OPEN_CHEQUE, Cheque.occurred_on <= end_date)
         .order_by(Cheque.due_date, Cheque.number)
     )
-    return cheques.all()
+    return Statement(
+        business=business,
+        customer=customer,
+        today=today,
+        date_range=date_range,
+        closing_balance=await get_balance_before(session, customer, Entry.occurred_on > end_date),
+        amount_due=await get_amount_due(session, customer, today),
+        open_cheques=open_cheques.all(),
+    )
 
 
 async def get_statement_page(
     session: AsyncSession,
-    business: Business,
-    customer: Customer,
-    date_range: DateRange,
+    statement: Statement,
     cursor: StatementCursor | None,
+    page_size: int | None = None,
 ) -> StatementPage:
-    """Return a page of the entries in `date_range`, which must include the date of `cursor`."""
-    end_date = cursor.occurred_on if cursor else date_range.end_date
-    cheque_number = select(Cheque.number).where(build_join_condition(Cheque, Entry.cheque_id))
-    query = select(
-        *SORT_COLUMNS, Entry.type, Entry.amount, Entry.note, cheque_number.scalar_subquery()
-    ).where(
-        _match_counted_entries(customer),
-        Entry.occurred_on.between(date_range.start_date or date.min, end_date or date.max),
+    """The statement's date range must include the date of `cursor`."""
+    customer, date_range = statement.customer, statement.date_range
+    if cursor is not None:
+        date_range = date_range.model_copy(update={"end_date": cursor.occurred_on})
+    query = select_line_rows(customer, date_range)
+    rows, has_more = await fetch_page(
+        session, query, SORT_COLUMNS, cursor, page_size or STATEMENT_PAGE_SIZE
     )
-    rows, has_more = await fetch_page(session, query, SORT_COLUMNS, cursor, STATEMENT_PAGE_SIZE)
-
-    closing_balance = await _get_closing_balance(session, business, customer, date_range, cursor)
-    balance = closing_balance
-    lines = []
-    for occurred_on, _, entry_type, amount, note, number in rows:
-        change = entry_type.sign * amount
-        lines.append(StatementLine(occurred_on, entry_type, note, number, change, balance))
-        balance -= change
+    closing_balance = await _get_page_balance(session, statement, cursor)
+    lines = build_lines(rows, closing_balance, customer.language)
+    opening_balance = closing_balance - sum(line.balance_change for line in lines)
 
     if not has_more:
-        return StatementPage(lines, balance, closing_balance, next_cursor=None)
+        return StatementPage(lines, opening_balance, closing_balance, next_cursor=None)
     next_cursor = StatementCursor(
-        occurred_on=rows[-1].occurred_on, sequence=rows[-1].sequence, balance=balance
-    ).add_signature(business, customer)
-    return StatementPage(lines, balance, closing_balance, next_cursor.encode())
+        occurred_on=rows[-1].occurred_on, sequence=rows[-1].sequence, balance=opening_balance
+    ).add_signature(statement.business, customer)
+    return StatementPage(lines, opening_balance, closing_balance, next_cursor.encode())
 
 
-async def _get_closing_balance(
-    session: AsyncSession,
-    business: Business,
-    customer: Customer,
-    date_range: DateRange,
-    cursor: StatementCursor | None,
+async def _get_page_balance(
+    session: AsyncSession, statement: Statement, cursor: StatementCursor | None
 ) -> Decimal:
     """Return the balance after the page's newest entry."""
-    if cursor is not None:
-        if cursor.has_valid_signature(business, customer):
-            return cursor.balance
-        is_after_page = tuple_(*SORT_COLUMNS) >= (cursor.occurred_on, cursor.sequence)
-    elif date_range.end_date is not None:
-        is_after_page = Entry.occurred_on > date_range.end_date
-    else:
-        return customer.balance
-
-    later_change: Decimal | None = await session.scalar(
-        select(func.sum(SIGNED_ENTRY_AMOUNT)).where(_match_counted_entries(customer), is_after_page)
-    )
-    return customer.balance - (later_change or 0)
-
-
-def _match_counted_entries(customer: Customer) -> ColumnElement[bool]:
-    return and_(
-        Entry.business_id == customer.business_id,
-        Entry.customer_id == customer.id,
-        Entry.undone_at.is_(None),
-    )
+    if cursor is None:
+        return statement.closing_balance
+    if cursor.has_valid_signature(statement.business, statement.customer):
+        return cursor.balance
+    is_after_page = tuple_(*SORT_COLUMNS) >= (cursor.occurred_on, cursor.sequence)
+    # A page can end between the two entries of an already deducted cheque.
+    return await get_balance_before(session, statement.customer, is_after_page & ~IS_OFFSET_ENTRY)

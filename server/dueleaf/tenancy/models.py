@@ -34,6 +34,8 @@ class Business(Base):
     language: Mapped[Language]
     backup_frequency: Mapped[BackupFrequency] = mapped_column(default=BackupFrequency.OFF)
     backup_email: Mapped[str | None]
+    payment_instructions: Mapped[str | None]
+    phone_e164: Mapped[str | None]
     setup_ends_at: Mapped[datetime]
     # The last day of the subscription, in the business's time zone.
     paid_until: Mapped[date | None]

@@ -16,7 +16,7 @@ from tests.support import production
 from tests.support.drafts import create_file_draft, create_text_draft, get_draft
 from tests.support.ledger import create_customer, create_debt
 from tests.support.smtp import run_smtp_server
-from tests.support.statements import get_statement_url
+from tests.support.statements import get_statement_url, read_pdf_pages
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
@@ -47,8 +47,12 @@ def check_package_files(directory):
 async def check_statement(client):
     customer_id = await create_customer(client, "Sam")
     await create_debt(client, customer_id, "731.50", occurredOn="2026-01-15")
-    page = await client.get(await get_statement_url(client, customer_id))
+    url = await get_statement_url(client, customer_id)
+    page = await client.get(url)
     assert "731.50" in page.text, page.text
+    pdf = await client.get(f"{url}/pdf")
+    assert "731.50" in read_pdf_pages(pdf)[0]
+    assert b"Rubik" in pdf.content, "the PDF does not embed Rubik"
 
 
 async def check_message_parsing(client):

@@ -1,10 +1,24 @@
+import re
 from urllib.parse import parse_qs, urlsplit
 
 import pytest
 
-from tests.support.http import get_json, read_error
-from tests.support.ledger import create_customer, create_debt, create_payment, patch_customer
+from dueleaf.ledger.models import Tone
+from tests.support.http import read_error
+from tests.support.ledger import (
+    create_bounce,
+    create_cheque,
+    create_customer,
+    create_debt,
+    create_payment,
+    patch_customer,
+)
+from tests.support.reminders import get_reminder
 from tests.support.statements import get_statement_url
+
+
+def read_amounts(text):
+    return re.findall(r"[\d,]+\.\d\d", text)
 
 
 @pytest.fixture
@@ -14,23 +28,73 @@ async def customer_id(owner):
     return customer_id
 
 
-async def get_reminder(client, customer_id, **params):
-    return await get_json(client, f"/customers/{customer_id}/reminder", **params)
+@pytest.fixture(params=["en", "ar", "he"])
+async def list_texts(owner, customer_id, request):
+    """Return a function that gets the reminder in every tone. The test runs once per language."""
+    await patch_customer(owner, customer_id, language=request.param)
+
+    async def get_text_per_tone():
+        return [(await get_reminder(owner, customer_id, tone=tone))["text"] for tone in Tone]
+
+    return get_text_per_tone
 
 
-@pytest.mark.parametrize("language", ["en", "ar", "he"])
-@pytest.mark.parametrize("tone", ["friendly", "neutral", "formal"])
 async def test_text_has_both_names_the_balance_and_the_link_on_its_own_line(
-    owner, customer_id, language, tone
+    owner, customer_id, list_texts
 ):
-    await patch_customer(owner, customer_id, language=language, tone=tone)
+    for text in await list_texts():
+        assert "Sam" in text
+        assert "Haddad Supplies" in text
+        assert read_amounts(text) == ["1,250.00"]
+        assert await get_statement_url(owner, customer_id) in text.splitlines()
 
-    text = (await get_reminder(owner, customer_id))["text"]
 
-    assert "Sam" in text
-    assert "Haddad Supplies" in text
-    assert "1,250.00" in text
-    assert await get_statement_url(owner, customer_id) in text.splitlines()
+async def test_text_has_the_amount_due_where_it_differs(owner, customer_id, list_texts):
+    await patch_customer(owner, customer_id, termDays=30)
+    await create_debt(owner, customer_id, "400.00", occurredOn="2027-01-10")
+
+    assert [read_amounts(text) for text in await list_texts()] == [["1,650.00", "400.00"]] * 3
+
+
+async def test_text_says_when_nothing_is_due(owner, customer_id, list_texts):
+    await patch_customer(owner, customer_id, termDays=30)
+
+    assert [read_amounts(text) for text in await list_texts()] == [["1,250.00", "0.00"]] * 3
+
+
+async def test_text_asks_for_no_payment_when_nothing_is_due(owner, customer_id):
+    await patch_customer(owner, customer_id, termDays=30)
+
+    text = (await get_reminder(owner, customer_id, tone="neutral"))["text"]
+
+    assert text.splitlines()[1].endswith("is ₪1,250.00 as of today. Nothing is due yet.")
+
+
+async def test_text_has_the_payment_instructions_as_typed(owner, list_texts):
+    instructions = "בנק לאומי {800}\nhttps://pay.example/haddad"
+    await owner.patch("/business", json={"paymentInstructions": instructions})
+
+    assert all(f"\n{instructions}\n" in text for text in await list_texts())
+
+
+async def test_text_has_the_phone_number_of_the_business(owner, list_texts):
+    await owner.patch("/business", json={"phoneE164": "+972 4-655-0100"})
+
+    assert all("+97246550100" in text for text in await list_texts())
+
+
+async def test_text_names_a_bounced_cheque(owner, customer_id, list_texts):
+    await create_bounce(owner, await create_cheque(owner, customer_id, number="000417"))
+
+    assert all("000417" in text for text in await list_texts())
+
+
+async def test_promise_and_private_note_do_not_change_the_text(owner, customer_id):
+    expected = await get_reminder(owner, customer_id)
+
+    await patch_customer(owner, customer_id, privateNote="Slow", promisedPaymentDate="2027-03-20")
+
+    assert await get_reminder(owner, customer_id) == expected
 
 
 async def test_text_is_in_the_customers_language_and_tone(owner, customer_id):

@@ -6,16 +6,16 @@ import pytest
 
 from dueleaf.reminders.jobs import queue_monthly_reminders
 from dueleaf.writes.service import lock_business
-from tests.support.http import build_payload, get_json, list_items
 from tests.support.ledger import (
+    create_bounce,
     create_cheque,
-    create_customer,
-    create_debt,
     create_payment,
     get_revision,
     patch_customer,
     post_undo,
 )
+from tests.support.migrations import get_stored_id
+from tests.support.reminders import create_debtor, list_queue, post_reminder
 
 # Midnight in Asia/Jerusalem.
 APRIL_START = datetime(2027, 3, 31, 21, tzinfo=UTC)
@@ -37,20 +37,6 @@ def run_job(override_container, clock):
 @pytest.fixture
 async def customer_id(owner):
     return await create_debtor(owner)
-
-
-async def create_debtor(client, amount="100.00"):
-    customer_id = await create_customer(client, phoneE164="+972523456789", autoRemind=True)
-    await create_debt(client, customer_id, amount)
-    return customer_id
-
-
-async def list_queue(client):
-    return [item["customerId"] for item in (await get_json(client, "/reminders"))["items"]]
-
-
-async def post_reminder(client, customer_id, payload=None):
-    return await client.post(f"/customers/{customer_id}/reminders", json=payload or build_payload())
 
 
 async def test_customers_are_queued_on_the_first_by_balance(owner, customer_id, run_job):
@@ -156,22 +142,54 @@ async def test_customer_who_pays_leaves_the_list(owner, customer_id, run_job, am
     assert await list_queue(owner) == []
 
 
-@pytest.mark.parametrize("occurred_on", ["2027-03-01", "2027-03-10"])
-async def test_backdated_payment_removes_the_customer(owner, customer_id, run_job, occurred_on):
-    await create_payment(owner, customer_id, "10.00", occurredOn="2027-03-10")
+@pytest.mark.parametrize(
+    ("create_entry", "fields"),
+    [
+        (create_payment, {"occurredOn": "2027-03-31"}),
+        (create_payment, {"occurredOn": "2027-04-01", "category": "return"}),
+        (create_cheque, {"occurredOn": "2027-04-01", "alreadyDeducted": True}),
+    ],
+    ids=["backdated payment", "return", "already deducted cheque"],
+)
+async def test_entry_that_is_no_payment_of_the_month_keeps_the_customer(
+    owner, customer_id, run_job, create_entry, fields
+):
     await run_job(APRIL_START)
 
-    await create_payment(owner, customer_id, "10.00", occurredOn=occurred_on)
+    await create_entry(owner, customer_id, "10.00", **fields)
 
-    assert await list_queue(owner) == []
+    assert await list_queue(owner) == [customer_id]
 
 
 async def test_customer_who_gives_a_cheque_leaves_the_list(owner, customer_id, run_job):
     await run_job(APRIL_START)
 
-    await create_cheque(owner, customer_id, "10.00")
+    await create_cheque(owner, customer_id, "10.00", occurredOn="2027-04-01")
 
     assert await list_queue(owner) == []
+
+
+async def test_bounce_brings_the_customer_back(owner, customer_id, run_job):
+    await run_job(APRIL_START)
+    cheque_id = await create_cheque(owner, customer_id, "100.00", occurredOn="2027-04-01")
+
+    await create_bounce(owner, cheque_id)
+
+    assert await list_queue(owner) == [customer_id]
+
+
+@pytest.mark.parametrize(("day", "is_listed"), [(13, False), (14, True)])
+async def test_customer_is_skipped_until_a_sale_is_due(owner, run_job, day, is_listed):
+    customer_id = await create_debtor(owner, termDays=30)
+    await run_job(APRIL_START)
+
+    await run_job(APRIL_START + timedelta(days=day - 1))
+
+    assert (customer_id in await list_queue(owner)) is is_listed
+
+
+async def test_queue_of_the_first_release_is_kept(upgraded_owner):
+    assert await list_queue(upgraded_owner) == [get_stored_id("sam")]
 
 
 async def test_customer_who_paid_a_part_before_the_first_is_queued(owner, customer_id, run_job):
@@ -203,27 +221,6 @@ async def test_list_has_no_customer_of_another_business(other_owner, run_job):
     await run_job(APRIL_START)
 
     assert await list_queue(other_owner) == []
-
-
-async def test_reminder_time_reaches_other_phones(owner, customer_id):
-    revision = await get_revision(owner)
-
-    await post_reminder(owner, customer_id)
-
-    [customer] = (await get_json(owner, "/ledger", since=revision))["customers"]
-    assert datetime.fromisoformat(customer["lastRemindedAt"]) == datetime(
-        2027, 3, 15, 8, tzinfo=UTC
-    )
-
-
-async def test_replayed_reminder_is_logged_once(owner, customer_id):
-    payload = build_payload()
-    await post_reminder(owner, customer_id, payload)
-
-    await post_reminder(owner, customer_id, payload)
-
-    actions = [item["action"] for item in await list_items(owner, "/activity")]
-    assert actions.count("reminder_sent") == 1
 
 
 async def test_failure_does_not_block_another_business(owner, other_owner, container, clock):

@@ -98,3 +98,45 @@ async def test_markup_in_users_text_is_shown_as_typed(owner, customer_id, get_st
 
     assert text not in markup
     assert read_text(markup).count(text) == 4
+
+
+async def test_heading_has_the_amount_due_where_it_differs(owner, customer_id, get_statement):
+    await patch_customer(owner, customer_id, termDays=30)
+    await create_debt(owner, customer_id, "400.00", occurredOn="2027-01-10")
+    await create_debt(owner, customer_id, "100.00")
+
+    text = read_text(await get_statement())
+
+    assert "Balance ₪500.00 As of 15 March 2027 Due now: ₪400.00" in text
+
+
+async def test_cheque_received_after_the_period_is_not_listed(owner, customer_id, get_statement):
+    await create_cheque(owner, customer_id, occurredOn="2027-03-10")
+
+    assert "Pending cheques" not in await get_statement("?to=2027-02-28")
+
+
+async def test_payment_instructions_are_text_with_working_links(owner, get_statement):
+    await owner.patch(
+        "/business", json={"paymentInstructions": "<b>Bit</b>\nhttps://pay.example.com"}
+    )
+
+    markup = await get_statement()
+
+    assert "How to pay <b>Bit</b> https://pay.example.com" in read_text(markup)
+    assert 'href="https://pay.example.com"' in markup
+
+
+async def test_phone_number_of_the_business_can_be_called(owner, get_statement):
+    await owner.patch("/business", json={"phoneE164": "+97246550100"})
+
+    assert 'href="tel:+97246550100"' in await get_statement()
+
+
+async def test_promise_and_private_note_do_not_change_the_page(owner, customer_id, get_statement):
+    await create_debt(owner, customer_id)
+    expected = await get_statement()
+
+    await patch_customer(owner, customer_id, privateNote="Slow", promisedPaymentDate="2027-03-20")
+
+    assert await get_statement() == expected

@@ -115,10 +115,28 @@ async def test_date_range_has_opening_and_closing_balances(get_statement):
     ]
 
 
-async def test_date_range_leaves_the_current_balance_in_the_heading(get_statement):
-    markup = await get_statement("?from=&to=2027-02-01")
+async def test_closing_balance_of_a_past_period_leads(get_statement):
+    text = read_text(await get_statement("?from=&to=2027-03-02"))
 
-    assert "Balance due ₪50.00 As of 15 March 2027" in read_text(markup)
+    assert "Sam Closing balance ₪20.00 As of 2 March 2027 Current balance: ₪50.00" in text
+
+
+async def test_next_page_keeps_the_closing_balance_of_the_period(get_statement):
+    query = read_next_page_query(await get_statement("?to=2027-03-04"))
+
+    assert "Sam Closing balance ₪40.00" in read_text(await get_statement(query))
+
+
+async def test_period_that_has_not_ended_leads_with_the_current_balance(get_statement):
+    text = read_text(await get_statement("?to=2027-03-31"))
+
+    assert "Sam Balance due ₪50.00 As of 15 March 2027 Download PDF" in text
+
+
+async def test_pdf_link_keeps_the_date_range(get_statement):
+    markup = await get_statement("?from=2027-03-02&to=2027-03-04")
+
+    assert '/pdf?from=2027-03-02&amp;to=2027-03-04"' in markup
 
 
 async def test_next_page_keeps_the_date_range(get_statement):

@@ -1,5 +1,8 @@
 import html
+import io
 import re
+
+from pypdf import PdfReader
 
 from tests.support.http import get_json
 
@@ -22,3 +25,10 @@ def read_entry_rows(markup):
 
 def read_next_page_query(markup):
     return html.unescape(re.search(r'rel="next" href="([^"]+)"', markup)[1])
+
+
+def read_pdf_pages(response):
+    """Return the text of each page, without direction marks."""
+    assert response.headers["Content-Type"] == "application/pdf", response.text
+    texts = [page.extract_text() for page in PdfReader(io.BytesIO(response.content)).pages]
+    return [" ".join(re.sub("[\u2066-\u2069]", "", text).split()) for text in texts]

@@ -75,6 +75,8 @@ export function buildProfile({
       language: 'en',
       backupFrequency: 'off',
       backupEmail: null,
+      paymentInstructions: null,
+      phoneE164: null,
       subscriptionStatus: 'active',
       setupEndsAt: '2027-01-15T08:00:00Z',
       paidUntil: null,

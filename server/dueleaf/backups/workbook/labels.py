@@ -1,8 +1,7 @@
 from dataclasses import dataclass
 
 from dueleaf.core.i18n import Language, LocalizedText
-from dueleaf.ledger.models import ChequeStatus, EntrySource, LimitMode, Tone
-from dueleaf.statements.texts import ENTRY_TYPES
+from dueleaf.ledger.models import ChequeStatus, EntrySource, EntryType, LimitMode, Tone
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -73,4 +72,7 @@ VALUE_LABELS: dict[object, LocalizedText] = {
     Language.EN: LocalizedText(en="English", ar="الإنجليزية", he="אנגלית"),
     Language.AR: LocalizedText(en="Arabic", ar="العربية", he="ערבית"),
     Language.HE: LocalizedText(en="Hebrew", ar="العبرية", he="עברית"),
-} | ENTRY_TYPES
+    EntryType.DEBT: LocalizedText(en="Debt", ar="دين", he="חוב"),
+    EntryType.PAYMENT: LocalizedText(en="Payment", ar="دفعة", he="תשלום"),
+    EntryType.CHEQUE_BOUNCE: LocalizedText(en="Bounced cheque", ar="شيك راجع", he="צ׳ק שחזר"),
+}

@@ -39,6 +39,7 @@ class Customer(BusinessRecord):
         ),
         build_foreign_key("merged_into_id", "customers"),
         build_index("merged_into_id"),
+        build_foreign_key("last_reminded_by", "members"),
         build_index("revision"),
     )
 
@@ -55,7 +56,10 @@ class Customer(BusinessRecord):
     promised_payment_date: Mapped[date | None]
     term_days: Mapped[int | None]
     term_start: Mapped[TermStart] = mapped_column(server_default=TermStart.ENTRY_DATE.value)
+    # The first day of the last month whose reminder queue the customer joined.
+    queued_month: Mapped[date | None]
     last_reminded_at: Mapped[datetime | None]
+    last_reminded_by: Mapped[UUID | None]
     statement_token: Mapped[str] = mapped_column(unique=True)
     archived: Mapped[bool] = mapped_column(server_default="false")
     # Set on a merged duplicate. `dueleaf.ledger.resolution` follows it.
@@ -69,3 +73,7 @@ class Customer(BusinessRecord):
     last_payment_bounced_on: Mapped[date | None]
     first_debt_on: Mapped[date | None]
     bounced_cheque_count: Mapped[int] = mapped_column(server_default="0")
+
+    def keep_latest_reminder(self, sent_at: datetime, member_id: UUID | None) -> None:
+        if self.last_reminded_at is None or sent_at >= self.last_reminded_at:
+            self.last_reminded_at, self.last_reminded_by = sent_at, member_id

@@ -12,13 +12,13 @@
   <tbody>
     {% for cheque in open_cheques %}
     <tr>
-      <td class="date"><span class="label">{{ texts.DUE_DATE.render(language) }}</span> {{ format_short_date(cheque.due_date) }}</td>
+      <td class="date"><span class="label">{{ texts.DUE_DATE.render(language) }}</span> {{ formats.format_short_date(cheque.due_date) }}</td>
       <td class="details">
         <span class="badge cheque">{{ render_icon("card") }}</span>
-        <b>{{ texts.CHEQUE.render(language) }} <bdi>{{ cheque.number }}</bdi></b>
+        <b>{{ texts.CHEQUE.render(language, number=isolate_text(cheque.number)) }}</b>
         <span class="note"><bdi>{{ cheque.bank }}</bdi></span>
       </td>
-      <td class="amount cheque">{{ format_number(cheque.amount) }}</td>
+      <td class="amount cheque">{{ formats.format_number(cheque.amount) }}</td>
     </tr>
     {% endfor %}
   </tbody>

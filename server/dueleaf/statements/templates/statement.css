@@ -32,6 +32,19 @@ header p bdi {
   font-weight: 800;
 }
 
+.total ul {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 1rem;
+  margin-top: 0.75rem;
+  padding: 0.75rem 0 0;
+  border-top: 1px solid #ffffff40;
+  font-size: 0.9375rem;
+  font-weight: 600;
+  list-style: none;
+}
+
 .total .leaf {
   position: absolute;
   inset-block-start: -0.5rem;
@@ -93,6 +106,19 @@ form > label {
   flex: auto;
 }
 
+.presets > * {
+  min-width: 40%;
+  padding-inline: 0.5rem;
+}
+
+.button.raised {
+  gap: 0.375rem;
+  padding-inline: 0.75rem;
+  background: var(--card);
+  color: var(--brand);
+  font-size: 0.9375rem;
+}
+
 input {
   display: block;
   width: 100%;
@@ -106,14 +132,10 @@ input {
   font: inherit;
 }
 
-.print-hint {
-  text-align: center;
-}
-
 @media print {
   details,
   nav,
-  .print-hint,
+  .download,
   .total .leaf {
     display: none;
   }

@@ -1,4 +1,5 @@
 {% extends "pages/templates/layout.html" %}
+{% from "statements/templates/icons.html" import render_icon %}
 {% set has_range = date_range.start_date or date_range.end_date %}
 
 {% block title %}{{ texts.TITLE.render(language) }} · {{ business.name }}{% endblock %}
@@ -11,16 +12,35 @@
 
 <div class="total">
   {% include "pages/templates/leaf.svg" %}
-  {% if customer.balance > 0 %}
-  <h2>{{ texts.BALANCE_DUE.render(language) }}</h2>
-  {% elif customer.balance < 0 %}
-  <h2>{{ texts.CREDIT_BALANCE.render(language) }}</h2>
-  {% else %}
-  <h2>{{ texts.NOTHING_DUE.render(language) }}</h2>
+  <h2>{{ headline.label }}</h2>
+  <strong>{{ headline.amount }}</strong>
+  <p>{{ headline.as_of }}</p>
+  {% if headline.notes %}
+  <ul>
+    {% for note in headline.notes %}
+    <li>{{ note }}</li>
+    {% endfor %}
+  </ul>
   {% endif %}
-  <strong>{{ format_money(customer.balance | abs) }}</strong>
-  <p>{{ texts.AS_OF.render(language, date=format_date(today)) }}</p>
 </div>
+
+<div class="actions">
+  <a class="button raised download" href="{{ pdf_url }}" rel="nofollow">{{ render_icon("download") }}{{ texts.DOWNLOAD_PDF.render(language) }}</a>
+  {% if business.phone_e164 %}
+  <a class="button raised" href="tel:{{ business.phone_e164 }}">{{ render_icon("phone") }}<span dir="ltr">{{ formats.format_phone(business.phone_e164) }}</span></a>
+  {% endif %}
+</div>
+
+{% if business.payment_instructions and not first_page_url %}
+<section class="card">
+  <h2>{{ texts.HOW_TO_PAY.render(language) }}</h2>
+  <p>
+    {% for line in business.payment_instructions.splitlines() %}
+    <bdi>{{ line | urlize(nofollow=true) }}</bdi><br>
+    {% endfor %}
+  </p>
+</section>
+{% endif %}
 
 {% if open_cheques %}
 <section class="card">
@@ -53,6 +73,4 @@
   </nav>
   {% endif %}
 </section>
-
-<p class="secondary print-hint">{{ texts.PRINT_HINT.render(language) }}</p>
 {% endblock %}

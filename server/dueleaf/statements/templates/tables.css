@@ -68,6 +68,11 @@ thead {
   color: var(--cheque);
 }
 
+.adjustment {
+  --tint: var(--input-fill);
+  color: var(--text-secondary);
+}
+
 .subtotal {
   background: var(--input-fill);
   print-color-adjust: exact;

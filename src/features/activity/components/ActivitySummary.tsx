@@ -19,6 +19,7 @@ const EDITABLE_FIELDS = [
   'timezone',
   'backupFrequency',
   'backupEmail',
+  'paymentInstructions',
 ] as const;
 
 /** The lines under a row's title: what was done, by whom and when. */

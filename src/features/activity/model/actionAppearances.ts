@@ -22,6 +22,7 @@ export const ACTION_APPEARANCES: Record<ActivityAction, { icon: IconName; tone: 
   customer_merged: { icon: 'git-merge-outline', tone: 'neutral' },
   entry_corrected: { icon: 'create-outline', tone: 'neutral' },
   reminder_sent: { icon: 'logo-whatsapp', tone: 'neutral' },
+  reminders_enabled: { icon: 'notifications-outline', tone: 'neutral' },
   statement_link_replaced: { icon: 'link-outline', tone: 'neutral' },
   draft_rejected: { icon: 'close', tone: 'neutral' },
   member_invited: { icon: 'mail-outline', tone: 'neutral' },

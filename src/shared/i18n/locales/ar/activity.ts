@@ -24,6 +24,7 @@ export default {
     customer_merged: 'دمج زبونين',
     entry_corrected: 'تصحيح قيد',
     reminder_sent: 'إرسال تذكير',
+    reminders_enabled: 'تفعيل التذكير الشهري لكل المدينين',
     statement_link_replaced: 'استبدال رابط كشف الحساب',
     draft_rejected: 'رفض بطاقة',
     member_invited: 'دعوة إلى الفريق',
@@ -46,6 +47,7 @@ export default {
     currency: 'العملة',
     timezone: 'المنطقة الزمنية',
     backupFrequency: 'تكرار النسخة الاحتياطية',
+    paymentInstructions: 'تعليمات الدفع',
     backupEmail: 'بريد النسخة الاحتياطية',
   },
 } as const;

@@ -24,6 +24,7 @@ export default {
     customer_merged: 'Customers merged',
     entry_corrected: 'Entry corrected',
     reminder_sent: 'Reminder sent',
+    reminders_enabled: 'Monthly reminders on for all debtors',
     statement_link_replaced: 'Statement link replaced',
     draft_rejected: 'Card rejected',
     member_invited: 'Invited to the team',
@@ -46,6 +47,7 @@ export default {
     currency: 'Currency',
     timezone: 'Time zone',
     backupFrequency: 'Backup frequency',
+    paymentInstructions: 'Payment instructions',
     backupEmail: 'Backup email',
   },
 } as const;

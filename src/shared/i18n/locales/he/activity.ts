@@ -24,6 +24,7 @@ export default {
     customer_merged: 'הלקוחות מוזגו',
     entry_corrected: 'הרישום תוקן',
     reminder_sent: 'נשלחה תזכורת',
+    reminders_enabled: 'הופעלה תזכורת חודשית לכל החייבים',
     statement_link_replaced: 'הקישור לדף החשבון הוחלף',
     draft_rejected: 'כרטיס נדחה',
     member_invited: 'הזמנה לצוות',
@@ -46,6 +47,7 @@ export default {
     currency: 'מטבע',
     timezone: 'אזור זמן',
     backupFrequency: 'תדירות הגיבוי',
+    paymentInstructions: 'הוראות תשלום',
     backupEmail: 'אימייל לגיבוי',
   },
 } as const;
