@@ -26,6 +26,7 @@ from dueleaf.media.content import XLSX_MEDIA_TYPE
 from dueleaf.media.routes import router as media_router
 from dueleaf.notifications.routes import router as notifications_router
 from dueleaf.reminders.routes import router as reminders_router
+from dueleaf.reports.routes import router as reports_router
 from dueleaf.statements.routes import router as statements_router
 from dueleaf.system.routes import router as system_router
 from dueleaf.team.routes import router as team_router
@@ -53,6 +54,7 @@ ROUTERS = [
     media_router,
     notifications_router,
     reminders_router,
+    reports_router,
     statements_router,
     system_router,
     team_router,

@@ -2,6 +2,7 @@
 
 Payments settle the oldest debt first, so a balance consists of the customer's newest debts. The
 part that the last 90 days' debts do not cover is older, and no earlier entry has to be read.
+A bounce is not a debt here, since it would make old debt young.
 """
 
 from datetime import date, timedelta
@@ -12,9 +13,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, FromClause, func, literal, outerjoin, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.insights.entries import select_net_entries
 from dueleaf.insights.schemas import AgeingItem
-from dueleaf.ledger.models import Customer, EntryType
+from dueleaf.ledger.aggregates import IS_AGEING_DEBT
+from dueleaf.ledger.models import Customer, Entry
 
 MAX_AGES_IN_DAYS = (30, 60, 90)
 BUCKET_COUNT = len(MAX_AGES_IN_DAYS) + 1
@@ -49,15 +50,19 @@ def _build_bucket_amounts(
 ) -> tuple[FromClause, list[ColumnElement[Decimal]]]:
     """Return a source with one row per customer, and that row's amount in each bucket."""
     start_dates = [today - timedelta(days=max_age) for max_age in MAX_AGES_IN_DAYS]
-    entries = select_net_entries(business_id, start_dates[-1]).c
     sums = [
-        func.sum(entries.amount).filter(entries.occurred_on >= start_date).label(None)
+        func.sum(Entry.amount).filter(Entry.occurred_on >= start_date).label(None)
         for start_date in start_dates
     ]
     recent_debts = (
-        select(entries.customer_id, *sums)
-        .where(entries.type == EntryType.DEBT)
-        .group_by(entries.customer_id)
+        select(Entry.customer_id, *sums)
+        .where(
+            Entry.business_id == business_id,
+            Entry.occurred_on >= start_dates[-1],
+            Entry.undone_at.is_(None),
+            IS_AGEING_DEBT,
+        )
+        .group_by(Entry.customer_id)
         .subquery()
     )
     customer_id, *debt_sums = recent_debts.c

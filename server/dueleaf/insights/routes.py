@@ -4,9 +4,10 @@ from fastapi import APIRouter, Path
 
 from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.core.dependencies import NowDep, SnapshotDep
-from dueleaf.insights import service
+from dueleaf.core.fields import CalendarDate
+from dueleaf.insights import months, service
 from dueleaf.insights.ageing import BUCKET_COUNT
-from dueleaf.insights.schemas import AgeingBucket, Insights
+from dueleaf.insights.schemas import AgeingBucket, Insights, MonthList
 
 router = APIRouter(tags=["insights"])
 
@@ -14,6 +15,12 @@ router = APIRouter(tags=["insights"])
 @router.get("/insights")
 async def get_insights(owner: OwnerDep, session: SnapshotDep, now: NowDep) -> Insights:
     return await service.get_insights(session, owner.business_id, now)
+
+
+@router.get("/insights/months")
+async def list_months(to: CalendarDate, owner: OwnerDep, session: SnapshotDep) -> MonthList:
+    """Return six whole months, oldest first, of which the last contains the date `to`."""
+    return MonthList(items=await months.sum_by_month(session, owner.business_id, to))
 
 
 @router.get("/insights/ageing/{index}")

@@ -9,17 +9,14 @@ class MonthTotals(ResponseSchema):
     month: date
     """The month's first day."""
     debts: Money
+    """The period report's `sales`."""
     payments: Money
-    """Cheques are included, unless they bounced."""
+    """The period report's `collected`. Bounces and refunds can make it negative."""
+    adjustments: Money
 
 
-class MemberTotals(ResponseSchema):
-    member_id: UUID
-    member_name: str
-    debts: Money
-    payments: Money
-    """Cheques are not included."""
-    cheques: Money
+class MonthList(ResponseSchema):
+    items: list[MonthTotals]
 
 
 class Insights(ResponseSchema):
@@ -28,8 +25,8 @@ class Insights(ResponseSchema):
     months: list[MonthTotals]
     """The last six months, oldest first."""
     today: date
-    members: list[MemberTotals]
-    """The members who recorded an entry dated `today`."""
+    first_entry_on: date | None
+    """The earliest date of an entry that is not undone."""
 
 
 class AgeingItem(ResponseSchema):

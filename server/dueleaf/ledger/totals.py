@@ -20,7 +20,7 @@ ZERO = Decimal("0.00")
 
 KeyT = TypeVar("KeyT")
 # The bounce of an already deducted cheque is the one adjustment without a category.
-AdjustmentKind = EntryCategory | Literal["cheque_bounce"]
+AdjustmentCategory = EntryCategory | Literal["cheque_bounce"]
 
 
 @dataclass(kw_only=True)
@@ -28,21 +28,23 @@ class EntryTotals:
     sales: Decimal = ZERO
     collected: Decimal = ZERO
     # An adjustment that lowers the balance is negative.
-    adjustments_by_kind: dict[AdjustmentKind, Decimal] = field(default_factory=dict)
+    adjustments_by_category: dict[AdjustmentCategory, Decimal] = field(default_factory=dict)
 
     @property
     def adjustments(self) -> Decimal:
-        return sum(self.adjustments_by_kind.values(), ZERO)
+        return sum(self.adjustments_by_category.values(), ZERO)
 
-    def add_change(self, group: ReportGroup, kind: AdjustmentKind, balance_change: Decimal) -> None:
+    def add_change(
+        self, group: ReportGroup, category: AdjustmentCategory, balance_change: Decimal
+    ) -> None:
         match group:
             case ReportGroup.SALES:
                 self.sales += balance_change
             case ReportGroup.COLLECTED:
                 self.collected -= balance_change
             case ReportGroup.ADJUSTMENTS:
-                self.adjustments_by_kind.setdefault(kind, ZERO)
-                self.adjustments_by_kind[kind] += balance_change
+                self.adjustments_by_category.setdefault(category, ZERO)
+                self.adjustments_by_category[category] += balance_change
 
 
 @dataclass(kw_only=True)

@@ -23,6 +23,7 @@ class Rule:
 
 WRITE = {"clientId": "<uuid>"}
 CONTACT = {"contact": "sam@dueleaf.example"}
+PERIOD = {"from": "2027-01-01", "to": "2027-12-31"}
 APPLE_CREDENTIAL = {"identityToken": "x", "nonce": "x", "authorizationCode": "x"}
 
 RULES = {
@@ -81,6 +82,9 @@ RULES = {
     "GET /backup": Rule(OWNER),
     "GET /backup/status": Rule(OWNER),
     "GET /insights": Rule(OWNER),
+    "GET /reports/period": Rule(OWNER, params=PERIOD),
+    "GET /reports/period/workbook": Rule(OWNER, params=PERIOD),
+    "GET /insights/months": Rule(OWNER, params={"to": "2027-03-01"}),
     "GET /insights/ageing/{index}": Rule(OWNER, url="/insights/ageing/0"),
     "POST /media": Rule(MEMBER, files={"file": build_image()}),
     "GET /media/{id}": Rule(MEMBER),

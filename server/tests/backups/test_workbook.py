@@ -5,32 +5,23 @@ from io import BytesIO
 
 import pytest
 from openpyxl import load_workbook
-from python_calamine import CalamineWorkbook
+from sqlalchemy import Enum
 
 from dueleaf.backups.workbook.export import export_workbook
+from dueleaf.ledger.models import Cheque, Customer, Entry
+from dueleaf.workbooks.labels import VALUE_LABELS
 from tests.support.http import read_error
 from tests.support.ledger import (
     create_bounce,
     create_cheque,
+    create_correction,
     create_customer,
     create_debt,
     create_payment,
+    post_merge,
     post_undo,
 )
-
-
-async def download_workbook(client):
-    response = await client.get("/backup")
-    assert response.status_code == 200, response.text
-    return response.content
-
-
-def read_rows(content, sheet_name):
-    sheet = CalamineWorkbook.from_filelike(BytesIO(content)).get_sheet_by_name(
-        sheet_name, load_merged_cells=False
-    )
-    header, *rows = sheet.to_python()
-    return [dict(zip(header, row, strict=True)) for row in rows]
+from tests.support.workbooks import download_workbook, read_rows
 
 
 @pytest.fixture
@@ -94,8 +85,56 @@ async def test_entry_has_its_author_source_and_undo_in_business_time(owner, reco
             "Undone": "Yes",
             "Undone by": "Nadia",
             "Undone at": local_time,
+            "Category": "Sale",
+            "Payment method": "",
+            "Reported as": "Sales",
+            "Entry no.": 1,
+            "Corrects entry no.": "",
         }
     ]
+
+
+async def test_replacement_names_the_entry_that_it_corrects(owner, customer_id):
+    entry_id = await create_debt(owner, customer_id)
+    await create_correction(owner, entry_id, customer_id, type="payment", paymentMethod="card")
+
+    rows = read_rows(await download_workbook(owner), "Entries")
+
+    assert [
+        (row["Entry no."], row["Corrects entry no."], row["Payment method"]) for row in rows
+    ] == [(1, "", ""), (2, 1, "Card")]
+
+
+async def test_merged_duplicate_names_the_kept_customer(owner, customer_id):
+    await post_merge(owner, await create_customer(owner, "Sami"), customer_id)
+
+    rows = {row["Customer"]: row for row in read_rows(await download_workbook(owner), "Customers")}
+
+    assert rows["Sami"]["Merged into no."] == rows["Sam"]["Customer no."]
+
+
+async def test_customer_has_the_terms_promise_and_private_note(owner):
+    await create_customer(
+        owner,
+        termDays=30,
+        termStart="month_end",
+        promisedPaymentDate="2027-04-10",
+        privateNote="=1",
+    )
+
+    [row] = read_rows(await download_workbook(owner), "Customers")
+
+    assert (row["Days to pay"], row["Counted from"]) == (30, "End of month")
+    assert (row["Promised to pay"], row["Private note"]) == (date(2027, 4, 10), "=1")
+
+
+@pytest.mark.parametrize("model", [Customer, Entry, Cheque])
+def test_every_value_of_an_enum_column_has_a_label(model):
+    enum_types = [
+        column.type for column in model.__table__.columns if isinstance(column.type, Enum)
+    ]
+
+    assert {value for enum_type in enum_types for value in enum_type.enums} <= VALUE_LABELS.keys()
 
 
 @pytest.mark.parametrize(
@@ -149,7 +188,7 @@ async def test_sheet_has_no_row_of_another_business(owner, other_owner, customer
 async def test_rows_past_the_sheet_limit_continue_on_another_sheet(
     owner, customer_id, settings, clock, tmp_path, monkeypatch
 ):
-    monkeypatch.setattr("dueleaf.backups.workbook.writer.MAX_ROWS_PER_SHEET", 2)
+    monkeypatch.setattr("dueleaf.workbooks.writer.MAX_ROWS_PER_SHEET", 2)
     for amount in ["1.00", "2.00", "3.00"]:
         await create_debt(owner, customer_id, amount)
     path = tmp_path / "backup.xlsx"

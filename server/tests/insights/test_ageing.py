@@ -62,6 +62,16 @@ async def test_already_deducted_cheque_keeps_old_debt_old(owner, customer_id):
     assert await get_buckets(owner) == ["0.00", "0.00", "0.00", "500.00"]
 
 
+async def test_bounced_deducted_cheque_ages_from_its_receipt(owner, customer_id):
+    cheque_id = await create_cheque(
+        owner, customer_id, "300.00", alreadyDeducted=True, occurredOn=get_past_date(40)
+    )
+
+    await create_bounce(owner, cheque_id)
+
+    assert await get_buckets(owner) == ["0.00", "300.00", "0.00", "0.00"]
+
+
 async def test_undone_debt_does_not_make_old_debt_young(owner, customer_id):
     await create_debt(owner, customer_id, "500.00", occurredOn=get_past_date(70))
     entry_id = await create_debt(owner, customer_id, "300.00")

@@ -3,7 +3,7 @@ import { BackupScreen } from '@/features/backups';
 import { PaywallScreen, useReceiptRecovery } from '@/features/billing';
 import { ChequeDetailScreen, ChequeFormScreen, ChequeSeriesScreen } from '@/features/cheques';
 import { ImportReviewScreen, ImportScreen } from '@/features/imports';
-import { AgeingBucketScreen, InsightsScreen } from '@/features/insights';
+import { AgeingBucketScreen, InsightsScreen, PeriodReportScreen } from '@/features/insights';
 import {
   CustomerDetailScreen,
   CustomerFormScreen,
@@ -44,6 +44,7 @@ export function MemberNavigator() {
         {isOwner && (
           <Stack.Group>
             <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="PeriodReport" component={PeriodReportScreen} />
             <Stack.Screen name="AgeingBucket" component={AgeingBucketScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="ImportReview" component={ImportReviewScreen} />

@@ -39,6 +39,7 @@ export type StackParamList = {
   WhatsAppLink: undefined;
   Backup: undefined;
   Insights: undefined;
+  PeriodReport: { month: string } | undefined;
   AgeingBucket: { index: 0 | 1 | 2 | 3 };
   Sync: undefined;
   Paywall: undefined;

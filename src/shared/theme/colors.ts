@@ -35,7 +35,8 @@ export const lightColors = {
   switchTrack: '#8793A8',
   switchThumb: '#FFFFFF',
   /** For chart areas, where `warning` reads as brown. Too light for text. */
-  chartWarning: '#E5A03A',
+  chartWarning: '#E58A2E',
+  chartCaution: '#E6C84A',
   chatBackground: '#EFEAE2',
   chatBubble: '#D9FDD3',
 };
@@ -77,7 +78,8 @@ export const darkColors: Colors = {
   scrim: '#000000A6',
   switchTrack: '#5F708C',
   switchThumb: '#FFFFFF',
-  chartWarning: '#FBBF24',
+  chartWarning: '#FB9E3C',
+  chartCaution: '#FDE468',
   chatBackground: '#111B21',
   chatBubble: '#0B3D32',
 };

@@ -4,19 +4,19 @@ from decimal import Decimal
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from dueleaf.backups.workbook import labels
-from dueleaf.backups.workbook.writer import CellValue
 from dueleaf.core.i18n import LocalizedText
 from dueleaf.ledger.models import IS_OPEN_CHEQUE, Cheque, Customer, Entry
 from dueleaf.tenancy.models import Business
+from dueleaf.workbooks import labels
+from dueleaf.workbooks.writer import CellValue
 
 
-def list_summary_rows(
+def get_summary_values(
     session: Session, business: Business, now: datetime
-) -> list[tuple[str, CellValue]]:
+) -> dict[LocalizedText, CellValue]:
     customer_count, receivable, credit = session.execute(
         select(
-            func.count(),
+            func.count().filter(Customer.merged_into_id.is_(None)),
             func.sum(Customer.balance).filter(Customer.balance > 0),
             func.sum(-Customer.balance).filter(Customer.balance < 0),
         ).where(Customer.business_id == business.id)
@@ -28,7 +28,7 @@ def list_summary_rows(
     ).one()
     entry_count = session.scalar(select(func.count()).where(Entry.business_id == business.id))
 
-    values: dict[LocalizedText, CellValue] = {
+    return {
         labels.BUSINESS: business.name,
         labels.EXPORTED_AT: now,
         labels.TIMEZONE: business.timezone,
@@ -40,4 +40,3 @@ def list_summary_rows(
         labels.CREDIT: credit or Decimal(0),
         labels.PENDING_CHEQUES: pending_amount or Decimal(0),
     }
-    return [(label.render(business.language), value) for label, value in values.items()]

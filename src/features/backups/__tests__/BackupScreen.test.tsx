@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { WORKBOOK_MIME_TYPE } from '@/shared/downloads';
 import {
   buildCustomerWrite,
   pressButton,
@@ -9,7 +10,6 @@ import {
   type RenderOptions,
 } from '@/shared/testing';
 
-import { WORKBOOK_MIME_TYPE } from '../api/useExportWorkbook';
 import { BackupScreen } from '../screens/BackupScreen';
 
 const EMPTY_STATUS = { succeededAt: null, failure: null, failedAt: null, nextBackupOn: null };

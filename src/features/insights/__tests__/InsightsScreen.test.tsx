@@ -4,26 +4,26 @@ import { buildChequeRow, renderScreen } from '@/shared/testing';
 
 import { InsightsScreen } from '../screens/InsightsScreen';
 
+function buildMonth(month: string, debts = '0.00') {
+  return { month, debts, payments: '0.00', adjustments: '0.00' };
+}
+
 const EMPTY_INSIGHTS = {
   ageingBuckets: ['0.00', '0.00', '0.00', '0.00'],
-  months: [{ month: '2027-01-01', debts: '0.00', payments: '0.00' }],
+  months: [buildMonth('2027-01-01')],
   today: '2027-01-08',
-  members: [],
+  firstEntryOn: null,
 };
 
-const INSIGHTS = {
-  ...EMPTY_INSIGHTS,
-  ageingBuckets: ['100.00', '0.00', '0.00', '900.00'],
-  months: [
-    { month: '2026-12-01', debts: '640.00', payments: '0.00' },
-    { month: '2027-01-01', debts: '150.00', payments: '50.00' },
-  ],
-  members: [
-    { memberId: 'rana', memberName: 'Rana', debts: '0.00', payments: '35.00', cheques: '0.00' },
-  ],
+const routes = {
+  'GET /insights': {
+    ...EMPTY_INSIGHTS,
+    ageingBuckets: ['100.00', '0.00', '0.00', '900.00'],
+    months: [buildMonth('2026-12-01', '640.00'), buildMonth('2027-01-01', '150.00')],
+    firstEntryOn: '2026-10-31',
+  },
+  'GET /insights/months': { items: [buildMonth('2026-10-01'), buildMonth('2026-11-01', '75.00')] },
 };
-
-const routes = { 'GET /insights': INSIGHTS };
 
 test('an age bucket opens its customers', async () => {
   const { getCurrentRoute } = await renderScreen(InsightsScreen, { routes });
@@ -41,10 +41,36 @@ test('selecting a month shows its totals', async () => {
   expect(screen.getByText('₪640.00')).toBeOnTheScreen();
 });
 
-test("a member's totals are listed", async () => {
+test('the scale covers the largest month', async () => {
   await renderScreen(InsightsScreen, { routes });
 
-  expect(await screen.findByText('₪35.00')).toBeOnTheScreen();
+  expect(await screen.findByText(/800/, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('earlier months continue before the first one shown', async () => {
+  const { server } = await renderScreen(InsightsScreen, { routes });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Earlier months' }));
+
+  expect(await screen.findByText('₪75.00')).toBeOnTheScreen();
+  expect(server.getRequests('GET /insights/months')[0]?.query).toEqual({ to: '2026-11-01' });
+});
+
+test('earlier months stop at the first entry', async () => {
+  await renderScreen(InsightsScreen, { routes });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Earlier months' }));
+
+  await screen.findByText('₪75.00');
+  expect(screen.getByRole('button', { name: 'Earlier months' })).toBeDisabled();
+});
+
+test('the selected month opens its report', async () => {
+  const { getCurrentRoute } = await renderScreen(InsightsScreen, { routes });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See report' }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'PeriodReport', params: { month: '2027-01-01' } });
 });
 
 test('pending cheques come from the stored ledger', async () => {

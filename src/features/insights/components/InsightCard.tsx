@@ -1,19 +1,29 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Card, Text } from '@/shared/ui';
+import { Card, Row, Text } from '@/shared/ui';
 
 interface InsightCardProps {
   title: string;
+  actions?: ReactNode;
   /** Shown below the content, or in its place. */
   note?: string | false;
 }
 
-export function InsightCard({ title, note, children }: PropsWithChildren<InsightCardProps>) {
+export function InsightCard({
+  title,
+  actions,
+  note,
+  children,
+}: PropsWithChildren<InsightCardProps>) {
   return (
     <Card>
-      <Text variant="row" role="heading">
-        {title}
-      </Text>
+      <Row>
+        <Text variant="row" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+      </Row>
       {children}
       {note && (
         <Text variant="secondary" color="textSecondary">
@@ -23,3 +33,5 @@ export function InsightCard({ title, note, children }: PropsWithChildren<Insight
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -7,18 +7,19 @@ import { Amount, Icon, Row, Text } from '@/shared/ui';
 
 import { ChartBar } from './ChartBar';
 
-const SWATCH_SIZE = { width: 10, height: 10 };
+export const SWATCH_SIZE = { width: 10, height: 10 };
 
 interface LegendRowProps {
   label: string;
   amount: MinorUnits;
   /** Adds a swatch. */
   color?: ColorName;
+  isSigned?: boolean;
   hasChevron?: boolean;
 }
 
 /** The text equivalent of a bar. */
-export function LegendRow({ label, amount, color, hasChevron }: LegendRowProps) {
+export function LegendRow({ label, amount, color, isSigned, hasChevron }: LegendRowProps) {
   const { currency } = useBusiness();
 
   return (
@@ -29,6 +30,7 @@ export function LegendRow({ label, amount, color, hasChevron }: LegendRowProps) 
         <Amount
           amount={amount}
           currency={currency}
+          isSigned={isSigned}
           color={amount === 0 ? 'textSecondary' : 'text'}
           align="end"
         />

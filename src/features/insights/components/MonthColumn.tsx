@@ -9,10 +9,10 @@ import { createStyles, type ColorName } from '@/shared/theme';
 import { PressableScale, Text } from '@/shared/ui';
 
 import { ChartBar } from './ChartBar';
+import { CHART_HEIGHT, CHART_PADDING } from './ChartGrid';
 import type { MonthTotals } from '../model/insights';
 
-const CHART_HEIGHT = 110;
-const BAR_WIDTH = 15;
+const BAR_WIDTH = '30%';
 
 interface MonthColumnProps {
   totals: MonthTotals;
@@ -29,8 +29,8 @@ export function MonthColumn({ totals, maxAmount, isSelected, onSelect }: MonthCo
   const formatAmount = useFormatAmount();
   const description = t('months.description', {
     month: formatDate(totals.month, language, 'monthYear'),
-    debts: formatAmount(totals.debts),
-    payments: formatAmount(totals.payments),
+    sales: formatAmount(totals.sales),
+    collected: formatAmount(totals.collected),
   });
 
   function renderBar(amount: MinorUnits, color: ColorName) {
@@ -47,8 +47,8 @@ export function MonthColumn({ totals, maxAmount, isSelected, onSelect }: MonthCo
       style={[styles.column, isSelected && styles.selected]}
     >
       <View style={styles.bars}>
-        {renderBar(totals.debts, 'debt')}
-        {renderBar(totals.payments, 'payment')}
+        {renderBar(totals.sales, 'debt')}
+        {renderBar(totals.collected, 'payment')}
       </View>
       <Text
         adjustsFontSizeToFit
@@ -64,7 +64,7 @@ export function MonthColumn({ totals, maxAmount, isSelected, onSelect }: MonthCo
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  column: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.xs, borderRadius: radii.input },
+  column: { flex: 1, gap: spacing.xxs, paddingVertical: CHART_PADDING, borderRadius: radii.input },
   selected: { backgroundColor: colors.inputFill },
   bars: {
     height: CHART_HEIGHT,

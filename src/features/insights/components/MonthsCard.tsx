@@ -1,47 +1,52 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '@/shared/i18n';
-import { formatDate } from '@/shared/lib/dates';
-import { Text } from '@/shared/ui';
+import { addMonths, getMonthStart } from '@/shared/lib/dates';
+import { QueryErrorBanner } from '@/shared/lists';
+import { IconButton, Skeleton } from '@/shared/ui';
 
 import { InsightCard } from './InsightCard';
-import { LegendRow } from './LegendRow';
-import { MonthColumn } from './MonthColumn';
-import type { MonthTotals } from '../model/insights';
+import { MonthsChart } from './MonthsChart';
+import { useMonths } from '../api/insightQueries';
+import type { Insights } from '../model/insights';
 
-export function MonthsCard({ months }: { months: MonthTotals[] }) {
+/** That of the chart with its legend, so that the cards below stay still while months load. */
+const SKELETON_HEIGHT = 284;
+
+export function MonthsCard({ months: latestMonths, today, firstEntryOn }: Insights) {
   const { t } = useTranslation('insights');
-  const language = useLanguage();
-  const [selectedIndex, setSelectedIndex] = useState(months.length - 1);
-  const selectedMonth = months[selectedIndex];
-  const maxAmount = Math.max(...months.flatMap(({ debts, payments }) => [debts, payments]));
+  const [monthOffset, setMonthOffset] = useState(0);
+  const monthCount = latestMonths.length;
+  const lastMonth = addMonths(getMonthStart(today), monthOffset);
+  const firstMonth = addMonths(lastMonth, 1 - monthCount);
+  const isLatest = monthOffset === 0;
+  const { data: earlierMonths, error, refetch } = useMonths(isLatest ? null : lastMonth);
+  const months = isLatest ? latestMonths : earlierMonths;
+
+  const actions = (
+    <>
+      <IconButton
+        icon="chevron-back"
+        variant="tinted"
+        accessibilityLabel={t('months.earlier')}
+        isDisabled={!firstEntryOn || firstEntryOn >= firstMonth}
+        onPress={() => setMonthOffset(monthOffset - monthCount)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        variant="tinted"
+        accessibilityLabel={t('months.later')}
+        isDisabled={isLatest}
+        onPress={() => setMonthOffset(monthOffset + monthCount)}
+      />
+    </>
+  );
 
   return (
-    <InsightCard title={t('months.title')}>
-      <View role="radiogroup" aria-label={t('months.title')} style={styles.chart}>
-        {months.map((totals, index) => (
-          <MonthColumn
-            key={totals.month}
-            totals={totals}
-            maxAmount={maxAmount}
-            isSelected={index === selectedIndex}
-            onSelect={() => setSelectedIndex(index)}
-          />
-        ))}
-      </View>
-      {selectedMonth && (
-        <>
-          <Text variant="label" color="textSecondary">
-            {formatDate(selectedMonth.month, language, 'monthYear')}
-          </Text>
-          <LegendRow label={t('debts')} color="debt" amount={selectedMonth.debts} />
-          <LegendRow label={t('payments')} color="payment" amount={selectedMonth.payments} />
-        </>
-      )}
+    <InsightCard title={t('months.title')} actions={actions}>
+      {error && <QueryErrorBanner error={error} offlineMessage={t('offline')} onRetry={refetch} />}
+      {!months && !error && <Skeleton height={SKELETON_HEIGHT} />}
+      {months && <MonthsChart months={months} />}
     </InsightCard>
   );
 }
-
-const styles = StyleSheet.create({ chart: { flexDirection: 'row' } });

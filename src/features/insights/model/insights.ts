@@ -5,58 +5,38 @@ import { parseApiAmount, type MinorUnits } from '@/shared/lib/money';
 /** In the order of the API's `ageingBuckets`. */
 export const AGEING_BUCKETS = [
   { index: 0, name: 'upTo30', color: 'brand' },
-  { index: 1, name: 'upTo60', color: 'info' },
+  { index: 1, name: 'upTo60', color: 'chartCaution' },
   { index: 2, name: 'upTo90', color: 'chartWarning' },
   { index: 3, name: 'over90', color: 'debt' },
 ] as const;
 
 export interface MonthTotals {
   month: CalendarDate;
-  debts: MinorUnits;
-  payments: MinorUnits;
-}
-
-export interface MemberTotals {
-  memberId: string;
-  memberName: string;
-  debts: MinorUnits;
-  payments: MinorUnits;
-  cheques: MinorUnits;
+  sales: MinorUnits;
+  collected: MinorUnits;
+  adjustments: MinorUnits;
 }
 
 export interface Insights {
   ageingBuckets: MinorUnits[];
   months: MonthTotals[];
   today: CalendarDate;
-  members: MemberTotals[];
+  firstEntryOn: CalendarDate | null;
 }
 
-export function parseInsights({
-  ageingBuckets,
-  months,
-  today,
-  members,
-}: Schemas['Insights']): Insights {
+export function parseMonthTotals(totals: Schemas['MonthTotals']): MonthTotals {
   return {
-    ageingBuckets: ageingBuckets.map(parseApiAmount),
-    months: months.map(({ month, debts, payments }) => ({
-      month,
-      debts: parseApiAmount(debts),
-      payments: parseApiAmount(payments),
-    })),
-    today,
-    members: members.map((member) => ({
-      ...member,
-      debts: parseApiAmount(member.debts),
-      payments: parseApiAmount(member.payments),
-      cheques: parseApiAmount(member.cheques),
-    })),
+    month: totals.month,
+    sales: parseApiAmount(totals.debts),
+    collected: parseApiAmount(totals.payments),
+    adjustments: parseApiAmount(totals.adjustments),
   };
 }
 
-export function hasAnyAmount({ ageingBuckets, months }: Insights): boolean {
-  return (
-    ageingBuckets.some((amount) => amount > 0) ||
-    months.some(({ debts, payments }) => debts + payments > 0)
-  );
+export function parseInsights(insights: Schemas['Insights']): Insights {
+  return {
+    ...insights,
+    ageingBuckets: insights.ageingBuckets.map(parseApiAmount),
+    months: insights.months.map(parseMonthTotals),
+  };
 }

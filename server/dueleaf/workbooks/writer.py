@@ -1,14 +1,16 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import contextmanager
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from pathlib import Path
 
 from xlsxwriter import Workbook
 from xlsxwriter.worksheet import Worksheet
 
-from dueleaf.backups.workbook.labels import VALUE_LABELS, Column
 from dueleaf.core.i18n import LocalizedText
 from dueleaf.tenancy.models import Business
+from dueleaf.workbooks.labels import ITEM, SUMMARY, VALUE, VALUE_LABELS, Column
 
 # Excel's limit, less the header. XlsxWriter drops later rows without an error.
 MAX_ROWS_PER_SHEET = 1_048_575
@@ -34,6 +36,10 @@ class WorkbookWriter:
         self._time_format = workbook.add_format(start | {"num_format": "dd/mm/yyyy hh:mm"})
         self._integer_format = workbook.add_format(start)
         self._amount_format = workbook.add_format({"num_format": "#,##0.00_)"})
+
+    def write_summary(self, values: Iterable[tuple[LocalizedText, CellValue]]) -> None:
+        rows = [(label.render(self._business.language), value) for label, value in values]
+        self.write_table(SUMMARY, [ITEM, VALUE], rows)
 
     def write_table(
         self, title: LocalizedText, columns: Sequence[Column], rows: Iterable[Sequence[CellValue]]
@@ -85,3 +91,10 @@ class WorkbookWriter:
                 sheet.write_datetime(row, column, local_time, self._time_format)
             case date():
                 sheet.write_datetime(row, column, value, self._date_format)
+
+
+@contextmanager
+def open_workbook(output_path: Path, business: Business) -> Iterator[WorkbookWriter]:
+    # With `tmpdir`, the caller's cleanup also removes the partial files of a killed process.
+    with Workbook(output_path, {"constant_memory": True, "tmpdir": output_path.parent}) as workbook:
+        yield WorkbookWriter(workbook, business)

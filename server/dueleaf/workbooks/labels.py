@@ -1,7 +1,17 @@
 from dataclasses import dataclass
 
 from dueleaf.core.i18n import Language, LocalizedText
-from dueleaf.ledger.models import ChequeStatus, EntrySource, EntryType, LimitMode, Tone
+from dueleaf.ledger.categories import ReportGroup
+from dueleaf.ledger.models import (
+    ChequeStatus,
+    EntryCategory,
+    EntrySource,
+    EntryType,
+    LimitMode,
+    PaymentMethod,
+    TermStart,
+    Tone,
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -22,6 +32,8 @@ CURRENCY = LocalizedText(en="Currency", ar="العملة", he="מטבע")
 RECEIVABLE = LocalizedText(en="Owed to you", ar="المستحق لك", he="חייבים לך")
 CREDIT = LocalizedText(en="Customers’ credit", ar="أرصدة الزبائن الدائنة", he="יתרות זכות")
 PENDING_CHEQUES = LocalizedText(en="Pending cheques", ar="شيكات معلّقة", he="צ׳קים ממתינים")
+START_DATE = LocalizedText(en="From", ar="من", he="מתאריך")
+END_DATE = LocalizedText(en="To", ar="إلى", he="עד תאריך")
 
 ITEM = Column(en="Item", ar="البند", he="פריט", width=26)
 VALUE = Column(en="Value", ar="القيمة", he="ערך", width=26)
@@ -37,6 +49,11 @@ TONE = Column(en="Reminder tone", ar="أسلوب التذكير", he="סגנון
 AUTO_REMIND = Column(en="Monthly reminder", ar="تذكير شهري", he="תזכורת חודשית")
 LAST_REMINDER = Column(en="Last reminder", ar="آخر تذكير", he="תזכורת אחרונה")
 ARCHIVED = Column(en="Archived", ar="مؤرشف", he="בארכיון", width=13)
+TERM_DAYS = Column(en="Days to pay", ar="مهلة السداد بالأيام", he="ימי אשראי")
+TERM_START = Column(en="Counted from", ar="تُحسب من", he="נספרים החל מ־")
+PROMISED_DATE = Column(en="Promised to pay", ar="وعد بالدفع", he="הבטחת תשלום")
+PRIVATE_NOTE = Column(en="Private note", ar="ملاحظة خاصة", he="הערה פרטית", width=40)
+MERGED_INTO = Column(en="Merged into no.", ar="دُمج في الزبون رقم", he="מוזג ללקוח מספר")
 DATE = Column(en="Date", ar="التاريخ", he="תאריך", width=13)
 TYPE = Column(en="Type", ar="النوع", he="סוג", width=16)
 AMOUNT = Column(en="Amount", ar="المبلغ", he="סכום")
@@ -49,11 +66,21 @@ SOURCE = Column(en="Source", ar="المصدر", he="מקור", width=13)
 UNDONE = Column(en="Undone", ar="ملغى", he="בוטל", width=13)
 UNDONE_BY = Column(en="Undone by", ar="أُلغي بواسطة", he="בוטל על ידי")
 UNDONE_AT = Column(en="Undone at", ar="وقت الإلغاء", he="מועד הביטול")
+CATEGORY = Column(en="Category", ar="التصنيف", he="קטגוריה")
+PAYMENT_METHOD = Column(en="Payment method", ar="طريقة الدفع", he="אמצעי תשלום")
+REPORTED_AS = Column(en="Reported as", ar="بند التقرير", he="סעיף בדוח")
+ENTRY_NUMBER = Column(en="Entry no.", ar="رقم القيد", he="מספר רישום", width=16)
+CORRECTED_ENTRY = Column(en="Corrects entry no.", ar="يصحّح القيد رقم", he="מתקן רישום מספר")
 DUE_DATE = Column(en="Due date", ar="تاريخ الاستحقاق", he="תאריך פירעון", width=16)
 BANK = Column(en="Bank", ar="البنك", he="בנק")
 STATUS = Column(en="Status", ar="الحالة", he="מצב", width=13)
 SETTLED_ON = Column(en="Status date", ar="تاريخ الحالة", he="תאריך המצב", width=16)
 RECEIVED_ON = Column(en="Received", ar="تاريخ الاستلام", he="תאריך קבלה", width=16)
+OPENING_BALANCE = Column(en="Opening balance", ar="رصيد أول المدة", he="יתרת פתיחה")
+SALES = Column(en="Sales", ar="المبيعات", he="מכירות")
+COLLECTED = Column(en="Collected", ar="المحصَّل", he="גבייה")
+ADJUSTMENTS = Column(en="Adjustments", ar="التسويات", he="התאמות")
+CLOSING_BALANCE = Column(en="Closing balance", ar="رصيد آخر المدة", he="יתרת סגירה")
 
 VALUE_LABELS: dict[object, LocalizedText] = {
     True: LocalizedText(en="Yes", ar="نعم", he="כן"),
@@ -72,7 +99,25 @@ VALUE_LABELS: dict[object, LocalizedText] = {
     Language.EN: LocalizedText(en="English", ar="الإنجليزية", he="אנגלית"),
     Language.AR: LocalizedText(en="Arabic", ar="العربية", he="ערבית"),
     Language.HE: LocalizedText(en="Hebrew", ar="العبرية", he="עברית"),
+    TermStart.ENTRY_DATE: LocalizedText(en="Date of sale", ar="تاريخ البيع", he="תאריך המכירה"),
+    TermStart.MONTH_END: LocalizedText(en="End of month", ar="نهاية الشهر", he="סוף החודש"),
     EntryType.DEBT: LocalizedText(en="Debt", ar="دين", he="חוב"),
+    # Also the label of `EntryCategory.PAYMENT`, which is an equal key.
     EntryType.PAYMENT: LocalizedText(en="Payment", ar="دفعة", he="תשלום"),
     EntryType.CHEQUE_BOUNCE: LocalizedText(en="Bounced cheque", ar="شيك راجع", he="צ׳ק שחזר"),
+    EntryCategory.SALE: LocalizedText(en="Sale", ar="بيع", he="מכירה"),
+    EntryCategory.OPENING: LocalizedText(en="Opening entry", ar="قيد افتتاحي", he="רישום פתיחה"),
+    EntryCategory.FEE: LocalizedText(en="Fee", ar="رسوم", he="עמלה"),
+    EntryCategory.REFUND: LocalizedText(
+        en="Money given back", ar="مبلغ مُعاد للزبون", he="החזר כספי"
+    ),
+    EntryCategory.RETURN: LocalizedText(en="Return", ar="مرتجع", he="החזרת סחורה"),
+    EntryCategory.DISCOUNT: LocalizedText(en="Discount", ar="خصم", he="הנחה"),
+    EntryCategory.WRITE_OFF: LocalizedText(en="Write-off", ar="شطب دين", he="מחיקת חוב"),
+    PaymentMethod.CASH: LocalizedText(en="Cash", ar="نقدًا", he="מזומן"),
+    PaymentMethod.TRANSFER: LocalizedText(en="Transfer", ar="حوالة", he="העברה"),
+    PaymentMethod.CARD: LocalizedText(en="Card", ar="بطاقة", he="אשראי"),
+    ReportGroup.SALES: SALES,
+    ReportGroup.COLLECTED: COLLECTED,
+    ReportGroup.ADJUSTMENTS: ADJUSTMENTS,
 }
