@@ -34,7 +34,6 @@ for (const fontScale of [1, 2]) {
     await page.reload();
 
     await app.openTab('settings');
-    await app.captureScene(`settings-sync-x${fontScale}`);
     await app.tapButtons('sync:title');
     await app.captureScene(`sync-mixed-x${fontScale}`);
     await app.captureScene(`sync-mixed-end-x${fontScale}`, { isScrolled: true });
@@ -53,7 +52,10 @@ test('interrupted upload', async ({ startApp, page, apiUrl, owner }) => {
   await page.route(`${apiUrl}/media`, ROUTE_HANDLERS.error);
   const app = await startApp(owner);
   await recordWithPhoto(app, 'debt', '250');
-  await app.tapButtons('sync:banner.sending');
+  await app.waitForText('sync:banner.sending');
   await app.waitForToastToClose();
+  await app.openTab('settings');
+  await app.captureScene('settings-sync', { isScrolled: true });
+  await app.tapButtons('sync:title');
   await app.captureScene('sync-upload-interrupted');
 });

@@ -16,7 +16,7 @@ export function SyncSettingsRow() {
   return (
     <SettingsRow
       icon={content?.icon ?? 'cloud-done-outline'}
-      tone={content?.tone}
+      tone={content ? 'warning' : undefined}
       label={t('title')}
       description={content?.message ?? t('status.synced')}
       onPress={() => navigation.navigate('Sync')}

@@ -38,6 +38,7 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
   return (
     <Screen>
       <FlatList
+        tabIndex={0}
         data={unsentWrites}
         keyExtractor={(write) => write.clientId}
         contentContainerStyle={listContentStyle}
@@ -60,6 +61,7 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
             )}
           </>
         }
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={<UnsentItemRows membership={membership} />}
         renderItem={({ item, index }) => (
           <CardRow index={index} rowCount={unsentWrites.length} dividerInset="icon">
@@ -85,5 +87,6 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
 
 const styles = StyleSheet.create({
   centeredHeader: { flexGrow: 1 },
+  footer: { marginTop: spacing.sm },
   banner: { marginBottom: spacing.sm },
 });
