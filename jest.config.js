@@ -4,7 +4,11 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // React Native's export conditions select an ES module, which Jest does not transform.
+      '^uuid$': require.resolve('uuid'),
+    },
     setupFilesAfterEnv: ['<rootDir>/src/shared/testing/setup.ts'],
   };
 }

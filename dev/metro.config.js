@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+// expo-sqlite loads SQLite from such a file in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = { ...config, watchFolders: [path.dirname(__dirname)] };

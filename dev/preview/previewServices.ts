@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createDatabase } from '@/adapters/database';
 import type { Services } from '@/shared/services';
 
 import { getDevApiUrl } from '../apiUrl';
@@ -25,6 +26,8 @@ export function createPreviewServices(): Services {
     fetch: (input, init) => fetch(input, init),
     createId: randomUUID,
     secureStorage,
+    // In a browser, expo-sqlite runs as WebAssembly in a worker, on the origin's file system.
+    database: createDatabase(),
     toast,
     dialogs,
     DatePicker,

@@ -9,6 +9,7 @@ import { billing } from './billing';
 import { eraseCachedFiles } from './cachedFiles';
 import { camera } from './camera';
 import { contacts } from './contacts';
+import { createDatabase } from './database';
 import { DatePicker } from './datePicker';
 import { deviceLock } from './deviceLock';
 import { dialogs } from './dialogs';
@@ -29,6 +30,7 @@ export function createNativeServices(apiUrl: string): Services {
     fetch,
     createId: randomUUID,
     secureStorage,
+    database: createDatabase(),
     toast,
     dialogs,
     DatePicker,

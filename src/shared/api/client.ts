@@ -37,6 +37,8 @@ export function createApiClient({ apiUrl, fetch, token, onApiError }: ApiClientO
     timeoutMs: number,
     transport: Transport,
   ): Promise<Response> {
+    // The server corrects a write's `recordedAt` by the error of this phone's clock.
+    if (request.method !== 'GET') request.headers.set('Device-Time', new Date().toISOString());
     const response = await transport(request, { signal: AbortSignal.timeout(timeoutMs) });
     if (response.ok) return response;
 

@@ -6,7 +6,9 @@ export {
   LEDGER_QUERY_KEY,
   refetchFailedQueries,
   refetchLedgerQueries,
+  refetchReplicaQueries,
   removeMemberQueries,
+  REPLICA_QUERY_KEY,
 } from './queryClient';
 export { persistQueries } from './queryPersistence';
 export type { ResponseBody, Schemas } from './types';

@@ -2,6 +2,8 @@ import { QueryClient } from '@tanstack/react-query';
 
 /** A query whose key starts with this is persisted, and refetched when the revision changes. */
 export const LEDGER_QUERY_KEY = 'ledger';
+/** A query whose key starts with this reads the replica, and runs again when that changes. */
+export const REPLICA_QUERY_KEY = 'replica';
 export const CAPABILITIES_QUERY_KEY = 'capabilities';
 
 export function createQueryClient(): QueryClient {
@@ -11,11 +13,19 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
 }
 
-export async function refetchLedgerQueries(queryClient: QueryClient): Promise<void> {
-  const filters = { queryKey: [LEDGER_QUERY_KEY] };
+async function refetchQueries(queryClient: QueryClient, rootKey: string): Promise<void> {
+  const filters = { queryKey: [rootKey] };
   // Invalidation alone would keep a first fetch that started before the change.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
+}
+
+export function refetchLedgerQueries(queryClient: QueryClient): Promise<void> {
+  return refetchQueries(queryClient, LEDGER_QUERY_KEY);
+}
+
+export function refetchReplicaQueries(queryClient: QueryClient): Promise<void> {
+  return refetchQueries(queryClient, REPLICA_QUERY_KEY);
 }
 
 export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {

@@ -1,29 +1,48 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { createMutex, ignoreError } from '@/shared/async';
-import type { RecordStorage } from '@/shared/storage';
 
-import type { LedgerView, OutboxWrite, Refusal, Snapshot, Write } from './model';
-import { applyPendingWrites } from './model/applyPendingWrites';
-import { mergeChanges, type LedgerChanges } from './model/snapshot';
-import { enqueueWrites, findObsoleteWrites, refuseWrite, retryWrites } from './model/transitions';
-import { isQueued, isRefused } from './model/writes';
+import type {
+  Download,
+  DownloadPage,
+  LedgerChanges,
+  OutboxWrite,
+  Refusal,
+  Snapshot,
+  Write,
+} from './model';
+import { findSupersededEdits } from './model/supersededEdits';
+import {
+  enqueueWrites,
+  findObsoleteWrites,
+  refuseWrite,
+  requeueAcknowledgedWrites,
+  retryWrites,
+} from './model/transitions';
+import { isAcknowledged, isQueued, isRefused, isUnpulledAt } from './model/writes';
+import {
+  createProjectedReplica,
+  UNLOADED_ROWS,
+  type ProjectedReplicaOptions,
+  type ProjectedRows,
+} from './projection/projectedReplica';
+import type { LedgerReader } from './projection/types';
 import { createOutboxStorage } from './storage/outboxStorage';
-import { createSnapshotStorage } from './storage/snapshotStorage';
 
-export interface LedgerState {
-  snapshot: Snapshot | null;
+export interface LedgerState extends ProjectedRows {
   /** In ascending order of `sequence`. It holds only what storage holds. */
   outbox: readonly OutboxWrite[];
   isOutboxLoaded: boolean;
-  /** The storage keys of outbox records that are corrupt or have another format version. */
+  /** The storage keys of outbox records that are corrupt or have an unknown format version. */
   unreadableKeys: string[];
-  view: LedgerView;
 }
 
-/** Operations run one at a time. One that rejects with `StorageError` has changed nothing. */
+/** Operations run one at a time, and each publishes its result as one change of `state`. */
 export interface LedgerStore {
   state: StoreApi<LedgerState>;
+  /** Nothing changes while `task` runs, so it must not wait for another operation. */
+  read<Result>(task: (ledger: LedgerReader) => Promise<Result>): Promise<Result>;
   enqueue(writes: Write[]): Promise<void>;
   /** Requeues these refused writes and their dependents. */
   retry(clientIds: string[]): Promise<void>;
@@ -33,74 +52,83 @@ export interface LedgerStore {
   getNextWrite(): Promise<OutboxWrite | undefined>;
   acknowledge(write: OutboxWrite, revision: number): Promise<void>;
   refuse(write: OutboxWrite, refusal: Refusal): Promise<void>;
-  applyChanges(changes: LedgerChanges): Promise<void>;
+  /** `base` is the snapshot with which `changes` were requested. */
+  applyChanges(base: Snapshot | null, changes: LedgerChanges): Promise<void>;
+  applyPage(download: Download, page: DownloadPage): Promise<void>;
   /** Waits for the operations already requested. Later ones reject and touch no storage. */
   close(): Promise<void>;
 }
 
-interface LedgerStoreOptions {
-  storage: RecordStorage;
-  keyPrefix: string;
-  now: () => Date;
-}
-
-export async function openLedgerStore({
-  storage,
-  keyPrefix,
-  now,
-}: LedgerStoreOptions): Promise<LedgerStore> {
+export async function openLedgerStore(
+  options: ProjectedReplicaOptions & { now: () => Date },
+): Promise<LedgerStore> {
+  const { storage, keyPrefix, now } = options;
   const outboxStorage = createOutboxStorage(storage, keyPrefix);
-  const snapshotStorage = createSnapshotStorage(storage, keyPrefix);
+  const replica = createProjectedReplica(options);
   const runExclusive = createMutex();
-  const state = createStore<LedgerState>(() => ({
-    snapshot: null,
-    outbox: [],
-    isOutboxLoaded: false,
-    unreadableKeys: [],
-    view: applyPendingWrites(null, []),
-  }));
+  let outbox: readonly OutboxWrite[] = [];
+  let unreadableKeys: string[] = [];
+  let isOutboxLoaded = false;
   let isClosed = false;
+  const state = createStore<LedgerState>(() => ({
+    ...UNLOADED_ROWS,
+    outbox,
+    unreadableKeys,
+    isOutboxLoaded,
+  }));
 
-  function updateState(changes: Partial<LedgerState>): void {
-    const { snapshot, outbox, view } = { ...state.getState(), ...changes };
-    state.setState({ ...changes, view: applyPendingWrites(snapshot, outbox, view) });
-  }
-
-  async function loadOutbox(): Promise<void> {
-    updateState({ ...(await outboxStorage.load()), isOutboxLoaded: true });
+  async function publishState(): Promise<void> {
+    const rows = await replica.projectOutbox(outbox);
+    const nextState = { ...rows, outbox, unreadableKeys, isOutboxLoaded };
+    if (!shallow(nextState, state.getState())) state.setState(nextState);
   }
 
   /** Nothing is saved, sent or pulled until the stored outbox has been read. */
-  function runOperation<Result>(
-    operation: (current: LedgerState) => Promise<Result>,
-  ): Promise<Result> {
+  function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     return runExclusive(async () => {
       if (isClosed) throw new Error('The ledger store is closed');
-      if (!state.getState().isOutboxLoaded) await loadOutbox();
-      return operation(state.getState());
+      try {
+        if (!isOutboxLoaded) ({ outbox, unreadableKeys } = await outboxStorage.load());
+        isOutboxLoaded = true;
+        return await operation();
+      } finally {
+        await publishState();
+      }
     });
   }
 
   function getOutboxWithout(writes: OutboxWrite[]): OutboxWrite[] {
     const clientIds = new Set(writes.map((write) => write.clientId));
-    return state.getState().outbox.filter((write) => !clientIds.has(write.clientId));
+    return outbox.filter((write) => !clientIds.has(write.clientId));
   }
 
   async function saveWrites(writes: OutboxWrite[]): Promise<void> {
+    if (writes.length === 0) return;
     await outboxStorage.save(writes);
-    const outbox = [...getOutboxWithout(writes), ...writes];
-    updateState({ outbox: outbox.sort((first, second) => first.sequence - second.sequence) });
+    outbox = [...getOutboxWithout(writes), ...writes].sort(
+      (first, second) => first.sequence - second.sequence,
+    );
   }
 
   async function removeWrites(writes: OutboxWrite[]): Promise<void> {
     if (writes.length === 0) return;
     await outboxStorage.remove(writes);
-    updateState({ outbox: getOutboxWithout(writes) });
+    outbox = getOutboxWithout(writes);
   }
 
-  async function enqueue({ outbox, view }: LedgerState, writes: Write[]): Promise<void> {
-    const context = { createdAt: now().toISOString(), customersById: view.customersById };
-    const records = enqueueWrites(outbox, writes, context);
+  /** Keeps a retry of a refused edit from overwriting a later edit of the same field. */
+  async function trimRefusedEdits(): Promise<void> {
+    const { trimmed, obsolete } = findSupersededEdits(outbox, isRefused);
+    await saveWrites(trimmed);
+    await removeWrites(obsolete);
+  }
+
+  async function enqueue(writes: Write[]): Promise<void> {
+    const { customersById } = state.getState().view;
+    const records = enqueueWrites(outbox, writes, {
+      createdAt: now().toISOString(),
+      customersById,
+    });
     try {
       await saveWrites(records);
     } catch (error) {
@@ -110,43 +138,61 @@ export async function openLedgerStore({
       await outboxStorage.remove(newRecords).catch(ignoreError);
       throw error;
     }
+    await trimRefusedEdits().catch(ignoreError);
   }
 
-  async function applyChanges(current: LedgerState, changes: LedgerChanges): Promise<void> {
-    if (changes.revision === current.snapshot?.revision) return;
-    const snapshot = mergeChanges(current.snapshot, changes);
-    updateState({ snapshot });
-    // If this fails, storage keeps the earlier snapshot and every write acknowledged after it.
-    await snapshotStorage
-      .save(snapshot)
-      .then(() => removeWrites(findObsoleteWrites(current.outbox, snapshot.revision)))
-      .catch(ignoreError);
+  function acknowledge(write: OutboxWrite, serverRevision: number): Promise<void> {
+    // A restored server uses revisions again, although the replica cannot contain this write.
+    const minRevision = write.mayBeApplied ? 0 : (state.getState().snapshot?.revision ?? 0) + 1;
+    const revision = Math.max(serverRevision, minRevision);
+    return saveWrites([{ ...write, status: 'acknowledged', revision }]);
   }
 
-  updateState({ snapshot: await snapshotStorage.load().catch(() => null) });
-  await loadOutbox().catch(ignoreError);
+  async function requeueAfterRestore(pulledRevision: number): Promise<void> {
+    // The restored server may have an unpulled edit already, which an earlier one would overwrite.
+    const isUnpulled = (write: OutboxWrite) => isUnpulledAt(write, pulledRevision);
+    await removeWrites(findSupersededEdits(outbox, isAcknowledged, isUnpulled).obsolete);
+    await saveWrites(requeueAcknowledgedWrites(outbox));
+  }
+
+  async function applyChanges(base: Snapshot | null, changes: LedgerChanges): Promise<void> {
+    // This comes first, since the restore is not detected again once the replica is replaced.
+    if (changes.isRestored) await requeueAfterRestore(base?.revision ?? 0);
+    const snapshot = await replica.applyChanges(base, changes);
+    if (snapshot) await removeWrites(findObsoleteWrites(outbox, snapshot.revision));
+  }
+
+  await runOperation(async () => undefined).catch(ignoreError);
 
   return {
     state,
-    enqueue: (writes) => runOperation((current) => enqueue(current, writes)),
-    retry: (clientIds) => runOperation(({ outbox }) => saveWrites(retryWrites(outbox, clientIds))),
+    read: (task) => runOperation(() => replica.read(task)),
+    enqueue: (writes) => runOperation(() => enqueue(writes)),
+    retry: (clientIds) =>
+      runOperation(async () => {
+        await trimRefusedEdits();
+        await saveWrites(retryWrites(outbox, clientIds));
+      }),
     dismiss: (clientIds) =>
-      runOperation(({ outbox }) =>
+      runOperation(() =>
         removeWrites(
-          outbox.filter((write) => isRefused(write) && clientIds.includes(write.clientId)),
+          outbox.filter(isRefused).filter(({ clientId }) => clientIds.includes(clientId)),
         ),
       ),
     discardUnreadableWrites: () =>
-      runOperation(async ({ unreadableKeys }) => {
+      runOperation(async () => {
         await storage.remove(unreadableKeys);
-        state.setState({ unreadableKeys: [] });
+        unreadableKeys = [];
       }),
-    getNextWrite: () => runOperation(async ({ outbox }) => outbox.find(isQueued)),
-    acknowledge: (write, revision) =>
-      runOperation(() => saveWrites([{ ...write, status: 'acknowledged', revision }])),
+    getNextWrite: () => runOperation(async () => outbox.find(isQueued)),
+    acknowledge: (write, revision) => runOperation(() => acknowledge(write, revision)),
     refuse: (write, refusal) =>
-      runOperation(({ outbox }) => saveWrites(refuseWrite(outbox, write, refusal))),
-    applyChanges: (changes) => runOperation((current) => applyChanges(current, changes)),
+      runOperation(async () => {
+        await saveWrites(refuseWrite(outbox, write, refusal));
+        await trimRefusedEdits();
+      }),
+    applyChanges: (base, changes) => runOperation(() => applyChanges(base, changes)),
+    applyPage: (download, page) => runOperation(() => replica.applyPage(download, page)),
     close: () =>
       runExclusive(async () => {
         isClosed = true;

@@ -4,7 +4,7 @@ import { ApiError, ConnectionError, type ApiClient } from '@/shared/api';
 import { createMutex, type ScheduleTimeout } from '@/shared/async';
 import { StorageError } from '@/shared/storage';
 
-import { fetchChanges } from './api/fetchChanges';
+import { fetchChanges, fetchPage } from './api/fetchChanges';
 import { sendWrite } from './api/sendWrite';
 import type { LedgerStore } from './ledgerStore';
 import type { OutboxWrite } from './model';
@@ -20,13 +20,18 @@ export type SyncFailure = 'connection' | 'server' | 'storage';
 export interface SyncStatus {
   /** Why the last attempt stopped, or null if it did not. */
   failure: SyncFailure | null;
+  /** Why the download of the history stopped. The next successful run resumes it. */
+  downloadFailure: SyncFailure | null;
   /** The write that keeps getting 500 from the API. The user may skip it. */
   blockingClientId: string | null;
 }
 
 export interface SyncLoop {
   status: StoreApi<SyncStatus>;
-  /** Resolves when a run that started after the call has ended. It never rejects. */
+  /**
+   * Resolves when a run that started after the call has sent and pulled. It does not wait for the
+   * history, and never rejects.
+   */
   syncNow(): Promise<void>;
   /** Moves the blocking write to the refused ones, so that those behind it can be sent. */
   skipBlockingWrite(): Promise<void>;
@@ -62,13 +67,18 @@ export function createSyncLoop(
   store: LedgerStore,
   { api, scheduleTimeout, random, isForeground }: SyncLoopOptions,
 ): SyncLoop {
-  const status = createStore<SyncStatus>(() => ({ failure: null, blockingClientId: null }));
+  const status = createStore<SyncStatus>(() => ({
+    failure: null,
+    downloadFailure: null,
+    blockingClientId: null,
+  }));
   const runExclusive = createMutex();
   let nextRun: Promise<void> | undefined;
   let cancelTimeout: (() => void) | undefined;
   let failureCount = 0;
   /** The number of 500s that the write at the head of the queue has had. */
   let serverErrorCount = 0;
+  let isDownloading = false;
   let isStopped = false;
 
   function resetServerErrors(): void {
@@ -99,7 +109,30 @@ export function createSyncLoop(
     for (let write = await store.getNextWrite(); write; write = await store.getNextWrite()) {
       await deliverWrite(write);
     }
-    await store.applyChanges(await fetchChanges(api, store.state.getState().snapshot?.revision));
+    const state = store.state.getState();
+    const changes = await fetchChanges(api, state);
+    await store.applyChanges(state.snapshot, changes);
+    // The acknowledged writes are queued again.
+    if (changes.isRestored) void syncNow();
+  }
+
+  async function downloadPages(): Promise<void> {
+    const getDownload = () => store.state.getState().snapshot?.downloads[0];
+    for (let download = getDownload(); download; download = getDownload()) {
+      if (isStopped || !isForeground()) return;
+      await store.applyPage(download, await fetchPage(api, download));
+    }
+    // The rows that changed during the download come with this pull, which completes the history.
+    void syncNow();
+  }
+
+  /** Runs beside the loop, so that no write waits for a page. */
+  async function downloadHistory(): Promise<void> {
+    if (isDownloading || store.state.getState().snapshot?.isHistoryComplete !== false) return;
+    isDownloading = true;
+    status.setState({ downloadFailure: null });
+    status.setState({ downloadFailure: await downloadPages().then(() => null, classifyFailure) });
+    isDownloading = false;
   }
 
   function scheduleRun(): void {
@@ -118,6 +151,7 @@ export function createSyncLoop(
     failureCount = failure ? failureCount + 1 : 0;
     status.setState({ failure });
     scheduleRun();
+    if (!failure) void downloadHistory();
   }
 
   function syncNow(): Promise<void> {

@@ -1,5 +1,6 @@
 export type * from './billing';
 export type * from './contacts';
+export type * from './database';
 export type * from './deviceLock';
 export * from './media';
 export { ServicesContext, useServices } from './ServicesContext';

@@ -4,6 +4,7 @@ import type { Appearance } from '@/shared/preferences';
 
 import type { Billing } from './billing';
 import type { Contacts } from './contacts';
+import type { Database } from './database';
 import type { DeviceLock } from './deviceLock';
 import type { Camera, LocalFile, MediaFiles, VoiceRecorder } from './media';
 import type { Push } from './push';
@@ -99,6 +100,7 @@ export interface Services {
   /** Returns a random UUID. */
   createId(): string;
   secureStorage: SecureStorage;
+  database: Database;
   toast: Toast;
   dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;

@@ -16,6 +16,14 @@ export function isProfile(data: unknown): data is Profile {
   return requiredFieldsSchema.safeParse(data).success;
 }
 
+/** A renewal changes `paidUntil`, also on a phone that never saw the status `expired`. */
+export function hasSubscriptionChanged({ business }: Profile, updated: Profile): boolean {
+  return (
+    business?.subscriptionStatus !== updated.business?.subscriptionStatus ||
+    business?.paidUntil !== updated.business?.paidUntil
+  );
+}
+
 export async function fetchProfile(api: ApiClient): Promise<Profile> {
   const profile = await unwrapResponse(api.GET('/me'));
   // A proxy's JSON has no member either, and must not be read as a removal.

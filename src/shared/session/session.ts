@@ -15,7 +15,7 @@ import {
   type EndedMembership,
 } from './memberships';
 import { migrateUnsentData } from './migrateUnsentData';
-import { fetchProfile, type Profile } from './profile';
+import { fetchProfile, hasSubscriptionChanged, type Profile } from './profile';
 
 export interface SessionState {
   isRestored: boolean;
@@ -51,7 +51,7 @@ export interface Session extends SessionActions {
 type SessionDependencies = LedgerDependencies & UploadDependencies & CredentialDependencies;
 
 export function createSession(dependencies: SessionDependencies): Session {
-  const { apiUrl, fetch, storage, queryClient } = dependencies;
+  const { apiUrl, fetch, storage, database, queryClient } = dependencies;
   const credentials = createCredentialStore(dependencies);
   const signedOutState = {
     profile: null,
@@ -83,6 +83,18 @@ export function createSession(dependencies: SessionDependencies): Session {
     removeMemberQueries(queryClient);
   }
 
+  /** A failure must not end or block a session. Another member's ledger erases the file again. */
+  function eraseReplica(): Promise<void> {
+    return database.erase().catch(ignoreError);
+  }
+
+  async function retryExpiryRefusals(): Promise<void> {
+    const { profile, ledger, uploads } = state.getState();
+    if (profile?.business?.subscriptionStatus === 'expired') return;
+    await ledger?.retryRefused('subscription_expired').catch(ignoreError);
+    uploads?.retryRefused('subscription_expired');
+  }
+
   /** Publishes `profile`, with the ledger of its member. */
   async function activateProfile(api: ApiClient, profile: Profile): Promise<void> {
     const keyPrefix = getKeyPrefix(profile);
@@ -95,7 +107,10 @@ export function createSession(dependencies: SessionDependencies): Session {
 
     await closeLedger();
     const endedMembership = await collectEndedMembership(storage, profile).catch(() => null);
-    const ledger = keyPrefix ? await openLedger(dependencies, api, keyPrefix) : null;
+    const memberId = profile.member?.id;
+    const ledger =
+      keyPrefix && memberId ? await openLedger(dependencies, api, { keyPrefix, memberId }) : null;
+    if (!ledger) await eraseReplica();
     const uploads =
       keyPrefix && ledger ? openUploadQueue(dependencies, { api, ledger, keyPrefix }) : null;
     state.setState({ api, profile, ledger, uploads, endedMembership, hasExpired: false });
@@ -107,6 +122,7 @@ export function createSession(dependencies: SessionDependencies): Session {
       const profile = replaceEqualDeep(current, update(current));
       if (profile === current) return;
       await activateProfile(api, profile);
+      if (hasSubscriptionChanged(current, profile)) await retryExpiryRefusals();
       await saveMembership(storage, profile);
       await credentials.saveProfile(profile);
     });
@@ -127,6 +143,7 @@ export function createSession(dependencies: SessionDependencies): Session {
     await closeLedger();
     state.setState({ ...signedOutState, hasExpired });
     await credentials.remove();
+    await eraseReplica();
     const keyPrefix = getKeyPrefix(profile);
     if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
   }
@@ -164,12 +181,14 @@ export function createSession(dependencies: SessionDependencies): Session {
     await runExclusive(async () => {
       const previousProfile = state.getState().profile;
       if (previousProfile) await endSession(previousProfile, false);
-      // A restored database reuses revisions, so every session starts from the whole ledger.
+      // Completes a sign-out that a crash has interrupted.
       const keyPrefix = getKeyPrefix(profile);
+      await eraseReplica();
       if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
       await saveMembership(storage, profile);
       await credentials.save(token, profile);
       await activateProfile(api, profile);
+      await retryExpiryRefusals();
     });
   }
 

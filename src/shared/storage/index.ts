@@ -11,10 +11,12 @@ export class StorageError extends Error {
   override name = 'StorageError';
 }
 
-/** A record is stored as `{"version": n, "data": ...}`. Any other version is unreadable. */
+/** A record is stored as `{"version": n, "data": ...}`. */
 export interface RecordFormat<Data> {
   version: number;
   schema: ZodType<Data>;
+  /** Converts the data of an earlier version. Any other version is unreadable. */
+  upgrades?: Record<number, (data: Record<string, unknown>) => unknown>;
 }
 
 /** Versioned JSON records. Every method rejects with `StorageError`. */
@@ -29,7 +31,9 @@ export interface RecordStorage {
 function parseRecord<Data>(format: RecordFormat<Data>, text: string | null): Data | undefined {
   try {
     const { version, data } = JSON.parse(text ?? '');
-    return version === format.version ? format.schema.parse(data) : undefined;
+    if (version === format.version) return format.schema.parse(data);
+    const upgrade = format.upgrades?.[version];
+    return upgrade && format.schema.parse(upgrade(data));
   } catch {
     return undefined;
   }

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ChequeRow, CustomerRow, WriteOfKind } from '@/shared/outbox';
+import type { ResponseBody } from '@/shared/api';
+import { DEFAULT_CATEGORIES } from '@/shared/lib/entryCategories';
+import type { ChequeRow, CustomerRow, EntryRow, WriteOfKind } from '@/shared/outbox';
 import type { Business, Member, Profile } from '@/shared/session';
 
 const CREATED_AT = '2027-01-01T08:00:00Z';
+
+let entryCount = 0;
 
 export function buildCustomerRow(overrides: Partial<CustomerRow> = {}): CustomerRow {
   return {
@@ -55,6 +59,63 @@ export function buildChequeRow(overrides: Partial<ChequeRow> = {}): ChequeRow {
     notifiedAt: null,
     revision: 1,
     ...overrides,
+  };
+}
+
+/** A debt of 100.00, recorded just now by another member, unless overridden. */
+export function buildEntryRow(overrides: Partial<EntryRow> = {}): EntryRow {
+  const { type = 'debt', createdBy = 'member-2', createdAt = new Date().toISOString() } = overrides;
+  return {
+    id: randomUUID(),
+    revision: 1,
+    sequence: ++entryCount,
+    customerId: 'customer-1',
+    type,
+    category: type === 'cheque_bounce' ? null : DEFAULT_CATEGORIES[type],
+    paymentMethod: null,
+    amount: '100.00',
+    note: '',
+    occurredOn: '2027-01-07',
+    chequeId: null,
+    alreadyDeducted: false,
+    correctsEntryId: null,
+    source: 'manual',
+    createdBy,
+    createdAt,
+    recordedAt: createdAt,
+    firstCreatedBy: createdBy,
+    firstCreatedAt: createdAt,
+    undoneBy: null,
+    undoneAt: null,
+    undoRecordedAt: overrides.undoneAt ?? null,
+    ...overrides,
+  };
+}
+
+type LedgerBody = ResponseBody<'/ledger'>;
+
+export interface LedgerRows extends Partial<
+  Pick<LedgerBody, 'revision' | 'customers' | 'cheques' | 'members'>
+> {
+  entries?: EntryRow[];
+  /** The entries have to be downloaded in pages, which fails unless the test has their routes. */
+  isHistoryPending?: boolean;
+}
+
+/** Returns a body of `GET /ledger`. */
+export function buildLedgerBody(rows: LedgerRows = {}): LedgerBody {
+  const { revision = 1, customers = [], cheques = [], entries = [] } = rows;
+  return {
+    revision,
+    checkpoint: `checkpoint-${revision}`,
+    isRestored: false,
+    customers,
+    cheques,
+    entries: rows.isHistoryPending ? null : entries,
+    members: rows.members ?? [
+      { id: 'member-1', displayName: 'Rami' },
+      { id: 'member-2', displayName: 'Rana' },
+    ],
   };
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Services } from '@/shared/services';
 
 import { createTestPush } from './createTestPush';
+import { createMemoryDatabase } from './memoryDatabase';
 
 /** Services whose calls a test can inspect. Dialogs confirm unless the test overrides them. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
@@ -25,6 +26,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       setItem: async (key, value) => void secrets.set(key, value),
       removeItem: async (key) => void secrets.delete(key),
     },
+    database: createMemoryDatabase(),
     toast: { show: jest.fn(), dismiss: jest.fn() },
     dialogs: {
       confirm: jest.fn().mockResolvedValue(true),

@@ -2,6 +2,7 @@ export interface FakeRequest {
   /** The method and path, such as `POST /entries/42/undo`. */
   route: string;
   query: Record<string, string>;
+  searchParams: URLSearchParams;
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each test knows its route's body
   body: any;
   token: string | undefined;
@@ -26,7 +27,7 @@ export function respondWithError(status: number, code: string): () => Response {
   return () => new Response(JSON.stringify({ code, message: code }), { status });
 }
 
-function matchesRoute(pattern: string, route: string): boolean {
+export function matchesRoute(pattern: string, route: string): boolean {
   return pattern === '*' || new RegExp(`^${pattern.replace(/\{\w+\}/g, '[^/]+')}$`).test(route);
 }
 
@@ -36,6 +37,7 @@ async function parseRequest(request: Request): Promise<FakeRequest> {
   return {
     route: `${request.method} ${pathname}`,
     query: Object.fromEntries(searchParams),
+    searchParams,
     body: isJson ? JSON.parse(await request.text()) : undefined,
     token: request.headers.get('Authorization')?.replace('Bearer ', ''),
   };

@@ -7,6 +7,7 @@ export { failNextStorageWrite } from './failNextStorageWrite';
 export { respondWithError } from './fakeServer';
 export * from './interactions';
 export { listStoredKeys } from './listStoredKeys';
+export { openTestLedger } from './openTestLedger';
 export * from './photos';
 export { prepareDevice } from './prepareDevice';
 export { renderScreen, type RenderOptions } from './renderScreen';

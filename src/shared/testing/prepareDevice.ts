@@ -1,27 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { ChequeRow, CustomerRow, Write } from '@/shared/outbox';
+import type { Write } from '@/shared/outbox';
 import type { Services } from '@/shared/services';
 import type { Business, Member, Profile } from '@/shared/session';
 
-import { buildProfile } from './builders';
+import { buildLedgerBody, buildProfile, type LedgerRows } from './builders';
 import { createTestServices } from './createTestServices';
 import { createTestSession } from './createTestSession';
 import { createFakeServer, type FakeServer, type Routes } from './fakeServer';
 
-export interface DeviceOptions {
+export interface DeviceOptions extends LedgerRows {
   role?: Member['role'];
   business?: Partial<Business>;
   /** Overrides parts of `GET /me`, such as `{ member: null, business: null }`. */
   profile?: Partial<Profile>;
   isSignedOut?: boolean;
-  customers?: CustomerRow[];
-  cheques?: ChequeRow[];
   /** Enqueued and sent once before the launch. `routes` decides whether they stay queued. */
   writes?: Write[];
   /** Raw AsyncStorage values by key. */
   storedValues?: Record<string, string>;
-  /** Replaces all of AsyncStorage after the sign-in, which would erase its cache keys. */
+  /** Replaces all of AsyncStorage, and erases the replica, after the sign-in. */
   storageAtLaunch?: Record<string, string>;
   routes?: Routes;
   isOffline?: boolean;
@@ -32,10 +30,10 @@ export interface DeviceOptions {
 export async function prepareDevice(
   options: DeviceOptions = {},
 ): Promise<{ server: FakeServer; services: Services }> {
-  const { customers = [], cheques = [], writes = [] } = options;
+  const { writes = [] } = options;
   const routes: Routes = {
     'GET /me': { ...buildProfile(options), ...options.profile },
-    'GET /ledger': { revision: 1, customers, cheques },
+    'GET /ledger': buildLedgerBody(options),
     'GET /capabilities': { services: [] },
     'POST /auth/sign-out': () => undefined,
     ...options.routes,
@@ -61,6 +59,7 @@ export async function prepareDevice(
     await session.close();
   }
   if (options.storageAtLaunch) {
+    await services.database.erase();
     await AsyncStorage.clear();
     await AsyncStorage.multiSet(Object.entries(options.storageAtLaunch));
   }

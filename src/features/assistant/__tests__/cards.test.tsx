@@ -8,6 +8,7 @@ import {
   buildDraft,
   buildDraftPage,
   buildEntryWrite,
+  buildLedgerBody,
   failNextStorageWrite,
   flushUpdates,
   listStoredKeys,
@@ -310,7 +311,7 @@ describe('the card of a file', () => {
 describe('the edits of a card', () => {
   const KEY_PREFIX = 'ledger/user-1/business-1/member-1/edits/cardEdits/';
   const draft = buildDraft({ customerId, amount: null });
-  const changedLedger = { revision: 2, customers: [], cheques: [] };
+  const changedLedger = buildLedgerBody({ revision: 2 });
 
   async function renderEditedCard(options?: RenderOptions) {
     const result = await renderCard(draft, options);

@@ -5,6 +5,7 @@ import {
   buildCustomerRow,
   buildDraft,
   buildDraftPage,
+  buildLedgerBody,
   pressButton,
   renderScreen,
   respondWithError,
@@ -82,7 +83,7 @@ test('a text whose response was lost counts as sent once its card arrives', asyn
   await sendText('Sam took 250');
   const channelMessageId = server.getRequests('POST /drafts')[0]?.body.clientId;
   const page = buildDraftPage([buildDraft({}, { channelMessageId })]);
-  const ledger = { revision: 2, customers: [], cheques: [] };
+  const ledger = buildLedgerBody({ revision: 2 });
   Object.assign(server.routes, {
     'GET /ledger': ledger,
     'GET /drafts': page,

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { getBalanceChange } from '@/shared/outbox';
+import { getBalanceChange } from '@/shared/lib/entryCategories';
 import { useBusiness } from '@/shared/session';
 import { Amount } from '@/shared/ui';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { useLedger, useUndoneEntryIds } from '@/shared/outbox';
+import { useLedger, useReadLedger } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useFormatAmount, useWriteGuard } from '@/shared/session';
 
@@ -14,8 +14,8 @@ import { getUndoBalanceChange, type UndoTarget } from '../model/undo';
 export function useConfirmUndo(): (entry: UndoTarget) => void {
   const { t } = useTranslation(['entries', 'common', 'errors']);
   const { dialogs, toast } = useServices();
-  const { customersById, chequesById } = useLedger();
-  const undoneEntryIds = useUndoneEntryIds();
+  const { customersById } = useLedger();
+  const readLedger = useReadLedger();
   const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
   const guardWrite = useWriteGuard();
@@ -24,14 +24,19 @@ export function useConfirmUndo(): (entry: UndoTarget) => void {
   function describeEffect(entry: UndoTarget): string | undefined {
     const customer = customersById.get(entry.customerId);
     if (!customer) return undefined;
-    // `entry` can come from a list that was cached before the cheque's status changed.
-    const cheque = entry.cheque && (chequesById.get(entry.cheque.id) ?? entry.cheque);
-    const balance = formatBalance(customer.balance + getUndoBalanceChange({ ...entry, cheque }));
+    const balance = formatBalance(customer.balance + getUndoBalanceChange(entry));
     return t('undo.effect', { name: customer.name, balance });
   }
 
   const confirmUndo = useSingleFlight(async (entry: UndoTarget) => {
-    if (undoneEntryIds.some((id) => id === entry.id || id === entry.cheque?.id)) {
+    const [storedEntry, cheque] = await readLedger(
+      async (ledger) =>
+        [
+          await ledger.findEntry(entry.id),
+          entry.cheque && ((await ledger.findCheque(entry.cheque.id)) ?? entry.cheque),
+        ] as const,
+    );
+    if (storedEntry?.undoneAt) {
       toast.show({ message: t('errors:codes.already_undone') });
       return;
     }
@@ -40,7 +45,7 @@ export function useConfirmUndo(): (entry: UndoTarget) => void {
       title: t(`undo.titles.${kind === 'matchingDebt' ? 'cheque' : kind}`, {
         amount: formatAmount(entry.amount),
       }),
-      message: describeEffect(entry),
+      message: describeEffect({ ...entry, cheque }),
       confirmLabel: t('undo.confirm'),
       cancelLabel: t('undo.keep'),
       isDestructive: true,

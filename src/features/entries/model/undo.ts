@@ -1,5 +1,6 @@
+import { getBalanceChange } from '@/shared/lib/entryCategories';
 import type { MinorUnits } from '@/shared/lib/money';
-import { getBalanceChange, type WriteOfKind } from '@/shared/outbox/model';
+import type { WriteOfKind } from '@/shared/outbox/model';
 import type { Member } from '@/shared/session';
 
 import { getEntryKind, type Entry } from './entry';

@@ -5,6 +5,7 @@ import type { Schemas } from '@/shared/api';
 import {
   buildCustomerRow,
   buildDraft,
+  buildLedgerBody,
   flushUpdates,
   listStoredKeys,
   pressButton,
@@ -129,7 +130,7 @@ describe('a customer with a balance', () => {
     const lines = [buildLine('Sam', { checked: false })];
     const { server, syncNow } = await renderReview({}, { lines });
     await pressControl('checkbox', 'Sam');
-    server.routes['GET /ledger'] = { revision: 2, customers, cheques: [] };
+    server.routes['GET /ledger'] = buildLedgerBody({ revision: 2, customers });
 
     await syncNow();
 

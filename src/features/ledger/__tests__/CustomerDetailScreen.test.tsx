@@ -7,6 +7,7 @@ import {
   buildCustomerWrite,
   buildEntryWrite,
   buildHistoryRow,
+  buildLedgerBody,
   flushUpdates,
   pressButton,
   renderScreen,
@@ -81,7 +82,7 @@ test('reaching the end during a refetch does not discard its new rows', async ()
   const { server, syncNow } = await renderDetail([], { routes: { [HISTORY_ROUTE]: firstPage } });
   let resolveRefetch: (page: object) => void = jest.fn();
   const refetchedPage = new Promise((resolve) => (resolveRefetch = resolve));
-  server.routes['GET /ledger'] = { revision: 2, customers: [], cheques: [] };
+  server.routes['GET /ledger'] = buildLedgerBody({ revision: 2 });
   server.routes[HISTORY_ROUTE] = ({ query }) =>
     query.cursor ? { items: [], nextCursor: null } : refetchedPage;
   await syncNow();

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildCustomerRow,
   buildCustomerWrite,
+  buildLedgerBody,
   pressButton,
   renderScreen,
   respondWithError,
@@ -145,11 +146,10 @@ test('a recorder cannot set a limit', async () => {
 
 test('an edit does not revert a field that another member changed meanwhile', async () => {
   const { getWrites, server, syncNow } = await renderForm({ params: { customerId: OSAMA.id } });
-  server.routes['GET /ledger'] = {
+  server.routes['GET /ledger'] = buildLedgerBody({
     revision: 2,
     customers: [{ ...OSAMA, tone: 'formal' }],
-    cheques: [],
-  };
+  });
   await syncNow();
   fillFields({ 'Debt limit': '' });
 

@@ -5,6 +5,7 @@ import {
   buildCustomerRow,
   buildEntryWrite,
   buildHistoryRow,
+  buildLedgerBody,
   pressButton,
   renderScreen,
   type RenderOptions,
@@ -53,7 +54,10 @@ test('a cancelled undo queues nothing', async () => {
 
 test('Undo on an outdated page says that another member has undone the entry', async () => {
   const { server, services, syncNow } = await renderEntry();
-  const changes = { revision: 2, customers: [], cheques: [], undoneEntryIds: [ENTRY.id] };
+  const changes = buildLedgerBody({
+    revision: 2,
+    entries: [{ ...ENTRY, undoneAt: ENTRY.createdAt }],
+  });
   server.routes['GET /ledger'] = changes;
   await syncNow();
 
@@ -69,7 +73,7 @@ test("Undo on an outdated page states the balance for the cheque's synced status
     routes: { 'GET /customers/{id}/history': { items, nextCursor: null } },
   });
   const cheques = [{ ...cheque, status: 'cleared' }];
-  server.routes['GET /ledger'] = { revision: 2, customers: [], cheques };
+  server.routes['GET /ledger'] = buildLedgerBody({ revision: 2, cheques });
   await syncNow();
 
   await pressButton('Undo');

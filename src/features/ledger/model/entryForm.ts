@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { createEntryDateField } from '@/features/entries';
 import { i18n } from '@/shared/i18n';
 import type { CalendarDate } from '@/shared/lib/dates';
+import { getBalanceChange } from '@/shared/lib/entryCategories';
 import { createAmountField, createTextField, MAX_NOTE_LENGTH } from '@/shared/lib/formFields';
 import { MAX_AMOUNT, type MinorUnits } from '@/shared/lib/money';
-import { getBalanceChange } from '@/shared/outbox/model';
 
 import { evaluateExpression } from './calculator';
 

@@ -1,8 +1,9 @@
 import { applyWriteToEntry, buildEntries, parseEntry, type Entry } from '@/features/entries';
 import type { Schemas } from '@/shared/api';
 import { compareStrings } from '@/shared/lib/compareStrings';
+import { getBalanceChange } from '@/shared/lib/entryCategories';
 import { parseApiAmount, sumAmounts, type MinorUnits } from '@/shared/lib/money';
-import { getBalanceChange, type OutboxWrite } from '@/shared/outbox/model';
+import type { OutboxWrite } from '@/shared/outbox/model';
 import type { Member } from '@/shared/session';
 
 export interface HistoryEntry extends Entry {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildEntryWrite,
+  buildLedgerBody,
   flushUpdates,
   pressButton,
   renderScreen,
@@ -39,7 +40,7 @@ describe('preview', () => {
   test('replaces the text when a sync changes the balance', async () => {
     const { server, syncNow } = await renderReminder();
     const customers = [{ ...DEBTOR, balance: '60.00' }];
-    server.routes['GET /ledger'] = { revision: 2, customers, cheques: [] };
+    server.routes['GET /ledger'] = buildLedgerBody({ revision: 2, customers });
     server.routes[TEXT_ROUTE] = buildMessage('You owe 60.00');
 
     await syncNow();

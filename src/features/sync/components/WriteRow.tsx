@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/shared/i18n';
 import { formatDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
-import type { OutboxWrite } from '@/shared/outbox';
+import { describeWrite, type OutboxWrite } from '@/shared/outbox';
 import type { Business } from '@/shared/session';
 import { AmountRow, IconBadge, Text } from '@/shared/ui';
-
-import { describeWrite } from '../model/describeWrite';
 
 interface WriteRowProps {
   write: OutboxWrite;
@@ -16,7 +14,7 @@ interface WriteRowProps {
 export function WriteRow({ write, business: { currency, timezone } }: WriteRowProps) {
   const { t } = useTranslation(['sync', 'common']);
   const language = useLanguage();
-  const { label, icon, tone, amount } = describeWrite(write, t);
+  const { label, icon, tone, amount } = describeWrite(write, currency);
   const date = formatDate(getCalendarDate(write.createdAt, timezone), language, 'dayMonth');
 
   return (

@@ -17,7 +17,7 @@ export interface RefusalContext extends Pick<LedgerView, 'customersById' | 'pend
 const APPLIED_CODES = ['already_undone', 'cheque_replaced', 'client_id_reused'];
 
 function findCustomer(write: RefusedWrite, context: RefusalContext): Customer | undefined {
-  return context.customersById.get(getCustomerId(write));
+  return context.customersById.get(getCustomerId(write) ?? '');
 }
 
 /** Returns how a refused debt exceeds its customer's hard limit now, or null if it does not. */

@@ -27,7 +27,7 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
   const listContentStyle = useListContentStyle();
   const dismissal = useMutation({ mutationFn: useSessionActions().dismissEndedMembership });
   const sharedLines = [
-    formatWriteList(unsentWrites, business.currency, t),
+    formatWriteList(unsentWrites, business.currency),
     ...unsentUploads.map((content) => content.kind === 'text' && content.text),
   ].filter(Boolean);
   const share = useMutation({ mutationFn: () => sharing.shareText(sharedLines.join('\n')) });

@@ -6,6 +6,7 @@ import {
   buildEntryWrite,
   buildUndoWrite,
 } from '@/shared/testing/builders';
+import { respondWithError } from '@/shared/testing/fakeServer';
 import { NETWORK_FAULTS, startDevice } from '@/shared/testing/simulation/testDevice';
 
 describe('enqueue', () => {
@@ -119,7 +120,16 @@ describe('a debt over the hard limit', () => {
       clientId: debt.clientId,
       fields: { amount: 150_00 },
     });
-    expect(device.listWriteIds('rejected')).toEqual([]);
+    expect(device.listWriteIds('refused')).toEqual([]);
+  });
+
+  test('cannot be corrected a second time with other values', async () => {
+    const { device, debt } = await recordRefusedDebt();
+    await device.record({ ...debt, amount: 70_00 });
+
+    const secondCorrection = device.record({ ...debt, amount: 90_00 });
+
+    await expect(secondCorrection).rejects.toMatchObject({ code: 'client_id_reused' });
   });
 
   test('is not subtracted by an undo that comes after the refusal', async () => {
@@ -146,7 +156,7 @@ describe('the writes that depend on a refused customer', () => {
   test('are refused with it and never sent', async () => {
     const { device, customer, debt } = await recordRefusedCustomer();
 
-    expect(device.listWriteIds('rejected')).toEqual([customer.clientId, debt.clientId]);
+    expect(device.listWriteIds('refused')).toEqual([customer.clientId, debt.clientId]);
     expect(device.network.getRequests('POST /entries')).toEqual([]);
   });
 
@@ -173,7 +183,7 @@ describe('the writes that depend on a refused customer', () => {
     await device.ledger.dismiss([customer.clientId]);
     await device.restart();
 
-    expect(device.listWriteIds('rejected')).toEqual([debt.clientId]);
+    expect(device.listWriteIds('refused')).toEqual([debt.clientId]);
   });
 });
 
@@ -189,4 +199,103 @@ test('a customer who was saved although the write was set aside accepts new entr
   await device.record(buildEntryWrite(customer.clientId));
 
   expect(server.ledger.getBalance(customer.clientId)).toBe(100_00);
+});
+
+describe('a refused edit', () => {
+  async function refuseFirstOf(...changeSets) {
+    const { server, device, customerId } = await startDevice();
+    const { routes } = device.network;
+    const [refusedEdit, ...laterEdits] = changeSets.map((changes) =>
+      buildCustomerUpdate(customerId, changes),
+    );
+    device.network.routes = {
+      'PATCH /customers/{id}': () => {
+        device.network.routes = routes;
+        return respondWithError(422, 'validation_failed')();
+      },
+      ...routes,
+    };
+    await device.record(refusedEdit, ...laterEdits);
+
+    async function retryAll() {
+      await device.ledger.retry([refusedEdit.clientId]);
+      await device.sync();
+      return server.ledger.getCustomer(customerId);
+    }
+    return { device, customerId, retryAll };
+  }
+
+  test('does not overwrite a rename that was made after the refusal', async () => {
+    const { device, customerId, retryAll } = await refuseFirstOf({ name: 'Older' });
+    await device.record(buildCustomerUpdate(customerId, { name: 'Newer' }));
+
+    expect(await retryAll()).toMatchObject({ name: 'Newer' });
+  });
+
+  test('keeps only the fields that an edit queued behind it does not set', async () => {
+    const { retryAll } = await refuseFirstOf({ name: 'Older', tone: 'formal' }, { name: 'Newer' });
+
+    expect(await retryAll()).toMatchObject({ name: 'Newer', tone: 'formal' });
+  });
+
+  test('is no longer listed once a later edit sets all of its fields', async () => {
+    const { device, customerId } = await refuseFirstOf({ name: 'Older' });
+
+    await device.record(buildCustomerUpdate(customerId, { name: 'Newer' }));
+
+    expect(device.listWriteIds('refused')).toEqual([]);
+  });
+});
+
+describe('a write refused for an expired subscription', () => {
+  async function refuseThenRenew() {
+    const setup = await startDevice();
+    setup.server.isExpired = true;
+    await setup.device.record(buildEntryWrite(setup.customerId));
+    setup.server.isExpired = false;
+    return setup;
+  }
+
+  test('is sent when the profile shows the renewal', async () => {
+    const { server, device, customerId } = await refuseThenRenew();
+
+    await device.session.refreshProfile();
+    await device.sync();
+
+    expect(server.ledger.getBalance(customerId)).toBe(100_00);
+  });
+
+  test('is sent when its member signs in after the renewal', async () => {
+    const { server, device, customerId } = await refuseThenRenew();
+    await device.session.signOut();
+
+    await device.signIn();
+
+    expect(server.ledger.getBalance(customerId)).toBe(100_00);
+  });
+});
+
+test('a write is refused with one that it names as a dependency, also indirectly', async () => {
+  const { device, customerId } = await startDevice();
+  const first = buildEntryWrite('unknown-customer');
+  const second = buildEntryWrite(customerId, { dependencyIds: [first.clientId] });
+  const third = buildEntryWrite(customerId, { dependencyIds: [second.clientId] });
+
+  await device.record(first, second, third);
+
+  expect(device.listWriteIds('refused')).toEqual([first.clientId, second.clientId, third.clientId]);
+});
+
+test('a write that is sent later carries the time at which it was saved', async () => {
+  const { device, customerId } = await startDevice();
+  device.fault = NETWORK_FAULTS.lostRequest;
+  device.now = new Date('2027-01-09T08:00:00Z');
+  await device.record(buildEntryWrite(customerId));
+  device.fault = NETWORK_FAULTS.none;
+  device.now = new Date('2027-01-11T08:00:00Z');
+
+  await device.restart();
+
+  const { body } = device.network.getRequests('POST /entries').at(-1);
+  expect(body.recordedAt).toBe('2027-01-09T08:00:00.000Z');
 });

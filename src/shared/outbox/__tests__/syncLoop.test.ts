@@ -44,7 +44,7 @@ test('a debt that reaches the hard limit and loses its response is never shown t
   await device.sync();
 
   expect([...shownBalances]).toEqual([1000_00]);
-  expect(device.listWriteIds('rejected')).toEqual([]);
+  expect(device.listWriteIds('refused')).toEqual([]);
 });
 
 describe('a customer, a debt, a cheque and an undo recorded offline', () => {
@@ -121,6 +121,7 @@ test('an edit sends only its changed fields, so that it keeps those of another m
 
   expect(device.network.getRequests('PATCH /customers/{id}')[0].body).toEqual({
     clientId: update.clientId,
+    recordedAt: expect.any(String),
     tone: 'formal',
   });
 });
@@ -170,7 +171,7 @@ describe('a write that keeps getting 500', () => {
 
     await device.ledger.skipBlockingWrite();
 
-    expect(device.listWriteIds('rejected')).toEqual([]);
+    expect(device.listWriteIds('refused')).toEqual([]);
   });
 
   test('can be skipped after five, which sends the writes behind it', async () => {
@@ -179,7 +180,7 @@ describe('a write that keeps getting 500', () => {
     await device.ledger.skipBlockingWrite();
     await device.sync();
 
-    expect(device.listWriteIds('rejected')).toEqual([blocking.clientId]);
+    expect(device.listWriteIds('refused')).toEqual([blocking.clientId]);
     expect(server.log.at(-1).clientId).toBe(next.clientId);
   });
 

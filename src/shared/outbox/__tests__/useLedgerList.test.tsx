@@ -5,6 +5,7 @@ import { unwrapResponse, useApi } from '@/shared/api';
 import {
   buildCustomerRow,
   buildEntryWrite,
+  buildLedgerBody,
   flushUpdates,
   renderScreen,
   respondWithError,
@@ -32,7 +33,7 @@ async function syncDebt(activityRoute) {
   });
   Object.assign(app.server.routes, {
     'POST /entries': { id: debt.clientId, revision: 2 },
-    'GET /ledger': { revision: 2, customers: [], cheques: [] },
+    'GET /ledger': buildLedgerBody({ revision: 2 }),
     'GET /activity': activityRoute,
   });
   await app.syncNow();

@@ -1,23 +1,66 @@
 import { ConnectionError, unwrapResponse, type ApiClient } from '@/shared/api';
 
-import { parseCheque, parseCustomer } from '../model';
-import type { LedgerChanges } from '../model/snapshot';
+import type { LedgerState } from '../ledgerStore';
+import {
+  parseCheque,
+  parseCustomer,
+  parseEntry,
+  type Download,
+  type DownloadPage,
+  type LedgerChanges,
+} from '../model';
+import { isAcknowledged, isUnpulledAt } from '../model/writes';
 
-/** Long enough for a whole ledger, or the changes of a large import, on a slow connection. */
+/** Long enough for a whole ledger, or a page of history, on a slow connection. */
 const TIMEOUT_MS = 60_000;
+const MAX_WRITE_ID_COUNT = 50;
 
-/** Fetches the rows changed after revision `since`, or the whole ledger without it. */
-export async function fetchChanges(api: ApiClient, since?: number): Promise<LedgerChanges> {
+/**
+ * Fetches the rows that changed after `snapshot`, or the full ledger without it. The server reports
+ * a restore if it does not know the checkpoint, or a write that it acknowledged after that.
+ */
+export async function fetchChanges(
+  api: ApiClient,
+  { snapshot, outbox }: LedgerState,
+): Promise<LedgerChanges> {
+  const checkpoint = snapshot?.checkpoint ?? undefined;
+  const since = checkpoint ? snapshot?.revision : undefined;
+  const writeIds = outbox
+    .filter((write) => isAcknowledged(write) && isUnpulledAt(write, since ?? 0))
+    .slice(-MAX_WRITE_ID_COUNT)
+    .map((write) => write.clientId);
+  const query = { since, checkpoint, writeIds };
   const body = await unwrapResponse(
-    api.withTimeout(TIMEOUT_MS).GET('/ledger', { params: { query: { since } } }),
+    api.withTimeout(TIMEOUT_MS).GET('/ledger', { params: { query } }),
   );
   if (!Number.isInteger(body?.revision)) {
     throw new ConnectionError('The response to GET /ledger had no revision');
   }
   return {
     revision: body.revision,
+    checkpoint: body.checkpoint,
+    isFull: since === undefined || body.isRestored,
+    isRestored: body.isRestored,
     customers: body.customers.map(parseCustomer),
     cheques: body.cheques.map(parseCheque),
-    undoneEntryIds: body.undoneEntryIds,
+    entries: body.entries && body.entries.map(parseEntry),
+    members: body.members,
   };
+}
+
+function checkPage<Page extends { items: unknown[] }>(page: Page): Page {
+  if (!Array.isArray(page?.items)) throw new ConnectionError('The response was not a page');
+  return page;
+}
+
+export async function fetchPage(api: ApiClient, download: Download): Promise<DownloadPage> {
+  const { since, until, cursor } = download;
+  const client = api.withTimeout(TIMEOUT_MS);
+  const params = { query: { since, until, cursor } };
+  if (download.table === 'cheques') {
+    const page = checkPage(await unwrapResponse(client.GET('/cheques', { params })));
+    return { cheques: page.items.map(parseCheque), nextCursor: page.nextCursor };
+  }
+  const page = checkPage(await unwrapResponse(client.GET('/entries', { params })));
+  return { entries: page.items.map(parseEntry), nextCursor: page.nextCursor };
 }

@@ -1,5 +1,8 @@
+import { useStore } from 'zustand';
+
 import type { Cheque, Customer, LedgerView } from '../model';
-import { useLedgerState } from './LedgerContext';
+import type { SyncFailure } from '../syncLoop';
+import { useLedgerContext, useLedgerState } from './LedgerContext';
 
 export function useLedger(): LedgerView {
   return useLedgerState((state) => state.view);
@@ -15,7 +18,26 @@ export function usePendingCheques(): readonly Cheque[] {
   return useLedgerState((state) => state.view.pendingCheques);
 }
 
-/** Returns the entries that were recently undone, although a cached list may not show it. */
-export function useUndoneEntryIds(): readonly string[] {
-  return useLedgerState((state) => state.snapshot?.undoneEntryIds) ?? [];
+export interface HistoryStatus {
+  /** Until this is true, entries and settled cheques can be missing or outdated. */
+  isComplete: boolean;
+  /** The number of entries that the running download has stored. */
+  entryCount: number;
+  /** From 0 to 1. */
+  progress: number;
+  /** Why the download has paused, or null if it has not. */
+  failure: SyncFailure | null;
+}
+
+export function useHistoryStatus(): HistoryStatus {
+  const isComplete = useLedgerState(({ snapshot }) => snapshot?.isHistoryComplete ?? false);
+  const isDownloaded = useLedgerState(({ snapshot }) => snapshot?.downloads.length === 0);
+  const download = useLedgerState(({ snapshot }) =>
+    snapshot?.downloads.find(({ table }) => table === 'entries'),
+  );
+  const failure = useStore(useLedgerContext().status, (status) =>
+    isComplete ? null : (status.failure ?? status.downloadFailure),
+  );
+  const progress = isDownloaded ? 1 : (download?.progress ?? 0);
+  return { isComplete, entryCount: download?.rowCount ?? 0, progress, failure };
 }

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Ledger } from '../ledger';
 import type { OutboxWrite, RefusedWrite } from '../model';
-import { isQueued, isRefused } from '../model/writes';
+import { isQueued, isRefused, isUnpulledAt } from '../model/writes';
 import type { SyncStatus } from '../syncLoop';
 import { useLedgerContext, useLedgerState } from './LedgerContext';
 
@@ -17,6 +17,15 @@ export function useEnqueue(): Ledger['enqueue'] {
 export function usePendingWrites(): OutboxWrite[] {
   const outbox = useLedgerState((state) => state.outbox);
   return useMemo(() => outbox.filter(isQueued), [outbox]);
+}
+
+/** Returns the writes that are queued, or acknowledged and not pulled yet, oldest first. */
+export function useUnpulledWrites(): OutboxWrite[] {
+  return useLedgerState(
+    useShallow(({ outbox, snapshot }) =>
+      outbox.filter((write) => isUnpulledAt(write, snapshot?.revision ?? 0)),
+    ),
+  );
 }
 
 export function useRefusedWrites(): RefusedWrite[] {

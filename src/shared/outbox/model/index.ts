@@ -1,5 +1,26 @@
-export { parseCheque, parseCustomer, type ChequeRow, type CustomerRow } from './apiRows';
-export { buildCheque, getBalanceChange } from './applyWrite';
-export { isPendingCheque } from './snapshot';
+export { buildCheque } from '../writes/createCheque';
+export { formatCustomerField, type CustomerFields } from '../writes/customerFields';
+export type { WriteDescription } from '../writes/defineWrite';
+export {
+  getChequeNumberKey,
+  isPendingCheque,
+  parseCheque,
+  parseCustomer,
+  parseEntry,
+  type Cheque,
+  type ChequeFields,
+  type ChequeRow,
+  type Customer,
+  type CustomerRow,
+  type Entry,
+  type EntryRow,
+} from './rows';
 export type * from './types';
-export { getChequeId, getCustomerId, getRecordIds, isRefused } from './writes';
+export {
+  describeWrite,
+  getChequeId,
+  getCustomerId,
+  getRecordIds,
+  isQueued,
+  isRefused,
+} from './writes';

@@ -1,51 +1,83 @@
 // Each function returns only the records that change, which the store persists in one batch.
 
-import type { Customer, OutboxWrite, Refusal, Write } from './types';
-import { dependsOn, getCustomerId, isQueued, isRefused } from './writes';
+import { ApiError } from '@/shared/api';
 
-/** Recent acknowledged writes complete a cached history page, and deduplicate a late double tap. */
-const RETAINED_WRITE_COUNT = 100;
+import type { Customer } from './rows';
+import type { OutboxWrite, Refusal, Write } from './types';
+import {
+  getCustomerId,
+  getDefinition,
+  getRecordIds,
+  isAcknowledged,
+  isQueued,
+  isRefused,
+} from './writes';
+
+/** Pulled writes are kept to be sent again after a restore, and to detect a late double tap. */
+const RETAINED_WRITE_COUNT = 500;
 
 type Outbox = readonly OutboxWrite[];
 
 function markRefused(write: OutboxWrite, { status, code }: Refusal): OutboxWrite {
   // The server looks up the client id before any rule, so only these two leave a commit possible.
   const mayBeApplied = write.mayBeApplied || status >= 500 || code === 'client_id_reused';
-  return { ...write, mayBeApplied, status: 'rejected', refusal: { status, code } };
+  return { ...write, mayBeApplied, status: 'refused', refusal: { status, code } };
 }
 
-/** Returns the refused writes with these ids, and those that depend on them, in outbox order. */
-function findRefusedWithDependents(outbox: Outbox, clientIds: string[]): OutboxWrite[] {
-  const refusedWrites = outbox.filter(isRefused);
-  const targets = refusedWrites.filter((write) => clientIds.includes(write.clientId));
-  return refusedWrites.filter(
-    (write) => targets.includes(write) || targets.some((target) => dependsOn(write, target)),
-  );
+/** Returns the `writes` that have one of `clientIds` or depend on one, directly or not. */
+function selectWithDependents(writes: Outbox, clientIds: string[]): OutboxWrite[] {
+  const selectedIds = new Set(clientIds);
+  for (const write of writes) {
+    if (getRecordIds(write).some((id) => selectedIds.has(id))) selectedIds.add(write.clientId);
+  }
+  return writes.filter((write) => selectedIds.has(write.clientId));
 }
 
-/** Puts `writes` at the end of the queue. One that depends on a refused write joins that write. */
+/** Puts `writes` at the end of the queue. One that depends on a refused write is refused too. */
 function appendToQueue(outbox: Outbox, writes: OutboxWrite[]): OutboxWrite[] {
   const firstSequence = (outbox.at(-1)?.sequence ?? 0) + 1;
-  const clientIds = new Set(writes.map((write) => write.clientId));
-  const unappliedWrites = outbox
-    .filter(isRefused)
-    .filter((write) => !write.mayBeApplied && !clientIds.has(write.clientId));
+  const refusalsById = new Map(
+    outbox
+      .filter(isRefused)
+      .filter((write) => !write.mayBeApplied)
+      .map((write) => [write.clientId, write.refusal]),
+  );
+  for (const { clientId } of writes) refusalsById.delete(clientId);
 
   return writes.map((write, index) => {
     const sequence = firstSequence + index;
-    const dependency = unappliedWrites.find((other) => dependsOn(write, other));
-    return dependency
-      ? markRefused({ ...write, sequence }, dependency.refusal)
-      : { ...write, sequence, status: 'queued' };
+    const refusal = getRecordIds(write)
+      .map((id) => refusalsById.get(id))
+      .find(Boolean);
+    if (!refusal) return { ...write, sequence, status: 'queued' };
+    refusalsById.set(write.clientId, refusal);
+    return markRefused({ ...write, sequence }, refusal);
   });
 }
 
-function isDuplicate(write: Write, existing: OutboxWrite): boolean {
-  if (isRefused(existing)) return false;
-  if (write.kind === 'undoEntry' && existing.kind === 'undoEntry') {
-    return write.entry.id === existing.entry.id;
+/** Returns the fields that the kind's schema names, in its order. It throws if one is invalid. */
+function parsePayload(write: Write): Write {
+  const { clientId, dependencyIds } = write;
+  return { ...(getDefinition(write).schema.parse(write) as Write), clientId, dependencyIds };
+}
+
+function isSameCommand(write: Write, other: Write): boolean {
+  const { getDeduplicationKey } = getDefinition(write);
+  return getDeduplicationKey && write.kind === other.kind
+    ? getDeduplicationKey(write) === getDeduplicationKey(other)
+    : write.clientId === other.clientId;
+}
+
+/** Whether `write` is saved already. Like the server, it throws if its id has other values. */
+function checkDuplicate(outbox: Outbox, write: Write): boolean {
+  const saved = outbox.find((other) => !isRefused(other) && isSameCommand(write, other));
+  if (
+    saved?.clientId === write.clientId &&
+    JSON.stringify(parsePayload(saved)) !== JSON.stringify(write)
+  ) {
+    throw new ApiError(409, 'client_id_reused');
   }
-  return write.clientId === existing.clientId;
+  return saved !== undefined;
 }
 
 /** The view lacks a customer whose creation is refused, or is being enqueued with `write`. */
@@ -55,9 +87,10 @@ function findCustomerName(
   otherWrites: Write[],
 ): string {
   const customerId = getCustomerId(write);
+  const customer = customerId && customersById.get(customerId);
+  if (customer) return customer.name;
   const creation = otherWrites.find(({ clientId }) => clientId === customerId);
-  const createdName = creation?.kind === 'createCustomer' ? creation.fields.name : '';
-  return customersById.get(customerId)?.name ?? createdName;
+  return creation?.kind === 'createCustomer' ? creation.fields.name : '';
 }
 
 /** Ignores duplicates. A write with the id of a refused one replaces it and requeues its dependents. */
@@ -66,44 +99,59 @@ export function enqueueWrites(
   writes: Write[],
   context: { createdAt: string; customersById: ReadonlyMap<string, Customer> },
 ): OutboxWrite[] {
+  const refusedWrites = outbox.filter(isRefused);
   const newWrites = writes
-    .filter((write) => !outbox.some((existing) => isDuplicate(write, existing)))
+    .map(parsePayload)
+    .filter((write) => !checkDuplicate(outbox, write))
     .map((write): OutboxWrite => {
-      const replaced = outbox.find(({ clientId }) => clientId === write.clientId);
+      const replaced = refusedWrites.find(({ clientId }) => clientId === write.clientId);
       return {
         ...write,
         status: 'queued',
         sequence: 0,
         createdAt: context.createdAt,
-        customerName: findCustomerName(write, context.customersById, [...writes, ...outbox]),
+        recordedAt: replaced ? replaced.recordedAt : context.createdAt,
+        customerName: findCustomerName(write, context.customersById, [...writes, ...refusedWrites]),
         mayBeApplied: replaced?.mayBeApplied ?? false,
       };
     });
   const clientIds = newWrites.map((write) => write.clientId);
-  const dependents = findRefusedWithDependents(outbox, clientIds).filter(
-    (write) => !clientIds.includes(write.clientId),
-  );
+  const otherRefusedWrites = refusedWrites.filter((write) => !clientIds.includes(write.clientId));
+  const dependents = selectWithDependents(otherRefusedWrites, clientIds);
   return appendToQueue(outbox, [...newWrites, ...dependents]);
 }
 
 export function retryWrites(outbox: Outbox, clientIds: string[]): OutboxWrite[] {
-  return appendToQueue(outbox, findRefusedWithDependents(outbox, clientIds));
+  return appendToQueue(outbox, selectWithDependents(outbox.filter(isRefused), clientIds));
 }
 
 /** Takes `write` out of the queue, together with the queued writes that depend on it. */
 export function refuseWrite(outbox: Outbox, write: OutboxWrite, refusal: Refusal): OutboxWrite[] {
   // The record exists, from an earlier request with this id, so its dependents can be sent.
   if (refusal.code === 'client_id_reused') return [markRefused(write, refusal)];
-
-  const dependents = outbox.filter((other) => isQueued(other) && dependsOn(other, write));
-  // Another member may have undone the entry by the time this undo is retried.
-  const mayBeApplied = write.mayBeApplied || write.kind === 'undoEntry';
-  return [{ ...write, mayBeApplied }, ...dependents].map((refusedWrite) =>
+  return selectWithDependents(outbox.filter(isQueued), [write.clientId]).map((refusedWrite) =>
     markRefused(refusedWrite, refusal),
   );
 }
 
-/** Returns the writes that a stored snapshot at `revision` makes unnecessary. */
+/**
+ * Queues every acknowledged write again in its original position, for a server that was restored
+ * from a backup. A write that it refused for lack of one of their records goes with them.
+ */
+export function requeueAcknowledgedWrites(outbox: Outbox): OutboxWrite[] {
+  const acknowledgedWrites = outbox.filter(isAcknowledged);
+  const dependents = selectWithDependents(
+    outbox.filter((write) => isRefused(write) && write.refusal.code === 'not_found'),
+    acknowledgedWrites.map((write) => write.clientId),
+  );
+  return [...acknowledgedWrites, ...dependents].map((write) => ({
+    ...write,
+    status: 'queued',
+    mayBeApplied: true,
+  }));
+}
+
+/** Returns the writes that a stored replica at `revision` makes unnecessary. */
 export function findObsoleteWrites(outbox: Outbox, revision: number): OutboxWrite[] {
   return outbox
     .filter((write) => write.status === 'acknowledged' && write.revision <= revision)

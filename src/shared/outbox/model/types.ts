@@ -1,75 +1,11 @@
-import type { Language } from '@/shared/i18n';
-import type { CalendarDate } from '@/shared/lib/dates';
-import type { MinorUnits } from '@/shared/lib/money';
+import type { z } from 'zod';
 
-export interface CustomerFields {
-  name: string;
-  phoneE164: string | null;
-  language: Language;
-  tone: 'friendly' | 'neutral' | 'formal';
-  limitAmount: MinorUnits | null;
-  limitMode: 'warn' | 'block';
-  autoRemind: boolean;
-}
+import type { Cheque, Customer, Entry } from './rows';
+import type { WRITE_KINDS } from '../writes';
+import type { WriteIdentity } from '../writes/defineWrite';
 
-export interface Customer extends CustomerFields {
-  id: string;
-  archived: boolean;
-  createdAt: string;
-  lastRemindedAt: string | null;
-  balance: MinorUnits;
-  lastPaymentOn: CalendarDate | null;
-  firstDebtOn: CalendarDate | null;
-  bouncedChequeCount: number;
-}
-
-export interface ChequeFields {
-  customerId: string;
-  amount: MinorUnits;
-  bank: string;
-  number: string;
-  dueDate: CalendarDate;
-  /** The balance left this cheque out already, so a matching debt offsets its payment entry. */
-  alreadyDeducted: boolean;
-}
-
-export interface Cheque extends ChequeFields {
-  /** Also the id of the cheque's payment entry. */
-  id: string;
-  status: 'pending' | 'cleared' | 'bounced';
-  isCancelled: boolean;
-  bounceEntryId: string | null;
-}
-
-export interface UndoneEntry {
-  id: string;
-  customerId: string;
-  type: 'debt' | 'payment' | 'cheque_bounce';
-  amount: MinorUnits;
-}
-
-/** The record that a write creates takes the write's `clientId` as its id. */
-export type Write = { clientId: string } & (
-  | { kind: 'createCustomer'; fields: CustomerFields }
-  | {
-      kind: 'updateCustomer';
-      customerId: string;
-      changes: Partial<CustomerFields & { archived: boolean }>;
-    }
-  | {
-      kind: 'createEntry';
-      customerId: string;
-      type: 'debt' | 'payment';
-      amount: MinorUnits;
-      occurredOn: CalendarDate;
-      note: string;
-    }
-  // The snapshot holds no entry and few settled cheques, so an undo carries what it reverses.
-  | { kind: 'undoEntry'; entry: UndoneEntry; cheque: Cheque | null }
-  | ({ kind: 'createCheque'; occurredOn: CalendarDate } & ChequeFields)
-  | { kind: 'clearCheque'; cheque: Cheque; occurredOn: CalendarDate }
-  | { kind: 'bounceCheque'; cheque: Cheque; occurredOn: CalendarDate }
-);
+export type Write = WriteIdentity &
+  z.infer<(typeof WRITE_KINDS)[keyof typeof WRITE_KINDS]['schema']>;
 
 export type WriteOfKind<Kind extends Write['kind']> = Extract<Write, { kind: Kind }>;
 
@@ -82,43 +18,80 @@ export interface Refusal {
 type Delivery =
   | { status: 'queued' }
   | { status: 'acknowledged'; revision: number }
-  | { status: 'rejected'; refusal: Refusal };
+  | { status: 'refused'; refusal: Refusal };
 
 interface WriteMetadata {
   /** Writes are sent in ascending order of this. */
   sequence: number;
   createdAt: string;
-  /** Names the write in a list after the snapshot is erased. */
+  /** Sent with the request. A write stored in format 1 has none, and its replay must not differ. */
+  recordedAt?: string;
+  /** Names the write in a list after the replica is erased. */
   customerName: string;
   /**
-   * It once left the queue, and a snapshot pulled since then may already contain its effect. When
-   * it is retried, the view leaves it out until it is acknowledged.
+   * The write has left the queue before, so a pull since then may have stored its effect. It is
+   * never projected, and shows once it is pulled.
    */
   mayBeApplied: boolean;
 }
 
 export type OutboxWrite = Write & WriteMetadata & Delivery;
-export type RefusedWrite = Extract<OutboxWrite, { status: 'rejected' }>;
+export type RefusedWrite = Extract<OutboxWrite, { status: 'refused' }>;
 
-/** Every customer and pending cheque of the business, as of `revision`. */
-export interface Snapshot {
+/** A body of `GET /ledger`. */
+export interface LedgerChanges {
   revision: number;
-  customers: ReadonlyMap<string, Customer>;
-  /** Includes the latest settled or cancelled ones. A cached list may show an earlier status. */
-  cheques: ReadonlyMap<string, Cheque>;
-  /** The latest undone entries, oldest first. A cached list may still offer to undo one. */
-  undoneEntryIds: readonly string[];
+  /** Identifies the server's history up to `revision`. Without one, the next pull is a full one. */
+  checkpoint: string | null;
+  /** The rows replace the replica's. Otherwise they are those that changed since its revision. */
+  isFull: boolean;
+  /** The server's database was restored from a backup, and may lack acknowledged writes. */
+  isRestored: boolean;
+  customers: Customer[];
+  cheques: Cheque[];
+  /** Null when they have to be downloaded in pages. */
+  entries: Entry[] | null;
+  members: { id: string; displayName: string }[];
 }
 
-/** What screens show: the snapshot with the pending writes applied. Lists are unsorted. */
+/** The rows of `table` with `since < revision <= until`, which arrive highest revision first. */
+export interface Download {
+  table: 'cheques' | 'entries';
+  since: number;
+  until: number;
+  cursor: string | null;
+  rowCount: number;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+export interface DownloadPage {
+  cheques?: Cheque[];
+  entries?: Entry[];
+  nextCursor: string | null;
+}
+
+/** The part of the replica that is held in memory. Its size does not depend on the entries. */
+export interface Snapshot extends Pick<LedgerChanges, 'revision' | 'checkpoint'> {
+  /** What is still to be fetched, in order. */
+  downloads: readonly Download[];
+  /** Whether the replica has every entry and cheque as of `revision`. */
+  isHistoryComplete: boolean;
+  memberNamesById: ReadonlyMap<string, string>;
+  customers: ReadonlyMap<string, Customer>;
+  pendingCheques: ReadonlyMap<string, Cheque>;
+}
+
+/** The snapshot with the pending writes applied. Lists are unsorted. */
 export interface LedgerView {
-  /** False until the first snapshot arrives: the balances are unknown, not zero. */
+  /** False until the first pull: the balances are unknown, not zero. */
   isLoaded: boolean;
+  /** Without the duplicates that were merged into another customer. */
   customers: readonly Customer[];
   customersById: ReadonlyMap<string, Customer>;
   pendingCheques: readonly Cheque[];
-  /** Every pending cheque, and the latest settled or cancelled ones. */
-  chequesById: ReadonlyMap<string, Cheque>;
-  /** The ids of the customers and cheques that a queued write changes. */
+  /** Includes removed members. */
+  memberNamesById: ReadonlyMap<string, string>;
+  /** The ids of the customers, cheques and entries that a queued write changes. */
   unsyncedIds: ReadonlySet<string>;
 }

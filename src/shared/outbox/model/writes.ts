@@ -1,31 +1,36 @@
 import type { OutboxWrite, RefusedWrite, Write } from './types';
+import { WRITE_KINDS } from '../writes';
+import type { WriteDefinition, WriteDescription } from '../writes/defineWrite';
+
+export function getDefinition({ kind }: Pick<Write, 'kind'>): WriteDefinition<unknown> {
+  return WRITE_KINDS[kind];
+}
 
 export function isQueued(write: OutboxWrite): boolean {
   return write.status === 'queued';
 }
 
+export function isAcknowledged(write: OutboxWrite): boolean {
+  return write.status === 'acknowledged';
+}
+
 export function isRefused(write: OutboxWrite): write is RefusedWrite {
-  return write.status === 'rejected';
+  return write.status === 'refused';
 }
 
-/** Whether data read from the server at `revision` lacks `write`, which still has to be shown. */
+/** Whether `write` is on its way to the server, or was applied there after `revision`. */
+export function isUnpulledAt(write: OutboxWrite, revision: number): boolean {
+  return write.status === 'acknowledged' ? write.revision > revision : isQueued(write);
+}
+
+/** Whether rows at `revision` certainly lack `write`, which therefore has to be projected. */
 export function isPendingAt(write: OutboxWrite, revision: number): boolean {
-  if (write.status === 'acknowledged') return write.revision > revision;
-  return write.status === 'queued' && !write.mayBeApplied;
+  return !write.mayBeApplied && isUnpulledAt(write, revision);
 }
 
-export function getCustomerId(write: Write): string {
-  switch (write.kind) {
-    case 'createCustomer':
-      return write.clientId;
-    case 'undoEntry':
-      return write.entry.customerId;
-    case 'clearCheque':
-    case 'bounceCheque':
-      return write.cheque.customerId;
-    default:
-      return write.customerId;
-  }
+/** Returns null for a write that concerns no single customer. */
+export function getCustomerId(write: Write): string | null {
+  return getDefinition(write).getCustomerId(write);
 }
 
 export function getChequeId(write: Write): string | undefined {
@@ -33,18 +38,16 @@ export function getChequeId(write: Write): string | undefined {
   return 'cheque' in write ? write.cheque?.id : undefined;
 }
 
-/** Returns the ids of the customer, the cheque and the entry that `write` acts on. */
+/** Returns the ids of what `write` needs. It depends on any write that has one as its `clientId`. */
 export function getRecordIds(write: Write): string[] {
-  const entryId = write.kind === 'undoEntry' ? write.entry.id : undefined;
-  return [getCustomerId(write), getChequeId(write), entryId].filter((id) => id !== undefined);
+  const recordIds = getDefinition(write).listRecordIds?.(write) ?? [];
+  return [getCustomerId(write), ...recordIds, ...(write.dependencyIds ?? [])].filter(
+    (id) => typeof id === 'string',
+  );
 }
 
-/**
- * Whether `write` acts on the record that `dependency` creates. A write names its customer and
- * cheque as well as its direct target, so this covers indirect dependencies too.
- */
-export function dependsOn(write: Write, dependency: Write): boolean {
-  return (
-    write.clientId !== dependency.clientId && getRecordIds(write).includes(dependency.clientId)
-  );
+/** Describes `write` in the active language. */
+export function describeWrite(write: Write, currency: string): WriteDescription {
+  const { details = [], ...description } = getDefinition(write).describe(write, currency);
+  return { ...description, details: details.filter((detail): detail is string => Boolean(detail)) };
 }

@@ -3,30 +3,27 @@ import { z } from 'zod';
 import type { RecordFormat, RecordStorage } from '@/shared/storage';
 
 import type { OutboxWrite } from '../model';
+import { WRITE_KINDS } from '../writes';
 
-const reference = z.object({ id: z.string(), customerId: z.string(), amount: z.int() });
-const newRecord = z.object({ customerId: z.string(), amount: z.int() });
+const storedWriteSchema = z.object({
+  kind: z.enum(Object.keys(WRITE_KINDS) as OutboxWrite['kind'][]),
+  clientId: z.string(),
+  sequence: z.int(),
+  status: z.enum(['queued', 'acknowledged', 'refused']),
+});
 
-/** What the view and the loop rely on. The server validates the other fields. */
-const requiredFieldsSchema = z.intersection(
-  z.object({
-    clientId: z.string(),
-    sequence: z.int(),
-    status: z.enum(['queued', 'acknowledged', 'rejected']),
-  }),
-  z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('createCustomer'), fields: z.object({ name: z.string() }) }),
-    z.object({ kind: z.literal('updateCustomer'), customerId: z.string(), changes: z.object({}) }),
-    newRecord.extend({ kind: z.literal(['createEntry', 'createCheque']) }),
-    z.object({ kind: z.literal('undoEntry'), entry: reference, cheque: reference.nullable() }),
-    z.object({ kind: z.literal(['clearCheque', 'bounceCheque']), cheque: reference }),
-  ]),
-);
+function isOutboxWrite(data: unknown): boolean {
+  const write = storedWriteSchema.safeParse(data).data;
+  return write !== undefined && WRITE_KINDS[write.kind].schema.safeParse(data).success;
+}
 
-// `custom` returns the record itself. A parsed copy would reorder the keys of a replayed body.
 const WRITE_FORMAT: RecordFormat<OutboxWrite> = {
-  version: 1,
-  schema: z.custom<OutboxWrite>((data) => requiredFieldsSchema.safeParse(data).success),
+  version: 2,
+  // `custom` returns the record itself. A parsed copy would reorder the keys of a replayed body.
+  schema: z.custom<OutboxWrite>(isOutboxWrite),
+  upgrades: {
+    1: (write) => (write.status === 'rejected' ? { ...write, status: 'refused' } : write),
+  },
 };
 
 export interface OutboxStorage {

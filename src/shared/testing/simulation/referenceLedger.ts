@@ -1,119 +1,106 @@
-// The server's rules, written independently of the app's: balances are summed from entries.
+// The server's data, modelled independently of the app: aggregates are derived from the entries.
+// A row has only the fields that the rules set, and the model test compares each of them.
 
-export interface Operation {
-  kind: string;
-  clientId: string;
-  /** The customer, cheque or entry that the operation acts on. */
-  targetId: string;
-  /** The fields of the request body, with amounts in minor units. */
-  fields: { type?: string; amount?: number; alreadyDeducted?: boolean; [name: string]: unknown };
+import type { Cheque, Customer, Entry } from '@/shared/outbox';
+
+type Row<Full, Name extends keyof Full> = Pick<Full, Name> & Partial<Full>;
+
+export type ReferenceCustomer = Row<Customer, 'id'>;
+export type ReferenceCheque = Row<Cheque, 'id' | 'customerId' | 'amount' | 'occurredOn'>;
+export type ReferenceEntry = Row<Entry, 'id' | 'customerId' | 'type' | 'amount' | 'occurredOn'>;
+
+/** Its message is the API's error code. */
+export class RefusalError extends Error {}
+
+export function requireCondition(condition: unknown, code: string): asserts condition {
+  if (!condition) throw new RefusalError(code);
 }
 
-export interface ReferenceEntry {
-  id: string;
-  customerId: string;
-  type: string;
-  amount: number;
-  chequeId?: string;
-  isUndone?: boolean;
+export function getRow<Value>(rows: Map<string, Value>, id: string): Value {
+  const row = rows.get(id);
+  requireCondition(row, 'not_found');
+  return row;
 }
 
-export interface ReferenceCheque {
-  id: string;
-  customerId: string;
-  amount: number;
-  status: string;
-  isCancelled: boolean;
-  bounceEntryId: string | null;
+function cloneRows<Value>(rows: Map<string, Value>): Map<string, Value> {
+  return new Map([...rows].map(([id, row]) => [id, { ...row }]));
 }
-
-type ReferenceCustomer = { id: string; limitAmount?: number | null; limitMode?: string };
 
 export class ReferenceLedger {
   customers = new Map<string, ReferenceCustomer>();
-  entries = new Map<string, ReferenceEntry>();
   cheques = new Map<string, ReferenceCheque>();
+  /** In write order. */
+  entries = new Map<string, ReferenceEntry>();
 
-  /** Applies `operations` in order, and skips those that `apply` refuses. */
-  constructor(operations: Operation[] = []) {
-    operations.forEach((operation) => this.apply(operation));
+  clone(): ReferenceLedger {
+    return Object.assign(new ReferenceLedger(), {
+      customers: cloneRows(this.customers),
+      cheques: cloneRows(this.cheques),
+      entries: cloneRows(this.entries),
+    });
   }
 
-  listLiveEntries(customerId: string): ReferenceEntry[] {
-    return [...this.entries.values()].filter(
-      (entry) => entry.customerId === customerId && !entry.isUndone,
-    );
+  getCustomer(id: string): ReferenceCustomer {
+    const customer = getRow(this.customers, id);
+    return customer.mergedIntoId ? this.getCustomer(customer.mergedIntoId) : customer;
+  }
+
+  listLiveEntries(isMatch: (entry: ReferenceEntry) => boolean): ReferenceEntry[] {
+    return [...this.entries.values()].filter((entry) => !entry.undoneBy && isMatch(entry));
   }
 
   getBalance(customerId: string): number {
-    return this.listLiveEntries(customerId).reduce(
+    return this.listLiveEntries((entry) => entry.customerId === customerId).reduce(
       (sum, { type, amount }) => sum + (type === 'payment' ? -amount : amount),
       0,
     );
   }
 
-  countBounces(customerId: string): number {
-    return this.listLiveEntries(customerId).filter(({ type }) => type === 'cheque_bounce').length;
-  }
-
-  exceedsLimit({ targetId, fields: { type, amount = 0 } }: Operation): boolean {
-    const customer = this.customers.get(targetId);
-    if (type !== 'debt' || customer?.limitMode !== 'block') return false;
-    return this.getBalance(targetId) + amount > (customer.limitAmount ?? Infinity);
-  }
-
-  /** Returns the error code of a refusal. The debt limit is the caller's to check. */
-  apply(operation: Operation): string | void {
-    const { kind, clientId: id, targetId, fields } = operation;
-    if (kind === 'undoEntry') return this.undoEntry(targetId);
-    if (kind === 'clearCheque' || kind === 'bounceCheque') return this.settleCheque(operation);
-    if (kind === 'createCustomer') return void this.customers.set(id, { ...fields, id });
-
-    const customer = this.customers.get(targetId);
-    if (!customer) return 'not_found';
-    if (kind === 'updateCustomer') return void Object.assign(customer, fields);
-
-    const record = { id, customerId: targetId, amount: fields.amount ?? 0 };
-    if (kind === 'createEntry')
-      return void this.entries.set(id, { ...record, type: fields.type ?? '' });
-
-    this.cheques.set(id, {
-      ...fields,
-      ...record,
-      status: 'pending',
-      isCancelled: false,
-      bounceEntryId: null,
+  addEntry(entry: ReferenceEntry, createdBy: string): void {
+    const customer = this.getCustomer(entry.customerId);
+    const defaultCategory = ({ debt: 'sale', payment: 'payment', cheque_bounce: null } as const)[
+      entry.type
+    ];
+    customer.archived = false;
+    this.entries.set(entry.id, {
+      ...entry,
+      category: entry.category ?? defaultCategory,
+      customerId: customer.id,
+      createdBy,
+      undoneBy: null,
     });
-    this.entries.set(id, { ...record, type: 'payment', chequeId: id });
-    if (fields.alreadyDeducted) {
-      this.entries.set(`${id}-debt`, { ...record, id: `${id}-debt`, type: 'debt', chequeId: id });
+  }
+
+  undoEntries(entries: ReferenceEntry[], undoneBy: string): void {
+    for (const entry of entries) {
+      entry.undoneBy = undoneBy;
+      this.getCustomer(entry.customerId).archived = false;
     }
   }
 
-  private settleCheque({ kind, clientId: id, targetId }: Operation): string | void {
-    const cheque = this.cheques.get(targetId);
-    if (!cheque) return 'not_found';
-    if (cheque.status !== 'pending' || cheque.isCancelled) return 'cheque_not_pending';
-    if (kind === 'clearCheque') return void Object.assign(cheque, { status: 'cleared' });
-
-    const { customerId, amount } = cheque;
-    Object.assign(cheque, { status: 'bounced', bounceEntryId: id });
-    this.entries.set(id, { id, customerId, amount, type: 'cheque_bounce', chequeId: cheque.id });
-  }
-
-  private undoEntry(entryId: string): string | void {
-    const entry = this.entries.get(entryId);
-    if (!entry) return 'not_found';
-    if (entry.isUndone) return 'already_undone';
-    entry.isUndone = true;
-
-    const cheque = this.cheques.get(entry.chequeId ?? '');
-    if (!cheque) return;
-    if (entry.type === 'cheque_bounce')
-      return void Object.assign(cheque, { status: 'pending', bounceEntryId: null });
-    cheque.isCancelled = true;
-    for (const other of this.entries.values()) {
-      if (other.chequeId === cheque.id) other.isUndone = true;
-    }
+  listCustomers(): ReferenceCustomer[] {
+    return [...this.customers.values()].map((customer) => {
+      const entries = this.listLiveEntries((entry) => entry.customerId === customer.id);
+      const bounces = entries.filter(({ type }) => type === 'cheque_bounce');
+      const countedEntries = entries
+        .filter((entry) => !entry.alreadyDeducted)
+        .sort((first, second) => first.occurredOn.localeCompare(second.occurredOn));
+      const lastPayment = countedEntries.findLast(({ category }) => category === 'payment');
+      const debts = [
+        ...countedEntries.filter(({ type }) => type === 'debt'),
+        ...bounces
+          .filter((bounce) => bounce.alreadyDeducted)
+          .map((bounce) => getRow(this.cheques, bounce.chequeId ?? '')),
+      ];
+      return {
+        ...customer,
+        balance: this.getBalance(customer.id),
+        bouncedChequeCount: bounces.length,
+        firstDebtOn: debts.map((debt) => debt.occurredOn).sort()[0] ?? null,
+        lastPaymentOn: lastPayment?.occurredOn ?? null,
+        lastPaymentBouncedOn:
+          bounces.find((bounce) => bounce.chequeId === lastPayment?.id)?.occurredOn ?? null,
+      };
+    });
   }
 }

@@ -1,59 +1,108 @@
-import { formatApiAmount, parseApiAmount } from '@/shared/lib/money';
+import { formatApiAmount } from '@/shared/lib/money';
 
-import { ReferenceLedger, type Operation } from './referenceLedger';
-import { buildChequeRow, buildCustomerRow, buildProfile } from '../builders';
+import { KIND_MODELS } from './kinds';
+import type { Operation } from './kinds/kindModel';
+import { applyOperation, parseOperation } from './operations';
+import { getRow, ReferenceLedger, RefusalError, requireCondition } from './referenceLedger';
+import { buildChequeRow, buildCustomerRow, buildEntryRow, buildProfile } from '../builders';
 import { respondWithError, type FakeRequest } from '../fakeServer';
 
-const KINDS_BY_ROUTE: Record<string, string> = {
-  'POST customers': 'createCustomer',
-  'PATCH customers': 'updateCustomer',
-  'POST entries': 'createEntry',
-  'POST undo': 'undoEntry',
-  'POST cheques': 'createCheque',
-  'POST clear': 'clearCheque',
-  'POST bounce': 'bounceCheque',
-};
+// Small, so that short histories have several pages and deltas without entries.
+const PAGE_SIZE = 3;
+const MAX_DELTA_ENTRY_COUNT = 4;
 
-function parseOperation({ route, body }: FakeRequest): Operation {
-  const [method, collection, pathId, action] = route.split('/');
-  const { clientId, customerId, ...fields } = body;
-  for (const name of ['amount', 'limitAmount']) {
-    if (fields[name]) fields[name] = parseApiAmount(fields[name]);
-  }
-  const kind = KINDS_BY_ROUTE[`${method}${action ?? collection}`] ?? '';
-  return { kind, clientId, targetId: pathId ?? customerId, fields };
+const CREATED_AT = '2027-01-08T10:00:00Z';
+const STATUSES_BY_CODE: Record<string, number> = { not_found: 404, subscription_expired: 402 };
+
+/** The server's data at one revision. */
+interface Commit {
+  checkpoint: string;
+  previous: Commit | null;
+  /** The accepted writes. The revision is their count. */
+  log: Operation[];
+  ledger: ReferenceLedger;
+  rows: Record<'customers' | 'cheques' | 'entries', { id: string; revision: number }[]>;
 }
 
-function listRows(ledger: ReferenceLedger) {
-  return {
-    customers: [...ledger.customers.values()].map((customer) => ({
-      ...buildCustomerRow(),
+/** Gives `revision` to each row that differs from the one at its index in `previousRows`. */
+function stampRows<Row extends { revision: number }>(
+  rows: Row[],
+  previousRows: { revision: number }[],
+  revision: number,
+): Row[] {
+  return rows.map((row, index) => {
+    const unstamped = { ...row, revision: previousRows[index]?.revision ?? 0 };
+    const isUnchanged = JSON.stringify(unstamped) === JSON.stringify(previousRows[index]);
+    return isUnchanged ? unstamped : { ...row, revision };
+  });
+}
+
+function buildRows(ledger: ReferenceLedger, previous: Commit): Commit['rows'] {
+  const customers = ledger.listCustomers().map(({ limitAmount, balance = 0, ...customer }) =>
+    buildCustomerRow({
       ...customer,
-      limitAmount: customer.limitAmount ? formatApiAmount(customer.limitAmount) : null,
-      balance: formatApiAmount(ledger.getBalance(customer.id)),
-      bouncedChequeCount: ledger.countBounces(customer.id),
-    })),
-    cheques: [...ledger.cheques.values()].map((cheque) => ({
-      ...buildChequeRow({ id: cheque.id }),
-      ...cheque,
-      amount: formatApiAmount(cheque.amount),
-    })),
+      limitAmount: typeof limitAmount === 'number' ? formatApiAmount(limitAmount) : null,
+      balance: formatApiAmount(balance),
+    }),
+  );
+  const cheques = [...ledger.cheques.values()].map((cheque) =>
+    buildChequeRow({ ...cheque, amount: formatApiAmount(cheque.amount) }),
+  );
+  const entries = [...ledger.entries.values()].map((entry, sequence) =>
+    buildEntryRow({
+      ...entry,
+      sequence,
+      amount: formatApiAmount(entry.amount),
+      createdAt: CREATED_AT,
+      undoneAt: entry.undoneBy && CREATED_AT,
+    }),
+  );
+  const revision = previous.log.length + 1;
+  return {
+    customers: stampRows(customers, previous.rows.customers, revision),
+    cheques: stampRows(cheques, previous.rows.cheques, revision),
+    entries: stampRows(entries, previous.rows.entries, revision),
   };
 }
 
-function selectChangedRows(rows: object[], earlierRows: object[]): object[] {
-  return rows.filter((row, index) => JSON.stringify(row) !== JSON.stringify(earlierRows[index]));
+export function getMemberId(userId: string): string {
+  return `member-of-${userId}`;
 }
 
 /** One business's API in memory, with the real one's order of checks. */
 export class ReferenceServer {
-  /** The accepted writes. The revision is their count. */
-  log: Operation[] = [];
-  ledger = new ReferenceLedger();
   userIdsByToken = new Map<string, string>();
   removedUserIds = new Set<string>();
   isExpired = false;
+  /** The writes that a restore has discarded. */
+  lostClientIds = new Set<string>();
+  private head: Commit = {
+    checkpoint: 'checkpoint-0',
+    previous: null,
+    log: [],
+    ledger: new ReferenceLedger(),
+    rows: { customers: [], cheques: [], entries: [] },
+  };
+  private commitsByCheckpoint = new Map([[this.head.checkpoint, this.head]]);
   private tokenCount = 0;
+
+  get log(): Operation[] {
+    return this.head.log;
+  }
+
+  get ledger(): ReferenceLedger {
+    return this.head.ledger;
+  }
+
+  /** Also finds a commit that a restore has discarded. */
+  getCommit(checkpoint: string): Pick<Commit, 'log' | 'ledger'> {
+    return getRow(this.commitsByCheckpoint, checkpoint);
+  }
+
+  restoreBackup(revision: number): void {
+    this.log.slice(revision).forEach(({ clientId }) => this.lostClientIds.add(clientId));
+    this.head = this.findCommitAt(revision);
+  }
 
   issueToken(userId: string): string {
     const token = `token-${++this.tokenCount}`;
@@ -62,14 +111,28 @@ export class ReferenceServer {
   }
 
   handleRequest(request: FakeRequest): unknown {
-    const { route, query, token = '' } = request;
+    const { route, token = '' } = request;
     const userId = this.userIdsByToken.get(token);
     if (!userId) return respondWithError(401, 'unauthenticated')();
     if (route === 'POST /auth/sign-out') return void this.userIdsByToken.delete(token);
     if (route === 'GET /me') return this.getProfile(userId);
     if (this.removedUserIds.has(userId)) return respondWithError(403, 'membership_required')();
-    if (route === 'GET /ledger') return this.getChanges(query.since);
-    return this.applyWrite(parseOperation(request));
+    if (route === 'GET /ledger') return this.getChanges(request);
+    if (route === 'GET /entries') return this.getPage('entries', request);
+    if (route === 'GET /cheques') return this.getPage('cheques', request);
+    try {
+      const operation = parseOperation(request, getMemberId(userId));
+      return { id: operation.clientId, revision: this.applyWrite(operation) };
+    } catch (error) {
+      if (!(error instanceof RefusalError)) throw error;
+      return respondWithError(STATUSES_BY_CODE[error.message] ?? 409, error.message)();
+    }
+  }
+
+  private findCommitAt(revision: number): Commit {
+    let commit = this.head;
+    while (commit.previous && commit.log.length > revision) commit = commit.previous;
+    return commit;
   }
 
   private getProfile(userId: string): object {
@@ -78,34 +141,63 @@ export class ReferenceServer {
     });
     return this.removedUserIds.has(userId)
       ? { ...profile, userId, member: null, business: null }
-      : { ...profile, userId, member: { ...profile.member, id: `member-of-${userId}` } };
+      : { ...profile, userId, member: { ...profile.member, id: getMemberId(userId) } };
   }
 
-  private getChanges(sinceParameter: string | undefined): object {
-    const since = Number(sinceParameter ?? 0);
-    const undos = this.log.slice(since).filter(({ kind }) => kind === 'undoEntry');
-    const rows = listRows(this.ledger);
-    const earlierRows = listRows(new ReferenceLedger(this.log.slice(0, since)));
+  private getChanges({ query, searchParams }: FakeRequest): object {
+    const { checkpoint, log, ledger, rows } = this.head;
+    const since = Number(query.since ?? 0);
+    const isApplied = (id: string) => log.some(({ clientId }) => clientId === id);
+    const isRestored =
+      (query.since !== undefined && query.checkpoint !== this.findCommitAt(since).checkpoint) ||
+      !searchParams.getAll('writeIds').every(isApplied);
+    const body = { revision: log.length, checkpoint, isRestored, members: [] };
+
+    if (isRestored || query.since === undefined) {
+      const cheques = rows.cheques.filter(({ id }) => {
+        const { status, isCancelled } = getRow(ledger.cheques, id);
+        return status === 'pending' && !isCancelled;
+      });
+      return { ...body, customers: rows.customers, cheques, entries: null };
+    }
+    const isChanged = (row: { revision: number }) => row.revision > since;
+    const entries = rows.entries.filter(isChanged);
     return {
-      revision: this.log.length,
-      customers: selectChangedRows(rows.customers, earlierRows.customers),
-      cheques: selectChangedRows(rows.cheques, earlierRows.cheques),
-      undoneEntryIds: sinceParameter && undos.map(({ targetId }) => targetId),
+      ...body,
+      customers: rows.customers.filter(isChanged),
+      cheques: rows.cheques.filter(isChanged),
+      entries: entries.length > MAX_DELTA_ENTRY_COUNT ? null : entries,
     };
   }
 
-  private applyWrite(operation: Operation): unknown {
-    const id = operation.clientId;
-    const index = this.log.findIndex(({ clientId }) => clientId === id);
+  private getPage(table: 'cheques' | 'entries', { query }: FakeRequest): object {
+    const getSortKey = ({ revision, id }: { revision: number; id: string }) =>
+      String(revision).padStart(6, '0') + id;
+    const rows = this.head.rows[table]
+      .filter(({ revision }) => revision > Number(query.since) && revision <= Number(query.until))
+      .filter((row) => !query.cursor || getSortKey(row) < query.cursor)
+      .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
+    const lastRow = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
+    return { items: rows.slice(0, PAGE_SIZE), nextCursor: lastRow ? getSortKey(lastRow) : null };
+  }
+
+  /** Returns the revision of `operation`, or throws `RefusalError`. */
+  private applyWrite(operation: Operation): number {
+    const previous = this.head;
+    const index = previous.log.findIndex(({ clientId }) => clientId === operation.clientId);
     if (index >= 0) {
-      const isReplay = JSON.stringify(this.log[index]) === JSON.stringify(operation);
-      return isReplay ? { id, revision: index + 1 } : respondWithError(409, 'client_id_reused')();
+      const isReplay = JSON.stringify(previous.log[index]) === JSON.stringify(operation);
+      requireCondition(isReplay, 'client_id_reused');
+      return index + 1;
     }
-    if (this.isExpired) return respondWithError(402, 'subscription_expired')();
-    const code = this.ledger.exceedsLimit(operation)
-      ? 'limit_reached'
-      : this.ledger.apply(operation);
-    if (code) return respondWithError(code === 'not_found' ? 404 : 409, code)();
-    return { id, revision: this.log.push(operation) };
+    requireCondition(!this.isExpired, 'subscription_expired');
+    const ledger = applyOperation(previous.ledger, operation);
+    KIND_MODELS[operation.kind].checkResult?.(ledger, operation, previous.ledger);
+
+    const checkpoint = `checkpoint-${this.commitsByCheckpoint.size}`;
+    const log = [...previous.log, operation];
+    this.head = { checkpoint, previous, log, ledger, rows: buildRows(ledger, previous) };
+    this.commitsByCheckpoint.set(checkpoint, this.head);
+    return log.length;
   }
 }

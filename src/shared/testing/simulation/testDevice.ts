@@ -52,6 +52,7 @@ export class TestDevice {
   services = createTestServices({ fetch: this.network.fetch });
   timeouts = new Set<{ callback: () => void; delayMs: number }>();
   isForeground = true;
+  now = new Date();
   queryClient = createQueryClient();
   session: Session = this.createSession();
 
@@ -112,6 +113,7 @@ export class TestDevice {
   private createSession(): Session {
     return createTestSession(this.services, this.store, {
       queryClient: this.queryClient,
+      now: () => this.now,
       isForeground: () => this.isForeground,
       scheduleTimeout: (callback, delayMs) => {
         const timeout = { callback, delayMs };

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findLimitViolation, useFormatBalance } from '@/features/entries';
+import { getBalanceChange } from '@/shared/lib/entryCategories';
 import type { MinorUnits } from '@/shared/lib/money';
-import { getBalanceChange, type Customer } from '@/shared/outbox';
+import type { Customer } from '@/shared/outbox';
 import { useFormatAmount } from '@/shared/session';
 import { Row, Text, TextLink } from '@/shared/ui';
 

@@ -20,6 +20,7 @@ import settings from './settings';
 import sync from './sync';
 import team from './team';
 import ui from './ui';
+import writes from './writes';
 
 export const en = {
   activity,
@@ -44,4 +45,5 @@ export const en = {
   sync,
   team,
   ui,
+  writes,
 };

@@ -1,0 +1,30 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { createMutex } from '@/shared/async';
+import type { Database } from '@/shared/services';
+
+const FILE_NAME = 'replica.db';
+
+export function createDatabase(): Database {
+  // Concurrent statements on one connection can crash expo-sqlite's native code.
+  const runExclusive = createMutex();
+  let connection: SQLiteDatabase | undefined;
+
+  function runOnConnection<Result>(task: (opened: SQLiteDatabase) => Promise<Result>) {
+    return runExclusive(async () => {
+      connection ??= await openDatabaseAsync(FILE_NAME);
+      return task(connection);
+    });
+  }
+
+  return {
+    execute: (script) => runOnConnection((opened) => opened.execAsync(script)),
+    query: (sql, parameters) => runOnConnection((opened) => opened.getAllAsync(sql, parameters)),
+    erase: () =>
+      runOnConnection(async (opened) => {
+        connection = undefined;
+        await opened.closeAsync();
+        await deleteDatabaseAsync(FILE_NAME);
+      }),
+  };
+}

@@ -1,0 +1,76 @@
+import {
+  buildCustomerUpdate,
+  buildCustomerWrite,
+  buildEntryWrite,
+} from '@/shared/testing/builders';
+import { NETWORK_FAULTS, startDevice, TestDevice } from '@/shared/testing/simulation/testDevice';
+
+/** The backup has the first customer and nothing else. */
+const BACKUP_REVISION = 1;
+
+async function startTwoDevices() {
+  const setup = await startDevice();
+  const otherDevice = new TestDevice(setup.server);
+  await otherDevice.signIn('recorder');
+  return { ...setup, otherDevice };
+}
+
+test('a phone follows a restored server whose revision has grown again', async () => {
+  const { server, device, otherDevice, customerId } = await startTwoDevices();
+  await otherDevice.record(buildCustomerWrite('Lost customer'));
+  await otherDevice.session.signOut();
+  await device.sync();
+  server.restoreBackup(BACKUP_REVISION);
+  await otherDevice.signIn('recorder');
+  await otherDevice.record(buildEntryWrite(customerId));
+
+  await device.sync();
+
+  expect(device.state.view.customers).toMatchObject([{ id: customerId, balance: 100_00 }]);
+});
+
+test('writes that the restore discarded are applied again, once each', async () => {
+  const { server, device, customerId } = await startDevice();
+  await device.record(buildEntryWrite(customerId), buildEntryWrite(customerId));
+  server.restoreBackup(BACKUP_REVISION + 1);
+
+  await device.sync();
+
+  expect(server.ledger.getBalance(customerId)).toBe(200_00);
+  expect(device.getBalance(customerId)).toBe(200_00);
+});
+
+test('a discarded write that was acknowledged and never pulled is applied again', async () => {
+  const { server, device, otherDevice, customerId } = await startTwoDevices();
+  const { routes } = device.network;
+  device.network.routes = { 'GET /ledger': NETWORK_FAULTS.lostRequest, ...routes };
+  await device.record(buildEntryWrite(customerId));
+  device.network.routes = routes;
+  server.restoreBackup(BACKUP_REVISION);
+  await otherDevice.record(buildEntryWrite(customerId, { amount: 7_00 }));
+
+  await device.sync();
+
+  expect(server.ledger.getBalance(customerId)).toBe(107_00);
+});
+
+test('a queued entry for a discarded customer is applied after that customer', async () => {
+  const { server, device } = await startDevice();
+  const customer = buildCustomerWrite();
+  await device.record(customer);
+  server.restoreBackup(BACKUP_REVISION);
+
+  await device.record(buildEntryWrite(customer.clientId));
+
+  expect(server.ledger.getBalance(customer.clientId)).toBe(100_00);
+});
+
+test('a discarded rename does not overwrite one that reached the restored server', async () => {
+  const { server, device, customerId } = await startDevice();
+  await device.record(buildCustomerUpdate(customerId, { name: 'Older' }));
+  server.restoreBackup(BACKUP_REVISION);
+
+  await device.record(buildCustomerUpdate(customerId, { name: 'Newer' }));
+
+  expect(server.ledger.getCustomer(customerId).name).toBe('Newer');
+});

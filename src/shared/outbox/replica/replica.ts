@@ -1,0 +1,170 @@
+import { ignoreError } from '@/shared/async';
+import type { Database } from '@/shared/services';
+import { StorageError } from '@/shared/storage';
+
+import {
+  CHEQUES,
+  decodeRow,
+  encodeRows,
+  ENTRIES,
+  SCHEMA_SIGNATURE,
+  selectEncodedRows,
+  STORED_SCHEMA,
+  TEMPORARY_SCHEMA,
+  type Table,
+} from './schema';
+import type { Cheque, Customer, Entry, Snapshot } from '../model';
+
+/** SQLite's messages for `SQLITE_CORRUPT` and `SQLITE_NOTADB`. */
+const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|not a database/;
+
+// A commit that a power cut loses is downloaded again, so none has to wait for the disk.
+const OPENING_SCRIPT = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = NORMAL;
+  PRAGMA temp_store = MEMORY;
+  CREATE TABLE IF NOT EXISTS sync_state (identity TEXT PRIMARY KEY, json TEXT);`;
+
+export class CorruptReplicaError extends StorageError {
+  override name = 'CorruptReplicaError';
+}
+
+interface RowBatch {
+  /** Whether the earlier rows are deleted first. */
+  replacesAll?: boolean;
+  cheques?: readonly Cheque[];
+  entries?: readonly Entry[];
+}
+
+/** The server's rows in SQLite. Calls must not overlap, and reject with `StorageError`. */
+export interface Replica extends Pick<Database, 'query' | 'erase'> {
+  /** Prepares the database. Resolves to null, and empties it, unless it holds this member's rows. */
+  open(): Promise<Snapshot | null>;
+  /** Stores `rows` and the state of `snapshot` in one transaction. */
+  save(snapshot: Snapshot, rows: RowBatch & { customers?: readonly Customer[] }): Promise<void>;
+  stagePendingRows(rows: RowBatch): Promise<void>;
+}
+
+function throwStorageError(cause: unknown): never {
+  if (CORRUPTION_MESSAGE.test(String(cause))) {
+    throw new CorruptReplicaError('The database file is corrupt', { cause });
+  }
+  throw new StorageError(`SQLite rejected a statement: ${String(cause)}`, { cause });
+}
+
+function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** `ownerKey` names the member. One file serves every member, since signing out erases it. */
+export function createReplica(database: Database, ownerKey: string): Replica {
+  const identity = ownerKey + SCHEMA_SIGNATURE;
+  const execute = (script: string) => database.execute(script).catch(throwStorageError);
+  const erase = () => database.erase().catch(throwStorageError);
+  const query: Database['query'] = <Row>(...args: Parameters<Database['query']>) =>
+    database.query<Row>(...args).catch(throwStorageError);
+
+  async function readSnapshot(): Promise<Snapshot | null> {
+    const [state] = await query<{ json: string }>(
+      'SELECT json FROM sync_state WHERE identity = ?',
+      [identity],
+    );
+    if (!state) return null;
+    const [customers] = await query<{ json: string | null }>(
+      'SELECT group_concat(json) AS json FROM synced_customers',
+      [],
+    );
+    const cheques = await query<Record<string, unknown>>(
+      `SELECT ${Object.keys(CHEQUES.fields).join(', ')} FROM synced_cheques
+       WHERE status = 'pending' AND NOT isCancelled`,
+      [],
+    );
+    const { memberNames, ...syncState } = JSON.parse(state.json);
+    return {
+      ...syncState,
+      memberNamesById: new Map(memberNames),
+      customers: indexById(JSON.parse(`[${customers?.json ?? ''}]`)),
+      pendingCheques: indexById(cheques.map((row) => decodeRow(CHEQUES, row))),
+    };
+  }
+
+  /** A page that was fetched before a delta can be stored after it, so the higher revision wins. */
+  async function saveRows<Row>(table: Table<Row>, rows: readonly Row[] = []): Promise<void> {
+    if (rows.length === 0) return;
+    await query(
+      `REPLACE INTO synced_${table.name} SELECT * FROM (${selectEncodedRows(table)}) AS received
+       WHERE NOT EXISTS (
+         SELECT 1 FROM synced_${table.name} WHERE id = received.id AND revision > received.revision
+       )`,
+      [encodeRows(table, rows)],
+    );
+  }
+
+  async function saveCustomers(customers: readonly Customer[] = []): Promise<void> {
+    if (customers.length === 0) return;
+    await query(
+      `INSERT INTO synced_customers SELECT value ->> 'id', value FROM json_each(?) WHERE true
+       ON CONFLICT DO UPDATE SET json = excluded.json`,
+      [JSON.stringify(customers)],
+    );
+  }
+
+  async function saveSyncState(snapshot: Snapshot): Promise<void> {
+    const { customers, pendingCheques, memberNamesById, ...syncState } = snapshot;
+    const json = JSON.stringify({ ...syncState, memberNames: [...memberNamesById] });
+    await query('REPLACE INTO sync_state VALUES (?, ?)', [identity, json]);
+  }
+
+  async function stageRows<Row>(table: Table<Row>, rows: readonly Row[] = []): Promise<void> {
+    if (rows.length === 0) return;
+    const sql = `REPLACE INTO pending_${table.name} ${selectEncodedRows(table)}`;
+    await query(sql, [encodeRows(table, rows)]);
+  }
+
+  return {
+    query,
+    erase,
+
+    async open() {
+      const snapshot = await execute(OPENING_SCRIPT)
+        .then(readSnapshot)
+        .catch((error: unknown) => {
+          if (error instanceof CorruptReplicaError || error instanceof SyntaxError) return null;
+          throw error;
+        });
+      if (!snapshot) {
+        await erase();
+        await execute(OPENING_SCRIPT + STORED_SCHEMA);
+      }
+      await execute(TEMPORARY_SCHEMA);
+      return snapshot;
+    },
+
+    async save(snapshot, { replacesAll, customers, cheques, entries }) {
+      try {
+        await execute('BEGIN');
+        if (replacesAll) {
+          await execute(
+            'DELETE FROM synced_customers; DELETE FROM synced_cheques; DELETE FROM synced_entries',
+          );
+        }
+        await saveCustomers(customers);
+        await saveRows(CHEQUES, cheques);
+        await saveRows(ENTRIES, entries);
+        await saveSyncState(snapshot);
+        await execute('COMMIT');
+      } catch (error) {
+        // After some errors, such as a full disk, SQLite has rolled back by itself.
+        await execute('ROLLBACK').catch(ignoreError);
+        throw error;
+      }
+    },
+
+    async stagePendingRows({ replacesAll, cheques, entries }) {
+      if (replacesAll) await execute('DELETE FROM pending_cheques; DELETE FROM pending_entries');
+      await stageRows(CHEQUES, cheques);
+      await stageRows(ENTRIES, entries);
+    },
+  };
+}

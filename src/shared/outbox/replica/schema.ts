@@ -1,0 +1,116 @@
+import { normalizeSearchText } from '@/shared/lib/search';
+
+import {
+  CHEQUE_FIELDS,
+  CUSTOMER_FIELDS,
+  ENTRY_FIELDS,
+  getChequeNumberKey,
+  type Cheque,
+  type Entry,
+  type FieldType,
+} from '../model/rows';
+
+/**
+ * `synced_<name>` has the server's rows, and the temporary `pending_<name>` those of the outbox.
+ * The view `<name>` shows a pending row in place of the synced one with its id.
+ */
+export interface Table<Row> {
+  name: string;
+  fields: Record<string, FieldType>;
+  /** Columns that only queries use, with the function that fills each. */
+  searchColumns: Record<string, (row: Row) => string>;
+  /** The columns of each index, with its condition if it is partial. */
+  indexes: string[];
+}
+
+export const ENTRIES: Table<Entry> = {
+  name: 'entries',
+  fields: ENTRY_FIELDS,
+  searchColumns: { noteKey: ({ note }) => note && normalizeSearchText(note) },
+  indexes: [
+    '(customerId, occurredOn, sequence)',
+    '(occurredOn, sequence)',
+    '(recordedAt)',
+    '(undoRecordedAt) WHERE undoRecordedAt IS NOT NULL',
+    '(chequeId) WHERE chequeId IS NOT NULL',
+    '(correctsEntryId) WHERE correctsEntryId IS NOT NULL',
+  ],
+};
+
+export const CHEQUES: Table<Cheque> = {
+  name: 'cheques',
+  fields: CHEQUE_FIELDS,
+  searchColumns: { numberKey: ({ number }) => getChequeNumberKey(number) },
+  indexes: ['(status, settledOn)', '(numberKey)', '(customerId, status)'],
+};
+
+const COLUMN_TYPES: Record<FieldType, string> = {
+  text: 'TEXT',
+  json: 'TEXT',
+  integer: 'INTEGER',
+  money: 'INTEGER',
+  boolean: 'INTEGER',
+};
+
+function defineColumns<Row>({ fields, searchColumns }: Table<Row>): string {
+  return [
+    ...Object.entries(fields).map(([name, type]) => `${name} ${COLUMN_TYPES[type]}`),
+    ...Object.keys(searchColumns).map((name) => `${name} TEXT`),
+    'PRIMARY KEY (id)',
+  ].join(', ');
+}
+
+function defineSyncedTable<Row>(table: Table<Row>): string {
+  const name = `synced_${table.name}`;
+  const indexes = table.indexes.map(
+    (columns, index) => `CREATE INDEX ${name}_${index} ON ${name} ${columns};`,
+  );
+  return [`CREATE TABLE ${name} (${defineColumns(table)});`, ...indexes].join('\n');
+}
+
+function defineView<Row>(table: Table<Row>): string {
+  const { name } = table;
+  return `
+    CREATE TEMP TABLE IF NOT EXISTS pending_${name} (${defineColumns(table)});
+    CREATE TEMP VIEW IF NOT EXISTS ${name} AS
+      SELECT * FROM synced_${name} WHERE id NOT IN (SELECT id FROM pending_${name})
+      UNION ALL SELECT * FROM pending_${name};`;
+}
+
+/** Customers are only ever read all at once, for which one JSON text per row is the fastest. */
+export const STORED_SCHEMA = `
+  CREATE TABLE synced_customers (id TEXT PRIMARY KEY, json TEXT);
+  ${defineSyncedTable(CHEQUES)}
+  ${defineSyncedTable(ENTRIES)}`;
+
+export const TEMPORARY_SCHEMA = defineView(CHEQUES) + defineView(ENTRIES);
+
+/** Changes with any field or index. A replica with another signature is downloaded again. */
+export const SCHEMA_SIGNATURE = STORED_SCHEMA + Object.keys(CUSTOMER_FIELDS).join();
+
+/** Returns a `SELECT` of the rows that `encodeRows` puts in its one parameter. */
+export function selectEncodedRows<Row>({ fields, searchColumns }: Table<Row>): string {
+  const columns = Object.keys({ ...fields, ...searchColumns });
+  const values = columns.map((name, index) => `value ->> ${index} AS ${name}`);
+  return `SELECT ${values.join(', ')} FROM json_each(?)`;
+}
+
+export function encodeRows<Row>(table: Table<Row>, rows: readonly Row[]): string {
+  const names = Object.keys(table.fields) as (keyof Row)[];
+  const keyGetters = Object.values(table.searchColumns);
+  return JSON.stringify(
+    rows.map((row) => [
+      ...names.map((name) => row[name]),
+      ...keyGetters.map((getKey) => getKey(row)),
+    ]),
+  );
+}
+
+/** Converts SQLite's values in place. */
+export function decodeRow<Row>({ fields }: Table<Row>, row: Record<string, unknown>): Row {
+  for (const name in fields) {
+    if (fields[name] === 'boolean') row[name] = row[name] === 1;
+    else if (fields[name] === 'json') row[name] = JSON.parse(String(row[name]));
+  }
+  return row as Row;
+}

@@ -1,0 +1,103 @@
+import { isPendingCheque, isRefused, type LedgerView } from '@/shared/outbox/model';
+
+import { KIND_MODELS } from './kinds';
+import { applyUnlessRefused, convertToOperation } from './operations';
+import type { ReferenceLedger } from './referenceLedger';
+import { getMemberId, type ReferenceServer } from './referenceServer';
+import type { Observation, SimulatedMember } from './simulatedMember';
+
+type Row = { id: string } & Record<string, unknown>;
+
+function listClientIds(writes: readonly { clientId: string }[]): string[] {
+  return writes.map(({ clientId }) => clientId);
+}
+
+function sortById(rows: Iterable<Row>): Row[] {
+  return [...rows].sort((first, second) => (first.id < second.id ? -1 : 1));
+}
+
+/** Like `toMatchObject`, which is too slow to run on every state. */
+function checkRows(rows: Row[], expectedRows: Row[]): void {
+  const isMatch =
+    rows.length === expectedRows.length &&
+    expectedRows.every((expected, index) =>
+      Object.entries(expected).every(([name, value]) => rows[index]?.[name] === value),
+    );
+  if (!isMatch) expect(rows).toMatchObject(expectedRows);
+}
+
+function checkLedger(
+  view: LedgerView,
+  history: Observation['history'],
+  expected: ReferenceLedger,
+): void {
+  const cheques = [...expected.cheques.values()];
+  const pendingCheques = cheques.filter(({ status = 'pending', isCancelled = false }) =>
+    isPendingCheque({ status, isCancelled }),
+  );
+  checkRows(sortById(view.customersById.values()), sortById(expected.listCustomers()));
+  checkRows(sortById(view.pendingCheques), sortById(pendingCheques));
+  if (!history) return;
+  checkRows(sortById(history.cheques), sortById(cheques));
+  checkRows(history.entries, [...expected.entries.values()]);
+}
+
+/** Each of `confirmedIds` is in `knownIds`, unless the phone was entitled to drop it. */
+function checkNothingLost(
+  server: ReferenceServer,
+  member: SimulatedMember,
+  confirmedIds: Iterable<string>,
+  knownIds: string[],
+): void {
+  const lostIds = [...confirmedIds]
+    .filter((id) => !knownIds.includes(id) && !member.isRedundant(id))
+    .filter((id) => !(server.lostClientIds.has(id) && member.erasedIds.has(id)));
+  expect(lostIds).toEqual([]);
+}
+
+/** Every state that a screen could have shown is the server's log, then each own write once. */
+export function checkObservations(server: ReferenceServer, member: SimulatedMember): void {
+  for (const { state, confirmedIds, history } of member.observations) {
+    const { snapshot, outbox, view } = state;
+    if (!snapshot?.checkpoint) continue;
+    const { log, ledger } = server.getCommit(snapshot.checkpoint);
+    const pulledIds = listClientIds(log);
+    checkNothingLost(server, member, confirmedIds, [...pulledIds, ...listClientIds(outbox)]);
+
+    const pendingWrites = outbox.filter(
+      (write) => !isRefused(write) && !write.mayBeApplied && !pulledIds.includes(write.clientId),
+    );
+    const { isHistoryComplete } = snapshot;
+    if (!isHistoryComplete && pendingWrites.some(({ kind }) => KIND_MODELS[kind].readsHistory)) {
+      continue;
+    }
+    const expected = pendingWrites
+      .map((write) => convertToOperation(write, getMemberId(member.userId)))
+      .reduce(applyUnlessRefused, ledger);
+    checkLedger(view, isHistoryComplete ? history : undefined, expected);
+  }
+}
+
+/** In the end each write is applied or listed as refused, and the phone's rows are the server's. */
+export function checkOutcome(server: ReferenceServer, member: SimulatedMember): void {
+  const { state, history } = member.observations.at(-1) as Observation;
+  const appliedIds = listClientIds(server.log);
+  const refusedWrites = state.outbox.filter(isRefused);
+  const unsavedIds = [
+    ...member.failedIds,
+    ...listClientIds(refusedWrites.filter((write) => !write.mayBeApplied)),
+  ];
+
+  expect(member.device.reportedErrors).toEqual([]);
+  checkNothingLost(server, member, member.confirmedIds, [
+    ...appliedIds,
+    ...listClientIds(refusedWrites),
+  ]);
+  expect(unsavedIds.filter((id) => appliedIds.includes(id))).toEqual([]);
+  expect(refusedWrites.filter(({ refusal }) => [401, 408, 429].includes(refusal.status))).toEqual(
+    [],
+  );
+  expect(state.snapshot?.isHistoryComplete).toBe(true);
+  expect(history).toBeDefined();
+  checkLedger(state.view, history, server.ledger);
+}

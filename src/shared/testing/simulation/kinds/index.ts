@@ -1,0 +1,11 @@
+import type { Write } from '@/shared/outbox';
+
+import * as chequeKinds from './chequeKinds';
+import * as customerKinds from './customerKinds';
+import * as entryKinds from './entryKinds';
+import type { KindModel } from './kindModel';
+
+export const KIND_MODELS = { ...customerKinds, ...entryKinds, ...chequeKinds } as Record<
+  Write['kind'],
+  KindModel
+>;
