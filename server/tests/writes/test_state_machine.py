@@ -26,10 +26,23 @@ from tests.support.ledger import (
     list_history,
 )
 from tests.support.ledger_model import LedgerModel, ModelEntry
+from tests.support.report_checks import REPORT_CHECKS
 
-CUSTOMER_INDEXES = st.integers(0, 1)
-AMOUNTS = st.sampled_from(["0.01", "10.10", "20.10", "30.20", "500.00"]).map(Decimal)
-DATES = st.sampled_from(["2027-01-01", "2027-02-28", "2027-03-15", "2027-03-16"])
+CUSTOMER_COUNT = 3
+CUSTOMER_INDEXES = st.integers(0, CUSTOMER_COUNT - 1)
+AMOUNTS = st.sampled_from(["0.01", "10.10", "20.10", "30.20", "500.00"])
+DATES = st.sampled_from(["2026-11-30", "2027-01-01", "2027-02-28", "2027-03-15", "2027-03-16"])
+CATEGORIES = st.sampled_from(
+    [("debt", name) for name in ["sale", "opening", "fee", "refund"]]
+    + [("payment", name) for name in ["payment", "return", "discount", "write_off", "opening"]]
+)
+CUSTOMER_CHANGES = st.one_of(
+    st.fixed_dictionaries(
+        {"limitAmount": AMOUNTS, "limitMode": st.sampled_from(["block", "warn"])}
+    ),
+    st.fixed_dictionaries({"archived": st.booleans(), "promisedPaymentDate": DATES}),
+)
+STATUS_BY_CODE = {None: 200, "validation_failed": 422}
 
 
 class LedgerMachine(RuleBasedStateMachine):
@@ -40,35 +53,63 @@ class LedgerMachine(RuleBasedStateMachine):
         super().__init__()
         self.loop = loop
         self.client = self.run(create_owner(app))
-        self.customer_ids = [self.run(create_customer(self.client)) for _ in range(2)]
-        self.model = LedgerModel()
+        self.customer_ids = [self.run(create_customer(self.client)) for _ in range(CUSTOMER_COUNT)]
+        self.model = LedgerModel(self.customer_ids)
         self.accepted_requests = []
         # What a phone holds that only ever applies deltas.
-        self.revision, self.customers, self.cheques = 0, {}, {}
+        self.revision, self.customers, self.cheques, self.entries = 0, {}, {}, {}
 
     def run(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.loop).result()
 
     def send(self, method, path, payload, expected_code):
         response = self.run(self.client.request(method, path, json=payload))
-        assert read_error(response) == (409 if expected_code else 200, expected_code)
+        assert read_error(response) == (STATUS_BY_CODE.get(expected_code, 409), expected_code)
         if expected_code:
             return multiple()
         self.accepted_requests.append((method, path, payload, response.json()))
         return payload["clientId"]
 
+    def build_entry(self, payload, entry_type, category, **fields):
+        """Return the model's entry for `payload`, whose customer may be a merged duplicate."""
+        return ModelEntry(
+            id=payload["clientId"],
+            customer_id=self.model.resolve_id(payload["customerId"]),
+            type=entry_type,
+            category=category,
+            amount=Decimal(payload["amount"]),
+            day=payload["occurredOn"],
+            **fields,
+        )
+
+    def build_entry_payload(self, index, kind, amount, day):
+        entry_type, category = kind
+        return build_entry_payload(
+            self.customer_ids[index], amount, type=entry_type, category=category, occurredOn=day
+        )
+
+    @rule(target=entry_ids, index=CUSTOMER_INDEXES, kind=CATEGORIES, amount=AMOUNTS, day=DATES)
+    def record_entry(self, index, kind, amount, day):
+        payload = self.build_entry_payload(index, kind, amount, day)
+        expected_code = self.model.record_entry(self.build_entry(payload, *kind))
+        return self.send("POST", "/entries", payload, expected_code)
+
+    @initialize(target=entry_ids, kind=CATEGORIES, amount=AMOUNTS, day=DATES)
+    def record_first_entry(self, kind, amount, day):
+        return self.record_entry(1, kind, amount, day)
+
     @rule(
         target=entry_ids,
+        entry_id=entry_ids,
         index=CUSTOMER_INDEXES,
-        entry_type=st.sampled_from(["debt", "payment"]),
+        kind=CATEGORIES,
         amount=AMOUNTS,
         day=DATES,
     )
-    def record_entry(self, index, entry_type, amount, day):
-        customer_id = self.customer_ids[index]
-        payload = build_entry_payload(customer_id, str(amount), type=entry_type, occurredOn=day)
-        entry = ModelEntry(payload["clientId"], customer_id, entry_type, amount, day)
-        return self.send("POST", "/entries", payload, self.model.record_entry(entry))
+    def correct_entry(self, entry_id, index, kind, amount, day):
+        payload = self.build_entry_payload(index, kind, amount, day)
+        expected_code = self.model.correct_entry(entry_id, self.build_entry(payload, *kind))
+        return self.send("POST", f"/entries/{entry_id}/correct", payload, expected_code)
 
     @rule(
         targets=(cheque_ids, entry_ids),
@@ -78,13 +119,11 @@ class LedgerMachine(RuleBasedStateMachine):
         already_deducted=st.booleans(),
     )
     def record_cheque(self, index, amount, day, already_deducted):
-        customer_id = self.customer_ids[index]
         payload = build_cheque_payload(
-            customer_id, str(amount), occurredOn=day, alreadyDeducted=already_deducted
+            self.customer_ids[index], amount, occurredOn=day, alreadyDeducted=already_deducted
         )
-        cheque_id = payload["clientId"]
-        payment = ModelEntry(cheque_id, customer_id, "payment", amount, day, cheque_id)
-        self.model.record_cheque(payment, already_deducted)
+        fields = {"cheque_id": payload["clientId"], "already_deducted": already_deducted}
+        self.model.record_cheque(self.build_entry(payload, "payment", "payment", **fields))
         return self.send("POST", "/cheques", payload, None)
 
     @initialize(
@@ -109,14 +148,22 @@ class LedgerMachine(RuleBasedStateMachine):
         expected_code = self.model.undo_entry(entry_id)
         self.send("POST", f"/entries/{entry_id}/undo", build_payload(), expected_code)
 
-    # Consecutive limit changes would use up the steps without moving any money.
+    # Consecutive edits would use up the steps without moving any money.
     @precondition(lambda self: self.accepted_requests[-1][0] != "PATCH")
-    @rule(index=CUSTOMER_INDEXES, limit=AMOUNTS, mode=st.sampled_from(["block", "warn"]))
-    def set_limit(self, index, limit, mode):
+    @rule(index=CUSTOMER_INDEXES, changes=CUSTOMER_CHANGES)
+    def update_customer(self, index, changes):
         customer_id = self.customer_ids[index]
-        self.model.hard_limits[customer_id] = limit if mode == "block" else None
-        payload = build_payload(limitAmount=str(limit), limitMode=mode)
-        self.send("PATCH", f"/customers/{customer_id}", payload, None)
+        self.model.update_customer(customer_id, changes)
+        self.send("PATCH", f"/customers/{customer_id}", build_payload(**changes), None)
+
+    # An early merge would move few entries.
+    @precondition(lambda self: len(self.model.entries) >= 5)
+    @rule(duplicate_index=CUSTOMER_INDEXES, kept_index=CUSTOMER_INDEXES)
+    def merge_customers(self, duplicate_index, kept_index):
+        duplicate_id, kept_id = self.customer_ids[duplicate_index], self.customer_ids[kept_index]
+        expected_code = self.model.merge_customers(duplicate_id, kept_id)
+        payload = build_payload(targetId=kept_id)
+        self.send("POST", f"/customers/{duplicate_id}/merge", payload, expected_code)
 
     @precondition(lambda self: self.accepted_requests)
     @rule(index=st.integers(min_value=0))
@@ -130,9 +177,14 @@ class LedgerMachine(RuleBasedStateMachine):
         self.revision = delta["revision"]
         self.customers |= {customer["id"]: customer for customer in delta["customers"]}
         self.cheques |= {cheque["id"]: cheque for cheque in delta["cheques"]}
+        self.entries |= {entry["sequence"]: entry for entry in delta["entries"]}
 
+        assert [
+            (entry["customerId"], entry["category"], entry["undoneAt"] is not None)
+            for _, entry in sorted(self.entries.items())
+        ] == [(entry.customer_id, entry.category, entry.is_undone) for entry in self.model.entries]
         for customer_id in self.customer_ids:
-            expected = self.model.compute_aggregates(customer_id)
+            expected = self.model.compute_customer(customer_id)
             assert {name: self.customers[customer_id][name] for name in expected} == expected
         assert {
             cheque_id: "cancelled" if cheque["isCancelled"] else cheque["status"]
@@ -145,7 +197,9 @@ class LedgerMachine(RuleBasedStateMachine):
             assert [
                 (entry["type"], entry["undoneAt"] is not None, entry["balanceAfter"])
                 for entry in reversed(history)
-            ] == self.model.compute_history(customer_id)
+            ] == self.model.compute_history(self.model.resolve_id(customer_id))
+        for check_report in REPORT_CHECKS:
+            self.run(check_report(self.client, self.model))
         ledger = self.run(get_json(self.client, "/ledger"))
         states = self.model.compute_cheque_states()
         assert {cheque["id"]: cheque for cheque in ledger["cheques"]} == {
