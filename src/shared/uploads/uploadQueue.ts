@@ -3,8 +3,8 @@ import { ignoreError, type ScheduleTimeout } from '@/shared/async';
 import { isRefusal, isRefused, type Ledger, type OutboxWrite } from '@/shared/outbox';
 
 import {
-  filterAttachments,
   getUploadError,
+  isAttachment,
   MissingFileError,
   type SubmissionResult,
   type Upload,
@@ -44,6 +44,10 @@ export interface UploadQueue extends Pick<
   addListener(listener: UploadListener): () => void;
 }
 
+function collectClientIds(writes: readonly OutboxWrite[]): Set<string> {
+  return new Set(writes.map(({ clientId }) => clientId));
+}
+
 /** Restores the uploads stored under `keyPrefix` and starts to send them. */
 export function openUploadQueue(
   dependencies: UploadDependencies,
@@ -67,12 +71,17 @@ export function openUploadQueue(
     await Promise.allSettled([...listeners].map(async (listener) => listener(event)));
   }
 
-  function isReady({ content, delivery }: Upload): boolean {
-    if (delivery.status !== 'queued' || attempts.has(content.kind)) return false;
-    if (content.kind !== 'attachment') return true;
+  function findReadyUpload(): Upload | undefined {
+    const candidates = getUploads().filter(
+      ({ content, delivery }) => delivery.status === 'queued' && !attempts.has(content.kind),
+    );
+    if (candidates.length === 0) return undefined;
     const { outbox, isOutboxLoaded } = ledger.state.getState();
-    const write = outbox.find(({ clientId }) => clientId === content.entryId);
-    return isOutboxLoaded && (!write || write.status === 'acknowledged');
+    const unsentIds = collectClientIds(outbox.filter(({ status }) => status !== 'acknowledged'));
+    return candidates.find(
+      (upload) =>
+        !isAttachment(upload) || (isOutboxLoaded && !unsentIds.has(upload.content.entryId)),
+    );
   }
 
   function requeueInterrupted(): void {
@@ -116,7 +125,7 @@ export function openUploadQueue(
 
   function startNextAttempt(): void {
     if (isStopped || ledger.status.getState().failure === 'connection') return;
-    const upload = getUploads().find(isReady);
+    const upload = findReadyUpload();
     if (!upload) return;
     attempts.set(upload.content.kind, runAttempt(upload));
     // The store notifies this function, which then starts an upload of another kind.
@@ -128,12 +137,12 @@ export function openUploadQueue(
     outbox: readonly OutboxWrite[],
     previousOutbox: readonly OutboxWrite[],
   ): void {
-    const photos = previousOutbox
-      .filter(
-        (write) => isRefused(write) && !outbox.some((kept) => kept.clientId === write.clientId),
-      )
-      .flatMap((write) => filterAttachments(getUploads(), write.clientId));
-    for (const photo of photos) store.remove(photo).catch(ignoreError);
+    const refusedIds = collectClientIds(previousOutbox.filter(isRefused));
+    const remainingIds = collectClientIds(outbox);
+    const photos = getUploads()
+      .filter(isAttachment)
+      .filter(({ content: { entryId } }) => refusedIds.has(entryId) && !remainingIds.has(entryId));
+    store.remove(...photos).catch(ignoreError);
   }
 
   function retry(upload: Upload): void {

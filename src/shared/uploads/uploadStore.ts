@@ -19,7 +19,8 @@ export interface UploadStore {
   reserve(content: UploadContent): Promise<Upload>;
   /** Copies the file of a reserved upload and queues it. It never rejects. */
   commit(upload: Upload): Promise<void>;
-  remove(upload: Upload): Promise<void>;
+  /** They leave the state at once. One whose record cannot be removed returns to it. */
+  remove(...uploads: Upload[]): Promise<void>;
   /** Changes only the state in memory. */
   setDelivery(upload: Upload, delivery: Delivery): void;
   /** Changes the state at once, and then the record. */
@@ -77,6 +78,15 @@ export function createUploadStore(
     });
   }
 
+  async function removeRecord(upload: Upload): Promise<void> {
+    try {
+      await storage.remove(upload);
+    } catch (error) {
+      insertUploads([upload]);
+      throw error;
+    }
+  }
+
   async function loadUploads(): Promise<void> {
     const storedUploads = await runExclusive(async () => {
       if (isLoaded || isClosed) return [];
@@ -107,16 +117,13 @@ export function createUploadStore(
       if (!isClosed) await storage.save(upload).catch(ignoreError);
       return upload;
     },
-    async remove(upload) {
-      const current = findCurrent(upload);
-      if (!current || isClosed) return;
-      state.setState(({ uploads }) => ({ uploads: uploads.filter((item) => item !== current) }));
-      try {
-        await storage.remove(current);
-      } catch (error) {
-        insertUploads([current]);
-        throw error;
-      }
+    async remove(...targets) {
+      const removed = targets.map(findCurrent).filter((upload) => upload !== undefined);
+      if (removed.length === 0 || isClosed) return;
+      state.setState(({ uploads }) => ({
+        uploads: uploads.filter((item) => !removed.includes(item)),
+      }));
+      await Promise.all(removed.map(removeRecord));
     },
     close: () =>
       runExclusive(async () => {

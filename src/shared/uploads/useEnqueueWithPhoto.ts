@@ -37,9 +37,7 @@ export function useEnqueueWithPhoto() {
       throw error;
     }
 
-    for (const storedPhoto of storedPhotos) {
-      if (storedPhoto !== keptPhoto) queue.remove(storedPhoto).catch(ignoreError);
-    }
+    queue.remove(...storedPhotos.filter((stored) => stored !== keptPhoto)).catch(ignoreError);
     if (keptPhoto && keptPhoto.content.customerId !== customerId) {
       queue.retry({ ...keptPhoto, content: { ...keptPhoto.content, customerId } });
     }

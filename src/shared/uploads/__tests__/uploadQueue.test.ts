@@ -309,3 +309,16 @@ describe('the photo of a refused entry', () => {
     expect(device.server.getRequests('POST /media')).toEqual([]);
   });
 });
+
+test('no photo is transferred when several refused entries are dismissed together', async () => {
+  const device = await startDevice({ 'POST /entries': respondWithError(409, 'limit_reached') });
+  const debts = [DEBT, buildEntryWrite(CUSTOMER.id)];
+  await device.getLedger().enqueue(...debts);
+  for (const debt of debts) await device.addUpload(buildAttachment(debt));
+  await device.session.syncNow();
+
+  await device.getLedger().dismiss(debts.map(({ clientId }) => clientId));
+  await device.session.syncNow();
+
+  expect(device.server.getRequests('POST /media')).toEqual([]);
+});
