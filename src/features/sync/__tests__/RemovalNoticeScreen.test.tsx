@@ -60,7 +60,7 @@ test('shares the unsent writes as text', async () => {
   await pressButton('Share the list');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
-    'Samir Mansour · Debt · ₪250.00 · 2027-01-08 · Cement',
+    'Samir Mansour · Debt · ₪250.00 · 8 Jan 2027 · Cement',
   );
 });
 

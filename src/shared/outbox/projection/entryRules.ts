@@ -73,7 +73,6 @@ function addToDates(customer: Customer, entry: Entry): Customer {
   const { occurredOn } = entry;
   const updated = { ...customer };
   if (setsLastPayment(entry)) {
-    if (entry.correctsEntryId === null) updated.promisedPaymentDate = null;
     if (!customer.lastPaymentOn || occurredOn >= customer.lastPaymentOn) {
       updated.lastPaymentOn = occurredOn;
       updated.lastPaymentBouncedOn = null;
@@ -96,13 +95,21 @@ function endSettledPromises(ledger: WorkingLedger, entries: EntryReference[]): v
   }
 }
 
-function insertEntries(ledger: WorkingLedger, write: ProjectedWrite, entries: NewEntry[]): void {
+function insertEntries(
+  ledger: WorkingLedger,
+  write: ProjectedWrite,
+  entries: NewEntry[],
+  undoneEntries: Entry[] = [],
+): void {
   for (const fields of entries) {
     const customer = ledger.getCustomer(fields.customerId);
     if (!customer) continue;
     const entry = buildEntry(ledger, write, { ...fields, customerId: customer.id });
     ledger.putEntry(entry);
-    ledger.putCustomer(addToDates(addToBalance(customer, entry, 1), entry));
+    const updated = addToDates(addToBalance(customer, entry, 1), entry);
+    const original = undoneEntries.find(({ id }) => id === entry.correctsEntryId);
+    const isNewPayment = setsLastPayment(entry) && !(original && setsLastPayment(original));
+    ledger.putCustomer(isNewPayment ? { ...updated, promisedPaymentDate: null } : updated);
   }
 }
 
@@ -124,16 +131,18 @@ export async function replaceEntries(
 ): Promise<void> {
   const { createdAt } = write;
   const undoFields = { undoneBy: ledger.memberId, undoneAt: createdAt, undoRecordedAt: createdAt };
+  const undoneEntries: Entry[] = [];
   for (const reference of oldEntries) {
     const entry = await ledger.findEntry(reference.id);
-    if (entry) ledger.putEntry({ ...entry, ...undoFields });
+    if (entry) undoneEntries.push({ ...entry, ...undoFields });
     const customer = ledger.getCustomer(reference.customerId);
     if (customer) ledger.putCustomer(addToBalance(customer, reference, -1));
   }
+  undoneEntries.forEach((entry) => ledger.putEntry(entry));
   for (const customerId of new Set(oldEntries.map((entry) => entry.customerId))) {
     await recomputeCustomerDates(ledger, customerId);
   }
-  insertEntries(ledger, write, newEntries);
+  insertEntries(ledger, write, newEntries, undoneEntries);
   endSettledPromises(ledger, [...oldEntries, ...newEntries]);
 }
 
