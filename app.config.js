@@ -1,5 +1,6 @@
 const {
   withAndroidManifest,
+  withAppDelegate,
   withEntitlementsPlist,
   withGradleProperties,
   withPlugins,
@@ -58,6 +59,24 @@ function withOptionalAppleSignIn(config) {
   });
 }
 
+const EXCLUDE_DOCUMENTS_FROM_BACKUP = `
+    var documentDirectory = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? documentDirectory.setResourceValues(resourceValues)
+`;
+
+/** Keeps the replica and the unsent files out of iCloud, as AsyncStorage does for its own data. */
+function withoutDocumentBackup(config) {
+  return withAppDelegate(config, (modConfig) => {
+    const { modResults } = modConfig;
+    modResults.contents = modResults.contents
+      .replace(EXCLUDE_DOCUMENTS_FROM_BACKUP, '')
+      .replace(/didFinishLaunchingWithOptions[^{]*\{/, `$&${EXCLUDE_DOCUMENTS_FROM_BACKUP}`);
+    return modConfig;
+  });
+}
+
 /** On iOS, Google's sheet returns to the app through the reversed client id. */
 function withOptionalGoogleSignIn(config) {
   const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
@@ -110,6 +129,7 @@ module.exports = {
     withLargerAsyncStorage,
     withOptionalAppleSignIn,
     withOptionalGoogleSignIn,
+    withoutDocumentBackup,
     withWhatsAppQuery,
     '@react-native-community/datetimepicker',
     [

@@ -1,21 +1,34 @@
-// `releasedStorage.json` holds the records that a released build stores, in format version 1.
+// The two JSON files hold what version 0.1.0 stored and sent. Never regenerate them.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import { AssistantScreen } from '@/features/assistant';
 import { ImportReviewScreen } from '@/features/imports';
-import { useLedger, type LedgerView } from '@/shared/outbox';
-import { buildDraft, renderScreen, type RenderOptions } from '@/shared/testing';
+import { isRefused, useLedger, type LedgerView } from '@/shared/outbox';
+import {
+  buildDraft,
+  buildDraftPage,
+  listStoredKeys,
+  prepareDevice,
+  renderScreen,
+  type RenderOptions,
+} from '@/shared/testing';
+import { createTestSession } from '@/shared/testing/createTestSession';
 
+import releasedRefusals from './releasedRefusals.json';
 import releasedStorage from './releasedStorage.json';
 
 const WRITE_RESULT = { id: 'record-1', revision: 2 };
 
-function renderAfterUpgrade(Screen: ComponentType<never>, options: RenderOptions) {
-  const storageAtLaunch = Object.fromEntries(
-    Object.entries(releasedStorage).map(([key, record]) => [key, JSON.stringify(record)]),
+function serializeRecords(records: object) {
+  return Object.fromEntries(
+    Object.entries(records).map(([key, record]) => [key, JSON.stringify(record)]),
   );
-  return renderScreen(Screen, { ...options, storageAtLaunch });
+}
+
+function renderAfterUpgrade(Screen: ComponentType<never>, options: RenderOptions) {
+  return renderScreen(Screen, { storageAtLaunch: serializeRecords(releasedStorage), ...options });
 }
 
 function renderWithAcceptingServer() {
@@ -93,4 +106,71 @@ test('an import keeps its edits', async () => {
   });
 
   expect(screen.getByLabelText('Amount for Dana Levi')).toBeOnTheScreen();
+});
+
+describe('with refused writes', () => {
+  const storageAtLaunch = serializeRecords(releasedRefusals.storage);
+
+  async function launchAfterUpgrade(options: RenderOptions, launchCount = 1) {
+    const { server, services } = await prepareDevice({ storageAtLaunch, ...options });
+    const sessions = Array.from({ length: launchCount }, () =>
+      createTestSession(services, AsyncStorage),
+    );
+    for (const session of sessions) await session.restore();
+    return { server, ledger: sessions.at(-1)!.state.getState().ledger! };
+  }
+
+  test('each keeps its reason', async () => {
+    const { ledger } = await launchAfterUpgrade({ isOffline: true });
+
+    const refusedWrites = ledger.state.getState().outbox.filter(isRefused);
+
+    expect(refusedWrites.map(({ refusal }) => refusal.code).sort()).toEqual([
+      'limit_reached',
+      ...Array(8).fill('subscription_expired'),
+    ]);
+  });
+
+  test('a retry sends the very requests that the earlier version sent', async () => {
+    const { server, ledger } = await launchAfterUpgrade({ routes: { '*': WRITE_RESULT } });
+
+    await ledger.retry(releasedRefusals.requests.map(({ body }) => body.clientId));
+    await ledger.syncNow();
+
+    const requests = server
+      .getRequests()
+      .flatMap(({ route, body }) => (body ? { route, body } : []));
+    expect(JSON.stringify(requests, null, 1)).toBe(
+      JSON.stringify(releasedRefusals.requests, null, 1),
+    );
+  });
+
+  test('the balance counts an acknowledged write, also at a second launch offline', async () => {
+    const { ledger } = await launchAfterUpgrade({ isOffline: true }, 2);
+
+    expect(ledger.state.getState().view.customers).toMatchObject([{ balance: 815_00 }]);
+  });
+
+  test('the snapshot leaves AsyncStorage', async () => {
+    await launchAfterUpgrade({ isOffline: true });
+
+    expect(await listStoredKeys('snapshot')).toEqual([]);
+  });
+
+  test('the first pull is a full one', async () => {
+    const { server, ledger } = await launchAfterUpgrade({});
+
+    await ledger.syncNow();
+
+    expect(server.getRequests('GET /ledger')[0]?.query).not.toHaveProperty('since');
+  });
+
+  test('a card keeps its edits', async () => {
+    const draft = buildDraft({ customerId: 'customer-1', amount: null }, { id: 'draft-2' });
+    const routes = { 'GET /drafts': buildDraftPage([draft]) };
+
+    await renderAfterUpgrade(AssistantScreen, { storageAtLaunch, routes });
+
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('40');
+  });
 });

@@ -49,7 +49,10 @@ export async function openLedger(
 
   store.state.subscribe(({ snapshot, rowVersion }, previous) => {
     if (rowVersion !== previous.rowVersion) void refetchReplicaQueries(queryClient);
-    if (snapshot?.revision !== previous.snapshot?.revision) void refetchLedgerQueries(queryClient);
+    const hasServerChanged =
+      snapshot?.revision !== previous.snapshot?.revision ||
+      snapshot?.checkpoint !== previous.snapshot?.checkpoint;
+    if (hasServerChanged) void refetchLedgerQueries(queryClient);
     // The replica was corrupt, and is downloaded again.
     if (!snapshot && previous.snapshot) void loop.syncNow();
   });

@@ -20,7 +20,6 @@ const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|no
 
 // A commit that a power cut loses is downloaded again, so none has to wait for the disk.
 const OPENING_SCRIPT = `
-  PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
   PRAGMA temp_store = MEMORY;

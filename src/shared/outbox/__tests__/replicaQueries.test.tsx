@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { Button, Text } from 'react-native';
+
+import {
+  buildCustomerRow,
+  buildEntryRow,
+  buildEntryWrite,
+  buildLedgerBody,
+  pressButton,
+  renderScreen,
+} from '@/shared/testing';
+
+import { useEnqueue, useHistoryStatus, useLedgerQuery } from '..';
+
+const customer = buildCustomerRow();
+
+function EntryNotes() {
+  const enqueue = useEnqueue();
+  const { isComplete, entryCount, progress } = useHistoryStatus();
+  const { data } = useLedgerQuery(['notes'], (ledger) => ledger.selectEntries('ORDER BY sequence'));
+  return (
+    <>
+      <Text>{data?.map(({ note }) => note).join()}</Text>
+      <Text>{JSON.stringify({ isComplete, entryCount, progress })}</Text>
+      <Button title="Add" onPress={() => enqueue(buildEntryWrite(customer.id, { note: 'Sand' }))} />
+    </>
+  );
+}
+
+function renderNotes(options = {}) {
+  const entries = [buildEntryRow({ note: 'Cement' })];
+  return renderScreen(EntryNotes, { customers: [customer], entries, ...options });
+}
+
+test('a query runs again after a write is queued', async () => {
+  await renderNotes();
+
+  await pressButton('Add');
+
+  expect(await screen.findByText('Cement,Sand')).toBeOnTheScreen();
+});
+
+test("a query runs again after another phone's entry is pulled", async () => {
+  const { server, syncNow } = await renderNotes();
+  const entries = [buildEntryRow({ note: 'Paint' })];
+  server.routes['GET /ledger'] = buildLedgerBody({ revision: 2, entries });
+
+  await syncNow();
+
+  expect(await screen.findByText('Cement,Paint')).toBeOnTheScreen();
+});
+
+test('the status of the history has the share of revisions that are downloaded', async () => {
+  const firstPage = { items: [buildEntryRow({ revision: 3 })], nextCursor: 'second' };
+
+  await renderNotes({
+    revision: 4,
+    isHistoryPending: true,
+    routes: {
+      'GET /cheques': { items: [], nextCursor: null },
+      'GET /entries': ({ query }) => (query.cursor ? new Promise(() => undefined) : firstPage),
+    },
+  });
+
+  const expected = JSON.stringify({ isComplete: false, entryCount: 1, progress: 0.25 });
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
