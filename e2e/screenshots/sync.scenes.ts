@@ -2,7 +2,7 @@ import { createCustomer, createEntry, unwrapResponse } from '../support/api';
 import { chooseFixture } from '../support/files';
 import { setFontScale } from '../support/fontScale';
 import { createRecorder } from '../support/team';
-import { test } from './support/fixtures';
+import { DEMO_OWNER, test } from './support/fixtures';
 import { ROUTE_HANDLERS } from './support/network';
 import type { SceneDriver } from './support/SceneDriver';
 
@@ -58,4 +58,11 @@ test('interrupted upload', async ({ startApp, page, apiUrl, owner }) => {
   await app.captureScene('settings-sync', { isScrolled: true });
   await app.tapButtons('sync:title');
   await app.captureScene('sync-upload-interrupted');
+});
+
+test('first download', async ({ startApp, page }) => {
+  await page.route(/\/entries\?/, ROUTE_HANDLERS.loading);
+  const app = await startApp(DEMO_OWNER);
+  await app.tapButtons('sync:banner.downloading');
+  await app.captureScene('sync-downloading');
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildAttachment,
   buildCustomerRow,
+  buildCustomerUpdate,
   buildEntryWrite,
   buildStoredUpload,
   buildUndoWrite,
@@ -26,7 +27,11 @@ function renderRefusal(write, code, options = {}) {
   return renderScreen(SyncScreen, {
     customers: [customer],
     writes: [write],
-    routes: { 'POST /entries': refusal, 'POST /entries/{id}/undo': refusal },
+    routes: {
+      'POST /entries': refusal,
+      'POST /entries/{id}/undo': refusal,
+      'PATCH /customers/{id}': refusal,
+    },
     role: 'recorder',
     ...options,
   });
@@ -35,6 +40,20 @@ function renderRefusal(write, code, options = {}) {
 function hasRetryButton() {
   return screen.queryByRole('button', { name: 'Retry' }) !== null;
 }
+
+test('an entry shows its note', async () => {
+  await renderRefusal(debt, 'limit_reached');
+
+  expect(screen.getByText(/Cement/)).toBeOnTheScreen();
+});
+
+test('an edit shows the changed values', async () => {
+  const update = buildCustomerUpdate(customer.id, { name: 'Sam', limitAmount: 2000_00 });
+
+  await renderRefusal(update, 'owner_required');
+
+  expect(screen.getByText(/Sam .*₪2,000\.00/)).toBeOnTheScreen();
+});
 
 test('a debt over the limit names the limit and the excess', async () => {
   await renderRefusal(debt, 'limit_reached');

@@ -192,3 +192,13 @@ test('lists a pending photo instead of reporting that everything is synced', asy
   await screen.findByText('Photos, files and messages');
   expect(screen.queryByText('Everything is synced')).toBeNull();
 });
+
+test('shows the progress of the history instead of reporting that everything is synced', async () => {
+  const stall = () => new Promise(jest.fn());
+  const routes = { 'GET /entries': stall, 'GET /cheques': stall };
+
+  await renderWrites([], routes, { isHistoryPending: true });
+
+  expect(screen.getByRole('progressbar', { name: 'Downloading the history' })).toBeOnTheScreen();
+  expect(screen.queryByText('Everything is synced')).toBeNull();
+});

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncStatus } from '@/shared/outbox';
 import { SettingsRow } from '@/shared/ui';
 
-import { useSyncCounts } from '../hooks/useSyncCounts';
+import { useSyncSummary } from '../hooks/useSyncSummary';
 import { getBannerContent } from '../model/bannerContent';
 
 export function SyncSettingsRow() {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const { failure } = useSyncStatus();
-  const content = getBannerContent({ ...useSyncCounts(), failure, showsSending: true }, t);
+  const content = getBannerContent({ ...useSyncSummary(), showsSending: true }, t);
 
   return (
     <SettingsRow

@@ -2,21 +2,24 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SyncFailure } from '@/shared/outbox';
 import { useSessionActions } from '@/shared/session';
 import { sizes } from '@/shared/theme';
-import { Button, Card, IconBadge, Row, Text } from '@/shared/ui';
+import { Button, Card, IconBadge, ProgressBar, Row, Text } from '@/shared/ui';
 
-import { STATUS_APPEARANCES } from '../model/bannerContent';
+import { STATUS_APPEARANCES, type SyncSummary } from '../model/bannerContent';
 
-interface SyncStatusCardProps {
-  status: SyncFailure | 'sending';
+interface SyncStatusCardProps extends Pick<SyncSummary, 'failure' | 'historyProgress'> {
   hasWaitingChanges: boolean;
 }
 
-export function SyncStatusCard({ status, hasWaitingChanges }: SyncStatusCardProps) {
+export function SyncStatusCard({
+  failure,
+  historyProgress,
+  hasWaitingChanges,
+}: SyncStatusCardProps) {
   const { t } = useTranslation('sync');
   const sync = useMutation({ mutationFn: useSessionActions().syncNow });
+  const status = failure ?? (hasWaitingChanges ? 'sending' : 'downloading');
 
   return (
     <Card>
@@ -29,6 +32,9 @@ export function SyncStatusCard({ status, hasWaitingChanges }: SyncStatusCardProp
           </Text>
         </View>
       </Row>
+      {status === 'downloading' && (
+        <ProgressBar progress={historyProgress ?? 0} accessibilityLabel={t('status.downloading')} />
+      )}
       <Button
         label={t(hasWaitingChanges ? 'sendNow' : 'status.checkNow')}
         isLoading={sync.isPending}

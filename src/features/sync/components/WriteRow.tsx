@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '@/shared/i18n';
+import { joinDetails, useLanguage } from '@/shared/i18n';
 import { formatDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
 import { describeWrite, type OutboxWrite } from '@/shared/outbox';
 import type { Business } from '@/shared/session';
+import { spacing } from '@/shared/theme';
 import { AmountRow, IconBadge, Text } from '@/shared/ui';
 
 interface WriteRowProps {
@@ -14,23 +16,33 @@ interface WriteRowProps {
 export function WriteRow({ write, business: { currency, timezone } }: WriteRowProps) {
   const { t } = useTranslation(['sync', 'common']);
   const language = useLanguage();
-  const { label, icon, tone, amount } = describeWrite(write, currency);
+  const { label, icon, tone, amount, details } = describeWrite(write, currency);
   const date = formatDate(getCalendarDate(write.createdAt, timezone), language, 'dayMonth');
 
   return (
-    <AmountRow
-      accessible
-      leading={<IconBadge icon={icon} tone={tone} />}
-      title={write.customerName}
-      subtitle={label}
-      amount={amount ?? null}
-      currency={currency}
-      amountColor={tone}
-      trailing={
-        <Text variant="secondary" color="textSecondary" align="end">
-          {t('common:dateTime', { date, time: formatTime(write.createdAt, timezone) })}
+    <View accessible>
+      <AmountRow
+        leading={<IconBadge icon={icon} tone={tone} />}
+        title={write.customerName || label}
+        subtitle={write.customerName ? label : undefined}
+        amount={amount ?? null}
+        currency={currency}
+        amountColor={tone}
+        trailing={
+          <Text variant="secondary" color="textSecondary" align="end">
+            {t('common:dateTime', { date, time: formatTime(write.createdAt, timezone) })}
+          </Text>
+        }
+      />
+      {details.length > 0 && (
+        <Text variant="secondary" color="textSecondary" style={styles.details}>
+          {joinDetails(details)}
         </Text>
-      }
-    />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

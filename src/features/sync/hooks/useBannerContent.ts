@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncStatus } from '@/shared/outbox';
-
-import { useSyncCounts } from './useSyncCounts';
+import { useSyncSummary } from './useSyncSummary';
 import { getBannerContent, type BannerContent } from '../model/bannerContent';
 
-// The banner moves the screen, so it stays hidden for as long as an ordinary send takes.
+// The banner moves the screen, so it stays hidden for as long as an ordinary transfer takes.
 const WRITE_DELAY_MS = 1_500;
+const HISTORY_DELAY_MS = 3_000;
 const UPLOAD_DELAY_MS = 8_000;
 
 /** Returns true once `condition` has held for `delayMs` without a break. */
@@ -26,9 +25,11 @@ function useIsProlonged(condition: boolean, delayMs: number): boolean {
 
 export function useBannerContent(): BannerContent | null {
   const { t } = useTranslation('sync');
-  const { failure } = useSyncStatus();
-  const counts = useSyncCounts();
-  const areWritesSlow = useIsProlonged(counts.waitingWriteCount > 0, WRITE_DELAY_MS);
-  const areUploadsSlow = useIsProlonged(counts.waitingUploadCount > 0, UPLOAD_DELAY_MS);
-  return getBannerContent({ ...counts, failure, showsSending: areWritesSlow || areUploadsSlow }, t);
+  const summary = useSyncSummary();
+  const areWritesSlow = useIsProlonged(summary.waitingWriteCount > 0, WRITE_DELAY_MS);
+  const areUploadsSlow = useIsProlonged(summary.waitingUploadCount > 0, UPLOAD_DELAY_MS);
+  const isHistorySlow = useIsProlonged(summary.historyProgress !== null, HISTORY_DELAY_MS);
+  const showsSending = areWritesSlow || areUploadsSlow;
+  const historyProgress = isHistorySlow ? summary.historyProgress : null;
+  return getBannerContent({ ...summary, showsSending, historyProgress }, t);
 }

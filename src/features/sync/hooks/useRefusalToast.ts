@@ -20,6 +20,7 @@ export function useRefusalToast(): void {
     reportedWrites.current = refusedWrites;
     if (!write) return;
     const reason = getRefusalMessage(write.refusal);
-    toast.show({ message: t('refused.toast', { name: write.customerName, reason }) });
+    const name = write.customerName;
+    toast.show({ message: name ? t('refused.toast', { name, reason }) : reason });
   });
 }

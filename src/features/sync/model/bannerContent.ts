@@ -6,20 +6,23 @@ import type { IconName } from '@/shared/ui';
 
 export const STATUS_APPEARANCES = {
   sending: { icon: 'cloud-upload-outline', tone: 'info' },
+  downloading: { icon: 'cloud-download-outline', tone: 'info' },
   connection: { icon: 'cloud-offline-outline', tone: 'warning' },
   server: { icon: 'time-outline', tone: 'warning' },
   storage: { icon: 'alert-circle-outline', tone: 'error' },
 } as const;
 
-export interface SyncCounts {
+export interface SyncSummary {
+  failure: SyncFailure | null;
   waitingWriteCount: number;
   waitingUploadCount: number;
   /** Refused and unreadable writes, and refused uploads. */
   notSavedCount: number;
+  /** From 0 to 1, or null when there is no download to report. */
+  historyProgress: number | null;
 }
 
-interface SyncSummary extends SyncCounts {
-  failure: SyncFailure | null;
+interface BannerInput extends SyncSummary {
   /** Whether to report waiting changes when nothing has failed. */
   showsSending: boolean;
 }
@@ -30,7 +33,7 @@ export interface BannerContent {
   tone: Tone;
 }
 
-function getSendingContent(summary: SyncSummary, t: TFunction<'sync'>): BannerContent | null {
+function getSendingContent(summary: BannerInput, t: TFunction<'sync'>): BannerContent | null {
   const { failure, showsSending } = summary;
   const count = summary.waitingWriteCount + summary.waitingUploadCount;
   if (failure) {
@@ -43,10 +46,16 @@ function getSendingContent(summary: SyncSummary, t: TFunction<'sync'>): BannerCo
     : null;
 }
 
+function getHistoryContent(progress: number | null, t: TFunction<'sync'>): BannerContent | null {
+  if (progress === null) return null;
+  const message = t('banner.downloading', { percentage: Math.floor(progress * 100) });
+  return { ...STATUS_APPEARANCES.downloading, message };
+}
+
 /** Returns what was not saved and what still waits, or null when there is nothing to report. */
-export function getBannerContent(summary: SyncSummary, t: TFunction<'sync'>): BannerContent | null {
+export function getBannerContent(summary: BannerInput, t: TFunction<'sync'>): BannerContent | null {
   const sending = getSendingContent(summary, t);
-  if (summary.notSavedCount === 0) return sending;
+  if (summary.notSavedCount === 0) return sending ?? getHistoryContent(summary.historyProgress, t);
   const notSaved = t('banner.notSaved', { count: summary.notSavedCount });
   const message = sending ? `${notSaved} · ${sending.message}` : notSaved;
   return { icon: 'alert-circle-outline', tone: 'error', message };

@@ -5,7 +5,6 @@ import type { StackScreenProps } from '@/shared/navigation';
 import {
   usePendingWrites,
   useRefusedWrites,
-  useSyncStatus,
   useUnreadableWriteCount,
   type OutboxWrite,
 } from '@/shared/outbox';
@@ -27,7 +26,7 @@ import { SyncStatusCard } from '../components/SyncStatusCard';
 import { UploadList } from '../components/UploadList';
 import { useRefusalContext } from '../hooks/useRefusalContext';
 import { useRefusedWriteActions } from '../hooks/useRefusedWriteActions';
-import { useSyncCounts } from '../hooks/useSyncCounts';
+import { useSyncSummary } from '../hooks/useSyncSummary';
 import { canRetry } from '../model/refusalRules';
 import { groupRefusedWrites, type RefusedGroup } from '../model/refusedGroups';
 
@@ -41,15 +40,16 @@ interface Section {
 export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
   const { t } = useTranslation(['sync', 'common']);
   const listContentStyle = useListContentStyle();
-  const { failure } = useSyncStatus();
   const pendingWrites = usePendingWrites();
   const groups = groupRefusedWrites(useRefusedWrites());
   const unreadableCount = useUnreadableWriteCount();
-  const { waitingWriteCount, waitingUploadCount, notSavedCount } = useSyncCounts();
+  const { failure, historyProgress, waitingWriteCount, waitingUploadCount, notSavedCount } =
+    useSyncSummary();
   const refusalContext = useRefusalContext();
   const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRefusedWriteActions();
 
   const hasWaitingChanges = waitingWriteCount + waitingUploadCount > 0;
+  const isSyncing = failure !== null || hasWaitingChanges || historyProgress !== null;
   const retryableGroups = groups.filter((group) => canRetry(group, refusalContext));
   const sections: Section[] = [
     {
@@ -71,8 +71,12 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           <View style={styles.header}>
-            {(failure !== null || hasWaitingChanges) && (
-              <SyncStatusCard status={failure ?? 'sending'} hasWaitingChanges={hasWaitingChanges} />
+            {isSyncing && (
+              <SyncStatusCard
+                failure={failure}
+                hasWaitingChanges={hasWaitingChanges}
+                historyProgress={historyProgress}
+              />
             )}
             {unreadableCount > 0 && (
               <Banner
@@ -89,7 +93,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
         }
         ListFooterComponent={UploadList}
         ListEmptyComponent={
-          failure || notSavedCount > 0 || hasWaitingChanges ? null : (
+          isSyncing || notSavedCount > 0 ? null : (
             <EmptyState
               icon="cloud-done-outline"
               title={t('status.synced')}

@@ -20,6 +20,7 @@ export default {
     notSaved_few: '{{count}} تغييرات لم تُحفظ',
     notSaved_many: '{{count}} تغييرًا لم يُحفظ',
     notSaved_other: '{{count}} تغيير لم يُحفظ',
+    downloading: 'جارٍ تنزيل السجل · {{percentage}}%',
     hint: 'يفتح تفاصيل المزامنة',
   },
   status: {
@@ -28,6 +29,8 @@ export default {
     checkNow: 'مزامنة الآن',
     sending: 'جارٍ الإرسال',
     sendingMessage: 'تُرسل التغييرات بترتيب تسجيلها.',
+    downloading: 'جارٍ تنزيل السجل',
+    downloadingMessage: 'يجري تنزيل القيود والشيكات القديمة إلى هذا الهاتف. يمكنك متابعة التسجيل.',
     connection: 'لا يوجد اتصال',
     connectionMessage: 'تابع التسجيل. تبقى التغييرات على هذا الهاتف وتُرسل عند عودة الاتصال.',
     server: 'هناك مشكلة في الخادم',

@@ -8,6 +8,7 @@ export default {
     sending_other: 'Sending {{count}} changes…',
     notSaved_one: '{{count}} not saved',
     notSaved_other: '{{count}} not saved',
+    downloading: 'Downloading the history · {{percentage}}%',
     hint: 'Opens the sync details',
   },
   status: {
@@ -16,6 +17,9 @@ export default {
     checkNow: 'Sync now',
     sending: 'Sending',
     sendingMessage: 'Changes go out in the order they were made.',
+    downloading: 'Downloading the history',
+    downloadingMessage:
+      'Older entries and cheques are on their way to this phone. You can keep recording.',
     connection: 'You are offline',
     connectionMessage:
       'Keep recording. Changes stay on this phone and are sent when the connection is back.',

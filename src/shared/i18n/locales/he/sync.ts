@@ -11,6 +11,7 @@ export default {
     notSaved_one: 'שינוי אחד לא נשמר',
     notSaved_two: 'שני שינויים לא נשמרו',
     notSaved_other: '{{count}} שינויים לא נשמרו',
+    downloading: 'ההיסטוריה בהורדה · {{percentage}}%',
     hint: 'פתיחת פרטי הסנכרון',
   },
   status: {
@@ -19,6 +20,8 @@ export default {
     checkNow: 'סנכרון עכשיו',
     sending: 'בשליחה',
     sendingMessage: 'השינויים נשלחים לפי סדר הרישום.',
+    downloading: 'ההיסטוריה בהורדה',
+    downloadingMessage: 'רישומים וצ׳קים ישנים יורדים עכשיו לטלפון. אפשר להמשיך לרשום.',
     connection: 'אין חיבור',
     connectionMessage: 'אפשר להמשיך לרשום. השינויים נשמרים בטלפון ויישלחו כשהחיבור יחזור.',
     server: 'יש תקלה בשרת',

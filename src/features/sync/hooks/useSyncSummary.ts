@@ -1,8 +1,14 @@
-import { usePendingWrites, useRefusedWrites, useUnreadableWriteCount } from '@/shared/outbox';
+import {
+  useHistoryStatus,
+  usePendingWrites,
+  useRefusedWrites,
+  useSyncStatus,
+  useUnreadableWriteCount,
+} from '@/shared/outbox';
 import type { Delivery } from '@/shared/uploads';
 
 import { useListedUploads } from './useListedUploads';
-import type { SyncCounts } from '../model/bannerContent';
+import type { SyncSummary } from '../model/bannerContent';
 
 function useUploadCount(isCounted: (delivery: Delivery) => boolean): number {
   return useListedUploads(
@@ -10,9 +16,12 @@ function useUploadCount(isCounted: (delivery: Delivery) => boolean): number {
   );
 }
 
-export function useSyncCounts(): SyncCounts {
+export function useSyncSummary(): SyncSummary {
   const refusedUploadCount = useUploadCount(({ status }) => status === 'refused');
+  const history = useHistoryStatus();
   return {
+    failure: useSyncStatus().failure ?? history.failure,
+    historyProgress: history.isComplete ? null : history.progress,
     waitingWriteCount: usePendingWrites().length,
     waitingUploadCount: useUploadCount(({ status }) => status !== 'refused'),
     notSavedCount: useRefusedWrites().length + useUnreadableWriteCount() + refusedUploadCount,
