@@ -1,7 +1,6 @@
 """The demo shop's customers, their cheques, and what they buy. All of them are invented."""
 
 from dataclasses import dataclass
-from typing import Literal
 
 from dueleaf.core.i18n import Language
 from dueleaf.ledger.models import LimitMode
@@ -21,17 +20,6 @@ class DemoCustomer:
     # The debt limit as a percentage of the final balance, or 0 for no limit.
     limit_percent: int = 0
     limit_mode: LimitMode = LimitMode.WARN
-
-
-@dataclass(frozen=True)
-class DemoCheque:
-    customer_name: str
-    amount: int
-    bank: str
-    number: str
-    age_days: int
-    due_in_days: int
-    outcome: Literal["cleared", "bounced", "cancelled"] | None = None
 
 
 CUSTOMERS = [
@@ -75,24 +63,6 @@ CUSTOMERS = [
     DemoCustomer("חשמל פרץ", HE, 1400, 24),
     DemoCustomer("ועד הבית הרצל 12", HE, 580, 55),
     DemoCustomer("אבי גבס וצבע", HE, 1850, 15),
-]
-
-CHEQUES = [
-    DemoCheque("Mansour Contracting", 6000, "Leumi", "000417", 62, -29, "cleared"),
-    DemoCheque("Mansour Contracting", 6000, "Leumi", "000418", 62, 1),
-    DemoCheque("Mansour Contracting", 6000, "Leumi", "000419", 62, 32),
-    DemoCheque("Mansour Contracting", 6000, "Leumi", "000420", 62, 62),
-    DemoCheque("أبو خالد للمقاولات", 8500, "Mercantile", "102233", 20, 4),
-    DemoCheque("أبو خالد للمقاولات", 8500, "Mercantile", "102234", 20, 35),
-    DemoCheque("شركة البناء الحديث", 4200, "Arab Bank", "30000871", 45, -2),
-    DemoCheque("منجرة الأمل", 1800, "Mercantile", "005512", 80, -50, "cleared"),
-    DemoCheque("כהן שיפוצים", 3500, "Hapoalim", "0010045", 12, 6),
-    DemoCheque("כהן שיפוצים", 2750, "Hapoalim", "0010031", 70, -12, "cleared"),
-    DemoCheque("אבני הגליל בע״מ", 12000, "Discount", "774102", 9, 81),
-    DemoCheque("Galilee Builders", 5400, "Mizrahi Tefahot", "220918", 40, -6, "bounced"),
-    DemoCheque("مصطفى عودة", 2000, "Leumi", "009310", 110, -79, "bounced"),
-    DemoCheque("Maya Interiors", 1500, "Discount", "600127", 5, 25, "cancelled"),
-    DemoCheque("Nur & Sons", 3200, "Hapoalim", "0004471", 1, 19),
 ]
 
 DEBT_NOTES = {

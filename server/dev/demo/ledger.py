@@ -5,24 +5,20 @@ from datetime import timedelta
 from decimal import Decimal
 from random import Random
 from typing import Literal
-from uuid import UUID, uuid4, uuid5
+from uuid import UUID, uuid4
 
+from dev.demo.cheques import advance_cheques
 from dev.demo.customers import (
-    CHEQUES,
     CUSTOMERS,
     DEBT_NOTES,
     PAYMENT_NOTES,
-    DemoCheque,
     DemoCustomer,
 )
 from dev.demo.shop import HISTORY_DAYS, DemoShop
-from dueleaf.cheques.schemas import ChequeCreate, ChequeSettlement
-from dueleaf.cheques.service import bounce_cheque, clear_cheque, create_cheques
 from dueleaf.ledger.customers import create_customers, update_customer
 from dueleaf.ledger.entries import create_entries
 from dueleaf.ledger.models import Customer, EntrySource, Tone
 from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate, EntryCreate
-from dueleaf.ledger.undo import undo_entry
 from dueleaf.writes.service import BusinessTransaction
 
 
@@ -31,8 +27,7 @@ async def seed_ledger(shop: DemoShop) -> None:
     await _create_customers(shop, random)
     customers_by_age = _schedule_entries(random)
     for age_days in range(HISTORY_DAYS, -1, -1):
-        for cheque in CHEQUES:
-            await _advance_cheque(shop, cheque, age_days)
+        await advance_cheques(shop, age_days)
         for index, customer in enumerate(customers_by_age[age_days]):
             member = random.choice([shop.owner, shop.recorder])
             age = timedelta(days=age_days, minutes=200 / (index + 1))
@@ -123,42 +118,3 @@ async def _set_limit(
         limit_mode=customer.limit_mode,
     )
     await update_customer(transaction, customer_id, body)
-
-
-async def _advance_cheque(shop: DemoShop, cheque: DemoCheque, age_days: int) -> None:
-    """Record or settle `cheque`, if either happens on the day of `age_days`."""
-    cheque_id = uuid5(shop.business.id, cheque.number)
-    age = timedelta(days=age_days, hours=4)
-    outcome_age_days = cheque.age_days if cheque.outcome == "cancelled" else -cheque.due_in_days
-    if age_days == cheque.age_days:
-        async with shop.begin_transaction(shop.recorder, age) as transaction:
-            customer_id = shop.customer_id_by_name[cheque.customer_name]
-            await _record_cheque(transaction, cheque_id, customer_id, cheque)
-    if cheque.outcome and age_days == outcome_age_days:
-        async with shop.begin_transaction(shop.owner, age) as transaction:
-            match cheque.outcome:
-                case "cleared":
-                    await clear_cheque(transaction, cheque_id, ChequeSettlement(client_id=uuid4()))
-                case "bounced":
-                    await bounce_cheque(transaction, cheque_id, ChequeSettlement(client_id=uuid4()))
-                case "cancelled":
-                    await undo_entry(transaction, cheque_id)
-
-
-async def _record_cheque(
-    transaction: BusinessTransaction, cheque_id: UUID, customer_id: UUID, cheque: DemoCheque
-) -> None:
-    """Record the cheque, after the purchase that it pays for."""
-    amount = Decimal(cheque.amount)
-    debt = _build_entry(transaction, customer_id, "debt", amount)
-    await create_entries(transaction, [debt], EntrySource.MANUAL)
-    body = ChequeCreate(
-        client_id=cheque_id,
-        customer_id=customer_id,
-        amount=amount,
-        bank=cheque.bank,
-        number=cheque.number,
-        due_date=transaction.today + timedelta(days=cheque.age_days + cheque.due_in_days),
-        occurred_on=transaction.today,
-    )
-    await create_cheques(transaction, [body], EntrySource.MANUAL)

@@ -24,9 +24,16 @@ class ActivityAction(StrEnum):
     ENTRY_CORRECTED = auto()
     CHEQUE_RECORDED = auto()
     CHEQUE_CANCELLED = auto()
+    CHEQUE_DEPOSITED = auto()
+    CHEQUE_ENDORSED = auto()
+    CHEQUE_RETRIEVED = auto()
+    CHEQUE_RESCHEDULED = auto()
+    CHEQUE_UPDATED = auto()
+    CHEQUE_CORRECTED = auto()
     CHEQUE_CLEARED = auto()
     CHEQUE_BOUNCED = auto()
     CHEQUE_BOUNCE_UNDONE = auto()
+    CHEQUE_REPLACED = auto()
     PHOTO_ATTACHED = auto()
     CUSTOMER_CREATED = auto()
     CUSTOMER_UPDATED = auto()
@@ -93,6 +100,11 @@ class ActivityParameters(ResponseSchema):
     note: str | None = None
     category: EntryCategory | None = None
     payment_method: PaymentMethod | None = None
+    cheque_number: str | None = None
+    endorsee_name: str | None = None
+    reason: str | None = None
+    """Why a cheque bounced."""
+    fee_amount: Money | None = None
     name: str | None = None
     """The name of the member or business that is the target, or of a merged duplicate."""
     changed_fields: list[FieldName] = Field(default_factory=list)

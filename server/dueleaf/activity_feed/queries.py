@@ -22,6 +22,7 @@ UNDOABLE_ACTIONS = {
     ActivityAction.PAYMENT_RECORDED,
     ActivityAction.ENTRY_CORRECTED,
     ActivityAction.CHEQUE_RECORDED,
+    ActivityAction.CHEQUE_CORRECTED,
     ActivityAction.CHEQUE_BOUNCED,
 }
 

@@ -3,16 +3,17 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from dueleaf.auth.dependencies import MemberDep
-from dueleaf.cheques import queries, service
+from dueleaf.cheques import correction, queries, service, update
 from dueleaf.cheques.schemas import (
-    BankList,
+    ChequeBounce,
+    ChequeCorrection,
     ChequeCreate,
-    ChequeDetail,
     ChequeFilter,
     ChequePage,
     ChequeSettlement,
+    ChequeUpdate,
 )
-from dueleaf.core.dependencies import NowDep, PathId, SnapshotDep
+from dueleaf.core.dependencies import PathId, SnapshotDep
 from dueleaf.ledger.change_pages import get_cheque_page_json
 from dueleaf.ledger.models import EntrySource
 from dueleaf.writes.dependencies import WriterDep
@@ -35,11 +36,6 @@ async def list_cheques(
     return await queries.list_cheques(session, member.business_id, filters)
 
 
-@router.get("/banks")
-async def list_banks(member: MemberDep, session: SnapshotDep) -> BankList:
-    return BankList(items=await queries.list_banks(session, member.business_id))
-
-
 @router.post("/cheques")
 async def create_cheque(body: ChequeCreate, writer: WriterDep) -> WriteResult:
     return await writer.apply_once(
@@ -48,11 +44,23 @@ async def create_cheque(body: ChequeCreate, writer: WriterDep) -> WriteResult:
     )
 
 
-@router.get("/cheques/{id}")
-async def get_cheque(
-    cheque_id: PathId, member: MemberDep, session: SnapshotDep, now: NowDep
-) -> ChequeDetail:
-    return await queries.get_cheque_detail(session, member, cheque_id, now)
+@router.patch("/cheques/{id}")
+async def update_cheque(cheque_id: PathId, body: ChequeUpdate, writer: WriterDep) -> WriteResult:
+    return await writer.apply_once(
+        body.client_id,
+        lambda transaction: update.update_cheque(transaction, cheque_id, body),
+        record_id=cheque_id,
+    )
+
+
+@router.post("/cheques/{id}/correct")
+async def correct_cheque(
+    cheque_id: PathId, body: ChequeCorrection, writer: WriterDep
+) -> WriteResult:
+    """Cancel a pending or cleared cheque, and record a pending one whose id is `clientId`."""
+    return await writer.apply_once(
+        body.client_id, lambda transaction: correction.correct_cheque(transaction, cheque_id, body)
+    )
 
 
 @router.post("/cheques/{id}/clear")
@@ -65,9 +73,7 @@ async def clear_cheque(cheque_id: PathId, body: ChequeSettlement, writer: Writer
 
 
 @router.post("/cheques/{id}/bounce")
-async def bounce_cheque(
-    cheque_id: PathId, body: ChequeSettlement, writer: WriterDep
-) -> WriteResult:
+async def bounce_cheque(cheque_id: PathId, body: ChequeBounce, writer: WriterDep) -> WriteResult:
     """Add the cheque back to the balance, with a bounce entry whose id is `clientId`."""
     return await writer.apply_once(
         body.client_id, lambda transaction: service.bounce_cheque(transaction, cheque_id, body)

@@ -1,16 +1,13 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import MISSING, StringConstraints
 
-from dueleaf.activity.actions import ActivityAction
-from dueleaf.core.fields import CalendarDate, Name, Note, SearchText, SingleLine, WithoutNul
+from dueleaf.core.fields import CalendarDate, Name, Note, SingleLine, WithoutNul
 from dueleaf.core.money import PositiveAmount
 from dueleaf.core.pagination import Page
-from dueleaf.core.schemas import ResponseSchema
-from dueleaf.ledger.models import ChequeStatus
-from dueleaf.ledger.schemas import ChangeFilter, ChequeRead, EntryDetail
+from dueleaf.ledger.models import ChequeLocation, ChequeStatus
+from dueleaf.ledger.schemas import ChangeFilter, ChequeRead
 from dueleaf.writes.schemas import WriteRequest
 
 # Text, since a number has leading zeros.
@@ -22,17 +19,41 @@ ChequeNumber = Annotated[
 ]
 
 
-class ChequeCreate(WriteRequest):
+class ChequeFields(WriteRequest):
     customer_id: UUID
     amount: PositiveAmount
     bank: Name
     number: ChequeNumber
     due_date: CalendarDate
-    occurred_on: CalendarDate
     note: Note | None = None
     """The note of the payment entry."""
     already_deducted: bool = False
     """Also records a matching debt, for a cheque that the balance already leaves out."""
+    drawer_name: Name | None = None
+    replaces_cheque_id: UUID | None = None
+    """A bounced cheque."""
+    series_id: UUID | None = None
+    """Any id that the cheques of one series share."""
+
+
+class ChequeCreate(ChequeFields):
+    occurred_on: CalendarDate
+
+
+class ChequeCorrection(ChequeFields):
+    """`occurredOn`, `replacesChequeId` and `seriesId` default to those of the corrected cheque."""
+
+    occurred_on: CalendarDate | None = None
+
+
+class ChequeUpdate(WriteRequest):
+    due_date: CalendarDate | MISSING = MISSING
+    bank: Name | MISSING = MISSING
+    number: ChequeNumber | MISSING = MISSING
+    drawer_name: Name | MISSING | None = MISSING
+    location: ChequeLocation | MISSING = MISSING
+    endorsee_name: Name | MISSING | None = MISSING
+    """Only for the location `endorsed`. Any other location clears it."""
 
 
 class ChequeSettlement(WriteRequest):
@@ -40,41 +61,16 @@ class ChequeSettlement(WriteRequest):
     """Defaults to today in the business's time zone."""
 
 
+class ChequeBounce(ChequeSettlement):
+    reason: Note | None = None
+    """Any text. `no_funds`, `stopped`, `account_closed` and `written_wrongly` are translated."""
+    fee_amount: PositiveAmount | None = None
+    """Recorded as a debt of the category `fee`, whose id is `uuid5(clientId, "fee")`."""
+
+
 class ChequeFilter(ChangeFilter):
     status: ChequeStatus | None = None
-    customer_id: UUID | None = None
-    search: SearchText | None = None
-    """Words in any order, each a part of the customer's name, the bank or the number."""
-    bank: SearchText | None = None
-    """The whole name, in any letter case or spelling variant. With `number`, finds a duplicate."""
-    number: SearchText | None = None
-    """The whole number, with or without its leading zeros."""
 
 
-class ChequeItem(ChequeRead):
-    customer_name: str
-
-
-class ChequePage(Page[ChequeItem]):
+class ChequePage(Page[ChequeRead]):
     pass
-
-
-class ChequeEvent(ResponseSchema):
-    action: ActivityAction
-    member_name: str
-    at: datetime
-    client_id: UUID | None
-
-
-class ChequeDetail(ChequeItem):
-    can_undo: bool
-    """Whether the caller may cancel the cheque, by undoing `paymentEntry`."""
-    payment_entry: EntryDetail
-    bounce_entry: EntryDetail | None
-    events: list[ChequeEvent]
-    """Who did what and when, oldest first."""
-
-
-class BankList(ResponseSchema):
-    items: list[str]
-    """The banks of recent cheques, most used first."""

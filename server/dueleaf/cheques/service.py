@@ -1,27 +1,29 @@
-"""Records and settles cheques. `dueleaf.ledger.undo` cancels and reopens them."""
+"""Records and settles cheques. `dueleaf.ledger.cheque_undo` cancels and reopens them."""
 
 from collections.abc import Sequence
 from dataclasses import replace
+from decimal import Decimal
 from uuid import UUID, uuid5
 
 from dueleaf.activity.actions import ActivityAction
-from dueleaf.activity.service import log_activity
+from dueleaf.activity.service import NewActivity, log_activity
 from dueleaf.cheques.duplicates import build_number_key
-from dueleaf.cheques.schemas import ChequeCreate, ChequeSettlement
+from dueleaf.cheques.schemas import ChequeBounce, ChequeCreate, ChequeSettlement
 from dueleaf.core.database import insert_rows
-from dueleaf.core.errors import ChequeNotPendingError
 from dueleaf.ledger.activities import build_money_activity
+from dueleaf.ledger.cheque_events import build_cheque_event, log_cheque_step
+from dueleaf.ledger.cheque_transitions import ChequeStep, check_transition
 from dueleaf.ledger.entries import check_entry_date, insert_entries
 from dueleaf.ledger.models import (
     Cheque,
     ChequeStatus,
     Customer,
+    Entry,
     EntryCategory,
     EntrySource,
     EntryType,
 )
 from dueleaf.ledger.new_entry import NewEntry
-from dueleaf.parsing.names import normalize_name
 from dueleaf.writes.service import BusinessTransaction
 
 
@@ -29,53 +31,37 @@ async def create_cheques(
     transaction: BusinessTransaction, bodies: Sequence[ChequeCreate], source: EntrySource
 ) -> None:
     """Record a pending cheque and its payment entry per body, both with its `client_id` as id."""
-    entries = [entry for body in bodies for entry in _build_entries(body)]
+    for body in bodies:
+        await add_replacement(transaction, body)
+    entries = [entry for body in bodies for entry in build_cheque_entries(body)]
     customers = await insert_entries(transaction, entries, source)
+    events = [build_cheque_event(transaction, ActivityAction.CHEQUE_RECORDED)]
     rows = [
-        {
-            **body.model_dump(exclude={"client_id", "note"}),
-            "business_id": transaction.business.id,
-            "id": body.client_id,
-            "customer_id": customers[body.customer_id].id,
-            "bank_key": normalize_name(body.bank),
-            "number_key": build_number_key(body.number),
-            "status": ChequeStatus.PENDING,
-            "created_by": transaction.member.id,
-            "created_at": transaction.now,
-            "revision": transaction.revision,
-        }
+        build_cheque_row(transaction, body, customers[body.customer_id]) | {"events": events}
         for body in bodies
     ]
     await insert_rows(transaction.session, Cheque, rows)
-    activities = [
-        build_money_activity(
-            ActivityAction.CHEQUE_RECORDED, body.client_id, customers[body.customer_id], body.amount
-        )
-        for body in bodies
-    ]
-    await log_activity(transaction, *activities)
+    await log_activity(
+        transaction, *(_build_activity(body, customers[body.customer_id]) for body in bodies)
+    )
 
 
 async def clear_cheque(
     transaction: BusinessTransaction, cheque_id: UUID, body: ChequeSettlement
 ) -> None:
-    cheque = await _get_pending_cheque(transaction, cheque_id)
+    cheque = await transaction.get_record(Cheque, cheque_id)
+    check_transition(cheque, ChequeStep.CLEAR)
     cheque.status = ChequeStatus.CLEARED
     cheque.settled_on = body.occurred_on or transaction.today
-    cheque.revision = transaction.revision
     check_entry_date(transaction, cheque.settled_on, cheque.id)
-
-    customer = await transaction.get_record(Customer, cheque.customer_id)
-    await log_activity(
-        transaction,
-        build_money_activity(ActivityAction.CHEQUE_CLEARED, cheque.id, customer, cheque.amount),
-    )
+    await log_cheque_step(transaction, cheque, ActivityAction.CHEQUE_CLEARED)
 
 
 async def bounce_cheque(
-    transaction: BusinessTransaction, cheque_id: UUID, body: ChequeSettlement
+    transaction: BusinessTransaction, cheque_id: UUID, body: ChequeBounce
 ) -> None:
-    cheque = await _get_pending_cheque(transaction, cheque_id)
+    cheque = await transaction.get_record(Cheque, cheque_id)
+    check_transition(cheque, ChequeStep.BOUNCE)
     bounce = NewEntry(
         id=body.client_id,
         customer_id=cheque.customer_id,
@@ -86,20 +72,52 @@ async def bounce_cheque(
         occurred_on=body.occurred_on or transaction.today,
         cheque_id=cheque.id,
     )
-    customers = await insert_entries(transaction, [bounce], EntrySource.MANUAL)
+    fees = [_build_fee(bounce, body.fee_amount)] if body.fee_amount else []
+    await insert_entries(transaction, [bounce, *fees], EntrySource.MANUAL)
     cheque.status = ChequeStatus.BOUNCED
     cheque.settled_on = bounce.occurred_on
     cheque.bounce_entry_id = bounce.id
-    cheque.revision = transaction.revision
-
-    customer = customers[cheque.customer_id]
-    await log_activity(
+    cheque.bounce_reason = body.reason or None
+    await log_cheque_step(
         transaction,
-        build_money_activity(ActivityAction.CHEQUE_BOUNCED, bounce.id, customer, cheque.amount),
+        cheque,
+        ActivityAction.CHEQUE_BOUNCED,
+        target_id=bounce.id,
+        occurred_on=bounce.occurred_on,
+        reason=cheque.bounce_reason,
+        fee_amount=body.fee_amount,
     )
 
 
-def _build_entries(body: ChequeCreate) -> list[NewEntry]:
+async def add_replacement(transaction: BusinessTransaction, body: ChequeCreate) -> None:
+    """Count the cheque of `body` for the bounced cheque that it replaces, if there is one."""
+    if body.replaces_cheque_id is None:
+        return
+    bounced_cheque = await transaction.get_record(Cheque, body.replaces_cheque_id)
+    check_transition(bounced_cheque, ChequeStep.REPLACE)
+    bounced_cheque.replacement_count += 1
+    await log_cheque_step(transaction, bounced_cheque, ActivityAction.CHEQUE_REPLACED)
+
+
+def build_cheque_row(
+    transaction: BusinessTransaction, body: ChequeCreate, customer: Customer
+) -> dict[str, object]:
+    return {
+        **body.model_dump(exclude={"client_id", "note"}),
+        "business_id": transaction.business.id,
+        "id": body.client_id,
+        "customer_id": customer.id,
+        "number_key": build_number_key(body.number),
+        "status": ChequeStatus.PENDING,
+        "created_by": transaction.member.id,
+        "created_at": transaction.now,
+        "revision": transaction.revision,
+    }
+
+
+def build_cheque_entries(
+    body: ChequeCreate, corrected_payment: Entry | None = None
+) -> list[NewEntry]:
     payment = NewEntry(
         id=body.client_id,
         customer_id=body.customer_id,
@@ -110,6 +128,7 @@ def _build_entries(body: ChequeCreate) -> list[NewEntry]:
         occurred_on=body.occurred_on,
         note=body.note or "",
         cheque_id=body.client_id,
+        corrected_entry=corrected_payment,
     )
     if not body.already_deducted:
         return [payment]
@@ -119,14 +138,29 @@ def _build_entries(body: ChequeCreate) -> list[NewEntry]:
         type=EntryType.DEBT,
         category=EntryCategory.SALE,
         note="",
+        corrected_entry=None,
     )
     return [matching_debt, payment]
 
 
-async def _get_pending_cheque(transaction: BusinessTransaction, cheque_id: UUID) -> Cheque:
-    cheque = await transaction.get_record(Cheque, cheque_id)
-    if cheque.is_cancelled:
-        raise ChequeNotPendingError(f"cheque_id={cheque_id} is cancelled")
-    if cheque.status is not ChequeStatus.PENDING:
-        raise ChequeNotPendingError(f"cheque_id={cheque_id} has status={cheque.status}")
-    return cheque
+def _build_fee(bounce: NewEntry, amount: Decimal) -> NewEntry:
+    return replace(
+        bounce,
+        id=uuid5(bounce.id, "fee"),
+        type=EntryType.DEBT,
+        category=EntryCategory.FEE,
+        amount=amount,
+        already_deducted=False,
+    )
+
+
+def _build_activity(body: ChequeCreate, customer: Customer) -> NewActivity:
+    return build_money_activity(
+        ActivityAction.CHEQUE_RECORDED,
+        body.client_id,
+        customer,
+        body.amount,
+        cheque_number=body.number,
+        occurred_on=body.occurred_on,
+        note=body.note or None,
+    )

@@ -18,6 +18,8 @@ class ErrorCode(StrEnum):
     ALREADY_MEMBER = auto()
     ALREADY_IMPORTED = auto()
     CHEQUE_NOT_PENDING = auto()
+    CHEQUE_NOT_BOUNCED = auto()
+    CHEQUE_REPLACED = auto()
     DRAFT_NOT_PENDING = auto()
     NOTHING_OWED = auto()
     PHOTO_CONFLICT = auto()
@@ -102,6 +104,16 @@ class AlreadyImportedError(ApiError):
 class ChequeNotPendingError(ApiError):
     status_code = 409
     code = ErrorCode.CHEQUE_NOT_PENDING
+
+
+class ChequeNotBouncedError(ApiError):
+    status_code = 409
+    code = ErrorCode.CHEQUE_NOT_BOUNCED
+
+
+class ChequeReplacedError(ApiError):
+    status_code = 409
+    code = ErrorCode.CHEQUE_REPLACED
 
 
 class DraftNotPendingError(ApiError):

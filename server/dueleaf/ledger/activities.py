@@ -2,18 +2,19 @@
 
 from collections.abc import Sequence
 from decimal import Decimal
+from typing import get_args
 from uuid import UUID
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, FieldChange, TargetType
 from dueleaf.activity.service import NewActivity
 from dueleaf.ledger.models import Customer, Entry
 from dueleaf.ledger.new_entry import NewEntry
+from dueleaf.ledger.schemas import ChequeAction
 
 # A bounce is absent, since its target is the bounce entry: the one that an undo reverses.
-CHEQUE_ACTIONS = {
-    ActivityAction.CHEQUE_RECORDED,
-    ActivityAction.CHEQUE_CLEARED,
-    ActivityAction.CHEQUE_CANCELLED,
+CHEQUE_ACTIONS = set(get_args(ChequeAction)) - {
+    ActivityAction.CHEQUE_BOUNCED,
+    ActivityAction.CHEQUE_BOUNCE_UNDONE,
 }
 
 

@@ -1,49 +1,62 @@
-"""What undoing one of a cheque's entries does to the cheque and to its other entries."""
+"""What undoing a cheque's payment, matching debt or bounce does to the cheque and its entries."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 
 from dueleaf.activity.actions import ActivityAction
-from dueleaf.activity.service import log_activity
-from dueleaf.ledger.activities import build_money_activity
+from dueleaf.ledger.cheque_events import log_cheque_step
+from dueleaf.ledger.cheque_transitions import ChequeStep, check_transition
 from dueleaf.ledger.entries import reverse_entries
-from dueleaf.ledger.models import Cheque, ChequeStatus, Customer, Entry, EntryType
+from dueleaf.ledger.models import Cheque, ChequeStatus, Entry, EntryCategory, EntryType
 from dueleaf.writes.service import BusinessTransaction
 
 
 async def undo_cheque_entry(
     transaction: BusinessTransaction, entry: Entry, cheque_id: UUID
 ) -> None:
-    customer = await transaction.get_record(Customer, entry.customer_id)
-    if entry.type is EntryType.CHEQUE_BOUNCE:
-        await reverse_entries(transaction, [entry])
-        await _reopen_cheque(transaction, cheque_id)
-        action, target_id = ActivityAction.CHEQUE_BOUNCE_UNDONE, entry.id
-    else:
-        await _cancel_cheque(transaction, cheque_id)
-        action, target_id = ActivityAction.CHEQUE_CANCELLED, cheque_id
-    await log_activity(transaction, build_money_activity(action, target_id, customer, entry.amount))
-
-
-async def _reopen_cheque(transaction: BusinessTransaction, cheque_id: UUID) -> None:
     cheque = await transaction.get_record(Cheque, cheque_id)
+    if entry.type is EntryType.CHEQUE_BOUNCE:
+        await _undo_bounce(transaction, cheque, entry)
+    else:
+        await _cancel_cheque(transaction, cheque)
+
+
+async def list_cheque_entries(transaction: BusinessTransaction, cheque: Cheque) -> Sequence[Entry]:
+    """Return the cheque's entries that are not undone."""
+    entries = await transaction.session.scalars(
+        select(Entry).filter_by(business_id=cheque.business_id, cheque_id=cheque.id, undone_at=None)
+    )
+    return entries.all()
+
+
+async def remove_replacement(transaction: BusinessTransaction, replacement: Cheque) -> None:
+    """Stop counting `replacement` for the bounced cheque that it replaces, if there is one."""
+    if replacement.replaces_cheque_id is None:
+        return
+    bounced_cheque = await transaction.get_record(Cheque, replacement.replaces_cheque_id)
+    bounced_cheque.replacement_count -= 1
+    bounced_cheque.revision = transaction.revision
+
+
+async def _undo_bounce(transaction: BusinessTransaction, cheque: Cheque, bounce: Entry) -> None:
+    check_transition(cheque, ChequeStep.UNDO_BOUNCE)
+    entries = await list_cheque_entries(transaction, cheque)
+    fees = [entry for entry in entries if entry.category is EntryCategory.FEE]
+    await reverse_entries(transaction, [bounce, *fees])
     cheque.status = ChequeStatus.PENDING
     cheque.settled_on = None
     cheque.bounce_entry_id = None
-    cheque.revision = transaction.revision
-
-
-async def _cancel_cheque(transaction: BusinessTransaction, cheque_id: UUID) -> None:
-    """Reverse the cheque's payment together with its bounce and its matching debt, if any."""
-    cheque = await transaction.get_record(Cheque, cheque_id)
-    cheque.is_cancelled = True
-    cheque.revision = transaction.revision
-    entries = await transaction.session.scalars(
-        select(Entry).where(
-            Entry.business_id == cheque.business_id,
-            Entry.cheque_id == cheque.id,
-            Entry.undone_at.is_(None),
-        )
+    cheque.bounce_reason = None
+    await log_cheque_step(
+        transaction, cheque, ActivityAction.CHEQUE_BOUNCE_UNDONE, target_id=bounce.id
     )
-    await reverse_entries(transaction, entries.all())
+
+
+async def _cancel_cheque(transaction: BusinessTransaction, cheque: Cheque) -> None:
+    check_transition(cheque, ChequeStep.CANCEL)
+    await reverse_entries(transaction, await list_cheque_entries(transaction, cheque))
+    await remove_replacement(transaction, cheque)
+    cheque.is_cancelled = True
+    await log_cheque_step(transaction, cheque, ActivityAction.CHEQUE_CANCELLED)

@@ -7,7 +7,7 @@ from dueleaf.core.errors import AlreadyUndoneError, OwnerRequiredError
 from dueleaf.ledger.activities import build_entry_activity
 from dueleaf.ledger.cheque_undo import undo_cheque_entry
 from dueleaf.ledger.entries import reverse_entries
-from dueleaf.ledger.models import Entry, EntryType
+from dueleaf.ledger.models import Entry, EntryCategory, EntryType
 from dueleaf.tenancy.models import Member, Role
 from dueleaf.writes.service import BusinessTransaction
 
@@ -38,7 +38,7 @@ async def get_undoable_entry(transaction: BusinessTransaction, entry_id: UUID) -
 
 async def undo_entry(transaction: BusinessTransaction, entry_id: UUID) -> None:
     entry = await get_undoable_entry(transaction, entry_id)
-    if entry.cheque_id is not None:
+    if entry.cheque_id is not None and entry.category is not EntryCategory.FEE:
         await undo_cheque_entry(transaction, entry, entry.cheque_id)
         return
     customers = await reverse_entries(transaction, [entry])

@@ -25,7 +25,9 @@ DELIVERY_RETENTION = timedelta(days=4)
 CONCURRENT_SEND_COUNT = 4
 
 IS_UNNOTIFIED = IS_OPEN_CHEQUE & Cheque.notified_at.is_(None)
-IS_CHEQUE_OF_DELIVERY = build_join_condition(Cheque, PushDelivery.cheque_id)
+IS_CHEQUE_OF_DELIVERY = build_join_condition(Cheque, PushDelivery.cheque_id) & (
+    Cheque.due_date == PushDelivery.due_date
+)
 
 
 async def send_cheque_notifications(container: Container) -> None:
@@ -86,8 +88,10 @@ async def _find_due_cheque_ids(container: Container) -> dict[UUID, list[UUID]]:
 
 
 async def _insert_missing_deliveries(container: Container, is_due: ColumnElement[bool]) -> None:
+    now = literal(container.clock.now())
+    column_names = ["business_id", "cheque_id", "due_date", "device_token", "created_at"]
     rows = (
-        select(Cheque.business_id, Cheque.id, Device.token, literal(container.clock.now()))
+        select(Cheque.business_id, Cheque.id, Cheque.due_date, Device.token, now)
         .join(Device, Device.business_id == Cheque.business_id)
         .where(is_due)
         # Two workers that insert in the same order cannot deadlock.
@@ -95,9 +99,7 @@ async def _insert_missing_deliveries(container: Container, is_due: ColumnElement
     )
     async with container.database.begin() as session:
         await session.execute(
-            insert(PushDelivery)
-            .from_select(["business_id", "cheque_id", "device_token", "created_at"], rows)
-            .on_conflict_do_nothing()
+            insert(PushDelivery).from_select(column_names, rows).on_conflict_do_nothing()
         )
 
 
@@ -151,11 +153,13 @@ async def _mark_notified(
         .having(func.every(PushDelivery.sent_at.is_not(None)))
     )
     async with container.database.begin() as session:
-        cheque_ids = list(await session.scalars(query))
+        has_notified_cheques = await session.scalar(query.limit(1)) is not None
     # Taking the lock advances the revision, which makes every phone fetch its lists again.
-    if not cheque_ids:
+    if not has_notified_cheques:
         return
     async with lock_business(container, business_id) as (session, business):
+        # Read under the lock, since a member may have changed a due date meanwhile.
+        cheque_ids = list(await session.scalars(query))
         await session.execute(
             update(Cheque)
             .where(Cheque.business_id == business_id, Cheque.id.in_(cheque_ids), IS_UNNOTIFIED)

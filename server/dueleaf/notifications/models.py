@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, ForeignKeyConstraint
@@ -27,7 +27,7 @@ class Device(BusinessOwned):
 
 
 class PushDelivery(BusinessOwned):
-    """The notification of one cheque to one device."""
+    """The notification of one due date of a cheque to one device."""
 
     __tablename__ = "push_deliveries"
     __table_args__ = (
@@ -40,6 +40,7 @@ class PushDelivery(BusinessOwned):
     )
 
     cheque_id: Mapped[UUID] = mapped_column(primary_key=True)
+    due_date: Mapped[date] = mapped_column(primary_key=True)
     device_token: Mapped[str] = mapped_column(primary_key=True)
     created_at: Mapped[datetime]
     sent_at: Mapped[datetime | None]

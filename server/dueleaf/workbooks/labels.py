@@ -1,8 +1,11 @@
 from dataclasses import dataclass
 
+from dueleaf.activity.actions import ActivityAction
 from dueleaf.core.i18n import Language, LocalizedText
 from dueleaf.ledger.categories import ReportGroup
 from dueleaf.ledger.models import (
+    BounceReason,
+    ChequeLocation,
     ChequeStatus,
     EntryCategory,
     EntrySource,
@@ -24,6 +27,7 @@ SUMMARY = LocalizedText(en="Summary", ar="الملخص", he="סיכום")
 CUSTOMERS = LocalizedText(en="Customers", ar="الزبائن", he="לקוחות")
 ENTRIES = LocalizedText(en="Entries", ar="القيود", he="רישומים")
 CHEQUES = LocalizedText(en="Cheques", ar="الشيكات", he="צ׳קים")
+CHEQUE_STEPS = LocalizedText(en="Cheque steps", ar="سجل الشيكات", he="היסטוריית צ׳קים")
 
 BUSINESS = LocalizedText(en="Business", ar="المنشأة", he="עסק")
 EXPORTED_AT = LocalizedText(en="Exported", ar="وقت التصدير", he="מועד הייצוא")
@@ -75,6 +79,15 @@ DUE_DATE = Column(en="Due date", ar="تاريخ الاستحقاق", he="תאר�
 BANK = Column(en="Bank", ar="البنك", he="בנק")
 STATUS = Column(en="Status", ar="الحالة", he="מצב", width=13)
 SETTLED_ON = Column(en="Status date", ar="تاريخ الحالة", he="תאריך המצב", width=16)
+LOCATION = Column(en="Location", ar="المكان", he="מיקום", width=13)
+ENDORSEE = Column(en="Passed on to", ar="مجيَّر إلى", he="הוסב אל")
+DRAWER = Column(en="Written by", ar="صاحب الشيك", he="בעל החשבון")
+BOUNCE_REASON = Column(en="Bounce reason", ar="سبب الرجوع", he="סיבת החזרה")
+BANK_FEE = Column(en="Bank fee", ar="عمولة البنك", he="עמלת בנק")
+REPLACED_CHEQUE = Column(en="Replaces cheque", ar="بديل عن الشيك", he="מחליף את צ׳ק")
+STEP = Column(en="Step", ar="الإجراء", he="פעולה", width=26)
+PREVIOUS_DUE_DATE = Column(en="Previous due date", ar="الاستحقاق السابق", he="תאריך פירעון קודם")
+NEW_DUE_DATE = Column(en="New due date", ar="الاستحقاق الجديد", he="תאריך פירעון חדש")
 RECEIVED_ON = Column(en="Received", ar="تاريخ الاستلام", he="תאריך קבלה", width=16)
 OPENING_BALANCE = Column(en="Opening balance", ar="رصيد أول المدة", he="יתרת פתיחה")
 SALES = Column(en="Sales", ar="المبيعات", he="מכירות")
@@ -91,6 +104,37 @@ VALUE_LABELS: dict[object, LocalizedText] = {
     ChequeStatus.PENDING: LocalizedText(en="Pending", ar="معلّق", he="ממתין"),
     ChequeStatus.CLEARED: LocalizedText(en="Cleared", ar="محصَّل", he="נפרע"),
     ChequeStatus.BOUNCED: LocalizedText(en="Bounced", ar="راجع", he="חזר"),
+    ChequeLocation.IN_HAND: LocalizedText(en="In hand", ar="في اليد", he="בקופה"),
+    ChequeLocation.DEPOSITED: LocalizedText(en="Deposited", ar="مودَع", he="הופקד"),
+    ChequeLocation.ENDORSED: LocalizedText(en="Passed on", ar="مجيَّر", he="הוסב"),
+    BounceReason.NO_FUNDS: LocalizedText(en="No funds", ar="لا يوجد رصيد", he="אין כיסוי"),
+    BounceReason.STOPPED: LocalizedText(en="Stopped", ar="موقوف", he="הוראת ביטול"),
+    BounceReason.ACCOUNT_CLOSED: LocalizedText(
+        en="Account closed", ar="الحساب مغلق", he="חשבון סגור"
+    ),
+    BounceReason.WRITTEN_WRONGLY: LocalizedText(
+        en="Written wrongly", ar="خطأ في الكتابة", he="טעות בכתיבה"
+    ),
+    ActivityAction.CHEQUE_RECORDED: LocalizedText(en="Recorded", ar="سُجّل", he="נרשם"),
+    ActivityAction.CHEQUE_DEPOSITED: LocalizedText(en="Deposited", ar="أُودع", he="הופקד"),
+    ActivityAction.CHEQUE_ENDORSED: LocalizedText(en="Passed on", ar="جُيّر", he="הוסב"),
+    ActivityAction.CHEQUE_RETRIEVED: LocalizedText(
+        en="Back in hand", ar="عاد إلى اليد", he="הוחזר לקופה"
+    ),
+    ActivityAction.CHEQUE_RESCHEDULED: LocalizedText(
+        en="Due date changed", ar="تغيّر الاستحقاق", he="תאריך הפירעון שונה"
+    ),
+    ActivityAction.CHEQUE_UPDATED: LocalizedText(
+        en="Details changed", ar="عُدّلت بياناته", he="הפרטים שונו"
+    ),
+    ActivityAction.CHEQUE_CORRECTED: LocalizedText(en="Corrected", ar="صُحّح", he="תוקן"),
+    ActivityAction.CHEQUE_CLEARED: LocalizedText(en="Cleared", ar="حُصّل", he="נפרע"),
+    ActivityAction.CHEQUE_BOUNCED: LocalizedText(en="Bounced", ar="رجع", he="חזר"),
+    ActivityAction.CHEQUE_BOUNCE_UNDONE: LocalizedText(
+        en="Bounce undone", ar="تراجع عن الرجوع", he="רישום החזרה בוטל"
+    ),
+    ActivityAction.CHEQUE_REPLACED: LocalizedText(en="Replaced", ar="استُبدل", he="הוחלף"),
+    ActivityAction.CHEQUE_CANCELLED: LocalizedText(en="Cancelled", ar="أُلغي", he="בוטל"),
     LimitMode.WARN: LocalizedText(en="Warn", ar="تنبيه", he="אזהרה"),
     LimitMode.BLOCK: LocalizedText(en="Block", ar="منع", he="חסימה"),
     Tone.FRIENDLY: LocalizedText(en="Friendly", ar="ودّي", he="ידידותי"),

@@ -61,7 +61,7 @@ def test_cancelled_cheque_is_undone_and_has_no_status(workbook):
 def test_every_header_is_frozen_and_filterable(workbook):
     sheets = load_workbook(BytesIO(workbook)).worksheets
 
-    assert [sheet.freeze_panes for sheet in sheets] == ["A2"] * 4
+    assert [sheet.freeze_panes for sheet in sheets] == ["A2"] * 5
     assert [sheet.auto_filter.ref for sheet in sheets] == [sheet.dimensions for sheet in sheets]
 
 

@@ -31,16 +31,14 @@ async def test_cheque_of_another_business_cannot_be_changed(other_owner, cheque_
     assert read_error(await send_write(other_owner, cheque_id)) == (404, "not_found")
 
 
-@pytest.mark.parametrize(
-    "path", ["/customers/{customer_id}/history", "/entries/{cheque_id}", "/cheques/{cheque_id}"]
-)
+@pytest.mark.parametrize("path", ["/customers/{customer_id}/history", "/entries/{cheque_id}"])
 async def test_record_of_another_business_cannot_be_read(other_owner, customer_id, cheque_id, path):
     response = await other_owner.get(path.format(customer_id=customer_id, cheque_id=cheque_id))
 
     assert read_error(response) == (404, "not_found")
 
 
-@pytest.mark.parametrize("path", ["/activity", "/cheques", "/banks"])
+@pytest.mark.parametrize("path", ["/activity", "/cheques"])
 async def test_list_omits_other_businesses(other_owner, cheque_id, path):
     assert (await get_json(other_owner, path))["items"] == []
 

@@ -8,6 +8,7 @@ import pytest
 from dueleaf.core.push import UnregisteredDeviceError
 from dueleaf.notifications.jobs import purge_push_deliveries, send_cheque_notifications
 from dueleaf.notifications.models import Device, PushDelivery
+from tests.support.cheques import get_cheque
 from tests.support.concurrency import NullKeyedLock
 from tests.support.database import count_rows
 from tests.support.http import get_json
@@ -36,7 +37,7 @@ async def run_two_workers(container):
 
 
 async def get_notified_at(client, cheque_id):
-    return (await get_json(client, f"/cheques/{cheque_id}"))["notifiedAt"]
+    return (await get_cheque(client, cheque_id))["notifiedAt"]
 
 
 @pytest.mark.usefixtures("devices")

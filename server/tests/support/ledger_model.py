@@ -7,6 +7,7 @@ from bisect import bisect_left
 from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
+from uuid import UUID, uuid5
 
 
 @dataclass
@@ -34,6 +35,10 @@ class ModelEntry:
         return "sales" if self.category == "sale" else "adjustments"
 
 
+def get_fee_id(bounce_id):
+    return str(uuid5(UUID(bounce_id), "fee"))
+
+
 def sum_entries(entries):
     counted = [entry for entry in entries if not entry.is_undone]
     owed = sum(entry.amount for entry in counted if entry.type != "payment")
@@ -44,6 +49,8 @@ class LedgerModel:
     def __init__(self, customer_ids):
         self.entries = []
         self.cleared_ids = set()
+        # The fields of each cheque that no entry has.
+        self.cheques = {}
         self.customers = {
             customer_id: {
                 "archived": False,
@@ -102,15 +109,34 @@ class LedgerModel:
             return "limit_reached"
         original.is_undone = True
         self.entries.append(replacement)
-        self._finish_change(original.customer_id)
-        is_new_payment = replacement.is_money_received and not original.is_money_received
-        self._finish_change(replacement.customer_id, is_new_payment)
+        self._finish_correction(original, replacement)
         return None
 
-    def record_cheque(self, payment):
-        if payment.already_deducted:
-            self.entries.append(replace(payment, id=None, type="debt", category="sale"))
-        self._add_entry(payment)
+    def record_cheque(self, payment, fields):
+        replaced_id = fields["replacesChequeId"]
+        if replaced_id and self._compute_cheque_state(replaced_id) != "bounced":
+            return "cheque_not_bounced"
+        self._append_cheque(payment, {"location": "in_hand"} | fields)
+        self._finish_change(payment.customer_id, payment.is_money_received)
+        return None
+
+    def update_cheque(self, cheque_id, changes):
+        if self._compute_cheque_state(cheque_id) != "pending":
+            return "cheque_not_pending"
+        self.cheques[cheque_id] |= changes
+        return None
+
+    def correct_cheque(self, cheque_id, payment, due_date):
+        original = self._get_entry(cheque_id)
+        if original.is_undone:
+            return "already_undone"
+        if self._compute_cheque_state(cheque_id) == "bounced":
+            return "cheque_not_pending"
+        for entry in self.entries:
+            entry.is_undone |= entry.cheque_id == cheque_id
+        self._append_cheque(payment, self.cheques[cheque_id] | {"dueDate": due_date})
+        self._finish_correction(original, payment)
+        return None
 
     def clear_cheque(self, cheque_id):
         if self._compute_cheque_state(cheque_id) != "pending":
@@ -118,19 +144,30 @@ class LedgerModel:
         self.cleared_ids.add(cheque_id)
         return None
 
-    def bounce_cheque(self, cheque_id, entry_id, day):
+    def bounce_cheque(self, cheque_id, entry_id, day, fee_amount):
         if self._compute_cheque_state(cheque_id) != "pending":
             return "cheque_not_pending"
         payment = self._get_entry(cheque_id)
-        self._add_entry(replace(payment, id=entry_id, type="cheque_bounce", category=None, day=day))
+        bounce = replace(payment, id=entry_id, type="cheque_bounce", category=None, day=day)
+        self.entries.append(bounce)
+        if fee_amount:
+            fee = replace(bounce, id=get_fee_id(entry_id), type="debt", category="fee")
+            self.entries.append(replace(fee, amount=Decimal(fee_amount), already_deducted=False))
+        self._finish_change(bounce.customer_id)
         return None
 
     def undo_entry(self, entry_id):
         target = self._get_entry(entry_id)
         if target.is_undone:
             return "already_undone"
+        if (
+            target.cheque_id
+            and target.category != "fee"
+            and self._count_replacements(target.cheque_id)
+        ):
+            return "cheque_replaced"
         for entry in self.entries:
-            if entry is target or entry.cheque_id == entry_id:
+            if entry.id in (entry_id, get_fee_id(entry_id)) or entry.cheque_id == entry_id:
                 entry.is_undone = True
         self._finish_change(target.customer_id)
         return None
@@ -177,8 +214,13 @@ class LedgerModel:
         return buckets
 
     def compute_cheque_states(self):
-        cheque_ids = {entry.cheque_id for entry in self.entries} - {None}
-        return {cheque_id: self._compute_cheque_state(cheque_id) for cheque_id in cheque_ids}
+        return {cheque_id: self._compute_cheque_state(cheque_id) for cheque_id in self.cheques}
+
+    def compute_cheque(self, cheque_id):
+        return self.cheques[cheque_id] | {
+            "customerId": self._get_entry(cheque_id).customer_id,
+            "replacementCount": self._count_replacements(cheque_id),
+        }
 
     def compute_history(self, customer_id):
         entries = sorted(self._list_entries(customer_id), key=lambda entry: entry.day)
@@ -190,6 +232,23 @@ class LedgerModel:
     def _add_entry(self, entry):
         self.entries.append(entry)
         self._finish_change(entry.customer_id, entry.is_money_received)
+
+    def _append_cheque(self, payment, fields):
+        self.cheques[payment.id] = fields
+        if payment.already_deducted:
+            self.entries.append(replace(payment, id=None, type="debt", category="sale"))
+        self.entries.append(payment)
+
+    def _count_replacements(self, cheque_id):
+        return sum(
+            fields["replacesChequeId"] == cheque_id and not self._get_entry(other_id).is_undone
+            for other_id, fields in self.cheques.items()
+        )
+
+    def _finish_correction(self, original, replacement):
+        self._finish_change(original.customer_id)
+        is_new_payment = replacement.is_money_received and not original.is_money_received
+        self._finish_change(replacement.customer_id, is_new_payment)
 
     def _finish_change(self, customer_id, is_new_payment=False):
         self.customers[customer_id]["archived"] = False

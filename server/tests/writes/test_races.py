@@ -10,6 +10,7 @@ from dueleaf.core.database import get_record
 from dueleaf.ledger.models import Cheque
 from dueleaf.tenancy.models import Member, MemberStatus
 from dueleaf.writes.service import begin_transaction, lock_business
+from tests.support.cheques import get_cheque
 from tests.support.concurrency import NullKeyedLock, count_statuses, wait_until_blocked
 from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import (
@@ -115,7 +116,7 @@ async def test_job_that_holds_the_business_lock_can_change_a_contended_cheque(
         cheque.notified_at = container.clock.now()
     await bounce
 
-    detail = await get_json(owner, f"/cheques/{cheque_id}")
+    detail = await get_cheque(owner, cheque_id)
     assert (detail["status"], detail["notifiedAt"]) == ("bounced", "2027-03-15T08:00:00Z")
 
 

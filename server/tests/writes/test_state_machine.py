@@ -25,7 +25,7 @@ from tests.support.ledger import (
     create_customer,
     list_history,
 )
-from tests.support.ledger_model import LedgerModel, ModelEntry
+from tests.support.ledger_model import LedgerModel, ModelEntry, get_fee_id
 from tests.support.report_checks import REPORT_CHECKS
 
 CUSTOMER_COUNT = 3
@@ -42,6 +42,10 @@ CUSTOMER_CHANGES = st.one_of(
     ),
     st.fixed_dictionaries({"archived": st.booleans(), "promisedPaymentDate": DATES}),
 )
+CHEQUE_CHANGES = st.fixed_dictionaries(
+    {},
+    optional={"dueDate": DATES, "location": st.sampled_from(["deposited", "endorsed", "in_hand"])},
+)
 STATUS_BY_CODE = {None: 200, "validation_failed": 422}
 
 
@@ -56,6 +60,7 @@ class LedgerMachine(RuleBasedStateMachine):
         self.customer_ids = [self.run(create_customer(self.client)) for _ in range(CUSTOMER_COUNT)]
         self.model = LedgerModel(self.customer_ids)
         self.accepted_requests = []
+        self.last_bounced_id = None
         # What a phone holds that only ever applies deltas.
         self.revision, self.customers, self.cheques, self.entries = 0, {}, {}, {}
 
@@ -119,12 +124,44 @@ class LedgerMachine(RuleBasedStateMachine):
         already_deducted=st.booleans(),
     )
     def record_cheque(self, index, amount, day, already_deducted):
+        return self.send_cheque(self.build_cheque(index, amount, day, already_deducted), None)
+
+    def build_cheque(self, index, amount, day, already_deducted):
         payload = build_cheque_payload(
             self.customer_ids[index], amount, occurredOn=day, alreadyDeducted=already_deducted
         )
         fields = {"cheque_id": payload["clientId"], "already_deducted": already_deducted}
-        self.model.record_cheque(self.build_entry(payload, "payment", "payment", **fields))
-        return self.send("POST", "/cheques", payload, None)
+        return payload, self.build_entry(payload, "payment", "payment", **fields)
+
+    def send_cheque(self, cheque, replaced_id):
+        payload, payment = cheque
+        fields = {"dueDate": payload["dueDate"], "replacesChequeId": replaced_id}
+        expected_code = self.model.record_cheque(payment, fields)
+        return self.send("POST", "/cheques", payload | fields, expected_code)
+
+    @precondition(lambda self: self.last_bounced_id)
+    @rule(targets=(cheque_ids, entry_ids), index=CUSTOMER_INDEXES, amount=AMOUNTS, day=DATES)
+    def replace_cheque(self, index, amount, day):
+        cheque = self.build_cheque(index, amount, day, already_deducted=False)
+        return self.send_cheque(cheque, self.last_bounced_id)
+
+    @rule(
+        targets=(cheque_ids, entry_ids),
+        cheque_id=cheque_ids,
+        index=CUSTOMER_INDEXES,
+        amount=AMOUNTS,
+        day=DATES,
+        already_deducted=st.booleans(),
+    )
+    def correct_cheque(self, cheque_id, index, amount, day, already_deducted):
+        payload, payment = self.build_cheque(index, amount, day, already_deducted)
+        expected_code = self.model.correct_cheque(cheque_id, payment, payload["dueDate"])
+        return self.send("POST", f"/cheques/{cheque_id}/correct", payload, expected_code)
+
+    @rule(cheque_id=cheque_ids, changes=CHEQUE_CHANGES)
+    def update_cheque(self, cheque_id, changes):
+        expected_code = self.model.update_cheque(cheque_id, changes)
+        self.send("PATCH", f"/cheques/{cheque_id}", build_payload(**changes), expected_code)
 
     @initialize(
         targets=(cheque_ids, entry_ids), amount=AMOUNTS, day=DATES, already_deducted=st.booleans()
@@ -137,11 +174,16 @@ class LedgerMachine(RuleBasedStateMachine):
         expected_code = self.model.clear_cheque(cheque_id)
         self.send("POST", f"/cheques/{cheque_id}/clear", build_payload(), expected_code)
 
-    @rule(target=entry_ids, cheque_id=cheque_ids, day=DATES)
-    def bounce_cheque(self, cheque_id, day):
-        payload = build_payload(occurredOn=day)
-        expected_code = self.model.bounce_cheque(cheque_id, payload["clientId"], day)
-        return self.send("POST", f"/cheques/{cheque_id}/bounce", payload, expected_code)
+    @rule(target=entry_ids, cheque_id=cheque_ids, day=DATES, fee_amount=AMOUNTS | st.none())
+    def bounce_cheque(self, cheque_id, day, fee_amount):
+        payload = build_payload(occurredOn=day, feeAmount=fee_amount)
+        bounce_id = payload["clientId"]
+        expected_code = self.model.bounce_cheque(cheque_id, bounce_id, day, fee_amount)
+        self.send("POST", f"/cheques/{cheque_id}/bounce", payload, expected_code)
+        if expected_code:
+            return multiple()
+        self.last_bounced_id = cheque_id
+        return multiple(bounce_id, get_fee_id(bounce_id)) if fee_amount else bounce_id
 
     @rule(entry_id=entry_ids)
     def undo_entry(self, entry_id):

@@ -1,7 +1,14 @@
 import { WhatsAppLinkScreen } from '@/features/assistant';
 import { BackupScreen } from '@/features/backups';
 import { PaywallScreen, useReceiptRecovery } from '@/features/billing';
-import { ChequeDetailScreen, ChequeFormScreen, ChequeSeriesScreen } from '@/features/cheques';
+import {
+  ChequeBounceScreen,
+  ChequeCorrectionScreen,
+  ChequeDetailScreen,
+  ChequeEndorsementScreen,
+  ChequeFormScreen,
+  ChequeSeriesScreen,
+} from '@/features/cheques';
 import { ImportReviewScreen, ImportScreen } from '@/features/imports';
 import { AgeingBucketScreen, InsightsScreen, PeriodReportScreen } from '@/features/insights';
 import {
@@ -36,6 +43,13 @@ export function MemberNavigator() {
         <Stack.Screen name="ChequeForm" component={ChequeFormScreen} />
         <Stack.Screen name="ChequeSeries" component={ChequeSeriesScreen} />
         <Stack.Screen name="ChequeDetail" component={ChequeDetailScreen} />
+        <Stack.Screen name="ChequeCorrection" component={ChequeCorrectionScreen} />
+        <Stack.Screen name="ChequeBounce" component={ChequeBounceScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen
+          name="ChequeEndorsement"
+          component={ChequeEndorsementScreen}
+          options={SHEET_OPTIONS}
+        />
         <Stack.Screen name="Reminder" component={ReminderScreen} />
         <Stack.Screen name="ReminderQueue" component={ReminderQueueScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />

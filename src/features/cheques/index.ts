@@ -1,9 +1,11 @@
-export { useKnownCheques } from './api/chequeQueries';
 export { ChequeTile } from './components/ChequeTile';
 export { PendingChequesNotice } from './components/PendingChequesNotice';
 export { useDuplicateWarning } from './hooks/useDuplicateWarning';
 export { createChequeNumberField } from './model/chequeForm';
+export { ChequeBounceScreen } from './screens/ChequeBounceScreen';
+export { ChequeCorrectionScreen } from './screens/ChequeCorrectionScreen';
 export { ChequeDetailScreen } from './screens/ChequeDetailScreen';
+export { ChequeEndorsementScreen } from './screens/ChequeEndorsementScreen';
 export { ChequeFormScreen } from './screens/ChequeFormScreen';
 export { ChequeSeriesScreen } from './screens/ChequeSeriesScreen';
 export { ChequesScreen } from './screens/ChequesScreen';

@@ -18,7 +18,7 @@ interface PagedSectionListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   header: ReactNode;
   emptyState: ReactElement;
-  offlineMessage: string;
+  offlineMessage?: string;
 }
 
 /** A server list in titled cards, with its loading, empty, offline and error states. */

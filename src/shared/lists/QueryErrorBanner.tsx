@@ -8,7 +8,7 @@ import { Banner } from '@/shared/ui';
 interface QueryErrorBannerProps {
   error: Error;
   /** Says what is missing without a connection. */
-  offlineMessage: string;
+  offlineMessage?: string;
   onRetry: () => void;
 }
 
@@ -21,7 +21,7 @@ export function QueryErrorBanner({ error, offlineMessage, onRetry }: QueryErrorB
     <Banner
       tone={isOffline ? 'info' : 'error'}
       icon={isOffline ? 'cloud-offline-outline' : undefined}
-      message={isOffline ? offlineMessage : getErrorMessage(error)}
+      message={(isOffline && offlineMessage) || getErrorMessage(error)}
       action={{ label: t('retry'), onPress: onRetry }}
       style={styles.banner}
     />

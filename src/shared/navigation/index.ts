@@ -27,11 +27,24 @@ export type StackParamList = {
   CustomerForm: { customerId?: string; initialName?: string; refusedClientId?: string };
   QuickEntry: { customerId: string; type: 'debt' | 'payment'; refusedClientId?: string };
   EntryDetail: { customerId: string; entryId: string };
-  ChequeForm: { customerId?: string; bouncedCheque?: Cheque; refusedClientId?: string };
+  ChequeForm: {
+    customerId?: string;
+    bouncedCheque?: Cheque;
+    refusedClientId?: string;
+    /** From the cheque that was saved just before. */
+    keptValues?: Pick<ChequeFields, 'occurredOn' | 'alreadyDeducted'>;
+  };
   /** `photo` belongs to the first cheque. */
-  ChequeSeries: { firstCheque: ChequeFields; chequeCount: number; photo?: LocalFile };
-  /** `cheque` is the opener's copy, which lets a settled cheque open offline. */
-  ChequeDetail: { chequeId: string; cheque?: Cheque };
+  ChequeSeries: {
+    firstCheque: ChequeFields;
+    chequeCount: number;
+    replacesChequeId?: string;
+    photo?: LocalFile;
+  };
+  ChequeDetail: { chequeId: string };
+  ChequeCorrection: { cheque: Cheque };
+  ChequeBounce: { cheque: Cheque };
+  ChequeEndorsement: { cheque: Cheque };
   Reminder: { customerId: string };
   ReminderQueue: undefined;
   Import: undefined;

@@ -1,24 +1,15 @@
-from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, Select, SQLColumnExpression, Subquery, case, func, select, type_coerce
+from sqlalchemy import CTE, Subquery, case, func, select, type_coerce
 from sqlalchemy.orm import aliased
 
-from dueleaf.core.i18n import LocalizedText
+from dueleaf.backups.workbook.cheque_tables import build_cheque_step_table, build_cheque_table
+from dueleaf.backups.workbook.table import Table
 from dueleaf.core.models import build_enum_type, build_join_condition
 from dueleaf.ledger.categories import ENTRY_GROUP, IS_OFFSET_ENTRY, ReportGroup
 from dueleaf.ledger.models import SIGNED_ENTRY_AMOUNT, Cheque, Customer, Entry
 from dueleaf.tenancy.models import Member
 from dueleaf.workbooks import labels
-
-
-@dataclass(frozen=True)
-class Table:
-    title: LocalizedText
-    columns: dict[labels.Column, SQLColumnExpression[Any]]
-    # Has the joins, the filter and the order, and selects nothing until `columns` are added.
-    query: Select[()]
 
 
 def build_tables(business_id: UUID) -> list[Table]:
@@ -32,7 +23,8 @@ def build_tables(business_id: UUID) -> list[Table]:
     return [
         _build_customer_table(customers),
         _build_entry_table(business_id, customers),
-        _build_cheque_table(business_id, customers),
+        build_cheque_table(business_id, customers),
+        build_cheque_step_table(business_id, customers),
     ]
 
 
@@ -112,30 +104,4 @@ def _build_entry_table(business_id: UUID, customers: Subquery) -> Table:
         .outerjoin(Cheque, build_join_condition(Cheque, Entry.cheque_id))
         .where(Entry.business_id == business_id)
         .order_by(Entry.occurred_on, Entry.sequence),
-    )
-
-
-def _build_cheque_table(business_id: UUID, customers: Subquery) -> Table:
-    return Table(
-        labels.CHEQUES,
-        {
-            labels.DUE_DATE: Cheque.due_date,
-            labels.CUSTOMER_NUMBER: customers.c.number,
-            labels.CUSTOMER: customers.c.name,
-            labels.AMOUNT: Cheque.amount,
-            labels.BANK: Cheque.bank,
-            labels.CHEQUE_NUMBER: Cheque.number,
-            # Blank once cancelled, so that a filter on Pending adds up to the summary's figure.
-            labels.STATUS: case((~Cheque.is_cancelled, Cheque.status)),
-            labels.SETTLED_ON: Cheque.settled_on,
-            labels.UNDONE: Cheque.is_cancelled,
-            labels.RECEIVED_ON: Cheque.occurred_on,
-            labels.AUTHOR: Member.display_name,
-        },
-        select()
-        .select_from(Cheque)
-        .join(customers, customers.c.id == Cheque.customer_id)
-        .join(Member, build_join_condition(Member, Cheque.created_by))
-        .where(Cheque.business_id == business_id)
-        .order_by(Cheque.due_date, Cheque.number),
     )

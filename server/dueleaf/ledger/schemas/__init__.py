@@ -1,4 +1,4 @@
-from dueleaf.ledger.schemas.cheque import ChequeRead
+from dueleaf.ledger.schemas.cheque import ChequeAction, ChequeEvent, ChequeRead
 from dueleaf.ledger.schemas.customer import (
     CustomerCreate,
     CustomerMerge,
@@ -17,6 +17,8 @@ from dueleaf.ledger.schemas.sync import ChangeFilter, Ledger, LedgerQuery, Membe
 
 __all__ = [
     "ChangeFilter",
+    "ChequeAction",
+    "ChequeEvent",
     "ChequeRead",
     "CustomerCreate",
     "CustomerMerge",

@@ -27,7 +27,7 @@ export function ActivityRow({ activity, onUndo }: ActivityRowProps) {
 
   function openTarget() {
     if (cheque) {
-      navigation.navigate('ChequeDetail', { chequeId: cheque.id, cheque });
+      navigation.navigate('ChequeDetail', { chequeId: cheque.id });
     } else if (entry) {
       navigation.navigate('EntryDetail', { customerId: entry.customerId, entryId: entry.id });
     } else if (customerId) {

@@ -40,6 +40,10 @@ function getActionFields(write: Write): ActionFields {
     }
     case 'createCheque':
       return { action: 'cheque_recorded', amount: write.amount };
+    case 'updateCheque':
+      return { action: 'cheque_updated', amount: write.cheque.amount };
+    case 'correctCheque':
+      return { action: 'cheque_corrected', amount: write.amount };
     case 'clearCheque':
       return { action: 'cheque_cleared', amount: write.cheque.amount };
     case 'bounceCheque':

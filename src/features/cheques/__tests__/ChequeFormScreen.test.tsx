@@ -20,8 +20,6 @@ import {
 
 import { ChequeFormScreen } from '../screens/ChequeFormScreen';
 
-jest.mock('../hooks/useDebouncedValue');
-
 const CUSTOMER = buildCustomerRow({ balance: '300.00' });
 const RECORDED = buildChequeRow({ customerId: CUSTOMER.id, bank: 'Leumi', number: '000998' });
 
@@ -98,23 +96,59 @@ test('a suggestion fills in the bank offline', async () => {
   expect(screen.getByLabelText('Bank')).toHaveDisplayValue('Leumi');
 });
 
-test('a duplicate of a pending cheque is reported offline', async () => {
-  await renderFilledForm({ cheques: [RECORDED], isOffline: true });
+test.each(['pending', 'cleared', 'bounced'] as const)(
+  'a duplicate of a %s cheque is reported offline',
+  async (status) => {
+    await renderFilledForm({
+      cheques: [{ ...RECORDED, bank: 'Bank Leumi', status }],
+      isOffline: true,
+    });
 
-  expect(screen.getByText(/^Already recorded for Samir Mansour/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Already recorded for Samir Mansour/)).toBeOnTheScreen();
+  },
+);
+
+test('a due date in 2207 is refused at its field as soon as it is picked', async () => {
+  const { services } = await renderForm();
+
+  await selectDate(services, 'Due date', '2207-01-31');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Check the year/);
 });
 
-test('a duplicate of an old settled cheque is found on the server', async () => {
-  await renderFilledForm({
-    routes: {
-      'GET /cheques': ({ query }) => ({
-        items: query.number === '000998' ? [{ ...RECORDED, status: 'cleared' }] : [],
-        nextCursor: null,
-      }),
-    },
+test('the drawer, the note and the received date are saved with the cheque', async () => {
+  const { getWrites, services } = await renderFilledForm();
+  fireEvent.changeText(screen.getByLabelText(/^Written by/), 'Lina Haddad');
+  fireEvent.changeText(screen.getByLabelText(/^Note/), 'Invoice 20431');
+  await selectDate(services, 'Received on, Today', '2026-11-02');
+
+  await pressButton('Save cheque');
+
+  expect(getWrites()).toMatchObject([
+    { drawerName: 'Lina Haddad', note: 'Invoice 20431', occurredOn: '2026-11-02' },
+  ]);
+});
+
+describe('"Save and add another"', () => {
+  const keptValues = { occurredOn: '2026-11-02', alreadyDeducted: true };
+
+  test('opens a new form with the received date and "Already deducted"', async () => {
+    const { getCurrentRoute, services } = await renderFilledForm();
+    fireEvent.press(screen.getByRole('switch', { name: /^Already deducted/ }));
+    await selectDate(services, 'Received on, Today', '2026-11-02');
+
+    await pressButton('Save and add another');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'ChequeForm', params: { keptValues } });
   });
 
-  expect(await screen.findByText(/\(Cleared\)/, {}, { timeout: 5_000 })).toBeOnTheScreen();
+  test('saves the next cheque with those values', async () => {
+    const { getWrites } = await renderFilledForm({ params: { keptValues } });
+
+    await pressButton('Save cheque');
+
+    expect(getWrites()).toMatchObject([keptValues]);
+  });
 });
 
 test('a series opens its preview', async () => {
@@ -182,7 +216,7 @@ describe('recording a bounced cheque again', () => {
   const bounced = { ...RECORDED, status: 'bounced' } as const;
   const options = {
     params: { bouncedCheque: parseCheque(bounced) },
-    routes: { 'GET /cheques': { items: [bounced], nextCursor: null } },
+    cheques: [bounced],
   };
 
   test('needs no typing', async () => {
@@ -191,6 +225,14 @@ describe('recording a bounced cheque again', () => {
     await pressButton('Save cheque');
 
     expect(getWrites()).toMatchObject([{ amount: 500_00, bank: 'Leumi', number: '000998' }]);
+  });
+
+  test('names the cheque that it replaces', async () => {
+    const { getWrites } = await renderForm(options);
+
+    await pressButton('Save cheque');
+
+    expect(getWrites()).toMatchObject([{ replacesChequeId: bounced.id }]);
   });
 
   test('is not reported as a duplicate', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildChequeRow,
@@ -12,8 +12,6 @@ import {
 } from '@/shared/testing';
 
 import { ChequeSeriesScreen } from '../screens/ChequeSeriesScreen';
-
-jest.mock('../hooks/useDebouncedValue');
 
 const CUSTOMER = buildCustomerRow({ balance: '3000.00' });
 const FIRST_CHEQUE = buildChequeWrite(CUSTOMER.id, { number: '000998', dueDate: '2027-01-31' });
@@ -94,7 +92,7 @@ test('full storage saves none of the cheques', async () => {
 test('a number that is already recorded is reported', async () => {
   await renderSeries({ cheques: [buildChequeRow({ customerId: CUSTOMER.id, number: '001000' })] });
 
-  expect(screen.getByText(/^Already recorded/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Already recorded/)).toBeOnTheScreen();
 });
 
 test('a number that the series repeats is reported on both cheques', async () => {
@@ -114,4 +112,17 @@ test("the form's photo is queued for the first cheque", async () => {
   await pressButton('Save 4 cheques');
 
   expect(await readPendingPhotos()).toMatchObject([{ entryId: getWrites()[0]?.clientId }]);
+});
+
+test("the toast's Undo cancels the whole series", async () => {
+  const { getWrites, services } = await renderSeries();
+  await pressButton('Save 4 cheques');
+  const expectedUndos = getWrites().map(({ clientId }) => ({
+    kind: 'undoEntry',
+    entry: { id: clientId },
+  }));
+
+  await act(async () => jest.mocked(services.toast.show).mock.lastCall?.[0].action?.onPress());
+
+  await waitFor(() => expect(getWrites().slice(4)).toMatchObject(expectedUndos));
 });

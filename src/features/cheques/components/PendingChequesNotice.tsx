@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { sumAmounts, type MinorUnits } from '@/shared/lib/money';
+import type { MinorUnits } from '@/shared/lib/money';
 import { usePendingCheques, type Customer } from '@/shared/outbox';
 import { useFormatAmount } from '@/shared/session';
 import { Text } from '@/shared/ui';
+
+import { sumCheques } from '../model/totals';
 
 interface PendingChequesNoticeProps {
   customer: Customer;
@@ -18,7 +20,7 @@ export function PendingChequesNotice({ customer, newBalance }: PendingChequesNot
   const { limitAmount } = customer;
   if (limitAmount === null || newBalance > limitAmount) return null;
 
-  const excessAmount = newBalance + sumAmounts(cheques.map(({ amount }) => amount)) - limitAmount;
+  const excessAmount = newBalance + sumCheques(cheques) - limitAmount;
   if (excessAmount <= 0) return null;
   return (
     <Text role="status" variant="label" color="warning" align="center">

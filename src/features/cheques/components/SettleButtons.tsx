@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Cheque } from '@/shared/outbox';
 import { Button, ButtonRow } from '@/shared/ui';
 
-import { useSettleCheque, type SettlementKind } from '../hooks/useSettleCheque';
+import { useChequeNavigation } from '../hooks/useChequeNavigation';
+import { useClearCheques } from '../hooks/useClearCheques';
 
 interface SettleButtonsProps {
   cheque: Cheque;
@@ -13,22 +14,27 @@ interface SettleButtonsProps {
 
 export function SettleButtons({ cheque, size }: SettleButtonsProps) {
   const { t } = useTranslation('cheques');
-  const settleCheque = useSettleCheque(cheque);
+  const clearCheques = useClearCheques();
+  const { openBounce } = useChequeNavigation();
   const isLarge = size === 'large';
 
-  function getButtonProps(kind: SettlementKind) {
-    const label = t(`settle.${kind}.action`);
-    const accessibilityLabel = t('settle.actionLabel', { action: label, number: cheque.number });
-    return { size, label, accessibilityLabel, onPress: () => settleCheque(kind) };
+  function getButtonProps(label: string) {
+    const accessibilityLabel = t('actionLabel', { action: label, number: cheque.number });
+    return { size, label, accessibilityLabel };
   }
 
   return (
     <ButtonRow>
-      <Button {...getButtonProps('clearCheque')} variant={isLarge ? 'filled' : 'tinted'} />
       <Button
-        {...getButtonProps('bounceCheque')}
+        {...getButtonProps(t('clear.action'))}
+        variant={isLarge ? 'filled' : 'tinted'}
+        onPress={() => clearCheques([cheque])}
+      />
+      <Button
+        {...getButtonProps(t('bounce.action'))}
         variant="tinted"
         tone={isLarge ? 'debt' : 'neutral'}
+        onPress={() => openBounce(cheque)}
       />
     </ButtonRow>
   );

@@ -23,7 +23,7 @@ import {
 } from '../model/chequeForm';
 
 export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeForm'>) {
-  const { customerId = '', bouncedCheque, refusedClientId } = route.params;
+  const { customerId = '', bouncedCheque, refusedClientId, keptValues } = route.params;
   const { createId, toast } = useServices();
   const { currency } = useBusiness();
   const today = useToday();
@@ -35,10 +35,12 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
   // One id for the form's lifetime: however often Save is pressed, there is one cheque.
   const [clientId] = useState(() => refusedClientId ?? createId());
   const form = useForm({
-    resolver: zodResolver(createChequeFormSchema(currency)),
+    resolver: zodResolver(createChequeFormSchema(currency, today)),
     defaultValues: {
       ...EMPTY_CHEQUE_FORM,
-      ...(initialCheque ? convertToInput(initialCheque) : { customerId }),
+      ...(initialCheque
+        ? convertToInput(initialCheque)
+        : { customerId, occurredOn: today, ...keptValues }),
     },
   });
   const photoField = usePhotoField(clientId, form);
@@ -46,34 +48,59 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
   const hasChanges = form.formState.isDirty || photoField.isDirty;
   // The series preview closes this form from above after saving, which must not ask.
   const allowLeaving = useDiscardGuard(hasChanges && isFocused);
-  const { saveCheques, saveError } = useSaveCheques(photo, () => {
-    allowLeaving();
-    navigation.goBack();
-  });
+  const { saveCheques, saveError } = useSaveCheques(photo);
+  // A cheque that was refused as a replacement is corrected into an ordinary one.
+  const isLinkRefused = refusedCheque?.refusal.code === 'cheque_not_bounced';
+  const replacesChequeId = isLinkRefused
+    ? undefined
+    : (bouncedCheque?.id ?? refusedCheque?.replacesChequeId);
 
-  async function submitCheque({ isSeries, chequeCount, ...cheque }: ChequeFormOutput) {
+  async function submitCheque(
+    { isSeries, chequeCount, ...cheque }: ChequeFormOutput,
+    addsAnother: boolean,
+  ) {
     if (isSeries) {
       Keyboard.dismiss();
-      navigation.navigate('ChequeSeries', { firstCheque: cheque, chequeCount, photo });
+      navigation.navigate('ChequeSeries', {
+        firstCheque: cheque,
+        chequeCount,
+        replacesChequeId,
+        photo,
+      });
       return;
     }
-    // A correction keeps its day, unless a wrong clock put that in the future.
-    const occurredOn =
-      refusedCheque && refusedCheque.occurredOn < today ? refusedCheque.occurredOn : today;
-    await saveCheques([{ ...cheque, clientId, occurredOn }]);
+    const { occurredOn, alreadyDeducted } = cheque;
+    const nextParams = {
+      customerId: route.params.customerId,
+      keptValues: { occurredOn, alreadyDeducted },
+    };
+    await saveCheques(
+      [{ ...cheque, clientId, replacesChequeId, seriesId: refusedCheque?.seriesId }],
+      () => {
+        allowLeaving();
+        if (addsAnother) navigation.replace('ChequeForm', nextParams);
+        else navigation.goBack();
+      },
+    );
   }
 
   /** The form scrolls to an invalid input by focusing it, but a picker can stay out of sight. */
-  function showPickerError({ customerId, dueDate, ...inputErrors }: FieldErrors<ChequeFormInput>) {
-    const message = (customerId ?? dueDate)?.message;
+  function showPickerError(errors: FieldErrors<ChequeFormInput>) {
+    const { customerId, dueDate, occurredOn, ...inputErrors } = errors;
+    const message = (customerId ?? dueDate ?? occurredOn)?.message;
     if (message && Object.keys(inputErrors).length === 0) toast.show({ message });
   }
+
+  const submitOnce = useSingleFlight((addsAnother: boolean) =>
+    form.handleSubmit((values) => submitCheque(values, addsAnother), showPickerError)(),
+  );
 
   return {
     form,
     photoField,
     clientId,
     saveError,
-    submitForm: useSingleFlight(form.handleSubmit(submitCheque, showPickerError)),
+    submitForm: () => submitOnce(false),
+    submitAndAdd: () => submitOnce(true),
   };
 }

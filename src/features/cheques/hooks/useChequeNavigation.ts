@@ -4,15 +4,19 @@ import type { StackParamList } from '@/shared/navigation';
 import type { Cheque } from '@/shared/outbox';
 import { useWriteGuard } from '@/shared/session';
 
-/** Opens the cheque screens. With an expired subscription, the paywall replaces the form. */
+/** Opens the cheque forms. With an expired subscription, the paywall opens instead. */
 export function useChequeNavigation() {
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
 
   return {
-    openCheque: (cheque: Cheque) =>
-      navigation.navigate('ChequeDetail', { chequeId: cheque.id, cheque }),
     openChequeForm: (params: StackParamList['ChequeForm'] = {}) =>
       guardWrite(() => navigation.navigate('ChequeForm', params)),
+    openBounce: (cheque: Cheque) =>
+      guardWrite(() => navigation.navigate('ChequeBounce', { cheque })),
+    openEndorsement: (cheque: Cheque) =>
+      guardWrite(() => navigation.navigate('ChequeEndorsement', { cheque })),
+    openCorrection: (cheque: Cheque) =>
+      guardWrite(() => navigation.navigate('ChequeCorrection', { cheque })),
   };
 }

@@ -2,52 +2,50 @@ import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUndoToast } from '@/features/entries';
 import { useNotificationPermission } from '@/features/notifications';
 import { useErrorMessage } from '@/shared/api';
-import type { CalendarDate } from '@/shared/lib/dates';
-import { buildCheque, useLedger, type Cheque, type ChequeFields } from '@/shared/outbox';
+import { useLedger, type WriteOfKind } from '@/shared/outbox';
 import { useServices, type LocalFile } from '@/shared/services';
-import { useFormatAmount, useToday, useWriteGuard } from '@/shared/session';
+import { useFormatAmount, useWriteGuard } from '@/shared/session';
 import { useEnqueueWithPhoto } from '@/shared/uploads';
 
-/** `occurredOn` defaults to today. */
-type NewCheque = ChequeFields & { clientId: string; occurredOn?: CalendarDate };
+import { useCancelCheques } from './useCancelCheques';
+
+type NewCheque = Omit<WriteOfKind<'createCheque'>, 'kind'>;
 
 /**
  * Queues a form's cheques, all or none, and `photo` for the first of them. It then calls
  * `closeForm` and confirms with a toast.
  */
-export function useSaveCheques(photo: LocalFile | undefined, closeForm: () => void) {
-  const { t } = useTranslation(['cheques', 'entries']);
+export function useSaveCheques(photo: LocalFile | undefined) {
+  const { t } = useTranslation(['cheques', 'common', 'entries']);
   const { toast } = useServices();
   const { customersById } = useLedger();
   const { requestPermission } = useNotificationPermission();
-  const today = useToday();
   const enqueueWithPhoto = useEnqueueWithPhoto();
   const guardWrite = useWriteGuard();
-  const showUndoToast = useUndoToast();
+  const cancelCheques = useCancelCheques();
   const formatAmount = useFormatAmount();
   const getErrorMessage = useErrorMessage();
   const [saveError, setSaveError] = useState<string>();
 
-  function showSavedToast([cheque, ...otherCheques]: Cheque[]) {
+  function showSavedToast(cheques: NewCheque[]) {
+    const [cheque] = cheques;
     if (!cheque) return;
     const name = customersById.get(cheque.customerId)?.name ?? '';
-    if (otherCheques.length > 0) {
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-      toast.show({ message: t('series.saved', { count: otherCheques.length + 1, name }) });
-    } else {
-      const message = t('entries:saved.cheque', { amount: formatAmount(cheque.amount), name });
-      showUndoToast(message, { ...cheque, type: 'payment', cheque });
-    }
+    const chequeIds = cheques.map(({ clientId }) => clientId);
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    toast.show({
+      message:
+        cheques.length > 1
+          ? t('series.saved', { count: cheques.length, name })
+          : t('entries:saved.cheque', { amount: formatAmount(cheque.amount), name }),
+      action: { label: t('common:undo'), onPress: () => void cancelCheques(chequeIds) },
+    });
   }
 
-  async function enqueueCheques(cheques: NewCheque[]) {
-    const writes = cheques.map(
-      (cheque) =>
-        ({ ...cheque, kind: 'createCheque', occurredOn: cheque.occurredOn ?? today }) as const,
-    );
+  async function enqueueCheques(cheques: NewCheque[], closeForm: () => void) {
+    const writes = cheques.map((cheque) => ({ ...cheque, kind: 'createCheque' }) as const);
     try {
       await enqueueWithPhoto(writes, photo);
     } catch (error) {
@@ -57,11 +55,12 @@ export function useSaveCheques(photo: LocalFile | undefined, closeForm: () => vo
     closeForm();
     // The system's prompt would cover the toast for most of the time in which it offers Undo.
     await requestPermission();
-    showSavedToast(writes.map(buildCheque));
+    showSavedToast(cheques);
   }
 
   return {
     saveError,
-    saveCheques: async (cheques: NewCheque[]) => guardWrite(() => enqueueCheques(cheques)),
+    saveCheques: async (cheques: NewCheque[], closeForm: () => void) =>
+      guardWrite(() => enqueueCheques(cheques, closeForm)),
   };
 }

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useServices } from '@/shared/services';
-import { useBusiness } from '@/shared/session';
+import { useBusiness, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
 
 import { useSaveCheques } from './useSaveCheques';
@@ -16,9 +16,10 @@ import { buildSeries } from '../model/series';
 const SERIES_SCREEN_COUNT = 2;
 
 export function useSeriesForm({ navigation, route }: StackScreenProps<'ChequeSeries'>) {
-  const { firstCheque, chequeCount, photo } = route.params;
+  const { firstCheque, chequeCount, replacesChequeId, photo } = route.params;
   const { createId } = useServices();
   const { currency } = useBusiness();
+  const today = useToday();
 
   // The ids last as long as the form: however often Save is pressed, there is one series.
   const [defaultValues] = useState(() => ({
@@ -27,13 +28,27 @@ export function useSeriesForm({ navigation, route }: StackScreenProps<'ChequeSer
       clientId: createId(),
     })),
   }));
-  const form = useForm({ resolver: zodResolver(createSeriesFormSchema(currency)), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(createSeriesFormSchema(currency, today)),
+    defaultValues,
+  });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const { saveCheques, saveError } = useSaveCheques(photo, () => {
+  const { saveCheques, saveError } = useSaveCheques(photo);
+
+  function closeForm() {
     allowLeaving();
     navigation.pop(SERIES_SCREEN_COUNT);
-  });
-  const submitForm = useSingleFlight(form.handleSubmit(({ cheques }) => saveCheques(cheques)));
+  }
+
+  const submitForm = useSingleFlight(
+    form.handleSubmit(({ cheques }) => {
+      const links = { replacesChequeId, seriesId: cheques[0]?.clientId };
+      return saveCheques(
+        cheques.map((cheque) => ({ ...cheque, ...links })),
+        closeForm,
+      );
+    }),
+  );
 
   return { form, saveError, submitForm };
 }

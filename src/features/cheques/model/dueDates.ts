@@ -6,14 +6,20 @@ import type { Cheque } from '@/shared/outbox/model';
 const NEXT_WEEK_DAY_COUNT = 7;
 
 export interface DueSection {
-  /** `pastDue`, `nextWeek`, or the first day of a month. */
+  /** `due`, `nextWeek`, or the first day of a month. */
   key: string;
   total: MinorUnits;
   data: Cheque[];
 }
 
+/** Whether the cheque is now due later than when it was recorded. */
+export function isPostponed({ dueDate, events }: Cheque): boolean {
+  const firstDueDate = events.find((event) => event.previousDueDate)?.previousDueDate;
+  return dueDate > (firstDueDate ?? dueDate);
+}
+
 export function getDueTone(dueDate: CalendarDate, today: CalendarDate) {
-  if (dueDate < today) return 'debt';
+  if (dueDate <= today) return 'debt';
   return countDaysBetween(today, dueDate) <= 1 ? 'warning' : 'cheque';
 }
 
@@ -27,7 +33,7 @@ export function groupByDueDate(cheques: readonly Cheque[], today: CalendarDate):
   const nextWeekEnd = addDays(today, NEXT_WEEK_DAY_COUNT);
 
   function getSectionKey({ dueDate }: Cheque): string {
-    if (dueDate < today) return 'pastDue';
+    if (dueDate <= today) return 'due';
     return dueDate <= nextWeekEnd ? 'nextWeek' : getMonthStart(dueDate);
   }
 

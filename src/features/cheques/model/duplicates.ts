@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@/shared/lib/search';
-import type { Cheque } from '@/shared/outbox/model';
+import { getChequeNumberKey, type Cheque } from '@/shared/outbox/model';
 
 export type ChequeIdentity = Pick<Cheque, 'bank' | 'number'>;
 
@@ -15,10 +15,6 @@ const GENERIC_WORDS = new Set([
   'הבנק',
 ]);
 const SCRIPTS = [/[a-z]/, /[\u0621-\u064a]/, /[\u05d0-\u05ea]/];
-
-function buildNumberKey(number: string): string {
-  return normalizeSearchText(number).replace(/^0+/, '');
-}
 
 function buildBankKey(name: string): string {
   const words = name.split(/[\s-]+/).map(normalizeSearchText);
@@ -45,8 +41,31 @@ export function findDuplicates<Candidate extends ChequeIdentity>(
   candidates: readonly Candidate[],
   cheque: ChequeIdentity,
 ): Candidate[] {
-  const numberKey = buildNumberKey(cheque.number);
+  const numberKey = getChequeNumberKey(cheque.number);
   return candidates.filter(
-    ({ bank, number }) => buildNumberKey(number) === numberKey && isSameBank(bank, cheque.bank),
+    ({ bank, number }) => getChequeNumberKey(number) === numberKey && isSameBank(bank, cheque.bank),
+  );
+}
+
+function isCountedAsPaid({ isCancelled, status }: Cheque): boolean {
+  return !isCancelled && status !== 'bounced';
+}
+
+/** Returns the duplicates that count as paid together with `cheque`. */
+export function findDoubleCounted(candidates: readonly Cheque[], cheque: Cheque): Cheque[] {
+  if (!isCountedAsPaid(cheque)) return [];
+  const others = candidates.filter((other) => other.id !== cheque.id && isCountedAsPaid(other));
+  return findDuplicates(others, cheque);
+}
+
+/** Returns each of `cheques` that counts as paid together with a duplicate among them. */
+export function listDoubleCounted(cheques: readonly Cheque[]): Cheque[] {
+  const chequesByNumber = new Map<string, Cheque[]>();
+  for (const cheque of cheques) {
+    const numberKey = getChequeNumberKey(cheque.number);
+    chequesByNumber.set(numberKey, [...(chequesByNumber.get(numberKey) ?? []), cheque]);
+  }
+  return [...chequesByNumber.values()].flatMap((group) =>
+    group.filter((cheque) => findDoubleCounted(group, cheque).length > 0),
   );
 }

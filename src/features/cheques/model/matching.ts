@@ -1,62 +1,54 @@
 import { getNameKey } from '@/shared/lib/customerSearch';
 import { createSearchMatcher, normalizeSearchText } from '@/shared/lib/search';
-import type { Cheque, Customer } from '@/shared/outbox/model';
-
-import type { ChequeIdentity } from './duplicates';
+import { getChequeSearchKey, type Cheque, type Customer } from '@/shared/outbox/model';
 
 const MAX_SUGGESTION_COUNT = 6;
 
 /** Cheques are immutable, so each is normalised once and not on every keystroke. */
-const keysByCheque = new WeakMap<ChequeIdentity, ChequeIdentity>();
+const searchKeysByCheque = new WeakMap<Cheque, string>();
 
-function getKeys(cheque: ChequeIdentity): ChequeIdentity {
-  let keys = keysByCheque.get(cheque);
-  if (!keys) {
-    keys = { bank: normalizeSearchText(cheque.bank), number: normalizeSearchText(cheque.number) };
-    keysByCheque.set(cheque, keys);
-  }
-  return keys;
+function getCachedSearchKey(cheque: Cheque): string {
+  const searchKey = searchKeysByCheque.get(cheque) ?? getChequeSearchKey(cheque);
+  searchKeysByCheque.set(cheque, searchKey);
+  return searchKey;
 }
 
-/** Returns the cheques that have each word of `query` in the customer's name, bank or number. */
-export function searchCheques<Item extends Cheque>(
-  cheques: readonly Item[],
+/** Returns the cheques that have each word of `query` in their text or their customer's name. */
+export function searchCheques(
+  cheques: readonly Cheque[],
   customersById: ReadonlyMap<string, Customer>,
   query: string,
-): readonly Item[] {
+): readonly Cheque[] {
   if (query === '') return cheques;
   const isMatch = createSearchMatcher(query);
   return cheques.filter((cheque) => {
     const customer = customersById.get(cheque.customerId);
-    const { bank, number } = getKeys(cheque);
-    return isMatch(`${customer ? getNameKey(customer) : ''} ${bank} ${number}`);
+    return isMatch(`${customer ? getNameKey(customer) : ''} ${getCachedSearchKey(cheque)}`);
   });
 }
 
-interface SuggestionInput {
-  typedText: string;
-  customerId: string;
-  /** The server's list, most used first. */
-  recentBanks: readonly string[];
-  knownCheques: readonly Cheque[];
+/** Returns each bank of `cheques` once: the customer's own first, then the most used. */
+export function rankBanks(cheques: readonly Cheque[], customerId: string): string[] {
+  const usesByKey = new Map<string, { bank: string; customerCount: number; totalCount: number }>();
+  for (const cheque of cheques) {
+    const key = normalizeSearchText(cheque.bank);
+    const uses = usesByKey.get(key) ?? { bank: cheque.bank, customerCount: 0, totalCount: 0 };
+    uses.customerCount += Number(cheque.customerId === customerId);
+    uses.totalCount += 1;
+    usesByKey.set(key, uses);
+  }
+  return [...usesByKey.values()]
+    .sort(
+      (first, second) =>
+        second.customerCount - first.customerCount || second.totalCount - first.totalCount,
+    )
+    .map(({ bank }) => bank);
 }
 
-/** Returns banks that complete `typedText`, starting with those of the customer's own cheques. */
-export function suggestBanks(input: SuggestionInput): string[] {
-  const { typedText, customerId, recentBanks, knownCheques } = input;
-  const customerCheques = knownCheques.filter((cheque) => cheque.customerId === customerId);
-  const spellings = new Set([
-    ...customerCheques.map((cheque) => cheque.bank),
-    ...recentBanks,
-    ...knownCheques.map((cheque) => cheque.bank),
-  ]);
+/** Returns the first `banks` that complete `typedText`. */
+export function suggestBanks(banks: readonly string[], typedText: string): string[] {
   const isMatch = createSearchMatcher(typedText);
-  const banksByKey = new Map<string, string>();
-  for (const bank of spellings) {
-    const key = normalizeSearchText(bank);
-    if (isMatch(key) && !banksByKey.has(key)) banksByKey.set(key, bank);
-  }
-  return [...banksByKey.values()]
-    .filter((bank) => bank !== typedText.trim())
+  return banks
+    .filter((bank) => bank !== typedText.trim() && isMatch(normalizeSearchText(bank)))
     .slice(0, MAX_SUGGESTION_COUNT);
 }

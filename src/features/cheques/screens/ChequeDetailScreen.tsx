@@ -3,65 +3,106 @@ import { useTranslation } from 'react-i18next';
 import { RecordPhoto } from '@/features/attachments';
 import { QueryErrorBanner, useRefreshControl } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
-import type { Cheque } from '@/shared/outbox';
-import { Button, ScreenHeader, ScrollScreen, SkeletonRows } from '@/shared/ui';
+import { getChequeState, type Cheque } from '@/shared/outbox';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  ScreenHeader,
+  ScrollScreen,
+  SkeletonRows,
+} from '@/shared/ui';
 
 import { useChequeDetail } from '../api/chequeQueries';
+import { ChequeMenu } from '../components/ChequeMenu';
 import { ChequeCard } from '../components/detail/ChequeCard';
-import { ChequeHistory } from '../components/detail/ChequeHistory';
 import { ChequeLinks } from '../components/detail/ChequeLinks';
+import { ChequeTimeline } from '../components/detail/ChequeTimeline';
+import { LinkedCheques } from '../components/detail/LinkedCheques';
 import { UndoButtons } from '../components/detail/UndoButtons';
 import { SettleButtons } from '../components/SettleButtons';
+import { useChequeMenu } from '../hooks/useChequeMenu';
 import { useChequeNavigation } from '../hooks/useChequeNavigation';
-import { getChequeState } from '../model/localCheques';
 
 export function ChequeDetailScreen({ navigation, route }: StackScreenProps<'ChequeDetail'>) {
   const { t } = useTranslation(['cheques', 'common']);
   const { openChequeForm } = useChequeNavigation();
-  const { cheque, canSettle, events, knownEntries, query } = useChequeDetail(
-    route.params.chequeId,
-    route.params.cheque,
-  );
-  const refreshControl = useRefreshControl(query.refetch);
-  const title = cheque ? t('numberedCheque', { number: cheque.number }) : t('common:cheque');
+  const { menuProps, openMenu } = useChequeMenu();
+  const { data: detail, error, isLoading, refetch } = useChequeDetail(route.params.chequeId);
+  const refreshControl = useRefreshControl();
+  const cheque = detail?.cheque;
+  const state = cheque && getChequeState(cheque);
 
   function renderFooter(cheque: Cheque) {
-    if (canSettle) return <SettleButtons cheque={cheque} size="large" />;
-    if (getChequeState(cheque) !== 'bounced') return null;
-    return (
-      <Button
-        icon="refresh"
-        label={t('detail.recordAgain')}
-        onPress={() => openChequeForm({ customerId: cheque.customerId, bouncedCheque: cheque })}
-      />
-    );
+    const openReplacement = () =>
+      openChequeForm({ customerId: cheque.customerId, bouncedCheque: cheque });
+    switch (state) {
+      case 'pending':
+        return <SettleButtons cheque={cheque} size="large" />;
+      case 'bounced':
+        return <Button icon="refresh" label={t('detail.recordAgain')} onPress={openReplacement} />;
+      case 'replaced':
+        return (
+          <Button
+            variant="tinted"
+            icon="add"
+            label={t('detail.addReplacement')}
+            onPress={openReplacement}
+          />
+        );
+      default:
+        return null;
+    }
   }
 
   return (
     <ScrollScreen
-      header={<ScreenHeader title={title} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title={cheque ? t('numberedCheque', { number: cheque.number }) : t('common:cheque')}
+          onBack={navigation.goBack}
+          actions={
+            cheque &&
+            state === 'pending' && (
+              <IconButton
+                icon="ellipsis-vertical"
+                accessibilityLabel={t('moreActions')}
+                onPress={() => openMenu(cheque)}
+              />
+            )
+          }
+        />
+      }
       footer={cheque && renderFooter(cheque)}
       refreshControl={refreshControl}
     >
-      {cheque && <ChequeCard cheque={cheque} />}
-      {cheque && <ChequeLinks cheque={cheque} />}
-      {cheque && (
-        <RecordPhoto
-          entryId={cheque.id}
-          customerId={cheque.customerId}
-          isUndone={cheque.isCancelled}
+      {isLoading && <SkeletonRows rowCount={4} />}
+      {error && <QueryErrorBanner error={error} onRetry={refetch} />}
+      {detail === null && (
+        <EmptyState
+          icon="cloud-download-outline"
+          tone="cheque"
+          title={t('detail.notFoundTitle')}
+          message={t('detail.notFoundMessage')}
         />
       )}
-      {events.length > 0 && <ChequeHistory events={events} />}
-      {events.length === 0 && query.isLoading && <SkeletonRows rowCount={cheque ? 1 : 4} />}
-      {query.error && (
-        <QueryErrorBanner
-          error={query.error}
-          offlineMessage={t(cheque ? 'detail.historyOffline' : 'detail.offline')}
-          onRetry={query.refetch}
-        />
+      {detail && (
+        <>
+          <ChequeCard {...detail} />
+          {state === 'bounced' && <Banner tone="warning" message={t('detail.noReplacement')} />}
+          <LinkedCheques links={detail.links} />
+          <ChequeLinks cheque={detail.cheque} />
+          <RecordPhoto
+            entryId={detail.cheque.id}
+            customerId={detail.cheque.customerId}
+            isUndone={detail.cheque.isCancelled}
+          />
+          <ChequeTimeline cheque={detail.cheque} />
+          <UndoButtons {...detail} />
+        </>
       )}
-      {cheque && !cheque.isCancelled && <UndoButtons cheque={cheque} knownEntries={knownEntries} />}
+      {menuProps && <ChequeMenu {...menuProps} />}
     </ScrollScreen>
   );
 }

@@ -6,6 +6,7 @@ import { useCustomer, useLedger } from '@/shared/outbox';
 import { Card, EmptyState, ScreenHeader, ScrollScreen } from '@/shared/ui';
 
 import { CustomerSummaryRow } from '../components/CustomerSummaryRow';
+import { ChequeDetailsCard } from '../components/form/ChequeDetailsCard';
 import { ChequeFieldsCard } from '../components/form/ChequeFieldsCard';
 import { ChequeFormFooter } from '../components/form/ChequeFormFooter';
 import { ChequeOptions } from '../components/form/ChequeOptions';
@@ -23,7 +24,8 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
   const { t } = useTranslation(['cheques', 'ledger']);
   const { isLoaded, customers } = useLedger();
   const preselectedCustomer = useCustomer(route.params.customerId);
-  const { form, photoField, clientId, saveError, submitForm } = useChequeForm(screenProps);
+  const { form, photoField, clientId, saveError, submitForm, submitAndAdd } =
+    useChequeForm(screenProps);
   const mode = getFormMode(route.params);
   const header = <ScreenHeader title={t(`form.titles.${mode}`)} onBack={navigation.goBack} />;
 
@@ -49,7 +51,12 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
       <ScrollScreen
         header={header}
         footer={
-          <ChequeFormFooter clientId={clientId} saveError={saveError} onSubmit={submitForm} />
+          <ChequeFormFooter
+            clientId={clientId}
+            saveError={saveError}
+            onSubmit={submitForm}
+            onSubmitAndAdd={mode === 'new' ? submitAndAdd : undefined}
+          />
         }
       >
         {preselectedCustomer ? (
@@ -63,7 +70,8 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
         )}
         <ChequeFieldsCard clientId={clientId} isRedeposit={mode === 'redeposit'} />
         <ChequePhotoField field={photoField} />
-        {mode !== 'redeposit' && <ChequeOptions canBeSeries={mode === 'new'} />}
+        <ChequeOptions canBeSeries={mode !== 'correction'} canBeDeducted={mode !== 'redeposit'} />
+        <ChequeDetailsCard />
       </ScrollScreen>
     </FormProvider>
   );

@@ -15,7 +15,6 @@ import {
   Text,
 } from '@/shared/ui';
 
-import { useKnownCheques } from '../api/chequeQueries';
 import { SeriesRow } from '../components/form/SeriesRow';
 import { SeriesTotals } from '../components/form/SeriesTotals';
 import { useSeriesForm } from '../hooks/useSeriesForm';
@@ -25,7 +24,6 @@ export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>
   const { firstCheque, chequeCount } = screenProps.route.params;
   const { t } = useTranslation('cheques');
   const customer = useCustomer(firstCheque.customerId);
-  const knownCheques = useKnownCheques();
   const { form, saveError, submitForm } = useSeriesForm(screenProps);
   const cheques = useWatch({ control: form.control, name: 'cheques' });
 
@@ -59,7 +57,6 @@ export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>
               key={cheque.clientId}
               index={index}
               chequeCount={chequeCount}
-              knownCheques={knownCheques}
               isNumberRepeated={findDuplicates(cheques, cheque).length > 1}
             />
           ))}

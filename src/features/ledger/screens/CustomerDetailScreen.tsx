@@ -30,7 +30,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
 
   function openEntry({ id, cheque }: Entry) {
     if (cheque) {
-      navigation.navigate('ChequeDetail', { chequeId: cheque.id, cheque });
+      navigation.navigate('ChequeDetail', { chequeId: cheque.id });
     } else {
       navigation.navigate('EntryDetail', { customerId, entryId: id });
     }

@@ -61,7 +61,7 @@ function buildNotification(cheque: Cheque, input: ScheduleInput, now: number): C
 }
 
 function isRecordOf(cheque: Cheque, { chequeId, dueDate = cheque.dueDate }: NotificationRecord) {
-  return chequeId === cheque.id && dueDate === cheque.dueDate;
+  return [cheque.id, cheque.correctsChequeId].includes(chequeId) && dueDate === cheque.dueDate;
 }
 
 /** Follows the server's rule for pushes. `records` are the notifications scheduled so far. */

@@ -14,7 +14,7 @@ export interface RefusalContext extends Pick<LedgerView, 'customersById' | 'pend
 }
 
 /** The server already has the effect of a write refused with one of these codes. */
-const APPLIED_CODES = ['already_undone', 'cheque_replaced', 'client_id_reused'];
+const APPLIED_CODES = ['already_undone', 'client_id_reused'];
 
 function findCustomer(write: RefusedWrite, context: RefusalContext): Customer | undefined {
   return context.customersById.get(getCustomerId(write) ?? '');
@@ -42,6 +42,8 @@ export function canRetry({ write }: RefusedGroup, context: RefusalContext): bool
     // After a database restore, another phone can send the missing record again.
     case 'not_found':
       return findCustomer(write, context) !== undefined;
+    case 'cheque_not_bounced':
+    case 'cheque_replaced':
     case 'validation_failed':
       return false;
     default:

@@ -1,14 +1,19 @@
-export { buildCheque } from '../writes/createCheque';
+export { buildCheque, type ChequeFields } from '../writes/chequeFields';
 export { formatCustomerField, type CustomerFields } from '../writes/customerFields';
 export type { WriteDescription } from '../writes/defineWrite';
+export type { ChequeChanges } from '../writes/updateCheque';
+export { canTakeStep, getChequeState } from './chequeTransitions';
 export {
+  CHEQUE_LOCATIONS,
   getChequeNumberKey,
+  getChequeSearchKey,
   isPendingCheque,
   parseCheque,
   parseCustomer,
   parseEntry,
   type Cheque,
-  type ChequeFields,
+  type ChequeEvent,
+  type ChequeLocation,
   type ChequeRow,
   type Customer,
   type CustomerRow,
@@ -16,11 +21,4 @@ export {
   type EntryRow,
 } from './rows';
 export type * from './types';
-export {
-  describeWrite,
-  getChequeId,
-  getCustomerId,
-  getRecordIds,
-  isQueued,
-  isRefused,
-} from './writes';
+export { describeWrite, getCustomerId, getRecordIds, isQueued, isRefused } from './writes';

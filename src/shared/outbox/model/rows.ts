@@ -44,6 +44,7 @@ export const CHEQUE_FIELDS = {
   amount: 'money',
   bank: 'text',
   number: 'text',
+  drawerName: 'text',
   dueDate: 'text',
   occurredOn: 'text',
   /** The balance left this cheque out already, so a matching debt offsets its payment entry. */
@@ -52,6 +53,15 @@ export const CHEQUE_FIELDS = {
   settledOn: 'text',
   isCancelled: 'boolean',
   bounceEntryId: 'text',
+  bounceReason: 'text',
+  location: 'text',
+  endorseeName: 'text',
+  replacesChequeId: 'text',
+  /** The cheques that replace this one and are not cancelled. */
+  replacementCount: 'integer',
+  correctsChequeId: 'text',
+  seriesId: 'text',
+  events: 'json',
   createdBy: 'text',
   createdAt: 'text',
 } as const satisfies FieldTypes<ChequeRow>;
@@ -91,10 +101,10 @@ export type Customer = ParsedRow<CustomerRow, typeof CUSTOMER_FIELDS>;
 export type Cheque = ParsedRow<ChequeRow, typeof CHEQUE_FIELDS>;
 export type Entry = ParsedRow<EntryRow, typeof ENTRY_FIELDS>;
 
-export type ChequeFields = Pick<
-  Cheque,
-  'customerId' | 'amount' | 'bank' | 'number' | 'dueDate' | 'alreadyDeducted'
->;
+export type ChequeEvent = Schemas['ChequeEvent'];
+export type ChequeLocation = Cheque['location'];
+
+export const CHEQUE_LOCATIONS = ['in_hand', 'deposited', 'endorsed'] as const;
 
 /** The values of a new customer that its write does not set. */
 export const CUSTOMER_DEFAULTS = {
@@ -119,6 +129,15 @@ export const CHEQUE_DEFAULTS = {
   settledOn: null,
   isCancelled: false,
   bounceEntryId: null,
+  bounceReason: null,
+  drawerName: null,
+  location: 'in_hand',
+  endorseeName: null,
+  replacesChequeId: null,
+  replacementCount: 0,
+  correctsChequeId: null,
+  seriesId: null,
+  events: [],
 } satisfies Partial<Cheque>;
 
 function createRowParser<Row, Parsed>(fields: Record<keyof Parsed & keyof Row, FieldType>) {
@@ -145,4 +164,10 @@ export function isPendingCheque(cheque: Pick<Cheque, 'status' | 'isCancelled'>):
 /** Reduces the ways of writing a cheque's number to one key. */
 export function getChequeNumberKey(number: string): string {
   return normalizeSearchText(number).replace(/^0+/, '');
+}
+
+export function getChequeSearchKey({ bank, number, drawerName, endorseeName }: Cheque): string {
+  return [bank, number, drawerName, endorseeName]
+    .map((text) => text && normalizeSearchText(text))
+    .join(' ');
 }

@@ -33,11 +33,6 @@ export function getCustomerId(write: Write): string | null {
   return getDefinition(write).getCustomerId(write);
 }
 
-export function getChequeId(write: Write): string | undefined {
-  if (write.kind === 'createCheque') return write.clientId;
-  return 'cheque' in write ? write.cheque?.id : undefined;
-}
-
 /** Returns the ids of what `write` needs. It depends on any write that has one as its `clientId`. */
 export function getRecordIds(write: Write): string[] {
   const recordIds = getDefinition(write).listRecordIds?.(write) ?? [];

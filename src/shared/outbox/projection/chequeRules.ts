@@ -1,16 +1,31 @@
-import {
-  deriveId,
-  recordEntries,
-  reverseEntries,
-  type NewEntry,
-  type ProjectedWrite,
-} from './entryRules';
+import { deriveId, reverseEntries, type NewEntry, type ProjectedWrite } from './entryRules';
 import type { WorkingLedger } from './types';
-import { isPendingCheque, type Cheque, type Entry } from '../model/rows';
+import { canTakeStep, type ChequeStep } from '../model/chequeTransitions';
+import type { Cheque, ChequeEvent, Entry } from '../model/rows';
 
-export async function findPendingCheque(ledger: WorkingLedger, id: string): Promise<Cheque | null> {
+type ChequeWrite = ProjectedWrite & { clientId: string };
+export type NewChequeEvent = Omit<ChequeEvent, 'memberId' | 'at' | 'clientId'>;
+
+/** Returns null if the cheque's state refuses `step`. */
+export async function findChequeForStep(
+  ledger: WorkingLedger,
+  id: string,
+  step: ChequeStep,
+): Promise<Cheque | null> {
   const cheque = await ledger.findCheque(id);
-  return cheque && isPendingCheque(cheque) ? cheque : null;
+  return cheque && canTakeStep(cheque, step) ? cheque : null;
+}
+
+/** Puts `cheque`, with `events` added to its timeline. */
+export function putChequeStep(
+  ledger: WorkingLedger,
+  { clientId, createdAt }: ChequeWrite,
+  cheque: Cheque,
+  ...events: NewChequeEvent[]
+): void {
+  const author = { memberId: ledger.memberId, at: createdAt, clientId };
+  const newEvents = events.map((event) => ({ ...event, ...author }));
+  ledger.putCheque({ ...cheque, events: [...cheque.events, ...newEvents] });
 }
 
 export function buildChequeEntry(cheque: Cheque, id: string, type: Entry['type']): NewEntry {
@@ -20,8 +35,8 @@ export function buildChequeEntry(cheque: Cheque, id: string, type: Entry['type']
 
 // The next two derive entries from the cheque, which the replica has before it has the history.
 
-function listPaymentEntries(cheque: Cheque): NewEntry[] {
-  const payment = buildChequeEntry(cheque, cheque.id, 'payment');
+export function listPaymentEntries(cheque: Cheque, paymentFields: Partial<Entry> = {}): NewEntry[] {
+  const payment = { ...buildChequeEntry(cheque, cheque.id, 'payment'), ...paymentFields };
   if (!cheque.alreadyDeducted) return [payment];
   return [buildChequeEntry(cheque, deriveId(cheque.id, 'debt'), 'debt'), payment];
 }
@@ -35,30 +50,32 @@ async function listBounceEntries(ledger: WorkingLedger, cheque: Cheque): Promise
   return [buildChequeEntry(cheque, cheque.bounceEntryId, 'cheque_bounce'), ...fees];
 }
 
-export function recordCheque(ledger: WorkingLedger, write: ProjectedWrite, cheque: Cheque): void {
-  const customer = ledger.getCustomer(cheque.customerId);
-  if (!customer) return;
-  ledger.putCheque({ ...cheque, customerId: customer.id });
-  recordEntries(ledger, write, listPaymentEntries(cheque));
-}
-
 /** Undoes the cheque's bounce, with its fee. */
 export async function reopenCheque(
   ledger: WorkingLedger,
-  write: ProjectedWrite,
+  write: ChequeWrite,
   cheque: Cheque,
 ): Promise<void> {
-  ledger.putCheque({ ...cheque, status: 'pending', settledOn: null, bounceEntryId: null });
+  if (!canTakeStep(cheque, 'undoBounce')) return;
+  putChequeStep(
+    ledger,
+    write,
+    { ...cheque, status: 'pending', settledOn: null, bounceEntryId: null, bounceReason: null },
+    { action: 'cheque_bounce_undone' },
+  );
   await reverseEntries(ledger, write, await listBounceEntries(ledger, cheque));
 }
 
 /** Undoes every entry of the cheque. */
 export async function cancelCheque(
   ledger: WorkingLedger,
-  write: ProjectedWrite,
+  write: ChequeWrite,
   cheque: Cheque,
 ): Promise<void> {
-  ledger.putCheque({ ...cheque, isCancelled: true });
+  if (!canTakeStep(cheque, 'cancel')) return;
+  const replaced = cheque.replacesChequeId && (await ledger.findCheque(cheque.replacesChequeId));
+  if (replaced) ledger.putCheque({ ...replaced, replacementCount: replaced.replacementCount - 1 });
+  putChequeStep(ledger, write, { ...cheque, isCancelled: true }, { action: 'cheque_cancelled' });
   const bounceEntries = await listBounceEntries(ledger, cheque);
   await reverseEntries(ledger, write, [...listPaymentEntries(cheque), ...bounceEntries]);
 }

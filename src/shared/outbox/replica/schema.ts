@@ -5,6 +5,7 @@ import {
   CUSTOMER_FIELDS,
   ENTRY_FIELDS,
   getChequeNumberKey,
+  getChequeSearchKey,
   type Cheque,
   type Entry,
   type FieldType,
@@ -40,8 +41,17 @@ export const ENTRIES: Table<Entry> = {
 export const CHEQUES: Table<Cheque> = {
   name: 'cheques',
   fields: CHEQUE_FIELDS,
-  searchColumns: { numberKey: ({ number }) => getChequeNumberKey(number) },
-  indexes: ['(status, settledOn)', '(numberKey)', '(customerId, status)'],
+  searchColumns: {
+    numberKey: ({ number }) => getChequeNumberKey(number),
+    searchKey: getChequeSearchKey,
+  },
+  indexes: [
+    '(status, settledOn, id)',
+    '(numberKey)',
+    '(customerId, status)',
+    '(replacesChequeId) WHERE replacesChequeId IS NOT NULL',
+    '(correctsChequeId) WHERE correctsChequeId IS NOT NULL',
+  ],
 };
 
 const COLUMN_TYPES: Record<FieldType, string> = {

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-import type { Cheque } from '../model/rows';
+import { CHEQUE_DEFAULTS, type Cheque } from '../model/rows';
 
 const referenceSchema = z.object({ id: z.string(), customerId: z.string(), amount: z.int() });
 
 /** The cheque as the member saw it, which describes a write after the replica is erased. */
-export const chequeCopySchema = z.custom<Cheque>((data) => referenceSchema.safeParse(data).success);
+export const chequeCopySchema = z
+  .custom<Cheque>((data) => referenceSchema.safeParse(data).success)
+  .transform((cheque): Cheque => ({ ...CHEQUE_DEFAULTS, ...cheque }));

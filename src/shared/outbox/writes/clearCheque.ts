@@ -4,7 +4,7 @@ import { i18n } from '@/shared/i18n';
 
 import { chequeCopySchema } from './chequeCopy';
 import { defineWrite } from './defineWrite';
-import { findPendingCheque } from '../projection/chequeRules';
+import { findChequeForStep, putChequeStep } from '../projection/chequeRules';
 
 export const clearCheque = defineWrite({
   schema: z.object({
@@ -22,8 +22,14 @@ export const clearCheque = defineWrite({
     }),
 
   async project(write, ledger) {
-    const cheque = await findPendingCheque(ledger, write.cheque.id);
-    if (cheque) ledger.putCheque({ ...cheque, status: 'cleared', settledOn: write.occurredOn });
+    const cheque = await findChequeForStep(ledger, write.cheque.id, 'clear');
+    if (!cheque) return;
+    putChequeStep(
+      ledger,
+      write,
+      { ...cheque, status: 'cleared', settledOn: write.occurredOn },
+      { action: 'cheque_cleared' },
+    );
   },
 
   describe: ({ cheque: { number, amount } }) => ({

@@ -1,56 +1,63 @@
 import { z } from 'zod';
 
 import { i18n } from '@/shared/i18n';
-import { formatApiAmount } from '@/shared/lib/money';
 
+import {
+  buildChequeBody,
+  buildProjectedCheque,
+  chequeFieldsSchema,
+  describeChequeFields,
+} from './chequeFields';
 import { defineWrite } from './defineWrite';
-import { formatWriteDate } from './formatWriteDate';
-import { CHEQUE_DEFAULTS, type Cheque } from '../model/rows';
-import { recordCheque } from '../projection/chequeRules';
-
-const schema = z.object({
-  kind: z.literal('createCheque'),
-  customerId: z.string(),
-  amount: z.int(),
-  bank: z.string(),
-  number: z.string(),
-  dueDate: z.string(),
-  occurredOn: z.string(),
-  alreadyDeducted: z.boolean(),
-});
-
-/** Returns the cheque that `write` creates, without its author. */
-export function buildCheque(write: z.infer<typeof schema> & { clientId: string }): Cheque {
-  const { customerId, amount, bank, number, dueDate, occurredOn, alreadyDeducted } = write;
-  const fields = { customerId, amount, bank, number, dueDate, occurredOn, alreadyDeducted };
-  return { ...CHEQUE_DEFAULTS, ...fields, id: write.clientId, createdBy: '', createdAt: '' };
-}
+import { findChequeForStep, listPaymentEntries, putChequeStep } from '../projection/chequeRules';
+import { recordEntries } from '../projection/entryRules';
 
 export const createCheque = defineWrite({
-  schema,
+  schema: chequeFieldsSchema.extend({
+    kind: z.literal('createCheque'),
+    replacesChequeId: z.string().optional(),
+    seriesId: z.string().optional(),
+  }),
   getCustomerId: (write) => write.customerId,
+  listRecordIds: (write) => [write.replacesChequeId],
 
-  send(api, write, envelope) {
-    const { customerId, bank, number, dueDate, occurredOn, alreadyDeducted } = write;
-    const amount = formatApiAmount(write.amount);
-    return api.POST('/cheques', {
-      body: { ...envelope, customerId, amount, bank, number, dueDate, occurredOn, alreadyDeducted },
-    });
+  send: (api, { replacesChequeId, seriesId, ...fields }, envelope) =>
+    api.POST('/cheques', {
+      body: { ...envelope, ...buildChequeBody(fields), replacesChequeId, seriesId },
+    }),
+
+  async project(write, ledger) {
+    const { replacesChequeId = null, seriesId = null, note = '' } = write;
+    const cheque = buildProjectedCheque(ledger, write);
+    if (!cheque) return;
+    if (replacesChequeId) {
+      const replaced = await findChequeForStep(ledger, replacesChequeId, 'replace');
+      // Until the history has arrived, the replica can lack the bounced cheque.
+      if (!replaced && ledger.isHistoryComplete) return;
+      if (replaced) {
+        const replacementCount = replaced.replacementCount + 1;
+        putChequeStep(
+          ledger,
+          write,
+          { ...replaced, replacementCount },
+          { action: 'cheque_replaced' },
+        );
+      }
+    }
+    putChequeStep(
+      ledger,
+      write,
+      { ...cheque, replacesChequeId, seriesId },
+      { action: 'cheque_recorded' },
+    );
+    recordEntries(ledger, write, listPaymentEntries(cheque, { note }));
   },
 
-  project(write, ledger) {
-    const { createdAt } = write;
-    recordCheque(ledger, write, { ...buildCheque(write), createdBy: ledger.memberId, createdAt });
-  },
-
-  describe: ({ number, amount, bank, dueDate }) => ({
-    label: i18n.t('writes:kinds.createCheque', { number }),
+  describe: (write) => ({
+    label: i18n.t('writes:kinds.createCheque', { number: write.number }),
     icon: 'card-outline',
     tone: 'cheque',
-    amount,
-    details: [
-      bank,
-      i18n.t('writes:field', { label: i18n.t('common:dueDate'), value: formatWriteDate(dueDate) }),
-    ],
+    amount: write.amount,
+    details: describeChequeFields(write),
   }),
 });

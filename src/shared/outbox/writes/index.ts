@@ -1,9 +1,11 @@
 import { bounceCheque } from './bounceCheque';
 import { clearCheque } from './clearCheque';
+import { correctCheque } from './correctCheque';
 import { createCheque } from './createCheque';
 import { createCustomer } from './createCustomer';
 import { createEntry } from './createEntry';
 import { undoEntry } from './undoEntry';
+import { updateCheque } from './updateCheque';
 import { updateCustomer } from './updateCustomer';
 
 /** Every kind of write, by its `kind`. */
@@ -13,6 +15,8 @@ export const WRITE_KINDS = {
   createEntry,
   undoEntry,
   createCheque,
+  updateCheque,
+  correctCheque,
   clearCheque,
   bounceCheque,
 };

@@ -78,6 +78,15 @@ export class ReferenceLedger {
     }
   }
 
+  countReplacements(): void {
+    const cheques = [...this.cheques.values()];
+    for (const cheque of cheques) {
+      cheque.replacementCount = cheques.filter(
+        ({ replacesChequeId, isCancelled }) => replacesChequeId === cheque.id && !isCancelled,
+      ).length;
+    }
+  }
+
   listCustomers(): ReferenceCustomer[] {
     return [...this.customers.values()].map((customer) => {
       const entries = this.listLiveEntries((entry) => entry.customerId === customer.id);

@@ -1,4 +1,4 @@
-import { useDuplicateWarning, useKnownCheques } from '@/features/cheques';
+import { useDuplicateWarning } from '@/features/cheques';
 import { Banner } from '@/shared/ui';
 
 interface DuplicateChequeWarningProps {
@@ -8,8 +8,7 @@ interface DuplicateChequeWarningProps {
 }
 
 export function DuplicateChequeWarning({ draftId, bank, number }: DuplicateChequeWarningProps) {
-  const knownCheques = useKnownCheques();
-  const warning = useDuplicateWarning({ bank, number, clientId: draftId, knownCheques });
+  const warning = useDuplicateWarning({ bank, number, clientId: draftId });
 
   return warning ? <Banner tone="warning" message={warning} /> : null;
 }

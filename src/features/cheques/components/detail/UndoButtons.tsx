@@ -1,55 +1,66 @@
 import { useTranslation } from 'react-i18next';
 
-import { canUndoEntry, useConfirmUndo, type Entry } from '@/features/entries';
-import type { Cheque } from '@/shared/outbox';
+import { canUndoEntry, useConfirmUndo } from '@/features/entries';
+import { canTakeStep } from '@/shared/outbox';
 import { useMember } from '@/shared/session';
 import { Button, Text } from '@/shared/ui';
 
-interface UndoButtonsProps {
-  cheque: Cheque;
-  knownEntries: Entry[];
-}
+import { UndoClearButton } from './UndoClearButton';
+import { UndoSeriesButton } from './UndoSeriesButton';
+import type { ChequeDetail } from '../../api/chequeReads';
+import { useChequeNavigation } from '../../hooks/useChequeNavigation';
 
-export function UndoButtons({ cheque, knownEntries }: UndoButtonsProps) {
+export function UndoButtons({ cheque, entries }: ChequeDetail) {
   const { t } = useTranslation(['cheques', 'ledger']);
   const member = useMember();
   const confirmUndo = useConfirmUndo();
-  const { bounceEntryId } = cheque;
+  const { openCorrection } = useChequeNavigation();
+  const undoableEntries = entries.filter((entry) => canUndoEntry(entry, member, new Date()));
+  const bounce = undoableEntries.find(({ id }) => id === cheque.bounceEntryId);
+  const payment = undoableEntries.find(({ id }) => id === cheque.id);
 
-  /** The owner's right does not depend on the entry's author, who can be unknown offline. */
-  function canUndo(entryId: string): boolean {
+  function renderHint(hint: string) {
     return (
-      member.role === 'owner' ||
-      knownEntries.some((entry) => entry.id === entryId && canUndoEntry(entry, member, new Date()))
+      <Text variant="secondary" color="textSecondary" align="center">
+        {hint}
+      </Text>
     );
   }
 
+  if (cheque.isCancelled || entries.length === 0) return null;
+  if (!canTakeStep(cheque, 'cancel')) return renderHint(t('detail.replacedHint'));
   return (
     <>
-      {bounceEntryId && canUndo(bounceEntryId) && (
+      {bounce && (
         <Button
           variant="outlined"
           icon="arrow-undo-outline"
           label={t('detail.undoBounce')}
-          onPress={() =>
-            confirmUndo({ ...cheque, id: bounceEntryId, type: 'cheque_bounce', cheque })
-          }
+          onPress={() => confirmUndo({ ...bounce, cheque })}
         />
       )}
-      {canUndo(cheque.id) && (
+      {payment && cheque.status === 'cleared' && (
+        <UndoClearButton cheque={cheque} note={payment.note} />
+      )}
+      {payment && canTakeStep(cheque, 'correct') && (
+        <Button
+          variant="outlined"
+          icon="create-outline"
+          label={t('correct.action')}
+          onPress={() => openCorrection(cheque)}
+        />
+      )}
+      {payment && (
         <Button
           variant="outlined"
           tone="error"
           icon="arrow-undo-outline"
           label={t('detail.undoCheque')}
-          onPress={() => confirmUndo({ ...cheque, type: 'payment', cheque })}
+          onPress={() => confirmUndo({ ...payment, cheque })}
         />
       )}
-      {!canUndo(cheque.id) && knownEntries.some((entry) => entry.id === cheque.id) && (
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t('ledger:entry.undoRestricted')}
-        </Text>
-      )}
+      {payment && cheque.seriesId && <UndoSeriesButton seriesId={cheque.seriesId} />}
+      {!payment && renderHint(t('ledger:entry.undoRestricted'))}
     </>
   );
 }

@@ -1,17 +1,23 @@
+import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import type { Cheque } from '@/shared/outbox';
+import { usePendingCheques } from '@/shared/outbox';
 import { Chip, ChipScrollView } from '@/shared/ui';
 
-import { useRecentBanks } from '../../api/chequeQueries';
+import { useBankSamples } from '../../api/chequeQueries';
 import type { ChequeFormInput } from '../../model/chequeForm';
-import { suggestBanks } from '../../model/matching';
+import { rankBanks, suggestBanks } from '../../model/matching';
 
-export function BankSuggestions({ knownCheques }: { knownCheques: readonly Cheque[] }) {
+export function BankSuggestions() {
   const { control, setValue, setFocus } = useFormContext<ChequeFormInput>();
   const [typedText, customerId] = useWatch({ control, name: ['bank', 'customerId'] });
-  const recentBanks = useRecentBanks();
-  const banks = suggestBanks({ typedText, customerId, recentBanks, knownCheques });
+  const pendingCheques = usePendingCheques();
+  const samples = useBankSamples(customerId);
+  const rankedBanks = useMemo(
+    () => rankBanks([...samples, ...pendingCheques], customerId),
+    [samples, pendingCheques, customerId],
+  );
+  const banks = suggestBanks(rankedBanks, typedText);
 
   function selectBank(bank: string) {
     setValue('bank', bank, { shouldDirty: true, shouldValidate: true });

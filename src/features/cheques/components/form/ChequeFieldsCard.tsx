@@ -6,40 +6,45 @@ import { AmountField, Card, DateField, FormField, FormTextField } from '@/shared
 
 import { BankSuggestions } from './BankSuggestions';
 import { NumberField } from './NumberField';
-import { useKnownCheques } from '../../api/chequeQueries';
 import { useDuplicateWarning } from '../../hooks/useDuplicateWarning';
 import type { ChequeFormInput } from '../../model/chequeForm';
 
 interface ChequeFieldsCardProps {
   clientId: string;
   isRedeposit: boolean;
+  hasAmount?: boolean;
 }
 
 /** The fields that are written on the cheque itself. */
-export function ChequeFieldsCard({ clientId, isRedeposit }: ChequeFieldsCardProps) {
+export function ChequeFieldsCard({
+  clientId,
+  isRedeposit,
+  hasAmount = true,
+}: ChequeFieldsCardProps) {
   const { t } = useTranslation(['cheques', 'common']);
-  const { control, setFocus } = useFormContext<ChequeFormInput>();
+  const { control, setFocus, trigger } = useFormContext<ChequeFormInput>();
   const { currency } = useBusiness();
   const today = useToday();
-  const knownCheques = useKnownCheques();
   const [bank, number, isSeries] = useWatch({ control, name: ['bank', 'number', 'isSeries'] });
-  const warning = useDuplicateWarning({ bank, number, clientId, knownCheques, isRedeposit });
+  const warning = useDuplicateWarning({ bank, number, clientId, isRedeposit });
 
   return (
     <Card>
-      <FormField
-        control={control}
-        name="amount"
-        render={(field) => (
-          <AmountField
-            {...field}
-            label={t(isSeries ? 'form.amountOfEach' : 'common:amount')}
-            currency={currency}
-            enterKeyHint="next"
-            onSubmitEditing={() => setFocus('bank')}
-          />
-        )}
-      />
+      {hasAmount && (
+        <FormField
+          control={control}
+          name="amount"
+          render={(field) => (
+            <AmountField
+              {...field}
+              label={t(isSeries ? 'form.amountOfEach' : 'common:amount')}
+              currency={currency}
+              enterKeyHint="next"
+              onSubmitEditing={() => setFocus('bank')}
+            />
+          )}
+        />
+      )}
       <FormTextField
         control={control}
         name="bank"
@@ -50,7 +55,7 @@ export function ChequeFieldsCard({ clientId, isRedeposit }: ChequeFieldsCardProp
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('number')}
       />
-      <BankSuggestions knownCheques={knownCheques} />
+      <BankSuggestions />
       <FormField
         control={control}
         name="number"
@@ -70,6 +75,10 @@ export function ChequeFieldsCard({ clientId, isRedeposit }: ChequeFieldsCardProp
             {...field}
             label={t(isSeries ? 'form.firstDueDate' : 'common:dueDate')}
             today={today}
+            onChange={(dueDate) => {
+              field.onChange(dueDate);
+              void trigger('dueDate');
+            }}
             warning={field.value && field.value < today ? t('form.pastDueDate') : undefined}
           />
         )}

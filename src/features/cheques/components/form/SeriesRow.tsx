@@ -1,10 +1,9 @@
 import { memo, useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { parseAmount } from '@/shared/lib/amountParser';
-import type { Cheque } from '@/shared/outbox';
 import { useBusiness, useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import { AmountRow, Banner, Icon } from '@/shared/ui';
@@ -17,26 +16,27 @@ import { DateTile } from '../DateTile';
 interface SeriesRowProps {
   index: number;
   chequeCount: number;
-  knownCheques: readonly Cheque[];
   isNumberRepeated: boolean;
 }
 
 /** A cheque of the preview, which expands into its fields. */
 export const SeriesRow = memo(function SeriesRow(props: SeriesRowProps) {
-  const { index, chequeCount, knownCheques, isNumberRepeated } = props;
+  const { index, chequeCount, isNumberRepeated } = props;
   const { t } = useTranslation('cheques');
   const { control, trigger } = useFormContext<SeriesFormInput>();
   const { currency } = useBusiness();
   const today = useToday();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isOpened, setIsOpened] = useState(false);
+  const { errors } = useFormState({ control });
+  // An invalid row is expanded, so that no error is hidden.
+  const isExpanded = isOpened || errors.cheques?.[index] !== undefined;
   const cheque = useWatch({ control, name: `cheques.${index}` });
-  const duplicateWarning = useDuplicateWarning({ ...cheque, knownCheques });
+  const duplicateWarning = useDuplicateWarning(cheque);
   const warning = isNumberRepeated ? t('series.repeatedNumber') : duplicateWarning;
   const year = cheque.dueDate.slice(0, 'YYYY'.length);
 
-  /** An invalid row stays expanded, so that no error is ever hidden. */
   async function collapseIfValid() {
-    setIsExpanded(!(await trigger([`cheques.${index}.amount`, `cheques.${index}.number`])));
+    setIsOpened(!(await trigger(`cheques.${index}`)));
   }
 
   return (
@@ -59,7 +59,7 @@ export const SeriesRow = memo(function SeriesRow(props: SeriesRowProps) {
             color="textSecondary"
           />
         }
-        onPress={isExpanded ? collapseIfValid : () => setIsExpanded(true)}
+        onPress={isExpanded ? collapseIfValid : () => setIsOpened(true)}
       />
       {warning && <Banner tone="warning" message={warning} style={styles.warning} />}
       {isExpanded && <SeriesRowFields index={index} />}

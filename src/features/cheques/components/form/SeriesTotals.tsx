@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { parseAmount } from '@/shared/lib/amountParser';
 import { sumAmounts } from '@/shared/lib/money';
 import type { ChequeFields } from '@/shared/outbox';
-import { useBusiness, useFormatAmount } from '@/shared/session';
-import { DetailRow } from '@/shared/ui';
+import { useBusiness } from '@/shared/session';
+import { Amount, DetailRow } from '@/shared/ui';
 
 import { BalanceEffect } from './BalanceEffect';
 import type { SeriesFormInput } from '../../model/chequeForm';
@@ -18,14 +18,16 @@ interface SeriesTotalsProps {
 export function SeriesTotals({ firstCheque, cheques }: SeriesTotalsProps) {
   const { t } = useTranslation('cheques');
   const { currency } = useBusiness();
-  const formatAmount = useFormatAmount();
   const amounts = cheques.map((cheque) => parseAmount(cheque.amount, currency).amount);
   if (!amounts.every((amount) => amount !== null)) return null;
 
   const total = sumAmounts(amounts);
   return (
     <>
-      <DetailRow label={t('series.total')} value={formatAmount(total)} />
+      <DetailRow
+        label={t('series.total')}
+        value={<Amount amount={total} currency={currency} variant="control" align="end" />}
+      />
       <BalanceEffect
         {...firstCheque}
         amount={total}

@@ -1,25 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/shared/i18n';
 import { formatDate, getMonthStart, type CalendarDate } from '@/shared/lib/dates';
 import { useBusiness } from '@/shared/session';
-import { Amount, SectionHeader } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { Amount, Checkbox, SectionHeader } from '@/shared/ui';
 
+import type { ChequeSelection } from '../../hooks/useChequeSelection';
 import type { DueSection } from '../../model/dueDates';
 
 interface DueSectionHeaderProps {
   section: DueSection;
   today: CalendarDate;
+  selection: ChequeSelection;
 }
 
-export function DueSectionHeader({ section: { key, total }, today }: DueSectionHeaderProps) {
+export function DueSectionHeader({ section, today, selection }: DueSectionHeaderProps) {
+  const { key, total, data: cheques } = section;
+  const { selectedIds, setSelected } = selection;
   const { t } = useTranslation('cheques');
   const language = useLanguage();
   const { currency } = useBusiness();
-  const color = key === 'pastDue' ? 'debt' : 'textSecondary';
+  const color = key === 'due' ? 'debt' : 'textSecondary';
 
   function formatTitle(): string {
-    if (key === 'pastDue' || key === 'nextWeek') return t(`groups.${key}`);
+    if (key === 'due' || key === 'nextWeek') return t(`groups.${key}`);
     if (key === getMonthStart(today)) return t('groups.thisMonth');
     return formatDate(key, language, 'monthYear');
   }
@@ -29,8 +35,24 @@ export function DueSectionHeader({ section: { key, total }, today }: DueSectionH
       title={formatTitle()}
       color={color}
       trailing={
-        <Amount amount={total} currency={currency} variant="label" color={color} align="end" />
+        <>
+          <Amount amount={total} currency={currency} variant="label" color={color} align="end" />
+          {selectedIds && (
+            <View style={styles.checkbox}>
+              <Checkbox
+                value={cheques.every(({ id }) => selectedIds.has(id))}
+                accessibilityLabel={t('selection.group', { group: formatTitle() })}
+                onChange={(isSelected) => setSelected(cheques, isSelected)}
+              />
+            </View>
+          )}
+        </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lines up with the rows' checkboxes, and adds no height.
+  checkbox: { margin: -spacing.sm, marginEnd: -spacing.xxs },
+});

@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/shared/i18n';
 import { formatDate, getMonthStart } from '@/shared/lib/dates';
 import { PagedSectionList } from '@/shared/lists';
+import { useHistoryStatus } from '@/shared/outbox';
+import { Banner } from '@/shared/ui';
 
-import { ChequeRow } from './ChequeRow';
 import { EmptyList } from './EmptyList';
-import { useSettledCheques } from '../../api/chequeQueries';
-import type { SettledStatus } from '../../model/localCheques';
+import { useDuplicateIds, useSettledCheques } from '../../api/chequeQueries';
+import type { SettledStatus } from '../../api/chequeReads';
+import { ChequeRow } from '../ChequeRow';
 
 interface SettledListProps {
   status: SettledStatus;
@@ -18,20 +21,27 @@ interface SettledListProps {
 export function SettledList({ status, search, onShowPending }: SettledListProps) {
   const { t } = useTranslation('cheques');
   const language = useLanguage();
-  const { cheques, query } = useSettledCheques(status, search);
-  const tone = status === 'cleared' ? 'payment' : 'debt';
+  const { items: cheques, query } = useSettledCheques(status, search);
+  const duplicateIds = useDuplicateIds(cheques);
+  const { isComplete } = useHistoryStatus();
+  const navigation = useNavigation();
 
   return (
     <PagedSectionList
       query={query}
       items={cheques}
-      getGroup={(cheque) => getMonthStart(cheque.settledOn)}
+      getGroup={(cheque) => getMonthStart(cheque.settledOn ?? cheque.dueDate)}
       formatGroupTitle={(monthStart) =>
         t(`groups.${status}`, { month: formatDate(monthStart, language, 'monthYear') })
       }
-      renderRow={(cheque) => <ChequeRow cheque={cheque} date={cheque.settledOn} tone={tone} />}
-      header={null}
-      offlineMessage={t('offline')}
+      renderRow={(cheque) => (
+        <ChequeRow
+          cheque={cheque}
+          isDuplicate={duplicateIds.has(cheque.id)}
+          onPress={() => navigation.navigate('ChequeDetail', { chequeId: cheque.id })}
+        />
+      )}
+      header={!isComplete && <Banner tone="info" message={t('downloading')} />}
       emptyState={
         <EmptyList
           status={status}

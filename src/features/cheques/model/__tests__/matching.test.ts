@@ -1,7 +1,7 @@
 import { parseCheque, parseCustomer } from '@/shared/outbox/model';
 import { buildChequeRow, buildCustomerRow } from '@/shared/testing/builders';
 
-import { searchCheques, suggestBanks } from '../matching';
+import { rankBanks, searchCheques, suggestBanks } from '../matching';
 
 const CUSTOMER = parseCustomer(buildCustomerRow({ name: 'أُسامة' }));
 const CHEQUE = parseCheque(
@@ -14,22 +14,15 @@ test.each(['اسامه', 'ARAB', '0417', '٤١٧', 'arab اسامه'])('a search
   expect(searchCheques(CHEQUES, new Map([[CUSTOMER.id, CUSTOMER]]), query)).toEqual([CHEQUE]);
 });
 
-describe('suggestBanks', () => {
-  const input = {
-    customerId: CUSTOMER.id,
-    recentBanks: ['LEUMI', 'Discount'],
-    knownCheques: CHEQUES,
-  };
+test("banks are ranked once each, the customer's own first and then the most used", () => {
+  const cheques = ['Discount', 'Leumi', 'LEUMI'].map((bank) => ({ ...OTHER_CHEQUE, bank }));
 
-  test("lists each bank once, starting with the customer's own", () => {
-    expect(suggestBanks({ ...input, typedText: '' })).toEqual(['Arab Bank', 'LEUMI', 'Discount']);
-  });
+  expect(rankBanks([...cheques, CHEQUE], CUSTOMER.id)).toEqual(['Arab Bank', 'Leumi', 'Discount']);
+});
 
-  test('completes the typed text', () => {
-    expect(suggestBanks({ ...input, typedText: 'dis' })).toEqual(['Discount']);
-  });
-
-  test('omits a bank that is fully typed', () => {
-    expect(suggestBanks({ ...input, typedText: 'Discount' })).toEqual([]);
-  });
+test.each([
+  ['dis', ['Discount']],
+  ['Discount', []],
+])('the text "%s" is completed by %j', (typedText, expected) => {
+  expect(suggestBanks(['Leumi', 'Discount'], typedText)).toEqual(expected);
 });

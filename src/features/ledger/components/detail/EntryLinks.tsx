@@ -43,7 +43,7 @@ export function EntryLinks({ entry: { cheque }, customer }: EntryLinksProps) {
           })}
           leading={<IconBadge {...ENTRY_APPEARANCES.cheque} size={sizes.avatar} />}
           onPress={() =>
-            navigation.navigate('ChequeDetail', { chequeId: cheque.id, cheque }, { pop: true })
+            navigation.navigate('ChequeDetail', { chequeId: cheque.id }, { pop: true })
           }
         />
       )}

@@ -67,6 +67,12 @@ describe('after its notification was shown', () => {
     expect(buildSchedule(INPUT, records, now).upcoming).toEqual([]);
   });
 
+  test('a corrected cheque gets no second one', () => {
+    const pendingCheques = [{ ...CHEQUE, id: 'corrected', correctsChequeId: CHEQUE.id }];
+
+    expect(buildSchedule({ ...INPUT, pendingCheques }, records, now).upcoming).toEqual([]);
+  });
+
   test('a postponed cheque is notified for its new date', () => {
     const input = { ...INPUT, pendingCheques: [{ ...CHEQUE, dueDate: '2027-03-22' }] };
 

@@ -5,6 +5,7 @@ export default {
     archiveCustomer: 'أرشفة الزبون',
     restoreCustomer: 'استعادة الزبون',
     createCheque: 'شيك {{number}}',
+    updateCheque: 'تعديل الشيك {{number}}',
     clearCheque: 'تحصيل الشيك {{number}}',
     bounceCheque: 'رجوع الشيك {{number}}',
     undoDebt: 'تراجع عن دين',

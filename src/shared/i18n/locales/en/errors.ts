@@ -15,6 +15,8 @@ export default {
     already_member: 'This person already belongs to a business.',
     already_imported: 'Another import has just added to this customer’s balance.',
     nothing_owed: 'This customer no longer owes anything.',
+    cheque_not_bounced: 'The cheque that this one replaces is not marked bounced.',
+    cheque_replaced: 'This cheque has a replacement. Cancel the replacement first.',
     cheque_not_pending: 'This cheque was already cleared, bounced or cancelled.',
     draft_not_pending: 'This card was already approved or rejected.',
     photo_conflict: 'Another photo was attached to this entry in the meantime.',

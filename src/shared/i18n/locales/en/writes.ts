@@ -5,6 +5,7 @@ export default {
     archiveCustomer: 'Customer archived',
     restoreCustomer: 'Customer restored',
     createCheque: 'Cheque {{number}}',
+    updateCheque: 'Cheque {{number}} changed',
     clearCheque: 'Cheque {{number}} cleared',
     bounceCheque: 'Cheque {{number}} bounced',
     undoDebt: 'Debt undone',

@@ -15,6 +15,8 @@ export default {
     already_member: 'החשבון הזה כבר שייך לעסק.',
     already_imported: 'ייבוא אחר הוסיף עכשיו ליתרה של הלקוח הזה.',
     nothing_owed: 'כבר אין ללקוח יתרה לתשלום.',
+    cheque_not_bounced: 'הצ׳ק שהצ׳ק הזה מחליף לא מסומן כצ׳ק שחזר.',
+    cheque_replaced: 'לצ׳ק הזה יש צ׳ק חלופי. יש לבטל קודם את החלופי.',
     cheque_not_pending: 'הצ׳ק הזה כבר נפרע, חזר או בוטל.',
     draft_not_pending: 'הכרטיס הזה כבר אושר או נדחה.',
     photo_conflict: 'בינתיים צורפה לרישום הזה תמונה אחרת.',

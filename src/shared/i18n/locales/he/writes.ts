@@ -5,6 +5,7 @@ export default {
     archiveCustomer: 'העברה לארכיון',
     restoreCustomer: 'שחזור מהארכיון',
     createCheque: 'צ׳ק {{number}}',
+    updateCheque: 'צ׳ק {{number}} עודכן',
     clearCheque: 'צ׳ק {{number}} נפרע',
     bounceCheque: 'צ׳ק {{number}} חזר',
     undoDebt: 'ביטול חוב',

@@ -44,13 +44,20 @@ export const undoEntry: KindModel = {
     if (!entry.chequeId || entry.category === 'fee') return ledger.undoEntries([entry], memberId);
 
     const cheque = getRow(ledger.cheques, entry.chequeId);
+    requireCondition(!cheque.replacementCount, 'cheque_replaced');
     const entries = ledger.listLiveEntries(({ chequeId }) => chequeId === cheque.id);
     if (entry.type === 'cheque_bounce') {
-      Object.assign(cheque, { status: 'pending', settledOn: null, bounceEntryId: null });
+      Object.assign(cheque, {
+        status: 'pending',
+        settledOn: null,
+        bounceEntryId: null,
+        bounceReason: null,
+      });
       const fees = entries.filter(({ category }) => category === 'fee');
       ledger.undoEntries([entry, ...fees], memberId);
     } else {
       cheque.isCancelled = true;
+      ledger.countReplacements();
       ledger.undoEntries(entries, memberId);
     }
   },
