@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 import { fetchEntries, fetchLedger, type Account } from './support/api';
-import { getRow, tapButtons } from './support/controls';
-import { chooseFixture, RECOGNITION_TIMEOUT } from './support/files';
+import { getButton, getRow, pickOption, tapButtons } from './support/controls';
+import { chooseCsv, chooseFixture, RECOGNITION_TIMEOUT } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const LABELS = {
@@ -60,7 +60,7 @@ test('the second photo of a page has nothing to import', async ({ page, owner, o
 
   await getRow(page, '3 lines found').tap();
 
-  await expect(page.getByText(/Already has a balance/)).toHaveCount(3);
+  await expect(page.getByText(/^Imported on/)).toHaveCount(3);
   await expect(page.getByRole('button', { name: 'Import checked' })).toBeDisabled();
 });
 
@@ -87,4 +87,35 @@ test('a spreadsheet is imported with the edits made before a restart', async ({
     'מרים גולן': [{ type: 'payment', amount: '35.00' }],
     'Henry Brooks': [],
   });
+});
+
+test('the owner says which value means credit', async ({ page, owner, openApp }) => {
+  await openApp({ account: owner });
+  await tapButtons(page, LABELS.en.open);
+  await chooseCsv(getButton(page, 'Choose a file'), 'Name,Balance,SH\nSam,90,Soll\nDana,20,Haben');
+
+  await getRow(page, 'Haben').tap(RECOGNITION_TIMEOUT);
+  await pickOption(page, 'Credit or payment');
+  await expect(page.getByText('In credit')).toBeVisible();
+  await tapButtons(page, 'Review 2 lines', 'Import checked');
+
+  await expect(page.getByTestId('toast')).toBeVisible();
+  expect(await fetchEntriesByName(owner)).toMatchObject({
+    Sam: [{ type: 'debt', amount: '90.00' }],
+    Dana: [{ type: 'payment', amount: '20.00' }],
+  });
+});
+
+test('a whole import is undone in one action', async ({ page, owner, openApp }) => {
+  await openApp({ account: owner });
+  await tapButtons(page, LABELS.en.open);
+  await uploadFixture(page, 'Choose a file', 'spreadsheets/balances.csv');
+  await tapButtons(page, 'Import checked');
+
+  await getRow(page, 'Undo the import').tap();
+  await tapButtons(page, 'Undo import');
+
+  await expect(page.getByTestId('toast')).toContainText('Import undone');
+  const { customers } = await fetchLedger(owner);
+  expect(customers.map(({ balance }) => balance)).toEqual(['0.00', '0.00', '0.00', '0.00']);
 });

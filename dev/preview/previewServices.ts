@@ -38,7 +38,7 @@ export function createPreviewServices(): Services {
     mediaFiles,
     uploadFiles,
     contacts,
-    pickSpreadsheet: () => chooseFile('.xlsx,.csv'),
+    pickSpreadsheet: () => chooseFile('.xlsx,.xls,.ods,.csv,.txt'),
     // expo-linking would replace the preview's own page.
     links: {
       openUrl: async (url) => window.open(url),

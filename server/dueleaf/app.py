@@ -19,6 +19,7 @@ from dueleaf.core.export_directories import delete_orphaned_export_directories
 from dueleaf.core.middleware import BodyLimitMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from dueleaf.deletion.routes import router as deletion_router
 from dueleaf.drafts.routes import router as drafts_router
+from dueleaf.imports.routes import router as imports_router
 from dueleaf.insights.routes import router as insights_router
 from dueleaf.ledger.routes import router as ledger_router
 from dueleaf.legal.routes import router as legal_router
@@ -48,6 +49,7 @@ ROUTERS = [
     businesses_router,
     cheques_router,
     deletion_router,
+    imports_router,
     insights_router,
     ledger_router,
     legal_router,

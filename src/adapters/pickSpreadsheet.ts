@@ -4,11 +4,14 @@ import type { LocalFile } from '@/shared/services';
 
 const MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.ms-excel',
+  'application/vnd.oasis.opendocument.spreadsheet',
+  'text/html',
+  'text/tab-separated-values',
   'text/csv',
   // Android's file providers give a CSV file any of these.
   'text/comma-separated-values',
   'application/csv',
-  'application/vnd.ms-excel',
   'text/plain',
 ];
 

@@ -8,7 +8,7 @@ from dueleaf.core.fields import Counter
 from dueleaf.core.pagination import Cursor, fetch_page
 from dueleaf.draft_store.models import Draft, DraftStatus
 from dueleaf.drafts.schemas import DraftPage, DraftRead
-from dueleaf.imports.lines import list_lines
+from dueleaf.imports.lines import describe_lines
 from dueleaf.media.models import Media
 from dueleaf.media.schemas import MediaRead
 
@@ -48,12 +48,12 @@ async def describe_drafts(
         Media.business_id == business_id, Media.id.in_({draft.media_key for draft in drafts})
     )
     media_by_key = {row.id: MediaRead.from_media(row) for row in await session.scalars(media_query)}
-    lines_by_draft_id = await list_lines(session, business_id, drafts, max_line_count)
+    lines_by_draft_id = await describe_lines(session, business_id, drafts, max_line_count)
     return [
         DraftRead.from_entity(
             draft,
             media=media_by_key[draft.media_key] if draft.media_key else None,
-            lines=lines_by_draft_id[draft.id],
+            **dict(lines_by_draft_id[draft.id]),
         )
         for draft in drafts
     ]

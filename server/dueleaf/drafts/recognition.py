@@ -7,9 +7,9 @@ from dueleaf.core.container import Container
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.draft_store.models import DocumentType, Draft, RawKind
 from dueleaf.drafts.context import RecognitionContext, load_context, parse_text
+from dueleaf.drafts.sheet_mapping import read_sheet
 from dueleaf.imports.lines import build_page_lines
-from dueleaf.imports.schemas import Line
-from dueleaf.imports.spreadsheet.reader import read_spreadsheet
+from dueleaf.imports.schemas import DraftLines
 from dueleaf.media.service import read_media
 from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.recognition.photo import recognize_photo
@@ -28,7 +28,7 @@ class RecognitionResult:
 
     transaction: ParsedTransaction = field(default_factory=ParsedTransaction)
     transcript: str | None = None
-    lines: list[Line] = field(default_factory=list)
+    lines: DraftLines | None = None
     document_type: DocumentType | None = None
     error_code: DraftErrorCode | None = None
     error_detail: dict[str, Any] | None = None
@@ -45,16 +45,7 @@ async def recognize_file(container: Container, draft: Draft) -> RecognitionResul
     if draft.raw_kind is RawKind.IMAGE:
         caption = await _parse_caption(container, draft)
         return await _recognize_image(container, content, context, draft.document_type, caption)
-    lines = await container.process_pool.run(
-        read_spreadsheet,
-        content,
-        context.customers,
-        context.currency,
-        context.timezone,
-        context.message_date,
-        timeout_seconds=container.settings.recognition_timeout_seconds,
-    )
-    return RecognitionResult(lines=lines)
+    return RecognitionResult(lines=await read_sheet(container, content, context))
 
 
 async def _recognize_voice(

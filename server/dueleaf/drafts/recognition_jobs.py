@@ -85,7 +85,7 @@ async def _save_result(container: Container, claimed: Draft, result: Recognition
     """A failure is logged and not raised, so that it cancels no other draft's recognition."""
     try:
         # The lock advances the revision, which makes the owner's phones fetch the drafts again.
-        async with lock_business(container, claimed.business_id) as (session, _):
+        async with lock_business(container, claimed.business_id) as (session, business):
             draft = await session.get_one(Draft, (claimed.business_id, claimed.id))
             # The owner may have rejected it meanwhile.
             if draft.is_processing:
@@ -95,6 +95,7 @@ async def _save_result(container: Container, claimed: Draft, result: Recognition
                 draft.raw_text = result.transcript or draft.raw_text
                 draft.document_type = result.document_type or draft.document_type
                 set_transaction(draft, result.transaction)
-                await save_lines(session, draft, result.lines)
+                if result.lines:
+                    await save_lines(session, draft, result.lines, business.revision)
     except Exception:
         logger.exception("recognition_result_not_saved", draft_id=str(claimed.id))

@@ -4,8 +4,9 @@ from dueleaf.auth.dependencies import OwnerDep
 from dueleaf.core.database import get_record
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
 from dueleaf.draft_store.models import Draft, DraftStatus
-from dueleaf.drafts import approval, queries, service
+from dueleaf.drafts import approval, queries, service, sheet_mapping
 from dueleaf.drafts.schemas import DraftApproval, DraftCreate, DraftList, DraftPage, DraftRead
+from dueleaf.imports.schemas import MappingChange
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
 
@@ -40,6 +41,23 @@ async def get_draft(draft_id: PathId, owner: OwnerDep, session: SnapshotDep) -> 
     draft = await get_record(session, Draft, owner.business_id, draft_id)
     [item] = await queries.describe_drafts(session, owner.business_id, [draft], max_line_count=None)
     return item
+
+
+@router.post("/drafts/{id}/mapping")
+async def change_mapping(
+    draft_id: PathId,
+    body: MappingChange,
+    owner: OwnerDep,
+    writer: WriterDep,
+    container: ContainerDep,
+) -> DraftRead:
+    """Read the spreadsheet again with the owner's mapping. The lines get new ids."""
+    operation = await sheet_mapping.prepare_mapping_change(
+        container, owner.business_id, draft_id, body
+    )
+    await writer.apply_once(body.client_id, operation, record_id=draft_id)
+    async with container.database.begin_snapshot() as session:
+        return await get_draft(draft_id, owner, session)
 
 
 @router.post("/drafts/{id}/approve")

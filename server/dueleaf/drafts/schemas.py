@@ -11,7 +11,7 @@ from dueleaf.core.pagination import Page
 from dueleaf.core.schemas import RequestSchema, ResponseSchema
 from dueleaf.draft_store.errors import DraftErrorCode, DraftErrorDetail
 from dueleaf.draft_store.models import DocumentType, DraftChannel, DraftStatus, RawKind
-from dueleaf.imports.schemas import Line, LinesApproval
+from dueleaf.imports.schemas import DraftLines, LinesApproval
 from dueleaf.media.schemas import MediaRead
 from dueleaf.parsing.transaction import TransactionType
 from dueleaf.writes.schemas import WriteRequest
@@ -82,7 +82,7 @@ class DraftApproval(CardApproval, LinesApproval):
     pass
 
 
-class DraftRead(ResponseSchema):
+class DraftRead(DraftLines):
     id: UUID
     status: DraftStatus
     channel: DraftChannel
@@ -99,8 +99,6 @@ class DraftRead(ResponseSchema):
     parsed: Card
     suggested_customer_ids: list[UUID]
     """Customers whose names are near `parsed.customerName`, best first."""
-    lines: list[Line]
-    """Only `GET /drafts/{id}` returns more than the first 100."""
     line_count: int
     created_at: datetime
 

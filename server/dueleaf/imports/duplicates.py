@@ -1,113 +1,127 @@
-"""Keeps a page that is imported twice from doubling its debts."""
+"""Keeps a page or a file that is imported twice from doubling its debts and customers.
+
+The flags are computed whenever a pending draft is read, so they follow every approval and undo.
+"""
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dueleaf.cheques.duplicates import build_number_key, is_same_bank
 from dueleaf.core.errors import AlreadyImportedError
-from dueleaf.core.models import build_join_condition
-from dueleaf.draft_store.models import Draft, DraftStatus, RawKind
-from dueleaf.imports.models import ImportLine, ReviewReason
+from dueleaf.imports.customer_index import CustomerIndex
+from dueleaf.imports.history import EarlierLine, list_earlier_lines
+from dueleaf.imports.keys import get_name_key, get_value_key
+from dueleaf.imports.models import DraftReading, ImportBatch, ImportedLine, LineKind, ReviewReason
 from dueleaf.imports.schemas import Line
-from dueleaf.ledger.models import Customer, Entry, EntrySource
-from dueleaf.parsing.customers import MAX_SUGGESTION_COUNT
-from dueleaf.parsing.names import normalize_name
+from dueleaf.ledger.models import Cheque
+from dueleaf.tenancy.models import Business
+
+# A line that is sent back with one of these was checked although the owner had seen the flag.
+CONFIRMED_REASONS = (
+    ReviewReason.HAS_BALANCE,
+    ReviewReason.ALREADY_IMPORTED,
+    ReviewReason.CHEQUE_RECORDED,
+)
 
 
-def get_name_key(name: str) -> str:
-    # Names without a letter or a digit all normalize to "", yet are different names.
-    return normalize_name(name) or name
-
-
-async def flag_existing_balances(
-    session: AsyncSession, business_id: UUID, lines: Sequence[Line]
+async def flag_duplicates(
+    session: AsyncSession, customers: CustomerIndex, reading: DraftReading, lines: Sequence[Line]
 ) -> None:
-    """Match `lines` to customers created since they were read, and flag those with a balance."""
-    if not lines:
-        return
-    query = select(Customer.id, Customer.name, Customer.name_key, Customer.balance)
-    customers = (await session.execute(query.where(Customer.business_id == business_id))).all()
-    ids_with_balance = {customer.id for customer in customers if customer.balance != 0}
-    ids_by_name_key = defaultdict(list)
-    for customer in customers:
-        ids_by_name_key[customer.name_key or customer.name].append(customer.id)
-
+    """Match `lines` against the current ledger, and flag those that it may already hold."""
     for line in lines:
-        matched_id = line.matched_customer_id
-        customer_ids = [matched_id] if matched_id else ids_by_name_key[get_name_key(line.name)]
-        if len(customer_ids) == 1:
-            line.matched_customer_id = customer_ids[0]
-        elif customer_ids:
-            line.suggested_customer_ids = customer_ids[:MAX_SUGGESTION_COUNT]
-            line.flag_for_review(ReviewReason.SIMILAR_NAME)
-        if line.matched_customer_id in ids_with_balance:
+        customers.match_line(line)
+    await _flag_recorded_cheques(session, reading.business_id, lines)
+    await _flag_earlier_imports(session, reading, lines)
+    for line in lines:
+        # A cheque is expected to meet a balance.
+        if line.kind is not LineKind.CHEQUE and customers.has_balance(line.matched_customer_id):
             line.flag_for_review(ReviewReason.HAS_BALANCE)
 
 
-async def match_pending_lines(
-    session: AsyncSession, draft: Draft, lines: Sequence[Line], stored_lines: Mapping[UUID, Line]
+async def _flag_recorded_cheques(
+    session: AsyncSession, business_id: UUID, lines: Sequence[Line]
 ) -> None:
-    """Give the customers of the approved `lines` to the same readings in other pending photos.
-
-    A name that the owner corrected in one photo would otherwise be a new customer in the next.
-    """
-    customer_ids_by_reading = {
-        get_name_key(stored_lines[line.id].name): line.matched_customer_id
-        for line in lines
-        if line.id in stored_lines
-    }
-    pending_lines = await session.scalars(
-        select(ImportLine)
-        .join(Draft, build_join_condition(Draft, ImportLine.draft_id))
-        .where(
-            Draft.business_id == draft.business_id,
-            Draft.status == DraftStatus.PENDING,
-            Draft.raw_kind == RawKind.IMAGE,
-            ImportLine.matched_customer_id.is_(None),
-            ImportLine.name != "",
-        )
+    lines_by_number_key = defaultdict(list)
+    for line in lines:
+        if line.cheque_number:
+            lines_by_number_key[build_number_key(line.cheque_number)].append(line)
+    if not lines_by_number_key:
+        return
+    query = select(Cheque.number_key, Cheque.bank).where(
+        Cheque.business_id == business_id,
+        Cheque.number_key.in_(lines_by_number_key),
+        ~Cheque.is_cancelled,
     )
-    for line in pending_lines:
-        line.matched_customer_id = customer_ids_by_reading.get(get_name_key(line.name))
+    for number_key, bank in await session.execute(query):
+        for line in lines_by_number_key[number_key]:
+            if is_same_bank(bank, line.bank or ""):
+                line.flag_for_review(ReviewReason.CHEQUE_RECORDED)
+
+
+async def _flag_earlier_imports(
+    session: AsyncSession, reading: DraftReading, lines: Sequence[Line]
+) -> None:
+    keys = [(get_name_key(line.name), get_value_key(line)) for line in lines]
+    has_name = ImportedLine.name_key.in_({name_key for name_key, _ in keys if name_key})
+    has_value = ImportedLine.value_key.in_({value_key for _, value_key in keys})
+    earlier_lines = await list_earlier_lines(session, reading.business_id, has_name | has_value)
+    if not earlier_lines:
+        return
+    business = await session.get_one(Business, reading.business_id)
+    by_reading = {(earlier.name_key, earlier.value_key): earlier for earlier in earlier_lines}
+    by_customer: dict[tuple[UUID | None, str], EarlierLine] = {
+        (earlier.customer_id, earlier.value_key): earlier for earlier in earlier_lines
+    }
+    by_name = {earlier.name_key: earlier for earlier in earlier_lines if earlier.name_key}
+    is_same_file = any(earlier.digest == reading.digest != b"" for earlier in earlier_lines)
+
+    for line, (name_key, value_key) in zip(lines, keys, strict=True):
+        earlier = by_customer.get((line.matched_customer_id, value_key)) or by_reading.get(
+            (name_key, value_key)
+        )
+        if earlier:
+            line.matched_customer_id = earlier.customer_id
+            line.imported_on = business.to_local_date(earlier.imported_at)
+            line.flag_for_review(ReviewReason.ALREADY_IMPORTED)
+        elif line.matched_customer_id is None and name_key in by_name:
+            # The owner once corrected this name.
+            line.suggest_customers([by_name[name_key].customer_id], ReviewReason.SIMILAR_NAME)
+        elif is_same_file:
+            # The owner left this line out the first time.
+            line.checked = False
 
 
 async def refuse_repeated_lines(
-    session: AsyncSession, draft: Draft, lines: Sequence[Line], stored_lines: Mapping[UUID, Line]
+    session: AsyncSession,
+    reading: DraftReading,
+    lines: Sequence[Line],
+    stored_lines: Mapping[UUID, Line],
 ) -> None:
-    """Refuse a line whose customer another import has reached since `draft` was uploaded.
+    """Refuse a line that another import has reached since `reading`.
 
     The owner may have checked such a line before it was flagged.
     """
-    lines = [line for line in lines if line.review_reason is not ReviewReason.HAS_BALANCE]
-    customer_ids = [
-        line.matched_customer_id or stored_lines.get(line.id, line).matched_customer_id
-        for line in lines
-    ]
-    name_keys = [None if line.matched_customer_id else get_name_key(line.name) for line in lines]
-    query = _select_imported_customers(draft).where(
-        Customer.id.in_(set(customer_ids)) | Customer.name_key.in_(set(name_keys))
-    )
-    imported_keys = {key for row in await session.execute(query) for key in row}
-
-    for line, customer_id, name_key in zip(lines, customer_ids, name_keys, strict=True):
-        if customer_id in imported_keys or name_key in imported_keys:
-            message = f"the customer of line_id={line.id} was imported after draft_id={draft.id}"
+    is_later = ImportBatch.revision > reading.revision
+    later_lines = await list_earlier_lines(session, reading.business_id, is_later)
+    line_keys = {(later.name_key, later.value_key) for later in later_lines}
+    customer_keys = {
+        key
+        for later in later_lines
+        if later.customer_balance != 0
+        for key in (later.customer_id, later.customer_name_key)
+    }
+    for line in lines:
+        stored_line = stored_lines.get(line.id)
+        is_repeated = (
+            stored_line
+            and (get_name_key(stored_line.name), get_value_key(stored_line)) in line_keys
+        )
+        customer_key = line.matched_customer_id or get_name_key(line.name)
+        has_new_balance = line.kind is not LineKind.CHEQUE and customer_key in customer_keys
+        if (is_repeated or has_new_balance) and line.review_reason not in CONFIRMED_REASONS:
+            message = f"the customer of line_id={line.id} was imported after draft_id={reading.id}"
             raise AlreadyImportedError(message, line.id)
-
-
-def _select_imported_customers(draft: Draft) -> Select[UUID, str]:
-    imported_entries = select(Entry.id).where(
-        build_join_condition(Customer, Entry.customer_id),
-        Entry.source == EntrySource.IMPORT,
-        Entry.created_at >= draft.created_at,
-        Entry.undone_at.is_(None),
-    )
-    return select(Customer.id, Customer.name_key).where(
-        Customer.business_id == draft.business_id,
-        Customer.balance != 0,
-        # With LIMIT, PostgreSQL reads only these customers' entries and not the whole history.
-        imported_entries.limit(1).scalar_subquery().is_not(None),
-    )

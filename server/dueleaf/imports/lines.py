@@ -4,19 +4,21 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.database import insert_rows
 from dueleaf.draft_store.models import Draft, DraftStatus
-from dueleaf.imports.duplicates import flag_existing_balances
-from dueleaf.imports.models import ImportLine, ReviewReason
-from dueleaf.imports.schemas import Line, LineBox
+from dueleaf.imports.customer_index import CustomerIndex
+from dueleaf.imports.duplicates import flag_duplicates
+from dueleaf.imports.keys import compute_digest
+from dueleaf.imports.models import DraftReading, ImportLine, ReviewReason
+from dueleaf.imports.schemas import DraftLines, Line, LineBox
 from dueleaf.recognition.results import NotebookPage, PageLine
 
 
-def build_page_lines(page: NotebookPage) -> list[Line]:
-    return [_build_page_line(page_line) for page_line in page.lines]
+def build_page_lines(page: NotebookPage) -> DraftLines:
+    return DraftLines(lines=[_build_page_line(page_line) for page_line in page.lines])
 
 
 def _build_page_line(page_line: PageLine) -> Line:
@@ -36,31 +38,48 @@ def _build_page_line(page_line: PageLine) -> Line:
     return line
 
 
-async def save_lines(session: AsyncSession, draft: Draft, lines: Sequence[Line]) -> None:
-    """The caller holds the business lock."""
-    await flag_existing_balances(session, draft.business_id, lines)
+async def save_lines(
+    session: AsyncSession, draft: Draft, content: DraftLines, revision: int
+) -> None:
+    """Replace the lines of `draft`. The caller holds the business lock, at `revision`."""
     draft_values = {"business_id": draft.business_id, "draft_id": draft.id}
+    await session.execute(delete(ImportLine).filter_by(**draft_values))
     rows = [
-        {**line.model_dump(), **draft_values, "line_index": index}
-        for index, line in enumerate(lines)
+        {**line.model_dump(exclude={"imported_on"}), **draft_values, "line_index": index}
+        for index, line in enumerate(content.lines)
     ]
     await insert_rows(session, ImportLine, rows)
-    draft.line_count = len(lines)
+    draft.line_count = len(rows)
+    reading = DraftReading(
+        business_id=draft.business_id,
+        id=draft.id,
+        revision=revision,
+        digest=compute_digest(content.lines),
+        **content.model_dump(mode="json", include={"mapping", "preview", "needs_mapping"}),
+    )
+    await session.merge(reading)
 
 
-async def list_lines(
+async def describe_lines(
     session: AsyncSession, business_id: UUID, drafts: Sequence[Draft], max_line_count: int | None
-) -> defaultdict[UUID, list[Line]]:
-    """Like `load_stored_lines`, with pending lines flagged against the current ledger."""
+) -> defaultdict[UUID, DraftLines]:
+    """Return what was read, by draft id. Pending lines are flagged against the current ledger."""
+    contents: defaultdict[UUID, DraftLines] = defaultdict(DraftLines)
+    query = select(DraftReading).where(
+        DraftReading.business_id == business_id, DraftReading.id.in_(draft.id for draft in drafts)
+    )
+    readings = (await session.scalars(query)).all()
+    if not readings:
+        return contents
     lines_by_draft_id = await load_stored_lines(session, business_id, drafts, max_line_count)
-    pending_lines = [
-        line
-        for draft in drafts
-        if draft.status is DraftStatus.PENDING
-        for line in lines_by_draft_id[draft.id]
-    ]
-    await flag_existing_balances(session, business_id, pending_lines)
-    return lines_by_draft_id
+    customers = await CustomerIndex.load(session, business_id)
+    pending_ids = {draft.id for draft in drafts if draft.status is DraftStatus.PENDING}
+    for reading in readings:
+        lines = lines_by_draft_id[reading.id]
+        if reading.id in pending_ids:
+            await flag_duplicates(session, customers, reading, lines)
+        contents[reading.id] = DraftLines.from_entity(reading, lines=lines)
+    return contents
 
 
 async def load_stored_lines(

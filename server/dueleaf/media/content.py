@@ -1,17 +1,15 @@
 """Identifies an upload by its content, and re-encodes it. It is CPU-bound: run it in a process."""
 
-import codecs
-import re
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from io import BytesIO
-from zipfile import BadZipFile, ZipFile
 
 from PIL import Image, UnidentifiedImageError
 
 from dueleaf.core.errors import PayloadTooLargeError, UnsupportedMediaError
 from dueleaf.media.images import MAX_PIXEL_COUNT, convert_to_jpeg
 from dueleaf.media.playback import WAV_MEDIA_TYPE
+from dueleaf.media.spreadsheets import SpreadsheetFormat, detect_spreadsheet_format
 from dueleaf.recognition.speech.audio import (
     SAMPLE_RATE,
     AudioTooLongError,
@@ -20,10 +18,9 @@ from dueleaf.recognition.speech.audio import (
 )
 
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
-_NOT_CSV_PATTERN = re.compile(rb"[\x00-\x08]|\A\s*(%PDF|<[?!]|<html|<svg)", re.IGNORECASE)
-_CSV_DELIMITER_PATTERN = re.compile(rb"[,;|\t]")
+
+XLSX_MEDIA_TYPE = SpreadsheetFormat.XLSX.value
 
 
 class MediaKind(StrEnum):
@@ -45,10 +42,8 @@ class PreparedMedia:
 
 def prepare_media(content: bytes) -> PreparedMedia:
     """Return what to store, or raise `UnsupportedMediaError` or `PayloadTooLargeError`."""
-    if _is_xlsx(content):
-        return PreparedMedia(MediaKind.SPREADSHEET, XLSX_MEDIA_TYPE, content)
-    if _is_csv(content):
-        return PreparedMedia(MediaKind.SPREADSHEET, "text/csv", content)
+    if spreadsheet_format := detect_spreadsheet_format(content):
+        return PreparedMedia(MediaKind.SPREADSHEET, spreadsheet_format.value, content)
     try:
         with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as image:
             return _prepare_image(image)
@@ -58,20 +53,6 @@ def prepare_media(content: bytes) -> PreparedMedia:
         raise PayloadTooLargeError(f"image exceeds MAX_PIXEL_COUNT={MAX_PIXEL_COUNT}") from error
     except (OSError, SyntaxError, ValueError) as error:
         raise UnsupportedMediaError("file is a truncated or damaged image") from error
-
-
-def _is_xlsx(content: bytes) -> bool:
-    try:
-        with ZipFile(BytesIO(content)) as archive:
-            return "xl/workbook.xml" in archive.namelist()
-    except (BadZipFile, NotImplementedError, ValueError):
-        return False
-
-
-def _is_csv(content: bytes) -> bool:
-    if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
-        return True
-    return not _NOT_CSV_PATTERN.search(content) and bool(_CSV_DELIMITER_PATTERN.search(content))
 
 
 def _prepare_image(image: Image.Image) -> PreparedMedia:
@@ -86,7 +67,7 @@ def _prepare_audio(content: bytes) -> PreparedMedia:
     except AudioTooLongError as error:
         raise PayloadTooLargeError(str(error)) from error
     except UnreadableAudioError as error:
-        message = "file is not a JPEG, PNG or WebP image, a voice note, XLSX or CSV"
+        message = "file is not a JPEG, PNG or WebP image, a voice note or a spreadsheet"
         raise UnsupportedMediaError(message) from error
     duration_seconds = len(samples) / SAMPLE_RATE
     return PreparedMedia(

@@ -26,6 +26,8 @@ _IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
 _MIN_LEGIBILITY = 0.2
 # Prose and signs have a few numbers too, but not on most lines.
 _MIN_COMPLETE_LINE_FRACTION = 0.3
+# A cheque has a few texts beside numbers, as "Cheque No. 417". A page about cheques has more.
+_MAX_CHEQUE_LINE_COUNT = 8
 
 cv2.setNumThreads(1)
 
@@ -36,15 +38,18 @@ def recognize_photo(
     currency: str,
     document_type: DocumentType | None = None,
 ) -> NotebookPage | ChequeReading | PhotoRefusal:
-    """Read a notebook page or a cheque. Without `document_type`, the photo's text decides which."""
+    """Read a notebook page or a cheque. A cheque is recognised even if it was sent as a page."""
     gray = _decode_image(image_bytes)
     if isinstance(gray, PhotoRefusal):
         return gray
     scan = scan_upright(extract_ink(gray))
-    if document_type == "cheque" or (document_type is None and is_cheque(scan.rows)):
+    has_cheque_form = is_cheque(scan.rows)
+    if document_type == "cheque" or (document_type is None and has_cheque_form):
         return read_cheque(scan.rows, currency)
     lines = read_page_lines(scan.rows, customers, currency, scan.locate_row)
     complete_count = sum(bool(line.name and line.amount) for line in lines)
+    if has_cheque_form and complete_count <= _MAX_CHEQUE_LINE_COUNT:
+        return read_cheque(scan.rows, currency)
     min_count = 1 if document_type else max(1, _MIN_COMPLETE_LINE_FRACTION * len(lines))
     if complete_count < min_count or scan.legibility < _MIN_LEGIBILITY:
         return PhotoRefusal("document_not_recognized")

@@ -93,6 +93,11 @@ RULES = {
     "GET /drafts/{id}": Rule(OWNER),
     "POST /drafts/{id}/approve": Rule(OWNER, json=WRITE | {"createCustomer": True}),
     "POST /drafts/{id}/reject": Rule(OWNER, json=WRITE),
+    "POST /drafts/{id}/mapping": Rule(
+        OWNER, json=WRITE | {"mapping": {}}, result="validation_failed"
+    ),
+    "POST /drafts/{id}/undo": Rule(OWNER, url="/drafts/<imports>/undo", json=WRITE),
+    "GET /imports": Rule(OWNER),
     "GET /whatsapp/link": Rule(OWNER),
     "DELETE /whatsapp/link": Rule(OWNER),
     "POST /whatsapp/link-code": Rule(OWNER),

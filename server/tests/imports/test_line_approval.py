@@ -8,7 +8,13 @@ from dueleaf.imports.schemas import MAX_LINE_COUNT
 from tests.support.accounts import create_owner
 from tests.support.drafts import get_draft, post_approval, recognize_content
 from tests.support.http import get_json, read_error, read_json
-from tests.support.ledger import create_customer, create_debt, create_payment, list_history
+from tests.support.ledger import (
+    create_customer,
+    create_debt,
+    create_payment,
+    list_history,
+    post_merge,
+)
 from tests.support.spreadsheets import get_balances
 
 
@@ -16,6 +22,10 @@ async def list_entries(client, *field_names):
     customers = (await get_json(client, "/ledger"))["customers"]
     entries = [entry for row in customers for entry in await list_history(client, row["id"])]
     return sorted(tuple(entry[name] for name in field_names) for entry in entries)
+
+
+async def approve_all_lines(client, draft):
+    await post_approval(client, draft, lines=[line | {"checked": True} for line in draft["lines"]])
 
 
 async def test_only_checked_lines_of_a_photo_are_recorded(owner, container):
@@ -35,25 +45,76 @@ async def test_zero_balance_creates_only_the_customer(owner, upload_rows):
     assert await list_entries(owner, "id") == []
 
 
-async def test_negative_balance_is_a_payment(owner, upload_rows):
+async def test_negative_balance_is_an_opening_credit(owner, upload_rows):
     draft = await upload_rows("Sam,-35")
 
     await post_approval(owner, draft, lines=draft["lines"])
 
-    assert await list_entries(owner, "type", "amount") == [("payment", "35.00")]
+    assert await list_entries(owner, "type", "category") == [("payment", "opening")]
+
+
+async def test_balance_is_an_opening_debt(owner, upload_rows):
+    await post_approval(owner, await upload_rows("Sam,35"))
+
+    assert await list_entries(owner, "type", "category") == [("debt", "opening")]
+
+
+async def test_transactions_keep_their_kind_date_and_note(owner, upload_text):
+    draft = await upload_text(
+        "Date,Name,Details,Debit,Credit\n2027-02-01,Sam,Tyres,90,\n2027-02-09,Sam,,,40"
+    )
+
+    await post_approval(owner, draft)
+
+    assert await list_entries(owner, "occurredOn", "category", "amount", "note") == [
+        ("2027-02-01", "sale", "90.00", "Tyres"),
+        ("2027-02-09", "payment", "40.00", ""),
+    ]
 
 
 async def test_lines_with_one_new_name_create_one_customer(owner, upload_rows):
-    await post_approval(owner, await upload_rows("José,100", "jose,50"))
+    await approve_all_lines(owner, await upload_rows("José,100", "jose,50"))
 
     assert await get_balances(owner) == [("José", "150.00")]
 
 
+async def test_namesakes_with_different_phones_are_two_customers(owner, upload_rows):
+    await approve_all_lines(owner, await upload_rows("Ali,100,0523456789", "Ali,50,0543456782"))
+
+    assert await get_balances(owner) == [("Ali", "100.00"), ("Ali", "50.00")]
+
+
 async def test_new_customer_gets_the_phone_of_any_of_its_lines(owner, upload_rows):
-    await post_approval(owner, await upload_rows("Sam,100", "Sam,50,052-345-6789"))
+    await approve_all_lines(owner, await upload_rows("Sam,100", "Sam,50,052-345-6789"))
 
     [customer] = (await get_json(owner, "/ledger"))["customers"]
     assert customer["phoneE164"] == "+972523456789"
+
+
+async def test_customer_with_the_same_phone_is_suggested(owner, upload_rows):
+    customer_id = await create_customer(owner, "Abu Karim", phoneE164="+972523456789")
+
+    [line] = (await upload_rows("Sam,100,052-345-6789"))["lines"]
+
+    assert (line["checked"], line["suggestedCustomerIds"]) == (False, [customer_id])
+
+
+async def test_name_of_a_merged_duplicate_matches_the_kept_customer(
+    owner, upload_rows, customer_id
+):
+    await post_merge(owner, await create_customer(owner, "Abu Karim"), customer_id)
+
+    [line] = (await upload_rows("Abu Karim,100"))["lines"]
+
+    assert line["matchedCustomerId"] == customer_id
+
+
+async def test_cheque_that_is_sent_as_a_page_becomes_a_card(owner, container):
+    photo = read_fixture("photos/cheque.jpg")
+
+    draft = await recognize_content(owner, container, photo, documentType="notebook")
+
+    assert (draft["parsed"]["type"], draft["lines"]) == ("cheque", [])
 
 
 async def test_approval_dates_only_the_lines_without_a_date(owner, upload_rows):
@@ -85,7 +146,7 @@ async def test_added_line_is_recorded(owner, upload_rows):
 
 async def test_line_over_a_hard_limit_is_named(owner, upload_rows):
     await create_customer(owner, "Sam", limitAmount="100.00", limitMode="block")
-    draft = await upload_rows("Sam,60", "Sam,60", "Dana,5")
+    draft = await upload_rows("Dana,5", "Sam,120")
 
     response = await post_approval(owner, draft)
 

@@ -50,6 +50,15 @@ async def post_rejection(client, draft):
     return await client.post(f"/drafts/{draft['id']}/reject", json=build_payload())
 
 
+async def post_mapping(client, draft, mapping, **fields):
+    payload = build_payload(mapping=mapping, **fields)
+    return await client.post(f"/drafts/{draft['id']}/mapping", json=payload)
+
+
+async def post_import_undo(client, draft, **fields):
+    return await client.post(f"/drafts/{draft['id']}/undo", json=build_payload(**fields))
+
+
 async def create_text_draft(client, text="Sam took 250"):
     [draft] = read_json(await post_draft(client, text=text))["items"]
     return draft

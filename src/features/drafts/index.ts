@@ -1,5 +1,11 @@
 // The drafts API, for the assistant and for imports.
-export { useDraft, usePendingDraftCount, usePendingDrafts, type Draft } from './api/draftQueries';
+export {
+  useDraft,
+  useDraftCache,
+  usePendingDraftCount,
+  usePendingDrafts,
+  type Draft,
+} from './api/draftQueries';
 export {
   isAlreadySettledError,
   useDraftDecision,

@@ -36,6 +36,9 @@ export function buildDraft(
     suggestedCustomerIds: [],
     lines: [],
     lineCount: 0,
+    mapping: null,
+    needsMapping: false,
+    preview: null,
     createdAt: '2025-01-01T08:00:00Z',
     ...overrides,
   };

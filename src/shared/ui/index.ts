@@ -34,6 +34,7 @@ export { FormField } from './fields/FormField';
 export { FormTextField } from './fields/FormTextField';
 export { PeriodPicker } from './fields/PeriodPicker';
 export { PhoneField, type PhoneValue } from './fields/PhoneField';
+export { PickerRow } from './fields/PickerRow';
 export { RoundingOffer } from './fields/RoundingOffer';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';

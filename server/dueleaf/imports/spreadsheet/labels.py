@@ -1,142 +1,237 @@
-"""The words of headers, totals and sheet names, in English, Arabic and Hebrew."""
+"""The words of headers, titles and totals, in English, Arabic and Hebrew."""
 
 import re
 from enum import Enum, auto
 from functools import lru_cache
 
+from dueleaf.imports.spreadsheet.words import has_digit, split_words
 from dueleaf.parsing.amounts import list_currency_codes
-from dueleaf.parsing.names import split_name
 
 
-class ColumnRole(Enum):
+class Label(Enum):
+    """What a header says that its column holds."""
+
     NAME = auto()
     FIRST_NAME = auto()
     LAST_NAME = auto()
     COMPANY = auto()
     CUSTOMER_NUMBER = auto()
-    BALANCE = auto()
-    AMOUNT = auto()
-    OPENING_BALANCE = auto()
-    PAID = auto()
     PHONE = auto()
     DATE = auto()
+    DUE_DATE = auto()
+    PAYMENT_DATE = auto()
+    BALANCE = auto()
+    OPENING_BALANCE = auto()
+    AMOUNT = auto()
+    DEBIT = auto()
+    CREDIT = auto()
+    AGE_BAND = auto()
+    TAX = auto()
+    PRICE = auto()
+    QUANTITY = auto()
+    CATEGORY = auto()
+    CHEQUE_NUMBER = auto()
+    BANK = auto()
+    DOCUMENT_NUMBER = auto()
+    IDENTIFIER = auto()
+    ITEM = auto()
+    NOTE = auto()
+    # It cannot change a balance, as an address or a credit limit.
+    IRRELEVANT = auto()
 
 
-_MAX_CURRENCY_LABEL_LENGTH = 7
-_MAX_PAID_LABEL_WORD_COUNT = 4
-_DEFINITE_ARTICLE = re.compile(r"^(ال|ה)(?=..)")
+NAME_LABELS = (Label.NAME, Label.FIRST_NAME, Label.COMPANY)
+MONEY_LABELS = (Label.BALANCE, Label.OPENING_BALANCE, Label.AMOUNT, Label.DEBIT, Label.CREDIT)
+
 _PARENTHESIS = re.compile(r"\(.*?\)")
+_DAY_RANGE = re.compile(r"\d{1,3} ?[-–] ?\d{2,3}|[<>] ?\d{2,3}|\d{2,3} ?\+|\+?(30|60|90|120)")
 
-
-@lru_cache(maxsize=4096)
-def _split_words(text: str) -> frozenset[str]:
-    return frozenset(_DEFINITE_ARTICLE.sub("", word) for word in split_name(text))
-
-
-_CUSTOMER = _split_words(
+_CUSTOMER = split_words(
     "customer customers client clients debtor debtors party patient person"
     " زبون زبائن عميل عملاء مريض شخص לקוח לקוחה לקוחות מטופל"
 )
-_NAME = _split_words("name names fullname customername اسم أسماء שם שמות")
-_FULL = _split_words("full of the s كامل بالكامل ثلاثي رباعي מלא")
-_FIRST = _split_words("first given firstname أول شخصي פרטי")
-_LAST = _split_words("last family lastname surname عائلة أخير משפחה")
-_COMPANY = _split_words("company business account contact شركة حساب مدين חברה עסק חשבון חייב")
-_NUMBER = _split_words("no number id code رقم رمز كود מספר מס קוד")
-_PHONE = _split_words(
-    "phone telephone tel mobile cell cellphone whatsapp"
+_NAME = split_words("name names fullname customername اسم أسماء שם שמות")
+_FULL = split_words("full display of the s كامل بالكامل ثلاثي رباعي מלא")
+_FIRST = split_words("first given firstname أول شخصي פרטי")
+_FAMILY = split_words("last family lastname surname عائلة أخير משפחה")
+_COMPANY = split_words(
+    "company business account contact particulars ledger شركة حساب مدين חברה עסק חשבון חייב כרטיס"
+)
+_NUMBER = split_words("no num number id code key serial رقم رمز كود تسلسل מספר מס קוד מפתח")
+_PHONE = split_words(
+    "phone telephone tel mobile cell cellphone whatsapp whats"
     " هاتف تلفون تليفون جوال موبايل محمول خلوي واتساب טלפון טל נייד פלאפון סלולרי וואטסאפ"
 )
-_DATE = _split_words("date dated since تاريخ תאריך")
-_OTHER_DATE = _split_words("due birth expiry استحقاق ميلاد פירעון פרעון לידה יעד")
-_BALANCE = _split_words(
-    "balance balances bal outstanding remaining رصيد أرصدة باقي متبقي יתרה יתרת יתרות נותר"
+_DATE = split_words("date dated since تاريخ תאריך")
+_MATURITY = split_words("maturity استحقاق פירעון פרעון")
+_DUE = split_words("due expiry صرف יעד")
+_BALANCE = split_words(
+    "balance balances bal closing ending outstanding remaining left unpaid due"
+    " رصيد أرصدة باقي متبقي ختامي יתרה יתרת יתרות נותר נשאר סגירה"
 )
-_AMOUNT = _split_words(
-    "amount amounts debt debts owes owed owing due debit total sum receivable"
-    " مبلغ دين ديون مديونية مستحق مطلوب مدين عليه قيمة مجموع إجمالي ذمة"
-    " סכום חוב חובות חובה חייב לתשלום סהכ"
+_TOTAL = split_words("total totals subtotal sum مجموع إجمالي סהכ סך סיכום")
+_AMOUNT = _TOTAL | split_words(
+    "amount amounts amt debt debts owes owed owing net gross"
+    " مبلغ دين ديون مديونية مستحق مطلوب قيمة ذمة صافي סכום חוב חובות חייב לתשלום"
 )
-_OPENING = _split_words("opening previous old سابق افتتاحي פתיחה קודמת קודם")
-_PAID = _split_words(
-    "paid payment payments credit cr received settled"
-    " مدفوع دفعة دفعات واصل مسدد دائن له שולם שילם תשלום תשלומים זכות"
+_DEBIT = split_words("debit debits dr receivable receivables مدين عليه لنا חובה")
+_SALES = split_words(
+    "sale sales invoiced billed charge charges purchases took"
+    " مبيعات مشتريات مسحوبات أخذ חיוב חיובים מכירות קניות לקח"
 )
-_PAID_STATUS = _PAID | _split_words(
-    "refund return returned receipt دفع سدد سداد تسديد خالص مرتجع שילמה זיכוי החזר קבלה"
+_CREDIT = split_words(
+    "paid payment payments credit credits cr received receipts settled deposit payable got"
+    " discount returns مدفوع مدفوعات دفع دفعة دفعات واصل مسدد تسديد سداد مقبوضات دائن له علينا"
+    " خصم مرتجع שולם שילם תשלום תשלומים תקבולים זכות זיכוי מקדמה"
 )
-# They reverse a status: "Not paid", "Credit sale", "Payment due".
-_UNPAID_QUALIFIERS = _split_words("no not sale due pending غير لم ما مش לא טרם")
-_ON_CREDIT = _split_words("on credit")
-_UNRELATED = _split_words("limit days vat tax سقف حد أيام ضريبة מסגרת תקרת ימים ימי")
-_TOTAL = _split_words("total totals subtotal sum مجموع إجمالي סהכ סך סיכום")
-_TOTAL_QUALIFIERS = _split_words("grand sub all كلي عام فرعي הכל הכול כללי ביניים")
-_CUSTOMER_SHEET = _split_words("customers الزبائن לקוחות")
+_OPENING = split_words("opening previous beginning old forward سابق افتتاحي مدور פתיחה קודמת קודם")
+_MONEY = _BALANCE | _AMOUNT | _DEBIT | _SALES | _CREDIT
+_NEGATION = split_words("not غير לא")
+_LATEST = split_words("last latest آخر אחרון אחרונה")
+_DAYS = split_words("days day age يوم أيام ימים ימי יום")
+_AGE = split_words("current older over overdue month months حالي متأخر شهر أشهر שוטף פיגור חודש")
+_TAX = split_words("vat tax gst ضريبة מעמ")
+_INCLUDING = split_words("incl inc including with شامل כולל")
+_PRICE = split_words("price cost سعر ثمن מחיר")
+_QUANTITY = split_words("qty quantity units count كمية عدد כמות")
+_CATEGORY = split_words("type status side kind نوع حالة طبيعة סוג סטטוס מצב")
+_CHEQUE = split_words("cheque cheques check checks chq شيك شيكات שיק שיקים ציק צק צקים המחאה")
+_BANK = split_words("bank بنك مصرف בנק")
+_DOCUMENT = split_words(
+    "invoice inv bill voucher document doc ref reference فاتورة سند مرجع قيد חשבונית אסמכתא מסמך"
+)
+_ITEM = split_words(
+    "item items product goods service description details narration"
+    " صنف بضاعة بيان وصف تفاصيل פריט מוצר תיאור פרטים"
+)
+_NOTE = split_words("note notes memo remark remarks comment comments ملاحظة ملاحظات הערה הערות")
+_SETTING = split_words(
+    "limit terms exchange currency points birth language reminder archived promised"
+    " سقف حد شروط مهلة عملة نقاط ميلاد لغة تذكير مؤرشف وعد"
+    " מסגרת מהמסגרת תקרת תנאי מטבע נקודות לידה שפה תזכורת בארכיון הבטחה הבטחת"
+)
+_CONTACT_DETAIL = split_words(
+    "address street city town village country zip postcode email mail fax website"
+    " عنوان شارع بلد بلدة قرية بريد فاكس כתובת רחוב עיר ישוב יישוב מיקוד דואל מייל אימייל פקס"
+)
+_BALANCE_QUALIFIERS = split_words(
+    "current final open in as of at to date the حالي نهائي كلي נוכחית נוכחי סופית סופי פתוח"
+)
+_TOTAL_QUALIFIERS = split_words(
+    "grand sub all page report كلي عام فرعي صفحة הכל הכול כללי ביניים עמוד לדוח"
+)
+_CARRIED_TOTAL = split_words("carried brought منقول مرحل מועבר")
+_CARRIED_QUALIFIERS = split_words("over forward down")
+_SUPPLIER = split_words(
+    "supplier suppliers vendor vendors creditors payables payable"
+    " مورد موردين موردون دائنون ספק ספקים זכאים"
+)
 
-
-def classify_header(text: str) -> ColumnRole | None:
-    return _classify_name(_split_words(_PARENTHESIS.sub("", text))) or _classify_value(
-        _split_words(text)
-    )
-
-
-def _classify_name(words: frozenset[str]) -> ColumnRole | None:
-    """Every word must be known: "Item name" and "Customer type" hold no customer's name."""
-    qualifiers = words - _NAME - _CUSTOMER - _FULL
-    if not qualifiers:
-        return ColumnRole.NAME if words - _FULL else None
-    if qualifiers <= _FIRST:
-        return ColumnRole.FIRST_NAME
-    if qualifiers <= _LAST:
-        return ColumnRole.LAST_NAME
-    # Alone, the Arabic and Hebrew words for "debtor" head the amount owed.
-    if qualifiers <= _COMPANY and not words <= _AMOUNT:
-        return ColumnRole.COMPANY
-    return ColumnRole.CUSTOMER_NUMBER if qualifiers <= _NUMBER and words & _CUSTOMER else None
-
-
-def _classify_value(words: frozenset[str]) -> ColumnRole | None:
-    if words & _PHONE:
-        return ColumnRole.PHONE
-    if words & _UNRELATED:
-        return None
-    if words & _DATE and not {"to", "date"} <= words:
-        return None if words & (_OTHER_DATE | _PAID) else ColumnRole.DATE
-    if words & _OPENING and words & (_BALANCE | _AMOUNT):
-        return ColumnRole.OPENING_BALANCE
-    if words & _PAID:
-        return ColumnRole.PAID
-    if words & _BALANCE:
-        return ColumnRole.BALANCE
-    return ColumnRole.AMOUNT if words & _AMOUNT else None
-
-
-def has_total_word(text: str) -> bool:
-    return bool(_split_words(text) & _TOTAL)
-
-
-def is_total_label(text: str) -> bool:
-    """True for "Grand total", and false for the customer "Total Garage"."""
-    other_words = _split_words(text) - _TOTAL - _TOTAL_QUALIFIERS - _AMOUNT - _BALANCE - _CUSTOMER
-    return has_total_word(text) and not other_words
-
-
-def is_paid_label(text: str) -> bool:
-    """True for "Paid in full" and "Credit note", and false for "Not paid" and "On credit"."""
-    if not any(map(str.isalpha, text)) or len(text.split()) > _MAX_PAID_LABEL_WORD_COUNT:
-        return False
-    words = _split_words(text)
-    is_unpaid = bool(words & _UNPAID_QUALIFIERS) or words >= _ON_CREDIT
-    return bool(words & _PAID_STATUS) and not is_unpaid
+# The first rule applies whose every set has a word in the header.
+_RULES: list[tuple[Label, *tuple[frozenset[str], ...]]] = [
+    (Label.PHONE, _PHONE),
+    (Label.IRRELEVANT, _SETTING),
+    (Label.DUE_DATE, _MATURITY),
+    (Label.DUE_DATE, _DATE, _DUE | _CHEQUE),
+    (Label.PAYMENT_DATE, _DATE, _CREDIT),
+    (Label.DATE, _DATE),
+    (Label.CATEGORY, _CATEGORY),
+    (Label.CATEGORY, _DEBIT, _CREDIT),
+    (Label.CHEQUE_NUMBER, _CHEQUE, _NUMBER),
+    (Label.DOCUMENT_NUMBER, _DOCUMENT, _NUMBER),
+    (Label.IDENTIFIER, _NUMBER),
+    (Label.AMOUNT, _TAX, _INCLUDING),
+    (Label.TAX, _TAX),
+    (Label.IRRELEVANT, _LATEST, _CREDIT | _SALES | _DOCUMENT),
+    (Label.BALANCE, _NEGATION, _CREDIT),
+    (Label.AGE_BAND, _NEGATION, _DUE),
+    (Label.CREDIT, _CREDIT),
+    (Label.DEBIT, _DEBIT | _SALES),
+    (Label.DEBIT, split_words("you"), split_words("gave")),
+    (Label.OPENING_BALANCE, _OPENING),
+    (Label.BALANCE, _BALANCE),
+    (Label.AGE_BAND, _AGE | _DAYS),
+    (Label.AMOUNT, _AMOUNT),
+    (Label.PRICE, _PRICE),
+    (Label.QUANTITY, _QUANTITY),
+    (Label.BANK, _BANK),
+    (Label.CHEQUE_NUMBER, _CHEQUE),
+    (Label.DOCUMENT_NUMBER, _DOCUMENT),
+    (Label.ITEM, _ITEM),
+    (Label.NOTE, _NOTE),
+    (Label.IRRELEVANT, _CONTACT_DETAIL),
+]
 
 
 @lru_cache(maxsize=4096)
-def is_other_currency(text: str, currency: str) -> bool:
-    """Whether `text` is the symbol, code or name of a currency other than `currency`."""
-    codes = list_currency_codes(text) if len(text) <= _MAX_CURRENCY_LABEL_LENGTH else []
-    return bool(codes) and currency not in codes
+def classify_header(text: str) -> Label | None:
+    words = split_words(text)
+    if _DAY_RANGE.fullmatch(text):
+        return Label.AGE_BAND
+    if words & _DAYS and not has_digit(text) and not words & _AMOUNT:
+        return Label.IRRELEVANT
+    if {"to", "date"} <= words:
+        words -= _DATE
+    return _classify_name(split_words(_PARENTHESIS.sub("", text))) or next(
+        (label for label, *word_sets in _RULES if all(words & others for others in word_sets)), None
+    )
 
 
-def is_customer_sheet(sheet_name: str) -> bool:
-    words = _split_words(sheet_name)
-    return bool(words) and words <= _CUSTOMER_SHEET
+def _classify_name(words: frozenset[str]) -> Label | None:
+    """Every word must be known: "Item name" and "Customer type" hold no customer's name."""
+    qualifiers = words - _NAME - _CUSTOMER - _FULL
+    if not qualifiers:
+        return Label.NAME if words - _FULL else None
+    if qualifiers <= _FIRST:
+        return Label.FIRST_NAME
+    if qualifiers <= _FAMILY:
+        return Label.LAST_NAME
+    # Alone, the Arabic and Hebrew words for "debtor" head the amount owed.
+    if qualifiers <= _COMPANY and not words <= _MONEY:
+        return Label.COMPANY
+    return Label.CUSTOMER_NUMBER if qualifiers <= _NUMBER and words & _CUSTOMER else None
+
+
+def is_amount_owed_header(text: str) -> bool:
+    """True for "Balance due (ILS)", and false for "Total sales" and "Gift card balance"."""
+    known_words = _BALANCE | _AMOUNT | _DEBIT | _OPENING | _BALANCE_QUALIFIERS
+    other_words = split_words(_PARENTHESIS.sub("", text)) - known_words - _CUSTOMER - _COMPANY
+    return classify_header(text) in MONEY_LABELS and all(map(list_currency_codes, other_words))
+
+
+def has_closing_word(text: str) -> bool:
+    return bool(split_words(text) & _BALANCE) and not has_opening_word(text)
+
+
+def has_opening_word(text: str) -> bool:
+    return bool(split_words(text) & _OPENING)
+
+
+def is_opening_note(text: str) -> bool:
+    """True for "Balance brought forward", and false for "old tyres"."""
+    return has_opening_word(text) and split_words(text) <= _OPENING | _MONEY | _CARRIED_TOTAL
+
+
+def has_cheque_word(text: str) -> bool:
+    return bool(split_words(text) & _CHEQUE)
+
+
+def has_supplier_word(text: str) -> bool:
+    return bool(split_words(text) & _SUPPLIER)
+
+
+def has_total_word(text: str) -> bool:
+    return bool(split_words(text) & (_TOTAL | _CARRIED_TOTAL))
+
+
+def is_total_label(text: str) -> bool:
+    """True for "Grand total" and "Carried over", and false for the customer "Total Garage"."""
+    return has_total_word(text) and not (
+        split_words(text)
+        - (_MONEY | _CUSTOMER | _TOTAL_QUALIFIERS | _CARRIED_TOTAL | _CARRIED_QUALIFIERS)
+    )
+
+
+def is_customer_title(text: str) -> bool:
+    words = split_words(text)
+    return bool(words) and words <= _CUSTOMER

@@ -4,12 +4,14 @@ import phonenumbers
 from babel.core import get_global
 
 from dueleaf.core.contacts import normalize_phone_number
-from dueleaf.parsing.text import normalize_digits
+from dueleaf.parsing.text import normalize_text
 
 # Excel shortens a long number to "9.72523E+11", which has lost its last digits.
 _EXPONENT = re.compile(r"\d[eE]\+?\d")
 # A numeric cell loses the plus sign. Fewer digits could be a mistyped national number.
 _INTERNATIONAL_DIGITS = re.compile(r"\d{11,15}")
+_NUMBER_CANDIDATE = re.compile(r"\+?\(?\d[\d ().-]*\d")
+_ZERO_FRACTION = re.compile(r"(?<=\d{7})\.0+$")
 
 
 def get_timezone_country(timezone: str) -> str | None:
@@ -19,11 +21,27 @@ def get_timezone_country(timezone: str) -> str | None:
     return country
 
 
-def parse_phone(text: str, country: str | None) -> str | None:
+def choose_phone(texts: list[str], country: str | None) -> str | None:
+    """Return the first mobile number in `texts`, since reminders go to WhatsApp; else any."""
+    phones = [
+        phone
+        for text in texts
+        if not _EXPONENT.search(text)
+        for candidate in _NUMBER_CANDIDATE.findall(normalize_text(text))
+        if (phone := _parse_phone(_ZERO_FRACTION.sub("", candidate), country))
+    ]
+    if len(phones) > 1:
+        phones.sort(key=_is_landline)
+    return phones[0] if phones else None
+
+
+def _is_landline(phone: str) -> bool:
+    number_type = phonenumbers.number_type(phonenumbers.parse(phone))
+    return number_type != phonenumbers.PhoneNumberType.MOBILE
+
+
+def _parse_phone(number_text: str, country: str | None) -> str | None:
     """Return the E.164 form of an international number, or of a national one of `country`."""
-    number_text = normalize_digits(text).lstrip("'")
-    if _EXPONENT.search(number_text):
-        return None
     if number_text.startswith(("+", "00")):
         try:
             return normalize_phone_number(number_text)

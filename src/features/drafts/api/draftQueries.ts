@@ -56,16 +56,30 @@ export function usePendingDraftCount(): number {
   return pendingCount ?? 0;
 }
 
+function getDraftQueryKey(draftId: string) {
+  return ['draft', draftId];
+}
+
 /** Returns one draft with all its lines, which can be too many to persist. */
 export function useDraft(draftId: string): UseQueryResult<Draft> {
   const api = useApi();
   return useQuery({
-    queryKey: ['draft', draftId],
+    queryKey: getDraftQueryKey(draftId),
     queryFn: () => unwrapResponse(api.GET('/drafts/{id}', { params: { path: { id: draftId } } })),
     refetchInterval: ({ state }) =>
       Boolean(state.data?.isProcessing) && PROCESSING_POLL_INTERVAL_MS,
     gcTime: 0,
   });
+}
+
+/** Returns functions that update the result of `useDraft`. */
+export function useDraftCache(draftId: string) {
+  const queryClient = useQueryClient();
+  const queryKey = getDraftQueryKey(draftId);
+  return {
+    setDraft: (draft: Draft) => void queryClient.setQueryData(queryKey, draft),
+    refetchDraft: () => void queryClient.invalidateQueries({ queryKey }),
+  };
 }
 
 /** Returns functions that show a confirmed change in the pending list before it is refetched. */

@@ -5,7 +5,7 @@ import { useBusiness, useToday } from '@/shared/session';
 import type { Draft } from '../api/draftQueries';
 
 /** Returns a formatter for a draft's `createdAt`: the time if it is today, or else the date. */
-export function useFormatCreationTime(): (draft: Draft) => string {
+export function useFormatCreationTime(): (draft: Pick<Draft, 'createdAt'>) => string {
   const language = useLanguage();
   const { timezone } = useBusiness();
   const today = useToday();

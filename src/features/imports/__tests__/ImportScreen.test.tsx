@@ -8,6 +8,7 @@ import {
   listStoredKeys,
   pressButton,
   renderScreen,
+  respondWithError,
   type RenderOptions,
 } from '@/shared/testing';
 
@@ -21,6 +22,7 @@ function renderImport(options: RenderOptions = {}) {
     ...options,
     routes: {
       'GET /drafts': buildDraftPage([draft, buildDraft()]),
+      'GET /imports': { items: [], nextCursor: null },
       'POST /media': { mediaKey: 'media-1' },
       'POST /drafts': { items: [draft] },
       ...options.routes,
@@ -90,4 +92,37 @@ test('a waiting import opens its review', async () => {
   await pressButton(/lines found/);
 
   expect(getCurrentRoute()).toEqual(reviewRoute);
+});
+
+describe('undoing a recent import', () => {
+  const UNDO_ROUTE = 'POST /drafts/{id}/undo';
+  const item = { id: 'draft-9', lineCount: 50, firstName: 'Sam', createdAt: draft.createdAt };
+  const routes = {
+    'GET /imports': { items: [item], nextCursor: null },
+    [UNDO_ROUTE]: { id: item.id, revision: 2 },
+  };
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('with the answer %s sends %i requests', async (isConfirmed, expected) => {
+    const { server, services } = await renderImport({ routes });
+    jest.mocked(services.dialogs.confirm).mockResolvedValue(isConfirmed);
+
+    await pressButton(/^Undo the import/);
+
+    expect(server.getRequests(UNDO_ROUTE)).toHaveLength(expected);
+  });
+
+  test('succeeds if an earlier attempt has undone it', async () => {
+    const { services } = await renderImport({
+      routes: { ...routes, [UNDO_ROUTE]: respondWithError(409, 'already_undone') },
+    });
+
+    await pressButton(/^Undo the import/);
+
+    expect(services.toast.show).toHaveBeenCalledWith(
+      expect.objectContaining({ message: 'Import undone' }),
+    );
+  });
 });

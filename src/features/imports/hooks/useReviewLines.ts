@@ -27,13 +27,12 @@ export function useReviewLines(draftLines: DraftLine[], edits: ReviewEdits): Rev
     }),
     [customers, customersById, currency, areAllChecked],
   );
-  const uneditedLines = useMemo(
-    () =>
-      [...addedLineIds.map(buildEmptyLine), ...draftLines].map((line) =>
-        resolveLine(line, context),
-      ),
-    [addedLineIds, draftLines, context],
-  );
+  const uneditedLines = useMemo(() => {
+    // A line that is added to a list of cheques is a cheque too.
+    const kind = draftLines.at(-1)?.kind ?? 'balance';
+    const addedLines = addedLineIds.map((id) => ({ ...buildEmptyLine(id), kind }));
+    return [...addedLines, ...draftLines].map((line) => resolveLine(line, context));
+  }, [addedLineIds, draftLines, context]);
   return useMemo(
     () =>
       uneditedLines.map((line) => {

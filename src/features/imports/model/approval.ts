@@ -8,25 +8,33 @@ import type { ReviewLine } from './reviewLine';
 /** Counts earlier lines of the same customer, as the server does. */
 export function listLinesOverLimit(lines: ReviewLine[], mode: Customer['limitMode']): ReviewLine[] {
   const balances = new Map<string, number>();
-  return lines.filter(({ customer, amount }) => {
-    if (!customer || amount === null) return false;
+  return lines.filter(({ customer, amount, cheque }) => {
+    if (!customer || cheque || amount === null) return false;
     const balance = balances.get(customer.id) ?? customer.balance;
     balances.set(customer.id, balance + amount);
     return amount > 0 && findLimitViolation({ ...customer, balance }, amount)?.mode === mode;
   });
 }
 
-export function buildApprovedLine(line: ReviewLine): Schemas['LineEdits'] {
+/** Returns the flag that the owner has seen and overruled by checking `line`. */
+function getConfirmedReason({ source, customer, customerWithBalance }: ReviewLine) {
+  if (source.importedOn) return 'already_imported';
   // Choosing a new customer for a line that the server flagged also resolves its flag.
-  const isBalanceConfirmed =
-    line.customerWithBalance || (!line.customer && line.source.reviewReason === 'has_balance');
+  const isNewCustomer = !customer && source.reviewReason === 'has_balance';
+  return customerWithBalance || isNewCustomer ? 'has_balance' : null;
+}
+
+export function buildApprovedLine(line: ReviewLine): Schemas['LineEdits'] {
   return {
     id: line.id,
+    kind: line.source.kind,
     name: line.name,
     amount: line.amount === null ? null : formatApiAmount(line.amount),
     checked: line.isChecked,
     matchedCustomerId: line.customer?.id ?? null,
     occurredOn: line.occurredOn,
-    reviewReason: isBalanceConfirmed ? 'has_balance' : null,
+    note: line.note,
+    ...line.cheque,
+    reviewReason: getConfirmedReason(line),
   };
 }

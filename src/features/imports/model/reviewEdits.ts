@@ -9,9 +9,15 @@ const lineEditsSchema = z
     /** Null creates a customer. When it is absent, the name decides. */
     customerId: z.string().nullable(),
     occurredOn: z.string(),
+    note: z.string(),
+    bank: z.string(),
+    chequeNumber: z.string(),
+    dueDate: z.string(),
     isChecked: z.boolean(),
     /** The customer whose balance was shown when the owner checked the line. */
     confirmedCustomerId: z.string(),
+    /** Whether the line was shown as already imported when the owner checked it. */
+    isRepeatConfirmed: z.boolean(),
   })
   .partial();
 
@@ -47,8 +53,9 @@ export function addLine(edits: ReviewEdits, lineId: string): ReviewEdits {
 
 export function setAllChecked(edits: ReviewEdits, areAllChecked: boolean): ReviewEdits {
   const entries = Object.entries(edits.editsByLineId).map(([lineId, lineEdits]) => {
-    const confirmedCustomerId = areAllChecked ? lineEdits.confirmedCustomerId : undefined;
-    return [lineId, { ...lineEdits, isChecked: undefined, confirmedCustomerId }];
+    const { isChecked, confirmedCustomerId, isRepeatConfirmed, ...values } = lineEdits;
+    const check = { isChecked, confirmedCustomerId, isRepeatConfirmed };
+    return [lineId, areAllChecked && isChecked !== false ? { ...values, ...check } : values];
   });
   return { ...edits, areAllChecked, editsByLineId: Object.fromEntries(entries) };
 }

@@ -12,6 +12,19 @@ import type { LineEdits } from './reviewEdits';
 export type DraftLine = Schemas['Line'];
 type ReviewReason = Schemas['ReviewReason'];
 
+export interface ChequeDetails {
+  bank: string;
+  chequeNumber: string;
+  dueDate: CalendarDate | null;
+}
+
+/** Lines with these flags would count an amount twice, so "Tick all lines" skips them. */
+const DUPLICATE_REASONS: readonly (ReviewReason | null)[] = [
+  'cheque_recorded',
+  'possible_total',
+  'repeated_row',
+];
+
 /** A draft's line with the owner's edits, matched against the current ledger. */
 export interface ReviewLine {
   id: string;
@@ -20,6 +33,9 @@ export interface ReviewLine {
   amountText: string;
   amount: MinorUnits | null;
   occurredOn: CalendarDate | null;
+  note: string;
+  /** Null unless the line is a cheque. */
+  cheque: ChequeDetails | null;
   /** Undefined when the import would create the customer. */
   customer: Customer | undefined;
   suggestedCustomers: Customer[];
@@ -29,7 +45,7 @@ export interface ReviewLine {
   /** Why the line is flagged. Null once the owner has checked or unchecked it. */
   reviewReason: ReviewReason | null;
   /** Why the line cannot be imported. */
-  error: ParsedAmount['error'] | 'name_required' | 'customer_required';
+  error: ParsedAmount['error'] | 'name_required' | 'customer_required' | 'cheque_incomplete';
 }
 
 export interface ReviewContext {
@@ -51,8 +67,13 @@ export function groupByNameKey(customers: readonly Customer[]): Map<string, Cust
 export function buildEmptyLine(id: string): DraftLine {
   return {
     id,
+    kind: 'balance',
     name: '',
     amount: null,
+    note: null,
+    bank: null,
+    chequeNumber: null,
+    dueDate: null,
     phoneE164: null,
     occurredOn: null,
     checked: true,
@@ -61,6 +82,7 @@ export function buildEmptyLine(id: string): DraftLine {
     needsReview: false,
     reviewReason: null,
     reviewText: null,
+    importedOn: null,
     box: null,
   };
 }
@@ -91,13 +113,40 @@ function resolveCustomer(source: DraftLine, edits: LineEdits, context: ReviewCon
     suggestedCustomers: [...suggestedIds].flatMap(
       (id) => context.customersById.get(id ?? '') ?? [],
     ),
+    // A cheque is expected to meet a balance.
     customerWithBalance: (customer ? [customer] : sameNameCustomers).find(
-      ({ balance }) => balance !== 0,
+      ({ balance }) => balance !== 0 && source.kind !== 'cheque',
     ),
     // Several customers have the name, or the matched one has not reached this phone yet.
     needsChoice:
       !customer && edits.customerId !== null && (sameNameCustomers.length > 1 || !!customerId),
   };
+}
+
+function resolveCheque(source: DraftLine, edits: LineEdits): ChequeDetails | null {
+  if (source.kind !== 'cheque') return null;
+  return {
+    bank: edits.bank ?? source.bank ?? '',
+    chequeNumber: edits.chequeNumber ?? source.chequeNumber ?? '',
+    dueDate: edits.dueDate ?? source.dueDate,
+  };
+}
+
+function isCompleteCheque({ bank, chequeNumber, dueDate }: ChequeDetails, amount: MinorUnits) {
+  return Boolean(bank.trim() && chequeNumber.trim() && dueDate) && amount > 0;
+}
+
+export function getLineEffect(kind: DraftLine['kind'], amount: MinorUnits) {
+  if (kind === 'cheque') return 'cheque';
+  if (kind === 'transaction') return amount < 0 ? 'payment' : 'sale';
+  return amount < 0 ? 'credit' : 'owed';
+}
+
+export function isCheckedOnlyByItself({ source, customerWithBalance }: ReviewLine): boolean {
+  return (
+    Boolean(customerWithBalance ?? source.importedOn) ||
+    DUPLICATE_REASONS.includes(source.reviewReason)
+  );
 }
 
 export function resolveLine(
@@ -111,19 +160,26 @@ export function resolveLine(
   // A check does not count if the balance appeared after it, as when a page is imported twice.
   const hasUnconfirmedBalance =
     match.customerWithBalance && match.customerWithBalance.id !== edits.confirmedCustomerId;
+  const isUnconfirmedRepeat = source.importedOn !== null && !edits.isRepeatConfirmed;
+  const isCheckedByDefault =
+    !DUPLICATE_REASONS.includes(source.reviewReason) && (context.areAllChecked ?? source.checked);
   const isChecked =
-    !hasUnconfirmedBalance && (edits.isChecked ?? context.areAllChecked ?? source.checked);
+    !hasUnconfirmedBalance && !isUnconfirmedRepeat && (edits.isChecked ?? isCheckedByDefault);
+  const cheque = resolveCheque(source, edits);
 
   function getReviewReason(): ReviewReason | null {
     if (isChecked || edits.isChecked === false) return null;
     if (needsChoice) return 'similar_name';
+    if (source.importedOn) return 'already_imported';
     if (match.customerWithBalance) return 'has_balance';
-    return source.reviewReason === 'has_balance' ? null : source.reviewReason;
+    return source.needsReview && source.reviewReason !== 'has_balance' ? source.reviewReason : null;
   }
 
   function getError(): ReviewLine['error'] {
     if (needsChoice) return 'customer_required';
-    return match.customer || removeInvisibleMarks(name).trim() ? amountError : 'name_required';
+    if (!match.customer && !removeInvisibleMarks(name).trim()) return 'name_required';
+    const isIncomplete = cheque && !isCompleteCheque(cheque, amountFields.amount ?? 0);
+    return amountError ?? (isIncomplete ? 'cheque_incomplete' : null);
   }
 
   return {
@@ -133,6 +189,8 @@ export function resolveLine(
     ...amountFields,
     ...match,
     occurredOn: edits.occurredOn ?? source.occurredOn,
+    note: edits.note ?? source.note ?? '',
+    cheque,
     isChecked,
     reviewReason: getReviewReason(),
     error: getError(),
@@ -140,5 +198,9 @@ export function resolveLine(
 }
 
 export function buildCheckEdits(line: ReviewLine, isChecked: boolean): LineEdits {
-  return { isChecked, confirmedCustomerId: isChecked ? line.customerWithBalance?.id : undefined };
+  return {
+    isChecked,
+    confirmedCustomerId: isChecked ? line.customerWithBalance?.id : undefined,
+    isRepeatConfirmed: isChecked && line.source.importedOn !== null,
+  };
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDraft, useStoredEdits } from '@/features/drafts';
@@ -7,12 +8,14 @@ import { useLedger } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
 import { Banner, IconButton, Screen, ScreenHeader, ScrollScreen } from '@/shared/ui';
 
+import { ColumnCheck } from '../components/columns/ColumnCheck';
 import { LineList } from '../components/review/LineList';
 import { ReviewPlaceholder } from '../components/review/ReviewPlaceholder';
 import { ReviewSummary } from '../components/review/ReviewSummary';
 import { useLineFilter } from '../hooks/useLineFilter';
 import { useReviewDecision } from '../hooks/useReviewDecision';
 import { useReviewLines } from '../hooks/useReviewLines';
+import { isSheetDraft } from '../model/mapping';
 import { REVIEW_EDITS_STORE } from '../model/reviewEdits';
 import type { DraftLine } from '../model/reviewLine';
 
@@ -29,6 +32,7 @@ export function ImportReviewScreen({ navigation, route }: StackScreenProps<'Impo
     REVIEW_EDITS_STORE,
     draftId,
   );
+  const [areColumnsOpen, setAreColumnsOpen] = useState(false);
   const lines = useReviewLines(draft?.lines ?? NO_LINES, edits);
   const filter = useLineFilter(lines);
   const { importLines, discardImport, dismissError, isImporting, errorMessage } = useReviewDecision(
@@ -43,17 +47,30 @@ export function ImportReviewScreen({ navigation, route }: StackScreenProps<'Impo
 
   const isPending = draft?.status === 'pending' && !isImporting;
   const occurredOn = edits.occurredOn ?? today;
+  const sheetDraft = isPending && isSheetDraft(draft) ? draft : null;
+  const isCheckingColumns = sheetDraft && (sheetDraft.needsMapping || areColumnsOpen);
+  const reviewTitle = draft?.rawKind === 'image' ? 'review.pageTitle' : 'review.fileTitle';
+  const closeColumns = () => setAreColumnsOpen(false);
   const header = (
     <ScreenHeader
-      title={draft && t(draft.rawKind === 'image' ? 'review.pageTitle' : 'review.fileTitle')}
-      onBack={navigation.goBack}
+      title={draft && t(isCheckingColumns ? 'columns.title' : reviewTitle)}
+      onBack={areColumnsOpen && !draft?.needsMapping ? closeColumns : navigation.goBack}
       actions={
         isPending && (
-          <IconButton
-            icon="trash-outline"
-            accessibilityLabel={t('discard.action')}
-            onPress={() => discardImport(lines)}
-          />
+          <>
+            {sheetDraft && !isCheckingColumns && (
+              <IconButton
+                icon="grid-outline"
+                accessibilityLabel={t('columns.title')}
+                onPress={() => setAreColumnsOpen(true)}
+              />
+            )}
+            <IconButton
+              icon="trash-outline"
+              accessibilityLabel={t('discard.action')}
+              onPress={() => discardImport(lines)}
+            />
+          </>
         )
       }
     />
@@ -63,6 +80,21 @@ export function ImportReviewScreen({ navigation, route }: StackScreenProps<'Impo
     <Banner tone="error" message={errorMessage} onDismiss={dismissError} />
   );
 
+  if (isCheckingColumns && isRestored) {
+    return (
+      <ColumnCheck
+        draft={sheetDraft}
+        header={header}
+        errorBanner={errorBanner}
+        hasLineEdits={edits !== REVIEW_EDITS_STORE.initialEdits}
+        onLinesReplaced={() => {
+          setEdits(REVIEW_EDITS_STORE.initialEdits);
+          filter.showAllLines();
+        }}
+        onDone={closeColumns}
+      />
+    );
+  }
   if (!isPending || draft.lineCount === 0 || !isRestored || !isLedgerLoaded) {
     return (
       <ScrollScreen header={header} footer={errorBanner}>

@@ -15,6 +15,7 @@ import { useUploadQueue } from '@/shared/uploads';
 
 import { NotebookCard } from '../components/start/NotebookCard';
 import { PendingImports } from '../components/start/PendingImports';
+import { RecentImports } from '../components/start/RecentImports';
 import { SpreadsheetCard } from '../components/start/SpreadsheetCard';
 import { REVIEW_EDITS_STORE } from '../model/reviewEdits';
 
@@ -52,6 +53,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
         onFile={(file) => submitFile({ kind: 'spreadsheet', file, documentType: 'spreadsheet' })}
       />
       <PendingImports drafts={drafts} />
+      <RecentImports />
     </ScrollScreen>
   );
 }

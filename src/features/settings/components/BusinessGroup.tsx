@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrencyOptions, useTimeZoneOptions } from '@/features/business';
 import { LANGUAGE_OPTIONS } from '@/shared/i18n';
 import { useBusiness } from '@/shared/session';
-import { SettingsGroup, SettingsRow } from '@/shared/ui';
+import { PickerRow, SettingsGroup, SettingsRow } from '@/shared/ui';
 
-import { PickerRow } from './PickerRow';
 import { useBusinessChanges } from '../hooks/useBusinessChanges';
 
 export function BusinessGroup() {

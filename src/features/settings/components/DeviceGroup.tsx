@@ -6,9 +6,7 @@ import { LANGUAGE_ENDONYMS, LANGUAGE_OPTIONS } from '@/shared/i18n';
 import { APPEARANCES, updatePreferences, usePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
 import { useBusiness } from '@/shared/session';
-import { SettingsGroup } from '@/shared/ui';
-
-import { PickerRow } from './PickerRow';
+import { PickerRow, SettingsGroup } from '@/shared/ui';
 
 export function DeviceGroup() {
   const { t } = useTranslation(['settings', 'common', 'errors']);

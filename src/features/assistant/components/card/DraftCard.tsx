@@ -21,7 +21,8 @@ export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }) {
 
   function renderContent() {
     if (draft.isProcessing) return <ProcessingContent draft={draft} actions={actions} />;
-    if (draft.lineCount > 0) return <LinesContent draft={draft} actions={actions} />;
+    if (draft.lineCount > 0 || draft.needsMapping)
+      return <LinesContent draft={draft} actions={actions} />;
     if (draft.errorCode === null || edits !== null) {
       return (
         <TransactionContent draft={draft} actions={actions} edits={edits ?? {}} onEdit={setEdits} />

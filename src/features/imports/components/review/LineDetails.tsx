@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SimilarCustomers, useDescribeCustomer } from '@/features/customers';
 import { CustomerPicker } from '@/features/drafts';
-import { MAX_NAME_LENGTH } from '@/shared/lib/formFields';
+import { joinDetails } from '@/shared/i18n';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/shared/lib/formFields';
 import { formatApiAmount, groupThousands } from '@/shared/lib/money';
 import { formatPhone } from '@/shared/lib/phone';
-import { useLedger } from '@/shared/outbox';
+import { useLedger, type Customer } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import {
@@ -19,6 +21,7 @@ import {
   TextField,
 } from '@/shared/ui';
 
+import { ChequeLineFields } from './ChequeLineFields';
 import type { LineEdits } from '../../model/reviewEdits';
 import type { ReviewLine } from '../../model/reviewLine';
 
@@ -32,7 +35,15 @@ export function LineDetails({ line, onChange }: LineDetailsProps) {
   const today = useToday();
   const { customers } = useLedger();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const describeCustomer = useDescribeCustomer();
   const amount = line.amount ?? 0;
+
+  function getChipLabel(customer: Customer): string {
+    const hasNamesake = line.suggestedCustomers.some(
+      ({ id, name }) => id !== customer.id && name === customer.name,
+    );
+    return hasNamesake ? joinDetails([describeCustomer(customer), customer.name]) : customer.name;
+  }
 
   function createCustomer(name: string) {
     onChange({ name, customerId: null });
@@ -59,12 +70,12 @@ export function LineDetails({ line, onChange }: LineDetailsProps) {
         onChange={(name) => onChange({ name, customerId: undefined })}
       />
       <Row isWrapping>
-        {line.suggestedCustomers.map(({ id, name }) => (
+        {line.suggestedCustomers.map((customer) => (
           <Chip
-            key={id}
-            label={name}
-            isSelected={id === line.customer?.id}
-            onPress={() => onChange({ customerId: id })}
+            key={customer.id}
+            label={getChipLabel(customer)}
+            isSelected={customer.id === line.customer?.id}
+            onPress={() => onChange({ customerId: customer.id })}
           />
         ))}
         <Chip
@@ -82,7 +93,15 @@ export function LineDetails({ line, onChange }: LineDetailsProps) {
           />
         )}
       </Row>
-      {amount !== 0 && (
+      {!line.customer && (
+        <SimilarCustomers
+          name={line.name}
+          phoneE164={line.source.phoneE164}
+          onSelect={({ id }) => onChange({ customerId: id })}
+        />
+      )}
+      {line.cheque && <ChequeLineFields cheque={line.cheque} onChange={onChange} />}
+      {amount !== 0 && !line.cheque && (
         <SegmentedControl
           accessibilityLabel={t('line.type')}
           options={[
@@ -101,6 +120,17 @@ export function LineDetails({ line, onChange }: LineDetailsProps) {
           today={today}
           maximumDate={today}
           onChange={(occurredOn) => onChange({ occurredOn })}
+        />
+      )}
+      {(line.source.note !== null || line.source.kind !== 'balance') && (
+        <TextField
+          label={t('common:note')}
+          isLabelHidden
+          placeholder={t('common:note')}
+          hint={t('common:noteVisibility')}
+          value={line.note}
+          maxLength={MAX_NOTE_LENGTH}
+          onChange={(note) => onChange({ note })}
         />
       )}
       {!line.customer && line.source.phoneE164 && (

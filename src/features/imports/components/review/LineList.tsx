@@ -95,6 +95,7 @@ export function LineList({ draft, lines, filter, setEdits, footer }: LineListPro
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <LineListHeader
+            draft={draft}
             lines={lines}
             filter={filter}
             onAddLine={addEmptyLine}

@@ -1,32 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Draft } from '@/features/drafts';
 import { sizes, spacing } from '@/shared/theme';
 import { Checkbox, Chip, Row, SearchField, Text, TextLink } from '@/shared/ui';
 
+import { ReviewNotices } from './ReviewNotices';
 import type { LineFilter } from '../../hooks/useLineFilter';
-import type { ReviewLine } from '../../model/reviewLine';
+import { isCheckedOnlyByItself, type ReviewLine } from '../../model/reviewLine';
 
 const MAX_LINE_COUNT_WITHOUT_FILTERS = 30;
 
 interface LineListHeaderProps {
+  draft: Draft;
   lines: ReviewLine[];
   filter: LineFilter;
   onAddLine: () => void;
   onCheckAll: (isChecked: boolean) => void;
 }
 
-export function LineListHeader({ lines, filter, onAddLine, onCheckAll }: LineListHeaderProps) {
+export function LineListHeader({
+  draft,
+  lines,
+  filter,
+  onAddLine,
+  onCheckAll,
+}: LineListHeaderProps) {
   const { t } = useTranslation(['imports', 'assistant', 'common']);
   const hasFilters = lines.length > MAX_LINE_COUNT_WITHOUT_FILTERS;
   const isFlaggedOnly = filter.kind === 'flagged';
-  // A line that could double a balance is checked only by itself.
   const areAllChecked =
     lines.some((line) => line.isChecked) &&
-    lines.every((line) => line.isChecked || line.customerWithBalance);
+    lines.every((line) => line.isChecked || isCheckedOnlyByItself(line));
 
   return (
     <View style={styles.header}>
+      <ReviewNotices draft={draft} />
       {hasFilters && (
         <Row isWrapping>
           <SearchField

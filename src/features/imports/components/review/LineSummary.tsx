@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails, useLanguage } from '@/shared/i18n';
+import { formatShortDate } from '@/shared/lib/dates';
+import { useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import { Icon, PressableScale, Row, Tag, Text } from '@/shared/ui';
 
-import type { ReviewLine } from '../../model/reviewLine';
+import { getLineEffect, type ReviewLine } from '../../model/reviewLine';
 
 interface LineSummaryProps {
   line: ReviewLine;
@@ -16,6 +19,16 @@ interface LineSummaryProps {
 /** The name and its match. A press opens the fields that change them. */
 export function LineSummary({ line, title, isExpanded, onPress }: LineSummaryProps) {
   const { t } = useTranslation(['imports', 'assistant', 'common']);
+  const language = useLanguage();
+  const today = useToday();
+  const { cheque, source } = line;
+  const effect = getLineEffect(source.kind, line.amount ?? 0);
+  const date = source.kind === 'transaction' ? line.occurredOn : cheque?.dueDate;
+  const details = joinDetails([
+    date && formatShortDate(date, language, today),
+    cheque?.chequeNumber,
+    line.note,
+  ]);
 
   function getMatchTag() {
     if (line.customer) {
@@ -44,10 +57,16 @@ export function LineSummary({ line, title, isExpanded, onPress }: LineSummaryPro
       <Row gap="xxs" isWrapping>
         <Tag {...matchTag} />
         {line.reviewReason && <Tag label={t('line.flagged')} tone="warning" />}
-        {line.amount !== null && line.amount < 0 && (
-          <Tag label={t('common:payment')} tone="payment" icon="arrow-down" />
+        {(effect === 'payment' || effect === 'credit') && (
+          <Tag label={t(`effects.${effect}`)} tone="payment" icon="arrow-down" />
         )}
+        {cheque && <Tag label={t('common:cheque')} tone="cheque" />}
       </Row>
+      {details !== '' && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          {details}
+        </Text>
+      )}
     </PressableScale>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftErrorMessage, type Draft } from '@/features/drafts';
@@ -46,6 +46,20 @@ export function ReviewPlaceholder({
         title={t('status.failed')}
         message={getDraftErrorMessage(draft)}
         action={{ label: t('status.startOver'), onPress: onDiscard }}
+      />
+    );
+  }
+  if (draft?.documentType === 'cheque') {
+    return (
+      <EmptyState
+        icon="card-outline"
+        tone="cheque"
+        title={t('status.cheque.title')}
+        message={t('status.cheque.message')}
+        action={{
+          label: t('status.cheque.open'),
+          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assistant' })),
+        }}
       />
     );
   }

@@ -12,8 +12,9 @@ export function PendingImports({ drafts }: { drafts: Draft[] }) {
   const imports = drafts.filter(({ documentType }) => documentType && documentType !== 'cheque');
   if (imports.length === 0) return null;
 
-  function formatStatus({ isProcessing, errorCode, lineCount }: Draft): string {
+  function formatStatus({ isProcessing, errorCode, needsMapping, lineCount }: Draft): string {
     if (isProcessing) return t('assistant:card.reading');
+    if (needsMapping) return t('columns.title');
     return errorCode ? t('status.failed') : t('assistant:card.lineCount', { count: lineCount });
   }
 

@@ -6,7 +6,7 @@ export default {
       'Photograph one page at a time, from above and in good light. You check every line before anything is saved.',
     spreadsheetTitle: 'From Excel or CSV',
     spreadsheetHint:
-      'A Name column and a Balance column, with Phone and Date if you have them. A Dueleaf backup works too.',
+      'Balances, sales and payments, or cheques, from any program. A Dueleaf backup works too.',
     chooseFile: 'Choose a file',
     fileFailed: 'Could not open the file. Try again, or choose another one.',
     offline:
@@ -21,6 +21,113 @@ export default {
     offline: 'These lines need a connection. Your changes are kept.',
     approved: { title: 'Already imported', message: 'The checked lines are in your ledger.' },
     rejected: { title: 'This import was discarded', message: 'Nothing was added to your ledger.' },
+    cheque: {
+      title: 'This is a cheque',
+      message: 'It is waiting in the Assistant, where you choose its customer and approve it.',
+      open: 'Open the cheque',
+    },
+  },
+  columns: {
+    title: 'Check the columns',
+    hint_one: '{{count}} row. Tap a column to change what it means.',
+    hint_other: '{{count}} rows. Tap a column to change what it means.',
+    numbered: 'Column {{number}}',
+    rowKind: 'Each row is',
+    sheet: 'Sheet',
+    headerRow: 'Column titles',
+    noHeader: 'None',
+    row: 'Row {{number}}',
+    dateOrder: 'Dates',
+    values: 'What “{{column}}” means',
+    emptyValue: 'Empty cell',
+    readAs: 'Read as',
+    review_one: 'Review {{count}} line',
+    review_other: 'Review {{count}} lines',
+    sheetUnreadable:
+      'That sheet is too large or damaged. Copy up to 10,000 of its rows into a new file.',
+    reread: {
+      title: 'Read the file again?',
+      message: 'Your changes to the lines will be lost.',
+      confirm: 'Read again',
+    },
+  },
+  questions: {
+    sheet: 'Another sheet could hold the balances. Check the sheet.',
+    missing_columns: 'Choose the column of names and the column of amounts.',
+    column_role: 'Check what “{{columns}}” holds.',
+    unused_amounts: 'The amounts under “{{columns}}” are not used. Do they change what is owed?',
+    column_values: 'Check whether a value under “{{columns}}” means credit, or a row to leave out.',
+    row_kind: 'A customer has several rows. Check what each row is.',
+    date_order: 'Check whether dates start with the day or the month.',
+    suppliers: 'The title mentions suppliers. Import only what customers owe you.',
+    total_differs: 'The rows do not add up to the file’s total.',
+  },
+  roles: {
+    unused: { label: 'Not used', hint: 'Leave this column out' },
+    name: { label: 'Name', hint: 'The customer' },
+    balance: { label: 'Balance', hint: 'What the customer owes you' },
+    amount: { label: 'Amount', hint: 'Of the sale, payment or cheque' },
+    debit: { label: 'Debit', hint: 'Adds to what the customer owes' },
+    credit: { label: 'Credit', hint: 'Reduces it, as a payment does' },
+    side: { label: 'Side', hint: 'Says debit or credit, such as D and C' },
+    status: { label: 'Status', hint: 'Marks rows to leave out, such as cancelled ones' },
+    date: { label: 'Date', hint: 'When it was sold, paid or received' },
+    phone: { label: 'Phone', hint: 'Saved for new customers' },
+    note: { label: 'Note', hint: 'Shown on the customer’s statement' },
+    bank: { label: 'Bank', hint: 'The cheque’s bank' },
+    cheque_number: { label: 'Number', hint: 'The cheque’s number' },
+    due_date: { label: 'Due date', hint: 'When the cheque can be cashed' },
+  },
+  rowKinds: {
+    balance: { label: 'A balance', hint: 'One row for each customer' },
+    transaction: { label: 'A sale or payment', hint: 'A customer’s rows add up' },
+    running_balance: {
+      label: 'A running balance',
+      hint: 'A customer’s latest row has the balance',
+    },
+    cheque: { label: 'A cheque', hint: 'One that you hold and is still pending' },
+  },
+  dateOrders: { day_first: 'Day first', month_first: 'Month first' },
+  valueMeanings: {
+    unchanged: 'Count as written',
+    credit: 'Credit or payment',
+    void: 'Leave the row out',
+  },
+  effects: {
+    owed: 'Owes you',
+    credit: 'In credit',
+    sale: 'Sale',
+    payment: 'Payment',
+    cheque: 'Cheque',
+  },
+  deduction: {
+    question: 'Are these cheques already deducted from the balances in your ledger?',
+    yes: 'Yes, keep the balances',
+    no: 'No, deduct them now',
+  },
+  total: {
+    customerCount_one: '{{count}} customer',
+    customerCount_other: '{{count}} customers',
+    alone: '{{customers}}, {{total}} in all.',
+    same: '{{customers}}, {{total}} in all: the same as the file’s total.',
+    different: '{{customers}}, {{total}} in all, but the file’s total is {{fileTotal}}.',
+    leftOut: 'Rows left out for their status: {{rowCount}}.',
+  },
+  repeat: {
+    title: 'Already imported on {{date}}',
+    message: 'Lines that are already in your ledger are not ticked: {{lineCount}}.',
+  },
+  recent: {
+    title: 'Recent imports',
+    hint: 'You can undo a whole import for 30 days.',
+    more: 'Show earlier imports',
+    undoLabel: 'Undo the import that starts with {{name}}',
+    undoTitle: 'Undo this import?',
+    undoMessage:
+      'Everything it recorded ({{lines}}) will be undone, with any corrections. Customers that it added are archived unless they have other entries.',
+    undoConfirm: 'Undo import',
+    undoCancel: 'Keep it',
+    undone: 'Import undone',
   },
   review: {
     pageTitle: 'Check the page',
@@ -54,6 +161,7 @@ export default {
   lineErrors: {
     name_required: 'Enter a name, or choose a customer.',
     customer_required: 'Choose which customer this is.',
+    cheque_incomplete: 'A cheque needs an amount, a bank, a number and a due date.',
   },
   reviewReasons: {
     has_balance: 'Already has a balance of {{balance}}. Tick only if this is on top of it.',
@@ -64,11 +172,21 @@ export default {
     amount_unreadable: '“{{value}}” is not an amount in your currency.',
     date_unreadable: '“{{value}}” is not a date up to today.',
     phone_unreadable: '“{{value}}” is not a phone number, and will be left out.',
-    shared_name: 'Someone else in the file has this name. Change one to keep them apart.',
+    shared_name:
+      'Someone else in the file has this name. Without different phones, change one name to keep them apart.',
     repeated_balance:
-      'This name has a balance in several rows, and ticked rows add up. If it is a running balance, tick only the latest.',
+      'This name has several rows, and ticked rows add up. If they are different people, change one name.',
     marked_paid: 'The file says “{{value}}”. Check that this is still owed.',
     possible_total: 'This looks like a total, not a customer.',
+    already_imported: 'Imported on {{date}}. Tick only to add it again.',
+    same_phone: 'You have a customer with this phone number.',
+    amount_ambiguous: 'The file says “{{value}}”, but amounts have two decimals. Enter the amount.',
+    other_currency: '“{{value}}” is in another currency. Enter it in yours.',
+    repeated_row: 'This repeats an earlier row. Tick only if it happened twice.',
+    other_section: 'This is under “{{value}}”, so it may not be a customer’s debt.',
+    balance_mismatch: 'This customer’s rows do not add up to this balance. Check it.',
+    cheque_incomplete: 'A cheque needs an amount, a bank, a number and a due date.',
+    cheque_recorded: 'You already have a cheque with this bank and number.',
   },
   confirmation: {
     title: 'Import the checked lines?',
@@ -96,21 +214,7 @@ export default {
       'The letters in this file cannot be read. Save it as .xlsx or as CSV UTF-8.',
     too_many_rows: 'This file has more than 10,000 rows. Split it into smaller files.',
     no_rows: 'This file has no rows with a name and a balance.',
-    sheet_ambiguous:
-      'Several sheets could hold the balances: {{value}}. Rename the right one to “Customers”.',
-    columns_not_found:
-      'We could not tell which columns hold the names and balances. Title them “Name” and “Balance”.',
-    columns_ambiguous:
-      'Several columns in row {{rowNumber}} mean the same: {{value}}. Keep only the right one.',
-    balance_column_ambiguous:
-      'It is not clear which column is still owed: {{value}}. Put that amount in a column titled “Balance”.',
     row_misaligned:
       'Row {{rowNumber}} has an extra comma or quotation mark. Correct it, or save the file as .xlsx.',
-    amount_ambiguous:
-      'Row {{rowNumber}} has “{{value}}”, but amounts have two decimals. Write it like 2400 or 2.40.',
-    amounts_unreadable:
-      'The balances are not amounts in your currency. Row {{rowNumber}} has “{{value}}”.',
-    date_ambiguous:
-      'The order of day and month is not clear. Row {{rowNumber}} has “{{value}}”. Write the year first, or save the file as .xlsx.',
   },
 } as const;

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 
-import { PickerSheet, SettingsRow, type IconName, type SelectOption } from '@/shared/ui';
+import type { IconName } from '../display/Icon';
+import { SettingsRow } from '../layout/SettingsRow';
+import type { SelectOption } from '../sheets/OptionList';
+import { PickerSheet } from '../sheets/PickerSheet';
 
 interface PickerRowProps<Value extends string> {
-  icon: IconName;
+  icon?: IconName;
   label: string;
   options: SelectOption<Value>[];
   value: Value;

@@ -1,0 +1,1 @@
+"""Reduces each file format to tables of text."""

@@ -1,0 +1,172 @@
+"""Calamine reads the values. It reports neither sizes nor number formats, which the XML gives."""
+
+import re
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from datetime import date
+from io import BytesIO
+from pathlib import PurePosixPath
+from xml.etree import ElementTree
+from zipfile import BadZipFile, ZipFile
+from zlib import error as zlib_error
+
+from python_calamine import (
+    CalamineError,
+    CalamineWorkbook,
+    CellError,
+    SheetTypeEnum,
+    SheetVisibleEnum,
+)
+from xlsxwriter.utility import xl_cell_to_rowcol, xl_rowcol_to_cell_fast
+
+from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
+from dueleaf.imports.spreadsheet.formats.numbers import format_number
+from dueleaf.imports.spreadsheet.table import (
+    MAX_CELL_COUNT,
+    MAX_XML_BYTES,
+    MergedRange,
+    Row,
+    Workbook,
+    check_size,
+    collect_rows,
+    fill_merged_cells,
+)
+
+# With empty cells, which are streamed. Ten formatted columns of 1,048,576 rows take 260 MB.
+MAX_STREAMED_BYTES = 400_000_000
+_CHUNK_BYTES = 1_000_000
+# The ids of the built-in number and accounting formats. None shows over two decimals.
+_BUILT_IN_FORMATS = {str(format_id): "0.00" for format_id in [*range(1, 9), *range(37, 45)]}
+
+_EMPTY_CELL = re.compile(rb"<c [^<>/]*+(?:/>|></c>)")
+_EMPTY_ROW = re.compile(rb"<row [^<>/]*+(?:/>|></row>)")
+_FILLED_CELL = re.compile(
+    rb"""<(?:\w+:)?c
+    (?=[^<>]*?\sr=["'](?P<reference>[A-Z]{1,3}\d{1,10})["'])
+    (?:(?=[^<>]*?\ss=["'](?P<style>\d{1,9})["']))?
+    [^<>/]*+>\s*(?P<formula><(?:\w+:)?f\b)?""",
+    re.VERBOSE,
+)
+
+# A cell's number format, and whether it holds a formula, by its reference.
+CellStyles = dict[str, tuple[str, bool]]
+
+
+@contextmanager
+def _refuse_damaged_file() -> Iterator[None]:
+    try:
+        yield
+    except (BadZipFile, CalamineError, ElementTree.ParseError, KeyError, zlib_error) as error:
+        raise RecognitionError(DraftErrorCode.WORKBOOK_UNREADABLE) from error
+
+
+@_refuse_damaged_file()
+def open_xlsx(content: bytes) -> Workbook:
+    archive = ZipFile(BytesIO(content))
+    # Sheets are checked when they are read, so that a backup's long history does not count.
+    shared_parts = [part for part in archive.infolist() if _is_shared_part(part.filename)]
+    check_size(sum(part.file_size for part in shared_parts), MAX_XML_BYTES)
+    workbook = CalamineWorkbook.from_filelike(BytesIO(content))
+    names = [
+        sheet.name
+        for sheet in workbook.sheets_metadata
+        if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible
+    ]
+    return Workbook(names, lambda index: _read_sheet(archive, workbook, names[index]))
+
+
+def _is_shared_part(path: str) -> bool:
+    return path.endswith((".xml", ".rels")) and not path.startswith("xl/worksheets/")
+
+
+@_refuse_damaged_file()
+def _read_sheet(archive: ZipFile, workbook: CalamineWorkbook, name: str) -> list[Row]:
+    sheet_xml = _read_filled_xml(archive, _find_sheet_path(archive, name))
+    styles = _scan_cells(sheet_xml, _read_number_formats(archive))
+    sheet = workbook.get_sheet_by_name(name, load_merged_cells=True)
+    records: Sequence[Sequence[object]] = sheet.to_python(
+        skip_empty_area=False, preserve_errors=True
+    )
+    rows = collect_rows(
+        (row_index + 1, _format_row(values, row_index, styles))
+        for row_index, values in enumerate(records)
+    )
+    merged_ranges = (
+        MergedRange(top + 1, left, bottom - top + 1, right - left + 1)
+        for (top, left), (bottom, right) in sheet.merged_cell_ranges
+    )
+    fill_merged_cells(rows, merged_ranges)
+    return rows
+
+
+def _find_sheet_path(archive: ZipFile, name: str) -> str:
+    relationships = ElementTree.fromstring(archive.read("xl/_rels/workbook.xml.rels"))
+    targets_by_id = {element.attrib["Id"]: element.attrib["Target"] for element in relationships}
+    ids_by_name = {
+        sheet.get("name"): value
+        for sheet in ElementTree.fromstring(archive.read("xl/workbook.xml")).iterfind(".//{*}sheet")
+        for attribute, value in sheet.items()
+        if attribute.endswith("}id")
+    }
+    return str(PurePosixPath("/xl", targets_by_id[ids_by_name[name]])).removeprefix("/")
+
+
+def _read_filled_xml(archive: ZipFile, path: str) -> bytes:
+    """Return a sheet's XML without the cells and rows that only carry formatting."""
+    check_size(archive.getinfo(path).file_size, MAX_STREAMED_BYTES)
+    sheet_xml = bytearray()
+    with archive.open(path) as part:
+        while chunk := part.read(_CHUNK_BYTES):
+            sheet_xml += _EMPTY_ROW.sub(b"", _EMPTY_CELL.sub(b"", chunk))
+            check_size(len(sheet_xml), MAX_XML_BYTES)
+    return bytes(sheet_xml)
+
+
+def _read_number_formats(archive: ZipFile) -> dict[int, str]:
+    """Return the number format of each cell style, by the style's index."""
+    if "xl/styles.xml" not in archive.namelist():
+        return {}
+    styles = ElementTree.fromstring(archive.read("xl/styles.xml"))
+    codes_by_id = _BUILT_IN_FORMATS | {
+        element.attrib["numFmtId"]: element.attrib["formatCode"]
+        for element in styles.iterfind("{*}numFmts/{*}numFmt")
+    }
+    return {
+        index: codes_by_id.get(style.get("numFmtId", ""), "")
+        for index, style in enumerate(styles.iterfind("{*}cellXfs/{*}xf"))
+    }
+
+
+def _scan_cells(sheet_xml: bytes, number_formats: dict[int, str]) -> CellStyles:
+    """It also checks the size: Calamine allocates the rectangle up to the last filled cell."""
+    styles = {}
+    row_count = column_count = 0
+    for cell in _FILLED_CELL.finditer(sheet_xml):
+        reference = cell["reference"].decode()
+        row_index, column_index = xl_cell_to_rowcol(reference)
+        row_count = max(row_count, row_index + 1)
+        column_count = max(column_count, column_index + 1)
+        check_size(row_count * column_count, MAX_CELL_COUNT)
+        number_format = number_formats.get(int(cell["style"] or 0), "")
+        if number_format or cell["formula"]:
+            styles[reference] = (number_format, bool(cell["formula"]))
+    return styles
+
+
+def _format_row(values: Sequence[object], row_index: int, styles: CellStyles) -> list[str]:
+    return [
+        _format_cell(value, *styles.get(xl_rowcol_to_cell_fast(row_index, index), ("", False)))
+        for index, value in enumerate(values)
+    ]
+
+
+def _format_cell(value: object, number_format: str, is_formula: bool) -> str:
+    match value:
+        case float():
+            return format_number(value, number_format, is_formula=is_formula)
+        case date():
+            return value.strftime("%Y-%m-%d")
+        case CellError():
+            return value.value
+        case _:
+            return str(value)

@@ -1,0 +1,1 @@
+"""Proposes a mapping, with a question for whatever the file leaves unexplained."""

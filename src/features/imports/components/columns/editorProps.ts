@@ -1,0 +1,7 @@
+import type { Mapping, MappingEdits, Preview } from '../../model/mapping';
+
+export interface MappingEditorProps {
+  mapping: Mapping;
+  preview: Preview;
+  onChange: (edits: MappingEdits) => void;
+}
