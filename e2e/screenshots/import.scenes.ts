@@ -23,11 +23,13 @@ const CHEQUES = `Customer,Cheque No,Bank,Due date,Amount
 Daniel Foster,000417,Leumi,15/5/2031,6000
 Corner Bakery,,Arab Bank,15/6/2031,4200`;
 
+const REVIEW_BUTTON = /^(Review|مراجعة|בדיקת) .*(lines|أسطر|سطرين|שורות)$/;
+
 const getFileButton = (app: SceneDriver) => app.getControl('button', 'imports:start.chooseFile');
 
 async function uploadCsv(app: SceneDriver, text: string) {
   await chooseCsv(getFileButton(app), text);
-  await app.getControl('button', 'imports:columns.review').waitFor(RECOGNITION_TIMEOUT);
+  await app.getControl('button', REVIEW_BUTTON).waitFor(RECOGNITION_TIMEOUT);
 }
 
 test.describe('import', () => {
@@ -40,7 +42,7 @@ test.describe('import', () => {
     await app.captureScene('import-column-role');
     await app.tapButtons('common:close');
     await app.captureScene('import-columns-result', { isScrolled: true });
-    await app.tapButtons('imports:columns.review');
+    await app.tapButtons(REVIEW_BUTTON);
     await app.waitForText('imports:review.fileTitle');
     await app.captureScene('import-file-total');
     await app.tapButtons('imports:review.import');
@@ -48,7 +50,7 @@ test.describe('import', () => {
     await app.waitForToastToClose();
     await app.captureScene('import-recent', { isScrolled: true });
     await uploadCsv(app, BALANCES[language]);
-    await app.tapButtons('imports:columns.review');
+    await app.tapButtons(REVIEW_BUTTON);
     await app.waitForText('imports:repeat.message');
     await app.captureScene('import-repeated');
   });
@@ -59,7 +61,7 @@ test.describe('import', () => {
     await uploadCsv(app, CHEQUES);
     await app.captureScene('import-cheque-columns');
     await app.selectOption('imports:deduction.yes');
-    await app.tapButtons('imports:columns.review', /^Corner Bakery/);
+    await app.tapButtons(REVIEW_BUTTON, /^Corner Bakery/);
     await app.captureScene('import-cheque-line');
     await app.tapButtons('common:back');
     await chooseFixture(app.getControl('button', 'media:takePhoto'), 'photos/cheque.jpg');

@@ -1,4 +1,4 @@
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, text
 
 from dueleaf.tables import load_metadata
 from dueleaf.tenancy.models import Business
@@ -8,6 +8,8 @@ TABLES = load_metadata().sorted_tables
 
 async def delete_all_rows(database):
     async with database.begin() as session:
+        # A plan that was cached for small tables would scan a large one at each foreign key check.
+        await session.execute(text("DISCARD PLANS"))
         await session.execute(delete(Business))
         for table in reversed(TABLES):
             if "business_id" not in table.primary_key.columns:
