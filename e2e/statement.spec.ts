@@ -82,3 +82,26 @@ test('customer detail shares the statement link', async ({ page, owner, openApp 
 
   await expect(page.getByRole('alertdialog')).toContainText(url);
 });
+
+test('the page downloads its period as a PDF', async ({ page, owner }) => {
+  await page.goto(`${await createStatement(owner)}?from=2025-01-01&to=2025-12-31`);
+  const download = page.waitForEvent('download');
+
+  await page.getByRole('link', { name: 'Download PDF' }).tap();
+
+  expect((await download).suggestedFilename()).toBe('Statement-2025-01-01_2025-12-31.pdf');
+});
+
+test('customer detail shares this year’s statement as a PDF', async ({ page, owner, openApp }) => {
+  await createStatement(owner);
+  await openApp({ account: owner });
+  await page.getByRole('button', { name: /^Samir/ }).tap();
+  await page.getByRole('button', { name: 'Statement' }).tap();
+  await page.getByRole('button', { name: 'Statement as PDF' }).tap();
+  await page.getByRole('radio', { name: 'This year' }).tap();
+  const download = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Share PDF' }).tap();
+
+  expect((await download).suggestedFilename()).toMatch(/^Samir_\d+-01-01_\d+-12-31\.pdf$/);
+});

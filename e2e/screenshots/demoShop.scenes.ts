@@ -21,11 +21,9 @@ test.describe('demo shop', () => {
     await app.captureScene('ledger-no-result');
   });
 
-  test('insights and reminders', async ({ startApp }) => {
+  test('insights', async ({ startApp }) => {
     const app = await startApp(DEMO_OWNER);
-    await app.tapButtons('reminders:queue.title');
-    await app.captureScene('reminder-queue');
-    await app.tapButtons('common:back', 'insights:title');
+    await app.tapButtons('insights:title');
     await app.captureScene('insights');
     await app.captureScene('insights-scrolled', { isScrolled: true });
     await app.tapButtons(/31.*60/);

@@ -39,8 +39,8 @@ for (const state of ['loading', 'error', 'offline'] as const) {
     test('lists that load at launch', async ({ startApp, page, apiUrl, owner }) => {
       await page.route(`${apiUrl}/{drafts,reminders}*`, ROUTE_HANDLERS[state]);
       const app = await startApp(owner);
-      await app.tapButtons('reminders:queue.title');
-      await app.captureScene(`reminder-queue-${state}`, { isLoading });
+      await app.tapButtons('reminders:collection.title');
+      await app.captureScene(`collection-${state}`, { isLoading });
       await app.tapButtons('common:back');
       await app.openTab('assistant');
       await app.captureScene(`assistant-${state}`, { isLoading });

@@ -9,8 +9,8 @@ test.describe('new business', () => {
     await app.captureScene('ledger-empty');
     await app.tapButtons('insights:title');
     await app.captureScene('insights-empty');
-    await app.tapButtons('common:back', 'reminders:queue.title');
-    await app.captureScene('reminder-queue-empty');
+    await app.tapButtons('common:back', 'reminders:collection.title');
+    await app.captureScene('collection-empty');
     await app.tapButtons('common:back');
     for (const tab of ['activity', 'assistant', 'cheques'] as const) {
       await app.openTab(tab);

@@ -16,13 +16,15 @@ from dueleaf.statements.typesetting import typeset_statement
 from dueleaf.tenancy.models import Business
 
 MAX_PDF_ROW_COUNT = 5000
+# Typesetting takes about 500 MB for notes of this many characters in all.
+MAX_TOTAL_NOTE_LENGTH = 1_000_000
 # In the window of `RateLimiter`.
 MAX_PDF_COUNT_PER_LINK = 15
 TYPESETTING_TIMEOUT_SECONDS = 90
 
 
 class PeriodTooLongError(ValidationFailedError):
-    """The period has more than `MAX_PDF_ROW_COUNT` rows."""
+    """The period exceeds `MAX_PDF_ROW_COUNT` or `MAX_TOTAL_NOTE_LENGTH`."""
 
 
 @dataclass(frozen=True)
@@ -65,9 +67,11 @@ async def _render_pdf(
 
 async def _load_document(session: AsyncSession, statement: Statement) -> dict[str, object]:
     page = await get_statement_page(session, statement, None, MAX_PDF_ROW_COUNT)
-    if page.next_cursor is not None:
+    total_note_length = sum(len(line.note) for line in page.lines)
+    if page.next_cursor is not None or total_note_length > MAX_TOTAL_NOTE_LENGTH:
         raise PeriodTooLongError(
-            f"the period exceeds max_row_count={MAX_PDF_ROW_COUNT}; request a shorter period"
+            f"the period exceeds max_row_count={MAX_PDF_ROW_COUNT}"
+            f" or max_total_note_length={MAX_TOTAL_NOTE_LENGTH}; request a shorter period"
         )
     bounds = statement.date_range.get_bounds()
     totals = await get_period_totals(session, statement.customer, *bounds)

@@ -95,9 +95,9 @@ PDF_ERROR_TITLE = LocalizedText(
     en="The PDF was not created", ar="لم يتم إنشاء ملف PDF", he="קובץ ה־PDF לא נוצר"
 )
 PERIOD_TOO_LONG = LocalizedText(
-    en="One PDF holds up to 5,000 entries. Choose a shorter period.",
-    ar="يتسع الملف الواحد لـ 5,000 قيد كحد أقصى. يُرجى اختيار فترة أقصر.",
-    he="קובץ אחד מכיל עד 5,000 רישומים. יש לבחור תקופה קצרה יותר.",
+    en="There are too many entries for one PDF. Choose a shorter period.",
+    ar="القيود أكثر مما يتسع له ملف واحد. يُرجى اختيار فترة أقصر.",
+    he="יש יותר מדי רישומים לקובץ אחד. יש לבחור תקופה קצרה יותר.",
 )
 TRY_LATER = LocalizedText(
     en="Too many PDFs were requested. Try again in a few minutes.",

@@ -166,6 +166,15 @@ async def test_browser_gets_a_refusal_as_a_page(anonymous, statement_url, query,
     assert expected in read_text(response.text)
 
 
+async def test_period_past_the_note_limit_is_refused(owner, customer_id, monkeypatch):
+    monkeypatch.setattr("dueleaf.statements.pdf.MAX_TOTAL_NOTE_LENGTH", 5)
+    await create_debt(owner, customer_id, note="Cement")
+
+    response = await owner.get(f"/customers/{customer_id}/statement-pdf")
+
+    assert read_error(response) == (422, "validation_failed")
+
+
 @pytest.mark.usefixtures("one_pdf_per_link")
 class TestRateLimit:
     @pytest.fixture(autouse=True)

@@ -18,8 +18,15 @@ import {
   QuickEntryScreen,
 } from '@/features/ledger';
 import { useCaptureRecovery } from '@/features/media';
-import { ReminderQueueScreen, ReminderScreen } from '@/features/reminders';
-import { DeleteAccountScreen, RenameScreen } from '@/features/settings';
+import {
+  CollectionScreen,
+  CustomerPhoneScreen,
+  MissingPhonesScreen,
+  PromiseScreen,
+  ReminderScreen,
+  StatementPdfScreen,
+} from '@/features/reminders';
+import { DeleteAccountScreen, PaymentInstructionsScreen, RenameScreen } from '@/features/settings';
 import { SyncBannerLayout, SyncScreen } from '@/features/sync';
 import { InvitationFormScreen, TeamScreen } from '@/features/team';
 import { useIsOwner } from '@/shared/session';
@@ -51,7 +58,13 @@ export function MemberNavigator() {
           options={SHEET_OPTIONS}
         />
         <Stack.Screen name="Reminder" component={ReminderScreen} />
-        <Stack.Screen name="ReminderQueue" component={ReminderQueueScreen} />
+        <Stack.Screen name="Collection" component={CollectionScreen} />
+        <Stack.Screen name="MissingPhones" component={MissingPhonesScreen} />
+        <Stack.Group screenOptions={SHEET_OPTIONS}>
+          <Stack.Screen name="CustomerPhone" component={CustomerPhoneScreen} />
+          <Stack.Screen name="Promise" component={PromiseScreen} />
+          <Stack.Screen name="StatementPdf" component={StatementPdfScreen} />
+        </Stack.Group>
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Rename" component={RenameScreen} options={SHEET_OPTIONS} />
@@ -64,6 +77,7 @@ export function MemberNavigator() {
             <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
             <Stack.Screen name="WhatsAppLink" component={WhatsAppLinkScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="PaymentInstructions" component={PaymentInstructionsScreen} />
             <Stack.Screen name="Team" component={TeamScreen} />
             <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -1,8 +1,16 @@
+export { useAmountsDue } from './api/amountDue';
+export { AmountDueText } from './components/AmountDueText';
+export { PromiseRow } from './components/PromiseRow';
 export { ReminderBell } from './components/ReminderBell';
 export { ReminderRow } from './components/ReminderRow';
 export { RemindTile } from './components/RemindTile';
 export { SendReceiptButton } from './components/SendReceiptButton';
 export { StatementTile } from './components/StatementTile';
+export { useCustomerLabels } from './hooks/useCustomerLabels';
+export { termDaysField } from './model/termDaysField';
+export { getDueDate, TERM_STARTS } from './model/terms';
 export { REMINDER_TONES } from './model/tones';
-export { ReminderQueueScreen } from './screens/ReminderQueueScreen';
+export { CollectionScreen } from './screens/CollectionScreen';
+export { CustomerPhoneScreen, PromiseScreen, StatementPdfScreen } from './screens/customerSheets';
+export { MissingPhonesScreen } from './screens/MissingPhonesScreen';
 export { ReminderScreen } from './screens/ReminderScreen';

@@ -16,6 +16,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 
 const DATE_FORMATS = {
   day: 'D',
+  weekday: 'dddd',
   month: 'MMM',
   dayMonth: 'D MMM',
   dayMonthYear: 'D MMM YYYY',

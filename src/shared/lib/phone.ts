@@ -5,7 +5,7 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
-} from 'libphonenumber-js/min';
+} from 'libphonenumber-js/max';
 
 import type { Language } from '@/shared/i18n';
 
@@ -72,6 +72,11 @@ export function parsePhone(input: string, country: CountryCode): string | null {
 export function formatPhone(phoneE164: string): string {
   const phone = parsePhoneNumberFromString(phoneE164);
   return isolateLeftToRight(phone?.formatInternational() ?? phoneE164);
+}
+
+/** False where the number does not tell, as in the United States. */
+export function isLandline(phoneE164: string): boolean {
+  return parsePhoneNumberFromString(phoneE164)?.getType() === 'FIXED_LINE';
 }
 
 /** Splits a stored number into the initial values of a country picker and its text input. */

@@ -46,7 +46,12 @@ export type StackParamList = {
   ChequeBounce: { cheque: Cheque };
   ChequeEndorsement: { cheque: Cheque };
   Reminder: { customerId: string };
-  ReminderQueue: undefined;
+  Collection: undefined;
+  MissingPhones: undefined;
+  CustomerPhone: { customerId: string };
+  Promise: { customerId: string };
+  StatementPdf: { customerId: string };
+  PaymentInstructions: undefined;
   Import: undefined;
   ImportReview: { draftId: string };
   WhatsAppLink: undefined;

@@ -31,7 +31,7 @@ export async function typeText(label: string | RegExp, text: string): Promise<vo
 /** Opens the date picker with the button `name`, and selects `date` in it. */
 export async function selectDate(
   { DatePicker }: Services,
-  name: string,
+  name: string | RegExp,
   date: CalendarDate,
 ): Promise<void> {
   await pressButton(name);

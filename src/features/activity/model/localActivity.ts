@@ -32,6 +32,10 @@ function getActionFields(write: Write): ActionFields {
       return { action: 'customer_created' };
     case 'updateCustomer':
       return getUpdateActionFields(write);
+    case 'recordReminder':
+      return { action: 'reminder_sent' };
+    case 'enableAllReminders':
+      return { action: 'reminders_enabled' };
     case 'createEntry':
       return { action: `${write.type}_recorded`, amount: write.amount };
     case 'undoEntry': {

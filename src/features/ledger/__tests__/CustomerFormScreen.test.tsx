@@ -35,8 +35,8 @@ function selectOptions(...labels: string[]) {
 
 test('every field is saved', async () => {
   const { getWrites } = await renderForm();
-  fillFields({ Name: ' Dana ', Phone: '054-765-4321', 'Debt limit': '١٬٢٠٠' });
-  selectOptions('Block', 'Hebrew', 'Formal', 'Remind every month');
+  fillFields({ Name: ' Dana ', Phone: '054-765-4321', 'Debt limit': '١٬٢٠٠', 'Days to pay': '30' });
+  selectOptions('Block', 'Month end', 'Hebrew', 'Formal', 'Remind every month');
 
   await pressButton('Save');
 
@@ -48,6 +48,8 @@ test('every field is saved', async () => {
         phoneE164: '+972547654321',
         limitAmount: 1200_00,
         limitMode: 'block',
+        termDays: 30,
+        termStart: 'month_end',
         language: 'he',
         tone: 'formal',
         autoRemind: true,

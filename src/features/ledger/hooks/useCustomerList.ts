@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { useAmountsDue } from '@/features/reminders';
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
 
@@ -15,6 +16,7 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
   const [options, setOptions] = useState(DEFAULT_LIST_OPTIONS);
   const { filter, sortOrder } = options;
   const query = options.query.trim();
+  const getAmountDue = useAmountsDue(filter === 'due' ? customers : []);
 
   // Sorted first, so that a keystroke costs one pass and no sort.
   const sortedCustomers = useMemo(
@@ -22,8 +24,8 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
     [customers, sortOrder],
   );
   const visibleCustomers = useMemo(
-    () => filterCustomers(sortedCustomers, { filter, query, today }),
-    [sortedCustomers, filter, query, today],
+    () => filterCustomers(sortedCustomers, { filter, query, today, getAmountDue }),
+    [sortedCustomers, filter, query, today, getAmountDue],
   );
 
   const updateOptions = useCallback((changes: Partial<ListOptions>) => {

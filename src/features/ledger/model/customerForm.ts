@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createEntryDateField, findLimitViolation } from '@/features/entries';
-import { REMINDER_TONES } from '@/features/reminders';
+import { REMINDER_TONES, TERM_STARTS, termDaysField } from '@/features/reminders';
 import { i18n, LANGUAGES, type Language } from '@/shared/i18n';
 import { parseNonNegativeAmount } from '@/shared/lib/amountParser';
 import type { CalendarDate } from '@/shared/lib/dates';
@@ -26,6 +26,8 @@ export function createCustomerSchema(currency: string, today: CalendarDate) {
       tone: z.enum(REMINDER_TONES),
       limitAmount: createOptionalAmountField(currency, parseNonNegativeAmount),
       limitMode: z.enum(LIMIT_MODES),
+      termDays: termDaysField,
+      termStart: z.enum(TERM_STARTS),
       autoRemind: z.boolean(),
       openingDebt: createOptionalAmountField(currency, parseNonNegativeAmount),
       openingDebtDate: createEntryDateField(today),
@@ -72,6 +74,8 @@ export function convertToFormInput(
     tone,
     limitAmount: limitAmount === null ? '' : formatAmountInput(limitAmount),
     limitMode,
+    termDays: String(fields.termDays ?? ''),
+    termStart: fields.termStart ?? 'entry_date',
     autoRemind,
     openingDebt: '',
     openingDebtDate: today,

@@ -1,11 +1,19 @@
 import { compareStrings } from '@/shared/lib/compareStrings';
 import { getNameKey, searchCustomers } from '@/shared/lib/customerSearch';
 import type { CalendarDate } from '@/shared/lib/dates';
+import type { MinorUnits } from '@/shared/lib/money';
 import type { Customer } from '@/shared/outbox/model';
 
 import { getLimitStatus, getUnpaidSince, isStale } from './customerStatus';
 
-export const CUSTOMER_FILTERS = ['all', 'stale', 'overLimit', 'archived'] as const;
+export const CUSTOMER_FILTERS = [
+  'all',
+  'due',
+  'promised',
+  'stale',
+  'overLimit',
+  'archived',
+] as const;
 type CustomerFilter = (typeof CUSTOMER_FILTERS)[number];
 
 export const CUSTOMER_SORT_ORDERS = ['balance', 'longestUnpaid', 'name'] as const;
@@ -21,6 +29,8 @@ export const DEFAULT_LIST_OPTIONS: ListOptions = { query: '', filter: 'all', sor
 
 interface FilterOptions extends Pick<ListOptions, 'filter' | 'query'> {
   today: CalendarDate;
+  /** Returns null while the amount is unknown. */
+  getAmountDue: (customer: Customer) => MinorUnits | null;
 }
 
 /** Sorts a customer who owes nothing after everyone who does. */
@@ -43,11 +53,18 @@ export function sortCustomers(
   );
 }
 
-function matchesFilter(customer: Customer, { filter, query, today }: FilterOptions): boolean {
+function matchesFilter(
+  customer: Customer,
+  { filter, query, today, getAmountDue }: FilterOptions,
+): boolean {
   switch (filter) {
     case 'all':
       // A search finds archived customers too, or they would be added a second time.
       return !customer.archived || query !== '';
+    case 'due':
+      return !customer.archived && (getAmountDue(customer) ?? 0) > 0;
+    case 'promised':
+      return !customer.archived && customer.promisedPaymentDate !== null;
     case 'stale':
       return !customer.archived && isStale(customer, today);
     case 'overLimit':

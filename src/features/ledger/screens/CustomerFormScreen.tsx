@@ -9,6 +9,7 @@ import { ContactFields } from '../components/customerForm/ContactFields';
 import { LimitFields } from '../components/customerForm/LimitFields';
 import { OpeningDebtField } from '../components/customerForm/OpeningDebtField';
 import { ReminderFields } from '../components/customerForm/ReminderFields';
+import { TermsFields } from '../components/customerForm/TermsFields';
 import { MissingCustomer } from '../components/MissingCustomer';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 
@@ -48,6 +49,7 @@ export function CustomerFormScreen(screenProps: StackScreenProps<'CustomerForm'>
           <Card>
             {hasOpeningDebt && <OpeningDebtField />}
             {isOwner && <LimitFields />}
+            {isOwner && <TermsFields />}
           </Card>
         )}
         <ReminderFields />

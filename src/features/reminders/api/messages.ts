@@ -10,7 +10,7 @@ export function fetchReminder(
   api: ApiClient,
   customerId: string,
   tone: ReminderTone,
-): Promise<CustomerMessage> {
+): Promise<Schemas['ReminderMessage']> {
   const params = { path: { id: customerId }, query: { tone } };
   return unwrapResponse(api.GET('/customers/{id}/reminder', { params }));
 }
@@ -20,11 +20,14 @@ export function fetchReceipt(api: ApiClient, entryId: string): Promise<CustomerM
 }
 
 /** For display only: `useSendMessage` fetches the text that is sent. */
-export function useReminderPreview({ id, name, language, balance }: Customer, tone: ReminderTone) {
+export function useReminderPreview(
+  { id, name, language, balance, termDays, termStart }: Customer,
+  tone: ReminderTone,
+) {
   const api = useApi();
   return useQuery({
     // The key holds what the text quotes, so that a synced change discards the text.
-    queryKey: ['reminderPreview', { id, name, language, balance, tone }],
+    queryKey: ['reminderPreview', { id, name, language, balance, termDays, termStart, tone }],
     queryFn: () => fetchReminder(api, id, tone),
     gcTime: 0,
   });

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
 import { isRightToLeft, type Language } from '@/shared/i18n';
+import { isolateText } from '@/shared/lib/bidi';
 import { useTheme } from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
 const LINK_PATTERN = /^https?:\/\//;
 
-/** Lays a message out in the direction of its own `language`, which can differ from the app's. */
+/** Aligns a message by its own `language`. As in a chat, each line has its own direction. */
 export function MessageText({ text, language }: { text: string; language: Language }) {
-  const isRtlMessage = isRightToLeft(language);
-  const align = isRtlMessage === useTheme().isRtl ? 'start' : 'end';
+  const align = isRightToLeft(language) === useTheme().isRtl ? 'start' : 'end';
 
   return (
     <View accessible accessibilityLanguage={language}>
@@ -21,9 +21,8 @@ export function MessageText({ text, language }: { text: string; language: Langua
             align={align}
             color={isLink ? 'info' : 'text'}
             numberOfLines={isLink ? 1 : undefined}
-            style={{ writingDirection: isRtlMessage && !isLink ? 'rtl' : 'ltr' }}
           >
-            {line}
+            {isolateText(line)}
           </Text>
         );
       })}

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/shared/ui';
 
-import { useReminderQueue } from '../api/useReminderQueue';
+import { useCollection } from '../api/useCollection';
 
 export function ReminderBell() {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
-  const { customers } = useReminderQueue();
+  const { items } = useCollection();
 
   return (
     <IconButton
       icon="notifications-outline"
-      badgeCount={customers.length}
-      accessibilityLabel={t('queue.title')}
-      onPress={() => navigation.navigate('ReminderQueue')}
+      badgeCount={items.length}
+      accessibilityLabel={t('collection.title')}
+      onPress={() => navigation.navigate('Collection')}
     />
   );
 }

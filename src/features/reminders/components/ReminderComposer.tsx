@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/shared/outbox';
 import { useIsOwner, useWriteGuard } from '@/shared/session';
-import { Banner, Button, ErrorBanner, ScrollScreen } from '@/shared/ui';
+import { Banner, ErrorBanner, ScrollScreen } from '@/shared/ui';
 
 import { BlockerNotice } from './BlockerNotice';
 import { MonthlyReminderSwitch } from './MonthlyReminderSwitch';
 import { RecipientCard } from './RecipientCard';
 import { ReminderPreview } from './ReminderPreview';
+import { SendButtons } from './SendButtons';
 import { useSendReminder } from '../hooks/useSendReminder';
 import { useSyncBlocker } from '../hooks/useSyncBlocker';
+import type { Channel } from '../model/channels';
 
 interface ReminderComposerProps {
   customer: Customer;
@@ -19,7 +22,8 @@ interface ReminderComposerProps {
 }
 
 export function ReminderComposer({ customer, header, onSent }: ReminderComposerProps) {
-  const { t } = useTranslation(['reminders', 'common']);
+  const { t } = useTranslation('reminders');
+  const navigation = useNavigation();
   const guardWrite = useWriteGuard();
   const isOwner = useIsOwner();
   const [tone, setTone] = useState(customer.tone);
@@ -27,19 +31,22 @@ export function ReminderComposer({ customer, header, onSent }: ReminderComposerP
   const blocker = useSyncBlocker(customer.id) ?? (customer.balance > 0 ? null : 'nothingOwed');
   const hasPhone = customer.phoneE164 !== null;
 
-  function sendReminder() {
-    mutate(undefined, { onSuccess: (isSent) => isSent && onSent() });
+  function sendReminder(channel: Channel) {
+    mutate(channel, { onSuccess: (isSent) => isSent && onSent() });
+  }
+
+  function openPhoneSheet() {
+    guardWrite(() => navigation.navigate('CustomerPhone', { customerId: customer.id }));
   }
 
   const footer = (
     <>
       {error && !blocker && <ErrorBanner error={error} />}
-      <Button
-        icon={hasPhone ? 'logo-whatsapp' : 'share-outline'}
-        label={t(hasPhone ? 'common:send' : 'common:share')}
+      <SendButtons
+        phoneE164={customer.phoneE164}
         isLoading={isPending}
         isDisabled={blocker !== null}
-        onPress={() => guardWrite(sendReminder)}
+        onSend={(channel) => guardWrite(() => sendReminder(channel))}
       />
     </>
   );
@@ -52,7 +59,13 @@ export function ReminderComposer({ customer, header, onSent }: ReminderComposerP
       ) : (
         <ReminderPreview customer={customer} tone={tone} onToneChange={setTone} />
       )}
-      {!hasPhone && !blocker && <Banner tone="info" message={t('noPhone')} />}
+      {!hasPhone && !blocker && (
+        <Banner
+          tone="info"
+          message={t('noPhone')}
+          action={{ label: t('missingPhones.add'), onPress: openPhoneSheet }}
+        />
+      )}
       {isOwner && <MonthlyReminderSwitch customer={customer} />}
     </ScrollScreen>
   );

@@ -1,17 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
-import { spacing } from '@/shared/theme';
-import { Avatar, IconButton, ListRow } from '@/shared/ui';
+import { createStyles, useTheme } from '@/shared/theme';
+import { Avatar, Icon, ListRow, PressableScale } from '@/shared/ui';
+
+import { CHANNEL_ICONS, type Channel } from '../model/channels';
 
 interface ReminderRowProps {
   customerName: string;
-  subtitle: string;
+  subtitle: ReactNode;
   onPress: () => void;
-  remindAction: { label: string; isDisabled?: boolean; onPress: () => void };
+  remindAction: {
+    label: string;
+    channel?: Channel;
+    isDisabled?: boolean;
+    isLoading?: boolean;
+    onPress: () => void;
+  };
 }
 
-/** A customer's row, with a WhatsApp button beside it. */
+/** A customer's row, with a button beside it that reminds them. */
 export function ReminderRow({ customerName, subtitle, onPress, remindAction }: ReminderRowProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { label, channel = 'whatsapp', isDisabled, isLoading } = remindAction;
+
   return (
     <View style={styles.row}>
       <View style={styles.customer}>
@@ -22,18 +35,31 @@ export function ReminderRow({ customerName, subtitle, onPress, remindAction }: R
           onPress={onPress}
         />
       </View>
-      <IconButton
-        icon="logo-whatsapp"
-        variant="filled"
-        accessibilityLabel={remindAction.label}
-        isDisabled={remindAction.isDisabled}
-        onPress={remindAction.onPress}
-      />
+      <PressableScale
+        accessibilityLabel={label}
+        isDisabled={isDisabled || isLoading}
+        onPress={() => remindAction.onPress()}
+        style={styles.button}
+      >
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.brand} />
+        ) : (
+          <Icon name={CHANNEL_ICONS[channel]} color="brand" />
+        )}
+      </PressableScale>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
   customer: { flex: 1 },
-});
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.brandTint,
+  },
+}));

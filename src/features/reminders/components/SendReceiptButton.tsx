@@ -33,7 +33,7 @@ export function SendReceiptButton({ customerId, entryId }: SendReceiptButtonProp
         label={t('sendReceipt')}
         isLoading={isPending}
         isDisabled={blocker !== null}
-        onPress={sendReceipt}
+        onPress={() => sendReceipt(undefined)}
       />
       {blocker && (
         <Text variant="secondary" color="textSecondary" align="center">

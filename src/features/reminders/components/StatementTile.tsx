@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,14 +11,22 @@ import { useSyncBlocker } from '../hooks/useSyncBlocker';
 
 export function StatementTile({ customer }: { customer: Customer }) {
   const { t } = useTranslation('reminders');
+  const navigation = useNavigation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { shareLink, openLink, replaceLink, isPending } = useStatementLink(customer.id);
   const blocker = useSyncBlocker(customer.id);
   const isOnline = useIsOnline();
   const isOwner = useIsOwner();
 
+  const pdfAction: MenuAction = {
+    icon: 'document-text-outline',
+    label: t('statement.pdf'),
+    description: t('statement.pdfHint'),
+    isDisabled: blocker !== null,
+    onPress: () => navigation.navigate('StatementPdf', { customerId: customer.id }),
+  };
   const shareAction: MenuAction = {
-    icon: 'share-outline',
+    icon: 'link-outline',
     label: t('statement.share'),
     description: t(blocker ? `blockers.${blocker}.message` : 'statement.shareHint'),
     isDisabled: blocker !== null,
@@ -42,7 +51,7 @@ export function StatementTile({ customer }: { customer: Customer }) {
   return (
     <>
       <ActionTile
-        icon="link-outline"
+        icon="document-text-outline"
         label={t('statement.title')}
         isDisabled={isPending}
         onPress={() => setIsMenuVisible(true)}
@@ -51,7 +60,7 @@ export function StatementTile({ customer }: { customer: Customer }) {
         isVisible={isMenuVisible}
         title={t('statement.title')}
         subtitle={blocker ? t(`blockers.${blocker}.title`) : customer.name}
-        actions={isOwner ? [shareAction, openAction, replaceAction] : [shareAction, openAction]}
+        actions={[pdfAction, shareAction, openAction, ...(isOwner ? [replaceAction] : [])]}
         onClose={() => setIsMenuVisible(false)}
       />
     </>

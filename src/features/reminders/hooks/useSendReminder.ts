@@ -1,38 +1,53 @@
 import { useTranslation } from 'react-i18next';
 
-import { unwrapResponse, useApi, useErrorMessage } from '@/shared/api';
-import { useSyncNow, type Customer } from '@/shared/outbox';
+import { useErrorMessage, useApi, type Schemas } from '@/shared/api';
+import { formatTime } from '@/shared/lib/dates';
+import { useEnqueue, useSyncNow, type Customer } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
+import { useBusiness, useMember } from '@/shared/session';
 
 import { useSendMessage } from './useSendMessage';
 import { fetchReminder, type ReminderTone } from '../api/messages';
 
-export function useSendReminder(customer: Customer, tone: ReminderTone) {
+export function useSendReminder({ id: customerId, name }: Customer, tone: ReminderTone) {
   const { t } = useTranslation(['reminders', 'common']);
   const api = useApi();
   const { createId, dialogs } = useServices();
+  const { timezone } = useBusiness();
+  const member = useMember();
   const getErrorMessage = useErrorMessage();
+  const enqueue = useEnqueue();
   const syncNow = useSyncNow();
 
-  async function recordReminder(clientId: string): Promise<void> {
+  function confirmRepeat({ memberId, memberName, sentAt }: Schemas['RecentReminder']) {
+    return dialogs.confirm({
+      title: t(memberId === member.id ? 'repeat.ownTitle' : 'repeat.title', { name, memberName }),
+      message: t('repeat.message', { time: formatTime(sentAt, timezone) }),
+      confirmLabel: t('repeat.confirm'),
+      cancelLabel: t('common:cancel'),
+    });
+  }
+
+  async function fetchUnlessReminded() {
+    const message = await fetchReminder(api, customerId, tone);
+    if (!message.recentReminder) return message;
+    // This takes the customer off the list of a phone that had not heard of that reminder.
+    void syncNow();
+    return (await confirmRepeat(message.recentReminder)) ? message : null;
+  }
+
+  async function recordReminder(): Promise<void> {
     try {
-      const params = { path: { id: customer.id } };
-      await unwrapResponse(api.POST('/customers/{id}/reminders', { params, body: { clientId } }));
-      await syncNow();
+      await enqueue({ kind: 'recordReminder', clientId: createId(), customerId });
     } catch (error) {
       // A toast would be gone by the time the member returns from WhatsApp.
-      const shouldRetry = await dialogs.confirm({
-        title: t('notRecorded', { name: customer.name }),
+      await dialogs.alert({
+        title: t('notRecorded', { name }),
         message: getErrorMessage(error),
-        confirmLabel: t('common:retry'),
-        cancelLabel: t('common:dismiss'),
+        confirmLabel: t('common:ok'),
       });
-      if (shouldRetry) await recordReminder(clientId);
     }
   }
 
-  return useSendMessage(
-    () => fetchReminder(api, customer.id, tone),
-    () => recordReminder(createId()),
-  );
+  return useSendMessage(fetchUnlessReminded, recordReminder);
 }

@@ -1,4 +1,4 @@
-import { getCustomerId, type Write } from '@/shared/outbox/model';
+import { getRecordIds, type Write } from '@/shared/outbox/model';
 
 /** Why the server's balance may not be the customer's true one. */
 export type SyncBlocker = 'offline' | 'notSaved' | 'unsent';
@@ -11,17 +11,17 @@ interface SyncState {
   unreadableWriteCount: number;
 }
 
-/** The preview's own switch, which changes nothing in a message. */
-function isMonthlyToggle(write: Write): boolean {
-  return (
-    write.kind === 'updateCustomer' &&
-    Object.keys(write.changes).every((field) => field === 'autoRemind')
-  );
+/** No message or statement depends on these. */
+const INTERNAL_FIELDS = ['autoRemind', 'privateNote', 'promisedPaymentDate'];
+
+function isInternalWrite(write: Write): boolean {
+  if (write.kind !== 'updateCustomer') return write.kind === 'recordReminder';
+  return Object.keys(write.changes).every((field) => INTERNAL_FIELDS.includes(field));
 }
 
 export function findSyncBlocker(customerId: string, state: SyncState): SyncBlocker | null {
   const affectsMessage = (write: Write) =>
-    getCustomerId(write) === customerId && !isMonthlyToggle(write);
+    getRecordIds(write).includes(customerId) && !isInternalWrite(write);
 
   if (!state.isOnline) return 'offline';
   // A write that cannot be read may be this customer's.

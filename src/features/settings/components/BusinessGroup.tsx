@@ -25,6 +25,12 @@ export function BusinessGroup() {
         value={business.name}
         onPress={() => guardChange(() => navigation.navigate('Rename', { target: 'business' }))}
       />
+      <SettingsRow
+        icon="wallet-outline"
+        label={t('howToPay.title')}
+        description={t('howToPay.description')}
+        onPress={() => guardChange(() => navigation.navigate('PaymentInstructions'))}
+      />
       <PickerRow
         {...pickerProps}
         icon="cash-outline"

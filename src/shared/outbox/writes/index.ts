@@ -4,6 +4,8 @@ import { correctCheque } from './correctCheque';
 import { createCheque } from './createCheque';
 import { createCustomer } from './createCustomer';
 import { createEntry } from './createEntry';
+import { enableAllReminders } from './enableAllReminders';
+import { recordReminder } from './recordReminder';
 import { undoEntry } from './undoEntry';
 import { updateCheque } from './updateCheque';
 import { updateCustomer } from './updateCustomer';
@@ -12,6 +14,8 @@ import { updateCustomer } from './updateCustomer';
 export const WRITE_KINDS = {
   createCustomer,
   updateCustomer,
+  recordReminder,
+  enableAllReminders,
   createEntry,
   undoEntry,
   createCheque,

@@ -4,7 +4,7 @@ import { FieldFrame, FormField, SegmentedControl } from '@/shared/ui';
 
 import type { CustomerFormInput } from '../../model/customerForm';
 
-type ChoiceName = 'language' | 'tone' | 'limitMode';
+type ChoiceName = 'language' | 'tone' | 'limitMode' | 'termStart';
 
 interface ChoiceFieldProps {
   name: ChoiceName;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountDueText, useAmountsDue } from '@/features/reminders';
 import type { Customer } from '@/shared/outbox';
 import { useFormatAmount } from '@/shared/session';
 import { spacing } from '@/shared/theme';
@@ -11,15 +12,19 @@ import { getLimitStatus } from '../../model/customerStatus';
 
 const LIMIT_TONES = { near: 'warning', reached: 'debt', over: 'debt' } as const;
 
-/** The customer's debt limit, and pending and bounced cheques. */
+/** The customer's amount due, debt limit, and pending and bounced cheques. */
 export function CreditSummary({ customer }: { customer: Customer }) {
   const { t } = useTranslation('ledger');
   const formatAmount = useFormatAmount();
   const chequeTotal = usePendingChequeTotal(customer.id);
   const { balance, limitAmount, limitMode, bouncedChequeCount } = customer;
   const limitStatus = getLimitStatus(customer);
+  const amountDue = useAmountsDue([customer])(customer);
+  // Without terms, the amount due is the balance.
+  const hasAmountDue = customer.termDays !== null && balance > 0 && amountDue !== null;
 
-  if (limitAmount === null && chequeTotal === 0 && bouncedChequeCount === 0) return null;
+  if (!hasAmountDue && limitAmount === null && chequeTotal === 0 && bouncedChequeCount === 0)
+    return null;
 
   return (
     <View style={styles.summary}>
@@ -31,6 +36,7 @@ export function CreditSummary({ customer }: { customer: Customer }) {
         />
       )}
       <Row isWrapping justify="space-between">
+        {hasAmountDue && <AmountDueText amount={amountDue} />}
         {limitAmount !== null && (
           <Text variant="secondary" color="textSecondary">
             {t(`customer.limits.${limitMode}`, { amount: formatAmount(limitAmount) })}

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PromiseRow, useCustomerLabels } from '@/features/reminders';
+import { joinDetails } from '@/shared/i18n';
 import type { MinorUnits } from '@/shared/lib/money';
 import { formatPhone } from '@/shared/lib/phone';
 import { useLedger, type Customer } from '@/shared/outbox';
@@ -20,6 +22,11 @@ export function CustomerCard({ customer }: { customer: Customer }) {
   const { t } = useTranslation('ledger');
   const today = useToday();
   const { unsyncedIds } = useLedger();
+  const { describeTerms } = useCustomerLabels();
+  const details = joinDetails([
+    customer.phoneE164 && formatPhone(customer.phoneE164),
+    describeTerms(customer),
+  ]);
 
   return (
     <Card testID="customer-card">
@@ -29,9 +36,9 @@ export function CustomerCard({ customer }: { customer: Customer }) {
           <Text role="heading" variant="section">
             {customer.name}
           </Text>
-          {customer.phoneE164 !== null && (
+          {details !== '' && (
             <Text variant="secondary" color="textSecondary" selectable>
-              {formatPhone(customer.phoneE164)}
+              {details}
             </Text>
           )}
         </View>
@@ -51,6 +58,7 @@ export function CustomerCard({ customer }: { customer: Customer }) {
         <BalanceAmount balance={customer.balance} variant="total" />
         <CreditSummary customer={customer} />
       </View>
+      <PromiseRow customer={customer} />
     </Card>
   );
 }

@@ -13,6 +13,7 @@ const CUSTOMERS = [
     balance: '500.00',
     limitAmount: '400.00',
     lastPaymentOn: TODAY,
+    promisedPaymentDate: '2027-06-10',
   }),
   buildCustomerRow({
     name: 'Archived',
@@ -21,6 +22,10 @@ const CUSTOMERS = [
     firstDebtOn: '2027-01-01',
   }),
 ].map(parseCustomer);
+
+function getAmountDue({ name, balance }: Customer) {
+  return name === 'Over' ? 0 : Math.max(balance, 0);
+}
 
 function getNames(customers: Customer[]) {
   return customers.map((customer) => customer.name);
@@ -36,17 +41,24 @@ test.each([
 
 test.each([
   ['all', ['Stale', 'credit', 'Over']],
+  ['due', ['Stale']],
+  ['promised', ['Over']],
   ['stale', ['Stale']],
   ['overLimit', ['Over']],
   ['archived', ['Archived']],
 ] as const)('the filter %s keeps %j', (filter, expected) => {
-  expect(getNames(filterCustomers(CUSTOMERS, { filter, query: '', today: TODAY }))).toEqual(
-    expected,
-  );
+  expect(
+    getNames(filterCustomers(CUSTOMERS, { filter, query: '', today: TODAY, getAmountDue })),
+  ).toEqual(expected);
 });
 
 test('a search also finds archived customers', () => {
-  const matches = filterCustomers(CUSTOMERS, { filter: 'all', query: 'arch', today: TODAY });
+  const matches = filterCustomers(CUSTOMERS, {
+    filter: 'all',
+    query: 'arch',
+    today: TODAY,
+    getAmountDue,
+  });
 
   expect(getNames(matches)).toEqual(['Archived']);
 });

@@ -1,3 +1,4 @@
+import type { Write } from '@/shared/outbox/model';
 import { buildCustomerUpdate } from '@/shared/testing/builders';
 
 import { findSyncBlocker } from '../blockers';
@@ -12,4 +13,12 @@ test('waits for an unsent change of phone number', () => {
   const write = buildCustomerUpdate('sam', { autoRemind: true, phoneE164: '+972523456789' });
 
   expect(findSyncBlocker('sam', { ...SYNCED, pendingWrites: [write] })).toBe('unsent');
+});
+
+test.each<Write>([
+  buildCustomerUpdate('sam', { promisedPaymentDate: '2027-03-20', privateNote: 'Mornings' }),
+  { kind: 'recordReminder', clientId: 'reminder', customerId: 'sam' },
+  { kind: 'enableAllReminders', clientId: 'all' },
+])('does not wait for a write that changes no message: $kind', (write) => {
+  expect(findSyncBlocker('sam', { ...SYNCED, pendingWrites: [write] })).toBeNull();
 });

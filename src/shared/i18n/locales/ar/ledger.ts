@@ -43,11 +43,15 @@ export default {
   },
   filters: {
     all: 'الكل',
+    due: 'مستحق الآن',
+    promised: 'وعدوا بالدفع',
     stale: 'المتأخرون',
     overLimit: 'تجاوزوا السقف',
     archived: 'الأرشيف',
   },
   emptyFilters: {
+    due: 'لا توجد مبالغ مستحقة',
+    promised: 'لا توجد وعود بالدفع',
     stale: 'لا يوجد متأخرون',
     overLimit: 'لم يتجاوز أحد السقف',
     archived: 'الأرشيف فارغ',

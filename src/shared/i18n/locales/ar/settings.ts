@@ -7,6 +7,14 @@ export default {
   appearance: 'المظهر',
   appearances: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
   version: 'الإصدار {{version}}',
+  howToPay: {
+    title: 'طريقة الدفع',
+    description: 'تظهر في التذكيرات وكشوف الحساب',
+    instructions: 'تعليمات الدفع',
+    instructionsHint: 'بيانات الحساب البنكي أو رابط للدفع. يُكتب الرابط في سطر وحده.',
+    phone: 'هاتف المنشأة',
+    phoneHint: 'لاستفسارات الزبائن.',
+  },
   currencyChange: {
     title: 'تغيير العملة إلى {{currency}}؟',
     message: 'لن تُحوَّل المبالغ. دين بقيمة {{before}} سيصبح {{after}}، وفي كشوف الحساب أيضًا.',

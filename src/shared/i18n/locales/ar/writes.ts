@@ -3,6 +3,8 @@ export default {
     createCustomer: 'زبون جديد',
     updateCustomer: 'تعديل بيانات الزبون',
     archiveCustomer: 'أرشفة الزبون',
+    recordReminder: 'إرسال تذكير',
+    enableAllReminders: 'تفعيل التذكير الشهري لكل المدينين',
     restoreCustomer: 'استعادة الزبون',
     createCheque: 'شيك {{number}}',
     updateCheque: 'تعديل الشيك {{number}}',

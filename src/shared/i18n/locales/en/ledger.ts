@@ -35,11 +35,15 @@ export default {
   },
   filters: {
     all: 'All',
+    due: 'Due now',
+    promised: 'Promised',
     stale: 'Stale',
     overLimit: 'Over limit',
     archived: 'Archived',
   },
   emptyFilters: {
+    due: 'Nothing is due',
+    promised: 'Nobody has promised a date',
     stale: 'No stale accounts',
     overLimit: 'Nobody is over their limit',
     archived: 'No archived customers',

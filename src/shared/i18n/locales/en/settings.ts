@@ -7,6 +7,14 @@ export default {
   appearance: 'Appearance',
   appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   version: 'Dueleaf {{version}}',
+  howToPay: {
+    title: 'How to pay',
+    description: 'Shown in reminders and on statements',
+    instructions: 'Payment instructions',
+    instructionsHint: 'Bank details or a payment link. Put a link on its own line.',
+    phone: 'Business phone',
+    phoneHint: 'For customers’ questions.',
+  },
   currencyChange: {
     title: 'Change the currency to {{currency}}?',
     message:

@@ -34,7 +34,7 @@ export default {
     action: 'Remove from team',
     title: 'Remove {{name}}?',
     message:
-      'They lose access at once. Their entries stay, but any that their phone has not synced yet will not arrive.',
+      'They lose access at once. Their entries stay, but any that their phone has not synced yet will not arrive. Statement links that they sent, also in reminders and receipts, stop working.',
     done: '{{name}} was removed',
     failed: '{{name}} was not removed',
   },

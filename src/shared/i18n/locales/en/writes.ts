@@ -3,6 +3,8 @@ export default {
     createCustomer: 'New customer',
     updateCustomer: 'Customer edited',
     archiveCustomer: 'Customer archived',
+    recordReminder: 'Reminder sent',
+    enableAllReminders: 'Monthly reminders on for all debtors',
     restoreCustomer: 'Customer restored',
     createCheque: 'Cheque {{number}}',
     updateCheque: 'Cheque {{number}} changed',

@@ -37,11 +37,15 @@ export default {
   },
   filters: {
     all: 'הכול',
+    due: 'לתשלום כעת',
+    promised: 'הבטיחו לשלם',
     stale: 'בפיגור',
     overLimit: 'חריגה מהמסגרת',
     archived: 'ארכיון',
   },
   emptyFilters: {
+    due: 'אין סכומים לתשלום כעת',
+    promised: 'אין הבטחות תשלום',
     stale: 'אין לקוחות בפיגור',
     overLimit: 'אין חריגות מהמסגרת',
     archived: 'הארכיון ריק',

@@ -7,6 +7,14 @@ export default {
   appearance: 'מראה',
   appearances: { system: 'אוטומטי', light: 'בהיר', dark: 'כהה' },
   version: 'גרסה {{version}}',
+  howToPay: {
+    title: 'איך משלמים',
+    description: 'מוצג בתזכורות ובדפי החשבון',
+    instructions: 'הוראות תשלום',
+    instructionsHint: 'פרטי חשבון בנק או קישור לתשלום. קישור כדאי לכתוב בשורה נפרדת.',
+    phone: 'טלפון העסק',
+    phoneHint: 'לשאלות של לקוחות.',
+  },
   currencyChange: {
     title: 'לשנות את המטבע ל־{{currency}}?',
     message: 'הסכומים לא יומרו. חוב של {{before}} יהפוך ל־{{after}}, גם בדפי החשבון.',

@@ -3,6 +3,8 @@ export default {
     createCustomer: 'לקוח חדש',
     updateCustomer: 'עריכת פרטי לקוח',
     archiveCustomer: 'העברה לארכיון',
+    recordReminder: 'נשלחה תזכורת',
+    enableAllReminders: 'הופעלה תזכורת חודשית לכל החייבים',
     restoreCustomer: 'שחזור מהארכיון',
     createCheque: 'צ׳ק {{number}}',
     updateCheque: 'צ׳ק {{number}} עודכן',

@@ -4,8 +4,11 @@ import * as chequeKinds from './chequeKinds';
 import * as customerKinds from './customerKinds';
 import * as entryKinds from './entryKinds';
 import type { KindModel } from './kindModel';
+import * as reminderKinds from './reminderKinds';
 
-export const KIND_MODELS = { ...customerKinds, ...entryKinds, ...chequeKinds } as Record<
-  Write['kind'],
-  KindModel
->;
+export const KIND_MODELS = {
+  ...customerKinds,
+  ...entryKinds,
+  ...chequeKinds,
+  ...reminderKinds,
+} as Record<Write['kind'], KindModel>;

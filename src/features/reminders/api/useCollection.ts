@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { LEDGER_QUERY_KEY, unwrapResponse, useApi } from '@/shared/api';
+import { useLedger } from '@/shared/outbox';
+import { useBusiness, useToday } from '@/shared/session';
+
+import { buildCollection } from '../model/collection';
+
+/** Promises come from the phone's ledger, so they are listed even if `query` fails. */
+export function useCollection() {
+  const api = useApi();
+  const today = useToday();
+  const timeZone = useBusiness().timezone;
+  const { customers, isLoaded } = useLedger();
+  const query = useQuery({
+    queryKey: [LEDGER_QUERY_KEY, 'collection'],
+    queryFn: () => unwrapResponse(api.GET('/reminders')),
+    enabled: isLoaded,
+  });
+  const collection = useMemo(
+    () => buildCollection(customers, query.data, { today, timeZone }),
+    [customers, query.data, today, timeZone],
+  );
+  return { ...collection, query };
+}
