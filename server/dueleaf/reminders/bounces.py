@@ -9,7 +9,7 @@ from itertools import accumulate, groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, ScalarSelect, func, select, tuple_
+from sqlalchemy import Row, ScalarSelect, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -42,6 +42,7 @@ async def list_unpaid_cheques(
         .where(
             Cheque.business_id == business_id,
             Cheque.status == ChequeStatus.BOUNCED,
+            Cheque.replacement_count == 0,
             ~Cheque.is_cancelled,
             Customer.balance > 0,
         )
@@ -58,6 +59,13 @@ async def list_unpaid_cheques(
 
 
 def _select_amount_paid_after(bounce: type[Entry]) -> ScalarSelect[Decimal]:
+    is_replacement = (
+        exists()
+        .where(
+            build_join_condition(Cheque, Entry.cheque_id), Cheque.replaces_cheque_id.is_not(None)
+        )
+        .correlate(Entry)
+    )
     return (
         select(func.coalesce(func.sum(Entry.amount), 0))
         .where(
@@ -67,7 +75,7 @@ def _select_amount_paid_after(bounce: type[Entry]) -> ScalarSelect[Decimal]:
             tuple_(Entry.occurred_on, Entry.sequence) > tuple_(bounce.occurred_on, bounce.sequence),
             Entry.undone_at.is_(None),
             ~Entry.already_deducted,
-            Entry.cheque_id.is_(None) | BOUNCED_ON.is_(None),
+            Entry.cheque_id.is_(None) | (BOUNCED_ON.is_(None) & ~is_replacement),
         )
         .scalar_subquery()
     )

@@ -71,6 +71,14 @@ async def test_one_payment_pays_only_the_older_of_two_cheques(owner, customer_id
     assert await list_unpaid_numbers(owner) == ["2"]
 
 
+async def test_replacement_removes_only_its_own_cheque(owner, customer_id, cheque_id):
+    await create_bounced_cheque(owner, customer_id, "2")
+
+    await create_cheque(owner, customer_id, "500.00", replacesChequeId=cheque_id)
+
+    assert await list_unpaid_numbers(owner) == ["2"]
+
+
 async def test_paid_cheque_does_not_return_with_a_new_debt(owner, customer_id):
     await create_payment(owner, customer_id, "5000.00", category="write_off")
 

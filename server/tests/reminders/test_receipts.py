@@ -1,3 +1,5 @@
+from uuid import UUID, uuid5
+
 import pytest
 
 from tests.support.http import get_json, read_error
@@ -122,3 +124,12 @@ async def test_receipt_of_an_already_deducted_cheque_says_so(owner, customer_id)
     cheque_id = await create_cheque(owner, customer_id, alreadyDeducted=True)
 
     assert "was already deducted" in await get_receipt_text(owner, cheque_id)
+
+
+async def test_receipt_of_a_bounce_fee_names_the_cheque_and_the_fee(owner, customer_id):
+    cheque_id = await create_cheque(owner, customer_id)
+    bounce_id = await create_bounce(owner, cheque_id, feeAmount="35.00")
+
+    text = await get_receipt_text(owner, uuid5(UUID(bounce_id), "fee"))
+
+    assert "was returned unpaid.\nWe added a fee of ₪35.00" in text

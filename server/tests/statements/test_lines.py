@@ -2,13 +2,14 @@ import pytest
 
 from tests.support.ledger import (
     build_entry_payload,
+    create_bounce,
     create_cheque,
     create_debt,
     create_payment,
     patch_customer,
     post_entry,
 )
-from tests.support.statements import read_entry_rows, read_next_page_query
+from tests.support.statements import read_entry_rows, read_next_page_query, read_text
 
 
 @pytest.fixture(autouse=True)
@@ -84,3 +85,9 @@ async def test_page_can_end_at_an_already_deducted_cheque(
     await create_debt(owner, customer_id)
 
     assert read_entry_rows(await get_statement(query))[0] == "Balance carried forward 500.00"
+
+
+async def test_bounce_fee_names_its_cheque(owner, customer_id, get_statement):
+    await create_bounce(owner, await create_cheque(owner, customer_id), feeAmount="35.00")
+
+    assert "Fee for bounced cheque 000417 +35.00" in read_text(await get_statement())
