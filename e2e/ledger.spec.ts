@@ -127,11 +127,7 @@ test('a debt past a hard limit is refused', async ({ page, owner, openApp }) => 
   await expect(getRow(page, 'Adam')).toContainText('₪900.00');
 });
 
-test('an over-limit debt shows its note hint on a small phone', async ({
-  page,
-  owner,
-  openApp,
-}) => {
+test('an over-limit debt shows its excess on a small phone', async ({ page, owner, openApp }) => {
   await createCustomer(owner, { name: 'Adam', limitAmount: '500.00' });
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp({ account: owner });
@@ -139,7 +135,7 @@ test('an over-limit debt shows its note hint on a small phone', async ({
 
   await tapButtons(page, 'Add debt', ...'750');
 
-  await expect(page.getByText('Shown on the customer’s statement.')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('₪250.00 over the limit')).toBeInViewport({ ratio: 1 });
 });
 
 test('amounts that add up to a hard limit are accepted and settle to exactly zero', async ({

@@ -48,7 +48,7 @@ test.describe('long content', () => {
     await app.tapButtons(content.customerName, 'ledger:addEntry.debt');
     await app.setNetworkState('offline');
     await app.tapDigits('300000000000');
-    await app.tapButtons('ledger:quickEntry.save.debt', 'entries:limit.saveAnyway', 'common:back');
+    await app.tapButtons('ledger:quickEntry.save.sale', 'entries:limit.saveAnyway', 'common:back');
     await app.waitForToastToClose();
     await app.captureScene('ledger-pending-sync', { isScrolled: true });
     await app.tapButtons('sync:banner.offline');

@@ -33,7 +33,7 @@ test.describe('new business', () => {
     await app.tapButtons('ledger:addEntry.debt');
     await app.tapDigits('750');
     await app.captureScene('quick-entry-over-limit');
-    await app.tapButtons('ledger:quickEntry.save.debt', 'entries:limit.saveAnyway');
+    await app.tapButtons('ledger:quickEntry.save.sale', 'entries:limit.saveAnyway');
     await app.captureScene('customer-saved-debt');
   });
 

@@ -9,6 +9,9 @@ import {
   ChequeFormScreen,
   ChequeSeriesScreen,
 } from '@/features/cheques';
+import { MergeCustomersScreen } from '@/features/customers';
+import { DaybookEntriesScreen } from '@/features/daybook';
+import { useLimitNotice } from '@/features/entries';
 import { ImportReviewScreen, ImportScreen } from '@/features/imports';
 import { AgeingBucketScreen, InsightsScreen, PeriodReportScreen } from '@/features/insights';
 import {
@@ -37,6 +40,7 @@ import { TabNavigator } from './TabNavigator';
 export function MemberNavigator() {
   const isOwner = useIsOwner();
   useReceiptRecovery();
+  useLimitNotice();
   useCaptureRecovery();
 
   return (
@@ -47,6 +51,7 @@ export function MemberNavigator() {
         <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
         <Stack.Screen name="QuickEntry" component={QuickEntryScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="DaybookEntries" component={DaybookEntriesScreen} />
         <Stack.Screen name="ChequeForm" component={ChequeFormScreen} />
         <Stack.Screen name="ChequeSeries" component={ChequeSeriesScreen} />
         <Stack.Screen name="ChequeDetail" component={ChequeDetailScreen} />
@@ -70,6 +75,7 @@ export function MemberNavigator() {
         <Stack.Screen name="Rename" component={RenameScreen} options={SHEET_OPTIONS} />
         {isOwner && (
           <Stack.Group>
+            <Stack.Screen name="MergeCustomers" component={MergeCustomersScreen} />
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="PeriodReport" component={PeriodReportScreen} />
             <Stack.Screen name="AgeingBucket" component={AgeingBucketScreen} />

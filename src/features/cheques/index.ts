@@ -1,4 +1,5 @@
 export { ChequeTile } from './components/ChequeTile';
+export { DateTile } from './components/DateTile';
 export { PendingChequesNotice } from './components/PendingChequesNotice';
 export { useDuplicateWarning } from './hooks/useDuplicateWarning';
 export { createChequeNumberField } from './model/chequeForm';

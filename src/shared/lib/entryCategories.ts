@@ -57,3 +57,16 @@ export function getCategoryRule(entry: Categorized): CategoryRule {
 export function getBalanceChange(entry: Categorized & { amount: MinorUnits }): MinorUnits {
   return getCategoryRule(entry).sign * entry.amount;
 }
+
+type RecordedEntry = Categorized & { alreadyDeducted: boolean };
+
+/** Whether `entry` is an already deducted cheque's payment or matching debt, which cancel out. */
+export function isOffsetEntry({ type, alreadyDeducted }: RecordedEntry): boolean {
+  return alreadyDeducted && type !== 'cheque_bounce';
+}
+
+/** Returns null for an entry that is in no total. */
+export function getReportColumn(entry: RecordedEntry): ReportColumn | null {
+  if (isOffsetEntry(entry)) return null;
+  return entry.alreadyDeducted ? 'adjustments' : getCategoryRule(entry).reportColumn;
+}

@@ -21,7 +21,7 @@ interface PagedSectionListProps<Item> {
   offlineMessage?: string;
 }
 
-/** A server list in titled cards, with its loading, empty, offline and error states. */
+/** A paged list in titled cards, with its loading, empty, offline and error states. */
 export function PagedSectionList<Item extends { id: string }>({
   query,
   items,

@@ -1,3 +1,4 @@
+export { HistoryProgress } from './HistoryProgress';
 export { LedgerLoadStatus } from './LedgerLoadStatus';
 export { PagedSectionList } from './PagedSectionList';
 export { QueryErrorBanner } from './QueryErrorBanner';

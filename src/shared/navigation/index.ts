@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Cheque, ChequeFields } from '@/shared/outbox/model';
+import type { CalendarDate } from '@/shared/lib/dates';
+import type { Cheque, ChequeFields, Entry } from '@/shared/outbox/model';
 import type { LocalFile } from '@/shared/services';
 
 export type TabParamList = {
@@ -25,8 +26,17 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CustomerDetail: { customerId: string };
   CustomerForm: { customerId?: string; initialName?: string; refusedClientId?: string };
-  QuickEntry: { customerId: string; type: 'debt' | 'payment'; refusedClientId?: string };
-  EntryDetail: { customerId: string; entryId: string };
+  MergeCustomers: { customerId: string; otherCustomerId?: string };
+  /** With `correctedEntry`, the form starts with that entry's values and replaces it. */
+  QuickEntry: {
+    customerId: string;
+    type?: 'debt' | 'payment';
+    correctedEntry?: Entry;
+    refusedClientId?: string;
+  };
+  EntryDetail: { entryId: string };
+  /** `line` names one figure of the Daybook. Without it, every line is listed. */
+  DaybookEntries: { date: CalendarDate; line?: string; memberId?: string };
   ChequeForm: {
     customerId?: string;
     bouncedCheque?: Cheque;

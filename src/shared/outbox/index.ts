@@ -1,9 +1,10 @@
-export { LedgerContext } from './hooks/LedgerContext';
+export { LedgerContext, useLedgerContext } from './hooks/LedgerContext';
 export * from './hooks/ledgerHooks';
 export * from './hooks/outboxHooks';
 export * from './hooks/replicaQueries';
 export { useLedgerList } from './hooks/useLedgerList';
 export * from './ledger';
+export type { LedgerState } from './ledgerStore';
 export * from './model';
 export type { LedgerReader } from './projection/types';
 export { isRefusal, type SyncFailure } from './syncLoop';

@@ -14,6 +14,8 @@ interface Preferences {
   appearance: Appearance;
   isAppLockEnabled: boolean;
   hasSeenSwipeHint: boolean;
+  /** The customers whose offer to merge into an older one was dismissed. */
+  distinctCustomerIds: string[];
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -21,6 +23,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   isAppLockEnabled: false,
   hasSeenSwipeHint: false,
+  distinctCustomerIds: [],
 };
 
 export const usePreferences = create<Preferences>()(

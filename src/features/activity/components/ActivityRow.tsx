@@ -2,37 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { canUndoEntry, type Entry } from '@/features/entries';
+import { canUndoEntry, useOpenEntry, type EntryWithCheque } from '@/features/entries';
 import { useFormatAmount, useMember } from '@/shared/session';
-import { IconBadge, ListRow } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { IconBadge, ListRow, TextLink } from '@/shared/ui';
 
 import { ActivitySummary } from './ActivitySummary';
-import { UndoButton } from './UndoButton';
-import { ACTION_APPEARANCES } from '../model/actionAppearances';
-import type { Activity } from '../model/types';
+import type { Activity } from '../model/activity';
 
 interface ActivityRowProps {
   activity: Activity;
-  onUndo: (entry: Entry) => void;
+  onUndo: (entry: EntryWithCheque) => void;
 }
 
 export function ActivityRow({ activity, onUndo }: ActivityRowProps) {
-  const { t } = useTranslation('activity');
+  const { t } = useTranslation('common');
   const navigation = useNavigation();
+  const openEntry = useOpenEntry();
   const member = useMember();
   const formatAmount = useFormatAmount();
-  const { entry, cheque, customerId } = activity;
-  const actionLabel = t(`actions.${activity.action}`);
-  const title = activity.targetName ?? actionLabel;
+  const { entry, customerId, label } = activity;
+  const title = activity.targetName ?? label;
 
   function openTarget() {
-    if (cheque) {
-      navigation.navigate('ChequeDetail', { chequeId: cheque.id });
-    } else if (entry) {
-      navigation.navigate('EntryDetail', { customerId: entry.customerId, entryId: entry.id });
-    } else if (customerId) {
-      navigation.navigate('CustomerDetail', { customerId });
-    }
+    if (entry) openEntry(entry);
+    else if (customerId) navigation.navigate('CustomerDetail', { customerId });
   }
 
   // Undo is beside the pressable row and not inside it, where a screen reader could not reach it.
@@ -43,15 +37,19 @@ export function ActivityRow({ activity, onUndo }: ActivityRowProps) {
           title={title}
           titleLineCount={2}
           subtitle={<ActivitySummary activity={activity} />}
-          leading={<IconBadge {...ACTION_APPEARANCES[activity.action]} />}
+          leading={<IconBadge icon={activity.icon} tone={activity.tone} />}
           onPress={customerId ? openTarget : undefined}
         />
       </View>
-      {entry && canUndoEntry(entry, member, new Date()) && (
-        <UndoButton
-          description={[actionLabel, formatAmount(entry.amount), title].join(', ')}
-          onPress={() => onUndo(entry)}
-        />
+      {entry && activity.isEntryCreation && canUndoEntry(entry, member, new Date()) && (
+        <View style={styles.undo}>
+          <TextLink
+            color="textSecondary"
+            label={t('undo')}
+            accessibilityLabel={`${t('undo')}: ${[label, formatAmount(entry.amount), title].join(', ')}`}
+            onPress={() => onUndo(entry)}
+          />
+        </View>
       )}
     </View>
   );
@@ -60,4 +58,5 @@ export function ActivityRow({ activity, onUndo }: ActivityRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1 },
+  undo: { marginEnd: spacing.md },
 });

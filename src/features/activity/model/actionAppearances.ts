@@ -2,7 +2,7 @@ import { ENTRY_APPEARANCES } from '@/features/entries';
 import type { Tone } from '@/shared/theme';
 import type { IconName } from '@/shared/ui';
 
-import type { ActivityAction } from './types';
+import type { ActivityAction } from './activity';
 
 export const ACTION_APPEARANCES: Record<ActivityAction, { icon: IconName; tone: Tone }> = {
   debt_recorded: ENTRY_APPEARANCES.debt,

@@ -1,49 +1,36 @@
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useConfirmUndo } from '@/features/entries';
-import { useLanguage } from '@/shared/i18n';
-import { addDays, formatShortDate, getCalendarDate, type CalendarDate } from '@/shared/lib/dates';
-import { PagedSectionList } from '@/shared/lists';
-import type { TabScreenProps } from '@/shared/navigation';
-import { useBusiness, useToday } from '@/shared/session';
-import { EmptyState, Screen, ScreenHeader } from '@/shared/ui';
+import { Daybook } from '@/features/daybook';
+import { ScreenHeader, SegmentedControl } from '@/shared/ui';
 
-import { useActivityLog } from '../api/activityQueries';
-import { ActivityRow } from '../components/ActivityRow';
+import { ActivityLog } from '../components/ActivityLog';
 
-export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
-  const { t } = useTranslation(['activity', 'common']);
-  const language = useLanguage();
-  const today = useToday();
-  const { timezone } = useBusiness();
-  const { activities, query } = useActivityLog();
-  const confirmUndo = useConfirmUndo();
+export function ActivityScreen() {
+  const { t } = useTranslation(['activity', 'daybook']);
+  const [tab, setTab] = useState<'log' | 'daybook'>('log');
 
-  function formatDay(day: CalendarDate): string {
-    if (day === today) return t('common:today');
-    if (day === addDays(today, -1)) return t('common:yesterday');
-    return formatShortDate(day, language, today);
+  function renderHeader(actions: ReactNode) {
+    return (
+      <View>
+        <ScreenHeader title={t('title')} hasGutter={false} actions={actions} />
+        <SegmentedControl
+          accessibilityLabel={t('title')}
+          options={[
+            { value: 'log', label: t('allChanges') },
+            { value: 'daybook', label: t('daybook:title') },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+    );
   }
 
-  return (
-    <Screen>
-      <PagedSectionList
-        query={query}
-        items={activities}
-        getGroup={(activity) => getCalendarDate(activity.at, timezone)}
-        formatGroupTitle={formatDay}
-        renderRow={(activity) => <ActivityRow activity={activity} onUndo={confirmUndo} />}
-        header={<ScreenHeader title={t('title')} hasGutter={false} />}
-        offlineMessage={t('offline')}
-        emptyState={
-          <EmptyState
-            icon="time-outline"
-            title={t('empty.title')}
-            message={t('empty.message')}
-            action={{ label: t('common:goToLedger'), onPress: () => navigation.navigate('Ledger') }}
-          />
-        }
-      />
-    </Screen>
+  return tab === 'log' ? (
+    <ActivityLog renderHeader={renderHeader} />
+  ) : (
+    <Daybook renderHeader={renderHeader} />
   );
 }

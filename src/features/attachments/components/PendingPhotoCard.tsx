@@ -26,7 +26,7 @@ export function PendingPhotoCard({ photo }: { photo: Upload<AttachmentContent> }
         {!isUnsent && (
           <TextLink
             label={t('openEntry')}
-            onPress={() => navigation.navigate('EntryDetail', { customerId, entryId })}
+            onPress={() => navigation.navigate('EntryDetail', { entryId })}
           />
         )}
       </Row>

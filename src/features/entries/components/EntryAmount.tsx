@@ -1,10 +1,11 @@
 import type { ComponentProps } from 'react';
 
-import { getBalanceChange } from '@/shared/lib/entryCategories';
+import { getBalanceChange, isOffsetEntry } from '@/shared/lib/entryCategories';
+import type { Entry } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
 import { Amount } from '@/shared/ui';
 
-import type { Entry } from '../model/entry';
+import { getEntryAppearance } from '../model/entry';
 
 interface EntryAmountProps extends Pick<ComponentProps<typeof Amount>, 'variant' | 'align'> {
   entry: Entry;
@@ -13,18 +14,17 @@ interface EntryAmountProps extends Pick<ComponentProps<typeof Amount>, 'variant'
 /** The entry's signed effect on the balance, struck through once it is undone. */
 export function EntryAmount({ entry, ...textProps }: EntryAmountProps) {
   const { currency } = useBusiness();
-  const change = getBalanceChange(entry);
-  const isUndone = entry.undoneAt !== null;
-  const color = change > 0 ? 'debt' : 'payment';
+  const { tone } = getEntryAppearance(entry);
+  const isSigned = !isOffsetEntry(entry);
 
   return (
     <Amount
       {...textProps}
-      isSigned
-      amount={change}
+      isSigned={isSigned}
+      amount={isSigned ? getBalanceChange(entry) : entry.amount}
       currency={currency}
-      color={isUndone ? 'textSecondary' : color}
-      isStruckThrough={isUndone}
+      color={tone === 'cheque' ? 'payment' : tone}
+      isStruckThrough={entry.undoneAt !== null}
     />
   );
 }

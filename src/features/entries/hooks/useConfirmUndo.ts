@@ -1,51 +1,61 @@
 import { useTranslation } from 'react-i18next';
 
+import { sumAmounts } from '@/shared/lib/money';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { useLedger, useReadLedger } from '@/shared/outbox';
+import { useReadLedger, type LedgerReader } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useFormatAmount, useWriteGuard } from '@/shared/session';
 
 import { useFormatBalance } from './useFormatBalance';
 import { useUndoEntry } from './useUndoEntry';
-import { getEntryKind } from '../model/entry';
-import { getUndoBalanceChange, type UndoTarget } from '../model/undo';
+import { getUndoBalanceChange, getUndoKind, type UndoTarget } from '../model/undo';
+
+/** Reads what an undo would do now: a toast's target can be older than the ledger. */
+async function readUndoEffect(ledger: LedgerReader, target: UndoTarget) {
+  const storedEntry = await ledger.findEntry(target.id);
+  const cheque = target.cheque && ((await ledger.findCheque(target.cheque.id)) ?? target.cheque);
+  const fees = cheque
+    ? await ledger.selectEntries(
+        "WHERE chequeId = ? AND category = 'fee' AND undoneAt IS NULL",
+        cheque.id,
+      )
+    : [];
+  return {
+    isUndone: Boolean(storedEntry?.undoneAt),
+    customer: ledger.getCustomer(target.customerId),
+    balanceChange: getUndoBalanceChange(
+      { ...target, cheque },
+      sumAmounts(fees.map((fee) => fee.amount)),
+    ),
+  };
+}
 
 /** Returns a function that states an undo's effect on the balance and, if confirmed, queues it. */
 export function useConfirmUndo(): (entry: UndoTarget) => void {
-  const { t } = useTranslation(['entries', 'common', 'errors']);
+  const { t } = useTranslation(['entries', 'errors']);
   const { dialogs, toast } = useServices();
-  const { customersById } = useLedger();
   const readLedger = useReadLedger();
   const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
   const guardWrite = useWriteGuard();
   const undoEntry = useUndoEntry();
 
-  function describeEffect(entry: UndoTarget): string | undefined {
-    const customer = customersById.get(entry.customerId);
-    if (!customer) return undefined;
-    const balance = formatBalance(customer.balance + getUndoBalanceChange(entry));
-    return t('undo.effect', { name: customer.name, balance });
-  }
-
   const confirmUndo = useSingleFlight(async (entry: UndoTarget) => {
-    const [storedEntry, cheque] = await readLedger(
-      async (ledger) =>
-        [
-          await ledger.findEntry(entry.id),
-          entry.cheque && ((await ledger.findCheque(entry.cheque.id)) ?? entry.cheque),
-        ] as const,
+    const { isUndone, customer, balanceChange } = await readLedger((ledger) =>
+      readUndoEffect(ledger, entry),
     );
-    if (storedEntry?.undoneAt) {
+    if (isUndone) {
       toast.show({ message: t('errors:codes.already_undone') });
       return;
     }
-    const kind = getEntryKind(entry);
     const isConfirmed = await dialogs.confirm({
-      title: t(`undo.titles.${kind === 'matchingDebt' ? 'cheque' : kind}`, {
-        amount: formatAmount(entry.amount),
-      }),
-      message: describeEffect({ ...entry, cheque }),
+      title: t(`undo.titles.${getUndoKind(entry)}`, { amount: formatAmount(entry.amount) }),
+      message:
+        customer &&
+        t('undo.effect', {
+          name: customer.name,
+          balance: formatBalance(customer.balance + balanceChange),
+        }),
       confirmLabel: t('undo.confirm'),
       cancelLabel: t('undo.keep'),
       isDestructive: true,

@@ -1,51 +1,34 @@
-import type { Schemas } from '@/shared/api';
-import type { CalendarDate } from '@/shared/lib/dates';
-import { parseApiAmount, type MinorUnits } from '@/shared/lib/money';
-import { parseCheque, type Cheque } from '@/shared/outbox/model';
+import { CATEGORY_APPEARANCES } from '@/shared/lib/categoryAppearances';
+import { getBalanceChange, getCategoryName, isOffsetEntry } from '@/shared/lib/entryCategories';
+import type { MinorUnits } from '@/shared/lib/money';
+import type { Cheque, Entry } from '@/shared/outbox/model';
+import type { Tone } from '@/shared/theme';
+import type { IconName } from '@/shared/ui';
 
-export interface Entry {
-  id: string;
-  customerId: string;
-  type: Schemas['EntryType'];
-  amount: MinorUnits;
-  note: string;
-  occurredOn: CalendarDate;
-  source: Schemas['EntrySource'];
-  createdBy: string;
-  createdAt: string;
-  undoneAt: string | null;
+export interface EntryWithCheque extends Entry {
   cheque: Cheque | null;
 }
 
-/** What an entry is to the user. A `matchingDebt` offsets a cheque that was already deducted. */
-export type EntryKind = 'debt' | 'payment' | 'cheque' | 'bouncedCheque' | 'matchingDebt';
-
 export const ENTRY_APPEARANCES = {
-  debt: { icon: 'arrow-up', tone: 'debt' },
-  payment: { icon: 'arrow-down', tone: 'payment' },
+  debt: CATEGORY_APPEARANCES.sale,
+  payment: CATEGORY_APPEARANCES.payment,
   cheque: { icon: 'card-outline', tone: 'cheque' },
-  bouncedCheque: { icon: 'card-outline', tone: 'debt' },
-  matchingDebt: { icon: 'arrow-up', tone: 'cheque' },
+  bouncedCheque: CATEGORY_APPEARANCES.cheque_bounce,
   undone: { icon: 'arrow-undo-outline', tone: 'neutral' },
 } as const;
 
-export function getEntryKind({ type, cheque }: Pick<Entry, 'type' | 'cheque'>): EntryKind {
-  if (type === 'cheque_bounce') {
-    return 'bouncedCheque';
-  }
-  if (cheque === null) {
-    return type;
-  }
-  return type === 'payment' ? 'cheque' : 'matchingDebt';
+export function isChequePayment({ type, chequeId }: Pick<Entry, 'type' | 'chequeId'>): boolean {
+  return type === 'payment' && chequeId !== null;
 }
 
-export function parseEntry(
-  row: Schemas['EntryRead'],
-  chequeRow: Schemas['ChequeRead'] | null,
-): Entry {
-  return {
-    ...row,
-    amount: parseApiAmount(row.amount),
-    cheque: chequeRow && parseCheque(chequeRow),
-  };
+export function getEntryAppearance(entry: Entry): { icon: IconName; tone: Tone } {
+  if (entry.undoneAt !== null) return ENTRY_APPEARANCES.undone;
+  if (isOffsetEntry(entry)) return { ...ENTRY_APPEARANCES.cheque, tone: 'neutral' };
+  if (isChequePayment(entry)) return ENTRY_APPEARANCES.cheque;
+  return CATEGORY_APPEARANCES[getCategoryName(entry)];
+}
+
+/** Returns what `entry` adds to a running balance. */
+export function getEffectiveChange(entry: Entry): MinorUnits {
+  return entry.undoneAt !== null || isOffsetEntry(entry) ? 0 : getBalanceChange(entry);
 }

@@ -58,14 +58,19 @@ test('every field is saved', async () => {
   ]);
 });
 
-test('what a new customer already owes is saved as a debt', async () => {
+test('what a new customer already owes is saved as an opening balance', async () => {
   const { getWrites } = await renderForm();
   fillFields({ Name: 'Dana', 'Already owes': '47,5' });
 
   await pressButton('Save');
 
   const [customer, debt] = getWrites();
-  expect(debt).toMatchObject({ type: 'debt', amount: 47_50, customerId: customer?.clientId });
+  expect(debt).toMatchObject({
+    type: 'debt',
+    category: 'opening',
+    amount: 47_50,
+    customerId: customer?.clientId,
+  });
 });
 
 test.each<[Record<string, string>, RegExp]>([

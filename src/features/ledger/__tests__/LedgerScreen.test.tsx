@@ -2,10 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, Keyboard } from 'react-native';
 
 import { addDays, getToday } from '@/shared/lib/dates';
+import { parseEntry } from '@/shared/outbox';
 import { updatePreferences } from '@/shared/preferences';
 import {
   buildChequeRow,
+  buildChequeWrite,
   buildCustomerRow,
+  buildEntryRow,
   buildEntryWrite,
   pressButton,
   renderScreen,
@@ -53,6 +56,46 @@ test('two customers of one name show what tells them apart', async () => {
   const [first, second] = screen.getAllByRole('button', { name: /Samir/ });
   expect(first).toHaveTextContent(/Added 1 Jan 2027/);
   expect(second).toHaveTextContent(/52 345 6789/);
+});
+
+test('a row whose last payment bounced says so', async () => {
+  await renderScreen(LedgerScreen, {
+    customers: [{ ...SAMIR, lastPaymentOn: TODAY, lastPaymentBouncedOn: TODAY }],
+  });
+
+  expect(getRow(/Samir/)).toHaveTextContent(/Cheque bounced/);
+});
+
+test.each([
+  [
+    'a return',
+    buildEntryWrite(SAMIR.id, {
+      type: 'payment',
+      category: 'return',
+      amount: 10_00,
+      occurredOn: TODAY,
+    }),
+  ],
+  [
+    'an already deducted cheque',
+    buildChequeWrite(SAMIR.id, { alreadyDeducted: true, occurredOn: TODAY }),
+  ],
+])('%s leaves a stale customer stale', async (_, write) => {
+  await renderScreen(LedgerScreen, { customers, writes: [write] });
+
+  expect(getRow(/Samir/)).toHaveTextContent(/Paid 74 days ago.*Stale/);
+});
+
+test("undoing an archived customer's payment restores the customer", async () => {
+  const payment = buildEntryRow({ customerId: SAMIR.id, type: 'payment' });
+
+  await renderScreen(LedgerScreen, {
+    customers: [{ ...SAMIR, archived: true, balance: '0.00' }],
+    entries: [payment],
+    writes: [{ kind: 'undoEntry', clientId: 'undo-1', entry: parseEntry(payment), cheque: null }],
+  });
+
+  expect(getRow(/Samir/)).toHaveTextContent(/₪100\.00/);
 });
 
 test('a row shows the limit badge', async () => {

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContext } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { getToday } from '@/shared/lib/dates';
 import type { CustomerRow } from '@/shared/outbox';
@@ -124,12 +126,20 @@ test('a double tap saves once', async () => {
   expect(getWrites()).toHaveLength(1);
 });
 
-test("the new balance does not add the amount again once the form's entry is queued", async () => {
-  const write = buildEntryWrite(CUSTOMER.id, { amount: 5_00 });
-  const services = { createId: () => write.clientId };
-  await renderQuickEntry('debt', {}, { writes: [write], services });
-
+test('the new balance does not add the amount again while the sheet closes', async () => {
+  function UnclosableScreen(props) {
+    const [navigation] = useState({ ...props.navigation, goBack: jest.fn() });
+    return (
+      <NavigationContext value={navigation}>
+        <QuickEntryScreen {...props} />
+      </NavigationContext>
+    );
+  }
+  const params = { customerId: CUSTOMER.id, type: 'debt' };
+  await renderScreen(UnclosableScreen, { customers: [CUSTOMER], params });
   pressKeys('5');
+
+  await pressButton('Save debt');
 
   expect(screen.getByText('New balance ₪905.00')).toBeOnTheScreen();
 });

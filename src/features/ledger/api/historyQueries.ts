@@ -1,48 +1,68 @@
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  attachCheques,
+  buildSearchCondition,
+  getEffectiveChange,
+  IS_LISTED,
+  NEWEST_FIRST,
+  type EntryWithCheque,
+  type SqlCondition,
+} from '@/features/entries';
+import type { MinorUnits } from '@/shared/lib/money';
+import { useLedgerPages, type Entry, type LedgerReader } from '@/shared/outbox';
+import { useBusiness } from '@/shared/session';
 
-import { LEDGER_QUERY_KEY, unwrapResponse, useApi } from '@/shared/api';
-import { getCustomerId, useLedgerList, usePendingWrites } from '@/shared/outbox';
-import { useMember } from '@/shared/session';
-
-import { applyLocalWrites, buildHistory, parseHistoryEntry } from '../model/history';
-
-/** Reads a customer's paged history, with this device's unsynced writes applied. */
-export function useHistory(customerId: string) {
-  const api = useApi();
-  const member = useMember();
-  const isCustomerQueued = usePendingWrites().some((write) => write.clientId === customerId);
-
-  async function fetchPage(cursor: string | undefined) {
-    // The server would return 404 until the customer's creation is sent.
-    if (isCustomerQueued) return { items: [], nextCursor: null };
-    const params = { path: { id: customerId }, query: { cursor } };
-    return unwrapResponse(api.GET('/customers/{id}/history', { params }));
-  }
-
-  const { items: rows, localWrites, query } = useLedgerList(['history', customerId], fetchPage);
-  const isComplete = query.data !== undefined && !query.hasNextPage;
-  const entries = useMemo(() => {
-    const customerWrites = localWrites.filter((write) => getCustomerId(write) === customerId);
-    return buildHistory({ rows, isComplete, localWrites: customerWrites, member });
-  }, [rows, isComplete, localWrites, member, customerId]);
-
-  return { entries, localWrites, query };
+export interface HistoryEntry extends EntryWithCheque {
+  /** Null in a search, and until the whole history is on the phone. */
+  balanceAfter: MinorUnits | null;
 }
 
-/** Takes an entry from the loaded history, which works offline, and fetches only an older one. */
-export function useEntry(customerId: string, entryId: string) {
-  const api = useApi();
-  const member = useMember();
-  const history = useHistory(customerId);
-  const loadedEntry = history.entries.find((entry) => entry.id === entryId);
-  const query = useQuery({
-    queryKey: [LEDGER_QUERY_KEY, 'entry', entryId],
-    queryFn: () => unwrapResponse(api.GET('/entries/{id}', { params: { path: { id: entryId } } })),
-    enabled: !loadedEntry && !history.query.isLoading,
-  });
-  const fetchedEntry =
-    query.data && applyLocalWrites(parseHistoryEntry(query.data), history.localWrites, member);
+/** The last entry of a page, and the balance before it. */
+type HistoryCursor = Pick<Entry, 'occurredOn' | 'sequence'> & { balance: MinorUnits };
 
-  return { entry: loadedEntry ?? fetchedEntry, query };
+interface HistoryRequest {
+  customerId: string;
+  search: SqlCondition | null;
+  cursor: HistoryCursor | null;
+}
+
+const PAGE_SIZE = 50;
+
+/** Running balances count backwards from the customer's, so a page never reads older entries. */
+export async function readHistoryPage(
+  ledger: LedgerReader,
+  { customerId, search, cursor }: HistoryRequest,
+) {
+  const customer = ledger.getCustomer(customerId);
+  if (!customer) return { items: [], nextCursor: null };
+
+  let position = cursor ?? { occurredOn: '9999-12-31', sequence: 0, balance: customer.balance };
+  const entries = await ledger.selectEntries(
+    `WHERE customerId = ? AND (occurredOn, sequence) < (?, ?) AND ${search?.sql ?? 'true'}
+     AND ${IS_LISTED} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`,
+    customer.id,
+    position.occurredOn,
+    position.sequence,
+    ...(search?.parameters ?? []),
+  );
+
+  const hasBalances = ledger.isHistoryComplete && !search;
+  const items: HistoryEntry[] = [];
+  for (const entry of await attachCheques(ledger, entries)) {
+    const { occurredOn, sequence } = entry;
+    items.push({ ...entry, balanceAfter: hasBalances ? position.balance : null });
+    position = { occurredOn, sequence, balance: position.balance - getEffectiveChange(entry) };
+  }
+  return { items, nextCursor: items.length === PAGE_SIZE ? position : null };
+}
+
+/** Reads a customer's history, newest first. With a `query`, only the entries that match it. */
+export function useHistory(customerId: string, query: string) {
+  const { currency } = useBusiness();
+  const search = query === '' ? null : buildSearchCondition(query, currency);
+
+  return useLedgerPages<HistoryEntry, HistoryCursor>(
+    ['history', customerId, search],
+    (ledger, cursor) => readHistoryPage(ledger, { customerId, search, cursor }),
+    { keepsPreviousData: search !== null },
+  );
 }

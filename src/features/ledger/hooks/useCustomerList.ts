@@ -11,9 +11,13 @@ import {
   type ListOptions,
 } from '../model/customerList';
 
+/** More would push the entries and cheques that a search finds out of reach. */
+const MAX_COLLAPSED_MATCH_COUNT = 10;
+
 /** Holds the search, filter and sort order of the Ledger, and returns the customers to show. */
 export function useCustomerList(customers: readonly Customer[], today: CalendarDate) {
   const [options, setOptions] = useState(DEFAULT_LIST_OPTIONS);
+  const [expandedQuery, setExpandedQuery] = useState('');
   const { filter, sortOrder } = options;
   const query = options.query.trim();
   const getAmountDue = useAmountsDue(filter === 'due' ? customers : []);
@@ -23,7 +27,7 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
     () => sortCustomers(customers, sortOrder),
     [customers, sortOrder],
   );
-  const visibleCustomers = useMemo(
+  const matchingCustomers = useMemo(
     () => filterCustomers(sortedCustomers, { filter, query, today, getAmountDue }),
     [sortedCustomers, filter, query, today, getAmountDue],
   );
@@ -32,5 +36,20 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
     setOptions((current) => ({ ...current, ...changes }));
   }, []);
 
-  return { visibleCustomers, options, updateOptions };
+  const searchesRecords = query !== '' && filter === 'all';
+  const isCollapsed =
+    searchesRecords &&
+    query !== expandedQuery &&
+    matchingCustomers.length > MAX_COLLAPSED_MATCH_COUNT;
+
+  return {
+    visibleCustomers: isCollapsed
+      ? matchingCustomers.slice(0, MAX_COLLAPSED_MATCH_COUNT)
+      : matchingCustomers,
+    options,
+    query,
+    searchesRecords,
+    updateOptions,
+    showAllMatches: isCollapsed ? () => setExpandedQuery(query) : undefined,
+  };
 }

@@ -1,81 +1,67 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import { useLimitCheck, useUndoToast } from '@/features/entries';
+import { useLimitCheck } from '@/features/entries';
 import { usePhotoField } from '@/features/media';
 import { useErrorMessage } from '@/shared/api';
-import { formatAmountInput } from '@/shared/lib/money';
+import { getBalanceChange, getCategoryRule } from '@/shared/lib/entryCategories';
+import type { MinorUnits } from '@/shared/lib/money';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { usePendingWrites, useRefusedWrite, type Customer } from '@/shared/outbox';
-import { useServices } from '@/shared/services';
-import { useBusiness, useFormatAmount, useToday } from '@/shared/session';
+import type { Customer } from '@/shared/outbox';
+import { useBusiness, useToday } from '@/shared/session';
 import { useDiscardGuard } from '@/shared/ui';
 import { useEnqueueWithPhoto } from '@/shared/uploads';
 
-import { createEntrySchema, type EntryFormOutput, type EntryType } from '../model/entryForm';
+import { useSavedEntryToast } from './useSavedEntryToast';
+import { createEntrySchema, type EntryFormOutput } from '../model/entryForm';
+import { buildEntryWrite, type EntryDraft } from '../model/entryWrites';
 
 export interface EntryFormOptions {
+  draft: EntryDraft;
   customer: Customer;
-  initialType: EntryType;
-  /** A refused write to correct. It is queued again under the same id. */
-  refusedClientId?: string;
+  /** The customer's balance, without the entry that the form corrects. */
+  baseBalance: MinorUnits;
+  onSavingChange: (isSaving: boolean) => void;
 }
 
-export function useEntryForm({ customer, initialType, refusedClientId }: EntryFormOptions) {
-  const { t } = useTranslation('entries');
+export function useEntryForm({ draft, customer, baseBalance, onSavingChange }: EntryFormOptions) {
   const navigation = useNavigation();
-  const { createId } = useServices();
   const { currency } = useBusiness();
   const today = useToday();
   const enqueueWithPhoto = useEnqueueWithPhoto();
   const checkLimit = useLimitCheck();
-  const showUndoToast = useUndoToast();
-  const formatAmount = useFormatAmount();
+  const showSavedToast = useSavedEntryToast();
   const getErrorMessage = useErrorMessage();
 
-  // One id for the form's lifetime: however often Save is pressed, there is one entry.
-  const [clientId] = useState(() => refusedClientId ?? createId());
-  const isSaved = usePendingWrites().some((write) => write.clientId === clientId);
-  const refused = useRefusedWrite(refusedClientId);
   const form = useForm({
-    resolver: zodResolver(createEntrySchema({ currency, balance: customer.balance, today })),
-    defaultValues:
-      refused?.kind === 'createEntry'
-        ? {
-            type: refused.type,
-            amount: formatAmountInput(refused.amount),
-            note: refused.note,
-            occurredOn: refused.occurredOn,
-          }
-        : { type: initialType, amount: '', note: '', occurredOn: today },
+    resolver: zodResolver(createEntrySchema({ currency, baseBalance, today })),
+    defaultValues: draft.initialValues,
   });
-  const photoField = usePhotoField(clientId, form);
-  const { photo } = photoField;
+  const photoField = usePhotoField(draft.clientId, form);
   const { dirtyFields } = form.formState;
   const allowLeaving = useDiscardGuard(
     Boolean(dirtyFields.amount || dirtyFields.note || photoField.isDirty),
   );
 
   async function saveEntry(values: EntryFormOutput) {
-    if (values.type === 'debt' && !(await checkLimit(customer, values.amount))) return;
-    const entry = { ...values, customerId: customer.id };
+    const increase = baseBalance + getBalanceChange(values) - customer.balance;
+    const isLimited = getCategoryRule(values).isLimited && increase > 0;
+    if (isLimited && !(await checkLimit(customer, increase))) return;
+
+    const write = buildEntryWrite(draft, { ...values, customerId: customer.id });
+    onSavingChange(true);
     try {
-      await enqueueWithPhoto([{ kind: 'createEntry', clientId, ...entry }], photo);
+      if (write) await enqueueWithPhoto([write], photoField.photo);
     } catch (error) {
+      onSavingChange(false);
       form.setError('root', { message: getErrorMessage(error) });
       return;
     }
     allowLeaving();
     navigation.goBack();
-    const message = t(`saved.${entry.type}`, {
-      amount: formatAmount(entry.amount),
-      name: customer.name,
-    });
-    showUndoToast(message, { ...entry, id: clientId, cheque: null });
+    if (write) showSavedToast(write, customer.name);
   }
 
-  return { form, isSaved, photoField, submitForm: useSingleFlight(form.handleSubmit(saveEntry)) };
+  return { form, photoField, submitForm: useSingleFlight(form.handleSubmit(saveEntry)) };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
 import type { StackParamList } from '@/shared/navigation';
+import type { Entry } from '@/shared/outbox';
 import { useWriteGuard } from '@/shared/session';
 
 import type { EntryType } from '../model/entryForm';
@@ -15,6 +16,10 @@ export function useLedgerNavigation() {
     openCustomer: (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
     openCustomerForm: (params: StackParamList['CustomerForm'] = {}) =>
       guardWrite(() => navigation.navigate('CustomerForm', params)),
+    openCorrection: (entry: Entry) =>
+      guardWrite(() =>
+        navigation.navigate('QuickEntry', { customerId: entry.customerId, correctedEntry: entry }),
+      ),
     openQuickEntry(customerId: string, type: EntryType) {
       // On Android, the search would keep the focus behind the sheet and take the typed digits.
       Keyboard.dismiss();

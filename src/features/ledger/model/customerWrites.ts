@@ -18,6 +18,7 @@ export function buildCreationWrites(
       clientId: openingDebtId,
       customerId: clientId,
       type: 'debt',
+      category: 'opening',
       amount: openingDebt,
       occurredOn: openingDebtDate,
       note: '',

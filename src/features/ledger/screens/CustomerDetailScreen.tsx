@@ -1,15 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Entry } from '@/features/entries';
+import { MergeOffer } from '@/features/customers';
 import { useLanguage } from '@/shared/i18n';
 import { formatDate, getMonthStart } from '@/shared/lib/dates';
-import { PagedSectionList } from '@/shared/lists';
+import { HistoryProgress, PagedSectionList } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
-import { useCustomer } from '@/shared/outbox';
+import { useCustomer, useHistoryStatus } from '@/shared/outbox';
 import { useIsOwner } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { EmptyState, Screen, ScreenHeader } from '@/shared/ui';
+import { EmptyState, IconButton, Screen, ScreenHeader, SearchField } from '@/shared/ui';
 
 import { useHistory } from '../api/historyQueries';
 import { AddEntryFooter } from '../components/detail/AddEntryFooter';
@@ -26,51 +27,82 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
   const language = useLanguage();
   const isOwner = useIsOwner();
   const customer = useCustomer(customerId);
-  const { entries, query } = useHistory(customerId);
+  const { isComplete } = useHistoryStatus();
+  // Null while the search is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const searchQuery = searchText?.trim() ?? '';
+  const { items, query } = useHistory(customerId, searchQuery);
 
-  function openEntry({ id, cheque }: Entry) {
-    if (cheque) {
-      navigation.navigate('ChequeDetail', { chequeId: cheque.id });
-    } else {
-      navigation.navigate('EntryDetail', { customerId, entryId: id });
-    }
+  function renderEmptyState() {
+    if (!isComplete) return <View />;
+    return searchQuery ? (
+      <EmptyState icon="search-outline" title={t('search.nothingFound', { query: searchQuery })} />
+    ) : (
+      <EmptyState
+        icon="receipt-outline"
+        title={t('history.emptyTitle')}
+        message={t('history.emptyMessage')}
+      />
+    );
   }
 
   if (!customer) return <MissingCustomer />;
 
   return (
     <Screen>
-      <ScreenHeader
-        onBack={navigation.goBack}
-        actions={isOwner && <OwnerActions customer={customer} />}
-      />
+      {searchText === null ? (
+        <ScreenHeader
+          onBack={navigation.goBack}
+          actions={
+            <>
+              <IconButton
+                icon="search-outline"
+                accessibilityLabel={t('history.search')}
+                onPress={() => setSearchText('')}
+              />
+              {isOwner && <OwnerActions customer={customer} />}
+            </>
+          }
+        />
+      ) : (
+        <>
+          <ScreenHeader title={customer.name} onBack={() => setSearchText(null)} />
+          <SearchField
+            autoFocus
+            label={t('history.search')}
+            value={searchText}
+            onChange={setSearchText}
+            style={styles.searchField}
+          />
+        </>
+      )}
       <PagedSectionList
         query={query}
-        items={entries}
+        items={items}
         getGroup={(entry) => getMonthStart(entry.occurredOn)}
         formatGroupTitle={(monthStart) => formatDate(monthStart, language, 'monthYear')}
-        renderRow={(entry) => <HistoryRow entry={entry} onPress={() => openEntry(entry)} />}
+        renderRow={(entry) => <HistoryRow entry={entry} />}
         header={
           <View style={styles.header}>
-            {customer.archived && <ArchivedBanner customer={customer} />}
-            <CustomerCard customer={customer} />
-            <CustomerActions customer={customer} />
+            {searchText === null && (
+              <>
+                {customer.archived && <ArchivedBanner customer={customer} />}
+                {isOwner && <MergeOffer customerId={customer.id} />}
+                <CustomerCard customer={customer} />
+                <CustomerActions customer={customer} />
+              </>
+            )}
+            <HistoryProgress />
           </View>
         }
-        offlineMessage={t('history.offline')}
-        emptyState={
-          <EmptyState
-            icon="receipt-outline"
-            title={t('history.emptyTitle')}
-            message={t('history.emptyMessage')}
-          />
-        }
+        emptyState={renderEmptyState()}
       />
-      <AddEntryFooter customerId={customerId} />
+      {searchText === null && <AddEntryFooter customerId={customer.id} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
+  searchField: { marginHorizontal: spacing.gutter, marginBottom: spacing.xxs },
 });

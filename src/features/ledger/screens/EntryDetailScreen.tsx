@@ -1,56 +1,61 @@
 import { useTranslation } from 'react-i18next';
 
-import { RecordPhoto } from '@/features/attachments';
-import { getEntryKind } from '@/features/entries';
-import { SendReceiptButton } from '@/features/reminders';
-import { QueryErrorBanner } from '@/shared/lists';
+import { formatEntryKind } from '@/features/entries';
+import { HistoryProgress, QueryErrorBanner } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
-import { useCustomer } from '@/shared/outbox';
-import { ScreenHeader, ScrollScreen, SkeletonRows } from '@/shared/ui';
+import { useHistoryStatus } from '@/shared/outbox';
+import { EmptyState, ScreenHeader, ScrollScreen, SkeletonRows } from '@/shared/ui';
 
-import { useEntry } from '../api/historyQueries';
-import { EntryCard } from '../components/detail/EntryCard';
-import { EntryLinks } from '../components/detail/EntryLinks';
-import { EntryMetadata } from '../components/detail/EntryMetadata';
-import { UndoEntryButton } from '../components/detail/UndoEntryButton';
-import { MissingCustomer } from '../components/MissingCustomer';
+import { useEntryDetail } from '../api/entryDetailQueries';
+import { EarlierVersions } from '../components/entryDetail/EarlierVersions';
+import { EntryActions } from '../components/entryDetail/EntryActions';
+import { EntryCard } from '../components/entryDetail/EntryCard';
+import { EntryLinks } from '../components/entryDetail/EntryLinks';
+import { EntryMetadata } from '../components/entryDetail/EntryMetadata';
+import { EntryPhoto } from '../components/entryDetail/EntryPhoto';
 
 export function EntryDetailScreen({ navigation, route }: StackScreenProps<'EntryDetail'>) {
-  const { customerId, entryId } = route.params;
   const { t } = useTranslation('ledger');
-  const customer = useCustomer(customerId);
-  const { entry, query } = useEntry(customerId, entryId);
+  const { data: detail, error, refetch } = useEntryDetail(route.params.entryId);
+  const { isComplete } = useHistoryStatus();
 
-  if (!customer) return <MissingCustomer />;
-  if (!entry) {
+  function renderPlaceholder() {
+    if (error) return <QueryErrorBanner error={error} onRetry={refetch} />;
+    if (detail === undefined || !isComplete) return <SkeletonRows rowCount={3} />;
     return (
-      <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
-        {query.error ? (
-          <QueryErrorBanner
-            error={query.error}
-            offlineMessage={t('entry.offline')}
-            onRetry={query.refetch}
-          />
-        ) : (
-          <SkeletonRows rowCount={3} />
-        )}
-      </ScrollScreen>
+      <EmptyState
+        icon="receipt-outline"
+        tone="warning"
+        title={t('entry.missing')}
+        action={{ label: t('missingCustomer.action'), onPress: () => navigation.navigate('Sync') }}
+      />
     );
   }
 
-  const title = t(`entryKinds.${getEntryKind(entry)}`, { number: entry.cheque?.number ?? '' });
   return (
-    <ScrollScreen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
-      <EntryCard entry={entry} />
-      <EntryLinks entry={entry} customer={customer} />
-      <RecordPhoto
-        entryId={entry.cheque?.id ?? entryId}
-        customerId={customerId}
-        isUndone={entry.undoneAt !== null}
-      />
-      <EntryMetadata entry={entry} />
-      {entry.undoneAt === null && <SendReceiptButton customerId={customerId} entryId={entryId} />}
-      <UndoEntryButton entry={entry} />
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={detail ? formatEntryKind(detail.entry) : undefined}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      {detail ? (
+        <>
+          <EntryCard entry={detail.entry} />
+          <EntryActions entry={detail.entry} />
+          <EntryLinks entry={detail.entry} />
+          <EntryPhoto {...detail} />
+          <EntryMetadata {...detail} />
+          <EarlierVersions {...detail} />
+        </>
+      ) : (
+        <>
+          <HistoryProgress />
+          {renderPlaceholder()}
+        </>
+      )}
     </ScrollScreen>
   );
 }

@@ -1,26 +1,40 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { findNamesakeIds } from '@/features/customers';
+import { getPhoneQuery } from '@/shared/lib/customerSearch';
 import { useRefreshControl } from '@/shared/lists';
 import { useLedger, type Customer } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
-import { CardRow, Screen, useListContentStyle, useRowLayout } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import {
+  Button,
+  CardRow,
+  Screen,
+  SectionHeader,
+  useListContentStyle,
+  useRowLayout,
+} from '@/shared/ui';
 
 import { ArchivedRow } from '../components/list/ArchivedRow';
 import { CustomerRow } from '../components/list/CustomerRow';
 import { LedgerHeader } from '../components/list/LedgerHeader';
 import { LedgerPlaceholder } from '../components/list/LedgerPlaceholder';
+import { RecordResults } from '../components/search/RecordResults';
 import { useCustomerList } from '../hooks/useCustomerList';
 import { useCustomerRowHeight } from '../hooks/useCustomerRowHeight';
 import { summarizeLedger } from '../model/ledgerSummary';
 
 export function LedgerScreen() {
+  const { t } = useTranslation(['ledger', 'common']);
   const today = useToday();
   const { customers, unsyncedIds } = useLedger();
-  const { visibleCustomers, options, updateOptions } = useCustomerList(customers, today);
+  const { visibleCustomers, options, query, searchesRecords, updateOptions, showAllMatches } =
+    useCustomerList(customers, today);
   const summary = useMemo(() => summarizeLedger(customers, today), [customers, today]);
+  const phoneQuery = getPhoneQuery(query);
   const namesakeIds = findNamesakeIds(customers);
 
   const listRef = useRef<FlatList<Customer>>(null);
@@ -53,6 +67,7 @@ export function LedgerScreen() {
               today={today}
               isPendingSync={unsyncedIds.has(item.id)}
               hasNamesake={namesakeIds.has(item.id)}
+              phoneQuery={phoneQuery}
             />
           </CardRow>
         )}
@@ -68,16 +83,34 @@ export function LedgerScreen() {
             onBlur={() => setIsSearchFocused(false)}
           >
             <LedgerHeader summary={summary} options={options} onChangeOptions={updateOptions} />
+            {searchesRecords && visibleCustomers.length > 0 && (
+              <View style={styles.sectionHeader}>
+                <SectionHeader title={t('search.customers')} />
+              </View>
+            )}
           </View>
         }
         ListEmptyComponent={<LedgerPlaceholder options={options} onChangeOptions={updateOptions} />}
         ListFooterComponent={
-          hasArchivedRow ? (
-            <ArchivedRow
-              subtotal={summary.archived}
-              onPress={() => updateOptions({ filter: 'archived' })}
-            />
-          ) : null
+          <>
+            {hasArchivedRow && (
+              <ArchivedRow
+                subtotal={summary.archived}
+                onPress={() => updateOptions({ filter: 'archived' })}
+              />
+            )}
+            {showAllMatches && (
+              <Button
+                variant="plain"
+                size="small"
+                label={t('common:showMore')}
+                onPress={showAllMatches}
+              />
+            )}
+            {searchesRecords && (
+              <RecordResults query={query} hasCustomerMatches={visibleCustomers.length > 0} />
+            )}
+          </>
         }
         refreshControl={refreshControl}
         // A keystroke renders every mounted row. A drag blurs the search and restores the window.
@@ -89,3 +122,7 @@ export function LedgerScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeader: { marginTop: -spacing.sm },
+});

@@ -43,7 +43,7 @@ export function useRefusedWriteActions(): RefusedWriteActions {
   function openForm({ write }: RefusedGroup): void {
     const refusedClientId = write.clientId;
     const customerId = 'customerId' in write ? write.customerId : undefined;
-    if (write.kind === 'createEntry') {
+    if (write.kind === 'createEntry' || write.kind === 'correctEntry') {
       navigation.navigate('QuickEntry', {
         customerId: write.customerId,
         type: write.type,

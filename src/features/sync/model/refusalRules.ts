@@ -1,4 +1,5 @@
 import { findLimitViolation } from '@/features/entries';
+import { getBalanceChange } from '@/shared/lib/entryCategories';
 import {
   getCustomerId,
   getRecordIds,
@@ -23,10 +24,13 @@ function findCustomer(write: RefusedWrite, context: RefusalContext): Customer | 
 /** Returns how a refused debt exceeds its customer's hard limit now, or null if it does not. */
 export function findBlockingLimit(write: RefusedWrite, context: RefusalContext) {
   const customer = findCustomer(write, context);
-  if (write.refusal.code !== 'limit_reached' || write.kind !== 'createEntry' || !customer) {
+  const isEntry = write.kind === 'createEntry' || write.kind === 'correctEntry';
+  if (write.refusal.code !== 'limit_reached' || !isEntry || !customer) {
     return null;
   }
-  const violation = findLimitViolation(customer, write.amount);
+  const replacedChange =
+    'entry' in write && write.entry.customerId === customer.id ? getBalanceChange(write.entry) : 0;
+  const violation = findLimitViolation(customer, write.amount - replacedChange);
   return violation?.mode === 'block' ? violation : null;
 }
 
@@ -56,5 +60,7 @@ export function canCorrect({ write, dependents }: RefusedGroup): boolean {
   if (write.kind === 'createCustomer') return true;
   if (write.kind === 'updateCustomer') return write.changes.archived === undefined;
   // An undo or a bounce carries the amount, which a correction would make wrong.
-  return (write.kind === 'createEntry' || write.kind === 'createCheque') && dependents.length === 0;
+  return (
+    ['createEntry', 'correctEntry', 'createCheque'].includes(write.kind) && dependents.length === 0
+  );
 }

@@ -8,10 +8,23 @@ export function useLedger(): LedgerView {
   return useLedgerState((state) => state.view);
 }
 
+function resolveCustomer(view: LedgerView, customerId: string): Customer | undefined {
+  const customer = view.customersById.get(customerId);
+  return customer?.mergedIntoId ? resolveCustomer(view, customer.mergedIntoId) : customer;
+}
+
+/** For a merged duplicate, returns the customer that was kept. */
 export function useCustomer(customerId: string | undefined): Customer | undefined {
-  return useLedgerState(({ view }) =>
-    customerId ? view.customersById.get(customerId) : undefined,
-  );
+  return useLedgerState(({ view }) => (customerId ? resolveCustomer(view, customerId) : undefined));
+}
+
+export function useMemberName(memberId: string | null): string {
+  return useLedgerState(({ view }) => (memberId && view.memberNamesById.get(memberId)) ?? '');
+}
+
+/** Whether a queued write changes the customer, cheque or entry `recordId`. */
+export function useIsUnsynced(recordId: string): boolean {
+  return useLedgerState(({ view }) => view.unsyncedIds.has(recordId));
 }
 
 export function usePendingCheques(): readonly Cheque[] {

@@ -3,6 +3,7 @@ export { formatCustomerField, type CustomerFields } from '../writes/customerFiel
 export type { WriteDescription } from '../writes/defineWrite';
 export type { ChequeChanges } from '../writes/updateCheque';
 export { canTakeStep, getChequeState } from './chequeTransitions';
+export { buildMergedCustomer } from '../writes/mergeCustomers';
 export {
   CHEQUE_LOCATIONS,
   getChequeNumberKey,
@@ -21,4 +22,11 @@ export {
   type EntryRow,
 } from './rows';
 export type * from './types';
-export { describeWrite, getCustomerId, getRecordIds, isQueued, isRefused } from './writes';
+export {
+  describeWrite,
+  getCustomerId,
+  getRecordIds,
+  isPendingAt,
+  isQueued,
+  isRefused,
+} from './writes';

@@ -1,10 +1,12 @@
 import { bounceCheque } from './bounceCheque';
 import { clearCheque } from './clearCheque';
 import { correctCheque } from './correctCheque';
+import { correctEntry } from './correctEntry';
 import { createCheque } from './createCheque';
 import { createCustomer } from './createCustomer';
 import { createEntry } from './createEntry';
 import { enableAllReminders } from './enableAllReminders';
+import { mergeCustomers } from './mergeCustomers';
 import { recordReminder } from './recordReminder';
 import { undoEntry } from './undoEntry';
 import { updateCheque } from './updateCheque';
@@ -16,7 +18,9 @@ export const WRITE_KINDS = {
   updateCustomer,
   recordReminder,
   enableAllReminders,
+  mergeCustomers,
   createEntry,
+  correctEntry,
   undoEntry,
   createCheque,
   updateCheque,

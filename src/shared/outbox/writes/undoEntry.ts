@@ -4,17 +4,13 @@ import { i18n } from '@/shared/i18n';
 
 import { chequeCopySchema } from './chequeCopy';
 import { defineWrite } from './defineWrite';
+import { entryReferenceSchema } from './entryFields';
 import { cancelCheque, reopenCheque } from '../projection/chequeRules';
 import { reverseEntries } from '../projection/entryRules';
 
 const schema = z.object({
   kind: z.literal('undoEntry'),
-  entry: z.object({
-    id: z.string(),
-    customerId: z.string(),
-    type: z.enum(['debt', 'payment', 'cheque_bounce']),
-    amount: z.int(),
-  }),
+  entry: entryReferenceSchema,
   cheque: chequeCopySchema.nullable(),
 });
 

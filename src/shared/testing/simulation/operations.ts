@@ -40,6 +40,7 @@ export function convertToOperation(write: Write, memberId: string): Operation {
 export function applyOperation(ledger: ReferenceLedger, operation: Operation): ReferenceLedger {
   const result = ledger.clone();
   KIND_MODELS[operation.kind].applyOperation(result, operation);
+  result.endSettledPromises();
   return result;
 }
 

@@ -31,6 +31,8 @@ export class ReferenceLedger {
   cheques = new Map<string, ReferenceCheque>();
   /** In write order. */
   entries = new Map<string, ReferenceEntry>();
+  /** The customers whose entries have changed since `clone`. */
+  changedCustomerIds = new Set<string>();
 
   clone(): ReferenceLedger {
     return Object.assign(new ReferenceLedger(), {
@@ -61,10 +63,16 @@ export class ReferenceLedger {
     const defaultCategory = ({ debt: 'sale', payment: 'payment', cheque_bounce: null } as const)[
       entry.type
     ];
+    const category = entry.category ?? defaultCategory;
+    if (category === 'payment' && !entry.alreadyDeducted && !entry.correctsEntryId) {
+      customer.promisedPaymentDate = null;
+    }
     customer.archived = false;
+    this.changedCustomerIds.add(customer.id);
     this.entries.set(entry.id, {
+      firstCreatedBy: createdBy,
       ...entry,
-      category: entry.category ?? defaultCategory,
+      category,
       customerId: customer.id,
       createdBy,
       undoneBy: null,
@@ -75,6 +83,13 @@ export class ReferenceLedger {
     for (const entry of entries) {
       entry.undoneBy = undoneBy;
       this.getCustomer(entry.customerId).archived = false;
+      this.changedCustomerIds.add(entry.customerId);
+    }
+  }
+
+  endSettledPromises(): void {
+    for (const id of this.changedCustomerIds) {
+      if (this.getBalance(id) <= 0) getRow(this.customers, id).promisedPaymentDate = null;
     }
   }
 

@@ -11,14 +11,22 @@ interface TextLinkProps {
   color?: ColorName;
   /** `link` when the press leaves the app. */
   role?: 'button' | 'link';
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
 }
 
 /** A text action that occupies one line of the layout but has a full-size touch target. */
-export function TextLink({ label, onPress, color = 'brand', role = 'button' }: TextLinkProps) {
+export function TextLink({
+  label,
+  onPress,
+  color = 'brand',
+  role = 'button',
+  accessibilityLabel = label,
+}: TextLinkProps) {
   return (
     <PressableScale
       role={role}
-      accessibilityLabel={label}
+      accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >

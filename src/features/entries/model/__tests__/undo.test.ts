@@ -7,7 +7,7 @@ const CHEQUE = parseCheque(buildChequeRow({ amount: '500.00' }));
 const TARGET = { id: 'entry-1', customerId: 'customer-1', amount: 500_00 };
 
 describe('canUndoEntry', () => {
-  const entry = { createdBy: 'rana', createdAt: '2027-01-07T10:00:00Z', undoneAt: null };
+  const entry = { createdBy: 'rana', firstCreatedAt: '2027-01-07T10:00:00Z', undoneAt: null };
 
   test.each([
     [
@@ -51,11 +51,15 @@ test.each<[string, number, UndoTarget['type'], Cheque | null]>([
   ['a bounced cheque', 0, 'payment', { ...CHEQUE, status: 'bounced' }],
   ['an already deducted cheque', 0, 'payment', { ...CHEQUE, alreadyDeducted: true }],
 ])('undoing %s of 500.00 changes the balance by %d minor units', (_, expected, type, cheque) => {
-  expect(getUndoBalanceChange({ ...TARGET, type, cheque })).toBe(expected);
+  expect(getUndoBalanceChange({ ...TARGET, type, cheque }, 0)).toBe(expected);
 });
 
-test("a matching debt is undone through its cheque's payment", () => {
-  const write = buildUndoWrite({ ...TARGET, type: 'debt', cheque: CHEQUE }, 'undo-1');
+test('undoing a bounce also reverses its fee', () => {
+  const bounce = { ...TARGET, type: 'cheque_bounce', cheque: { ...CHEQUE, status: 'bounced' } };
 
-  expect(write.entry).toMatchObject({ id: CHEQUE.id, type: 'payment' });
+  expect(getUndoBalanceChange(bounce, 35_00)).toBe(-535_00);
+});
+
+test("the undo of a bounce's fee does not name the cheque", () => {
+  expect(buildUndoWrite({ ...TARGET, type: 'debt', cheque: CHEQUE }, 'undo-1').cheque).toBeNull();
 });

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/shared/outbox';
+import { useWriteGuard } from '@/shared/session';
 import { ActionMenu, IconButton, type MenuAction } from '@/shared/ui';
 
 import { useLedgerNavigation } from '../../hooks/useLedgerNavigation';
@@ -11,9 +13,18 @@ import { useToggleArchived } from '../../hooks/useToggleArchived';
 export function OwnerActions({ customer }: { customer: Customer }) {
   const { t } = useTranslation('ledger');
   const { openCustomerForm } = useLedgerNavigation();
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
   const toggleArchived = useToggleArchived(customer);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
+  const mergeAction: MenuAction = {
+    icon: 'git-merge-outline',
+    label: t('merge.open'),
+    description: t('merge.purpose'),
+    onPress: () =>
+      guardWrite(() => navigation.navigate('MergeCustomers', { customerId: customer.id })),
+  };
   const archiveAction: MenuAction = customer.archived
     ? { icon: 'refresh', label: t('archive.restore'), onPress: toggleArchived }
     : {
@@ -37,7 +48,7 @@ export function OwnerActions({ customer }: { customer: Customer }) {
       />
       <ActionMenu
         title={customer.name}
-        actions={[archiveAction]}
+        actions={[mergeAction, archiveAction]}
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
       />

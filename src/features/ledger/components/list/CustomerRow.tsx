@@ -15,12 +15,15 @@ import { BalanceAmount } from '../BalanceAmount';
 import { CustomerTags } from '../CustomerTags';
 import { SwipeableRow } from './SwipeableRow';
 import { dismissSwipeHint } from './SwipeHint';
+import { HighlightedText } from '../search/HighlightedText';
 
 interface CustomerRowProps {
   customer: Customer;
   today: CalendarDate;
   isPendingSync: boolean;
   hasNamesake: boolean;
+  /** The digits of a phone number that is being searched for. */
+  phoneQuery: string | null;
 }
 
 /** Above this font scale, a row's fixed height has room for only one line of the name. */
@@ -31,6 +34,7 @@ export const CustomerRow = memo(function CustomerRow({
   today,
   isPendingSync,
   hasNamesake,
+  phoneQuery,
 }: CustomerRowProps) {
   const { t } = useTranslation('ledger');
   const { openCustomer, openQuickEntry } = useLedgerNavigation();
@@ -44,6 +48,7 @@ export const CustomerRow = memo(function CustomerRow({
 
   function describeLastPayment(): string {
     if (customer.lastPaymentOn === null) return t('lastPayment.never');
+    if (customer.lastPaymentBouncedOn !== null) return t('lastPayment.bounced');
     const dayCount = countDaysBetween(customer.lastPaymentOn, today);
     return dayCount > 0 ? t('lastPayment.daysAgo', { count: dayCount }) : t('lastPayment.today');
   }
@@ -73,14 +78,23 @@ export const CustomerRow = memo(function CustomerRow({
             </View>
           </View>
           <View style={lineStyle}>
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={1}
-              style={!isStacked && styles.text}
-            >
-              {joinDetails([hasNamesake && formatIdentity(customer), describeLastPayment()])}
-            </Text>
+            {phoneQuery && customer.phoneE164?.includes(phoneQuery) ? (
+              <HighlightedText
+                text={formatIdentity(customer)}
+                query={phoneQuery}
+                numberOfLines={1}
+                style={!isStacked && styles.text}
+              />
+            ) : (
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={1}
+                style={!isStacked && styles.text}
+              >
+                {joinDetails([hasNamesake && formatIdentity(customer), describeLastPayment()])}
+              </Text>
+            )}
             <CustomerTags customer={customer} today={today} isPendingSync={isPendingSync} />
           </View>
         </View>

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SubscriptionBanner } from '@/features/billing';
+import { MergeOffer } from '@/features/customers';
 import { useLedger } from '@/shared/outbox';
-import { useBusiness } from '@/shared/session';
+import { useBusiness, useIsOwner } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import { TotalCard } from '@/shared/ui';
 
@@ -21,6 +22,7 @@ interface LedgerHeaderProps extends ListOptionsProps {
 export function LedgerHeader({ summary, options, onChangeOptions }: LedgerHeaderProps) {
   const { t } = useTranslation('ledger');
   const { currency } = useBusiness();
+  const isOwner = useIsOwner();
   const { isLoaded, customers } = useLedger();
   const { receivable, stale } = summary;
   const hasCustomers = customers.length > 0;
@@ -53,6 +55,7 @@ export function LedgerHeader({ summary, options, onChangeOptions }: LedgerHeader
             )}
           </TotalCard>
         )}
+        {!isSearching && isOwner && <MergeOffer />}
         {hasCustomers && <SearchBar options={options} onChangeOptions={onChangeOptions} />}
         {hasCustomers && !isSearching && <SwipeHint />}
       </View>

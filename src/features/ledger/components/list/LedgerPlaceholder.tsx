@@ -45,16 +45,6 @@ export function LedgerPlaceholder({ options, onChangeOptions }: ListOptionsProps
       />
     );
   }
-  // With no query either, every customer is archived, and the list's last row says so.
-  return query === '' ? null : (
-    <EmptyState
-      icon="search-outline"
-      title={t('search.noResults', { query })}
-      action={{
-        label: t('search.addCustomer'),
-        icon: 'add',
-        onPress: () => openCustomerForm({ initialName: query }),
-      }}
-    />
-  );
+  // Either the search's own results follow, or the last row says that every customer is archived.
+  return null;
 }

@@ -1,34 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PendingChequesNotice } from '@/features/cheques';
 import { findLimitViolation, useFormatBalance } from '@/features/entries';
-import { getBalanceChange } from '@/shared/lib/entryCategories';
+import { getCategoryRule } from '@/shared/lib/entryCategories';
 import type { MinorUnits } from '@/shared/lib/money';
 import type { Customer } from '@/shared/outbox';
 import { useFormatAmount } from '@/shared/session';
 import { Row, Text, TextLink } from '@/shared/ui';
 
 import { usePendingChequeTotal } from '../../hooks/usePendingChequeTotal';
-import type { EntryType } from '../../model/entryForm';
+import type { Classification } from '../../model/entryForm';
 
 interface BalancePreviewProps {
   customer: Customer;
-  type: EntryType;
-  /** `null` until a valid amount is typed, and once it is saved. */
-  amount: MinorUnits | null;
-  onPayInFull: () => void;
+  classification: Classification;
+  baseBalance: MinorUnits;
+  newBalance: MinorUnits;
+  onFillAmount: (amount: MinorUnits) => void;
 }
 
-export function BalancePreview({ customer, type, amount, onPayInFull }: BalancePreviewProps) {
+export function BalancePreview({
+  customer,
+  classification,
+  baseBalance,
+  newBalance,
+  onFillAmount,
+}: BalancePreviewProps) {
   const { t } = useTranslation('ledger');
   const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
   const chequeTotal = usePendingChequeTotal(customer.id);
 
-  const newBalance = customer.balance + getBalanceChange({ type, amount: amount ?? 0 });
-  const violation =
-    type === 'debt' && amount !== null ? findLimitViolation(customer, amount) : null;
-  const canPayInFull = type === 'payment' && customer.balance > 0 && newBalance !== 0;
+  const { type, category } = classification;
+  const increase = newBalance - customer.balance;
+  const isLimited = getCategoryRule(classification).isLimited && increase > 0;
+  const violation = isLimited ? findLimitViolation(customer, increase) : null;
+  const canSettle = category === 'refund' ? baseBalance < 0 : type === 'payment' && baseBalance > 0;
 
   return (
     <View style={styles.preview}>
@@ -36,7 +44,12 @@ export function BalancePreview({ customer, type, amount, onPayInFull }: BalanceP
         <Text variant="secondary" color="textSecondary" align="center">
           {t('quickEntry.newBalance', { balance: formatBalance(newBalance) })}
         </Text>
-        {canPayInFull && <TextLink label={t('quickEntry.payInFull')} onPress={onPayInFull} />}
+        {canSettle && newBalance !== 0 && (
+          <TextLink
+            label={t(category === 'payment' ? 'quickEntry.payInFull' : 'quickEntry.wholeBalance')}
+            onPress={() => onFillAmount(Math.abs(baseBalance))}
+          />
+        )}
       </Row>
       {violation && (
         <Text
@@ -53,6 +66,7 @@ export function BalancePreview({ customer, type, amount, onPayInFull }: BalanceP
           {t('customer.pendingCheques', { amount: formatAmount(chequeTotal) })}
         </Text>
       )}
+      {isLimited && <PendingChequesNotice customer={customer} newBalance={newBalance} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,15 +11,19 @@ import type { EntryFormInput, EntryFormOutput } from '../../model/entryForm';
 
 interface EntryDetailFieldsProps {
   control: Control<EntryFormInput, unknown, EntryFormOutput>;
-  photoField: PhotoField;
+  /** Absent in a correction, where the entry keeps its photo. */
+  photoField: PhotoField | undefined;
+  isNoteInternal: boolean;
 }
 
-export function EntryDetailFields({ control, photoField }: EntryDetailFieldsProps) {
-  const { t } = useTranslation('common');
+export function EntryDetailFields({ control, photoField, isNoteInternal }: EntryDetailFieldsProps) {
+  const { t } = useTranslation(['common', 'ledger']);
   const today = useToday();
+  const hasNote = useWatch({ control, name: 'note' }) !== '';
+  const hint = t(isNoteInternal ? 'ledger:quickEntry.internalNote' : 'noteVisibility');
 
   return (
-    <FieldFrame isLabelHidden label={t('note')} hint={t('noteVisibility')}>
+    <FieldFrame isLabelHidden label={t('note')} hint={hasNote ? hint : undefined}>
       <Row isWrapping align="flex-start">
         <FormTextField
           control={control}
@@ -44,7 +48,7 @@ export function EntryDetailFields({ control, photoField }: EntryDetailFieldsProp
             />
           )}
         />
-        <PhotoFieldButton field={photoField} />
+        {photoField && <PhotoFieldButton field={photoField} />}
       </Row>
     </FieldFrame>
   );

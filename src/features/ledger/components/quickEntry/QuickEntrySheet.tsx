@@ -1,15 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useBusiness } from '@/shared/session';
+import { CustomerSelect } from '@/features/customers';
 import { PhotoFieldNotice } from '@/features/media';
-import { Avatar, Banner, Button, FormField, SegmentedControl, Sheet } from '@/shared/ui';
+import { CATEGORY_APPEARANCES } from '@/shared/lib/categoryAppearances';
+import { getBalanceChange, getCategoryName } from '@/shared/lib/entryCategories';
+import type { MinorUnits } from '@/shared/lib/money';
+import { useBusiness } from '@/shared/session';
+import { Avatar, Banner, Button, SegmentedControl, Sheet } from '@/shared/ui';
 
 import { AmountDisplay } from './AmountDisplay';
 import { BalancePreview } from './BalancePreview';
+import { CategoryChips } from './CategoryChips';
 import { EntryDetailFields } from './EntryDetailFields';
 import { Keypad } from './Keypad';
 import { useBalanceDescription } from '../../hooks/useBalanceDescription';
@@ -21,21 +26,32 @@ import {
   type CalculatorKey,
   type Expression,
 } from '../../model/calculator';
-import { ENTRY_TYPES } from '../../model/entryForm';
+import { createClassification, ENTRY_TYPES, type Classification } from '../../model/entryForm';
 
-export function QuickEntrySheet(options: EntryFormOptions) {
-  const { customer } = options;
+interface QuickEntrySheetProps extends EntryFormOptions {
+  onChangeCustomer: (customerId: string) => void;
+}
+
+export const QuickEntrySheet = memo(function QuickEntrySheet({
+  onChangeCustomer,
+  ...options
+}: QuickEntrySheetProps) {
+  const { customer, baseBalance } = options;
   const { t } = useTranslation(['ledger', 'common']);
   const navigation = useNavigation();
   const { currency } = useBusiness();
   const balanceDescription = useBalanceDescription(customer.balance);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { form, isSaved, photoField, submitForm } = useEntryForm(options);
-  const { clearErrors, getValues, setValue } = form;
+  const { form, photoField, submitForm } = useEntryForm(options);
+  const { clearErrors, control, getValues, setValue } = form;
   const { errors } = form.formState;
-  const [type, expression] = useWatch({ control: form.control, name: ['type', 'amount'] });
+  const [classification, expression] = useWatch({ control, name: ['classification', 'amount'] });
+  const { type, category } = classification;
+  const { tone } = CATEGORY_APPEARANCES[getCategoryName(classification)];
+  const amount = evaluateExpression(expression, currency).amount ?? 0;
+  const isCorrection = options.draft.original !== undefined;
 
-  // Both are stable, so that a key press does not render the 16 keys again.
+  // These are stable, so that a key press does not render the 16 keys and the chips again.
   const setExpression = useCallback(
     (value: Expression) => {
       setValue('amount', value, { shouldDirty: true });
@@ -47,52 +63,71 @@ export function QuickEntrySheet(options: EntryFormOptions) {
     (key: CalculatorKey) => setExpression(applyKey(getValues('amount'), key, currency)),
     [currency, getValues, setExpression],
   );
+  const setClassification = useCallback(
+    (value: Classification) => setValue('classification', value),
+    [setValue],
+  );
+  const setAmount = (value: MinorUnits) => setExpression(createResultExpression(value));
+
+  const header = isCorrection
+    ? { title: t('quickEntry.correctTitle') }
+    : {
+        title: customer.name,
+        subtitle: balanceDescription,
+        leading: <Avatar name={customer.name} />,
+      };
 
   return (
     <Sheet
-      title={customer.name}
-      subtitle={balanceDescription}
-      leading={<Avatar name={customer.name} />}
+      {...header}
       onClose={navigation.goBack}
       footer={
         <>
           {errors.root?.message && <Banner tone="error" message={errors.root.message} />}
           {!isKeyboardVisible && <Keypad onPressKey={handlePressKey} />}
-          <Button tone={type} label={t(`quickEntry.save.${type}`)} onPress={submitForm} />
+          <Button
+            tone={tone}
+            label={t(`quickEntry.save.${isCorrection ? 'correction' : category}`)}
+            onPress={submitForm}
+          />
         </>
       }
     >
-      <FormField
-        control={form.control}
-        name="type"
-        render={(field) => (
-          <SegmentedControl
-            {...field}
-            accessibilityLabel={t('quickEntry.type')}
-            options={ENTRY_TYPES.map((value) => ({
-              value,
-              tone: value,
-              label: t(`common:${value}`),
-            }))}
-          />
-        )}
+      {isCorrection && (
+        <CustomerSelect
+          isLabelHidden
+          label={t('common:customer')}
+          value={customer.id}
+          onChange={onChangeCustomer}
+        />
+      )}
+      <SegmentedControl
+        accessibilityLabel={t('quickEntry.type')}
+        options={ENTRY_TYPES.map((value) => ({ value, tone: value, label: t(`common:${value}`) }))}
+        value={type}
+        onChange={(value) => setClassification(createClassification(value))}
       />
       <AmountDisplay
-        tone={type}
-        onRound={(amount) => setExpression(createResultExpression(amount))}
+        tone={tone}
         expression={expression}
         error={errors.amount?.message}
+        onRound={setAmount}
       >
         <BalancePreview
           customer={customer}
-          type={type}
-          // While the sheet closes, the customer's balance already counts the entry.
-          amount={isSaved ? null : evaluateExpression(expression, currency).amount}
-          onPayInFull={() => setExpression(createResultExpression(customer.balance))}
+          classification={classification}
+          baseBalance={baseBalance}
+          newBalance={baseBalance + getBalanceChange({ ...classification, amount })}
+          onFillAmount={setAmount}
         />
       </AmountDisplay>
-      <EntryDetailFields control={form.control} photoField={photoField} />
+      <CategoryChips {...classification} onChange={setClassification} />
+      <EntryDetailFields
+        control={control}
+        photoField={isCorrection ? undefined : photoField}
+        isNoteInternal={category === 'write_off'}
+      />
       <PhotoFieldNotice field={photoField} />
     </Sheet>
   );
-}
+});

@@ -65,4 +65,5 @@ export default {
     negative: 'لا يمكن أن يكون المبلغ أقل من صفر.',
   },
   roundTo: 'تقريب إلى {{amount}}',
+  showMore: 'عرض المزيد',
 } as const;

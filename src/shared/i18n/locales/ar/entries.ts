@@ -17,6 +17,8 @@ export default {
     debt: 'حُفظ دين بقيمة {{amount}} على {{name}}',
     payment: 'حُفظت دفعة بقيمة {{amount}} من {{name}}',
     cheque: 'حُفظ شيك بقيمة {{amount}} من {{name}}',
+    other: '{{category}}: حُفظ مبلغ {{amount}} في حساب {{name}}',
+    correction: 'صُحّح القيد',
   },
   limit: {
     warnTitle: 'تجاوز السقف',
@@ -25,6 +27,8 @@ export default {
     saveAnyway: 'حفظ رغم ذلك',
     ownerAdvice: 'سجّل دفعة أولًا أو ارفع السقف.',
     recorderAdvice: 'سجّل دفعة أولًا أو اطلب من المالك رفع السقف.',
+    passedAfterSync:
+      'بعد تغيير من هاتف آخر، تجاوز رصيد {{name}} السقف البالغ {{limit}} بمبلغ {{excess}}.',
   },
   undo: {
     titles: {
@@ -32,10 +36,14 @@ export default {
       payment: 'التراجع عن دفعة بقيمة {{amount}}؟',
       cheque: 'التراجع عن شيك بقيمة {{amount}} وإلغاؤه؟',
       bouncedCheque: 'التراجع عن رجوع شيك بقيمة {{amount}} وإعادته معلّقًا؟',
+      other: 'التراجع عن قيد بقيمة {{amount}}؟',
     },
     effect: 'سيكون رصيد {{name}} بعدها {{balance}}.',
     confirm: 'نعم، تراجع',
     keep: 'إبقاء',
     done: 'أُلغي القيد',
   },
+  cheque: 'شيك {{number}}',
+  bouncedCheque: 'شيك راجع {{number}}',
+  corrected: 'مصحَّح',
 } as const;

@@ -8,6 +8,7 @@ import business from './business';
 import cheques from './cheques';
 import common from './common';
 import contacts from './contacts';
+import daybook from './daybook';
 import entries from './entries';
 import errors from './errors';
 import imports from './imports';
@@ -33,6 +34,7 @@ export const ar = {
   cheques,
   common,
   contacts,
+  daybook,
   entries,
   errors,
   imports,

@@ -14,6 +14,7 @@ export default {
     undoPayment: 'تراجع عن دفعة',
     undoCheque: 'تراجع عن الشيك {{number}}',
     undoBounce: 'تراجع عن رجوع الشيك {{number}}',
+    correctEntry: 'تصحيح: {{category}}',
   },
   field: '{{label}}: {{value}}',
   customerFields: {

@@ -65,4 +65,5 @@ export default {
     negative: 'The amount cannot be below zero.',
   },
   roundTo: 'Round to {{amount}}',
+  showMore: 'Show more',
 } as const;

@@ -17,6 +17,8 @@ export default {
     debt: 'Debt of {{amount}} saved for {{name}}',
     payment: 'Payment of {{amount}} saved for {{name}}',
     cheque: 'Cheque of {{amount}} saved for {{name}}',
+    other: '{{category}}: {{amount}} saved for {{name}}',
+    correction: 'Entry corrected',
   },
   limit: {
     warnTitle: 'Over the limit',
@@ -25,6 +27,8 @@ export default {
     saveAnyway: 'Save anyway',
     ownerAdvice: 'Record a payment first, or raise the limit.',
     recorderAdvice: 'Record a payment first, or ask the owner to raise the limit.',
+    passedAfterSync:
+      'With a change from another phone, {{name}} is now {{excess}} over the limit of {{limit}}.',
   },
   undo: {
     titles: {
@@ -32,10 +36,14 @@ export default {
       payment: 'Undo this payment of {{amount}}?',
       cheque: 'Undo and cancel this cheque of {{amount}}?',
       bouncedCheque: 'Undo the bounce and make this cheque of {{amount}} pending again?',
+      other: 'Undo this entry of {{amount}}?',
     },
     effect: 'The balance of {{name}} will be {{balance}}.',
     confirm: 'Yes, undo',
     keep: 'Keep',
     done: 'Entry undone',
   },
+  cheque: 'Cheque {{number}}',
+  bouncedCheque: 'Bounced cheque {{number}}',
+  corrected: 'Corrected',
 } as const;

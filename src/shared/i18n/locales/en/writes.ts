@@ -14,6 +14,7 @@ export default {
     undoPayment: 'Payment undone',
     undoCheque: 'Cheque {{number}} undone',
     undoBounce: 'Bounce of cheque {{number}} undone',
+    correctEntry: 'Correction: {{category}}',
   },
   field: '{{label}}: {{value}}',
   customerFields: {

@@ -65,4 +65,5 @@ export default {
     negative: 'הסכום לא יכול להיות שלילי.',
   },
   roundTo: 'עיגול ל־{{amount}}',
+  showMore: 'הצגת עוד',
 } as const;

@@ -17,6 +17,8 @@ export default {
     debt: 'חוב בסך {{amount}} נשמר אצל {{name}}',
     payment: 'תשלום בסך {{amount}} נשמר אצל {{name}}',
     cheque: 'צ׳ק בסך {{amount}} נשמר אצל {{name}}',
+    other: '{{category}}: סכום של {{amount}} נשמר אצל {{name}}',
+    correction: 'הרישום תוקן',
   },
   limit: {
     warnTitle: 'חריגה מהמסגרת',
@@ -25,6 +27,8 @@ export default {
     saveAnyway: 'שמירה בכל זאת',
     ownerAdvice: 'יש לרשום קודם תשלום או להגדיל את המסגרת.',
     recorderAdvice: 'יש לרשום קודם תשלום או לבקש מהבעלים להגדיל את המסגרת.',
+    passedAfterSync:
+      'בעקבות שינוי מטלפון אחר, היתרה של {{name}} חורגת ב־{{excess}} ממסגרת של {{limit}}.',
   },
   undo: {
     titles: {
@@ -32,10 +36,14 @@ export default {
       payment: 'לבטל את התשלום בסך {{amount}}?',
       cheque: 'לבטל את הצ׳ק בסך {{amount}}?',
       bouncedCheque: 'לבטל את רישום החזרה ולהחזיר את הצ׳ק בסך {{amount}} להמתנה?',
+      other: 'לבטל את הרישום בסך {{amount}}?',
     },
     effect: 'היתרה של {{name}} תהיה {{balance}}.',
     confirm: 'כן, לבטל',
     keep: 'להשאיר',
     done: 'הרישום בוטל',
   },
+  cheque: 'צ׳ק {{number}}',
+  bouncedCheque: 'צ׳ק {{number}} חזר',
+  corrected: 'תוקן',
 } as const;

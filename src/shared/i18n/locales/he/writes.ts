@@ -14,6 +14,7 @@ export default {
     undoPayment: 'ביטול תשלום',
     undoCheque: 'ביטול צ׳ק {{number}}',
     undoBounce: 'ביטול החזרה של צ׳ק {{number}}',
+    correctEntry: 'תיקון: {{category}}',
   },
   field: '{{label}}: {{value}}',
   customerFields: {

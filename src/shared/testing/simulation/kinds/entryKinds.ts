@@ -8,6 +8,12 @@ const ENTRY_VARIANTS = [
   { type: 'debt', category: 'fee' },
   { type: 'payment', category: 'return' },
   { type: 'payment', category: 'payment', paymentMethod: 'cash' },
+  { type: 'payment', paymentMethod: 'transfer' },
+  { type: 'debt', category: 'refund', paymentMethod: 'cash' },
+  { type: 'debt', category: 'opening' },
+  { type: 'payment', category: 'opening' },
+  { type: 'payment', category: 'discount' },
+  { type: 'payment', category: 'write_off' },
 ] as const;
 
 const checkDebtLimit: KindModel['checkResult'] = (ledger, { fields }, previous) => {
@@ -25,6 +31,29 @@ export const createEntry: KindModel = {
   ],
   applyOperation(ledger, { clientId: id, memberId, fields }) {
     ledger.addEntry({ ...fields, id }, memberId);
+  },
+  checkResult: checkDebtLimit,
+};
+
+export const correctEntry: KindModel = {
+  route: 'POST /entries/{id}/correct',
+  weight: 3,
+  readsHistory: true,
+  generateWrites({ customer, amount, date, entries, pickItem }) {
+    const entry = pickItem(entries.filter(({ chequeId }) => chequeId === null));
+    const fields = buildEntryWrite(customer.id, {
+      amount,
+      occurredOn: date,
+      ...pickItem(ENTRY_VARIANTS),
+    });
+    return entry ? [{ ...fields, kind: 'correctEntry', entry }] : [];
+  },
+  applyOperation(ledger, { clientId: id, memberId, targetId, fields }) {
+    const original = getRow(ledger.entries, targetId);
+    requireCondition(!original.undoneBy, 'already_undone');
+    const { firstCreatedBy } = original;
+    ledger.undoEntries([original], memberId);
+    ledger.addEntry({ ...fields, id, correctsEntryId: targetId, firstCreatedBy }, memberId);
   },
   checkResult: checkDebtLimit,
 };

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EntryAmount, EntryBadge } from '@/features/entries';
+import { useIsUnsynced, type Entry } from '@/shared/outbox';
 import { sizes, spacing } from '@/shared/theme';
 import { Card, PendingSyncTag, Tag, Text } from '@/shared/ui';
 
-import type { HistoryEntry } from '../../model/history';
-
-export function EntryCard({ entry }: { entry: HistoryEntry }) {
-  const { t } = useTranslation('ledger');
+export function EntryCard({ entry }: { entry: Entry }) {
+  const { t } = useTranslation(['ledger', 'entries']);
+  const isUnsynced = useIsUnsynced(entry.id);
 
   return (
     <Card style={styles.card}>
@@ -19,8 +19,9 @@ export function EntryCard({ entry }: { entry: HistoryEntry }) {
           {entry.note}
         </Text>
       )}
+      {entry.correctsEntryId !== null && <Tag label={t('entries:corrected')} />}
       {entry.undoneAt !== null && <Tag label={t('entry.undone')} />}
-      {entry.isPendingSync && <PendingSyncTag />}
+      {isUnsynced && <PendingSyncTag />}
     </Card>
   );
 }

@@ -1,27 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ENTRY_APPEARANCES, type Entry } from '@/features/entries';
+import { ENTRY_APPEARANCES, type EntryWithCheque } from '@/features/entries';
 import { useLanguage } from '@/shared/i18n';
 import { formatDate } from '@/shared/lib/dates';
-import type { Customer } from '@/shared/outbox';
+import { useCustomer } from '@/shared/outbox';
 import { sizes } from '@/shared/theme';
 import { Avatar, IconBadge, ListRow, SettingsGroup } from '@/shared/ui';
 
 import { useBalanceDescription } from '../../hooks/useBalanceDescription';
 
-interface EntryLinksProps {
-  entry: Entry;
-  customer: Customer;
-}
-
 /** Rows that open the entry's customer and cheque. */
-export function EntryLinks({ entry: { cheque }, customer }: EntryLinksProps) {
-  const { t } = useTranslation('ledger');
+export function EntryLinks({ entry: { cheque, customerId } }: { entry: EntryWithCheque }) {
+  const { t } = useTranslation(['ledger', 'entries']);
   const language = useLanguage();
   const navigation = useNavigation();
-  const balanceDescription = useBalanceDescription(customer.balance);
+  const customer = useCustomer(customerId);
+  const balanceDescription = useBalanceDescription(customer?.balance ?? 0);
 
+  if (!customer) return null;
   return (
     <SettingsGroup>
       <ListRow
@@ -36,7 +33,7 @@ export function EntryLinks({ entry: { cheque }, customer }: EntryLinksProps) {
       {cheque && (
         <ListRow
           hasChevron
-          title={t('entryKinds.cheque', { number: cheque.number })}
+          title={t('entries:cheque', { number: cheque.number })}
           subtitle={t('entry.chequeDue', {
             bank: cheque.bank,
             dueDate: formatDate(cheque.dueDate, language),

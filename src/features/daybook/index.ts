@@ -1,0 +1,2 @@
+export { Daybook } from './components/Daybook';
+export { DaybookEntriesScreen } from './screens/DaybookEntriesScreen';
