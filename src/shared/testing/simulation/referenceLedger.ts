@@ -64,7 +64,9 @@ export class ReferenceLedger {
       entry.type
     ];
     const category = entry.category ?? defaultCategory;
-    if (category === 'payment' && !entry.alreadyDeducted && !entry.correctsEntryId) {
+    const original = this.entries.get(entry.correctsEntryId ?? '');
+    const isSamePayment = original?.category === 'payment' && original.customerId === customer.id;
+    if (category === 'payment' && !entry.alreadyDeducted && !isSamePayment) {
       customer.promisedPaymentDate = null;
     }
     customer.archived = false;
