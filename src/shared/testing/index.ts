@@ -2,7 +2,6 @@
 export * from './builders';
 export { createTestPush } from './createTestPush';
 export * from './draftBuilders';
-export { buildHistoryRow } from './entryBuilders';
 export { failNextStorageWrite } from './failNextStorageWrite';
 export { respondWithError } from './fakeServer';
 export * from './interactions';

@@ -1,10 +1,11 @@
 import type { EntryWithCheque } from '@/features/entries';
 import type { Schemas } from '@/shared/api';
 import { i18n, joinDetails, type Language } from '@/shared/i18n';
+import { formatBounceReason } from '@/shared/lib/bounceReasons';
 import { CATEGORY_APPEARANCES } from '@/shared/lib/categoryAppearances';
 import { formatDate, getCalendarDate } from '@/shared/lib/dates';
 import { DEFAULT_CATEGORIES, getCategoryName } from '@/shared/lib/entryCategories';
-import { parseApiAmount } from '@/shared/lib/money';
+import { formatMoney, parseApiAmount } from '@/shared/lib/money';
 import {
   describeWrite,
   getCustomerId,
@@ -32,6 +33,7 @@ const ENTRY_CREATING_ACTIONS = new Set<ActivityAction>([
   'payment_recorded',
   'entry_corrected',
   'cheque_recorded',
+  'cheque_corrected',
   'cheque_bounced',
 ]);
 
@@ -59,14 +61,27 @@ function describeAction({
 }
 
 function listDetails({ parameters, at }: ActivityItem, context: DescriptionContext): string[] {
+  const { note, occurredOn, customerName, name, chequeNumber, endorseeName, reason, feeAmount } =
+    parameters;
+  const { currency, timezone, language } = context;
   const changes = describeChanges(parameters, context);
-  if (changes.length > 0) return changes;
-
-  const { note, occurredOn, customerName, name } = parameters;
-  const isBackdated = occurredOn && occurredOn !== getCalendarDate(at, context.timezone);
-  return [
+  const isBackdated = occurredOn && occurredOn !== getCalendarDate(at, timezone);
+  const values = [
     note,
-    isBackdated && i18n.t('activity:dated', { date: formatDate(occurredOn, context.language) }),
+    isBackdated && i18n.t('activity:dated', { date: formatDate(occurredOn, language) }),
+  ];
+
+  return [
+    joinDetails([
+      chequeNumber && i18n.t('activity:chequeNumber', { number: chequeNumber }),
+      endorseeName,
+      reason && formatBounceReason(reason),
+    ]),
+    feeAmount &&
+      i18n.t('cheques:detail.feeAmount', {
+        amount: formatMoney(parseApiAmount(feeAmount), currency, language),
+      }),
+    ...(changes.length > 0 ? changes : values),
     // Only a merge has both names.
     customerName && name,
   ].filter((detail): detail is string => Boolean(detail));

@@ -19,6 +19,7 @@ const VALUE_KEYS: Partial<Record<string, string>> = {
   type: 'activity:types',
   category: 'entries:categories',
   paymentMethod: 'entries:paymentMethods',
+  status: 'common:chequeStatuses',
   language: 'common:languages',
   tone: 'common:tones',
   limitMode: 'writes:limitModes',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sumAmounts } from '@/shared/lib/money';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { useReadLedger, type LedgerReader } from '@/shared/outbox';
+import { canTakeStep, useReadLedger, type LedgerReader } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
 import { useFormatAmount, useWriteGuard } from '@/shared/session';
 
@@ -10,7 +10,7 @@ import { useFormatBalance } from './useFormatBalance';
 import { useUndoEntry } from './useUndoEntry';
 import { getUndoBalanceChange, getUndoKind, type UndoTarget } from '../model/undo';
 
-/** Reads what an undo would do now: a toast's target can be older than the ledger. */
+/** Reads what an undo would do now: `target` can come from a cached row of Activity. */
 async function readUndoEffect(ledger: LedgerReader, target: UndoTarget) {
   const storedEntry = await ledger.findEntry(target.id);
   const cheque = target.cheque && ((await ledger.findCheque(target.cheque.id)) ?? target.cheque);
@@ -22,6 +22,7 @@ async function readUndoEffect(ledger: LedgerReader, target: UndoTarget) {
     : [];
   return {
     isUndone: Boolean(storedEntry?.undoneAt),
+    isReplaced: target.type !== 'debt' && cheque !== null && !canTakeStep(cheque, 'cancel'),
     customer: ledger.getCustomer(target.customerId),
     balanceChange: getUndoBalanceChange(
       { ...target, cheque },
@@ -41,11 +42,11 @@ export function useConfirmUndo(): (entry: UndoTarget) => void {
   const undoEntry = useUndoEntry();
 
   const confirmUndo = useSingleFlight(async (entry: UndoTarget) => {
-    const { isUndone, customer, balanceChange } = await readLedger((ledger) =>
+    const { isUndone, isReplaced, customer, balanceChange } = await readLedger((ledger) =>
       readUndoEffect(ledger, entry),
     );
-    if (isUndone) {
-      toast.show({ message: t('errors:codes.already_undone') });
+    if (isUndone || isReplaced) {
+      toast.show({ message: t(`errors:codes.${isUndone ? 'already_undone' : 'cheque_replaced'}`) });
       return;
     }
     const isConfirmed = await dialogs.confirm({

@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 
+import { DEBOUNCE_DELAY_MS } from '@/shared/lib/useDebouncedValue';
 import {
   buildChequeRow,
   buildCustomerRow,
   buildEntryRow,
+  flushUpdates,
   pressButton,
   renderScreen,
   typeText,
@@ -24,6 +27,8 @@ async function searchLedger(query, options = {}) {
     ...options,
   });
   await typeText('Search the ledger', query);
+  await act(() => sleep(DEBOUNCE_DELAY_MS));
+  await flushUpdates();
   return result;
 }
 

@@ -65,8 +65,7 @@ export class ReferenceLedger {
     ];
     const category = entry.category ?? defaultCategory;
     const original = this.entries.get(entry.correctsEntryId ?? '');
-    const isSamePayment = original?.category === 'payment' && original.customerId === customer.id;
-    if (category === 'payment' && !entry.alreadyDeducted && !isSamePayment) {
+    if (category === 'payment' && !entry.alreadyDeducted && original?.category !== 'payment') {
       customer.promisedPaymentDate = null;
     }
     customer.archived = false;

@@ -24,9 +24,7 @@ export function ChequeLinks({ cheque: { id, customerId } }: { cheque: Cheque }) 
         hasChevron
         leading={<IconBadge icon="receipt-outline" tone="neutral" size={sizes.avatar} />}
         title={t('detail.paymentEntry')}
-        onPress={() =>
-          navigation.navigate('EntryDetail', { customerId, entryId: id }, { pop: true })
-        }
+        onPress={() => navigation.navigate('EntryDetail', { entryId: id }, { pop: true })}
       />
     </SettingsGroup>
   );

@@ -5,7 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatIdentity } from '@/features/customers';
 import { joinDetails } from '@/shared/i18n';
 import { countDaysBetween, type CalendarDate } from '@/shared/lib/dates';
+import { formatMoney } from '@/shared/lib/money';
 import type { Customer } from '@/shared/outbox';
+import { useBusiness } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import { Avatar, Text, useRowLayout } from '@/shared/ui';
 
@@ -26,6 +28,8 @@ interface CustomerRowProps {
   phoneQuery: string | null;
 }
 
+/** In characters, of a name and its balance. A longer name is set smaller, so that it can wrap. */
+const MAX_LINE_LENGTH = 28;
 /** Above this font scale, a row's fixed height has room for only one line of the name. */
 const MAX_WRAPPING_FONT_SCALE = 1.3;
 
@@ -44,6 +48,9 @@ export const CustomerRow = memo(function CustomerRow({
   const isStacked = layout === 'stacked';
   const nameLineCount =
     useWindowDimensions().fontScale > MAX_WRAPPING_FONT_SCALE || isStacked ? 1 : 2;
+  const { currency } = useBusiness();
+  const lineLength = customer.name.length + formatMoney(customer.balance, currency, 'en').length;
+  const isNameLong = nameLineCount === 2 && lineLength > MAX_LINE_LENGTH;
   const lineStyle = !isStacked && styles.line;
 
   function describeLastPayment(): string {
@@ -66,7 +73,7 @@ export const CustomerRow = memo(function CustomerRow({
         <View style={styles.lines}>
           <View style={lineStyle}>
             <Text
-              variant="row"
+              variant={isNameLong ? 'control' : 'row'}
               numberOfLines={nameLineCount}
               ellipsizeMode={nameLineCount === 1 ? 'middle' : 'tail'}
               style={!isStacked && styles.text}

@@ -59,6 +59,8 @@ export default {
     number: 'رقم الشيك',
     dueDate: 'تاريخ الاستحقاق',
     drawerName: 'محرّر الشيك',
+    status: 'الحالة',
+    alreadyDeducted: 'مخصوم مسبقًا',
   },
   allChanges: 'كل التغييرات',
   undone: 'تراجع عن {{category}}',
@@ -75,4 +77,5 @@ export default {
     noMatch: 'لا تغييرات تطابق التصفية',
     clear: 'عرض كل التغييرات',
   },
+  chequeNumber: 'رقم {{number}}',
 } as const;

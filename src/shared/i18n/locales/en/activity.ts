@@ -59,6 +59,8 @@ export default {
     number: 'Cheque number',
     dueDate: 'Due date',
     drawerName: 'Written by',
+    status: 'Status',
+    alreadyDeducted: 'Already deducted',
   },
   allChanges: 'All changes',
   undone: '{{category}} undone',
@@ -75,4 +77,5 @@ export default {
     noMatch: 'No changes match the filter',
     clear: 'Show all changes',
   },
+  chequeNumber: 'No. {{number}}',
 } as const;

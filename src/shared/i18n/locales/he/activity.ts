@@ -59,6 +59,8 @@ export default {
     number: 'מספר הצ׳ק',
     dueDate: 'תאריך פירעון',
     drawerName: 'כותב הצ׳ק',
+    status: 'מצב',
+    alreadyDeducted: 'כבר הופחת',
   },
   allChanges: 'כל השינויים',
   undone: 'ביטול: {{category}}',
@@ -75,4 +77,5 @@ export default {
     noMatch: 'אין שינויים שמתאימים לסינון',
     clear: 'הצגת כל השינויים',
   },
+  chequeNumber: 'מס׳ {{number}}',
 } as const;
