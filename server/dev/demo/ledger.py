@@ -7,17 +7,17 @@ from random import Random
 from typing import Literal
 from uuid import UUID, uuid4
 
+from dev.demo.adjustments import seed_adjustments
 from dev.demo.cheques import advance_cheques
 from dev.demo.customers import (
     CUSTOMERS,
     DEBT_NOTES,
-    PAYMENT_NOTES,
     DemoCustomer,
 )
 from dev.demo.shop import HISTORY_DAYS, DemoShop
 from dueleaf.ledger.customers import create_customers, update_customer
 from dueleaf.ledger.entries import create_entries
-from dueleaf.ledger.models import Customer, EntrySource, Tone
+from dueleaf.ledger.models import Customer, EntrySource, PaymentMethod, Tone
 from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate, EntryCreate
 from dueleaf.writes.service import BusinessTransaction
 
@@ -38,6 +38,7 @@ async def seed_ledger(shop: DemoShop) -> None:
             if is_last and customer.limit_percent:
                 async with shop.begin_transaction(shop.owner, age) as transaction:
                     await _set_limit(transaction, customer_id, customer)
+        await seed_adjustments(shop, age_days)
 
 
 async def _create_customers(shop: DemoShop, random: Random) -> None:
@@ -86,8 +87,9 @@ async def _record_entries(
     debt_note = random.choice(DEBT_NOTES[customer.language])
     entries = [_build_entry(transaction, customer_id, "debt", debt, debt_note)]
     if payment > 0:
-        payment_note = random.choice(PAYMENT_NOTES[customer.language])
-        entries.append(_build_entry(transaction, customer_id, "payment", payment, payment_note))
+        body = _build_entry(transaction, customer_id, "payment", payment)
+        body.payment_method = random.choice(list(PaymentMethod))
+        entries.append(body)
     await create_entries(transaction, entries, EntrySource.MANUAL)
 
 

@@ -7,6 +7,7 @@ from dev.container import create_dev_container
 from dev.demo.seed import seed_demo_shop
 from dev.fakes.clock import FakeClock
 from dev.fakes.messages import MessageLog
+from dueleaf.ledger.models import EntryCategory
 from dueleaf.tenancy.models import Business
 from tests.support.accounts import create_user
 from tests.support.database import count_rows
@@ -33,6 +34,12 @@ async def test_demo_shop_has_cheques_of_every_status(demo_app):
     cheques = await list_items(await create_user(demo_app, OWNER_EMAIL), "/cheques")
 
     assert {cheque["status"] for cheque in cheques} == {"pending", "cleared", "bounced"}
+
+
+async def test_demo_shop_has_entries_of_every_category(demo_app):
+    entries = await list_items(await create_user(demo_app, OWNER_EMAIL), "/entries")
+
+    assert {entry["category"] for entry in entries} == {*EntryCategory, None}
 
 
 async def test_demo_shop_is_seeded_once(demo_app, settings, database):
