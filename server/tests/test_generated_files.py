@@ -29,7 +29,7 @@ def test_migrations_match_the_models(settings):
 
 async def test_migrations_have_the_check_constraints_of_the_models(database):
     """Alembic does not compare their expressions, which also list the values of each enum."""
-    async with database.general_pool.connect() as connection:
+    async with database.write_pool.connect() as connection:
         migrated = await connection.execute(CHECKS_QUERY, {"schema": "public"})
         await connection.execute(text("CREATE SCHEMA models; SET LOCAL search_path = models"))
 

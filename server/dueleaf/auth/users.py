@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.models import IdentityProvider, User, UserIdentity
@@ -40,7 +40,7 @@ def get_contact_provider(contact: str) -> IdentityProvider:
     return IdentityProvider.EMAIL if is_email_address(contact) else IdentityProvider.PHONE
 
 
-def select_contacts(user_id: UUID) -> Select[str]:
+def select_contacts(user_id: UUID | BindParameter[UUID]) -> Select[str]:
     """Select the email address or phone number that the user has verified, if any."""
     return select(UserIdentity.subject).where(
         UserIdentity.user_id == user_id,

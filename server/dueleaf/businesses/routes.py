@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
 from dueleaf.auth.dependencies import CallerDep, OwnerDep
-from dueleaf.businesses import service
+from dueleaf.businesses import account, service
 from dueleaf.businesses.schemas import Account, BusinessCreate, BusinessRead, BusinessUpdate
-from dueleaf.core.dependencies import ContainerDep, SnapshotDep, TransactionDep
+from dueleaf.core.dependencies import ContainerDep, TransactionDep
 from dueleaf.tenancy.models import BackupFrequency
 from dueleaf.writes.service import begin_transaction
 
@@ -11,8 +11,8 @@ router = APIRouter(tags=["businesses"])
 
 
 @router.get("/me")
-async def get_account(caller: CallerDep, container: ContainerDep, session: SnapshotDep) -> Account:
-    return await service.get_account(container, session, caller)
+async def get_account(caller: CallerDep, container: ContainerDep) -> Account:
+    return await account.get_account(container, caller)
 
 
 @router.post("/business")

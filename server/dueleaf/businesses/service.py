@@ -5,20 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
-from dueleaf.auth.models import User
-from dueleaf.auth.sessions import Caller
-from dueleaf.auth.users import select_contacts
 from dueleaf.businesses.schemas import (
-    Account,
     BusinessCreate,
     BusinessRead,
     BusinessUpdate,
-    Invitation,
-    Membership,
 )
 from dueleaf.core.container import Container
 from dueleaf.core.errors import ValidationFailedError
-from dueleaf.team.queries import select_invitations
 from dueleaf.tenancy.memberships import flush_membership
 from dueleaf.tenancy.models import BackupFrequency, Business, Member, MemberStatus, Role
 from dueleaf.tenancy.subscription import get_subscription_status
@@ -77,28 +70,3 @@ def serialize_business(container: Container, business: Business) -> BusinessRead
     return BusinessRead.from_entity(
         business, subscription_status=get_subscription_status(container, business)
     )
-
-
-async def get_account(container: Container, session: AsyncSession, caller: Caller) -> Account:
-    member = caller.member
-    business = await session.get(Business, member.business_id) if member else None
-    user = await session.get(User, caller.user_id)
-    return Account(
-        user_id=caller.user_id,
-        user_name=user.name if user else None,
-        contact=await session.scalar(select_contacts(caller.user_id)),
-        # The business can have been deleted since the caller was authenticated.
-        member=Membership.from_entity(member) if member and business else None,
-        business=serialize_business(container, business) if business else None,
-        invitations=await list_invitations(session, caller.user_id),
-    )
-
-
-async def list_invitations(session: AsyncSession, user_id: UUID) -> list[Invitation]:
-    rows = await session.execute(
-        select_invitations(user_id)
-        .join(Business, Business.id == Member.business_id)
-        .with_only_columns(Member.id, Business.name)
-        .order_by(Member.created_at.desc())
-    )
-    return [Invitation(id=member_id, business_name=name) for member_id, name in rows]

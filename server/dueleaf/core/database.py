@@ -1,6 +1,8 @@
 import asyncio
 from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from functools import cache
+from select import POLLIN, poll
 from typing import TypeVar, TypeVarTuple
 from uuid import UUID
 
@@ -8,6 +10,7 @@ from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     URL,
+    Insert,
     Row,
     Select,
     Table,
@@ -20,7 +23,8 @@ from sqlalchemy import (
     select,
     text,
 )
-from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.engine.interfaces import DBAPIConnection, IsolationLevel
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_engine
 
 from dueleaf.core.errors import NotFoundError
@@ -39,20 +43,30 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def _discard_if_closed(connection: DBAPIConnection, _record: object, _proxy: object) -> None:
+    """Detect a restart without a ping: an idle socket is readable only once its peer closed it."""
+    poller = poll()
+    poller.register(connection.driver_connection, POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("the database closed an idle connection")
+
+
 class ConnectionPool:
     """Hands out connections first in, first out."""
 
-    def __init__(self, settings: DatabaseSettings) -> None:
+    def __init__(self, settings: DatabaseSettings, default_isolation_level: IsolationLevel) -> None:
         self._settings = settings
         self._engine = create_async_engine(
             build_driver_url(str(settings.database_url)),
             connect_args={"connect_timeout": 5},
             pool_size=settings.database_pool_size,
             max_overflow=0,
-            pool_pre_ping=True,
+            isolation_level=default_isolation_level,
+            skip_autocommit_rollback=True,
             hide_parameters=True,
         )
         event.listen(self._engine.sync_engine, "connect", self._configure_connection)
+        event.listen(self._engine.sync_engine, "checkout", _discard_if_closed)
         # In the engine's own queue, newcomers can overtake a task indefinitely.
         self._queue = asyncio.Semaphore(settings.database_pool_size)
 
@@ -62,7 +76,9 @@ class ConnectionPool:
             acquire_within(self._queue, QUEUE_TIMEOUT_MS, "a database connection"),
             self._engine.connect() as connection,
         ):
-            yield await connection.execution_options(**execution_options)
+            if execution_options:
+                await connection.execution_options(**execution_options)
+            yield connection
 
     @asynccontextmanager
     async def begin(self, **execution_options: str | bool) -> AsyncIterator[AsyncSession]:
@@ -90,13 +106,13 @@ class Database:
     """Writes have a pool of their own, so that no number of slow reads can delay them."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.general_pool = ConnectionPool(settings)
+        self.general_pool = ConnectionPool(settings, "AUTOCOMMIT")
         # Only for `lock_business`, which takes at most one connection per business.
-        self.write_pool = ConnectionPool(settings)
+        self.write_pool = ConnectionPool(settings, "READ COMMITTED")
 
     def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a transaction that commits on exit and rolls back on an exception."""
-        return self.general_pool.begin()
+        return self.general_pool.begin(isolation_level="READ COMMITTED")
 
     def begin_snapshot(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a read-only transaction whose statements all see the same data."""
@@ -109,7 +125,7 @@ class Database:
 
         No ORM event runs, so `query` must itself exclude a deleted business.
         """
-        async with self.general_pool.connect(isolation_level="AUTOCOMMIT") as connection:
+        async with self.general_pool.connect() as connection:
             return (await connection.execute(query, parameters)).one_or_none()
 
     async def close(self) -> None:
@@ -125,7 +141,13 @@ async def insert_rows(
     if len(rows) >= LARGE_BATCH_ROW_COUNT:
         await _insert_as_json(session, table, rows)
     elif rows:
-        await session.execute(table.insert(), rows)
+        await session.execute(_build_insert(table), rows)
+
+
+@cache
+def _build_insert(table: Table) -> Insert:
+    # Without `inline`, the statement would return a generated primary key.
+    return table.insert().inline()
 
 
 async def _insert_as_json(

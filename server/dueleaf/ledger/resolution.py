@@ -3,14 +3,20 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.errors import NotFoundError
 from dueleaf.ledger.models import Customer
 
-CUSTOMERS_QUERY = select(Customer).where(
-    Customer.business_id == bindparam("business_id"), Customer.id.in_(bindparam("ids"))
+# It does not name `Business`, so `include_deleted` only saves a copy of the statement per run.
+CUSTOMERS_QUERY = (
+    select(Customer)
+    .where(
+        Customer.business_id == bindparam("business_id"),
+        Customer.id == any_(bindparam("ids", type_=ARRAY(Uuid))),
+    )
+    .execution_options(include_deleted=True)
 )
 
 

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth.users import select_contacts
@@ -28,7 +28,7 @@ async def list_members(session: AsyncSession, business_id: UUID, cursor: str | N
     return MemberPage(items=items, next_cursor=next_cursor.encode())
 
 
-def select_invitations(user_id: UUID) -> Select[Member]:
+def select_invitations(user_id: UUID | BindParameter[UUID]) -> Select[Member]:
     """Select the open invitations to a contact that the user has verified."""
     return select(Member).where(
         Member.status == MemberStatus.INVITED, Member.invited_contact.in_(select_contacts(user_id))

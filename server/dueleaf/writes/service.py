@@ -2,17 +2,18 @@
 
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
 from sqlalchemy import bindparam, func, select, true, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.core.container import Container
-from dueleaf.core.database import RecordT, get_record, insert_rows
+from dueleaf.core.database import RecordT, get_record
 from dueleaf.core.errors import (
     ClientIdReusedError,
     MembershipRequiredError,
@@ -22,26 +23,39 @@ from dueleaf.tenancy.subscription import require_subscription
 from dueleaf.writes.models import AppliedWrite
 from dueleaf.writes.schemas import WriteResult
 
-# Built once, since building a statement costs about as much as running it.
+# Built once, since building a statement costs about as much as running it. Without
+# `include_deleted`, each run would copy it to add the condition on `Business.deleted_at`.
 LOCK_STATEMENT = (
     update(Business)
-    .where(Business.id == bindparam("business_id"))
+    .where(Business.id == bindparam("business_id"), Business.deleted_at.is_(None))
     .values(revision=Business.revision + 1)
     .returning(
         Business,
         # For this transaction only: a job's claim on a row of its own table can idle for long.
         func.set_config("idle_in_transaction_session_timeout", bindparam("timeout_ms"), true()),
     )
-    .execution_options(synchronize_session=False)
+    .execution_options(synchronize_session=False, include_deleted=True)
 )
-MEMBER_AND_REPLAY_QUERY = (
-    select(Member, AppliedWrite)
+MEMBER_QUERY = (
+    select(Member)
+    .where(Member.business_id == bindparam("business_id"), Member.id == bindparam("member_id"))
+    .execution_options(include_deleted=True)
+)
+RESULT_INSERT = (
+    insert(AppliedWrite)
+    .values({column: bindparam(column.name) for column in AppliedWrite.__table__.columns})
+    .on_conflict_do_nothing()
+)
+# Stores a write's result, and selects the member and the earlier result, if there is one. A SELECT
+# does not see the row that its own CTE inserts.
+CLAIM_STATEMENT = (
+    MEMBER_QUERY.add_columns(AppliedWrite)
     .outerjoin(
         AppliedWrite,
         (AppliedWrite.business_id == Member.business_id)
         & (AppliedWrite.client_id == bindparam("client_id")),
     )
-    .where(Member.business_id == bindparam("business_id"), Member.id == bindparam("member_id"))
+    .add_cte(RESULT_INSERT.cte())
 )
 
 
@@ -105,10 +119,15 @@ async def begin_transaction(
     container: Container, member: Member, *, allow_expired: bool = False
 ) -> AsyncIterator[BusinessTransaction]:
     """Begin a change that has no `clientId`. It commits on exit, and a refusal rolls it back."""
-    async with _begin_member_transaction(container, member, client_id=None) as (transaction, _):
+    async with lock_business(container, member.business_id) as (session, business):
+        keys = {"business_id": business.id, "member_id": member.id}
+        current_member = (await session.scalars(MEMBER_QUERY, keys)).one()
+        _require_active(current_member)
         if not allow_expired:
-            require_subscription(container, transaction.business)
-        yield transaction
+            require_subscription(container, business)
+        yield BusinessTransaction(
+            session, business, current_member, container.clock.now(), client_id=None
+        )
 
 
 @dataclass(frozen=True)
@@ -133,31 +152,32 @@ class Writer:
         `record_id` is the result's id, and defaults to `client_id`. A refusal rolls everything
         back, and leaves `client_id` unused.
         """
-        async with _begin_member_transaction(self.container, self.member, client_id) as (
-            transaction,
-            applied,
-        ):
-            if applied is not None:
-                result = self._replay(applied)
-                # A replay changes nothing, so it must not advance the revision.
-                await transaction.session.rollback()
-                return result
-
-            require_subscription(self.container, transaction.business)
-            if owner_only:
-                transaction.member.require_owner()
-            await _run_operation(
-                operation, replace(transaction, queue_duration=self.queue_duration)
-            )
-            result = WriteResult(id=record_id or client_id, revision=transaction.revision)
-            row = {
-                "business_id": transaction.business.id,
+        async with lock_business(self.container, self.member.business_id) as (session, business):
+            result = WriteResult(id=record_id or client_id, revision=business.revision)
+            parameters = {
+                "business_id": business.id,
+                "member_id": self.member.id,
                 "client_id": client_id,
                 "request_hash": self.request_hash,
                 "record_id": result.id,
                 "revision": result.revision,
             }
-            await insert_rows(transaction.session, AppliedWrite, [row])
+            member, applied = (await session.execute(CLAIM_STATEMENT, parameters)).one()
+            _require_active(member)
+            if applied is not None:
+                result = self._replay(applied)
+                # A replay changes nothing, so it must not advance the revision.
+                await session.rollback()
+                return result
+
+            require_subscription(self.container, business)
+            if owner_only:
+                member.require_owner()
+            now = self.container.clock.now()
+            transaction = BusinessTransaction(
+                session, business, member, now, client_id, self.queue_duration
+            )
+            await _run_operation(operation, transaction)
         return result
 
     def _replay(self, applied: AppliedWrite) -> WriteResult:
@@ -166,23 +186,10 @@ class Writer:
         return WriteResult(id=applied.record_id, revision=applied.revision)
 
 
-@asynccontextmanager
-async def _begin_member_transaction(
-    container: Container, member: Member, client_id: UUID | None
-) -> AsyncIterator[tuple[BusinessTransaction, AppliedWrite | None]]:
-    """Yield the transaction, and the earlier result of `client_id` if there is one."""
-    async with lock_business(container, member.business_id) as (session, business):
-        keys = {"business_id": business.id, "member_id": member.id, "client_id": client_id}
-        current_member, applied = (await session.execute(MEMBER_AND_REPLAY_QUERY, keys)).one()
-        # The member may have been removed while this write waited for the lock.
-        if current_member.status is not MemberStatus.ACTIVE:
-            raise MembershipRequiredError(f"member_id={member.id} is not active")
-        yield (
-            BusinessTransaction(
-                session, business, current_member, container.clock.now(), client_id
-            ),
-            applied,
-        )
+def _require_active(member: Member) -> None:
+    """The member may have been removed while the request waited for the lock."""
+    if member.status is not MemberStatus.ACTIVE:
+        raise MembershipRequiredError(f"member_id={member.id} is not active")
 
 
 async def _run_operation(operation: Operation, transaction: BusinessTransaction) -> None:
