@@ -33,7 +33,7 @@ def migrate_database(database_url: str) -> None:
 
 
 def revoke_all_sessions(database_url: str) -> None:
-    """Sign every user out, so that no phone keeps a revision that a restore has lost."""
+    """Sign every user out."""
     with create_engine(build_driver_url(database_url), poolclass=NullPool).begin() as connection:
         connection.execute(delete(UserSession))
 

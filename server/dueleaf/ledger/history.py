@@ -4,23 +4,22 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from dueleaf.core.errors import NotFoundError
 from dueleaf.core.fields import Counter
 from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import Cursor, fetch_page
 from dueleaf.ledger.models import Cheque, Entry
 from dueleaf.ledger.resolution import resolve_customer
-from dueleaf.ledger.schemas import EntryDetail, HistoryItem, HistoryPage
+from dueleaf.ledger.schemas import HistoryItem, HistoryPage
 from dueleaf.ledger.undo import can_undo
 from dueleaf.tenancy.models import Business, Member
 
 UndoAuthor = aliased(Member)
 
-ENTRY_DETAIL_QUERY = (
+HISTORY_QUERY = (
     select(Entry, Member.display_name, UndoAuthor.display_name, Cheque)
     .select_from(Entry)
     .join(Member, build_join_condition(Member, Entry.created_by))
@@ -37,16 +36,6 @@ class HistoryCursor(Cursor):
     revision: Counter
 
 
-async def get_entry_detail(
-    session: AsyncSession, member: Member, entry_id: UUID, now: datetime
-) -> EntryDetail:
-    query = ENTRY_DETAIL_QUERY.where(Entry.business_id == member.business_id, Entry.id == entry_id)
-    row = (await session.execute(query)).one_or_none()
-    if row is None:
-        raise NotFoundError(f"entries has no id={entry_id}")
-    return EntryDetail.from_entity(row.Entry, **_get_detail_fields(row, member, now))
-
-
 async def list_history(
     session: AsyncSession, member: Member, customer_id: UUID, cursor: str | None, now: datetime
 ) -> HistoryPage:
@@ -59,15 +48,22 @@ async def list_history(
     else:
         balance, revision = position.balance, position.revision
 
-    query = ENTRY_DETAIL_QUERY.where(
+    query = HISTORY_QUERY.where(
         Entry.business_id == member.business_id, Entry.customer_id == customer.id
     )
     rows, has_more = await fetch_page(session, query, [Entry.occurred_on, Entry.sequence], position)
     items = []
-    for row in rows:
-        detail_fields = _get_detail_fields(row, member, now)
-        items.append(HistoryItem.from_entity(row.Entry, balance_after=balance, **detail_fields))
-        balance -= row.Entry.balance_change
+    for entry, author_name, undone_by_name, cheque in rows:
+        item = HistoryItem.from_entity(
+            entry,
+            author_name=author_name,
+            undone_by_name=undone_by_name,
+            can_undo=can_undo(member, entry, now),
+            cheque=cheque,
+            balance_after=balance,
+        )
+        items.append(item)
+        balance -= entry.balance_change
 
     if not has_more:
         return HistoryPage(items=items, next_cursor=None, revision=revision)
@@ -79,15 +75,3 @@ async def list_history(
         revision=revision,
     )
     return HistoryPage(items=items, next_cursor=next_cursor.encode(), revision=revision)
-
-
-def _get_detail_fields(
-    row: Row[Entry, str, str, Cheque], member: Member, now: datetime
-) -> dict[str, object]:
-    entry, author_name, undone_by_name, cheque = row
-    return {
-        "author_name": author_name,
-        "undone_by_name": undone_by_name,
-        "can_undo": can_undo(member, entry, now),
-        "cheque": cheque,
-    }

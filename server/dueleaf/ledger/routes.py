@@ -21,7 +21,6 @@ from dueleaf.ledger.schemas import (
     CustomerMerge,
     CustomerUpdate,
     EntryCreate,
-    EntryDetail,
     EntryPage,
     HistoryPage,
     Ledger,
@@ -103,13 +102,6 @@ async def create_entry(body: EntryCreate, writer: WriterDep) -> WriteResult:
         body.client_id,
         lambda transaction: entries.create_entries(transaction, [body], EntrySource.MANUAL),
     )
-
-
-@router.get("/entries/{id}")
-async def get_entry(
-    entry_id: PathId, member: MemberDep, session: SnapshotDep, now: NowDep
-) -> EntryDetail:
-    return await history.get_entry_detail(session, member, entry_id, now)
 
 
 @router.post("/entries/{id}/undo")

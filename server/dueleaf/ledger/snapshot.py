@@ -19,7 +19,6 @@ from sqlalchemy import (
 from dueleaf.activity.actions import TargetType
 from dueleaf.activity.checkpoints import CHECKPOINT_AT_SINCE, CURRENT_CHECKPOINT, IS_AFTER_SINCE
 from dueleaf.activity.models import ActivityLog
-from dueleaf.activity.undos import UNDONE_ENTRY_IDS_JSON
 from dueleaf.core.database import Database
 from dueleaf.core.errors import MembershipRequiredError
 from dueleaf.ledger.json_rows import select_json_rows
@@ -64,7 +63,6 @@ FULL_QUERY = BUSINESS_QUERY.add_columns(
     _select_array(CHEQUES.where(IS_OPEN_CHEQUE)),
     _select_array(MEMBERS),
     null(),
-    null(),
 )
 # Has no row if the database has lost a state or a write that the request names.
 DELTA_QUERY = BUSINESS_QUERY.add_columns(
@@ -72,7 +70,6 @@ DELTA_QUERY = BUSINESS_QUERY.add_columns(
     _select_array(CHEQUES.where(Cheque.revision > bindparam("since"))),
     _select_array(MEMBERS.where(Member.id.in_(CHANGED_MEMBER_IDS))),
     _select_array(ENTRIES.where(Entry.revision > bindparam("since")), MAX_DELTA_ENTRY_COUNT),
-    UNDONE_ENTRY_IDS_JSON,
 ).where(
     Business.revision >= bindparam("since"),
     ~HAS_LOST_WRITES,
@@ -89,11 +86,10 @@ async def get_ledger_json(database: Database, business_id: UUID, query: LedgerQu
     if row is None:
         raise MembershipRequiredError(f"business_id={business_id} was deleted")
 
-    revision, checkpoint, has_lost_writes, customers, cheques, members, entries, undone_ids = row
+    revision, checkpoint, has_lost_writes, customers, cheques, members, entries = row
     is_restored = has_lost_writes or (query.since is not None and delta is None)
-    undone_field = f',"undoneEntryIds":{undone_ids}' if undone_ids else ""
     return (
         f'{{"revision":{revision},"checkpoint":"{checkpoint}",'
         f'"isRestored":{json.dumps(is_restored)},"customers":{customers},"cheques":{cheques},'
-        f'"members":{members},"entries":{entries or "null"}{undone_field}}}'
+        f'"members":{members},"entries":{entries or "null"}}}'
     )

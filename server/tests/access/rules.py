@@ -56,7 +56,6 @@ RULES = {
     "GET /customers/{id}/history": Rule(MEMBER),
     "GET /entries": Rule(MEMBER),
     "POST /entries": Rule(MEMBER, json=build_entry_payload("<customers>") | WRITE),
-    "GET /entries/{id}": Rule(MEMBER),
     # The entry is the owner's, and a recorder can undo only their own.
     "POST /entries/{id}/undo": Rule(OWNER, json=WRITE),
     "POST /entries/{id}/correct": Rule(OWNER, json=build_entry_payload("<customers>") | WRITE),

@@ -12,6 +12,7 @@ from tests.support.ledger import (
     create_payment,
     get_balance,
     get_customer,
+    get_entry,
     patch_customer,
     post_bounce,
     post_entry,
@@ -107,7 +108,7 @@ async def test_entry_synced_two_days_later_keeps_its_date(app, clock):
 
     entry_id = await create_debt(owner, await create_customer(owner), occurredOn="2027-06-01")
 
-    assert (await get_json(owner, f"/entries/{entry_id}"))["occurredOn"] == "2027-06-01"
+    assert (await get_entry(owner, entry_id))["occurredOn"] == "2027-06-01"
 
 
 async def test_debt_over_a_hard_limit_is_refused_with_its_values(owner, limited_id):

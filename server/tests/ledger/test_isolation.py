@@ -31,7 +31,7 @@ async def test_cheque_of_another_business_cannot_be_changed(other_owner, cheque_
     assert read_error(await send_write(other_owner, cheque_id)) == (404, "not_found")
 
 
-@pytest.mark.parametrize("path", ["/customers/{customer_id}/history", "/entries/{cheque_id}"])
+@pytest.mark.parametrize("path", ["/customers/{customer_id}/history", "/entries/{cheque_id}/photo"])
 async def test_record_of_another_business_cannot_be_read(other_owner, customer_id, cheque_id, path):
     response = await other_owner.get(path.format(customer_id=customer_id, cheque_id=cheque_id))
 

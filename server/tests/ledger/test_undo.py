@@ -3,8 +3,8 @@ from unittest.mock import ANY
 
 import pytest
 
-from tests.support.http import get_json, read_error
-from tests.support.ledger import create_debt, create_payment, get_customer, post_undo
+from tests.support.http import read_error
+from tests.support.ledger import create_debt, create_payment, get_customer, list_history, post_undo
 
 
 @pytest.mark.parametrize(
@@ -25,7 +25,7 @@ async def test_undone_entry_stays_and_names_both_members(owner, recorder, custom
 
     await post_undo(owner, entry_id)
 
-    entry = await get_json(owner, f"/entries/{entry_id}")
+    [entry] = await list_history(owner, customer_id)
     assert (entry["authorName"], entry["undoneByName"]) == ("Rami", "Nadia")
     assert (entry["undoneAt"], entry["canUndo"]) == ("2027-03-15T08:00:00Z", False)
 

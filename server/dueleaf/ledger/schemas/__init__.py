@@ -7,7 +7,6 @@ from dueleaf.ledger.schemas.customer import (
 )
 from dueleaf.ledger.schemas.entry import (
     EntryCreate,
-    EntryDetail,
     EntryPage,
     EntryRead,
     HistoryItem,
@@ -25,7 +24,6 @@ __all__ = [
     "CustomerRead",
     "CustomerUpdate",
     "EntryCreate",
-    "EntryDetail",
     "EntryPage",
     "EntryRead",
     "HistoryItem",

@@ -84,14 +84,11 @@ class EntryPage(Page[EntryRead]):
     pass
 
 
-class EntryDetail(EntryRead):
+class HistoryItem(EntryRead):
     author_name: str
     undone_by_name: str | None
     can_undo: bool
     cheque: ChequeRead | None
-
-
-class HistoryItem(EntryDetail):
     balance_after: Money
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import MISSING, Field
+from pydantic import Field
 
 from dueleaf.core.fields import Counter
 from dueleaf.core.schemas import ResponseSchema, Schema
@@ -33,8 +33,6 @@ class Ledger(Schema):
     members: list[MemberName]
     entries: list[EntryRead] | None
     """Null in the whole ledger, and in a delta with too many. `GET /entries` has them."""
-    undone_entry_ids: list[UUID] | MISSING = MISSING
-    """The entries undone after `since`. Absent if there are none."""
 
 
 class ChangeFilter(Schema):
