@@ -17,7 +17,10 @@ export function WriteRow({ write, business: { currency, timezone } }: WriteRowPr
   const { t } = useTranslation(['sync', 'common']);
   const language = useLanguage();
   const { label, icon, tone, amount, details } = describeWrite(write, currency);
-  const date = formatDate(getCalendarDate(write.createdAt, timezone), language, 'dayMonth');
+  const createdOn = getCalendarDate(write.createdAt, timezone);
+  const date = formatDate(createdOn, language, 'dayMonth');
+  // An entry's own date is shown only where it differs from the day of recording.
+  const shownDetails = details.filter((detail) => detail !== formatDate(createdOn, language));
 
   return (
     <View accessible>
@@ -34,9 +37,9 @@ export function WriteRow({ write, business: { currency, timezone } }: WriteRowPr
           </Text>
         }
       />
-      {details.length > 0 && (
+      {shownDetails.length > 0 && (
         <Text variant="secondary" color="textSecondary" style={styles.details}>
-          {joinDetails(details)}
+          {joinDetails(shownDetails)}
         </Text>
       )}
     </View>

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSyncStatus } from '@/shared/outbox';
+
 import { useSyncSummary } from './useSyncSummary';
 import { getBannerContent, type BannerContent } from '../model/bannerContent';
 
@@ -26,10 +28,11 @@ function useIsProlonged(condition: boolean, delayMs: number): boolean {
 export function useBannerContent(): BannerContent | null {
   const { t } = useTranslation('sync');
   const summary = useSyncSummary();
+  const { failure } = useSyncStatus();
   const areWritesSlow = useIsProlonged(summary.waitingWriteCount > 0, WRITE_DELAY_MS);
   const areUploadsSlow = useIsProlonged(summary.waitingUploadCount > 0, UPLOAD_DELAY_MS);
   const isHistorySlow = useIsProlonged(summary.historyProgress !== null, HISTORY_DELAY_MS);
   const showsSending = areWritesSlow || areUploadsSlow;
-  const historyProgress = isHistorySlow ? summary.historyProgress : null;
-  return getBannerContent({ ...summary, showsSending, historyProgress }, t);
+  const shownSummary = isHistorySlow ? summary : { ...summary, failure, historyProgress: null };
+  return getBannerContent({ ...shownSummary, showsSending }, t);
 }
