@@ -22,12 +22,13 @@ def upgrade() -> None:
     # A table with deferred checks outstanding cannot be altered.
     op.execute("SET CONSTRAINTS ALL IMMEDIATE")
     _alter_cheques()
+    _link_replacements()
+    op.drop_column("cheques", "bank_key")
     _fill_timelines()
     _add_delivery_due_dates()
 
 
 def _alter_cheques() -> None:
-    op.drop_column("cheques", "bank_key")
     for name in ["drawer_name", "bounce_reason", "endorsee_name"]:
         op.add_column("cheques", sa.Column(name, sa.Text()))
     op.add_column("cheques", sa.Column("series_id", sa.Uuid()))
@@ -65,6 +66,41 @@ def _alter_cheques() -> None:
         "cheques",
         "replacement_count = 0 OR (status = 'bounced' AND NOT is_cancelled)",
     )
+
+
+def _link_replacements() -> None:
+    """Link each cheque to the last one with its bank and number that bounced before it."""
+    op.execute("""
+        UPDATE cheques
+        SET replaces_cheque_id = (
+            SELECT bounced.id
+            FROM cheques AS bounced
+            JOIN entries AS bounce
+                ON bounce.business_id = bounced.business_id AND bounce.id = bounced.bounce_entry_id
+            WHERE bounced.business_id = cheques.business_id
+                AND bounced.number_key = cheques.number_key
+                AND bounced.bank_key = cheques.bank_key
+                AND bounced.customer_id = cheques.customer_id
+                AND NOT bounced.is_cancelled
+                AND bounce.sequence < payment.sequence
+            ORDER BY bounce.sequence DESC
+            LIMIT 1
+        )
+        FROM entries AS payment
+        WHERE payment.business_id = cheques.business_id
+            AND payment.id = cheques.id
+            AND NOT cheques.is_cancelled
+    """)
+    op.execute("""
+        UPDATE cheques
+        SET replacement_count = (
+            SELECT count(*)
+            FROM cheques AS replacement
+            WHERE replacement.business_id = cheques.business_id
+                AND replacement.replaces_cheque_id = cheques.id
+        )
+        WHERE status = 'bounced'
+    """)
 
 
 def _fill_timelines() -> None:
