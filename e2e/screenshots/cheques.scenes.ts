@@ -6,6 +6,7 @@ test.describe('cheque steps', () => {
   test('list, menu and sheets', async ({ startApp }) => {
     const app = await startApp(DEMO_OWNER);
     await app.openTab('cheques');
+    await app.captureScene('cheques-by-location');
     await app.tapButtons('cheques:selection.start');
     await app.getControl('checkbox', 'cheques:selection.group').tap();
     await app.tapButtons(/000418/);

@@ -6,7 +6,9 @@ from tests.support.migrations import ROWS_BY_TABLE, create_upgraded_database, ge
 def test_cheque_that_was_recorded_again_replaces_the_bounced_one(monkeypatch):
     cheques = {row["id"]: row for row in ROWS_BY_TABLE["cheques"]}
     bounced_id, later_id = get_stored_id("bounced cheque"), get_stored_id("deducted cheque")
-    identity = {name: cheques[bounced_id][name] for name in ["customer_id", "bank_key", "number_key"]}
+    identity = {
+        name: cheques[bounced_id][name] for name in ["customer_id", "bank_key", "number_key"]
+    }
     cheques[later_id] = cheques[later_id] | identity
     monkeypatch.setitem(ROWS_BY_TABLE, "cheques", list(cheques.values()))
 

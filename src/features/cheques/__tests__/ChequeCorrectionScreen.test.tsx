@@ -24,6 +24,7 @@ const PAYMENT = buildEntryRow({
   chequeId: CHEQUE.id,
   customerId: CUSTOMER.id,
   type: 'payment',
+  occurredOn: CHEQUE.occurredOn,
   note: 'Invoice 7',
 });
 

@@ -59,7 +59,7 @@ async function renderDetail(options: RenderOptions = {}) {
     isOffline: true,
     ...options,
   });
-  await screen.findByText(/^History$|not on this phone/);
+  await screen.findByText(/^Due date$|not on this phone/);
   return result;
 }
 

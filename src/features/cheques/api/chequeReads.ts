@@ -62,7 +62,10 @@ export async function readSettledPage(
 }
 
 export function readChequesByIds(ledger: LedgerReader, ids: readonly string[]): Promise<Cheque[]> {
-  return ledger.selectCheques('WHERE id IN (SELECT value FROM json_each(?))', JSON.stringify(ids));
+  return ledger.selectCheques(
+    'WHERE id IN (SELECT value FROM json_each(?)) ORDER BY dueDate',
+    JSON.stringify(ids),
+  );
 }
 
 export async function readChequesByNumber(ledger: LedgerReader, number: string): Promise<Cheque[]> {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StackParamList, StackScreenProps } from '@/shared/navigation';
 import { useCustomer, useLedger } from '@/shared/outbox';
-import { Card, EmptyState, ScreenHeader, ScrollScreen } from '@/shared/ui';
+import { Card, EmptyState, ScreenHeader, ScrollScreen, useRowLayout } from '@/shared/ui';
 
 import { CustomerSummaryRow } from '../components/CustomerSummaryRow';
 import { ChequeDetailsCard } from '../components/form/ChequeDetailsCard';
@@ -27,6 +27,16 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
   const { form, photoField, clientId, saveError, submitForm, submitAndAdd } =
     useChequeForm(screenProps);
   const mode = getFormMode(route.params);
+  // With very large text, a pinned footer would leave no room for the fields.
+  const isFooterPinned = useRowLayout() !== 'stacked';
+  const footer = (
+    <ChequeFormFooter
+      clientId={clientId}
+      saveError={saveError}
+      onSubmit={submitForm}
+      onSubmitAndAdd={mode === 'new' ? submitAndAdd : undefined}
+    />
+  );
   const header = <ScreenHeader title={t(`form.titles.${mode}`)} onBack={navigation.goBack} />;
 
   if (isLoaded && customers.length === 0) {
@@ -48,17 +58,7 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
 
   return (
     <FormProvider {...form}>
-      <ScrollScreen
-        header={header}
-        footer={
-          <ChequeFormFooter
-            clientId={clientId}
-            saveError={saveError}
-            onSubmit={submitForm}
-            onSubmitAndAdd={mode === 'new' ? submitAndAdd : undefined}
-          />
-        }
-      >
+      <ScrollScreen header={header} footer={isFooterPinned && footer}>
         {preselectedCustomer ? (
           <Card isPadded={false}>
             <CustomerSummaryRow customer={preselectedCustomer} />
@@ -72,6 +72,7 @@ export function ChequeFormScreen(screenProps: StackScreenProps<'ChequeForm'>) {
         <ChequePhotoField field={photoField} />
         <ChequeOptions canBeSeries={mode !== 'correction'} canBeDeducted={mode !== 'redeposit'} />
         <ChequeDetailsCard />
+        {!isFooterPinned && footer}
       </ScrollScreen>
     </FormProvider>
   );

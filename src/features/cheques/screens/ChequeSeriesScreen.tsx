@@ -13,6 +13,7 @@ import {
   ScrollScreen,
   SettingsGroup,
   Text,
+  useRowLayout,
 } from '@/shared/ui';
 
 import { SeriesRow } from '../components/form/SeriesRow';
@@ -26,6 +27,9 @@ export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>
   const customer = useCustomer(firstCheque.customerId);
   const { form, saveError, submitForm } = useSeriesForm(screenProps);
   const cheques = useWatch({ control: form.control, name: 'cheques' });
+  // With very large text, pinned totals would leave no room for the cheques.
+  const areTotalsPinned = useRowLayout() !== 'stacked';
+  const totals = <SeriesTotals firstCheque={firstCheque} cheques={cheques} />;
 
   return (
     <FormProvider {...form}>
@@ -34,7 +38,7 @@ export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>
         footer={
           <>
             {saveError && <Banner tone="error" message={saveError} />}
-            <SeriesTotals firstCheque={firstCheque} cheques={cheques} />
+            {areTotalsPinned && totals}
             <Button label={t('series.save', { count: chequeCount })} onPress={submitForm} />
           </>
         }
@@ -61,6 +65,7 @@ export function ChequeSeriesScreen(screenProps: StackScreenProps<'ChequeSeries'>
             />
           ))}
         </SettingsGroup>
+        {!areTotalsPinned && <Card>{totals}</Card>}
       </ScrollScreen>
     </FormProvider>
   );

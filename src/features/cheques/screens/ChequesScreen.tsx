@@ -4,7 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePendingCheques, type Cheque } from '@/shared/outbox';
 import { spacing } from '@/shared/theme';
-import { IconButton, Screen, ScreenHeader, SearchField } from '@/shared/ui';
+import {
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  useIsShortWindow,
+  useRowLayout,
+} from '@/shared/ui';
 
 import { PendingList } from '../components/list/PendingList';
 import { SelectionBar } from '../components/list/SelectionBar';
@@ -23,6 +30,9 @@ export function ChequesScreen() {
   const [searchText, setSearchText] = useState<string | null>(null);
   const search = useDeferredValue(searchText?.trim() ?? '');
   const isSearching = searchText !== null;
+  const isShortWindow = useIsShortWindow();
+  // On a small phone with very large text, the title does not fit beside three buttons.
+  const title = useRowLayout() === 'stacked' && isShortWindow ? undefined : t('title');
   const { selectedIds, startSelection, endSelection } = selection;
 
   function renderActions() {
@@ -52,10 +62,7 @@ export function ChequesScreen() {
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t(selectedIds ? 'selection.start' : 'title')}
-        actions={renderActions()}
-      />
+      <ScreenHeader title={selectedIds ? t('selection.start') : title} actions={renderActions()} />
       <View style={styles.filters}>
         {isSearching && (
           <SearchField
