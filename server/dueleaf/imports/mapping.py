@@ -95,6 +95,7 @@ class QuestionCode(StrEnum):
     ROW_KIND = auto()
     DATE_ORDER = auto()
     SUPPLIERS = auto()
+    MOSTLY_CREDITS = auto()
     ALREADY_DEDUCTED = auto()
     TOTAL_DIFFERS = auto()
 

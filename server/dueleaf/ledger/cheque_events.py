@@ -24,6 +24,13 @@ def build_cheque_event(
     return event.model_dump(mode="json", by_alias=True, exclude_none=True)
 
 
+def add_cheque_event(
+    transaction: BusinessTransaction, cheque: Cheque, action: ChequeAction, **details: object
+) -> None:
+    cheque.events = [*cheque.events, build_cheque_event(transaction, action, **details)]
+    cheque.revision = transaction.revision
+
+
 async def log_cheque_step(
     transaction: BusinessTransaction,
     cheque: Cheque,
@@ -34,8 +41,7 @@ async def log_cheque_step(
     **details: object,
 ) -> None:
     """`ChequeEvent` and `ActivityParameters` each take those of `details` that are their fields."""
-    cheque.events = [*cheque.events, build_cheque_event(transaction, action, **details)]
-    cheque.revision = transaction.revision
+    add_cheque_event(transaction, cheque, action, **details)
     customer = await transaction.get_record(Customer, cheque.customer_id)
     activity = build_money_activity(
         action,

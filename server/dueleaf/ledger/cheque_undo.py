@@ -6,7 +6,9 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dueleaf.activity.actions import ActivityAction
-from dueleaf.ledger.cheque_events import log_cheque_step
+from dueleaf.activity.service import log_activity
+from dueleaf.ledger.activities import build_money_activity
+from dueleaf.ledger.cheque_events import add_cheque_event, log_cheque_step
 from dueleaf.ledger.cheque_transitions import ChequeStep, check_transition
 from dueleaf.ledger.entries import reverse_entries
 from dueleaf.ledger.models import Cheque, ChequeStatus, Entry, EntryCategory, EntryType
@@ -20,7 +22,7 @@ async def undo_cheque_entry(
     if entry.type is EntryType.CHEQUE_BOUNCE:
         await _undo_bounce(transaction, cheque, entry)
     else:
-        await _cancel_cheque(transaction, cheque)
+        await cancel_cheques(transaction, [cheque])
 
 
 async def list_cheque_entries(transaction: BusinessTransaction, cheque: Cheque) -> Sequence[Entry]:
@@ -54,9 +56,27 @@ async def _undo_bounce(transaction: BusinessTransaction, cheque: Cheque, bounce:
     )
 
 
-async def _cancel_cheque(transaction: BusinessTransaction, cheque: Cheque) -> None:
-    check_transition(cheque, ChequeStep.CANCEL)
-    await reverse_entries(transaction, await list_cheque_entries(transaction, cheque))
-    await remove_replacement(transaction, cheque)
-    cheque.is_cancelled = True
-    await log_cheque_step(transaction, cheque, ActivityAction.CHEQUE_CANCELLED)
+async def cancel_cheques(transaction: BusinessTransaction, cheques: Sequence[Cheque]) -> None:
+    for cheque in cheques:
+        check_transition(cheque, ChequeStep.CANCEL)
+    entries = await transaction.session.scalars(
+        select(Entry)
+        .filter_by(business_id=transaction.business.id, undone_at=None)
+        .where(Entry.cheque_id.in_(cheque.id for cheque in cheques))
+    )
+    customers = await reverse_entries(transaction, entries.all())
+    activities = []
+    for cheque in cheques:
+        await remove_replacement(transaction, cheque)
+        cheque.is_cancelled = True
+        add_cheque_event(transaction, cheque, ActivityAction.CHEQUE_CANCELLED)
+        activities.append(
+            build_money_activity(
+                ActivityAction.CHEQUE_CANCELLED,
+                cheque.id,
+                customers[cheque.customer_id],
+                cheque.amount,
+                cheque_number=cheque.number,
+            )
+        )
+    await log_activity(transaction, *activities)

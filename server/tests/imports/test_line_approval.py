@@ -211,7 +211,17 @@ async def test_backup_restores_the_balances(app, owner, container, language):
     source = await create_owner(app, language=language)
     await create_debt(source, await create_customer(source, "=سامي"), "999999999999.99")
     await create_payment(source, await create_customer(source, "דנה"), "35.10")
-    await create_customer(source, "Sam", phoneE164="+962791234567", limitAmount="500.00")
+    await create_customer(
+        source,
+        "Sam",
+        phoneE164="+962791234567",
+        limitAmount="500.00",
+        language="en",
+        tone="formal",
+        termDays=30,
+        privateNote="Has paid late",
+        promisedPaymentDate="2027-04-01",
+    )
     draft = await recognize_content(owner, container, (await source.get("/backup")).content)
 
     await post_approval(owner, draft)

@@ -26,11 +26,17 @@ CERTAIN_LAYOUTS = {
     "transaction_type": (
         "Date,Name,Type,Amount\n1/2/27,Sam,Sale,100\n2/2/27,Sam,Payment,10\n3/2/27,Dana,Payment,-20"
     ),
+    "side_in_details": "Name,Details,Debit,Credit\nSam,Tyres,90,\nDana,Payment,,20",
     "void_invoices": "Invoice No,Name,Status,Amount\n1,Sam,Open,90\n2,Sam,Void,7\n3,Dana,Open,-20",
     "price_and_quantity": "Name,Item,Qty,Price,Total\nSam,Oil,3,30,90\nDana,Oil,-1,20,-20",
     "running_balance": "Name,Took,Gave,Balance\nSam,100,,100\nDana,,20,-20\nSam,,10,90",
     "newest_row_first": "Name,Debit,Credit,Balance\nSam,,10,90\nDana,,20,-20\nSam,100,,100",
     "running_balance_of_everybody": "Name,Debit,Credit,Balance\nSam,90,,90\nDana,,20,70",
+    "other_block": "Owe me\nName,Amount\nSam,90\nDana,-20\nI owe\nName,Amount\nDelta,400",
+    "other_block_after_a_gap": "Name,Amount\nSam,90\nDana,-20\n\nI owe\nDelta,400",
+    "figure_below_the_total": "Name,Balance\nSam,90\nDana,-20\nTotal,70\nCash in the drawer,400",
+    "second_page": "Name,Balance\nSam,90\n\nPage 2\nName,Balance\nDana,-20",
+    "partly_paid_balance": "Name,Balance,Notes\nSam,90,Partly paid\nDana,-20,",
     "suppliers_below": "Customer,Balance\nSam,90\nDana,-20\n\nSupplier,Balance\nDelta,400",
     "other_list_below_the_total": "Name,Balance\nSam,90\nDana,-20\nTotal,70\nWe owe\nDelta,400",
 }
@@ -91,6 +97,14 @@ def test_owner_says_which_values_mean_credit_and_void():
     balances = read_balances(content, column_roles=roles, credit_values=["H"], void_values=["X"])
 
     assert balances == BALANCES
+
+
+def test_list_of_mostly_credits_is_asked_about():
+    assert list_question_codes(read_file("Name,Balance\nSam,-90\nAli,-7")) == {"mostly_credits"}
+
+
+def test_credit_role_reverses_debts_that_have_a_minus_sign():
+    assert read_balances("Name,Balance\nSam,-90", column_roles=["name", "credit"]) == {"Sam": 90}
 
 
 def test_file_without_amounts_asks_for_the_columns():

@@ -1,4 +1,5 @@
 from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 from xlsxwriter import Workbook
@@ -23,7 +24,20 @@ WHOLE_SHEET_ROW = (
     '<cell table:number-columns-repeated="{column_count}">{text}</cell></row>'
 )
 
+
+def append_xlsx_row(content, row_xml):
+    output = BytesIO()
+    with ZipFile(BytesIO(content)) as source, ZipFile(output, "w") as target:
+        for path in source.namelist():
+            end_tag = b"</sheetData>"
+            target.writestr(path, source.read(path).replace(end_tag, row_xml + end_tag))
+    return output.getvalue()
+
+
 OVERSIZED_FILES = {
+    "xlsx_cells_without_references": append_xlsx_row(
+        build_workbook(Debts=TABLE), b'<row r="1000000">' + b"<c><v>1</v></c>" * 30 + b"</row>"
+    ),
     "distant_xlsx_cell": build_workbook(Debts=[*TABLE, *[[]] * 20_000, [*[None] * 200, "x"]]),
     "wide_csv": "Name,Balance" + ",x" * 300,
     "wide_html": "<table><tr>" + "<td>x" * 300,

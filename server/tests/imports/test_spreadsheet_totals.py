@@ -30,6 +30,18 @@ def test_total_above_its_rows_is_flagged():
     assert line.review_reason == "possible_total"
 
 
+def test_totals_that_head_their_groups_are_flagged():
+    lines = read_lines("Name,Balance\nNorth,35\nAli,10\nBen,25\nSouth,4\nCy,4")
+
+    assert [line.name for line in lines if line.checked] == ["Ali", "Ben", "Cy"]
+
+
+def test_figures_between_the_rows_and_their_total_are_flagged():
+    lines = read_lines("Name,Balance\nAli,10\nBen,25\nCy,4\nAccounts,3\nAverage,13\nNet,39")
+
+    assert [line.name for line in lines if line.checked] == ["Ali", "Ben", "Cy"]
+
+
 def test_files_total_shows_that_such_a_row_is_a_customer():
     lines = read_lines("Name,Balance\nAli,100\nBen,200\nCy,300\nTotal,600")
 

@@ -106,9 +106,11 @@ _ITEM = split_words(
 )
 _NOTE = split_words("note notes memo remark remarks comment comments ملاحظة ملاحظات הערה הערות")
 _SETTING = split_words(
-    "limit terms exchange currency points birth language reminder archived promised"
-    " سقف حد شروط مهلة عملة نقاط ميلاد لغة تذكير مؤرشف وعد"
-    " מסגרת מהמסגרת תקרת תנאי מטבע נקודות לידה שפה תזכורת בארכיון הבטחה הבטחת"
+    "limit terms exchange currency points birth سقف حد شروط عملة نقاط ميلاد"
+    " מסגרת תקרת תנאי מטבע נקודות לידה"
+    # The further columns of a backup.
+    " language reminder archived promised counted private merged"
+    " لغة تذكير مؤرشف وعد مهلة تحسب خاصة دمج שפה תזכורת בארכיון מהמסגרת הבטחת נספרים פרטית מוזג"
 )
 _CONTACT_DETAIL = split_words(
     "address street city town village country zip postcode email mail fax website"
@@ -117,9 +119,8 @@ _CONTACT_DETAIL = split_words(
 _BALANCE_QUALIFIERS = split_words(
     "current final open in as of at to date the حالي نهائي كلي נוכחית נוכחי סופית סופי פתוח"
 )
-_TOTAL_QUALIFIERS = split_words(
-    "grand sub all page report كلي عام فرعي صفحة הכל הכול כללי ביניים עמוד לדוח"
-)
+_WHOLE = split_words("grand all report كلي عام הכל הכול כללי לדוח")
+_PART = split_words("sub subtotal page فرعي صفحة ביניים עמוד")
 _CARRIED_TOTAL = split_words("carried brought منقول مرحل מועבר")
 _CARRIED_QUALIFIERS = split_words("over forward down")
 _SUPPLIER = split_words(
@@ -228,8 +229,16 @@ def is_total_label(text: str) -> bool:
     """True for "Grand total" and "Carried over", and false for the customer "Total Garage"."""
     return has_total_word(text) and not (
         split_words(text)
-        - (_MONEY | _CUSTOMER | _TOTAL_QUALIFIERS | _CARRIED_TOTAL | _CARRIED_QUALIFIERS)
+        - (_MONEY | _CUSTOMER | _WHOLE | _PART | _CARRIED_TOTAL | _CARRIED_QUALIFIERS)
     )
+
+
+def is_final_total_label(text: str) -> bool:
+    return is_total_label(text) and not split_words(text) & (_PART | _CARRIED_TOTAL)
+
+
+def is_page_label(text: str) -> bool:
+    return split_words(text) <= _PART | _FULL
 
 
 def is_customer_title(text: str) -> bool:

@@ -1,5 +1,6 @@
 """Builds what the owner sees in order to check a mapping."""
 
+from collections import defaultdict
 from decimal import Decimal
 
 from dueleaf.imports.keys import get_name_key
@@ -15,6 +16,7 @@ from dueleaf.imports.mapping import (
     SheetPreview,
 )
 from dueleaf.imports.models import ReviewReason
+from dueleaf.imports.schemas import Line
 from dueleaf.imports.spreadsheet.header import MAX_HEADER_INDEX, Table
 from dueleaf.imports.spreadsheet.proposal.mappings import Proposal
 from dueleaf.imports.spreadsheet.proposal.sheets import Sheet
@@ -35,15 +37,13 @@ def build_preview(
     *,
     is_confirmed: bool,
 ) -> SheetPreview:
-    lines = [
-        line
-        for line in reading.lines
-        if line.amount is not None and line.review_reason not in _UNCOUNTED_REASONS
-    ]
-    total = sum((line.amount or 0 for line in lines), Decimal(0))
+    balances = _sum_by_customer(reading.lines)
+    total = sum(balances, Decimal(0))
     questions = _list_required_questions(proposal.mapping, reading)
     if not is_confirmed:
         questions += proposal.questions
+        if _has_mostly_credits(balances):
+            questions.append(MappingQuestion(code=QuestionCode.MOSTLY_CREDITS))
         if reading.file_total not in (None, total):
             questions.append(MappingQuestion(code=QuestionCode.TOTAL_DIFFERS))
     return SheetPreview(
@@ -58,10 +58,25 @@ def build_preview(
         ],
         row_count=len(sheet.table.rows),
         void_row_count=reading.void_row_count,
-        customer_count=len({get_name_key(line.name) for line in lines}),
+        customer_count=len(balances),
         total=total,
         file_total=reading.file_total,
         questions=questions,
+    )
+
+
+def _sum_by_customer(lines: list[Line]) -> list[Decimal]:
+    balances: defaultdict[str, Decimal] = defaultdict(Decimal)
+    for line in lines:
+        if line.amount is not None and line.review_reason not in _UNCOUNTED_REASONS:
+            balances[get_name_key(line.name)] += line.amount
+    return list(balances.values())
+
+
+def _has_mostly_credits(balances: list[Decimal]) -> bool:
+    """Some programs write a debt with a minus sign."""
+    return sum(balance < 0 for balance in balances) > max(
+        1, sum(balance > 0 for balance in balances)
     )
 
 

@@ -67,6 +67,7 @@ _NOT_OWED = split_words(
 )
 # They reverse a remark: "Not paid", "Credit sale", "Payment due".
 _OWED_QUALIFIERS = split_words("no not sale due pending awaiting غير لم ما مش לא טרם")
+_PARTLY = split_words("partial partially partly part جزئي جزئيا חלקי חלקית")
 
 
 def normalize_value(text: str) -> str:
@@ -92,6 +93,10 @@ def get_side_sign(text: str) -> int:
     if words in _CREDIT_SIDES:
         return -1
     return 1 if words in _DEBIT_SIDES else 0
+
+
+def is_partial_remark(text: str) -> bool:
+    return bool(split_words(text) & _PARTLY)
 
 
 @lru_cache(maxsize=4096)

@@ -4,11 +4,13 @@ from io import StringIO
 
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.header import MAX_HEADER_INDEX, Table, is_known_header
-from dueleaf.imports.spreadsheet.table import Record, Workbook, collect_rows
+from dueleaf.imports.spreadsheet.table import Record, Workbook, check_size, collect_rows
 
 # The comma is last, because it also occurs inside the numbers of the other dialects.
 DELIMITERS = "\t;|,"
 SAMPLE_LENGTH = 50_000
+# A line is split into cells before they can be counted.
+MAX_LINE_LENGTH = 1_000_000
 
 
 def open_csv(text: str) -> Workbook:
@@ -40,11 +42,15 @@ def _choose_delimiter(text: str) -> str:
     return ","
 
 
+def _read_lines(text: str) -> Iterator[str]:
+    for line in StringIO(text, newline=None):
+        check_size(len(line), MAX_LINE_LENGTH)
+        yield line
+
+
 def _read_records(text: str, delimiter: str) -> Iterator[Record]:
     # Without `strict`, an unclosed quote would silently swallow all later rows.
-    reader = csv.reader(
-        StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
+    reader = csv.reader(_read_lines(text), delimiter=delimiter, skipinitialspace=True, strict=True)
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):

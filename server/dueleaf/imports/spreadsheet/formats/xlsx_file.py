@@ -17,7 +17,6 @@ from python_calamine import (
     SheetTypeEnum,
     SheetVisibleEnum,
 )
-from xlsxwriter.utility import xl_cell_to_rowcol, xl_rowcol_to_cell_fast
 
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.formats.numbers import format_number
@@ -40,16 +39,17 @@ _BUILT_IN_FORMATS = {str(format_id): "0.00" for format_id in [*range(1, 9), *ran
 
 _EMPTY_CELL = re.compile(rb"<c [^<>/]*+(?:/>|></c>)")
 _EMPTY_ROW = re.compile(rb"<row [^<>/]*+(?:/>|></row>)")
-_FILLED_CELL = re.compile(
-    rb"""<(?:\w+:)?c
-    (?=[^<>]*?\sr=["'](?P<reference>[A-Z]{1,3}\d{1,10})["'])
+_CELL_WITHOUT_REFERENCE = re.compile(rb"<(?:\w+:)?c\b(?![^<>]*\sr=)")
+_ROW_OR_CELL = re.compile(
+    rb"""<(?:\w+:)?(?:(?P<row>row)|c)\b
+    (?:(?=[^<>]*?\sr\s*=\s*["'](?P<letters>[A-Za-z]{0,9})(?P<number>\d{1,18})["']))?
     (?:(?=[^<>]*?\ss=["'](?P<style>\d{1,9})["']))?
-    [^<>/]*+>\s*(?P<formula><(?:\w+:)?f\b)?""",
+    [^<>]*?(?P<empty>/)?>\s*(?P<formula><(?:\w+:)?f\b)?(?P<end></)?""",
     re.VERBOSE,
 )
 
-# A cell's number format, and whether it holds a formula, by its reference.
-CellStyles = dict[str, tuple[str, bool]]
+# A cell's number format, and whether it holds a formula, by its row and column index.
+CellStyles = dict[tuple[int, int], tuple[str, bool]]
 
 
 @contextmanager
@@ -90,6 +90,7 @@ def _read_sheet(archive: ZipFile, workbook: CalamineWorkbook, name: str) -> list
     rows = collect_rows(
         (row_index + 1, _format_row(values, row_index, styles))
         for row_index, values in enumerate(records)
+        if values.count("") < len(values)
     )
     merged_ranges = (
         MergedRange(top + 1, left, bottom - top + 1, right - left + 1)
@@ -112,13 +113,19 @@ def _find_sheet_path(archive: ZipFile, name: str) -> str:
 
 
 def _read_filled_xml(archive: ZipFile, path: str) -> bytes:
-    """Return a sheet's XML without the cells and rows that only carry formatting."""
-    check_size(archive.getinfo(path).file_size, MAX_STREAMED_BYTES)
+    """Return a sheet's XML; a large one without the cells and rows that only carry formatting."""
+    byte_count = archive.getinfo(path).file_size
+    if byte_count <= MAX_XML_BYTES:
+        return archive.read(path)
+    check_size(byte_count, MAX_STREAMED_BYTES)
     sheet_xml = bytearray()
     with archive.open(path) as part:
         while chunk := part.read(_CHUNK_BYTES):
             sheet_xml += _EMPTY_ROW.sub(b"", _EMPTY_CELL.sub(b"", chunk))
             check_size(len(sheet_xml), MAX_XML_BYTES)
+    # Its position depended on the removed cells, so the sheet's size is unknown.
+    if _CELL_WITHOUT_REFERENCE.search(sheet_xml):
+        raise RecognitionError(DraftErrorCode.WORKBOOK_TOO_LARGE)
     return bytes(sheet_xml)
 
 
@@ -140,22 +147,38 @@ def _read_number_formats(archive: ZipFile) -> dict[int, str]:
 def _scan_cells(sheet_xml: bytes, number_formats: dict[int, str]) -> CellStyles:
     """It also checks the size: Calamine allocates the rectangle up to the last filled cell."""
     styles = {}
+    row_index = column_index = -1
     row_count = column_count = 0
-    for cell in _FILLED_CELL.finditer(sheet_xml):
-        reference = cell["reference"].decode()
-        row_index, column_index = xl_cell_to_rowcol(reference)
+    for tag in _ROW_OR_CELL.finditer(sheet_xml):
+        # A row or a cell without a reference follows the previous one.
+        if tag["row"]:
+            row_index = int(tag["number"]) - 1 if tag["number"] else row_index + 1
+            column_index = -1
+            continue
+        column_index += 1
+        if tag["letters"]:
+            row_index, column_index = int(tag["number"]) - 1, _parse_column_index(tag["letters"])
+        if tag["empty"] or tag["end"]:
+            continue
         row_count = max(row_count, row_index + 1)
         column_count = max(column_count, column_index + 1)
         check_size(row_count * column_count, MAX_CELL_COUNT)
-        number_format = number_formats.get(int(cell["style"] or 0), "")
-        if number_format or cell["formula"]:
-            styles[reference] = (number_format, bool(cell["formula"]))
+        number_format = number_formats.get(int(tag["style"] or 0), "")
+        if number_format or tag["formula"]:
+            styles[row_index, column_index] = (number_format, bool(tag["formula"]))
     return styles
+
+
+def _parse_column_index(letters: bytes) -> int:
+    number = 0
+    for letter in letters.upper():
+        number = number * 26 + letter - ord("A") + 1
+    return number - 1
 
 
 def _format_row(values: Sequence[object], row_index: int, styles: CellStyles) -> list[str]:
     return [
-        _format_cell(value, *styles.get(xl_rowcol_to_cell_fast(row_index, index), ("", False)))
+        _format_cell(value, *styles.get((row_index, index), ("", False)))
         for index, value in enumerate(values)
     ]
 

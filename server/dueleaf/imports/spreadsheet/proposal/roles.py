@@ -143,7 +143,11 @@ def _assign_phones_and_date(proposal: RoleProposal, columns: list[Column]) -> No
 
 
 def _assign_categories(proposal: RoleProposal, columns: list[Column]) -> None:
+    has_credit_column = bool(proposal.list_columns(ColumnRole.CREDIT))
     for column in proposal.list_unassigned(columns):
+        # Beside a credit column, "Payment" under "Details" is only a note.
+        if has_credit_column and column.label is Label.ITEM:
+            continue
         if role := propose_category_role(column):
             proposal.roles[column] = role
             if not are_values_conclusive(column):

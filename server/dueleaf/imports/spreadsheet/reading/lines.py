@@ -35,7 +35,7 @@ def read_lines(table: Table, mapping: SheetMapping, context: SheetContext) -> Ta
         void_flags = match_rows(layout, mapping.void_values)
         void_row_count += sum(void_flags)
         totals = remove_totals(layout, _build_row_lines(layout, void_flags))
-        row_lines += _resolve_customers(layout, flag_other_sections(totals, mapping.row_kind))
+        row_lines += _resolve_customers(layout, flag_other_sections(layout, totals))
         if totals.file_total is not None and mapping.row_kind is not RowKind.RUNNING_BALANCE:
             file_totals.append(totals.file_total)
     flag_repeats(layouts[0], row_lines)

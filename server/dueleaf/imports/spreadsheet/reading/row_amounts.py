@@ -76,11 +76,15 @@ def _read_column(layout: Layout, index: int) -> list[CellAmount]:
     if has_other_currency(layout.table.headers[index], layout.context.currency):
         return [ReviewReason.OTHER_CURRENCY if text else None for text in texts]
     amounts = read_amounts(texts, layout.context.currency)
-    # Some programs already write the credit column with minus signs.
-    has_positive = any(isinstance(amount, Decimal) and amount > 0 for amount in amounts)
-    if layout.mapping.column_roles[index] is ColumnRole.CREDIT and has_positive:
-        return [-amount if isinstance(amount, Decimal) else amount for amount in amounts]
-    return amounts
+    if layout.mapping.column_roles[index] is not ColumnRole.CREDIT:
+        return amounts
+    # Beside the debits, some programs already write the credits with minus signs.
+    has_debits = (
+        layout.indexes_by_role[ColumnRole.DEBIT] or layout.indexes_by_role[ColumnRole.AMOUNT]
+    )
+    if has_debits and all(amount <= 0 for amount in amounts if isinstance(amount, Decimal)):
+        return amounts
+    return [-amount if isinstance(amount, Decimal) else amount for amount in amounts]
 
 
 def _sum_cells(row: Row, amounts_by_index: dict[int, CellAmount]) -> RowAmount:

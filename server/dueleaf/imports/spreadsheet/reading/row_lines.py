@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from dueleaf.core.fields import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
-from dueleaf.imports.mapping import ColumnRole, RowKind
+from dueleaf.imports.mapping import CATEGORY_ROLES, ColumnRole, RowKind
 from dueleaf.imports.models import LineKind, ReviewReason
 from dueleaf.imports.schemas import Line
 from dueleaf.imports.spreadsheet.amounts import is_amount, is_other_currency
@@ -13,7 +13,7 @@ from dueleaf.imports.spreadsheet.phones import choose_phone
 from dueleaf.imports.spreadsheet.reading.layout import Layout
 from dueleaf.imports.spreadsheet.reading.row_amounts import RowAmount
 from dueleaf.imports.spreadsheet.table import Row
-from dueleaf.imports.spreadsheet.values import is_not_owed_remark
+from dueleaf.imports.spreadsheet.values import is_not_owed_remark, is_partial_remark
 from dueleaf.imports.spreadsheet.words import has_digit, has_letter
 
 # A cheque needs a bank, and many lists name none.
@@ -31,12 +31,11 @@ class RowLine:
 def build_row_line(layout: Layout, row: Row, amount: RowAmount) -> RowLine:
     name = " ".join(layout.list_texts(row, ColumnRole.NAME))
     date_text = layout.get_text(row, ColumnRole.DATE)
-    notes = layout.list_texts(row, ColumnRole.NOTE)
     line = Line(
         kind=_get_line_kind(layout, row),
         name=name[:MAX_NAME_LENGTH],
         amount=amount.value,
-        note=" · ".join(notes)[:MAX_NOTE_LENGTH] or None,
+        note=_get_note(layout, row)[:MAX_NOTE_LENGTH] or None,
         occurred_on=read_past_date(date_text, layout.mapping.date_order, layout.context.today),
     )
     _set_phone(layout, row, line)
@@ -67,6 +66,13 @@ def _get_line_kind(layout: Layout, row: Row) -> LineKind:
     return LineKind.BALANCE if any(map(is_opening_note, texts)) else LineKind.TRANSACTION
 
 
+def _get_note(layout: Layout, row: Row) -> str:
+    """A column of details that serves as the side is still the note."""
+    details = layout.get_labelled_text(row, Label.ITEM)
+    is_side = details in layout.list_texts(row, *CATEGORY_ROLES)
+    return " · ".join(layout.list_texts(row, ColumnRole.NOTE)) or (details if is_side else "")
+
+
 def _set_phone(layout: Layout, row: Row, line: Line) -> None:
     texts = list(filter(has_digit, layout.list_texts(row, ColumnRole.PHONE)))
     line.phone_e164 = choose_phone(texts, layout.context.country)
@@ -93,8 +99,9 @@ def _find_not_owed_remark(layout: Layout, row: Row, line: Line) -> str | None:
     if line.kind is LineKind.CHEQUE or line.amount is None or line.amount <= 0:
         return None
     settings = [row.get_cell(index) for index in layout.indexes_by_label[Label.IRRELEVANT]]
-    for text in layout.list_texts(row, *_REMARK_ROLES):
-        if text not in settings and has_letter(text) and is_not_owed_remark(text):
+    for text in filter(has_letter, layout.list_texts(row, *_REMARK_ROLES)):
+        is_in_balance = layout.indexes_by_label[Label.BALANCE] and is_partial_remark(text)
+        if text not in settings and is_not_owed_remark(text) and not is_in_balance:
             return text
     if layout.indexes_by_label[Label.BALANCE] or layout.indexes_by_role[ColumnRole.CREDIT]:
         return None

@@ -6,11 +6,13 @@ from decimal import Decimal
 from dueleaf.imports.mapping import ColumnRole
 from dueleaf.imports.models import LineKind, ReviewReason
 from dueleaf.imports.schemas import Line
-from dueleaf.imports.spreadsheet.labels import has_total_word, is_total_label
+from dueleaf.imports.spreadsheet.labels import has_total_word, is_final_total_label, is_total_label
 from dueleaf.imports.spreadsheet.reading.layout import Layout
 from dueleaf.imports.spreadsheet.reading.row_lines import RowLine
+from dueleaf.imports.spreadsheet.table import Row
 from dueleaf.imports.spreadsheet.words import has_letter, split_words
 
+_MAX_FOOTER_ROW_COUNT = 3
 _LABEL_ROLES = (None, ColumnRole.DATE, ColumnRole.PHONE, ColumnRole.NOTE, ColumnRole.SIDE)
 
 
@@ -57,8 +59,8 @@ class _RowsAbove:
 class Totals:
     # The rows that are no totals, and the flagged ones that may be.
     row_lines: list[RowLine]
-    # Those that equal the sum of all rows above them.
-    closing_row_numbers: list[int]
+    # The last total, if it is the sum of all rows above it.
+    closing_row: Row | None
     file_total: Decimal | None
 
 
@@ -67,7 +69,7 @@ def remove_totals(layout: Layout, row_lines: list[RowLine]) -> Totals:
     totals, suspects = _separate_totals(layout, row_lines, suspect_any_name=False)
     if totals.file_total != sum(item.line.amount or 0 for item in totals.row_lines):
         totals, suspects = _separate_totals(layout, row_lines, suspect_any_name=True)
-        for item in suspects + _list_sums_of_all_others(totals.row_lines):
+        for item in suspects + _list_outlying_totals(totals.row_lines):
             item.line.flag_for_review(ReviewReason.POSSIBLE_TOTAL)
     return totals
 
@@ -76,14 +78,14 @@ def _separate_totals(
     layout: Layout, row_lines: list[RowLine], *, suspect_any_name: bool
 ) -> tuple[Totals, list[RowLine]]:
     above = _RowsAbove()
-    kept, suspects, closing_row_numbers = [], [], []
-    file_total = None
+    kept, suspects = [], []
+    closing_row = file_total = None
     last_item = next((item for item in reversed(row_lines) if item.line.amount), None)
     for item in row_lines:
         amount = item.line.amount
         if _is_total(layout, item, above, is_last=item is last_item):
-            if amount == above.total:
-                closing_row_numbers.append(item.row.number)
+            is_closing = amount == above.total and is_final_total_label(item.line.name)
+            closing_row = item.row if is_closing else None
             is_subtotal = amount != above.total and above.count_summands(amount) > 0
             if item is last_item and not is_subtotal:
                 file_total = amount
@@ -95,20 +97,37 @@ def _separate_totals(
             above.end_section()
         else:
             above.add_row(item.line.name, amount)
-    return Totals(kept, closing_row_numbers, file_total), suspects
+    return Totals(kept, closing_row, file_total), suspects
 
 
-def _list_sums_of_all_others(row_lines: list[RowLine]) -> list[RowLine]:
-    """Find a total that stands above its rows, or below a customer who was taken for a subtotal."""
+def _list_outlying_totals(row_lines: list[RowLine]) -> list[RowLine]:
+    """Find the totals that do not stand directly below their rows."""
     items = [item for item in row_lines if item.line.amount]
-    total = sum(item.line.amount or 0 for item in items)
-    return [
-        item
-        for item in items[:1] + items[-1:]
-        if len(items) > 2
-        and 2 * (item.line.amount or 0) == total
-        and not _has_own_details(item.line)
-    ]
+    amounts = [item.line.amount or Decimal(0) for item in items]
+    indexes = [*_find_group_headings(amounts), *_find_footer(amounts)]
+    return [items[index] for index in indexes if not _has_own_details(items[index].line)]
+
+
+def _find_group_headings(amounts: list[Decimal]) -> list[int]:
+    """Return their indexes if all of `amounts` are groups that each start with their own sum."""
+    indexes = []
+    remainder = Decimal(0)
+    for index, amount in enumerate(amounts):
+        if remainder == 0:
+            indexes.append(index)
+            remainder = amount
+        else:
+            remainder -= amount
+    # Pairs of equal amounts are no evidence.
+    return indexes if remainder == 0 and len(amounts) > 2 * len(indexes) else []
+
+
+def _find_footer(amounts: list[Decimal]) -> range:
+    """Return the indexes of a few last rows, such as a count, if the total ends them."""
+    for start in range(max(2, len(amounts) - _MAX_FOOTER_ROW_COUNT), len(amounts)):
+        if sum(amounts[:start]) == amounts[-1]:
+            return range(start, len(amounts))
+    return range(0)
 
 
 def _has_own_details(line: Line) -> bool:

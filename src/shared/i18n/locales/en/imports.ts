@@ -60,6 +60,8 @@ export default {
     row_kind: 'A customer has several rows. Check what each row is.',
     date_order: 'Check whether dates start with the day or the month.',
     suppliers: 'The title mentions suppliers. Import only what customers owe you.',
+    mostly_credits:
+      'Most customers come out in credit. If a minus means that they owe you, set that column to Credit.',
     total_differs: 'The rows do not add up to the file’s total.',
   },
   roles: {
