@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/shared/i18n';
-import { formatDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
+import { formatShortDate, formatTime, getCalendarDate, getToday } from '@/shared/lib/dates';
 import { formatPhone } from '@/shared/lib/phone';
 import type { Customer } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
@@ -16,7 +16,7 @@ export function useFormatIdentity(): (customer: Customer) => string {
   return useCallback(
     ({ phoneE164, createdAt }) => {
       if (phoneE164 !== null) return formatPhone(phoneE164);
-      const date = formatDate(getCalendarDate(createdAt, timezone), language);
+      const date = formatShortDate(getCalendarDate(createdAt, timezone), language, getToday(timezone));
       return t('customer.addedAt', { date, time: formatTime(createdAt, timezone) });
     },
     [t, language, timezone],

@@ -45,10 +45,10 @@ export function EntryDetailScreen({ navigation, route }: StackScreenProps<'Entry
         <>
           <EntryCard entry={detail.entry} />
           <EntryActions entry={detail.entry} />
+          <EarlierVersions {...detail} />
           <EntryLinks entry={detail.entry} />
           <EntryPhoto {...detail} />
           <EntryMetadata {...detail} />
-          <EarlierVersions {...detail} />
         </>
       ) : (
         <>

@@ -9,40 +9,38 @@ import { useRowLayout } from './useRowLayout';
 
 /** In characters. A longer amount needs the badge's width. */
 const MAX_LENGTH_BESIDE_BADGE = 11;
+/** In points: what a character of an amount needs to stay legible, and a cell's padding. */
+const MIN_CHARACTER_WIDTH = 7;
+const CELL_PADDING = 20;
 
-/** Two or three amounts side by side. They stack only at very large text sizes. */
+function countCharacters({ amountText }: Figure): number {
+  return removeInvisibleMarks(amountText).length;
+}
+
+/** Two or three amounts side by side. One that would shrink too far moves to the next line. */
 export function FigureCard({ figures }: { figures: readonly Figure[] }) {
   const styles = useStyles();
   const layout = useRowLayout();
-  const isStacked = layout === 'stacked';
-  const hasRoomForBadge =
-    layout === 'regular' &&
-    figures.every(
-      ({ amountText }) => removeInvisibleMarks(amountText).length <= MAX_LENGTH_BESIDE_BADGE,
-    );
+  const maxLength = Math.max(...figures.map(countCharacters));
+  const hasRoomForBadge = layout === 'regular' && maxLength <= MAX_LENGTH_BESIDE_BADGE;
+  const flexBasis = layout === 'stacked' ? '100%' : maxLength * MIN_CHARACTER_WIDTH + CELL_PADDING;
 
   return (
-    <Card isPadded={false} style={[styles.card, !isStacked && styles.columns]}>
-      {figures.map((figure, index) => (
-        <View key={index} style={!isStacked && styles.column}>
-          <FigureCell {...figure} hasRoomForBadge={hasRoomForBadge} />
-          {index > 0 && !isStacked && <View style={styles.divider} />}
-        </View>
-      ))}
+    <Card isPadded={false}>
+      <View style={styles.cells}>
+        {figures.map((figure, index) => (
+          <View key={index} style={{ flexGrow: 1, flexBasis }}>
+            <FigureCell {...figure} hasRoomForBadge={hasRoomForBadge} />
+            <View style={styles.divider} />
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  card: { paddingHorizontal: 6 },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-  divider: {
-    position: 'absolute',
-    start: 0,
-    top: spacing.sm,
-    bottom: spacing.sm,
-    width: 1,
-    backgroundColor: colors.divider,
-  },
+  // Clips the divider before the first cell of each line.
+  cells: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: 6, overflow: 'hidden' },
+  divider: { position: 'absolute', start: -1, top: spacing.sm, bottom: spacing.sm, width: 1, backgroundColor: colors.divider },
 }));

@@ -9,7 +9,7 @@ import { getCurrencySymbol } from '@/shared/lib/currencies';
 import { addCurrencySymbol, type MinorUnits } from '@/shared/lib/money';
 import { useBusiness } from '@/shared/session';
 import type { Tone } from '@/shared/theme';
-import { NumericText, RoundingOffer, Text } from '@/shared/ui';
+import { NumericText, RoundingOffer, Text, useIsShortWindow } from '@/shared/ui';
 
 import {
   computeResultText,
@@ -30,6 +30,7 @@ export function AmountDisplay({ tone, expression, error, onRound, children }: Am
   const { t } = useTranslation(['common', 'ledger']);
   const { currency } = useBusiness();
   const symbol = getCurrencySymbol(currency, useLanguage());
+  const isShortWindow = useIsShortWindow();
   const resultText = computeResultText(expression, currency);
   const result = parseAmount(resultText, currency);
   const isCalculation = hasOperator(expression);
@@ -51,7 +52,7 @@ export function AmountDisplay({ tone, expression, error, onRound, children }: Am
   const errorMessage = getErrorMessage();
   return (
     <View>
-      <View accessible aria-live="polite" testID="entry-amount" style={styles.amount}>
+      <View accessible aria-live="polite" testID="entry-amount" style={!isShortWindow && styles.amount}>
         {isCalculation && (
           <Text variant="label" color="textSecondary" align="center">
             {isolateLeftToRight(formatExpression(expression))}

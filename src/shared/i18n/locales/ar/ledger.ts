@@ -228,7 +228,7 @@ export default {
   merge: {
     open: 'دمج مع زبون آخر',
     purpose: 'لزبون أُضيف مرتين.',
-    offer: 'قد يكون {{name}} مكررًا في الدفتر.',
+    offer: 'زبون مكرر؟ {{name}}',
     review: 'مراجعة',
     title: 'دمج زبونين',
     mergeWith: 'دمج {{name}} مع',

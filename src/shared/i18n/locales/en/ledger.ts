@@ -213,7 +213,7 @@ export default {
   merge: {
     open: 'Merge with another customer',
     purpose: 'For a customer who was added twice.',
-    offer: '{{name}} may be in the ledger twice.',
+    offer: 'Added twice? {{name}}',
     review: 'Review',
     title: 'Merge customers',
     mergeWith: 'Merge {{name}} with',

@@ -216,7 +216,7 @@ export default {
   merge: {
     open: 'איחוד עם לקוח אחר',
     purpose: 'ללקוח שנוסף פעמיים.',
-    offer: 'ייתכן ש־{{name}} מופיע בפנקס פעמיים.',
+    offer: 'לקוח כפול? {{name}}',
     review: 'בדיקה',
     title: 'איחוד לקוחות',
     mergeWith: 'איחוד {{name}} עם',
