@@ -16,7 +16,11 @@ export function useFormatIdentity(): (customer: Customer) => string {
   return useCallback(
     ({ phoneE164, createdAt }) => {
       if (phoneE164 !== null) return formatPhone(phoneE164);
-      const date = formatShortDate(getCalendarDate(createdAt, timezone), language, getToday(timezone));
+      const date = formatShortDate(
+        getCalendarDate(createdAt, timezone),
+        language,
+        getToday(timezone),
+      );
       return t('customer.addedAt', { date, time: formatTime(createdAt, timezone) });
     },
     [t, language, timezone],

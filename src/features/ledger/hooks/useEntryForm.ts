@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useLimitCheck } from '@/features/entries';
 import { usePhotoField } from '@/features/media';
@@ -39,10 +39,10 @@ export function useEntryForm({ draft, customer, baseBalance, onSavingChange }: E
     defaultValues: draft.initialValues,
   });
   const photoField = usePhotoField(draft.clientId, form);
-  const { dirtyFields } = form.formState;
-  const allowLeaving = useDiscardGuard(
-    Boolean(dirtyFields.amount || dirtyFields.note || photoField.isDirty),
-  );
+  // Reading `form.formState` here would render the whole sheet again on Save.
+  const [amount, note] = useWatch({ control: form.control, name: ['amount', 'note'] });
+  const isEdited = amount !== draft.initialValues.amount || note !== draft.initialValues.note;
+  const disableDiscardGuard = useDiscardGuard(isEdited || photoField.isDirty);
 
   async function saveEntry(values: EntryFormOutput) {
     const increase = baseBalance + getBalanceChange(values) - customer.balance;
@@ -58,7 +58,7 @@ export function useEntryForm({ draft, customer, baseBalance, onSavingChange }: E
       form.setError('root', { message: getErrorMessage(error) });
       return;
     }
-    allowLeaving();
+    disableDiscardGuard();
     navigation.goBack();
     if (write) showSavedToast(write, customer.name);
   }

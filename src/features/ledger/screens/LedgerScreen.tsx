@@ -9,17 +9,10 @@ import { useRefreshControl } from '@/shared/lists';
 import { useLedger, type Customer } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import {
-  Button,
-  CardRow,
-  Screen,
-  SectionHeader,
-  useListContentStyle,
-  useRowLayout,
-} from '@/shared/ui';
+import { Button, Screen, SectionHeader, useListContentStyle } from '@/shared/ui';
 
 import { ArchivedRow } from '../components/list/ArchivedRow';
-import { CustomerRow } from '../components/list/CustomerRow';
+import { CustomerListItem } from '../components/list/CustomerListItem';
 import { LedgerHeader } from '../components/list/LedgerHeader';
 import { LedgerPlaceholder } from '../components/list/LedgerPlaceholder';
 import { RecordResults } from '../components/search/RecordResults';
@@ -42,7 +35,6 @@ export function LedgerScreen() {
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl();
   const rowHeight = useCustomerRowHeight();
-  const dividerInset = useRowLayout() === 'regular' ? 'avatar' : 'text';
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
@@ -61,15 +53,15 @@ export function LedgerScreen() {
         data={visibleCustomers}
         keyExtractor={(customer) => customer.id}
         renderItem={({ item, index }) => (
-          <CardRow index={index} rowCount={visibleCustomers.length} dividerInset={dividerInset}>
-            <CustomerRow
-              customer={item}
-              today={today}
-              isPendingSync={unsyncedIds.has(item.id)}
-              hasNamesake={namesakeIds.has(item.id)}
-              phoneQuery={phoneQuery}
-            />
-          </CardRow>
+          <CustomerListItem
+            index={index}
+            rowCount={visibleCustomers.length}
+            customer={item}
+            today={today}
+            isPendingSync={unsyncedIds.has(item.id)}
+            hasNamesake={namesakeIds.has(item.id)}
+            phoneQuery={phoneQuery}
+          />
         )}
         getItemLayout={(_, index) => ({
           index,

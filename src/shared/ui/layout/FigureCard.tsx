@@ -42,5 +42,12 @@ export function FigureCard({ figures }: { figures: readonly Figure[] }) {
 const useStyles = createStyles(({ colors, spacing }) => ({
   // Clips the divider before the first cell of each line.
   cells: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: 6, overflow: 'hidden' },
-  divider: { position: 'absolute', start: -1, top: spacing.sm, bottom: spacing.sm, width: 1, backgroundColor: colors.divider },
+  divider: {
+    position: 'absolute',
+    start: -1,
+    top: spacing.sm,
+    bottom: spacing.sm,
+    width: 1,
+    backgroundColor: colors.divider,
+  },
 }));

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,20 +18,28 @@ import {
   hasOperator,
   type Expression,
 } from '../../model/calculator';
+import type { EntryFormInput, EntryFormOutput } from '../../model/entryForm';
 
 interface AmountDisplayProps extends PropsWithChildren {
   tone: Tone;
   expression: Expression;
-  error?: string;
+  control: Control<EntryFormInput, unknown, EntryFormOutput>;
   onRound: (amount: MinorUnits) => void;
 }
 
 /** The amount that will be saved, under its calculation. */
-export function AmountDisplay({ tone, expression, error, onRound, children }: AmountDisplayProps) {
+export function AmountDisplay({
+  tone,
+  expression,
+  control,
+  onRound,
+  children,
+}: AmountDisplayProps) {
   const { t } = useTranslation(['common', 'ledger']);
   const { currency } = useBusiness();
   const symbol = getCurrencySymbol(currency, useLanguage());
   const isShortWindow = useIsShortWindow();
+  const error = useFormState({ control }).errors.amount?.message;
   const resultText = computeResultText(expression, currency);
   const result = parseAmount(resultText, currency);
   const isCalculation = hasOperator(expression);
@@ -52,7 +61,12 @@ export function AmountDisplay({ tone, expression, error, onRound, children }: Am
   const errorMessage = getErrorMessage();
   return (
     <View>
-      <View accessible aria-live="polite" testID="entry-amount" style={!isShortWindow && styles.amount}>
+      <View
+        accessible
+        aria-live="polite"
+        testID="entry-amount"
+        style={!isShortWindow && styles.amount}
+      >
         {isCalculation && (
           <Text variant="label" color="textSecondary" align="center">
             {isolateLeftToRight(formatExpression(expression))}

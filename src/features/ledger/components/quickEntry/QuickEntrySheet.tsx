@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormStateSubscribe, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -44,7 +44,6 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { form, photoField, submitForm } = useEntryForm(options);
   const { clearErrors, control, getValues, setValue } = form;
-  const { errors } = form.formState;
   const [classification, expression] = useWatch({ control, name: ['classification', 'amount'] });
   const { type, category } = classification;
   const { tone } = CATEGORY_APPEARANCES[getCategoryName(classification)];
@@ -83,7 +82,12 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
       onClose={navigation.goBack}
       footer={
         <>
-          {errors.root?.message && <Banner tone="error" message={errors.root.message} />}
+          <FormStateSubscribe
+            control={control}
+            render={({ errors }) =>
+              errors.root?.message && <Banner tone="error" message={errors.root.message} />
+            }
+          />
           {!isKeyboardVisible && <Keypad onPressKey={handlePressKey} />}
           <Button
             tone={tone}
@@ -107,12 +111,7 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
         value={type}
         onChange={(value) => setClassification(createClassification(value))}
       />
-      <AmountDisplay
-        tone={tone}
-        expression={expression}
-        error={errors.amount?.message}
-        onRound={setAmount}
-      >
+      <AmountDisplay tone={tone} expression={expression} control={control} onRound={setAmount}>
         <BalancePreview
           customer={customer}
           classification={classification}
