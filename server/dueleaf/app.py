@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from dueleaf.accounts.routes import router as accounts_router
 from dueleaf.activity_feed.routes import router as activity_router
 from dueleaf.attachments.routes import router as attachments_router
 from dueleaf.auth.routes import router as auth_router
@@ -40,6 +41,7 @@ GZIP_LEVEL = 3
 UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, XLSX_MEDIA_TYPE)
 
 ROUTERS = [
+    accounts_router,
     activity_router,
     drafts_router,
     attachments_router,

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from dueleaf.accounts.notices import send_queued_emails
 from dueleaf.auth.jobs import purge_expired_credentials
 from dueleaf.backups.jobs import send_due_backups
 from dueleaf.billing.jobs import renew_subscriptions
@@ -13,6 +14,7 @@ from dueleaf.reminders.jobs import queue_monthly_reminders
 from dueleaf.whatsapp.jobs import process_whatsapp_messages, purge_whatsapp_messages
 
 JOBS = [
+    Job(send_queued_emails, timedelta(minutes=5)),
     Job(purge_expired_credentials, timedelta(minutes=10)),
     Job(send_cheque_notifications, timedelta(minutes=1)),
     Job(purge_push_deliveries, timedelta(hours=1)),

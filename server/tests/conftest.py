@@ -41,6 +41,11 @@ async def database(settings):
     await database.close()
 
 
+@pytest.fixture(autouse=True)
+def lower_bcrypt_cost(monkeypatch):
+    monkeypatch.setattr("dueleaf.auth.codes.BCRYPT_COST", 4)
+
+
 @pytest.fixture
 def clock():
     return FakeClock(START_TIME)

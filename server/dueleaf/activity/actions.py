@@ -48,6 +48,7 @@ class ActivityAction(StrEnum):
     MEMBER_JOINED = auto()
     MEMBER_RENAMED = auto()
     MEMBER_REMOVED = auto()
+    MEMBER_LEFT = auto()
     INVITATION_CANCELLED = auto()
     BUSINESS_UPDATED = auto()
     SUBSCRIPTION_PAID = auto()

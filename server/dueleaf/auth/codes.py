@@ -1,6 +1,7 @@
 """One-time sign-in codes. No database connection is held during bcrypt or delivery."""
 
 import asyncio
+import math
 import secrets
 from datetime import timedelta
 
@@ -9,13 +10,13 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.auth import texts
-from dueleaf.auth.models import SignInCode
+from dueleaf.auth.models import CodePurpose, SignInCode
+from dueleaf.auth.schemas import CodeRequest, CodeVerification
 from dueleaf.auth.sessions import create_session
 from dueleaf.auth.users import get_contact_provider, get_or_create_user_id
 from dueleaf.core.contacts import is_email_address
 from dueleaf.core.container import Container
 from dueleaf.core.errors import CodeInvalidError, RateLimitedError, ValidationFailedError
-from dueleaf.core.i18n import Language
 from dueleaf.core.locks import acquire_advisory_lock
 from dueleaf.core.protocols import Email
 
@@ -25,13 +26,11 @@ MAX_ATTEMPT_COUNT = 5
 BCRYPT_COST = 10
 
 
-async def send_code(
-    container: Container, contact: str, language: Language, ip_address: str
-) -> None:
+async def send_code(container: Container, request: CodeRequest, ip_address: str) -> None:
     code = f"{secrets.randbelow(1_000_000):06d}"
-    code_id = await _store_code(container, contact, code, ip_address)
+    code_id = await _store_code(container, request, code, ip_address)
     try:
-        await _deliver_code(container, contact, code, language)
+        await _deliver_code(container, request, code)
     except Exception:
         # A sender's outage must neither use up the contact's limit nor replace its earlier code.
         async with container.database.begin() as session:
@@ -41,30 +40,41 @@ async def send_code(
         raise
 
 
-async def verify_code(container: Container, contact: str, code: str) -> str:
-    """Exchange the newest code of `contact` for a session token."""
-    stored_code = await _count_attempt(container, contact)
+async def sign_in_with_code(container: Container, body: CodeVerification) -> str:
+    """Exchange the newest code of the contact for a session token."""
+    await redeem_code(container, body.contact, body.code)
+    now = container.clock.now()
+    provider = get_contact_provider(body.contact)
+    async with container.database.begin() as session:
+        user_id = await get_or_create_user_id(session, provider, body.contact, now)
+        return create_session(session, user_id, now, body.device_name)
+
+
+async def redeem_code(
+    container: Container, contact: str, code: str, purpose: CodePurpose = CodePurpose.SIGN_IN
+) -> None:
+    """Use up the newest code of `contact`, or raise `CodeInvalidError`."""
+    stored_code = await _count_attempt(container, contact, purpose)
     if stored_code is None or not await asyncio.to_thread(
         bcrypt.checkpw, code.encode(), stored_code.code_hash.encode()
     ):
         raise CodeInvalidError("code is wrong, expired, used or out of attempts")
-
-    now = container.clock.now()
-    provider = get_contact_provider(contact)
     async with container.database.begin() as session:
         if not await _consume_code(session, stored_code.id):
             raise CodeInvalidError("code was used by a concurrent request")
-        user_id = await get_or_create_user_id(session, provider, contact, now)
-        return create_session(session, user_id, now)
 
 
-async def _store_code(container: Container, contact: str, code: str, ip_address: str) -> int:
+async def _store_code(
+    container: Container, request: CodeRequest, code: str, ip_address: str
+) -> int:
+    contact = request.contact
     # The first check spares a refused request the cost of bcrypt; the second one decides.
     async with container.database.begin() as session:
         await _check_rate_limits(container, session, contact, ip_address)
     code_hash = await asyncio.to_thread(bcrypt.hashpw, code.encode(), bcrypt.gensalt(BCRYPT_COST))
     stored_code = SignInCode(
         contact=contact,
+        purpose=request.purpose,
         ip_address=ip_address,
         code_hash=code_hash.decode(),
         created_at=container.clock.now(),
@@ -80,12 +90,22 @@ async def _store_code(container: Container, contact: str, code: str, ip_address:
 async def _check_rate_limits(
     container: Container, session: AsyncSession, contact: str, ip_address: str
 ) -> None:
-    is_recent = SignInCode.created_at > container.clock.now() - RATE_LIMIT_WINDOW
+    window_start = container.clock.now() - RATE_LIMIT_WINDOW
 
     async def check_limit(scope: str, condition: ColumnElement[bool], limit: int) -> None:
-        result = await session.execute(select(func.count()).where(is_recent, condition))
-        if result.scalar_one() >= limit:
-            raise RateLimitedError(f"reached limit={limit} codes per {scope} and hour")
+        # The next request is allowed when this code leaves the window.
+        oldest_counted_at = await session.scalar(
+            select(SignInCode.created_at)
+            .where(SignInCode.created_at > window_start, condition)
+            .order_by(SignInCode.created_at.desc())
+            .offset(limit - 1)
+            .limit(1)
+        )
+        if oldest_counted_at is not None:
+            raise RateLimitedError(
+                f"reached limit={limit} codes per {scope} and hour",
+                retry_after_seconds=math.ceil((oldest_counted_at - window_start).total_seconds()),
+            )
 
     settings = container.settings
     is_unused_by_contact = _match_delivered_codes(contact) & ~SignInCode.is_consumed
@@ -94,12 +114,14 @@ async def _check_rate_limits(
     await check_limit("IP address", is_from_address, settings.hourly_codes_per_address)
 
 
-async def _deliver_code(container: Container, contact: str, code: str, language: Language) -> None:
+async def _deliver_code(container: Container, request: CodeRequest, code: str) -> None:
+    contact, language = request.contact, request.language
     if is_email_address(contact):
+        subject, text = texts.CODE_EMAILS[request.purpose]
         email = Email(
             recipient=contact,
-            subject=texts.CODE_EMAIL_SUBJECT.render(language),
-            text=texts.CODE_EMAIL_TEXT.render(language, code=code),
+            subject=subject.render(language),
+            text=text.render(language, code=code),
         )
         await container.email_sender.send_email(email)
     elif container.code_sender is not None:
@@ -108,9 +130,13 @@ async def _deliver_code(container: Container, contact: str, code: str, language:
         raise ValidationFailedError("contact is a phone number, and no CodeSender is configured")
 
 
-async def _count_attempt(container: Container, contact: str) -> SignInCode | None:
+async def _count_attempt(
+    container: Container, contact: str, purpose: CodePurpose
+) -> SignInCode | None:
     """Commit an attempt before it is checked, so that concurrent guesses share the limit."""
-    newest_id = select(func.max(SignInCode.id)).where(_match_delivered_codes(contact))
+    newest_id = select(func.max(SignInCode.id)).where(
+        _match_delivered_codes(contact), SignInCode.purpose == purpose
+    )
     async with container.database.begin() as session:
         return await session.scalar(
             update(SignInCode)

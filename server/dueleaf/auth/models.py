@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dueleaf.core.models import Base
@@ -13,6 +14,15 @@ class IdentityProvider(StrEnum):
     PHONE = auto()
     APPLE = auto()
     GOOGLE = auto()
+
+
+CONTACT_PROVIDERS = [IdentityProvider.EMAIL, IdentityProvider.PHONE]
+
+
+class CodePurpose(StrEnum):
+    SIGN_IN = auto()
+    # Its recipient passes this code to the owner, so it must not sign anyone in.
+    BACKUP_EMAIL = auto()
 
 
 class User(Base):
@@ -33,6 +43,13 @@ class UserIdentity(Base):
     # A normalized contact, or the `sub` claim of the provider's identity token.
     subject: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
+    created_at: Mapped[datetime]
+
+    @property
+    def contact(self) -> str | None:
+        """The email address or phone number, or None for Apple and Google."""
+        return self.subject if self.provider in CONTACT_PROVIDERS else None
 
 
 class AppleToken(Base):
@@ -55,6 +72,9 @@ class UserSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime] = mapped_column(index=True)
+    device_name: Mapped[str | None]
+    # The `ContactChange` objects that this phone's user has not dismissed.
+    contact_changes: Mapped[list[object]] = mapped_column(JSONB, server_default="[]")
 
 
 class DeletedAccountToken(Base):
@@ -67,13 +87,14 @@ class DeletedAccountToken(Base):
 
 
 class SignInCode(Base):
-    """A code that was requested. Only the newest delivered code of a contact can be verified."""
+    """A code that was requested. Only the newest delivered code per contact and purpose works."""
 
     __tablename__ = "sign_in_codes"
     __table_args__ = (Index(None, "contact", "id"), Index(None, "ip_address", "created_at"))
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     contact: Mapped[str]
+    purpose: Mapped[CodePurpose] = mapped_column(server_default=CodePurpose.SIGN_IN)
     ip_address: Mapped[str]
     code_hash: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)

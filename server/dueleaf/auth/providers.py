@@ -16,34 +16,45 @@ from dueleaf.core.logs import logger
 from dueleaf.core.protocols import VerifiedIdentity
 
 
-async def sign_in_with_apple(container: Container, credential: AppleCredential) -> str:
-    """Exchange `credential` for a session token."""
+async def verify_apple_credential(
+    container: Container, credential: AppleCredential
+) -> tuple[VerifiedIdentity, str]:
+    """Return the identity and its refresh token."""
     apple = container.apple_identity
     if apple is None:
         raise NotFoundError("sign-in with Apple is not configured")
     identity = await apple.verify_token(credential.identity_token, credential.nonce)
     # Apple accepts a code once, so the exchange also refuses a replayed request.
-    refresh_token = await apple.exchange_code(credential.authorization_code, identity.subject)
+    return identity, await apple.exchange_code(credential.authorization_code, identity.subject)
 
+
+async def verify_google_credential(
+    container: Container, credential: IdentityCredential
+) -> VerifiedIdentity:
+    if container.google_identity is None:
+        raise NotFoundError("sign-in with Google is not configured")
+    return await container.google_identity.verify_token(credential.identity_token)
+
+
+async def sign_in_with_apple(container: Container, credential: AppleCredential) -> str:
+    """Exchange `credential` for a session token."""
+    identity, refresh_token = await verify_apple_credential(container, credential)
     now = container.clock.now()
     async with container.database.begin() as session:
         user_id = await _save_user(session, IdentityProvider.APPLE, identity, credential.name, now)
         await session.merge(
             AppleToken(user_id=user_id, subject=identity.subject, refresh_token=refresh_token)
         )
-        return create_session(session, user_id, now)
+        return create_session(session, user_id, now, credential.device_name)
 
 
 async def sign_in_with_google(container: Container, credential: IdentityCredential) -> str:
     """Exchange `credential` for a session token."""
-    if container.google_identity is None:
-        raise NotFoundError("sign-in with Google is not configured")
-    identity = await container.google_identity.verify_token(credential.identity_token)
-
+    identity = await verify_google_credential(container, credential)
     now = container.clock.now()
     async with container.database.begin() as session:
         user_id = await _save_user(session, IdentityProvider.GOOGLE, identity, credential.name, now)
-        return create_session(session, user_id, now)
+        return create_session(session, user_id, now, credential.device_name)
 
 
 async def revoke_apple_tokens(container: Container, user_id: UUID) -> None:

@@ -17,12 +17,12 @@ router = APIRouter(tags=["auth"])
 @router.post("/auth/code", status_code=status.HTTP_204_NO_CONTENT)
 async def send_code(body: CodeRequest, request: Request, container: ContainerDep) -> None:
     ip_address = request.client.host if request.client else ""
-    await codes.send_code(container, body.contact, body.language, ip_address)
+    await codes.send_code(container, body, ip_address)
 
 
 @router.post("/auth/verify")
 async def verify_code(body: CodeVerification, container: ContainerDep) -> SessionToken:
-    return SessionToken(token=await codes.verify_code(container, body.contact, body.code))
+    return SessionToken(token=await codes.sign_in_with_code(container, body))
 
 
 @router.post("/auth/apple")

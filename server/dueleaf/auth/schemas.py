@@ -1,7 +1,9 @@
-from typing import Annotated
+from datetime import datetime
+from typing import Annotated, Literal
 
 from pydantic import AfterValidator, StringConstraints
 
+from dueleaf.auth.models import CodePurpose, IdentityProvider
 from dueleaf.core.contacts import Contact
 from dueleaf.core.fields import Name
 from dueleaf.core.i18n import Language
@@ -20,17 +22,24 @@ TokenText = Annotated[str, StringConstraints(max_length=8192, pattern=r"^[!-~]+$
 class CodeRequest(RequestSchema):
     contact: Contact
     language: Language = Language.EN
+    purpose: CodePurpose = CodePurpose.SIGN_IN
 
 
-class CodeVerification(RequestSchema):
+class ContactCode(RequestSchema):
     contact: Contact
     code: Code
+
+
+class CodeVerification(ContactCode):
+    device_name: Name | None = None
+    """Names this phone in the user's list of sessions."""
 
 
 class IdentityCredential(RequestSchema):
     identity_token: TokenText
     name: Name | None = None
     """The user's name. Apple gives it only once, and outside the token."""
+    device_name: Name | None = None
 
 
 class AppleCredential(IdentityCredential):
@@ -41,3 +50,10 @@ class AppleCredential(IdentityCredential):
 
 class SessionToken(ResponseSchema):
     token: str
+
+
+class ContactChange(ResponseSchema):
+    action: Literal["added", "removed"]
+    provider: IdentityProvider
+    contact: str | None
+    at: datetime

@@ -26,7 +26,9 @@ CALLER_QUERY = (
 )
 
 
-def create_session(session: AsyncSession, user_id: UUID, now: datetime) -> str:
+def create_session(
+    session: AsyncSession, user_id: UUID, now: datetime, device_name: str | None = None
+) -> str:
     """Return a new session token. Only its hash is stored."""
     token = secrets.token_urlsafe(32)
     session.add(
@@ -36,6 +38,7 @@ def create_session(session: AsyncSession, user_id: UUID, now: datetime) -> str:
             user_id=user_id,
             created_at=now,
             last_used_at=now,
+            device_name=device_name,
         )
     )
     return token

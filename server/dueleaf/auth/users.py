@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BindParameter, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.auth.models import IdentityProvider, User, UserIdentity
+from dueleaf.auth.models import CONTACT_PROVIDERS, IdentityProvider, User, UserIdentity
 from dueleaf.core.contacts import is_email_address
 from dueleaf.core.locks import acquire_advisory_lock
 
@@ -21,8 +21,7 @@ async def get_or_create_user_id(
 
     A new identity joins the user of `linked_email`, for which `provider` must be authoritative.
     """
-    await acquire_advisory_lock(session, f"identity:{provider}:{subject}")
-    identity = await session.get(UserIdentity, (provider, subject))
+    identity = await lock_identity(session, provider, subject)
     if identity is not None:
         return identity.user_id
 
@@ -32,8 +31,16 @@ async def get_or_create_user_id(
         await session.flush()
     else:
         user_id = await get_or_create_user_id(session, IdentityProvider.EMAIL, linked_email, now)
-    session.add(UserIdentity(provider=provider, subject=subject, user_id=user_id))
+    session.add(UserIdentity(provider=provider, subject=subject, user_id=user_id, created_at=now))
     return user_id
+
+
+async def lock_identity(
+    session: AsyncSession, provider: IdentityProvider, subject: str
+) -> UserIdentity | None:
+    """Lock the identity until the transaction ends, whether or not it exists, and return it."""
+    await acquire_advisory_lock(session, f"identity:{provider}:{subject}")
+    return await session.get(UserIdentity, (provider, subject))
 
 
 def get_contact_provider(contact: str) -> IdentityProvider:
@@ -41,8 +48,8 @@ def get_contact_provider(contact: str) -> IdentityProvider:
 
 
 def select_contacts(user_id: UUID | BindParameter[UUID]) -> Select[str]:
-    """Select the email address or phone number that the user has verified, if any."""
+    """Select the email addresses and phone numbers that the user has verified."""
     return select(UserIdentity.subject).where(
         UserIdentity.user_id == user_id,
-        UserIdentity.provider.in_([IdentityProvider.EMAIL, IdentityProvider.PHONE]),
+        UserIdentity.provider.in_(CONTACT_PROVIDERS),
     )

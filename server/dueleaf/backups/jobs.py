@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Text, column, select, values
+from sqlalchemy import ColumnElement, DateTime, Text, column, delete, select, values
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,6 +23,7 @@ HAS_BACKUP_SCHEDULE = Business.backup_frequency != BackupFrequency.OFF
 async def send_due_backups(container: Container) -> None:
     now = container.clock.now()
     async with container.database.begin() as session:
+        await _delete_outdated_states(session)
         await _insert_missing_states(session)
         business_ids = await _list_due_business_ids(session, now)
     for business_id in business_ids:
@@ -30,14 +31,27 @@ async def send_due_backups(container: Container) -> None:
         await process_due_rows(container, query, _send_backup)
 
 
+async def _delete_outdated_states(session: AsyncSession) -> None:
+    """A new address gets a backup at once, whatever the previous one got."""
+    business_ids = (
+        select(BackupState.business_id)
+        .join(Business)
+        .where(BackupState.recipient.is_distinct_from(Business.backup_email))
+        .with_for_update(of=BackupState, skip_locked=True)
+    )
+    await session.execute(delete(BackupState).where(BackupState.business_id.in_(business_ids)))
+
+
 async def _insert_missing_states(session: AsyncSession) -> None:
     business_ids = (
-        select(Business.id)
+        select(Business.id, Business.backup_email)
         .outerjoin(BackupState)
         .where(HAS_BACKUP_SCHEDULE, BackupState.business_id.is_(None))
     )
     await session.execute(
-        insert(BackupState).from_select(["business_id"], business_ids).on_conflict_do_nothing()
+        insert(BackupState)
+        .from_select(["business_id", "recipient"], business_ids)
+        .on_conflict_do_nothing()
     )
 
 
@@ -78,12 +92,14 @@ def _can_attempt(now: datetime) -> ColumnElement[bool]:
 async def _send_backup(container: Container, session: AsyncSession, state: BackupState) -> None:
     now = container.clock.now()
     business = await session.get_one(Business, state.business_id)
-    # Since the listing, another worker may have sent it or the owner may have switched it off.
-    if business.backup_email is None or not is_backup_due(business, state.emailed_at, now):
+    # Since the listing, another worker may have sent it or the owner may have changed the schedule.
+    if business.backup_email != state.recipient or not is_backup_due(
+        business, state.emailed_at, now
+    ):
         return
 
     try:
-        email = await build_backup_email(container, business, business.backup_email)
+        email = await build_backup_email(container, business, state.recipient)
         await container.email_sender.send_email(email)
     except Exception as error:
         logger.exception("backup_failed", business_id=str(business.id))

@@ -21,6 +21,8 @@ class BackupState(BusinessOwned):
         CheckConstraint("(failure IS NULL) = (failed_at IS NULL)", name="failure_has_time"),
     )
 
+    # The row is replaced when this is no longer the business's `backup_email`.
+    recipient: Mapped[str]
     # The last email, with or without a workbook. Its period needs no other.
     emailed_at: Mapped[datetime | None]
     # The last email that had the workbook.

@@ -39,6 +39,8 @@ async def get_backup_status(
     session: AsyncSession, business_id: UUID, now: datetime
 ) -> BackupStatus:
     business = await session.get_one(Business, business_id)
-    state = await session.get(BackupState, business_id) or BackupState()
+    state = await session.get(BackupState, business_id)
+    if state is None or state.recipient != business.backup_email:
+        state = BackupState()
     next_backup_on = get_next_backup_date(business, state.emailed_at, now)
     return BackupStatus.from_entity(state, next_backup_on=next_backup_on)

@@ -2,7 +2,7 @@
 
 from sqlalchemy import Uuid, bindparam, func, select
 
-from dueleaf.auth.models import User
+from dueleaf.auth.models import User, UserIdentity, UserSession
 from dueleaf.auth.sessions import Caller
 from dueleaf.auth.users import select_contacts
 from dueleaf.businesses.schemas import Account, Membership
@@ -25,8 +25,9 @@ BUSINESS_COLUMNS = Business.__table__.columns
 ACCOUNT_QUERY = (
     select(
         User.name,
-        select_contacts(USER_ID).limit(1).scalar_subquery(),
+        select_contacts(USER_ID).order_by(UserIdentity.created_at).limit(1).scalar_subquery(),
         INVITATIONS.scalar_subquery(),
+        select(UserSession.contact_changes).filter_by(id=bindparam("session_id")).scalar_subquery(),
         *BUSINESS_COLUMNS,
     )
     # The business can have been deleted since the caller was authenticated.
@@ -40,16 +41,20 @@ ACCOUNT_QUERY = (
 async def get_account(container: Container, caller: Caller) -> Account:
     member = caller.member
     row = await container.database.fetch_row(
-        ACCOUNT_QUERY, user_id=caller.user_id, business_id=member.business_id if member else None
+        ACCOUNT_QUERY,
+        user_id=caller.user_id,
+        session_id=caller.session_id,
+        business_id=member.business_id if member else None,
     )
     if row is None:
         raise AccountDeletedError(f"user_id={caller.user_id} was deleted")
-    user_name, contact, invitations, *business_values = row
+    user_name, contact, invitations, contact_changes, *business_values = row
     business = Business(**dict(zip(BUSINESS_COLUMNS.keys(), business_values, strict=True)))
     return Account(
         user_id=caller.user_id,
         user_name=user_name,
         contact=contact,
+        contact_changes=contact_changes,
         member=Membership.from_entity(member) if business.id else None,
         business=serialize_business(container, business) if business.id else None,
         invitations=invitations or [],

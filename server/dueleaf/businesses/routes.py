@@ -27,8 +27,11 @@ async def create_business(
 async def update_business(
     body: BusinessUpdate, owner: OwnerDep, container: ContainerDep
 ) -> BusinessRead:
+    await service.confirm_backup_email(container, owner, body)
     # Backups continue after expiry, so stopping them must not need a subscription.
-    only_stops_backups = body.model_dump() == {"backup_frequency": BackupFrequency.OFF}
+    only_stops_backups = body.model_dump(exclude_unset=True) == {
+        "backup_frequency": BackupFrequency.OFF
+    }
     async with begin_transaction(container, owner, allow_expired=only_stops_backups) as transaction:
         await service.update_business(transaction, body)
     return service.serialize_business(container, transaction.business)

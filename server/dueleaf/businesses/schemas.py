@@ -6,6 +6,7 @@ from zoneinfo import available_timezones
 from babel.numbers import is_currency
 from pydantic import MISSING, AfterValidator, StringConstraints
 
+from dueleaf.auth.schemas import Code, ContactChange
 from dueleaf.core.contacts import EmailAddress, PhoneNumber
 from dueleaf.core.fields import Name, Note
 from dueleaf.core.i18n import Language
@@ -51,6 +52,9 @@ class BusinessUpdate(RequestSchema):
     language: Language | MISSING = MISSING
     backup_frequency: BackupFrequency | MISSING = MISSING
     backup_email: EmailAddress | MISSING | None = MISSING
+    backup_email_code: Code | None = None
+    """Confirms a new `backupEmail` that is not one of the owner's contacts. Request it from
+    `POST /auth/code`, with the purpose `backup_email`."""
     payment_instructions: Note | MISSING | None = MISSING
     """Bank details or a payment link, for reminders and statements."""
     phone_e164: PhoneNumber | MISSING | None = MISSING
@@ -89,7 +93,9 @@ class Account(ResponseSchema):
     user_name: str | None
     """The name that Apple or Google gave."""
     contact: str | None
-    """The verified email address or phone number, to which invitations are addressed."""
+    """The user's oldest email address or phone number."""
+    contact_changes: list[ContactChange]
+    """Changes to the ways to sign in that were made elsewhere, and not dismissed on this phone."""
     member: Membership | None
     business: BusinessRead | None
     invitations: list[Invitation]

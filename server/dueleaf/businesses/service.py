@@ -5,13 +5,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
+from dueleaf.auth.codes import redeem_code
+from dueleaf.auth.models import CodePurpose, IdentityProvider, UserIdentity
 from dueleaf.businesses.schemas import (
     BusinessCreate,
     BusinessRead,
     BusinessUpdate,
 )
 from dueleaf.core.container import Container
-from dueleaf.core.errors import ValidationFailedError
+from dueleaf.core.errors import CodeRequiredError, ValidationFailedError
 from dueleaf.tenancy.memberships import flush_membership
 from dueleaf.tenancy.models import BackupFrequency, Business, Member, MemberStatus, Role
 from dueleaf.tenancy.subscription import get_subscription_status
@@ -49,9 +51,24 @@ async def create_business(
     return business
 
 
+async def confirm_backup_email(container: Container, owner: Member, body: BusinessUpdate) -> None:
+    """Require a code for an unknown address: a mistyped one would get the whole ledger."""
+    address = body.backup_email
+    if not isinstance(address, str):
+        return
+    async with container.database.begin() as session:
+        business = await session.get_one(Business, owner.business_id)
+        identity = await session.get(UserIdentity, (IdentityProvider.EMAIL, address))
+    if address == business.backup_email or (identity and identity.user_id == owner.user_id):
+        return
+    if body.backup_email_code is None:
+        raise CodeRequiredError("a backupEmail that is not a contact requires backupEmailCode")
+    await redeem_code(container, address, body.backup_email_code, CodePurpose.BACKUP_EMAIL)
+
+
 async def update_business(transaction: BusinessTransaction, body: BusinessUpdate) -> None:
     business = transaction.business
-    changed_fields = business.apply_changes(body.model_dump())
+    changed_fields = business.apply_changes(body.model_dump(exclude={"backup_email_code"}))
     if business.backup_frequency is not BackupFrequency.OFF and business.backup_email is None:
         raise ValidationFailedError(
             f"backup_frequency={business.backup_frequency} requires backup_email"

@@ -18,6 +18,7 @@ from dueleaf.core.errors import (
     MethodNotAllowedError,
     NotFoundError,
     PayloadTooLargeError,
+    RateLimitedError,
     ServiceUnavailableError,
     UnauthenticatedError,
     ValidationFailedError,
@@ -41,12 +42,16 @@ class ErrorResponse(Schema):
     """The record that was refused, where one write can hold several."""
     is_account_deleted: bool | MISSING = MISSING
     """Comes with `unauthenticated`, and tells a phone to erase its unsent writes too."""
+    retry_after_seconds: int | MISSING = MISSING
+    """Comes with `rate_limited`, where the wait is known."""
 
 
 def build_error_response(error: ApiError, headers: Mapping[str, str] | None = None) -> Response:
     body = ErrorResponse(code=error.code, message=str(error), record_id=error.record_id or MISSING)
     if isinstance(error, AccountDeletedError):
         body.is_account_deleted = True
+    if isinstance(error, RateLimitedError):
+        body.retry_after_seconds = error.retry_after_seconds or MISSING
     return Response(
         body.model_dump_json(by_alias=True), error.status_code, headers, "application/json"
     )

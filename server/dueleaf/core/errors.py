@@ -8,6 +8,7 @@ from uuid import UUID
 class ErrorCode(StrEnum):
     UNAUTHENTICATED = auto()
     CODE_INVALID = auto()
+    CODE_REQUIRED = auto()
     SUBSCRIPTION_EXPIRED = auto()
     OWNER_REQUIRED = auto()
     MEMBERSHIP_REQUIRED = auto()
@@ -16,6 +17,10 @@ class ErrorCode(StrEnum):
     LIMIT_REACHED = auto()
     ALREADY_UNDONE = auto()
     ALREADY_MEMBER = auto()
+    BUSINESS_NOT_EMPTY = auto()
+    CONTACT_IN_USE = auto()
+    LAST_CONTACT = auto()
+    NAME_IN_USE = auto()
     ALREADY_IMPORTED = auto()
     CHEQUE_NOT_PENDING = auto()
     CHEQUE_NOT_BOUNCED = auto()
@@ -56,6 +61,11 @@ class CodeInvalidError(ApiError):
     code = ErrorCode.CODE_INVALID
 
 
+class CodeRequiredError(ApiError):
+    status_code = 422
+    code = ErrorCode.CODE_REQUIRED
+
+
 class SubscriptionExpiredError(ApiError):
     status_code = 402
     code = ErrorCode.SUBSCRIPTION_EXPIRED
@@ -94,6 +104,26 @@ class AlreadyUndoneError(ApiError):
 class AlreadyMemberError(ApiError):
     status_code = 409
     code = ErrorCode.ALREADY_MEMBER
+
+
+class BusinessNotEmptyError(ApiError):
+    status_code = 409
+    code = ErrorCode.BUSINESS_NOT_EMPTY
+
+
+class ContactInUseError(ApiError):
+    status_code = 409
+    code = ErrorCode.CONTACT_IN_USE
+
+
+class LastContactError(ApiError):
+    status_code = 409
+    code = ErrorCode.LAST_CONTACT
+
+
+class NameInUseError(ApiError):
+    status_code = 409
+    code = ErrorCode.NAME_IN_USE
 
 
 class AlreadyImportedError(ApiError):
@@ -154,6 +184,10 @@ class ValidationFailedError(ApiError):
 class RateLimitedError(ApiError):
     status_code = 429
     code = ErrorCode.RATE_LIMITED
+
+    def __init__(self, message: str, retry_after_seconds: int | None = None) -> None:
+        super().__init__(message)
+        self.retry_after_seconds = retry_after_seconds
 
 
 class InternalError(ApiError):

@@ -9,7 +9,7 @@ router = APIRouter(tags=["deletion"])
 
 @router.delete("/account", status_code=status.HTTP_204_NO_CONTENT)
 async def delete_account(caller: CallerDep, session: TransactionDep, now: NowDep) -> None:
-    """Delete the caller's account, and an owner's business with it. A recorder is refused."""
+    """Delete the caller's account, and an owner's business with it. A recorder leaves first."""
     if caller.member is not None:
         caller.member.require_owner()
     await mark_account_deleted(session, caller.user_id, now)

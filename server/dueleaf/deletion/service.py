@@ -8,16 +8,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.auth.models import DeletedAccountToken, SignInCode, UserIdentity, UserSession
 from dueleaf.auth.users import select_contacts
 from dueleaf.deletion.models import DeletedUser
-from dueleaf.tenancy.models import Business, Member, MemberStatus, Role
+from dueleaf.tenancy.memberships import mark_business_deleted
+from dueleaf.tenancy.models import Member, MemberStatus, Role
 
 
 async def mark_account_deleted(session: AsyncSession, user_id: UUID, now: datetime) -> None:
     """End all access to the user and to a business that they own. A job purges the data."""
     business_id = await session.scalar(
-        select(Member.business_id).filter_by(user_id=user_id, role=Role.OWNER)
+        select(Member.business_id).filter_by(
+            user_id=user_id, role=Role.OWNER, status=MemberStatus.ACTIVE
+        )
     )
     if business_id is not None:
-        await _mark_business_deleted(session, business_id, now)
+        await mark_business_deleted(session, business_id, now)
     await session.execute(
         update(Member)
         .filter_by(user_id=user_id)
@@ -37,13 +40,4 @@ async def _revoke_sessions(session: AsyncSession, user_id: UUID, now: datetime) 
     )
     session.add_all(
         DeletedAccountToken(token_hash=token_hash, deleted_at=now) for token_hash in token_hashes
-    )
-
-
-async def _mark_business_deleted(session: AsyncSession, business_id: UUID, now: datetime) -> None:
-    # This takes the business's row lock. A write that waits for it then finds no business.
-    await session.execute(update(Business).filter_by(id=business_id).values(deleted_at=now))
-    # Recorders keep their sessions: on 401, unlike `membership_required`, a phone keeps its outbox.
-    await session.execute(
-        update(Member).filter_by(business_id=business_id).values(status=MemberStatus.REMOVED)
     )

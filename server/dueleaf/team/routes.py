@@ -3,7 +3,13 @@ from fastapi import APIRouter, status
 from dueleaf.auth.dependencies import CallerDep, MemberDep, OwnerDep
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
 from dueleaf.team import invitations, members, queries
-from dueleaf.team.schemas import InvitationCreate, MemberPage, MemberRead, MemberUpdate
+from dueleaf.team.schemas import (
+    InvitationAcceptance,
+    InvitationCreate,
+    MemberPage,
+    MemberRead,
+    MemberUpdate,
+)
 from dueleaf.writes.service import begin_transaction
 
 router = APIRouter(tags=["team"])
@@ -31,18 +37,33 @@ async def remove_member(member_id: PathId, owner: OwnerDep, container: Container
         await members.remove_member(transaction, member_id)
 
 
-@router.patch("/me")
+@router.patch("/members/{id}")
 async def rename_member(
-    body: MemberUpdate, member: MemberDep, container: ContainerDep
+    member_id: PathId, body: MemberUpdate, owner: OwnerDep, container: ContainerDep
 ) -> MemberRead:
-    """Change the caller's own name."""
+    async with begin_transaction(container, owner, allow_expired=True) as transaction:
+        member = await members.rename_member(transaction, member_id, body.display_name)
+    return MemberRead.from_entity(member)
+
+
+@router.patch("/me")
+async def rename_owner(body: MemberUpdate, owner: OwnerDep, container: ContainerDep) -> MemberRead:
+    return await rename_member(owner.id, body, owner, container)
+
+
+@router.post("/me/leave", status_code=status.HTTP_204_NO_CONTENT)
+async def leave_business(member: MemberDep, container: ContainerDep) -> None:
+    """End a recorder's own membership. The owner is refused."""
     async with begin_transaction(container, member, allow_expired=True) as transaction:
-        await members.rename_member(transaction, body.display_name)
-    return MemberRead.from_entity(transaction.member)
+        await members.remove_member(transaction, member.id)
 
 
 @router.post("/invitations/{id}/accept", status_code=status.HTTP_204_NO_CONTENT)
 async def accept_invitation(
-    invitation_id: PathId, caller: CallerDep, container: ContainerDep
+    invitation_id: PathId,
+    caller: CallerDep,
+    container: ContainerDep,
+    body: InvitationAcceptance | None = None,
 ) -> None:
-    await invitations.accept_invitation(container, caller, invitation_id)
+    acceptance = body or InvitationAcceptance()
+    await invitations.accept_invitation(container, caller, invitation_id, acceptance)

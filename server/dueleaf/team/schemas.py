@@ -13,6 +13,11 @@ class InvitationCreate(RequestSchema):
     display_name: Name
 
 
+class InvitationAcceptance(RequestSchema):
+    delete_empty_business: bool = False
+    """Delete the caller's own business, if it has no customer, recorder or subscription."""
+
+
 class MemberUpdate(RequestSchema):
     display_name: Name
 

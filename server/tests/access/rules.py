@@ -10,7 +10,7 @@ from tests.support.drafts import build_image
 from tests.support.ledger import build_cheque_payload, build_entry_payload
 
 PUBLIC, USER, MEMBER, OWNER = "public", "user", "member", "owner"
-NON_MEMBER, NON_RECORDER = "non-member", "non-recorder"
+NON_MEMBER, NON_RECORDER, RECORDER = "non-member", "non-recorder", "recorder"
 
 
 class Rule:
@@ -23,6 +23,7 @@ class Rule:
 
 WRITE = {"clientId": "<uuid>"}
 CONTACT = {"contact": "sam@dueleaf.example"}
+CONTACT_CODE = CONTACT | {"code": "000000"}
 PERIOD = {"from": "2027-01-01", "to": "2027-12-31"}
 APPLE_CREDENTIAL = {"identityToken": "x", "nonce": "x", "authorizationCode": "x"}
 
@@ -33,18 +34,30 @@ RULES = {
     "GET /terms": Rule(PUBLIC),
     "GET /account-deletion": Rule(PUBLIC),
     "POST /auth/code": Rule(PUBLIC, json={"contact": "<uuid>@dueleaf.example"}),
-    "POST /auth/verify": Rule(PUBLIC, json=CONTACT | {"code": "000000"}, result="code_invalid"),
+    "POST /auth/verify": Rule(PUBLIC, json=CONTACT_CODE, result="code_invalid"),
     "POST /auth/apple": Rule(PUBLIC, json=APPLE_CREDENTIAL, result="unauthenticated"),
     "POST /auth/google": Rule(PUBLIC, json={"identityToken": "x"}, result="unauthenticated"),
     "POST /auth/sign-out": Rule(USER),
     "GET /me": Rule(USER),
-    "PATCH /me": Rule(MEMBER, json={"displayName": "Sam"}),
+    "PATCH /me": Rule(OWNER, json={"displayName": "Sam"}),
+    "POST /me/leave": Rule(RECORDER),
+    "GET /me/contacts": Rule(USER),
+    "POST /me/contacts": Rule(USER, json=CONTACT_CODE, result="code_invalid"),
+    "POST /me/contacts/apple": Rule(USER, json=APPLE_CREDENTIAL, result="validation_failed"),
+    "POST /me/contacts/google": Rule(USER, json={"identityToken": "x"}, result="validation_failed"),
+    "POST /me/contacts/{id}/remove": Rule(
+        USER, url="/me/contacts/<uuid>/remove", json=CONTACT_CODE, result="not_found"
+    ),
+    "DELETE /me/contact-changes": Rule(USER),
+    "GET /sessions": Rule(USER),
+    "DELETE /sessions/{id}": Rule(USER, url="/sessions/<uuid>", result="not_found"),
     "POST /business": Rule(NON_MEMBER, json=build_business_payload()),
     "PATCH /business": Rule(OWNER, json={"name": "Nur Hardware"}),
     "POST /subscription/receipts": Rule(OWNER, json={"receipt": "dev:2027-12-31"}),
     "DELETE /account": Rule(NON_RECORDER),
     "GET /members": Rule(OWNER),
     "POST /members": Rule(OWNER, json=CONTACT | {"displayName": "Sam"}),
+    "PATCH /members/{id}": Rule(OWNER, json={"displayName": "Sam"}),
     "DELETE /members/{id}": Rule(OWNER),
     # None of the callers is the invitee.
     "POST /invitations/{id}/accept": Rule(USER, result="not_found"),

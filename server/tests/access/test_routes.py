@@ -6,7 +6,16 @@ import pytest
 
 from dev.export_openapi import OPENAPI_PATH
 from tests.access.records import RECORD_FACTORIES
-from tests.access.rules import MEMBER, NON_MEMBER, NON_RECORDER, OWNER, PUBLIC, RULES, USER
+from tests.access.rules import (
+    MEMBER,
+    NON_MEMBER,
+    NON_RECORDER,
+    OWNER,
+    PUBLIC,
+    RECORDER,
+    RULES,
+    USER,
+)
 from tests.support.accounts import create_recorder, create_user
 
 PATH_PARAMETER = re.compile(r"([\w-]+)/\{\w+\}")
@@ -22,6 +31,7 @@ REFUSALS_BY_ACCESS = {
     NON_MEMBER: SIGNED_OUT | dict.fromkeys(["other_owner", "recorder", "owner"], "already_member"),
     NON_RECORDER: SIGNED_OUT | {"recorder": "owner_required"},
     MEMBER: WITHOUT_MEMBERSHIP,
+    RECORDER: WITHOUT_MEMBERSHIP | dict.fromkeys(["other_owner", "owner"], "validation_failed"),
     OWNER: WITHOUT_MEMBERSHIP | {"recorder": "owner_required"},
 }
 

@@ -1,5 +1,4 @@
 import asyncio
-import re
 from datetime import timedelta
 from unittest.mock import patch
 
@@ -9,6 +8,7 @@ import pytest
 from dueleaf.auth.jobs import purge_expired_credentials
 from dueleaf.auth.models import SignInCode
 from tests.support.accounts import create_client, create_user
+from tests.support.codes import get_last_code
 from tests.support.concurrency import count_statuses
 from tests.support.database import count_rows, list_rows
 from tests.support.http import get_json, read_error, read_json
@@ -25,17 +25,8 @@ async def post_verification(client, code, contact=CONTACT):
     return await client.post("/auth/verify", json={"contact": contact, "code": code})
 
 
-def get_last_code(messages):
-    return re.search(r"[0-9]{6}", messages.items[-1].text)[0]
-
-
 def build_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06d}"
-
-
-@pytest.fixture(autouse=True)
-def lower_bcrypt_cost(monkeypatch):
-    monkeypatch.setattr("dueleaf.auth.codes.BCRYPT_COST", 4)
 
 
 @pytest.fixture
@@ -239,3 +230,21 @@ async def test_code_is_purged_once_no_rate_limit_counts_it(
     await purge_expired_credentials(container)
 
     assert await count_rows(container.database, SignInCode) == expected_count
+
+
+async def test_refused_request_states_the_wait(anonymous, clock):
+    for _ in range(5):
+        await post_code_request(anonymous)
+        clock.advance(timedelta(minutes=2))
+
+    response = await post_code_request(anonymous)
+
+    assert response.json()["retryAfterSeconds"] == 50 * 60
+
+
+async def test_backup_code_does_not_sign_in(anonymous, messages):
+    await post_code_request(anonymous, purpose="backup_email")
+
+    response = await post_verification(anonymous, get_last_code(messages))
+
+    assert read_error(response) == CODE_INVALID

@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from dueleaf.backups.jobs import send_due_backups
+from tests.support.accounts import create_owner
 from tests.support.http import get_json, read_json
 
 ADDRESS = "books@dueleaf.example"
@@ -15,6 +16,16 @@ NEXT_PERIODS = [
     ("weekly", datetime.fromisoformat("2027-03-22T00:00+02:00")),
     ("monthly", datetime.fromisoformat("2027-04-01T00:00+03:00")),
 ]
+
+
+@pytest.fixture
+async def owner(app):
+    return await create_owner(app, ADDRESS)
+
+
+@pytest.fixture
+async def other_owner(app):
+    return await create_owner(app, "other@dueleaf.example")
 
 
 async def set_schedule(client, frequency="daily", address=ADDRESS):

@@ -5,10 +5,12 @@ from openpyxl import load_workbook
 
 from dueleaf.adapters.smtp import SmtpEmailSender
 from dueleaf.backups.jobs import send_due_backups
+from tests.support.accounts import create_owner
 from tests.support.smtp import run_smtp_server
 
 
-async def test_smtp_server_receives_a_workbook_that_opens(owner, container):
+async def test_smtp_server_receives_a_workbook_that_opens(app, container):
+    owner = await create_owner(app, "books@dueleaf.example")
     schedule = {"backupFrequency": "weekly", "backupEmail": "books@dueleaf.example"}
     await owner.patch("/business", json={"name": "A/B Tyres", "language": "ar", **schedule})
 

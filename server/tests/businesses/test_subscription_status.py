@@ -3,6 +3,7 @@ from datetime import date, datetime, timedelta
 import pytest
 
 from dueleaf.writes.service import begin_transaction
+from tests.support.accounts import create_owner
 from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import get_balance, post_entry
 
@@ -59,7 +60,8 @@ async def test_expired_business_cannot_change_its_settings(owner, clock, changes
     assert read_error(response) == (402, "subscription_expired")
 
 
-async def test_expired_business_can_switch_backups_off(owner, clock):
+async def test_expired_business_can_switch_backups_off(app, clock):
+    owner = await create_owner(app, "books@dueleaf.example")
     schedule = {"backupFrequency": "daily", "backupEmail": "books@dueleaf.example"}
     read_json(await owner.patch("/business", json=schedule))
     clock.advance(timedelta(days=15))

@@ -13,6 +13,7 @@ from dueleaf.schedule import JOBS
 from tests.support.accounts import create_client, create_owner, create_recorder, create_user
 from tests.support.attachments import attach_photo
 from tests.support.billing import post_receipt
+from tests.support.codes import add_contact
 from tests.support.database import TABLES
 from tests.support.drafts import (
     create_file_draft,
@@ -66,7 +67,7 @@ async def has_file(container, owner, media_key):
 
 
 @pytest.fixture
-async def populated_owner(app, container):
+async def populated_owner(app, container, messages):
     """An owner who has used every feature."""
     container.clock.advance(timedelta(days=-14))
     owner = await create_owner(app, EMAIL)
@@ -92,6 +93,10 @@ async def populated_owner(app, container):
     await ChatClient(app, {"from": "972523456789", "from_user_id": "IL.111"}).link_to(owner)
     await create_link_code(owner)
     await run_jobs(container)
+    # The notice of the new contact stays queued.
+    messages.failing_recipients.add(EMAIL)
+    await add_contact(owner, messages, "+972523456789")
+    messages.failing_recipients.clear()
     return owner
 
 

@@ -112,7 +112,7 @@ async def test_delta_has_null_entries_above_the_maximum(container, owner, custom
 
 async def test_renamed_member_is_in_the_delta(owner, recorder):
     revision = await get_revision(owner)
-    await recorder.patch("/me", json={"displayName": "Rami K"})
+    await owner.patch(f"/members/{recorder.member.id}", json={"displayName": "Rami K"})
 
     delta = await get_json(owner, "/ledger", since=revision)
 

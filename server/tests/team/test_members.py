@@ -27,7 +27,10 @@ async def test_list_holds_members_and_invitations_of_one_business(owner, recorde
 
 async def test_pages_hold_every_member_once(owner, monkeypatch):
     monkeypatch.setattr("dueleaf.core.pagination.PAGE_SIZE", 2)
-    invited_ids = [await create_invitation(owner, f"{index}@dueleaf.example") for index in range(4)]
+    invited_ids = [
+        await create_invitation(owner, f"{index}@dueleaf.example", f"Maya {index}")
+        for index in range(4)
+    ]
 
     members = await list_items(owner, "/members")
 
@@ -82,15 +85,36 @@ async def test_removal_needs_no_subscription(owner, recorder, clock):
     assert response.status_code == 204
 
 
-async def test_member_can_change_their_own_name(recorder):
-    await recorder.patch("/me", json={"displayName": "Rami Khoury"})
+async def patch_name(owner, recorder, display_name):
+    return await owner.patch(f"/members/{recorder.member.id}", json={"displayName": display_name})
+
+
+async def test_owner_renames_a_member(owner, recorder):
+    await patch_name(owner, recorder, "Rami Khoury")
 
     assert (await get_json(recorder, "/me"))["member"]["displayName"] == "Rami Khoury"
 
 
-async def test_only_a_changed_name_is_logged(recorder):
-    await recorder.patch("/me", json={"displayName": "Rami Khoury"})
+async def test_only_a_changed_name_is_logged(owner, recorder):
+    await patch_name(owner, recorder, "Rami")
 
-    await recorder.patch("/me", json={"displayName": "Rami Khoury"})
+    assert await list_actions(owner) == []
 
-    assert await list_actions(recorder) == ["member_renamed"]
+
+async def test_rename_is_logged_with_both_names(owner, recorder):
+    await patch_name(owner, recorder, "Rami Khoury")
+
+    [item] = (await get_json(owner, "/activity"))["items"]
+    assert item["parameters"]["changes"] == [
+        {"field": "name", "oldValue": "Rami", "newValue": "Rami Khoury"}
+    ]
+
+
+async def test_name_of_another_member_is_refused(owner, recorder):
+    assert read_error(await patch_name(owner, recorder, "NADIA")) == (409, "name_in_use")
+
+
+async def test_invitation_with_the_name_of_a_member_is_refused(owner):
+    body = {"contact": "maya@dueleaf.example", "displayName": "Nadia"}
+
+    assert read_error(await owner.post("/members", json=body)) == (409, "name_in_use")

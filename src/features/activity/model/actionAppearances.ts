@@ -35,6 +35,7 @@ export const ACTION_APPEARANCES: Record<ActivityAction, { icon: IconName; tone: 
   member_invited: { icon: 'mail-outline', tone: 'neutral' },
   member_joined: { icon: 'people-outline', tone: 'neutral' },
   member_renamed: { icon: 'create-outline', tone: 'neutral' },
+  member_left: { icon: 'person-remove-outline', tone: 'neutral' },
   member_removed: { icon: 'person-remove-outline', tone: 'neutral' },
   invitation_cancelled: { icon: 'close', tone: 'neutral' },
   business_updated: { icon: 'settings-outline', tone: 'neutral' },

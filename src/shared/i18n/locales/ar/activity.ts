@@ -36,6 +36,7 @@ export default {
     member_invited: 'دعوة إلى الفريق',
     member_joined: 'انضمام إلى الفريق',
     member_renamed: 'تغيير الاسم',
+    member_left: 'مغادرة الفريق',
     member_removed: 'إزالة من الفريق',
     invitation_cancelled: 'إلغاء الدعوة',
     business_updated: 'تغيير الإعدادات',

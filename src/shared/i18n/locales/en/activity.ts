@@ -36,6 +36,7 @@ export default {
     member_invited: 'Invited to the team',
     member_joined: 'Joined the team',
     member_renamed: 'Name changed',
+    member_left: 'Left the team',
     member_removed: 'Removed from the team',
     invitation_cancelled: 'Invitation cancelled',
     business_updated: 'Settings changed',

@@ -12,6 +12,12 @@ export default {
     not_found: 'This record was not found.',
     limit_reached: 'Limit reached',
     already_undone: 'This entry was already undone.',
+    business_not_empty:
+      'Your business already has customers, a team or a subscription, so it was kept.',
+    code_required: 'This address must be confirmed with a code.',
+    contact_in_use: 'Someone who belongs to a business already signs in with this.',
+    last_contact: 'This is your only way to sign in. Add another one first.',
+    name_in_use: 'Another team member already has this name.',
     already_member: 'This person already belongs to a business.',
     already_imported: 'Another import has just added to this customer’s balance.',
     nothing_owed: 'This customer no longer owes anything.',

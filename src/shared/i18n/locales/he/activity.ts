@@ -36,6 +36,7 @@ export default {
     member_invited: 'הזמנה לצוות',
     member_joined: 'הצטרפות לצוות',
     member_renamed: 'השם שונה',
+    member_left: 'עזיבת הצוות',
     member_removed: 'הסרה מהצוות',
     invitation_cancelled: 'ההזמנה בוטלה',
     business_updated: 'ההגדרות שונו',
