@@ -2,24 +2,21 @@
 
 import argparse
 import json
-from collections import Counter
+from collections import Counter, defaultdict
 from dataclasses import dataclass
 from datetime import date
+from itertools import zip_longest
 from pathlib import Path
-from typing import Literal
-from uuid import uuid4
+from uuid import UUID
 
-from dueleaf.core.i18n import Language
 from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.parsing.messages import parse_message
 from dueleaf.parsing.transaction import ParsedTransaction
+from evaluation.outcomes import OUTCOMES, Fields, Outcome, get_filled_fields, score_card
 
 MESSAGES_DIRECTORY = Path(__file__).parent / "messages"
 # The labels' relative dates count from this Wednesday.
 MESSAGE_DATE = date(2027, 2, 10)
-
-Fields = dict[str, str]
-Outcome = Literal["right", "incomplete", "wrong"]
 
 
 @dataclass(frozen=True)
@@ -30,7 +27,10 @@ class LabelledMessage:
     currency: str
     text: str
     expected: list[Fields]
-    # The parser is known to leave a field of this message empty, or to give it another note.
+    # A key of customers.json. The default is the language.
+    customer_list: str | None = None
+    is_misleading: bool = False
+    # The parser is known to leave a field of this message empty.
     is_known_incomplete: bool = False
 
 
@@ -39,42 +39,38 @@ def load_messages(set_name: str) -> list[LabelledMessage]:
     return [LabelledMessage(**json.loads(line)) for line in lines]
 
 
-def parse_fields(message: LabelledMessage) -> list[Fields]:
-    names = json.loads((MESSAGES_DIRECTORY / "customers.json").read_bytes())[message.language]
-    customers = [KnownCustomer(uuid4(), name) for name in names]
-    transactions = parse_message(message.text, customers, message.currency, MESSAGE_DATE)
-    return [_get_filled_fields(transaction) for transaction in transactions]
+def _load_customer_names(message: LabelledMessage) -> dict[UUID, str]:
+    lists = json.loads((MESSAGES_DIRECTORY / "customers.json").read_bytes())
+    names = lists[message.customer_list or message.language]
+    return {UUID(int=index): name for index, name in enumerate(names)}
+
+
+def parse_labelled_message(message: LabelledMessage) -> list[ParsedTransaction]:
+    names_by_id = _load_customer_names(message)
+    customers = [KnownCustomer(customer_id, name) for customer_id, name in names_by_id.items()]
+    return parse_message(message.text, customers, message.currency, MESSAGE_DATE)
 
 
 def score_message(message: LabelledMessage) -> Outcome:
-    """Return "wrong" if a customer, type, amount, date or cheque field holds a wrong value."""
-    actual = [_drop_unscored_note(fields) for fields in parse_fields(message)]
-    expected = [_drop_unscored_note(fields) for fields in message.expected]
-    if actual == expected:
-        return "right"
-    expected += [{}] * len(actual)
-    has_wrong_value = any(
-        value != expected_fields.get(field)
-        for fields, expected_fields in zip(actual, expected, strict=False)
-        for field, value in fields.items()
-        if field not in {"note", "unknown_name"}
-    )
-    return "wrong" if has_wrong_value else "incomplete"
+    """Return the worst outcome of the message's cards."""
+    pairs = zip_longest(parse_labelled_message(message), message.expected)
+    outcomes = [
+        _score_transaction(transaction or ParsedTransaction(), labels or {}, message)
+        for transaction, labels in pairs
+    ]
+    return max(outcomes, key=OUTCOMES.index)
 
 
-def _get_filled_fields(transaction: ParsedTransaction) -> Fields:
-    name_field = "customer" if transaction.customer_id else "unknown_name"
-    fields = {name_field: transaction.customer_name} | {
-        field: getattr(transaction, field)
-        for field in ("type", "amount", "note", "occurred_on", "bank", "number", "due_date")
-    }
-    return {field: str(value) for field, value in fields.items() if value is not None}
-
-
-def _drop_unscored_note(fields: Fields) -> Fields:
-    """A message without a type or an amount has no single right note."""
-    is_complete = "type" in fields and "amount" in fields
-    return {field: value for field, value in fields.items() if is_complete or field != "note"}
+def _score_transaction(
+    transaction: ParsedTransaction, labels: Fields, message: LabelledMessage
+) -> Outcome:
+    """The note is not scored. A date that is neither filled nor asked for becomes today's."""
+    asks_for_date = any(choice.field == "occurred_on" for choice in transaction.choices)
+    is_backdated = labels.get("occurred_on") not in (None, str(MESSAGE_DATE))
+    if is_backdated and transaction.occurred_on is None and not asks_for_date:
+        return "wrong"
+    expected = {field: value for field, value in labels.items() if field != "note"}
+    return score_card(transaction, expected, _load_customer_names(message))
 
 
 def main() -> None:
@@ -82,19 +78,18 @@ def main() -> None:
     parser.add_argument("--show-failures", metavar="SET", help="print the failures of this set")
     arguments = parser.parse_args()
 
-    print(f"{'set':<20}{'language':<10}{'messages':>9}{'right':>7}{'incomplete':>12}{'wrong':>7}")
     for path in sorted(MESSAGES_DIRECTORY.glob("*.jsonl")):
-        for language in Language:
-            messages = [item for item in load_messages(path.stem) if item.language == language]
-            counts = Counter(map(score_message, messages))
-            print(
-                f"{path.stem:<20}{language:<10}{len(messages):>9}"
-                f"{counts['right']:>7}{counts['incomplete']:>12}{counts['wrong']:>7}"
-            )
+        counts: dict[str, Counter[Outcome]] = defaultdict(Counter)
+        for message in load_messages(path.stem):
+            style = "misleading" if message.is_misleading else "ordinary"
+            counts[f"{path.stem}, {message.language}, {style}:"][score_message(message)] += 1
+        for title, outcome_counts in sorted(counts.items()):
+            print(title, *(f"{outcome}={outcome_counts[outcome]}" for outcome in OUTCOMES))
     for message in load_messages(arguments.show_failures) if arguments.show_failures else []:
         if (outcome := score_message(message)) != "right":
+            actual = list(map(get_filled_fields, parse_labelled_message(message)))
             print(f"\n{outcome}: {message.text!r}")
-            print(f"  expected {message.expected}\n  actual   {parse_fields(message)}")
+            print(f"  expected {message.expected}\n  actual   {actual}")
 
 
 if __name__ == "__main__":

@@ -5,6 +5,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
+from typing import Literal
 
 from dueleaf.parsing.tokens import Token, get_token_text, tokenize
 from dueleaf.parsing.vocabulary import match_phrase
@@ -28,6 +29,7 @@ class DateMatch:
     due_date: date | None
     end_index: int
     is_relative: bool = False
+    form: Literal["calendar_day", "weekday", "day_of_month"] = "calendar_day"
 
 
 def parse_past_date(text: str, today: date) -> date | None:
@@ -50,6 +52,7 @@ def match_date(tokens: Sequence[Token], index: int, today: date) -> DateMatch | 
         or _match_named_day(tokens, index, today)
         or _match_end_of_month(tokens, index, today)
         or _match_weekday(tokens, index, today)
+        or _match_day_of_month(tokens, index, today)
     )
     suffix = match_phrase("date_suffixes", tokens, match.end_index) if match else None
     if match and suffix and suffix.meaning == "time_of_day":
@@ -140,10 +143,30 @@ def _match_weekday(tokens: Sequence[Token], index: int, today: date) -> DateMatc
     previous_day = today - timedelta(days=days_since or 7)
     next_day = today + timedelta(days=7 - days_since)
     tense = match_phrase("date_words", tokens, index if start_index > index else weekday.end_index)
-    if tense and tense.meaning in {"past", "future"}:
+    # In "Friday next week", the tense belongs to the week.
+    has_period = tense is not None and match_phrase("periods", tokens, tense.end_index) is not None
+    if tense and tense.meaning in {"past", "future"} and not has_period:
         day = previous_day if tense.meaning == "past" else next_day
         return DateMatch(day, day, max(tense.end_index, weekday.end_index), is_relative=True)
-    return DateMatch(today - timedelta(days=days_since), next_day, weekday.end_index)
+    return DateMatch(
+        today - timedelta(days=days_since), next_day, weekday.end_index, form="weekday"
+    )
+
+
+def _match_day_of_month(tokens: Sequence[Token], index: int, today: date) -> DateMatch | None:
+    """Match "the 8th" and "8 לחודש"."""
+    day_index = _skip_date_word("article", tokens, index)
+    if not _DAY.fullmatch(get_token_text(tokens, day_index)):
+        return None
+    suffix = "ordinal_suffix" if day_index > index else "of_the_month"
+    end_index = _skip_date_word(suffix, tokens, day_index + 1)
+    if end_index == day_index + 1 or _match_named_month(tokens, day_index, today):
+        return None
+    nearby_days = (today + timedelta(days=offset) for offset in range(-61, 62))
+    days = [day for day in nearby_days if day.day == int(tokens[day_index].text)]
+    past_date = max((day for day in days if day <= today), default=None)
+    due_date = min((day for day in days if day >= today), default=None)
+    return DateMatch(past_date, due_date, end_index, form="day_of_month")
 
 
 def _skip_date_word(meaning: str, tokens: Sequence[Token], index: int) -> int:

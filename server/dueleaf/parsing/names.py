@@ -1,6 +1,7 @@
 """Reduces the spellings of a name to one key. It runs fixtures/name-examples.json."""
 
 import re
+from functools import lru_cache
 
 from dueleaf.parsing.text import normalize_text
 
@@ -16,6 +17,7 @@ def split_name(name: str) -> list[str]:
     return _COMPOUND_NAME_PREFIX.sub(r"\1", " ".join(words)).split()
 
 
+@lru_cache(maxsize=4096)
 def normalize_name(name: str) -> str:
     """Return a key that is equal for all spellings of `name`; "" if it has no letter or digit."""
     return "".join(_WORD.findall(normalize_text(name)))

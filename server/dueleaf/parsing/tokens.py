@@ -14,6 +14,7 @@ _TOKEN_PATTERN = re.compile(
     rf"""
       (?:(?<![\w.])\.)? \d+ (?:[.,،٫٬/\\:'’\u00a0\u202f-]\d+)*   # 2,400.75 and 5/3/27
     | {_POSSESSIVE}
+    | (?![xX]\d) (?:[A-Za-z]+ \d (?![.,/-]?\d))+ [A-Za-z]*            # A4, and Arabic a5ad
     | {_LETTER} (?:{_LETTER}|{_DIACRITIC}|{_INNER_QUOTE})* (?:(?<=[א-ת])['’׳])?
     | \S
     | \n
@@ -36,7 +37,7 @@ class Token:
 
     @property
     def is_number(self) -> bool:
-        return self.text[-1].isdecimal()
+        return self.text[-1].isdecimal() and not self.is_word
 
 
 def tokenize(text: str) -> list[Token]:

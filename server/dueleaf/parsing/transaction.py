@@ -1,4 +1,4 @@
-"""What a text or a voice note says about one transaction."""
+"""What a text, a voice note or a photo says about one transaction."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -6,7 +6,41 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-TransactionType = Literal["debt", "payment", "cheque"]
+from dueleaf.core.geometry import BoundingBox
+
+CardType = Literal["debt", "payment", "cheque", "cheque_clear", "cheque_bounce", "promise"]
+TransactionType = CardType | Literal["balance_question"]
+CategoryName = Literal["return", "discount", "opening"]
+PaymentMethodName = Literal["cash", "transfer", "card"]
+ChoiceField = Literal["customer_id", "type", "amount", "occurred_on", "due_date"]
+
+# For one field.
+MAX_CHOICE_COUNT = 5
+# The keys are also the values of a `Choice` of type.
+TYPES_BY_MEANING: dict[str, tuple[TransactionType, CategoryName | None]] = {
+    "debt": ("debt", None),
+    "payment": ("payment", None),
+    "return": ("payment", "return"),
+    "discount": ("payment", "discount"),
+    "opening_credit": ("payment", "opening"),
+    "cheque": ("cheque", None),
+    "cheque_clear": ("cheque_clear", None),
+    "cheque_bounce": ("cheque_bounce", None),
+    "promise": ("promise", None),
+    "balance_question": ("balance_question", None),
+}
+
+
+@dataclass(frozen=True)
+class Choice:
+    """A value that an empty field may have. The owner picks it with one tap."""
+
+    field: ChoiceField
+    value: UUID | str | Decimal | date
+    # The arithmetic of a computed amount, such as "3 × 50".
+    calculation: str | None = None
+    # The part of the draft's photo from which the value was read.
+    box: BoundingBox | None = None
 
 
 @dataclass(frozen=True)
@@ -17,12 +51,17 @@ class ParsedTransaction:
     customer_id: UUID | None = None
     type: TransactionType | None = None
     amount: Decimal | None = None
+    category: CategoryName | None = None
+    payment_method: PaymentMethodName | None = None
+    calculation: str | None = None
     note: str | None = None
     occurred_on: date | None = None
     bank: str | None = None
     number: str | None = None
+    # Of a cheque or a promise.
     due_date: date | None = None
     suggested_customer_ids: tuple[UUID, ...] = ()
+    choices: tuple[Choice, ...] = ()
 
     @property
     def is_empty(self) -> bool:

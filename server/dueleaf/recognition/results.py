@@ -6,17 +6,9 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
+from dueleaf.core.geometry import BoundingBox
+
 DocumentType = Literal["notebook", "cheque"]
-
-
-@dataclass(frozen=True)
-class BoundingBox:
-    """Fractions of the upright image, measured from its top-left corner."""
-
-    x: float
-    y: float
-    width: float
-    height: float
 
 
 @dataclass(frozen=True)

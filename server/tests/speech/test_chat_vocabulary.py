@@ -45,9 +45,10 @@ def test_chat_parser_knows_the_words_of_the_grammar(language):
         **load_language_data(language).rules,
     }
     random = Random(0)
-    text = "\n".join(" ".join(generate_words("<sentence>", rules, random)) for _ in range(2000))
+    texts = [" ".join(generate_words("<sentence>", rules, random)) for _ in range(2000)]
     matcher = CustomerMatcher([KnownCustomer(uuid4(), "Sam")])
 
-    tags = Tagger(text, matcher, "ILS", date(2027, 2, 10)).tag_message()
+    taggers = [Tagger(text, matcher, "ILS", date(2027, 2, 10)) for text in texts]
+    tags = [tag for tagger in taggers for tag in tagger.tag_message()]
 
     assert {tag.text for tag in tags if tag.kind is TagKind.WORD} == set()

@@ -1,5 +1,8 @@
-"""Turns a chat message into transactions: it tags the words, splits them into one clause per
-transaction, and reads each field from its clause."""
+"""Turns a chat message into transactions.
+
+It tags the words, splits them into one clause per transaction, and reads each field from its
+clause. Every decision that depends on the order of words is a rule of rules.toml.
+"""
 
 from dueleaf.parsing.messages.parser import parse_message
 

@@ -1,213 +1,119 @@
-"""Tells the amount of a clause from its quantities, unit prices and reference numbers."""
+"""Computes the amount of a clause from the labels that the rules gave to its numbers."""
 
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from decimal import Decimal
-from itertools import takewhile
+from decimal import ROUND_HALF_UP, Decimal
 
-from dueleaf.parsing.messages.tags import (
-    GOODS,
-    VERBS,
-    Tag,
-    TagKind,
-    find_indexes,
-    get_kind,
-    get_previous_kind,
-    has_kind,
-)
-from dueleaf.parsing.text import normalize_digits
-from dueleaf.parsing.vocabulary import find_meaning
+from dueleaf.parsing.messages.tags import Tag, has_tag, select_tags
+from dueleaf.parsing.text import normalize_text
+from dueleaf.parsing.transaction import MAX_CHOICE_COUNT, Choice
 
-# Before a word that is not a unit, a whole number up to this is a count: "4 tyres".
-_MAX_IMPLIED_QUANTITY = 20
-# Cheque and phone numbers: a leading zero, or nine digits or more without a separator.
-_IDENTIFIER = re.compile(r"0\d[\d-]*|\d{9,}")
-_MAX_PRODUCT_CODE_LETTER_COUNT = 2
-_PART_PAYMENT_KINDS = (
-    [TagKind.PAY, TagKind.NUMBER, TagKind.PRICE],
-    [TagKind.PAY, TagKind.NUMBER, TagKind.FROM],
-)
+_CENT = Decimal("0.01")
+_AMOUNT_LIMIT = 10**12
+# "1.500" is 1500 or 1.50, and "tyres 4 680" is 4680 or 680.
+_TWO_DIGIT_GROUPS = re.compile(r"(\d{1,3})([.,٫ ])(\d{3})")
 
 
 @dataclass(frozen=True)
-class Amount:
-    value: Decimal | None = None
-    tags: Sequence[Tag] = ()
+class Expression:
+    value: Decimal
+    # The arithmetic, such as "12 + 8". None for a plain number.
+    calculation: str | None = None
+
+    def __str__(self) -> str:
+        return self.calculation or f"{self.value:f}".removesuffix(".00")
 
 
-def find_amount(tags: Sequence[Tag]) -> Amount:
-    """Return the clause's amount. It is empty unless exactly one number can be the amount."""
-    indexes = find_amount_indexes(tags)
-    indexes = [index for index in indexes if not _is_in_product_code(tags, index)] or indexes
-    total_indexes = [index for index in indexes if _is_total(tags, index)]
-    if total_indexes:
-        indexes = total_indexes
-    elif any(_is_unit_price(tags, index) for index in indexes):
-        return Amount()
-    if len(indexes) > 1 and not has_kind(tags, TagKind.ALTERNATIVE):
-        indexes = _drop_descriptions(tags, indexes)
-    if len(indexes) != 1 or _is_cheque_or_payment_count(tags, indexes[0]):
-        return Amount()
-    if _has_neighbour(tags, indexes[0], TagKind.FOREIGN_CURRENCY, TagKind.VAGUE):
-        return Amount()
-    return _add_minor_units(tags, tags[indexes[0]])
+def find_amount(tags: Sequence[Tag]) -> Expression | None:
+    """Return the amount only if every number of the clause is accounted for."""
+    numbers = select_tags(tags, "number", "percentage")
+    if has_tag(tags, "uncertain", "foreign") or not all(tag.value for tag in numbers):
+        return None
+    totals = [Expression(tag.value) for tag in select_tags(tags, "stated_total") if tag.value]
+    computed = _compute_sum(tags)
+    if totals:
+        is_consistent = len(totals) == 1 and (not computed or computed.value == totals[0].value)
+        return totals[0] if is_consistent else None
+    is_accounted = all(tag.has_label("term", "deduction") for tag in numbers)
+    if not is_accounted or has_tag(numbers, "unit_price") or computed is None:
+        return None
+    # A result with a fraction of a cent is only offered.
+    rounded = _round_expression(computed)
+    return rounded if rounded == computed else None
 
 
-def find_amount_indexes(tags: Sequence[Tag]) -> list[int]:
-    """Return the indexes of the numbers that may be money."""
-    return [index for index in range(len(tags)) if _may_be_amount(tags, index)]
+def list_amount_choices(tags: Sequence[Tag]) -> list[Choice]:
+    """Return what the amount may be, likeliest first."""
+    if has_tag(tags, "foreign"):
+        return []
+    numbers = select_tags(tags, "number", "possible_amount")
+    if not numbers:
+        numbers = [tag for tag in select_tags(tags, "quantity") if not tag.has_label("small")]
+    operands = [operand for tag in numbers for operand in _list_readings(tag)]
+    candidates = [_compute_sum(tags), *reversed(operands)]
+    if len(numbers) == len(operands) == 2:
+        first, second = operands
+        candidates.append(Expression(first.value + second.value, f"{first} + {second}"))
+        if has_tag(numbers, "small"):
+            candidates.append(Expression(first.value * second.value, f"{first} × {second}"))
+    for percentage in select_tags(tags, "percentage"):
+        if operands and percentage.value:
+            share = operands[-1].value * percentage.value / 100
+            candidates.append(
+                Expression(share, f"{operands[-1]} × {Expression(percentage.value)}%")
+            )
+
+    choices: dict[Decimal, Choice] = {}
+    for candidate in filter(None, candidates):
+        if amount := _round_expression(candidate):
+            choices.setdefault(amount.value, Choice("amount", amount.value, amount.calculation))
+    return list(choices.values())[:MAX_CHOICE_COUNT]
 
 
-def has_amount(tags: Sequence[Tag]) -> bool:
-    return bool(find_amount_indexes(tags))
+def _list_readings(number: Tag) -> list[Expression]:
+    values = [number.value] if number.value else []
+    groups = _TWO_DIGIT_GROUPS.fullmatch(normalize_text(number.text))
+    if groups and groups[2] == " ":
+        values.append(Decimal(groups[3]))
+    elif groups and not values:
+        values = [Decimal(f"{groups[1]}.{groups[3]}"), Decimal(groups[1] + groups[3])]
+    return [Expression(value) for value in values]
 
 
-def is_identifier(tag: Tag) -> bool:
-    return _IDENTIFIER.fullmatch(normalize_digits(tag.text)) is not None
+def _compute_sum(tags: Sequence[Tag]) -> Expression | None:
+    """Add up the numbers other than a total, from left to right."""
+    total: Expression | None = None
+    quantity: Expression | None = None
+    for tag in select_tags(tags, "number", "quantity", "cents", "percentage"):
+        if tag.value is None or tag.has_label("stated_total"):
+            continue
+        term = Expression(tag.value)
+        if tag.has_label("quantity"):
+            quantity = term
+        elif tag.has_label("cents"):
+            total = total and Expression(total.value + term.value / 100)
+        elif tag.has_label("percentage"):
+            share = Expression(total.value * term.value / 100, f"{term}%") if total else None
+            total = share and _add_term(total, share, tag)
+        elif tag.has_label("unit_price") and quantity:
+            product = Expression(quantity.value * term.value, f"{quantity} × {term}")
+            total, quantity = _add_term(total, product, tag), None
+        else:
+            total, quantity = _add_term(total, term, tag), None
+    return total
 
 
-def is_marked_as_money(tags: Sequence[Tag], index: int) -> bool:
-    """Whether the number has a currency or, as in "for 250", ends a price."""
-    is_price = get_previous_kind(tags, index) in (TagKind.PRICE, TagKind.ON)
-    has_currency = _has_neighbour(tags, index, TagKind.CURRENCY) or _is_dual_currency(tags[index])
-    return has_currency or (is_price and get_kind(tags, index + 1) not in GOODS)
+def _add_term(total: Expression | None, term: Expression, tag: Tag) -> Expression:
+    if total is None:
+        return term
+    if tag.has_label("deduction"):
+        return Expression(total.value - term.value, f"{total} − {term}")
+    return Expression(total.value + term.value, f"{total} + {term}")
 
 
-def _is_dual_currency(tag: Tag) -> bool:
-    return find_meaning("dual_currencies", tag.text) is not None
-
-
-def _may_be_amount(tags: Sequence[Tag], index: int) -> bool:
-    if tags[index].kind is not TagKind.NUMBER or _is_whole_debt(tags, index):
-        return False
-    has_currency = get_kind(tags, index + 1) is TagKind.CURRENCY or _is_dual_currency(tags[index])
-    return has_currency or not (_is_quantity(tags, index) or _is_reference(tags, index))
-
-
-def _has_neighbour(tags: Sequence[Tag], index: int, *kinds: TagKind) -> bool:
-    return get_kind(tags, index - 1) in kinds or get_kind(tags, index + 1) in kinds
-
-
-def _is_quantity(tags: Sequence[Tag], index: int) -> bool:
-    next_kind, value = get_kind(tags, index + 1), tags[index].value
-    if (
-        get_kind(tags, index - 1) is TagKind.CURRENCY
-        and get_kind(tags, index - 2) is not TagKind.NUMBER
-    ):
-        return False
-    if next_kind in (TagKind.UNIT, TagKind.MINOR_UNIT):
-        return True
-    if value is None or value % 1 or value > _MAX_IMPLIED_QUANTITY or next_kind not in GOODS:
-        return False
-    # Unlike "for", the Arabic ب and the Hebrew ב precede a price and not the goods.
-    if index > 0 and find_meaning("prefixes", tags[index - 1].text) == TagKind.PRICE:
-        return False
-    return tags[index].end < tags[index + 1].start and not _precedes_next_entry(tags, index)
-
-
-def _precedes_next_entry(tags: Sequence[Tag], index: int) -> bool:
-    """Match the first number of "20 وفادي 30", where the unlisted word may be "and Fadi"."""
-    words = list(takewhile(lambda tag: tag.kind is TagKind.WORD, tags[index + 1 :]))
-    if not words or get_kind(tags, index + 1 + len(words)) is not TagKind.NUMBER:
-        return False
-    return find_meaning("prefixes", words[0].text[0]) == TagKind.CONJUNCTION
-
-
-def _is_reference(tags: Sequence[Tag], index: int) -> bool:
-    is_labelled = get_kind(tags, index - 1) in (TagKind.REFERENCE, TagKind.NUMBER_MARKER)
-    # "250 no 200" may be a correction.
-    is_correction = [tag.kind for tag in tags[index - 2 : index]] == [
-        TagKind.NUMBER,
-        TagKind.NUMBER_MARKER,
-    ]
-    return (is_labelled and not is_correction) or is_identifier(tags[index])
-
-
-def _is_whole_debt(tags: Sequence[Tag], index: int) -> bool:
-    """Match the second number of "paid 300 of the 500"."""
-    previous_tags = [
-        tag
-        for tag in tags[max(index - 7, 0) : index]
-        if tag.kind not in (TagKind.FILLER, TagKind.CURRENCY)
-    ]
-    if tags[index].date or [tag.kind for tag in previous_tags[-3:]] not in _PART_PAYMENT_KINDS:
-        return False
-    return _MAX_IMPLIED_QUANTITY < (previous_tags[-2].value or 0) < (tags[index].value or 0)
-
-
-def _is_in_product_code(tags: Sequence[Tag], index: int) -> bool:
-    """Match the digits of "WD40", "7up" and "2x4"."""
-    number = tags[index]
-    return any(
-        tag.kind in (TagKind.WORD, TagKind.FILLER, TagKind.TIMES)
-        and tag.text.isascii()
-        and len(tag.text) <= _MAX_PRODUCT_CODE_LETTER_COUNT
-        and (tag.end == number.start or tag.start == number.end)
-        for tag in tags[max(index - 1, 0) : index + 2]
-    )
-
-
-def _is_cheque_or_payment_count(tags: Sequence[Tag], index: int) -> bool:
-    """Match "3 cheques" and "2 payments"."""
-    has_noun = any(find_meaning("plural_nouns", tag.text) for tag in tags[index + 1 : index + 2])
-    return has_noun and (tags[index].value or 0) <= _MAX_IMPLIED_QUANTITY
-
-
-def _is_total(tags: Sequence[Tag], index: int) -> bool:
-    if index == len(tags) - 2 and tags[-1].kind is TagKind.TOTAL:
-        return True
-    index -= get_kind(tags, index - 1) is TagKind.CURRENCY
-    return get_previous_kind(tags, index) is TagKind.TOTAL
-
-
-def _is_unit_price(tags: Sequence[Tag], index: int) -> bool:
-    """Match "at $45", "3 bags, each 45", "45 dollars each" and "3 x 45"."""
-    previous_tags = tags[max(index - 2, 0) : index]
-    has_several_items = has_kind(tags[:index], TagKind.NUMBER, TagKind.CHEQUE)
-    return (
-        has_kind(previous_tags, TagKind.RATE)
-        or (has_kind(previous_tags, TagKind.EACH) and has_several_items)
-        or has_kind(tags[index + 1 : index + 3], TagKind.EACH)
-        or _has_neighbour(tags, index, TagKind.TIMES)
-    )
-
-
-def _drop_descriptions(tags: Sequence[Tag], indexes: list[int]) -> list[int]:
-    """In "50 bricks for 300" and "iPhone 13 $900", drop the number that describes the goods."""
-    if not any(is_marked_as_money(tags, index) for index in indexes):
-        return indexes
-    return [
-        index
-        for index in indexes
-        if _is_sum_of_money(tags, index) or not _has_neighbour(tags, index, *GOODS)
-    ]
-
-
-def _is_sum_of_money(tags: Sequence[Tag], index: int) -> bool:
-    """Match each number of "$250 cement and 100 sand" and "rice for 20 tea for 30"."""
-    is_listed = get_kind(tags, index - 1) in (TagKind.CONJUNCTION, TagKind.SEPARATOR)
-    is_price = get_kind(tags, index - 1) is TagKind.PRICE and get_kind(tags, index - 2) in (
-        *GOODS,
-        *VERBS,
-    )
-    return (
-        is_listed
-        or is_price
-        or is_marked_as_money(tags, index)
-        or _precedes_next_entry(tags, index)
-    )
-
-
-def _add_minor_units(tags: Sequence[Tag], number: Tag) -> Amount:
-    """Add the cents of "12 dollars and 50 cents"."""
-    if number.value is None:
-        return Amount()
-    for index in find_indexes(tags[1:], TagKind.MINOR_UNIT):
-        minor_units = tags[index].value
-        if minor_units is None or minor_units >= 100 or minor_units % 1 or number.value % 1:
-            return Amount()
-        return Amount(
-            round(number.value + minor_units / 100, 2), [number, *tags[index : index + 2]]
-        )
-    return Amount(number.value, [number])
+def _round_expression(expression: Expression) -> Expression | None:
+    """Return `expression` in whole cents, or None if the ledger cannot hold it."""
+    if not _CENT <= expression.value <= _AMOUNT_LIMIT - _CENT:
+        return None
+    return Expression(expression.value.quantize(_CENT, ROUND_HALF_UP), expression.calculation)

@@ -1,36 +1,35 @@
-"""Builds one transaction from each clause of a message."""
+"""Builds the transactions of each clause of a message."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import date
-from itertools import takewhile
+from itertools import groupby, islice, takewhile
 
 from dueleaf.core.fields import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from dueleaf.parsing.customers import CustomerMatcher, KnownCustomer
-from dueleaf.parsing.messages.amount import Amount, find_amount, find_amount_indexes
-from dueleaf.parsing.messages.clauses import Clause, split_clauses
-from dueleaf.parsing.messages.details import (
-    find_bank_tags,
-    find_cheque_number_tag,
-    find_dates,
-)
-from dueleaf.parsing.messages.direction import find_type, is_statement
-from dueleaf.parsing.messages.mention import Mention, Role, find_mention
-from dueleaf.parsing.messages.note import build_note
+from dueleaf.parsing.messages.amount import find_amount, list_amount_choices
+from dueleaf.parsing.messages.clause_dates import list_due_dates, list_entry_dates
+from dueleaf.parsing.messages.clauses import split_clauses
+from dueleaf.parsing.messages.matcher import apply_rules, find_matches, find_result
+from dueleaf.parsing.messages.meaning import find_meaning, find_payment_method
+from dueleaf.parsing.messages.mention import list_mentions
 from dueleaf.parsing.messages.sections import Section, remove_list_markers, split_sections
 from dueleaf.parsing.messages.tagging import Tagger
-from dueleaf.parsing.messages.tags import DIRECTIONS, Tag, TagKind, get_typed_text, has_kind
+from dueleaf.parsing.messages.tags import Tag, TagKind, has_tag, merge_tags, select_tags
 from dueleaf.parsing.text import normalize_digits, remove_format_characters
-from dueleaf.parsing.transaction import ParsedTransaction, TransactionType
+from dueleaf.parsing.transaction import TYPES_BY_MEANING, Choice, ParsedTransaction
+
+MAX_TRANSACTION_COUNT = 50
 
 
 @dataclass(frozen=True)
 class _Defaults:
     """What a clause may leave out because an earlier one said it."""
 
-    mention: Mention
-    type: TransactionType | None = None
-    occurred_on: date | None = None
+    name_tags: Sequence[Tag] = ()
+    role: str = "subject"
+    meaning: str = "unclear"
+    entry_dates: Sequence[date] = ()
 
 
 def parse_message(
@@ -38,103 +37,126 @@ def parse_message(
 ) -> list[ParsedTransaction]:
     """Return one result per transaction in `text`, and always at least one.
 
-    `today` is the day of the message in the business's time zone.
+    `today` is the day of the message in the business's time zone. Parsing stops at the first
+    result past `MAX_TRANSACTION_COUNT`, so that the caller can refuse the message.
     """
     message = remove_list_markers(remove_format_characters(text)).strip()
     matcher = CustomerMatcher(customers)
     tags = Tagger(message, matcher, currency, today).tag_message()
     names = {customer.id: customer.name for customer in customers}
-    return [
+    transactions = (
         replace(item, customer_name=names[item.customer_id]) if item.customer_id else item
-        for section in split_sections(message, tags)
-        for item in _parse_section(message, section, matcher, today)
-    ]
+        for section in split_sections(tags)
+        for item in _parse_section(section, matcher, today)
+    )
+    return list(islice(transactions, MAX_TRANSACTION_COUNT + 1))
 
 
 def _parse_section(
-    message: str, section: Section, matcher: CustomerMatcher, today: date
-) -> list[ParsedTransaction]:
+    section: Section, matcher: CustomerMatcher, today: date
+) -> Iterator[ParsedTransaction]:
     shares_date = _opens_with_date(section)
-    transactions = []
-    defaults = _Defaults(Mention())
+    defaults = _Defaults()
     for clause in split_clauses(section.tags):
-        if has_kind(clause.tags[:1], TagKind.NEWLINE):
+        if has_tag(clause[:1], "newline"):
             defaults = _carry_to_next_line(defaults, clause, section.has_heading)
-        transaction, mention = _parse_clause(message, clause, matcher, today, defaults)
-        transactions.append(transaction)
-        shared_date = transaction.occurred_on if shares_date else None
-        defaults = _Defaults(mention, transaction.type, shared_date)
-    return transactions
+        tags, remark = _label_fields(clause, defaults)
+        role = find_result("roles", tags) or "subject"
+        has_same_role = role in ("subject", defaults.role) or has_tag(tags, "inherited")
+        # A question or a reversal in the remark withdraws the whole clause.
+        withdrawals = select_tags(remark, "question", "reversal")
+        meaning = find_meaning(
+            tags + withdrawals, role, defaults.meaning if has_same_role else "unclear"
+        )
+        entry_dates = list_entry_dates(tags, today) or defaults.entry_dates
+        if meaning in ("no_fact", "promise", "balance_question"):
+            entry_dates = []
+        transaction = _build_transaction(tags, remark, meaning, entry_dates, today)
+        for mention in list_mentions(tags, matcher):
+            yield replace(
+                transaction,
+                customer_name=mention.name and mention.name[:MAX_NAME_LENGTH],
+                customer_id=mention.match.customer_id,
+                suggested_customer_ids=mention.match.suggested_customer_ids,
+            )
+        name_tags = select_tags(tags, "name", "other_name")
+        defaults = _Defaults(name_tags, role, meaning, entry_dates if shares_date else ())
 
 
 def _opens_with_date(section: Section) -> bool:
     """Whether a date precedes all names and numbers, and so applies to every clause."""
-    entry_kinds = [TagKind.CUSTOMER, TagKind.NUMBER]
+    entry_labels = ["customer", "numeric"]
     if not section.has_heading:
-        entry_kinds.append(TagKind.WORD)
-    opening = takewhile(lambda tag: tag.kind not in entry_kinds, section.tags)
-    return has_kind(list(opening), TagKind.DATE)
+        entry_labels.append("word")
+    opening = takewhile(lambda tag: not tag.has_label(*entry_labels), section.tags)
+    return has_tag(list(opening), "date")
 
 
-def _carry_to_next_line(defaults: _Defaults, clause: Clause, has_heading: bool) -> _Defaults:
+def _carry_to_next_line(defaults: _Defaults, clause: list[Tag], has_heading: bool) -> _Defaults:
     """Keep the customer for a line like "paid 200", and the type and date under a heading."""
-    omits_name = has_kind(clause.tags[1:2], TagKind.CONJUNCTION, *DIRECTIONS)
-    mention = defaults.mention if omits_name else Mention()
-    return replace(defaults, mention=mention) if has_heading else _Defaults(mention)
+    if not has_tag(clause[1:2], "conjunction", "direction"):
+        defaults = replace(defaults, name_tags=(), role="subject")
+    return defaults if has_heading else _Defaults(defaults.name_tags, defaults.role)
 
 
-def _parse_clause(
-    message: str, clause: Clause, matcher: CustomerMatcher, today: date, defaults: _Defaults
-) -> tuple[ParsedTransaction, Mention]:
-    is_cheque = has_kind(clause.tags, TagKind.CHEQUE) or (
-        defaults.type == "cheque" and not has_kind(clause.tags, *DIRECTIONS)
+def _label_fields(clause: list[Tag], defaults: _Defaults) -> tuple[list[Tag], list[Tag]]:
+    """Return the labelled tags of the transaction, and the tags of the remark after it."""
+    clause = apply_rules("remarks", clause)
+    tags = [tag for tag in clause if not tag.has_label("remark")]
+    if tags and defaults.meaning == "cheque" and not has_tag(tags, "direction"):
+        tags.append(Tag(TagKind.CHEQUE, tags[-1].message, tags[-1].end, tags[-1].end))
+    tags = apply_rules("fields", tags)
+    if name_match := next(find_matches("names", tags), None):
+        result, span = name_match
+        name = tags[span.start].add_labels("name")
+        if result == "name_or_goods" and defaults.name_tags:
+            name = replace(name, alternative_name=defaults.name_tags[0].text)
+        tags[span] = [name]
+    else:
+        labels = ["inherited"] if defaults.role == "subject" else ["inherited", "former_object"]
+        tags = [*(tag.add_labels(*labels) for tag in defaults.name_tags), *tags]
+    return apply_rules("amounts", apply_rules("parties", tags)), select_tags(clause, "remark")
+
+
+def _build_transaction(
+    tags: list[Tag], remark: list[Tag], meaning: str, entry_dates: Sequence[date], today: date
+) -> ParsedTransaction:
+    transaction_type, category = TYPES_BY_MEANING.get(meaning, (None, None))
+    amount = find_amount(tags)
+    is_cheque_due = has_tag(tags, "cheque") and (meaning != "no_fact" or has_tag(tags, "due"))
+    due_dates = list_due_dates(tags, today) if is_cheque_due or meaning == "promise" else []
+    banks, numbers = select_tags(tags, "cheque_bank"), select_tags(tags, "cheque_number")
+
+    choices = [] if amount else list_amount_choices(tags)
+    if len(entry_dates) > 1:
+        choices += [Choice("occurred_on", day) for day in entry_dates]
+    if len(due_dates) > 1:
+        choices += [Choice("due_date", day) for day in due_dates]
+    if meaning == "return_or_payment":
+        choices += [Choice("type", "return"), Choice("type", "payment")]
+
+    used_labels = ["name", "other_name", "cheque_bank", "cheque_number"]
+    used_labels += ["term", "stated_total", "deduction", "cents"] if amount else []
+    used_labels += ["entry_date", "week_of_date"] if len(entry_dates) == 1 else []
+    used_labels += ["due_date", "week_of_date"] if len(due_dates) == 1 else []
+    return ParsedTransaction(
+        type=transaction_type,
+        category=category,
+        payment_method=find_payment_method(tags) if meaning == "payment" else None,
+        amount=amount.value if amount else None,
+        calculation=amount.calculation if amount else None,
+        note=_build_note(tags, remark, used_labels)[:MAX_NOTE_LENGTH] or None,
+        occurred_on=entry_dates[0] if len(entry_dates) == 1 else None,
+        bank=banks[-1].text[:MAX_NAME_LENGTH] if banks else None,
+        number=normalize_digits(numbers[0].text) if len(numbers) == 1 else None,
+        due_date=due_dates[0] if len(due_dates) == 1 else None,
+        choices=tuple(choices),
     )
-    bank_tags = find_bank_tags(clause.tags) if is_cheque else []
-    number_tag = find_cheque_number_tag(clause.tags) if is_cheque else None
-    cheque_tags = {*bank_tags, *filter(None, [number_tag])}
-    tags = [replace(tag, kind=TagKind.BANK) if tag in cheque_tags else tag for tag in clause.tags]
-
-    mention = find_mention(message, tags, matcher) or _repeat_mention(defaults.mention)
-    amount = Amount() if _is_correction(clause.remark) else find_amount(tags)
-    dates = find_dates(tags, today, is_cheque)
-    is_future = dates.occurred_on is not None and dates.occurred_on > today
-    has_happened = is_statement(clause) and not is_future
-    note = build_note(message, clause, {*cheque_tags, *mention.tags, *amount.tags, *dates.tags})
-
-    transaction = ParsedTransaction(
-        customer_name=mention.name and mention.name[:MAX_NAME_LENGTH],
-        customer_id=mention.match.customer_id,
-        type=_find_or_repeat_type(tags, mention, defaults) if has_happened else None,
-        amount=amount.value,
-        note=note and note[:MAX_NOTE_LENGTH],
-        occurred_on=(dates.occurred_on or defaults.occurred_on) if has_happened else None,
-        bank=get_typed_text(message, bank_tags)[:MAX_NAME_LENGTH] if bank_tags else None,
-        number=normalize_digits(number_tag.text) if number_tag else None,
-        due_date=dates.due_date if has_happened or has_kind(tags, TagKind.DUE) else None,
-        suggested_customer_ids=mention.match.suggested_customer_ids,
-    )
-    return transaction, mention
 
 
-def _repeat_mention(mention: Mention) -> Mention:
-    """In "Sam took 500 and paid 200" Sam pays; in "I gave Sam 500 and took 200" he may not take."""
-    return mention if mention.role is Role.SUBJECT else replace(mention, role=Role.UNKNOWN)
-
-
-def _find_or_repeat_type(
-    tags: list[Tag], mention: Mention, defaults: _Defaults
-) -> TransactionType | None:
-    """Give "Maria 100" the type of the clause before it, unless an unknown word may be a verb."""
-    other_tags = [tag for tag in tags if tag not in mention.tags]
-    has_extended_name = has_kind(mention.tags, TagKind.CUSTOMER) and len(mention.tags) > 1
-    may_have_verb = has_extended_name or has_kind(other_tags, TagKind.WORD, *DIRECTIONS)
-    is_same_name = mention.tags == defaults.mention.tags
-    has_same_role = is_same_name or mention.role in (Role.SUBJECT, defaults.mention.role)
-    repeated_type = defaults.type if has_same_role and not may_have_verb else None
-    return find_type(tags, mention.role) or repeated_type
-
-
-def _is_correction(remark: list[Tag]) -> bool:
-    """Match the end of "Sam took 250, not 200", which in Arabic and Hebrew is also "no, 200"."""
-    is_denial = has_kind(remark[:1], TagKind.NEGATION) and not has_kind(remark, *DIRECTIONS)
-    return is_denial and bool(find_amount_indexes(remark))
+def _build_note(tags: list[Tag], remark: list[Tag], used_labels: list[str]) -> str:
+    """Return, as typed, the parts of the clause that no other field holds."""
+    tags = [tag.add_labels("used") if tag.has_label(*used_labels) else tag for tag in tags]
+    groups = groupby(apply_rules("notes", tags), lambda tag: tag.has_label("note"))
+    parts = [*(list(group) for is_note, group in groups if is_note), remark]
+    return ", ".join(merge_tags(part, TagKind.DETAIL).text for part in parts if part)

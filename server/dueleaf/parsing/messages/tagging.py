@@ -1,53 +1,39 @@
-"""Gives each part of a message its role, by the longest match among names and vocabulary."""
+"""Gives each part of a message its kind, by the longest match among names and vocabulary."""
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
-from decimal import Decimal
-from itertools import takewhile
+from itertools import pairwise
 
 from dueleaf.parsing.customers import CustomerMatcher
-from dueleaf.parsing.dates import DateMatch, match_date
-from dueleaf.parsing.messages.context import apply_context
+from dueleaf.parsing.dates import match_date
+from dueleaf.parsing.messages.features import classify_unlisted_word, list_labels
+from dueleaf.parsing.messages.matcher import apply_rules
 from dueleaf.parsing.messages.offsets import match_date_offset
-from dueleaf.parsing.messages.prefixes import can_attach_prefix, is_name_prefix
-from dueleaf.parsing.messages.tags import (
-    BOUNDARIES,
-    CUSTOMER_VERBS,
-    DATE_MARKERS,
-    PREPOSITIONS,
-    SENTENCE_STARTS,
-    Tag,
-    TagKind,
-    get_kind,
-    has_kind,
-)
-from dueleaf.parsing.messages.unlisted import classify_unlisted_word
+from dueleaf.parsing.messages.tags import Tag, TagKind, select_tags
 from dueleaf.parsing.names import normalize_name
 from dueleaf.parsing.numbers import match_number
 from dueleaf.parsing.tokens import Token, tokenize
-from dueleaf.parsing.vocabulary import match_phrase, split_prefix
+from dueleaf.parsing.vocabulary import list_features, match_phrase, split_prefix
 
 # No name, number or phrase is matched across more tokens than this.
 _WINDOW_SIZE = 16
 _PUNCTUATION_KINDS = {"\n": TagKind.NEWLINE} | dict.fromkeys(",;.!", TagKind.SEPARATOR)
-# Pipe sizes and weights, unless a word such as "on" makes them a date.
-_FRACTIONS = frozenset({"1/2", "1/4", "3/4", "3/8", "5/8"})
 _TIME = re.compile(r"\d\d?:\d\d")
 _MINUS_SIGN = re.compile(r"(?:^|\s)[-−]\Z")
+_PARENTHESES = re.compile(r"\([^()]*\)")
 
-# Kinds with words that are also first names: Bill, שני, وعد.
-_FIRST_NAME_KINDS = (TagKind.REFERENCE, TagKind.NUMBER, TagKind.PROMISE, TagKind.BANK_NAME)
-
-
-@dataclass(frozen=True)
-class _Match:
-    kind: TagKind
-    token_count: int
-    value: Decimal | None = None
-    date: DateMatch | None = None
-    alternative_name: str | None = None
+# Many names start with a prefix letter, so a prefix is split off only before these.
+_NOUNS = ("cheque", "payment", "bank", "bank_name", "reference", "discount")
+_PEOPLE = ("customer", "title", "relative")
+_LABELS_AFTER_PREFIX: dict[str, Sequence[str]] = {
+    "filler": _NOUNS,
+    "price": (*_NOUNS, "debt", "date", "number"),
+    "subordinator": (*_PEOPLE, "verb", "qualifier", "date"),
+    "conjunction": tuple({*TagKind} - {"detail", "currency", "foreign_currency"}),
+    **dict.fromkeys(("from", "to", "on"), (*_NOUNS, *_PEOPLE, "debt", "date")),
+}
 
 
 @dataclass(frozen=True)
@@ -64,90 +50,107 @@ class Tagger:
         for index, token in enumerate(tokens):
             if tags and token.start < tags[-1].end:
                 continue
-            window = tokens[index : index + _WINDOW_SIZE]
-            next_tags = self._tag_known_text(window, tags[-_WINDOW_SIZE:])
+            starts_sentence = not tags or tags[-1].kind in _PUNCTUATION_KINDS.values()
+            next_tags = self._tag_known_text(tokens[index : index + _WINDOW_SIZE], starts_sentence)
             if not next_tags and token.is_word:
-                next_tags = [self._build_tag(window, _Match(classify_unlisted_word(token), 1))]
+                next_tags = [self._build_tag(classify_unlisted_word(token), [token])]
             tags += next_tags
-        return apply_context(tags)
+        return apply_rules("numbers", apply_rules("words", self._label_tags(tags)))
 
-    def _tag_known_text(self, tokens: list[Token], previous_tags: list[Tag]) -> list[Tag]:
+    def _label_tags(self, tags: list[Tag]) -> list[Tag]:
+        labels = {tag: list_labels(tag, self.today) for tag in tags}
+        for previous_tag, tag in pairwise(tags):
+            gap = self.message[previous_tag.end : tag.start]
+            if not gap:
+                labels[tag].add("attached")
+            elif gap.strip() and gap != "-":
+                labels[tag].add("after_symbol")
+        for number, next_number in pairwise(select_tags(tags, "number")):
+            if number.value and next_number.value and number.value < next_number.value:
+                labels[number].add("below_next")
+        for match in _PARENTHESES.finditer(self.message):
+            for tag in tags:
+                if match.start() < tag.start < match.end():
+                    labels[tag].add("parenthesized")
+        return [tag.add_labels(*labels[tag]) for tag in tags]
+
+    def _tag_known_text(self, tokens: list[Token], starts_sentence: bool = False) -> list[Tag]:
         """Return the tags of the text that `tokens` start with, and of its attached prefixes."""
-        if match := self._find_best_match(tokens, previous_tags):
-            return [self._build_tag(tokens, match)]
+        if tag := self._match_longest(tokens, starts_sentence):
+            return [tag]
         prefix = split_prefix(tokens[0])
-        if prefix is None:
+        tags = self._tag_known_text([prefix[1], *tokens[1:]]) if prefix else []
+        if prefix is None or not tags:
             return []
-        kind, rest = TagKind(prefix[0]), prefix[1]
-        prefix_tag = Tag(kind, self.message[tokens[0].start : rest.start], tokens[0].start)
-        tags = self._tag_known_text([rest, *tokens[1:]], [*previous_tags, prefix_tag])
-        if not tags or not can_attach_prefix(kind, tags[-1].kind):
-            return []
-        if tags[0].kind is TagKind.CUSTOMER:
-            keyword = self._match_keyword([token for token in tokens if token.start >= tags[0].end])
-            if not is_name_prefix(
-                tokens[0], kind, previous_tags, keyword.kind if keyword else None
-            ):
-                return []
-        return [prefix_tag, *tags]
+        expected_labels = _LABELS_AFTER_PREFIX[prefix[0]]
+        if tags[-1].has_label("likely_name") and not tags[-1].has_label(*expected_labels):
+            tags[-1] = replace(tags[-1], kind=TagKind.CUSTOMER)
+        labels = frozenset({"prefix", *list_features(tokens[0].text)})
+        prefix_tag = Tag(TagKind(prefix[0]), self.message, tokens[0].start, prefix[1].start, labels)
+        return [prefix_tag, *tags] if tags[-1].has_label(*expected_labels) else []
 
-    def _find_best_match(self, tokens: list[Token], previous_tags: list[Tag]) -> _Match | None:
+    def _match_longest(self, tokens: list[Token], starts_sentence: bool) -> Tag | None:
         if kind := _PUNCTUATION_KINDS.get(tokens[0].text):
-            return _Match(kind, 1)
-        matches = (
-            self._match_keyword_in_context(tokens, previous_tags),
-            self._match_value(tokens, previous_tags),
-        )
-        match = max(filter(None, matches), key=lambda match: match.token_count, default=None)
-        name_length = self._count_name_tokens(tokens)
-        if name_length == 0 or (match and not self._prefers_name(tokens, match, previous_tags)):
-            return match
-        alternative_name = self._find_alternative_name(tokens[:name_length], previous_tags)
-        return _Match(TagKind.CUSTOMER, name_length, alternative_name=alternative_name)
-
-    def _match_keyword_in_context(
-        self, tokens: list[Token], previous_tags: list[Tag]
-    ) -> _Match | None:
-        starts_sentence = get_kind(previous_tags, len(previous_tags) - 1) in SENTENCE_STARTS
+            return self._build_tag(kind, tokens[:1])
+        keyword, name = self._match_keyword(tokens), self._match_name(tokens)
         if starts_sentence and (opening := match_phrase("opening_keywords", tokens, 0)):
-            return _Match(TagKind(opening.meaning), opening.end_index)
-        return self._match_keyword(tokens)
+            keyword = self._build_tag(TagKind(opening.meaning), tokens[: opening.end_index])
+        matches = filter(None, [keyword, self._match_value(tokens), name])
+        tag = max(matches, key=lambda match: match.end, default=None)
+        if tag is None or name is None or name.end < tag.end:
+            return tag
+        if tag.kind in (TagKind.CUSTOMER, TagKind.WORD):
+            return name
+        # The rules decide between the two. These kinds hold first names: Bill, שני, وعد.
+        if name.has_label("full_name") or tag.has_label(
+            "reference", "number", "promise", "bank_name"
+        ):
+            return tag.add_labels("possible_name", "likely_name")
+        return tag.add_labels("possible_name")
 
-    def _match_keyword(self, tokens: list[Token]) -> _Match | None:
+    def _match_keyword(self, tokens: list[Token]) -> Tag | None:
         keyword = match_phrase("keywords", tokens, 0)
         if currency := match_phrase("currencies", tokens, 0):
             if self.currency in currency.meaning:
-                return _Match(TagKind.CURRENCY, currency.end_index)
+                return self._build_tag(TagKind.CURRENCY, tokens[: currency.end_index])
             # Where the currency is the dollar, "pounds of" is a weight.
             if keyword is None or keyword.end_index <= currency.end_index:
-                return _Match(TagKind.FOREIGN_CURRENCY, currency.end_index)
-        return _Match(TagKind(keyword.meaning), keyword.end_index) if keyword else None
+                return self._build_tag(TagKind.FOREIGN_CURRENCY, tokens[: currency.end_index])
+        if keyword is None:
+            return None
+        return self._build_tag(TagKind(keyword.meaning), tokens[: keyword.end_index])
 
-    def _match_value(self, tokens: list[Token], previous_tags: list[Tag]) -> _Match | None:
-        if _TIME.fullmatch(tokens[0].text) or (
-            tokens[0].text in _FRACTIONS
-            and not has_kind(previous_tags[-1:], *DATE_MARKERS)
-            and not has_kind(previous_tags, TagKind.CHEQUE)
-        ):
-            return _Match(TagKind.DETAIL, 1)
+    def _match_value(self, tokens: list[Token]) -> Tag | None:
+        if _TIME.fullmatch(tokens[0].text):
+            return self._build_tag(TagKind.NUMERAL, tokens[:1])
         day = match_date(tokens, 0, self.today) or match_date_offset(
             tokens, self.currency, self.today
         )
         number = match_number(self._cut_at_first_name(tokens), 0, self.currency)
         if day and not (number and number.value and number.end_index >= day.end_index):
-            return _Match(TagKind.DATE, day.end_index, date=day)
+            return replace(self._build_tag(TagKind.DATE, tokens[: day.end_index]), date=day)
         if number is None:
             return None
         is_negative = _MINUS_SIGN.search(self.message[: tokens[0].start][-2:]) is not None
-        return _Match(TagKind.NUMBER, number.end_index, None if is_negative else number.value, day)
+        tag = self._build_tag(TagKind.NUMBER, tokens[: number.end_index])
+        return replace(tag, value=None if is_negative else number.value, date=day)
 
     def _cut_at_first_name(self, tokens: list[Token]) -> list[Token]:
         """Keep the name שני, also "two", out of a longer number unless a currency follows it."""
-        for index in range(len(tokens)):
-            is_name = match_phrase("names_in_numbers", tokens, index)
+        for index, token in enumerate(tokens):
+            is_name = "name_in_number" in list_features(token.text)
             if is_name and not match_phrase("currencies", tokens, index + 1):
                 return tokens[: max(index, 1)]
         return tokens
+
+    def _match_name(self, tokens: list[Token]) -> Tag | None:
+        name_tokens = tokens[: self._count_name_tokens(tokens)]
+        if not name_tokens:
+            return None
+        tag = self._build_tag(TagKind.CUSTOMER, name_tokens)
+        tag = replace(tag, alternative_name=self._find_alternative_name(name_tokens))
+        words = [normalize_name(token.text) for token in name_tokens]
+        return tag.add_labels("full_name") if self.matcher.has_full_name(words) else tag
 
     def _count_name_tokens(self, tokens: Sequence[Token]) -> int:
         """Return the length of the longest start of a customer's name in `tokens`, or 0."""
@@ -159,43 +162,21 @@ class Tagger:
                 break
             if word:
                 words.append(word)
-                if self.matcher.has_leading_words(words) and not "".join(words).isdecimal():
+                if not "".join(words).isdecimal() and self.matcher.has_leading_words(words):
                     name_length = index + 1
         return name_length
 
-    def _prefers_name(self, tokens: list[Token], match: _Match, previous_tags: list[Tag]) -> bool:
-        """Decide between a customer's name and `match`, when `tokens` start with both."""
-        name_length = self._count_name_tokens(tokens)
-        if name_length != match.token_count:
-            return name_length > match.token_count
-        keyword = self._match_keyword(tokens[name_length:])
-        precedes_verb = keyword is not None and keyword.kind in CUSTOMER_VERBS
-        if match.kind is TagKind.WORD or (match.kind is TagKind.NUMBER and precedes_verb):
-            return True
-        clause = list(takewhile(lambda tag: tag.kind not in BOUNDARIES, reversed(previous_tags)))
-        if has_kind(clause, TagKind.CUSTOMER, TagKind.WORD):
-            return False
-        if self._count_name_tokens(tokens[name_length:]):
-            return False
-        starts_line = get_kind(previous_tags, len(previous_tags) - 1) in (None, TagKind.NEWLINE)
-        if starts_line and precedes_verb and match.kind not in (TagKind.OWNER, TagKind.NEGATION):
-            return True
-        words = [normalize_name(token.text) for token in tokens[:name_length]]
-        return match.kind in _FIRST_NAME_KINDS or self.matcher.has_full_name(words)
-
-    def _find_alternative_name(self, tokens: list[Token], previous_tags: list[Tag]) -> str | None:
+    def _find_alternative_name(self, tokens: list[Token]) -> str | None:
         """Return the customer's name that remains if `tokens` start with a preposition or "and"."""
         keyword, prefix = self._match_keyword(tokens), split_prefix(tokens[0])
-        if keyword and keyword.kind in PREPOSITIONS:
-            rest = tokens[keyword.token_count :]
-        elif previous_tags and prefix and can_attach_prefix(TagKind(prefix[0]), TagKind.CUSTOMER):
+        if keyword and keyword.has_label("preposition"):
+            rest = [token for token in tokens if token.start >= keyword.end]
+        elif tokens[0].start > 0 and prefix and "customer" in _LABELS_AFTER_PREFIX[prefix[0]]:
             rest = [prefix[1], *tokens[1:]]
         else:
             return None
         is_name = rest and self._count_name_tokens(rest) == len(rest)
         return self.message[rest[0].start : rest[-1].end] if is_name else None
 
-    def _build_tag(self, tokens: list[Token], match: _Match) -> Tag:
-        start, end = tokens[0].start, tokens[match.token_count - 1].end
-        text = self.message[start:end]
-        return Tag(match.kind, text, start, match.value, match.date, match.alternative_name)
+    def _build_tag(self, kind: TagKind, tokens: list[Token]) -> Tag:
+        return Tag(kind, self.message, tokens[0].start, tokens[-1].end)

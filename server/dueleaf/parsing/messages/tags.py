@@ -1,15 +1,16 @@
 """A tag is a part of a message together with its role."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 from enum import StrEnum, auto
+from functools import cached_property
 
 from dueleaf.parsing.dates import DateMatch
 
 
 class TagKind(StrEnum):
-    # Verbs and nouns that give the direction. direction.py says what each one records.
+    # Verbs and nouns that give the direction. meaning.py says what each one records.
     TAKE = auto()
     BUY = auto()
     OWE = auto()
@@ -21,12 +22,12 @@ class TagKind(StrEnum):
     RECEIVE = auto()
     OWNER_GIVE = auto()
     OWNER_RECEIVE = auto()
-    CLAIM = auto()
     REDUCE = auto()
     OTHER_VERB = auto()
     DEBT = auto()
     PAYMENT = auto()
     CHEQUE = auto()
+    DISCOUNT = auto()
 
     # These give the direction only in context: "add 50 to Sam", "cash from Sam", "oil on account".
     ADD = auto()
@@ -55,7 +56,6 @@ class TagKind(StrEnum):
     PRICE = auto()
     TOTAL = auto()
     RATE = auto()
-    TIMES = auto()
     EACH = auto()
     ALTERNATIVE = auto()
     VAGUE = auto()
@@ -85,48 +85,45 @@ class TagKind(StrEnum):
     NEWLINE = auto()
 
     CUSTOMER = auto()
+    # A NUMBER may be money. A NUMERAL is known not to be: a quantity, a reference or a time.
     NUMBER = auto()
+    NUMERAL = auto()
     DATE = auto()
     WORD = auto()
 
 
-CUSTOMER_VERBS = (
-    TagKind.TAKE,
-    TagKind.BUY,
-    TagKind.OWE,
-    TagKind.PAY,
-    TagKind.SETTLE,
-    TagKind.RETURN,
-    TagKind.GIVE,
+# A tag has the name of each group of its kind as a label.
+KINDS_BY_GROUP = {
+    "customer_verb": {"take", "buy", "owe", "pay", "settle", "return", "give"},
+    "owner_verb": {"sell", "receive", "owner_give", "owner_receive", "reduce"},
+    "preposition": {"from", "to", "on"},
+    "date_preposition": {"due", "date_marker", "on", "to", "price"},
+    "qualifier": {"negation", "promise", "remainder"},
+    "padding": {"filler", "modifier", "subordinator", "add", "account", "title"},
+    "boundary": {"conjunction", "separator", "newline"},
+    "money": {"number", "currency"},
+    "numeric": {"number", "numeral"},
+    "goods": {"word", "detail"},
+    "person": {"customer", "word", "relative"},
+    "surname": {"detail", "method", "unit", "bank_name", "title"},
+    "content": {"word", "detail", "method", "number", "numeral", "unit", "each", "vague", "date"}
+    | {"foreign_currency", "reference", "customer", "relative", "bank_name"},
+}
+KINDS_BY_GROUP["verb"] = {"other_verb"}.union(
+    KINDS_BY_GROUP["customer_verb"], KINDS_BY_GROUP["owner_verb"]
 )
-OWNER_VERBS = (
-    TagKind.SELL,
-    TagKind.RECEIVE,
-    TagKind.OWNER_GIVE,
-    TagKind.OWNER_RECEIVE,
-    TagKind.CLAIM,
-    TagKind.REDUCE,
-)
-VERBS = (*CUSTOMER_VERBS, *OWNER_VERBS, TagKind.OTHER_VERB)
-DIRECTIONS = (*VERBS, TagKind.DEBT, TagKind.PAYMENT, TagKind.CHEQUE)
-PREPOSITIONS = (TagKind.FROM, TagKind.TO, TagKind.ON)
-QUALIFIERS = (TagKind.NEGATION, TagKind.PROMISE, TagKind.REMAINDER)
-FILLERS = (TagKind.FILLER, TagKind.MODIFIER, TagKind.SUBORDINATOR, TagKind.ADD, TagKind.ACCOUNT)
-BOUNDARIES = (TagKind.CONJUNCTION, TagKind.SEPARATOR, TagKind.NEWLINE)
-# The kinds that precede the first tag of a sentence.
-SENTENCE_STARTS = (None, TagKind.SEPARATOR, TagKind.NEWLINE)
-MONEY = (TagKind.NUMBER, TagKind.CURRENCY)
-GOODS = (TagKind.WORD, TagKind.DETAIL)
-DATE_MARKERS = (TagKind.DUE, TagKind.DATE_MARKER, TagKind.ON, TagKind.TO, TagKind.PRICE)
+KINDS_BY_GROUP["direction"] = {*KINDS_BY_GROUP["verb"], "debt", "payment", "cheque"}
 
 
 @dataclass(frozen=True, eq=False)
 class Tag:
-    """`text` is the part of the message from the offset `start` on, as typed."""
+    """The part of `message` from the offset `start` to the offset `end`."""
 
     kind: TagKind
-    text: str
+    message: str
     start: int
+    end: int
+    labels: frozenset[str] = frozenset()
     value: Decimal | None = None
     # Also set for a number such as "5.3", which may be a date.
     date: DateMatch | None = None
@@ -134,31 +131,32 @@ class Tag:
     alternative_name: str | None = None
 
     @property
-    def end(self) -> int:
-        return self.start + len(self.text)
+    def text(self) -> str:
+        """As typed, but on one line."""
+        return " ".join(self.message[self.start : self.end].split())
+
+    @cached_property
+    def encoded_labels(self) -> str:
+        groups = [group for group, kinds in KINDS_BY_GROUP.items() if self.kind in kinds]
+        return f"<,{','.join([self.kind, *groups, *self.labels])},>"
+
+    def has_label(self, *labels: str) -> bool:
+        """Whether any of `labels` is the tag's kind, a group of its kind or one of its labels."""
+        return any(f",{label}," in self.encoded_labels for label in labels)
+
+    def add_labels(self, *labels: str) -> "Tag":
+        return replace(self, labels=self.labels.union(labels))
 
 
-def get_kind(tags: Sequence[Tag], index: int) -> TagKind | None:
-    """Return the kind of `tags[index]`, or None when `index` is out of range."""
-    return tags[index].kind if 0 <= index < len(tags) else None
+def select_tags(tags: Sequence[Tag], *labels: str) -> list[Tag]:
+    return [tag for tag in tags if tag.has_label(*labels)]
 
 
-def has_kind(tags: Sequence[Tag], *kinds: TagKind) -> bool:
-    return any(tag.kind in kinds for tag in tags)
+def has_tag(tags: Sequence[Tag], *labels: str) -> bool:
+    return any(tag.has_label(*labels) for tag in tags)
 
 
-def find_indexes(tags: Sequence[Tag], *kinds: TagKind) -> list[int]:
-    return [index for index, tag in enumerate(tags) if tag.kind in kinds]
-
-
-def get_previous_kind(tags: Sequence[Tag], index: int) -> TagKind | None:
-    """Return the kind of the last tag before `index` that is not a filler or a title."""
-    index -= 1
-    while get_kind(tags, index) in (*FILLERS, TagKind.TITLE):
-        index -= 1
-    return get_kind(tags, index)
-
-
-def get_typed_text(message: str, tags: Sequence[Tag]) -> str:
-    """Return the part of `message` that the consecutive `tags` cover, on one line."""
-    return " ".join(message[tags[0].start : tags[-1].end].split())
+def merge_tags(tags: Sequence[Tag], kind: TagKind) -> Tag:
+    """Return one tag for the consecutive `tags`, with the labels and the value of the first."""
+    tag = replace(tags[0], kind=kind, end=tags[-1].end)
+    return tag.add_labels("merged") if len(tags) > 1 else tag

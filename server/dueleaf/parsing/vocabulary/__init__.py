@@ -6,13 +6,14 @@ them in one message.
 """
 
 import tomllib
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
 
 from dueleaf.core.i18n import Language
-from dueleaf.parsing.tokens import Token, tokenize
+from dueleaf.parsing.tokens import Token, get_token_text, tokenize
 from dueleaf.parsing.vocabulary.patterns import expand_pattern
 
 _MAX_PHRASE_TOKEN_COUNT = 6
@@ -48,8 +49,28 @@ def _index_phrases(section: str) -> dict[tuple[str, ...], str]:
     return dict(list_phrases(section))
 
 
+@cache
+def _index_features() -> dict[tuple[str, ...], frozenset[str]]:
+    features: dict[tuple[str, ...], frozenset[str]] = defaultdict(frozenset)
+    for texts, feature in list_phrases("features"):
+        features[texts] |= {feature}
+    return features
+
+
+def list_features(*texts: str) -> frozenset[str]:
+    """Return every key of [features] that lists the phrase whose tokens are `texts`."""
+    return _index_features().get(texts, frozenset())
+
+
+@cache
+def _list_first_texts(section: str) -> frozenset[str]:
+    return frozenset(texts[0] for texts in _index_phrases(section))
+
+
 def match_phrase(section: str, tokens: Sequence[Token], index: int) -> PhraseMatch | None:
     """Return the longest phrase of `section` that starts at `tokens[index]`."""
+    if get_token_text(tokens, index) not in _list_first_texts(section):
+        return None
     meanings = _index_phrases(section)
     texts = tuple(token.text for token in tokens[index : index + _MAX_PHRASE_TOKEN_COUNT])
     for token_count in range(len(texts), 0, -1):
@@ -76,10 +97,10 @@ def split_prefix(token: Token) -> tuple[str, Token] | None:
     return None
 
 
-def list_stems(token: Token) -> list[str]:
+def list_stems(token: Token, removes_prefixes: bool = True) -> list[str]:
     """Return what may remain of `token` without its prefixes and one suffix."""
     suffixes = ["", *(suffix for (suffix,) in _index_phrases("suffixes"))]
     stems = [token.text.removesuffix(suffix) for suffix in suffixes if token.text.endswith(suffix)]
-    if prefix := split_prefix(token):
+    if removes_prefixes and (prefix := split_prefix(token)):
         stems += list_stems(prefix[1])
     return [stem for stem in stems if len(stem) >= _MIN_STEM_LENGTH]

@@ -8,6 +8,7 @@ from statistics import median
 
 import numpy as np
 
+from dueleaf.core.geometry import BoundingBox
 from dueleaf.parsing.customers import CustomerMatch, KnownCustomer
 from dueleaf.recognition.pages.columns import extract_entries
 from dueleaf.recognition.pages.entries import Entry
@@ -17,7 +18,7 @@ from dueleaf.recognition.pages.headings import (
     remove_headings,
 )
 from dueleaf.recognition.pages.matching import match_customers, score_name
-from dueleaf.recognition.results import BoundingBox, PageLine
+from dueleaf.recognition.results import PageLine
 from dueleaf.recognition.text.amounts import list_named_currencies, read_amount
 from dueleaf.recognition.text.scan import Row, list_words
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from dueleaf.recognition.results import BoundingBox
+from dueleaf.core.geometry import BoundingBox
 from dueleaf.recognition.text.detection import detect_text
 from dueleaf.recognition.text.ink import Array
 from dueleaf.recognition.text.scan import Row, list_words, scan_rows

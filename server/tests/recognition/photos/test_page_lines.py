@@ -4,9 +4,9 @@ from uuid import UUID
 
 import pytest
 
+from dueleaf.core.geometry import BoundingBox
 from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.recognition.pages.reader import read_page_lines
-from dueleaf.recognition.results import BoundingBox
 from tests.recognition.photos.support import build_rows, summarize_lines
 
 DEBT_ROWS = ["Sam Reed | 250", "Dana Fox | 80"]
