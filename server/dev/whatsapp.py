@@ -15,6 +15,7 @@ from dev.fakes.whatsapp import CHAT_SETTINGS, PHONE_NUMBER_ID
 from dueleaf.adapters.whatsapp_chat import compute_signature
 
 DEFAULT_SENDER = "+12025550177"
+BUTTON_ACTIONS = ("approve", "choose", "reject")
 
 
 def build_message(sender: str, message_type: str, content: object) -> dict[str, object]:
@@ -53,8 +54,8 @@ def _parse_arguments() -> argparse.Namespace:
     commands.add_parser("text", help="send a text or a link code").add_argument("text")
     for name in ("audio", "image", "document"):
         commands.add_parser(name, help=f"send a file as {name}").add_argument("path", type=Path)
-    for name in ("approve", "reject"):
-        commands.add_parser(name, help=f"press the {name} button of the last card")
+    for name in BUTTON_ACTIONS:
+        commands.add_parser(name, help=f"press the first {name} button of the last card")
     return parser.parse_args()
 
 
@@ -64,7 +65,7 @@ def _build_command_message(
     sender, command = arguments.sender, arguments.command
     if command == "text":
         return build_message(sender, "text", {"body": arguments.text})
-    if command in ("approve", "reject"):
+    if command in BUTTON_ACTIONS:
         for button_id in client.get("/dev/whatsapp/buttons", params={"recipient": sender}).json():
             if button_id.startswith(command):
                 return build_button_message(sender, button_id)

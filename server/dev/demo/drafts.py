@@ -17,7 +17,7 @@ FILE_AGE = timedelta(hours=2)
 MESSAGES = [
     (95, DraftChannel.WHATSAPP, "Maya Interiors gave a cheque for 2400 Leumi number 004512"),
     (40, DraftChannel.APP, "Danial paid"),
-    (12, DraftChannel.WHATSAPP, "Elias took 480 cement"),
+    (12, DraftChannel.WHATSAPP, "Elias took 480 for cement"),
 ]
 
 

@@ -24,6 +24,7 @@ class FakeWhatsAppClient(WhatsAppClient):
     def __init__(self, messages: MessageLog) -> None:
         self.phone_number_id = PHONE_NUMBER_ID
         self.last_button_ids_by_recipient: dict[str, list[str]] = {}
+        self.button_ids_by_title: dict[str, str] = {}
         self._messages = messages
         self._content_by_media_id: dict[str, bytes] = {}
 
@@ -45,8 +46,9 @@ class FakeWhatsAppClient(WhatsAppClient):
             SentMessage(channel="whatsapp", recipient=recipient, text=text)
         )
         if interactive:
-            button_ids = [button["reply"]["id"] for button in interactive["action"]["buttons"]]
-            self.last_button_ids_by_recipient[recipient] = button_ids
+            buttons = [button["reply"] for button in interactive["action"]["buttons"]]
+            self.last_button_ids_by_recipient[recipient] = [button["id"] for button in buttons]
+            self.button_ids_by_title |= {button["title"]: button["id"] for button in buttons}
 
 
 class FakeChatChannel(WhatsAppChatChannel):

@@ -5,10 +5,11 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dueleaf.core.container import Container
+from dueleaf.core.errors import PayloadTooLargeError
 from dueleaf.core.i18n import Language
 from dueleaf.ledger.models import Customer
 from dueleaf.parsing.customers import KnownCustomer
-from dueleaf.parsing.messages import parse_message
+from dueleaf.parsing.messages import MAX_TRANSACTION_COUNT, parse_message
 from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.tenancy.models import Business
 
@@ -31,10 +32,12 @@ async def load_context(
     async with container.database.begin() as session:
         business = await session.get_one(Business, business_id)
         rows = await session.execute(
-            select(Customer.id, Customer.name).where(Customer.business_id == business_id)
+            select(Customer.id, Customer.name, Customer.archived).where(
+                Customer.business_id == business_id, Customer.merged_into_id.is_(None)
+            )
         )
     return RecognitionContext(
-        customers=[KnownCustomer(customer_id, name) for customer_id, name in rows],
+        customers=[KnownCustomer(row.id, row.name, row.archived) for row in rows],
         currency=business.currency,
         language=business.language,
         timezone=business.timezone,
@@ -48,7 +51,7 @@ async def parse_text(
     """Its cost grows with the customer count, so call it outside the business lock."""
     async with container.concurrency_limiter.acquire("chat", business_id):
         context = await load_context(container, business_id, sent_at)
-        return await container.parser_pool.run(
+        transactions = await container.parser_pool.run(
             parse_message,
             text,
             context.customers,
@@ -56,3 +59,6 @@ async def parse_text(
             context.message_date,
             timeout_seconds=container.settings.recognition_timeout_seconds,
         )
+    if len(transactions) > MAX_TRANSACTION_COUNT:
+        raise PayloadTooLargeError(f"text has more than {MAX_TRANSACTION_COUNT} transactions")
+    return transactions

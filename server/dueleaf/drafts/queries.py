@@ -7,6 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.core.fields import Counter
 from dueleaf.core.pagination import Cursor, fetch_page
 from dueleaf.draft_store.models import Draft, DraftStatus
+from dueleaf.drafts.cards import Card
+from dueleaf.drafts.current_cards import load_current_cards
 from dueleaf.drafts.schemas import DraftPage, DraftRead
 from dueleaf.imports.lines import describe_lines
 from dueleaf.media.models import Media
@@ -49,11 +51,17 @@ async def describe_drafts(
     )
     media_by_key = {row.id: MediaRead.from_media(row) for row in await session.scalars(media_query)}
     lines_by_draft_id = await describe_lines(session, business_id, drafts, max_line_count)
+    cards = await load_current_cards(session, business_id, drafts)
     return [
         DraftRead.from_entity(
             draft,
+            parsed=Card.from_entity(card),
+            calculation=card.calculation,
+            cheque_id=card.cheque_id,
+            choices=card.choices,
+            suggested_customer_ids=card.list_suggested_ids(),
             media=media_by_key[draft.media_key] if draft.media_key else None,
             **dict(lines_by_draft_id[draft.id]),
         )
-        for draft in drafts
+        for draft, card in zip(drafts, cards, strict=True)
     ]

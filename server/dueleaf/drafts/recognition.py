@@ -6,6 +6,7 @@ from typing import Any, Literal
 from dueleaf.core.container import Container
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.draft_store.models import DocumentType, Draft, RawKind
+from dueleaf.drafts.captions import build_cheque_transaction
 from dueleaf.drafts.context import RecognitionContext, load_context, parse_text
 from dueleaf.drafts.sheet_mapping import read_sheet
 from dueleaf.imports.lines import build_page_lines
@@ -43,8 +44,7 @@ async def recognize_file(container: Container, draft: Draft) -> RecognitionResul
     if draft.raw_kind is RawKind.VOICE:
         return await _recognize_voice(container, content, context)
     if draft.raw_kind is RawKind.IMAGE:
-        caption = await _parse_caption(container, draft)
-        return await _recognize_image(container, content, context, draft.document_type, caption)
+        return await _recognize_image(container, content, context, draft)
     return RecognitionResult(lines=await read_sheet(container, content, context))
 
 
@@ -63,45 +63,36 @@ async def _recognize_voice(
     return RecognitionResult(transaction=result.transaction, transcript=result.transcript)
 
 
-async def _parse_caption(container: Container, draft: Draft) -> ParsedTransaction:
+async def _parse_caption(container: Container, draft: Draft, prefix: str = "") -> ParsedTransaction:
     """A photo has one card, so a caption with several transactions gives an empty result."""
     if draft.raw_text is None:
         return ParsedTransaction()
-    transactions = await parse_text(container, draft.business_id, draft.raw_text, draft.created_at)
+    text = prefix + draft.raw_text
+    transactions = await parse_text(container, draft.business_id, text, draft.created_at)
     return transactions[0] if len(transactions) == 1 else ParsedTransaction()
 
 
 async def _recognize_image(
-    container: Container,
-    content: bytes,
-    context: RecognitionContext,
-    document_type: DocumentType | None,
-    caption: ParsedTransaction,
+    container: Container, content: bytes, context: RecognitionContext, draft: Draft
 ) -> RecognitionResult:
     result = await container.process_pool.run(
         recognize_photo,
         content,
         context.customers,
         context.currency,
-        PHOTO_TYPES.get(document_type),
+        PHOTO_TYPES.get(draft.document_type),
         timeout_seconds=container.settings.recognition_timeout_seconds,
     )
     if isinstance(result, NotebookPage):
         lines = build_page_lines(result)
         return RecognitionResult(lines=lines, document_type=DocumentType.NOTEBOOK)
     if isinstance(result, ChequeReading):
-        transaction = ParsedTransaction(
-            customer_name=caption.customer_name,
-            customer_id=caption.customer_id,
-            suggested_customer_ids=caption.suggested_customer_ids,
-            type="cheque",
-            amount=result.amount,
-            bank=result.bank,
-            number=result.number,
-            due_date=result.due_date,
-        )
+        # The word makes the parser read the caption's bank, number and date as a cheque's.
+        caption = await _parse_caption(container, draft, prefix="cheque, ")
+        transaction = build_cheque_transaction(result, caption)
         return RecognitionResult(transaction=transaction, document_type=DocumentType.CHEQUE)
     # Any other photo, such as a delivery note, is the attachment of its caption's transaction.
+    caption = await _parse_caption(container, draft)
     if not caption.is_empty:
         return RecognitionResult(transaction=caption)
     # The upload has refused unreadable and oversized images, which leaves one reason.

@@ -94,7 +94,7 @@ async def _save_result(container: Container, claimed: Draft, result: Recognition
                 draft.error_detail = result.error_detail
                 draft.raw_text = result.transcript or draft.raw_text
                 draft.document_type = result.document_type or draft.document_type
-                set_transaction(draft, result.transaction)
+                await set_transaction(session, draft, result.transaction)
                 if result.lines:
                     await save_lines(session, draft, result.lines, business.revision)
     except Exception:

@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from dueleaf.auth.dependencies import OwnerDep
@@ -5,10 +7,14 @@ from dueleaf.core.database import get_record
 from dueleaf.core.dependencies import ContainerDep, PathId, SnapshotDep
 from dueleaf.draft_store.models import Draft, DraftStatus
 from dueleaf.drafts import approval, queries, service, sheet_mapping
+from dueleaf.drafts.answers import answer_questions
+from dueleaf.drafts.cards import CardEdits
+from dueleaf.drafts.context import parse_text
 from dueleaf.drafts.schemas import DraftApproval, DraftCreate, DraftList, DraftPage, DraftRead
 from dueleaf.imports.schemas import MappingChange
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
+from dueleaf.writes.service import begin_transaction
 
 router = APIRouter(tags=["drafts"])
 
@@ -19,11 +25,17 @@ async def create_drafts(
 ) -> DraftList:
     """Create a draft per transaction of a text, or one draft that a job reads from a file."""
     business_id = owner.business_id
-    operation = await service.prepare_drafts(container, business_id, body)
-    await writer.apply_once(body.client_id, operation)
+    now = container.clock.now()
+    parsed = await parse_text(container, business_id, body.text, now) if body.text else []
+    await writer.apply_once(
+        body.client_id, lambda transaction: service.create_app_drafts(transaction, body, parsed)
+    )
     async with container.database.begin_snapshot() as session:
         drafts = await service.list_message_drafts(session, business_id, str(body.client_id))
-        return DraftList(items=await queries.describe_drafts(session, business_id, drafts))
+        return DraftList(
+            items=await queries.describe_drafts(session, business_id, drafts),
+            balance_answers=await answer_questions(session, business_id, parsed),
+        )
 
 
 @router.get("/drafts")
@@ -58,6 +70,15 @@ async def change_mapping(
     await writer.apply_once(body.client_id, operation, record_id=draft_id)
     async with container.database.begin_snapshot() as session:
         return await get_draft(draft_id, owner, session)
+
+
+@router.put("/drafts/{id}/edits", status_code=HTTPStatus.NO_CONTENT)
+async def save_draft_edits(
+    draft_id: PathId, body: CardEdits, owner: OwnerDep, container: ContainerDep
+) -> None:
+    """Replace the unapproved edits of a card, so that WhatsApp cannot approve the older values."""
+    async with begin_transaction(container, owner) as transaction:
+        await service.save_app_edits(transaction, draft_id, body)
 
 
 @router.post("/drafts/{id}/approve")

@@ -1,19 +1,18 @@
-from datetime import date, datetime
-from typing import Annotated, Any, Self
+from datetime import datetime
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import StringConstraints, model_validator
 
-from dueleaf.cheques.schemas import ChequeNumber
-from dueleaf.core.fields import CalendarDate, Name, Note, WithoutNul
-from dueleaf.core.money import Money, PositiveAmount
+from dueleaf.core.fields import WithoutNul
+from dueleaf.core.money import Money
 from dueleaf.core.pagination import Page
-from dueleaf.core.schemas import RequestSchema, ResponseSchema
+from dueleaf.core.schemas import ResponseSchema
 from dueleaf.draft_store.errors import DraftErrorCode, DraftErrorDetail
 from dueleaf.draft_store.models import DocumentType, DraftChannel, DraftStatus, RawKind
+from dueleaf.drafts.cards import Card, CardChoice, CardEdits
 from dueleaf.imports.schemas import DraftLines, LinesApproval
 from dueleaf.media.schemas import MediaRead
-from dueleaf.parsing.transaction import TransactionType
 from dueleaf.writes.schemas import WriteRequest
 
 MAX_MESSAGE_LENGTH = 2000
@@ -23,38 +22,6 @@ MessageText = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_MESSAGE_LENGTH),
     WithoutNul,
 ]
-
-
-class Card(ResponseSchema):
-    """What an approval would record. An unknown field is null."""
-
-    customer_name: str | None = None
-    customer_id: UUID | None = None
-    type: TransactionType | None = None
-    amount: Money | None = None
-    note: str | None = None
-    occurred_on: date | None = None
-    """Null means the day of the message."""
-    bank: str | None = None
-    number: str | None = None
-    due_date: date | None = None
-
-    def to_stored_fields(self) -> dict[str, Any]:
-        return self.model_dump(mode="json", exclude_none=True)
-
-
-class CardEdits(RequestSchema):
-    """An omitted field keeps the card's value, and null clears it."""
-
-    customer_name: Name | None = None
-    customer_id: UUID | None = None
-    type: TransactionType | None = None
-    amount: PositiveAmount | None = None
-    note: Note | None = None
-    occurred_on: CalendarDate | None = None
-    bank: Name | None = None
-    number: ChequeNumber | None = None
-    due_date: CalendarDate | None = None
 
 
 class CardApproval(WriteRequest):
@@ -97,14 +64,34 @@ class DraftRead(DraftLines):
     error_code: DraftErrorCode | None
     error_detail: DraftErrorDetail | None
     parsed: Card
+    calculation: str | None
+    """The arithmetic that gave `parsed.amount`, such as `12 + 8`."""
+    cheque_id: UUID | None
+    """The cheque that a card of type `cheque_clear` or `cheque_bounce` settles."""
+    choices: list[CardChoice]
+    """What the empty fields of `parsed` may be, best first. It has `suggestedCustomerIds` too."""
     suggested_customer_ids: list[UUID]
     """Customers whose names are near `parsed.customerName`, best first."""
     line_count: int
     created_at: datetime
 
 
+class CustomerBalance(ResponseSchema):
+    id: UUID
+    name: str
+    balance: Money
+
+
+class BalanceAnswer(ResponseSchema):
+    customer_name: str | None
+    customers: list[CustomerBalance]
+    """The customer of that name or, failing that, those with similar names."""
+
+
 class DraftList(ResponseSchema):
     items: list[DraftRead]
+    balance_answers: list[BalanceAnswer]
+    """One for each question such as "How much does Sam owe?", which makes no draft."""
 
 
 class DraftPage(Page[DraftRead]):

@@ -1,7 +1,7 @@
 """Creates and settles drafts. Each change holds the business lock, so a draft settles once."""
 
-from collections.abc import Awaitable, Callable, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -10,11 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
 from dueleaf.activity.service import NewActivity, log_activity
-from dueleaf.core.container import Container
 from dueleaf.core.errors import DraftNotPendingError, UnsupportedMediaError
 from dueleaf.draft_store.models import DocumentType, Draft, DraftChannel, DraftStatus, RawKind
-from dueleaf.drafts.context import parse_text
-from dueleaf.drafts.schemas import Card, DraftCreate
+from dueleaf.drafts.cards import CardEdits, StoredCard, get_card, set_card
+from dueleaf.drafts.open_cheques import SETTLEMENT_TYPES, find_described_cheque
+from dueleaf.drafts.schemas import DraftCreate
 from dueleaf.media.content import MediaKind
 from dueleaf.media.models import Media
 from dueleaf.parsing.transaction import ParsedTransaction
@@ -39,18 +39,16 @@ class MessageOrigin:
     sent_at: datetime
 
 
-async def prepare_drafts(
-    container: Container, business_id: UUID, body: DraftCreate
-) -> Callable[[BusinessTransaction], Awaitable[None]]:
-    """Parse a text before the business lock, and return the write that creates the drafts."""
-    origin = MessageOrigin(DraftChannel.APP, str(body.client_id), container.clock.now())
-    if media_key := body.media_key:
-        return lambda transaction: create_media_draft(
-            transaction, origin, media_key, body.document_type
-        )
-    text = body.text or ""
-    parsed_transactions = await parse_text(container, business_id, text, origin.sent_at)
-    return lambda transaction: create_text_drafts(transaction, origin, text, parsed_transactions)
+async def create_app_drafts(
+    transaction: BusinessTransaction,
+    body: DraftCreate,
+    parsed_transactions: Sequence[ParsedTransaction],
+) -> None:
+    origin = MessageOrigin(DraftChannel.APP, str(body.client_id), transaction.now)
+    if body.media_key:
+        await create_media_draft(transaction, origin, body.media_key, body.document_type)
+    elif body.text:
+        await create_text_drafts(transaction, origin, body.text, parsed_transactions)
 
 
 async def create_text_drafts(
@@ -61,9 +59,11 @@ async def create_text_drafts(
 ) -> None:
     # Reversed, so that a list with the newest first shows them in the order of the text.
     for parsed in reversed(parsed_transactions):
+        if parsed.type == "balance_question":
+            continue
         draft = _build_draft(transaction, origin, RawKind.TEXT)
         draft.raw_text = text
-        set_transaction(draft, parsed)
+        await set_transaction(transaction.session, draft, parsed)
         transaction.session.add(draft)
 
 
@@ -87,8 +87,19 @@ async def create_media_draft(
     transaction.session.add(draft)
 
 
-def set_transaction(draft: Draft, parsed: ParsedTransaction) -> None:
-    draft.parsed = Card.from_entity(parsed).to_stored_fields()
+async def set_transaction(session: AsyncSession, draft: Draft, parsed: ParsedTransaction) -> None:
+    values = asdict(parsed)
+    values["choices"] = [choice | {"value": str(choice["value"])} for choice in values["choices"]]
+    if parsed.type == "balance_question":
+        # Only a text is answered. A file has its draft before it is read.
+        values["type"] = None
+    card = StoredCard.model_validate(values)
+    if card.type in SETTLEMENT_TYPES and (
+        cheque := await find_described_cheque(session, draft.business_id, card)
+    ):
+        card.customer_id, card.cheque_id = cheque.customer_id, cheque.id
+        card.amount, card.bank, card.number = cheque.amount, cheque.bank, cheque.number
+    set_card(draft, card)
     draft.suggested_customer_ids = list(parsed.suggested_customer_ids)
 
 
@@ -102,13 +113,27 @@ async def list_message_drafts(
     return list(await session.scalars(query.order_by(Draft.sequence.desc())))
 
 
+async def get_pending_draft(transaction: BusinessTransaction, draft_id: UUID) -> Draft:
+    draft = await transaction.get_record(Draft, draft_id)
+    if draft.status is not DraftStatus.PENDING:
+        raise DraftNotPendingError(f"draft_id={draft_id} has status={draft.status}")
+    return draft
+
+
+async def save_app_edits(
+    transaction: BusinessTransaction, draft_id: UUID, edits: CardEdits
+) -> None:
+    draft = await get_pending_draft(transaction, draft_id)
+    card = get_card(draft)
+    card.app_edits = edits.model_dump(mode="json", exclude_unset=True)
+    set_card(draft, card)
+
+
 async def settle_draft(
     transaction: BusinessTransaction, draft_id: UUID, status: DraftStatus
 ) -> Draft:
     """Give a pending draft its final `status`. A later refusal in the same write reverts this."""
-    draft = await transaction.get_record(Draft, draft_id)
-    if draft.status is not DraftStatus.PENDING:
-        raise DraftNotPendingError(f"draft_id={draft_id} has status={draft.status}")
+    draft = await get_pending_draft(transaction, draft_id)
     if draft.is_processing and status is DraftStatus.APPROVED:
         raise DraftNotPendingError(f"draft_id={draft_id} is still being recognized")
     draft.status = status
@@ -119,7 +144,7 @@ async def settle_draft(
 
 async def reject_draft(transaction: BusinessTransaction, draft_id: UUID) -> None:
     draft = await settle_draft(transaction, draft_id, DraftStatus.REJECTED)
-    card = Card.model_validate(draft.parsed)
+    card = get_card(draft)
     parameters = ActivityParameters(customer_id=card.customer_id, customer_name=card.customer_name)
     await log_activity(
         transaction,

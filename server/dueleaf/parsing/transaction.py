@@ -6,23 +6,22 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
+from dueleaf.core.categories import EntryCategory, PaymentMethod
 from dueleaf.core.geometry import BoundingBox
 
 CardType = Literal["debt", "payment", "cheque", "cheque_clear", "cheque_bounce", "promise"]
 TransactionType = CardType | Literal["balance_question"]
-CategoryName = Literal["return", "discount", "opening"]
-PaymentMethodName = Literal["cash", "transfer", "card"]
 ChoiceField = Literal["customer_id", "type", "amount", "occurred_on", "due_date"]
 
 # For one field.
 MAX_CHOICE_COUNT = 5
 # The keys are also the values of a `Choice` of type.
-TYPES_BY_MEANING: dict[str, tuple[TransactionType, CategoryName | None]] = {
+TYPES_BY_MEANING: dict[str, tuple[TransactionType, EntryCategory | None]] = {
     "debt": ("debt", None),
     "payment": ("payment", None),
-    "return": ("payment", "return"),
-    "discount": ("payment", "discount"),
-    "opening_credit": ("payment", "opening"),
+    "return": ("payment", EntryCategory.RETURN),
+    "discount": ("payment", EntryCategory.DISCOUNT),
+    "opening_credit": ("payment", EntryCategory.OPENING),
     "cheque": ("cheque", None),
     "cheque_clear": ("cheque_clear", None),
     "cheque_bounce": ("cheque_bounce", None),
@@ -51,8 +50,8 @@ class ParsedTransaction:
     customer_id: UUID | None = None
     type: TransactionType | None = None
     amount: Decimal | None = None
-    category: CategoryName | None = None
-    payment_method: PaymentMethodName | None = None
+    category: EntryCategory | None = None
+    payment_method: PaymentMethod | None = None
     calculation: str | None = None
     note: str | None = None
     occurred_on: date | None = None

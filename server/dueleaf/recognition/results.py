@@ -7,6 +7,7 @@ from typing import Literal
 from uuid import UUID
 
 from dueleaf.core.geometry import BoundingBox
+from dueleaf.parsing.transaction import Choice
 
 DocumentType = Literal["notebook", "cheque"]
 
@@ -36,6 +37,8 @@ class ChequeReading:
     bank: str | None
     number: str | None
     due_date: date | None
+    # For an `amount` or a `due_date` that is None.
+    choices: tuple[Choice, ...] = ()
 
 
 @dataclass(frozen=True)

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Mapping
 from uuid import UUID, uuid4
 
 from dueleaf.core.chat import ChatReply
@@ -6,11 +7,20 @@ from dueleaf.core.errors import NotFoundError
 from dueleaf.core.i18n import isolate_text
 from dueleaf.draft_store.models import Draft, DraftStatus
 from dueleaf.drafts.approval import record_card
+from dueleaf.drafts.cards import get_card, set_card
 from dueleaf.drafts.schemas import CardApproval
 from dueleaf.drafts.service import reject_draft, settle_draft
-from dueleaf.ledger.models import Customer
+from dueleaf.ledger.resolution import resolve_customer
 from dueleaf.whatsapp import texts
-from dueleaf.whatsapp.cards import REJECT_ACTION, build_draft_reply, format_balance
+from dueleaf.whatsapp.card_view import load_card_view
+from dueleaf.whatsapp.cards import (
+    REJECT_ACTION,
+    build_approve_id,
+    build_choice_id,
+    build_draft_replies,
+)
+from dueleaf.whatsapp.choices import list_chat_choices
+from dueleaf.whatsapp.formatting import format_balance
 from dueleaf.writes.service import BusinessTransaction
 
 BUTTON_ID_PATTERN = re.compile(r"(\w+):([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})")
@@ -32,19 +42,31 @@ async def apply_button(transaction: BusinessTransaction, button_id: str) -> list
         await reject_draft(transaction, draft_id)
         return [ChatReply(texts.REJECTED.render(language))]
 
-    # The id holds a digest of the values shown, so it is valid only if the current card has it.
-    current_reply = await build_draft_reply(transaction.session, transaction.business, draft)
-    if not any(button.id == button_id for button in current_reply.buttons):
-        return [ChatReply(texts.CARD_CHANGED.render(language)), current_reply]
-    return [await _approve_card(transaction, draft_id)]
+    session, business = transaction.session, transaction.business
+    view = await load_card_view(session, business, draft)
+    # The id holds a digest of the values shown, so it is valid only if the current card has them.
+    if button_id == build_approve_id(draft_id, view, business):
+        _save_shown_card(draft, {})
+        return [await _approve_card(transaction, draft_id)]
+    for choice in list_chat_choices(view, business):
+        if button_id == build_choice_id(draft_id, choice):
+            _save_shown_card(draft, choice.edits)
+            return await build_draft_replies(session, business, draft)
+    current_replies = await build_draft_replies(session, business, draft)
+    return [ChatReply(texts.CARD_CHANGED.render(language)), *current_replies]
+
+
+def _save_shown_card(draft: Draft, edits: Mapping[str, object]) -> None:
+    """Make the app's edits, which the chat has shown, and then `edits` part of the card."""
+    card = get_card(draft)
+    set_card(draft, card.apply_edits(card.app_edits | {"app_edits": {}}).apply_edits(edits))
 
 
 async def _approve_card(transaction: BusinessTransaction, draft_id: UUID) -> ChatReply:
     draft = await settle_draft(transaction, draft_id, DraftStatus.APPROVED)
     approval = CardApproval(client_id=uuid4(), create_customer=True)
-    customer = await transaction.get_record(
-        Customer, await record_card(transaction, draft, approval)
-    )
+    customer_id = await record_card(transaction, draft, approval)
+    customer = await resolve_customer(transaction.session, transaction.business.id, customer_id)
     language = transaction.business.language
     return ChatReply(
         texts.APPROVED.render(

@@ -1,127 +1,111 @@
-"""Shows a draft as a WhatsApp message with buttons."""
+"""Shows a draft as WhatsApp messages with buttons."""
 
 import hashlib
-from dataclasses import dataclass
-from datetime import date
-from decimal import Decimal
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.cheques.queries import is_cheque_recorded
 from dueleaf.core.chat import ChatReply, ReplyButton
-from dueleaf.core.database import get_record
-from dueleaf.core.i18n import LocalizedText, format_date, format_money, isolate_text
-from dueleaf.draft_store.models import Draft, get_message_date
-from dueleaf.drafts.approval import is_name_taken
-from dueleaf.drafts.schemas import Card
-from dueleaf.ledger.models import Customer
+from dueleaf.draft_store.models import Draft
 from dueleaf.tenancy.models import Business
 from dueleaf.whatsapp import texts
+from dueleaf.whatsapp.card_view import CardView, load_card_view
+from dueleaf.whatsapp.choices import ChatChoice, list_chat_choices
+from dueleaf.whatsapp.formatting import format_balance, format_value
 
 APPROVE_ACTION = "approve"
+CHOOSE_ACTION = "choose"
 REJECT_ACTION = "reject"
-MISSING_VALUE = "❓"
-# WhatsApp refuses a longer text in a message with buttons.
+# WhatsApp refuses a message with buttons that exceeds any of these.
 MAX_BUTTON_TEXT_LENGTH = 1024
-
-FieldValue = str | Decimal | date | LocalizedText | None
-
-
-@dataclass(frozen=True)
-class CardView:
-    """A card, with what the ledger says about its customer and its cheque now."""
-
-    card: Card
-    customer: Customer | None
-    # True only if the name resembles no customer's: choosing between them takes the app.
-    is_new_customer: bool
-    is_duplicate_cheque: bool
-
-    def list_fields(self) -> list[tuple[LocalizedText, FieldValue]]:
-        """Return the labels and values. A value is None only if it is required and missing."""
-        card = self.card
-        fields: list[tuple[LocalizedText, FieldValue]] = [
-            (texts.NEW_CUSTOMER, card.customer_name)
-            if self.is_new_customer
-            else (texts.CUSTOMER, self.customer.name if self.customer else None),
-            (texts.TYPE, texts.TYPE_NAMES[card.type] if card.type else None),
-            (texts.AMOUNT, card.amount),
-            (texts.DATE, card.occurred_on),
-        ]
-        if card.type == "cheque":
-            fields += [
-                (texts.BANK, card.bank),
-                (texts.NUMBER, card.number),
-                (texts.DUE_DATE, card.due_date),
-            ]
-        if card.note:
-            fields.append((texts.NOTE, card.note))
-        return fields
-
-    def get_new_balance(self) -> Decimal | None:
-        if not (self.customer and self.card.type and self.card.amount):
-            return None
-        sign = 1 if self.card.type == "debt" else -1
-        return self.customer.balance + sign * self.card.amount
-
-    def get_exceeded_limit(self) -> Decimal | None:
-        limit_amount = self.customer.limit_amount if self.customer else None
-        new_balance = self.get_new_balance()
-        if self.card.type != "debt" or limit_amount is None or new_balance is None:
-            return None
-        return limit_amount if new_balance > limit_amount else None
+MAX_BUTTON_TITLE_LENGTH = 20
+MAX_BUTTON_COUNT = 3
 
 
-async def build_draft_reply(session: AsyncSession, business: Business, draft: Draft) -> ChatReply:
+async def build_draft_replies(
+    session: AsyncSession, business: Business, draft: Draft
+) -> list[ChatReply]:
+    """A complete card has Approve. Any other asks for its first missing field, if it can."""
     language = business.language
-    reject_button = ReplyButton(f"{REJECT_ACTION}:{draft.id}", texts.REJECT.render(language))
+    reject_button = _build_reject_button(draft.id, business)
     if draft.error_code:
-        return ChatReply(texts.UNREADABLE.render(language), [reject_button])
+        return [ChatReply(texts.UNREADABLE.render(language), [reject_button])]
     if draft.line_count:
         text = texts.REVIEW_IN_APP.render(language, count=draft.line_count)
-        return ChatReply(text, [reject_button])
+        return [ChatReply(text, [reject_button])]
 
-    view = await _load_card_view(session, business, draft)
+    view = await load_card_view(session, business, draft)
     text = _render_card(view, business)
-    is_complete = all(value is not None for _, value in view.list_fields())
-    if is_complete and len(text) <= MAX_BUTTON_TEXT_LENGTH:
-        approve_id = f"{APPROVE_ACTION}:{draft.id}:{_compute_digest(view, business)}"
+    missing_fields = [field.name for field in view.list_fields() if field.value is None]
+    choices = list_chat_choices(view, business)
+    replies = []
+    if not missing_fields:
+        approve_id = build_approve_id(draft.id, view, business)
         approve_button = ReplyButton(approve_id, texts.APPROVE.render(language))
-        return ChatReply(text, [approve_button, reject_button])
+        replies = [ChatReply(text, [approve_button, reject_button])]
+    elif {choice.field for choice in choices}.issuperset(missing_fields):
+        first_choices = [choice for choice in choices if choice.field == missing_fields[0]]
+        replies = _build_question(text, draft.id, first_choices, business)
+    if replies and len(replies[0].text) <= MAX_BUTTON_TEXT_LENGTH:
+        return replies
     text = f"{text}\n\n{texts.COMPLETE_IN_APP.render(language)}"
-    return ChatReply(text, [reject_button] if len(text) <= MAX_BUTTON_TEXT_LENGTH else [])
+    return [ChatReply(text, [reject_button] if len(text) <= MAX_BUTTON_TEXT_LENGTH else [])]
 
 
-def format_balance(balance: Decimal, business: Business) -> str:
-    amount = format_money(abs(balance), business.currency, business.language)
-    return texts.CREDIT.render(business.language, amount=amount) if balance < 0 else amount
-
-
-async def _load_card_view(session: AsyncSession, business: Business, draft: Draft) -> CardView:
-    card = Card.model_validate(draft.parsed)
-    card.occurred_on = card.occurred_on or get_message_date(business, draft)
-    customer, is_new_customer, is_duplicate_cheque = None, False, False
-    if card.customer_id:
-        customer = await get_record(session, Customer, business.id, card.customer_id)
-    elif card.customer_name and not draft.suggested_customer_ids:
-        is_new_customer = not await is_name_taken(session, business.id, card.customer_name)
-    if card.bank and card.number:
-        is_duplicate_cheque = await is_cheque_recorded(session, business.id, card.bank, card.number)
-    return CardView(card, customer, is_new_customer, is_duplicate_cheque)
-
-
-def _compute_digest(view: CardView, business: Business) -> str:
+def build_approve_id(draft_id: UUID, view: CardView, business: Business) -> str:
     """Identify what the owner agrees to. The balance is left out, as any entry changes it."""
+    shown_values = [format_value(field.value, business) for field in view.list_fields()]
+    ids = f"{view.card.customer_id} {view.card.cheque_id}"
     warnings = f"{view.get_exceeded_limit()} {view.is_duplicate_cheque}"
-    values = f"{view.card.model_dump_json()} {business.currency} {warnings}"
-    return hashlib.sha256(values.encode()).hexdigest()
+    digest = hashlib.sha256(f"{shown_values} {ids} {business.currency} {warnings}".encode())
+    return f"{APPROVE_ACTION}:{draft_id}:{digest.hexdigest()}"
+
+
+def build_choice_id(draft_id: UUID, choice: ChatChoice) -> str:
+    return f"{CHOOSE_ACTION}:{draft_id}:{choice.field}:{choice.value}"
+
+
+def _build_reject_button(draft_id: UUID, business: Business) -> ReplyButton:
+    return ReplyButton(f"{REJECT_ACTION}:{draft_id}", texts.REJECT.render(business.language))
+
+
+def _build_question(
+    card_text: str, draft_id: UUID, choices: list[ChatChoice], business: Business
+) -> list[ChatReply]:
+    """Choices past the third follow in a second message. Reject takes a place that is left."""
+    titles = [choice.title for choice in choices]
+    needs_numbers = (
+        len(set(titles)) < len(titles) or max(map(len, titles)) > MAX_BUTTON_TITLE_LENGTH
+    )
+    if needs_numbers:
+        titles = [f"{number}. {title}" for number, title in enumerate(titles, 1)]
+
+    lines = [card_text, "", texts.QUESTIONS[choices[0].field].render(business.language)]
+    buttons = []
+    for choice, title in zip(choices, titles, strict=True):
+        buttons.append(ReplyButton(build_choice_id(draft_id, choice), _truncate_title(title)))
+        if needs_numbers or any(other.detail for other in choices):
+            lines.append(f"{title}: {choice.detail}" if choice.detail else title)
+    buttons.append(_build_reject_button(draft_id, business))
+    return [
+        ChatReply(
+            texts.MORE_CHOICES.render(business.language) if start else "\n".join(lines),
+            buttons[start : start + MAX_BUTTON_COUNT],
+        )
+        for start in range(0, len(choices), MAX_BUTTON_COUNT)
+    ]
+
+
+def _truncate_title(title: str) -> str:
+    is_too_long = len(title) > MAX_BUTTON_TITLE_LENGTH
+    return f"{title[: MAX_BUTTON_TITLE_LENGTH - 1]}…" if is_too_long else title
 
 
 def _render_card(view: CardView, business: Business) -> str:
     language = business.language
     lines = [
-        f"{label.render(language)}: {_format_value(value, business)}"
-        for label, value in view.list_fields()
+        f"{field.label.render(language)}: {format_value(field.value, business)}"
+        for field in view.list_fields()
     ]
     new_balance = view.get_new_balance()
     if view.customer and new_balance is not None:
@@ -129,21 +113,7 @@ def _render_card(view: CardView, business: Business) -> str:
         after = format_balance(new_balance, business)
         lines += ["", texts.BALANCE_CHANGE.render(language, before=before, after=after)]
     if (limit_amount := view.get_exceeded_limit()) is not None:
-        lines.append(texts.OVER_LIMIT.render(language, limit=_format_value(limit_amount, business)))
+        lines.append(texts.OVER_LIMIT.render(language, limit=format_value(limit_amount, business)))
     if view.is_duplicate_cheque:
         lines.append(texts.DUPLICATE_CHEQUE.render(language))
     return "\n".join(lines)
-
-
-def _format_value(value: FieldValue, business: Business) -> str:
-    match value:
-        case None:
-            return MISSING_VALUE
-        case Decimal():
-            return format_money(value, business.currency, business.language)
-        case date():
-            return format_date(value, business.language)
-        case LocalizedText():
-            return value.render(business.language)
-        case str():
-            return isolate_text(value, business.language)

@@ -41,15 +41,15 @@ def find_link_code(text: str) -> str | None:
 
 async def redeem_link_code(
     session: AsyncSession, code: str, sender: ChatUser, now: datetime
-) -> None:
-    """Link `sender` if `code` is valid, in place of the sender's and the business's old links."""
+) -> bool:
+    """Return whether `code` is valid. If so, replace the sender's and the business's links."""
     business_id = await session.scalar(
         delete(WhatsAppLinkCode)
         .where(WhatsAppLinkCode.code_hash == _hash_code(code), WhatsAppLinkCode.expires_at > now)
         .returning(WhatsAppLinkCode.business_id)
     )
     if business_id is None:
-        return
+        return False
     await session.execute(
         delete(WhatsAppLink).where(
             or_(WhatsAppLink.business_id == business_id, _has_user_id(sender), _has_phone(sender))
@@ -63,6 +63,7 @@ async def redeem_link_code(
             linked_at=now,
         )
     )
+    return True
 
 
 async def delete_link(session: AsyncSession, business_id: UUID) -> None:

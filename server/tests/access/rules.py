@@ -103,6 +103,7 @@ RULES = {
     "GET /drafts": Rule(OWNER),
     "POST /drafts": Rule(OWNER, json=WRITE | {"mediaKey": "<media>"}),
     "GET /drafts/{id}": Rule(OWNER),
+    "PUT /drafts/{id}/edits": Rule(OWNER, json={"amount": "30.00"}),
     "POST /drafts/{id}/approve": Rule(OWNER, json=WRITE | {"createCustomer": True}),
     "POST /drafts/{id}/reject": Rule(OWNER, json=WRITE),
     "POST /drafts/{id}/mapping": Rule(

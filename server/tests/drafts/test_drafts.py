@@ -20,6 +20,8 @@ async def test_text_becomes_a_card(owner, customer_id):
         "customerName": "Sam",
         "customerId": customer_id,
         "type": "debt",
+        "category": None,
+        "paymentMethod": None,
         "amount": "250.00",
         "note": None,
         "occurredOn": None,

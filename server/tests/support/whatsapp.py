@@ -51,3 +51,6 @@ class ChatClient:
 
     async def press_button(self, action):
         await self.send_button(self.get_button_ids()[action])
+
+    async def press_choice(self, title):
+        await self.send_button(self.cloud_api.button_ids_by_title[title])

@@ -75,3 +75,15 @@ async def test_number_under_another_user_id_is_not_linked(app, owner, chat):
     await other_user_chat.send_text("Sam took 250")
 
     assert await list_pending_drafts(owner) == []
+
+
+async def test_wrong_code_gets_a_reply(unlinked_chat, messages):
+    await unlinked_chat.send_text("DL-22222-22222")
+
+    assert messages.items[-1].text.startswith("That code is wrong, used or expired.")
+
+
+async def test_wrong_code_of_a_linked_sender_does_not_read_as_a_new_link(chat, messages):
+    await chat.send_text("DL-22222-22222")
+
+    assert messages.items[-1].text.endswith("so nothing has changed.")

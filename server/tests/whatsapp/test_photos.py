@@ -1,7 +1,10 @@
+from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 
+from dueleaf.core.geometry import BoundingBox
 from dueleaf.drafts.recognition_jobs import recognize_drafts
+from dueleaf.parsing.transaction import Choice
 from dueleaf.recognition.results import ChequeReading, PhotoRefusal
 from dueleaf.whatsapp.jobs import process_whatsapp_messages
 from tests.support.attachments import get_attachment
@@ -9,7 +12,14 @@ from tests.support.drafts import build_image, list_pending_drafts, mock_recognit
 from tests.support.http import list_items
 from tests.support.ledger import get_balance
 
-CHEQUE = ChequeReading(amount=Decimal(200), bank="Leumi", number="417", due_date=date(2027, 4, 15))
+CHEQUE = ChequeReading(
+    amount=Decimal("200.00"), bank="Leumi", number="417", due_date=date(2027, 4, 15)
+)
+DOUBTFUL_CHEQUE = replace(
+    CHEQUE,
+    amount=None,
+    choices=(Choice("amount", Decimal("700.00"), box=BoundingBox(0.7, 0.3, 0.2, 0.1)),),
+)
 OTHER_PHOTO = PhotoRefusal("document_not_recognized")
 
 
@@ -62,3 +72,42 @@ async def test_caption_with_two_transactions_stays_unread_on_the_card(owner, cha
 
     [draft] = await list_pending_drafts(owner)
     assert (draft["rawText"], draft["parsed"]["amount"]) == (caption, None)
+
+
+async def test_caption_that_contradicts_the_cheque_offers_both_values(
+    owner, chat, container, customer_id
+):
+    await send_photo(chat, container, CHEQUE, caption="Sam 1800 due 20/4")
+
+    [draft] = await list_pending_drafts(owner)
+    assert [(choice["field"], choice["value"]) for choice in draft["choices"]] == [
+        ("amount", "200.00"),
+        ("amount", "1800.00"),
+        ("due_date", "2027-04-15"),
+        ("due_date", "2027-04-20"),
+    ]
+
+
+async def test_cheque_is_recorded_with_the_chosen_values(owner, chat, container, customer_id):
+    await send_photo(chat, container, CHEQUE, caption="Sam 1800 due 20/4")
+    await chat.press_choice("₪1,800.00")
+    await chat.press_choice("15 April 2027")
+
+    await chat.press_button("approve")
+
+    [cheque] = await list_items(owner, "/cheques", status="pending")
+    assert (cheque["amount"], cheque["dueDate"]) == ("1800.00", "2027-04-15")
+
+
+async def test_caption_settles_a_doubtful_reading(owner, chat, container, customer_id):
+    await send_photo(chat, container, DOUBTFUL_CHEQUE, caption="Sam 700")
+
+    [draft] = await list_pending_drafts(owner)
+    assert (draft["parsed"]["amount"], draft["choices"]) == ("700.00", [])
+
+
+async def test_doubtful_reading_is_offered_with_its_box(owner, chat, container):
+    await send_photo(chat, container, DOUBTFUL_CHEQUE)
+
+    [draft] = await list_pending_drafts(owner)
+    assert draft["choices"][0]["box"] == {"x": 0.7, "y": 0.3, "width": 0.2, "height": 0.1}

@@ -4,6 +4,6 @@ It tags the words, splits them into one clause per transaction, and reads each f
 clause. Every decision that depends on the order of words is a rule of rules.toml.
 """
 
-from dueleaf.parsing.messages.parser import parse_message
+from dueleaf.parsing.messages.parser import MAX_TRANSACTION_COUNT, parse_message
 
-__all__ = ["parse_message"]
+__all__ = ["MAX_TRANSACTION_COUNT", "parse_message"]

@@ -1,11 +1,10 @@
 """Decides what a clause records."""
 
 from collections.abc import Sequence
-from typing import get_args
 
+from dueleaf.core.categories import PaymentMethod
 from dueleaf.parsing.messages.matcher import find_result
 from dueleaf.parsing.messages.tags import Tag, TagKind, has_tag
-from dueleaf.parsing.transaction import PaymentMethodName
 
 # What each word records, by the customer's role. A missing role, as in "I paid Sam" or "bought
 # from Sam", records nothing: the ledger has no entry for what the business owes.
@@ -43,8 +42,6 @@ def find_meaning(tags: Sequence[Tag], role: str, previous_meaning: str) -> str:
     return meanings.pop() if len(meanings) == 1 else "unclear"
 
 
-def find_payment_method(tags: Sequence[Tag]) -> PaymentMethodName | None:
-    methods: list[PaymentMethodName] = [
-        method for method in get_args(PaymentMethodName) if has_tag(tags, method)
-    ]
+def find_payment_method(tags: Sequence[Tag]) -> PaymentMethod | None:
+    methods = [method for method in PaymentMethod if has_tag(tags, method)]
     return methods[0] if len(methods) == 1 else None

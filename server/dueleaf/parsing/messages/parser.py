@@ -19,7 +19,7 @@ from dueleaf.parsing.messages.tags import Tag, TagKind, has_tag, merge_tags, sel
 from dueleaf.parsing.text import normalize_digits, remove_format_characters
 from dueleaf.parsing.transaction import TYPES_BY_MEANING, Choice, ParsedTransaction
 
-MAX_TRANSACTION_COUNT = 50
+MAX_TRANSACTION_COUNT = 100
 
 
 @dataclass(frozen=True)
