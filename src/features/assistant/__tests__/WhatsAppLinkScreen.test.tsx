@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, renderScreen } from '@/shared/testing';
 
@@ -19,6 +19,8 @@ function renderLinkScreen(link: typeof LINK | null, isOffline = false) {
     },
   });
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('linking opens the chat with the code ready to send', async () => {
   const { services } = await renderLinkScreen(null);
@@ -50,4 +52,14 @@ test('offline, the screen says that it needs a connection', async () => {
   await renderLinkScreen(null, true);
 
   expect(await screen.findByText('Linking WhatsApp needs a connection.')).toBeOnTheScreen();
+});
+
+test('a code that does not arrive in time can be replaced', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await renderLinkScreen(null);
+  await pressButton('Link WhatsApp');
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(screen.getByRole('button', { name: 'New code' })).toBeOnTheScreen();
 });

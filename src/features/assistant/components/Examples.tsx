@@ -7,7 +7,7 @@ import { removeInvisibleMarks } from '@/shared/lib/bidi';
 import { CardRow, EmptyState, IconBadge, ListRow, SectionHeader } from '@/shared/ui';
 
 import { useExampleName } from '../hooks/useExampleName';
-import { CARD_TYPES } from '../model/cardForm';
+import { ENTRY_CARD_TYPES } from '../model/cardTypes';
 
 /** The empty state. */
 export function Examples({ onSelect }: { onSelect: (text: string) => void }) {
@@ -22,10 +22,10 @@ export function Examples({ onSelect }: { onSelect: (text: string) => void }) {
         message={t('empty.message')}
       />
       <SectionHeader title={t('empty.examplesTitle')} />
-      {CARD_TYPES.map((type, index) => {
+      {ENTRY_CARD_TYPES.map((type, index) => {
         const example = t(`empty.examples.${type}`, { name });
         return (
-          <CardRow key={type} index={index} rowCount={CARD_TYPES.length} dividerInset="icon">
+          <CardRow key={type} index={index} rowCount={ENTRY_CARD_TYPES.length} dividerInset="icon">
             <ListRow
               isCompact
               leading={<IconBadge {...ENTRY_APPEARANCES[type]} />}

@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isAlreadySettledError, useDraftDecision, type Draft } from '@/features/drafts';
-import { useLimitCheck, useUndoToast } from '@/features/entries';
-import { useNotificationPermission } from '@/features/notifications';
 import { useErrorMessage } from '@/shared/api';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
-import { useLedger } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
-import { useFormatAmount, useWriteGuard } from '@/shared/session';
+import { useWriteGuard } from '@/shared/session';
 
-import { buildApproval, buildRecordedEntry, type CardOutput } from '../model/cardForm';
+import { useRecordCard } from './useRecordCard';
+import type { CardOutput } from '../model/cardForm';
 
 type ActionName = 'approve' | 'reject';
 
@@ -32,13 +30,9 @@ export function useCardActions(
 ): CardActions {
   const { t } = useTranslation(['assistant', 'entries']);
   const { dialogs, toast } = useServices();
-  const { customersById } = useLedger();
   const { approveDraft, rejectDraft } = useDraftDecision(draft.id, onSettled);
-  const { requestPermission } = useNotificationPermission();
+  const recordCard = useRecordCard(approveDraft);
   const guardWrite = useWriteGuard();
-  const checkLimit = useLimitCheck();
-  const showUndoToast = useUndoToast();
-  const formatAmount = useFormatAmount();
   const getErrorMessage = useErrorMessage();
   const [runningAction, setRunningAction] = useState<ActionName | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -55,20 +49,6 @@ export function useCardActions(
     }
     setRunningAction(null);
   });
-
-  async function recordCard(card: CardOutput) {
-    const customer = customersById.get(card.customerId);
-    if (customer && card.type === 'debt' && !(await checkLimit(customer, card.amount))) return;
-
-    const { id } = await approveDraft(buildApproval(card));
-    const message = t(`entries:saved.${card.type}`, {
-      amount: formatAmount(card.amount),
-      name: customer?.name ?? card.customerName,
-    });
-    if (customer) showUndoToast(message, buildRecordedEntry(card, id));
-    else toast.show({ message });
-    if (card.type === 'cheque') void requestPermission();
-  }
 
   async function confirmRejection() {
     const isEmpty = draft.errorCode !== null && !hasEdits;

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { shallow } from 'zustand/shallow';
 
@@ -23,15 +23,18 @@ import {
 
 export type CardForm = UseFormReturn<CardInput, unknown, CardOutput>;
 
+/** Makes `setValue` an edit, which a refetched draft does not overwrite. */
+export const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
 /** One form serves the card and its edit sheet, so closing the sheet discards nothing. */
 export function useCardForm(draft: Draft, edits: CardEdits, onEdit: (edits: CardEdits) => void) {
   const { currency, timezone } = useBusiness();
   const today = useToday();
-  const schema = useMemo(() => createCardSchema(currency, today), [currency, today]);
+  const createSchema = ({ type }: CardInput) => createCardSchema(currency, today, type);
   const draftInput = buildCardInput(draft, timezone);
   const [restoredEdits] = useState(() => getEditedFields(edits));
-  const form: CardForm = useForm({
-    resolver: zodResolver(schema),
+  const form = useForm<CardInput, unknown, CardOutput>({
+    resolver: (values: CardInput, context, options) => zodResolver(createSchema(values))(values, context, options),
     values: { ...draftInput, ...restoredEdits },
     resetOptions: { keepDirtyValues: true },
   });
@@ -56,8 +59,8 @@ export function useCardForm(draft: Draft, edits: CardEdits, onEdit: (edits: Card
   const [isEditing, setIsEditing] = useState(false);
   const visibleFields = [
     ...restoredFields,
-    ...listInvalidFields(schema, baselineInput),
-    ...listInvalidFields(schema, { ...baselineInput, type: input.type }),
+    ...listInvalidFields(createSchema(baselineInput), baselineInput),
+    ...listInvalidFields(createSchema(input), { ...baselineInput, type: input.type }),
   ];
 
   return {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import type { EditsStore } from '@/features/drafts';
+import { ENTRY_CATEGORIES, PAYMENT_METHODS } from '@/shared/lib/entryCategories';
 import { MAX_NOTE_LENGTH } from '@/shared/lib/formFields';
 
-import { CARD_TYPES, NEW_CUSTOMER_ID, type CardInput } from './cardForm';
+import { NEW_CUSTOMER_ID, type CardInput } from './cardForm';
+import { CARD_TYPES } from './cardTypes';
 
 /** It exceeds every field's limit, so a text that was truncated to it still fails validation. */
 const MAX_STORED_TEXT_LENGTH = 2 * MAX_NOTE_LENGTH;
@@ -13,11 +15,14 @@ const editedFieldsSchema = z
     customerId: z.string().nullable(),
     customerName: z.string(),
     type: z.enum(CARD_TYPES).nullable(),
+    category: z.enum(ENTRY_CATEGORIES).nullable(),
+    paymentMethod: z.enum(PAYMENT_METHODS).nullable(),
     amount: z.string(),
+    chequeId: z.string().nullable(),
     bank: z.string(),
     number: z.string(),
     dueDate: z.iso.date().nullable(),
-    occurredOn: z.iso.date(),
+    occurredOn: z.iso.date().nullable(),
     note: z.string(),
   })
   .partial();

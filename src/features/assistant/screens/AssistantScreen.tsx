@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -17,6 +17,7 @@ import { spacing } from '@/shared/theme';
 import { ErrorBanner, Screen, useListContentStyle } from '@/shared/ui';
 import { useUploadQueue, type DraftContent } from '@/shared/uploads';
 
+import { AnswerCard, type AnsweredMessage } from '../components/AnswerCard';
 import { AssistantHeader } from '../components/AssistantHeader';
 import { CardSkeleton } from '../components/card/CardSkeleton';
 import { DraftCard } from '../components/card/DraftCard';
@@ -35,7 +36,11 @@ function renderScrollView(props: ScrollViewProps) {
 export function AssistantScreen() {
   const { drafts, query } = usePendingDrafts();
   const [text, setText] = useComposerText();
-  const submissions = useDraftSubmissions();
+  const [answeredMessage, setAnsweredMessage] = useState<AnsweredMessage | null>(null);
+  const submissions = useDraftSubmissions(({ content }, { balanceAnswers: answers }) => {
+    const isQuestion = content.kind === 'text' && answers.length > 0;
+    setAnsweredMessage(isQuestion ? { text: content.text, answers } : null);
+  });
   const uploadQueue = useUploadQueue();
   const refreshControl = useRefreshControl(query.refetch);
   const listContentStyle = useListContentStyle();
@@ -65,6 +70,7 @@ export function AssistantScreen() {
       {submissions.map((submission) => (
         <SubmissionCard key={submission.clientId} submission={submission} />
       ))}
+      {answeredMessage && <AnswerCard {...answeredMessage} onClose={() => setAnsweredMessage(null)} />}
     </View>
   );
   const isLoading = query.isPending || query.isFetchingNextPage;
@@ -78,7 +84,7 @@ export function AssistantScreen() {
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          isLoading || submissions.length > 0 ? null : <Examples onSelect={setText} />
+          isLoading || submissions.length > 0 || answeredMessage ? null : <Examples onSelect={setText} />
         }
         ListFooterComponent={isLoading ? <CardSkeleton /> : null}
         initialNumToRender={4}

@@ -14,6 +14,7 @@ import {
   type ApiClient,
   type Schemas,
 } from '@/shared/api';
+import { memoizeByObject } from '@/shared/lib/memoizeByObject';
 import { useIsOwner } from '@/shared/session';
 
 export type Draft = Schemas['DraftRead'];
@@ -31,6 +32,18 @@ function buildPendingDraftsOptions(api: ApiClient) {
   });
 }
 
+/** A draft that storage version 1 cached has no choices, category or payment method. */
+const upgradeDraft = memoizeByObject((draft: Draft): Draft => {
+  if (Object.hasOwn(draft, 'choices')) return draft;
+  return {
+    ...draft,
+    parsed: { ...draft.parsed, category: null, paymentMethod: null },
+    calculation: null,
+    chequeId: null,
+    choices: draft.suggestedCustomerIds.map((value) => ({ field: 'customer_id', value, calculation: null, box: null })),
+  };
+});
+
 /** Returns the pending drafts, newest first. It polls while any of them is being recognised. */
 export function usePendingDrafts() {
   const query = useInfiniteQuery({
@@ -42,7 +55,7 @@ export function usePendingDrafts() {
     },
   });
   const pages = query.data?.pages;
-  const drafts = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const drafts = useMemo(() => pages?.flatMap((page) => page.items).map(upgradeDraft) ?? [], [pages]);
   return { drafts, query };
 }
 

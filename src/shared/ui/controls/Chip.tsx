@@ -1,4 +1,4 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/shared/theme';
 
@@ -10,7 +10,9 @@ import { Text } from '../text/Text';
 interface ChipProps extends ButtonAction {
   /** Makes the chip a checkable option. Without it the chip is a button, such as a suggestion. */
   isSelected?: boolean;
-  /** Defaults to `label`. */
+  /** A second, smaller line. */
+  detail?: string;
+  /** Defaults to `label` and `detail`. */
   accessibilityLabel?: string;
   /** Marks a chip that opens further options. */
   hasChevron?: boolean;
@@ -22,7 +24,8 @@ export function Chip({
   icon,
   onPress,
   isSelected,
-  accessibilityLabel = label,
+  detail,
+  accessibilityLabel = detail ? `${label}, ${detail}` : label,
   hasChevron,
   style,
 }: ChipProps) {
@@ -38,9 +41,12 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+      <View style={styles.label}>
+      <Text variant="control" color={color} numberOfLines={1}>
         {label}
       </Text>
+      {detail ? <Text variant="secondary" color={isSelected ? 'brand' : 'textSecondary'}>{detail}</Text> : null}
+      </View>
       {hasChevron && <Icon name="chevron-down" size={14} color={color} />}
     </PressableScale>
   );
@@ -61,5 +67,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.xxs },
 }));

@@ -11,14 +11,16 @@ interface BalanceChangeProps {
   customer: Customer | undefined;
   /** Positive for a debt. */
   change: MinorUnits;
+  /** Whether the customer's limit applies. It does not to a bounced cheque. */
+  isLimited: boolean;
 }
 
-export function BalanceChange({ customer, change }: BalanceChangeProps) {
+export function BalanceChange({ customer, change, isLimited }: BalanceChangeProps) {
   const { t } = useTranslation(['assistant', 'entries']);
   const formatAmount = useFormatAmount();
   const formatBalance = useFormatBalance();
   const balance = customer?.balance ?? 0;
-  const violation = customer && change > 0 ? findLimitViolation(customer, change) : null;
+  const violation = customer && isLimited ? findLimitViolation(customer, change) : null;
 
   return (
     <>

@@ -4,18 +4,20 @@ import type { Draft } from '@/features/drafts';
 import { parseAmount } from '@/shared/lib/amountParser';
 import { useLedger } from '@/shared/outbox';
 import { useBusiness, useWriteGuard } from '@/shared/session';
-import { Button, ButtonRow, ModalSheet } from '@/shared/ui';
+import { Banner, Button, ButtonRow, ModalSheet } from '@/shared/ui';
 
 import { BalanceChange } from './BalanceChange';
-import { CardField } from './CardField';
 import { DraftSource } from './DraftSource';
 import { DuplicateChequeWarning } from './DuplicateChequeWarning';
+import { CardField } from './fields/CardField';
 import { RejectButton } from './RejectButton';
 import { TransactionSummary } from './TransactionSummary';
+import { useSendCardEdits } from '../../api/useSendCardEdits';
 import type { CardActions } from '../../hooks/useCardActions';
 import { useCardForm } from '../../hooks/useCardForm';
 import type { CardEdits } from '../../model/cardEdits';
 import { findEmptyRequiredField, listCardFields, NEW_CUSTOMER_ID } from '../../model/cardForm';
+import { BALANCE_SIGNS, hasOwnAmount, isSettlement } from '../../model/cardTypes';
 
 interface TransactionContentProps {
   draft: Draft;
@@ -28,32 +30,42 @@ export function TransactionContent({ draft, actions, edits, onEdit }: Transactio
   const { t } = useTranslation(['assistant', 'common']);
   const { currency, subscriptionStatus } = useBusiness();
   const guardWrite = useWriteGuard();
-  const { customersById } = useLedger();
+  const { customersById, pendingCheques } = useLedger();
   const { form, input, requestedFields, isEditing, startEditing, finishEditing } = useCardForm(
     draft,
     edits,
     onEdit,
   );
+  const { isChatOutdated } = useSendCardEdits(draft, edits);
   const customer = input.customerId === null ? undefined : customersById.get(input.customerId);
-  const { amount } = parseAmount(input.amount, currency);
+  const cheque = isSettlement(input.type)
+    ? pendingCheques.find(({ id, customerId }) => id === input.chequeId && customerId === customer?.id)
+    : undefined;
+  // The cheque may have been settled, or the customer changed, since the card was made.
+  const lacksCheque = isSettlement(input.type) && cheque === undefined;
+  const inlineFields = new Set(requestedFields);
+  if (lacksCheque) inlineFields.add('chequeId');
+  const amount = hasOwnAmount(input.type) ? parseAmount(input.amount, currency).amount : (cheque?.amount ?? null);
+  const balanceChange = input.type && amount !== null ? BALANCE_SIGNS[input.type] * amount : 0;
   // For an id that the ledger lacks, the card would show the message's name and no balance.
   const hasCustomer = customer !== undefined || input.customerId === NEW_CUSTOMER_ID;
-  const isIncomplete = !hasCustomer || findEmptyRequiredField(input) !== undefined;
+  const isIncomplete = !hasCustomer || lacksCheque || findEmptyRequiredField(input) !== undefined;
 
   return (
     <>
-      <TransactionSummary input={input} customer={customer} amount={amount} />
+      <TransactionSummary input={input} customer={customer} cheque={cheque} amount={amount} calculation={edits.amount === undefined ? draft.calculation : null} />
       {!isEditing &&
         subscriptionStatus !== 'expired' &&
-        requestedFields.map((name) => (
+        [...inlineFields].map((name) => (
           <CardField key={name} isLabelHidden name={name} form={form} draft={draft} />
         ))}
-      {hasCustomer && input.type && amount !== null && (
-        <BalanceChange customer={customer} change={input.type === 'debt' ? amount : -amount} />
+      {hasCustomer && balanceChange !== 0 && (
+        <BalanceChange customer={customer} change={balanceChange} isLimited={input.type === 'debt'} />
       )}
       {input.type === 'cheque' && (
         <DuplicateChequeWarning draftId={draft.id} bank={input.bank} number={input.number} />
       )}
+      {isChatOutdated && <Banner tone="warning" message={t('card.chatOutdated')} />}
       <ButtonRow>
         <RejectButton label={t('card.reject')} actions={actions} />
         <Button

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -6,19 +6,25 @@ import type { Schemas } from '@/shared/api';
 import { scheduleTimeout } from '@/shared/async';
 import { formatPhone } from '@/shared/lib/phone';
 import { createStyles, useTheme } from '@/shared/theme';
-import { Card, Row, Text } from '@/shared/ui';
+import { Banner, Card, Row, Text } from '@/shared/ui';
 
 interface LinkCodeCardProps {
   linkCode: Schemas['LinkCode'];
   assistantPhone: string;
   onExpire: () => void;
+  onReplace: () => void;
 }
 
-export function LinkCodeCard({ linkCode, assistantPhone, onExpire }: LinkCodeCardProps) {
+/** The server cannot tell whose code a wrong one was meant to be, so the wait ends by a timeout. */
+const WAIT_TIMEOUT_MS = 30_000;
+
+export function LinkCodeCard({ linkCode, assistantPhone, onExpire, onReplace }: LinkCodeCardProps) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
   const { colors } = useTheme();
+  const [hasTimedOut, setHasTimedOut] = useState(false);
 
+  useEffect(() => scheduleTimeout(() => setHasTimedOut(true), WAIT_TIMEOUT_MS), []);
   useEffect(() => scheduleTimeout(onExpire, linkCode.lifetimeSeconds * 1000), [linkCode, onExpire]);
 
   return (
@@ -30,12 +36,12 @@ export function LinkCodeCard({ linkCode, assistantPhone, onExpire }: LinkCodeCar
       <Text variant="secondary" color="textSecondary" align="center">
         {t('whatsapp.codeWarning')}
       </Text>
-      <Row justify="center">
+      {hasTimedOut ? <Banner tone="warning" message={t('whatsapp.codeNotReceived')} action={{ label: t('whatsapp.newCode'), onPress: onReplace }} /> : <Row justify="center">
         <ActivityIndicator aria-hidden color={colors.brand} />
         <Text role="status" variant="control" color="brand" style={styles.status}>
           {t('whatsapp.waiting')}
         </Text>
-      </Row>
+      </Row>}
     </Card>
   );
 }

@@ -33,9 +33,13 @@ export function UnlinkedContent({ assistantPhone, header, banner }: UnlinkedCont
   const openChat = useOpenChat(assistantPhone);
   const { data: linkCode, error, isPending, mutate, reset } = useCreateLinkCode();
 
+  function sendNewCode() {
+    mutate(undefined, { onSuccess: ({ code }) => openChat(code) });
+  }
+
   function sendCode() {
     if (linkCode) openChat(linkCode.code);
-    else mutate(undefined, { onSuccess: ({ code }) => openChat(code) });
+    else sendNewCode();
   }
 
   const footer = (
@@ -61,7 +65,7 @@ export function UnlinkedContent({ assistantPhone, header, banner }: UnlinkedCont
         />
       )}
       {linkCode ? (
-        <LinkCodeCard linkCode={linkCode} assistantPhone={assistantPhone} onExpire={reset} />
+        <LinkCodeCard key={linkCode.code} onReplace={sendNewCode} linkCode={linkCode} assistantPhone={assistantPhone} onExpire={reset} />
       ) : (
         // Focusable, so that a keyboard can scroll to the steps.
         <View tabIndex={0}>

@@ -30,6 +30,14 @@ export default {
     hintWithLanguage: 'In {{language}}, say the name, what happened and the amount.',
     example: '{{name}} took two hundred and fifty',
   },
+  types: {
+    debt: 'Debt',
+    payment: 'Payment',
+    cheque: 'Cheque',
+    cheque_clear: 'Cleared',
+    cheque_bounce: 'Bounced',
+    promise: 'Promise',
+  },
   card: {
     quote: '“{{text}}”',
     type: 'Type',
@@ -46,6 +54,15 @@ export default {
     dueOn: 'Due {{date}}',
     balanceChange: 'Balance {{before}} → {{after}}',
     limitExcess: '{{excess}} over the limit of {{limit}}',
+    category: 'Paid by',
+    crop: 'On the photo',
+    saved: 'Saved for {{name}}: {{type}}',
+    noPendingCheque: 'This customer has no pending cheque.',
+    chatOutdated: 'WhatsApp doesn’t have your changes yet. Approve this card here, not in the chat.',
+  },
+  answer: {
+    balance: 'Balance now',
+    unknownCustomer: '{{name}} is not in your ledger.',
   },
   customer: {
     unknown: 'Which customer?',
@@ -60,6 +77,9 @@ export default {
     bank: 'Enter the bank.',
     number: 'Enter the cheque number.',
     dueDate: 'Choose the due date.',
+    amountChoice: 'Choose the amount, or enter another.',
+    chequeId: 'Which cheque is it?',
+    occurredOn: 'Which day was it?',
   },
   unheard: {
     customerId: 'We couldn’t hear which customer.',
@@ -87,6 +107,8 @@ export default {
     codeWarning:
       'It works once, for 10 minutes. Don’t share it: whoever sends it can record in your ledger.',
     waiting: 'Waiting for your message…',
+    codeNotReceived: 'The code hasn’t arrived. If the chat says it is wrong or used, send a new one.',
+    newCode: 'New code',
     linkedTitle: 'WhatsApp is linked',
     linkedMessage:
       'Send a message, a voice note or a photo. Its card appears in the chat and here.',

@@ -1,8 +1,9 @@
-import { useMemo, useState, type ComponentProps } from 'react';
-import { useController } from 'react-hook-form';
+import { useMemo, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CustomerPicker, type Draft } from '@/features/drafts';
+import { findNamesakeIds, SimilarCustomers, useDescribeCustomer } from '@/features/customers';
+import { CustomerPicker } from '@/features/drafts';
 import { useLedger } from '@/shared/outbox';
 import {
   Chip,
@@ -10,17 +11,16 @@ import {
   FieldFrame,
   FormTextField,
   IconButton,
-  Row,
   useIsShortWindow,
 } from '@/shared/ui';
 
-import type { CardForm } from '../../hooks/useCardForm';
-import { NEW_CUSTOMER_ID } from '../../model/cardForm';
-import { listSuggestedCustomerIds } from '../../model/suggestedCustomers';
+import type { CardFieldProps } from './types';
+import { NEW_CUSTOMER_ID } from '../../../model/cardForm';
+import { hasOwnAmount } from '../../../model/cardTypes';
+import { listSuggestedCustomerIds } from '../../../model/choices';
+import { ChoiceRow } from '../ChoiceRow';
 
-interface CustomerFieldProps extends ComponentProps<typeof FieldFrame> {
-  form: CardForm;
-  draft: Draft;
+interface CustomerFieldProps extends CardFieldProps {
   /** Called after a tap on a customer's chip. */
   onSelected: () => void;
 }
@@ -28,6 +28,8 @@ interface CustomerFieldProps extends ComponentProps<typeof FieldFrame> {
 export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFieldProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const { customers, customersById } = useLedger();
+  const describeCustomer = useDescribeCustomer();
+  const [newName, type] = useWatch({ control: form.control, name: ['customerName', 'type'] });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [shouldFocusName, setShouldFocusName] = useState(false);
   const { value: selectedId, onChange: selectCustomer } = useController({
@@ -45,13 +47,14 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
     selectedId !== null && selectedId !== NEW_CUSTOMER_ID && !customersById.has(selectedId);
   // Several lines of chips would push the card's other fields and its buttons off a short screen.
   const isScrollable = useIsShortWindow() && offeredCustomers.length > 1;
-  const customerChips = offeredCustomers.map(({ id, name }) => (
+  const customerChips = offeredCustomers.map((customer) => (
     <Chip
-      key={id}
-      label={name}
-      isSelected={id === selectedId}
+      key={customer.id}
+      label={customer.name}
+      detail={customer.archived || findNamesakeIds(customers).has(customer.id) ? describeCustomer(customer) : undefined}
+      isSelected={customer.id === selectedId}
       onPress={() => {
-        selectCustomer(id);
+        selectCustomer(customer.id);
         onSelected();
       }}
     />
@@ -72,14 +75,14 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
     <>
       <FieldFrame {...frame} warning={isSelectionUnknown ? t('missing.customerId') : frame.warning}>
         {isScrollable && <ChipScrollView>{customerChips}</ChipScrollView>}
-        <Row isWrapping>
+        <ChoiceRow draft={draft} field="customer_id">
           {!isScrollable && customerChips}
-          <Chip
+          {hasOwnAmount(type) && <Chip
             label={t('customer.create')}
             icon="person-add-outline"
             isSelected={selectedId === NEW_CUSTOMER_ID}
             onPress={selectNewCustomer}
-          />
+          />}
           {customers.length > 0 && (
             <IconButton
               icon="search-outline"
@@ -88,7 +91,7 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
               onPress={() => setIsPickerOpen(true)}
             />
           )}
-        </Row>
+        </ChoiceRow>
       </FieldFrame>
       {selectedId === NEW_CUSTOMER_ID && (
         <FormTextField
@@ -98,6 +101,10 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
           autoCapitalize="words"
           autoFocus={shouldFocusName}
         />
+      )}
+      {/* The chips are the customers who resemble the name in the message. */}
+      {selectedId === NEW_CUSTOMER_ID && newName !== draft.parsed.customerName && (
+        <SimilarCustomers name={newName} onSelect={({ id }) => selectCustomer(id)} />
       )}
       {isPickerOpen && (
         <CustomerPicker
