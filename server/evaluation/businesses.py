@@ -10,7 +10,7 @@ from typing import Any, Literal
 from uuid import UUID
 
 from dueleaf.parsing.customers import KnownCustomer
-from dueleaf.parsing.transaction import ParsedTransaction
+from evaluation.outcomes import Fields
 
 UtteranceKind = Literal["command", "unknown name", "unrelated"]
 
@@ -26,7 +26,7 @@ class Utterance:
     text: str
     voice: str
     customers: list[KnownCustomer]
-    expected: ParsedTransaction
+    expected: Fields
 
 
 def load_utterance_data(language: str) -> dict[str, Any]:
@@ -50,14 +50,14 @@ def build_utterances(
         for name, customer_id in customer_ids.items()
     ]
 
-    def build_command(name: str) -> tuple[UtteranceKind, str, ParsedTransaction]:
+    def build_command(name: str) -> tuple[UtteranceKind, str, Fields]:
         verb, transaction_type = random.choice(list(data["verbs"].items()))
         number, amount = random.choice(list(data["amounts"].items()))
-        return (
-            "command" if name in customer_ids else "unknown name",
-            f"{name} {verb} {number}",
-            ParsedTransaction(None, customer_ids.get(name), transaction_type, Decimal(amount)),
-        )
+        text = f"{name} {verb} {number}"
+        expected = {"type": transaction_type, "amount": f"{Decimal(amount):.2f}"}
+        if name not in customer_ids:
+            return "unknown name", text, expected
+        return "command", text, expected | {"customer": customers[customer_ids[name].int].name}
 
     names = [random.choice(random.choice([short_names, long_names])) for _ in range(_COMMAND_COUNT)]
     for name in business["unknown_names"]:
@@ -68,7 +68,7 @@ def build_utterances(
         ]
     sentences = [build_command(name) for name in names]
     for text in data["unrelated_sentences"]:
-        sentences += [("unrelated", text, ParsedTransaction())] * 2
+        sentences += [("unrelated", text, {})] * 2
     return [
         Utterance(kind, data.get("text_format", "{}").format(text), voice, customers, expected)
         for (kind, text, expected), voice in zip(sentences, cycle(voices))

@@ -1,11 +1,13 @@
 from dataclasses import replace
+from datetime import date
 from decimal import Decimal
 from uuid import uuid4
 
-from dueleaf.parsing.transaction import ParsedTransaction
-from dueleaf.recognition.speech.confidence import Reading, keep_confident_fields
+from dueleaf.parsing.transaction import Choice, ParsedTransaction
+from dueleaf.recognition.speech.confidence import Reading, combine_readings
 from dueleaf.recognition.speech.language_data import load_language_data
 
+TODAY, YESTERDAY = date(2027, 2, 10), date(2027, 2, 9)
 SAM_TOOK_50 = ParsedTransaction("Sam", uuid4(), "debt", Decimal(50))
 SAM_TOOK_15 = replace(SAM_TOOK_50, amount=Decimal(15))
 PAM_TOOK_50 = replace(SAM_TOOK_50, customer_name="Pam", customer_id=uuid4())
@@ -13,11 +15,21 @@ PAM_TOOK_50 = replace(SAM_TOOK_50, customer_name="Pam", customer_id=uuid4())
 
 def combine_equally_likely(*transactions):
     readings = [Reading(transaction, cost=0) for transaction in transactions]
-    return keep_confident_fields(readings, load_language_data("en").scoring)
+    return combine_readings(readings, load_language_data("en").scoring, TODAY)
 
 
-def test_only_the_field_that_differs_stays_empty():
-    assert combine_equally_likely(SAM_TOOK_50, SAM_TOOK_15) == replace(SAM_TOOK_50, amount=None)
+def test_only_the_field_that_differs_becomes_choices():
+    choices = (Choice("amount", Decimal(50)), Choice("amount", Decimal(15)))
+
+    transaction = combine_equally_likely(SAM_TOOK_50, SAM_TOOK_15)
+
+    assert transaction == replace(SAM_TOOK_50, amount=None, choices=choices)
+
+
+def test_doubtful_yesterday_is_offered_beside_today():
+    transaction = combine_equally_likely(SAM_TOOK_50, replace(SAM_TOOK_50, occurred_on=YESTERDAY))
+
+    assert [choice.value for choice in transaction.choices] == [YESTERDAY, TODAY]
 
 
 def test_equally_likely_customers_are_only_suggested():

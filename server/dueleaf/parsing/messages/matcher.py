@@ -23,8 +23,8 @@ _TARGET = re.compile(r"(?P<before>.*)\[(?P<target>.*)\](?P<after>.*)", re.DOTALL
 class Rule:
     name: str
     pattern: str
-    result: str
     example: str
+    result: str = ""
     requires: Sequence[str] = ()
     unless: str | None = None
 

@@ -132,8 +132,8 @@ def _build_transaction(
         choices += [Choice("occurred_on", day) for day in entry_dates]
     if len(due_dates) > 1:
         choices += [Choice("due_date", day) for day in due_dates]
-    if meaning == "return_or_payment":
-        choices += [Choice("type", "return"), Choice("type", "payment")]
+    if meaning == "unexplained_credit":
+        choices += [Choice("type", value) for value in ("return", "payment", "discount")]
 
     used_labels = ["name", "other_name", "cheque_bank", "cheque_number"]
     used_labels += ["term", "stated_total", "deduction", "cents"] if amount else []

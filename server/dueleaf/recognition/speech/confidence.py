@@ -1,17 +1,19 @@
-"""Fills a field only if the likely sentences agree on it."""
+"""Fills a field only if the likely sentences agree on it, and otherwise offers their values."""
 
 import math
 from collections import defaultdict
 from collections.abc import Callable, Mapping, Sequence
+from datetime import date
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
 from dueleaf.parsing.customers import MAX_SUGGESTION_COUNT
-from dueleaf.parsing.transaction import ParsedTransaction
+from dueleaf.parsing.transaction import MAX_CHOICE_COUNT, Choice, ParsedTransaction
 from dueleaf.recognition.speech.language_data import Scoring
 
-HEARD_FIELDS = ("customer_id", "type", "amount", "occurred_on")
-_MIN_SUGGESTION_PROBABILITY = 0.001
+_MIN_CHOICE_PROBABILITY = 0.001
+# A card with no date is recorded today, so a less likely "yesterday" is not asked about.
+_MIN_DATE_CHOICE_PROBABILITY = 0.2
 
 Value = TypeVar("Value")
 
@@ -23,28 +25,36 @@ class Reading(NamedTuple):
     cost: float
 
 
-def keep_confident_fields(readings: Sequence[Reading], scoring: Scoring) -> ParsedTransaction:
+def combine_readings(readings: Sequence[Reading], scoring: Scoring, today: date) -> ParsedTransaction:
     probabilities = _compute_probabilities(readings, scoring)
-    min_probability = scoring.min_probability
-    transaction_type = _find_likely_value(probabilities, lambda item: item.type, min_probability)
     # "Sam took the van" names a customer but is no entry, so the customer is only suggested.
-    commands = {
-        item: probability
-        for item, probability in probabilities.items()
-        if transaction_type and item.type and item.amount
-    }
-    customer_id = _find_likely_value(
-        commands, lambda item: item.customer_id, scoring.min_customer_probability
-    )
+    commands = {item: value for item, value in probabilities.items() if item.type and item.amount}
+    types = _sum_by_value(probabilities, lambda item: item.type)
+    amounts = _sum_by_value(probabilities, lambda item: item.amount)
+    customer_ids = _sum_by_value(commands, lambda item: item.customer_id)
+    methods = _sum_by_value(commands, lambda item: item.payment_method)
+    days = _sum_by_value(commands, lambda item: item.occurred_on)
+
+    transaction_type = _find_likely_value(types, scoring.min_type_probability)
+    amount = _find_likely_value(amounts, scoring.min_amount_probability)
+    customer_id = _find_likely_value(customer_ids, scoring.min_customer_probability)
+    occurred_on = _find_likely_value(days, scoring.min_amount_probability)
+
+    choices = [] if amount else [Choice("amount", value) for value in amounts][:MAX_CHOICE_COUNT]
+    possible_day = _find_likely_value(days, _MIN_DATE_CHOICE_PROBABILITY)
+    if occurred_on is None and possible_day and possible_day != today:
+        choices += [Choice("occurred_on", possible_day), Choice("occurred_on", today)]
     names = {item.customer_id: item.customer_name for item in commands}
     suggested_ids = [] if customer_id else _list_customer_ids(probabilities)
     return ParsedTransaction(
         customer_name=names[customer_id] if customer_id else None,
         customer_id=customer_id,
         type=transaction_type,
-        amount=_find_likely_value(probabilities, lambda item: item.amount, min_probability),
-        occurred_on=_find_likely_value(commands, lambda item: item.occurred_on, min_probability),
+        amount=amount,
+        payment_method=_find_likely_value(methods, scoring.min_type_probability),
+        occurred_on=occurred_on,
         suggested_customer_ids=tuple(suggested_ids[:MAX_SUGGESTION_COUNT]),
+        choices=tuple(choices),
     )
 
 
@@ -61,14 +71,20 @@ def _compute_probabilities(
     return {item: weights[item] / sum(weights.values()) for item in transactions}
 
 
-def _find_likely_value(
+def _sum_by_value(
     probabilities: Mapping[ParsedTransaction, float],
     get_value: Callable[[ParsedTransaction], Value | None],
-    min_probability: float,
-) -> Value | None:
-    totals: dict[Value | None, float] = defaultdict(float)
+) -> dict[Value, float]:
+    """Return the probability of each value that is worth offering, likeliest first."""
+    totals: dict[Value, float] = defaultdict(float)
     for transaction, probability in probabilities.items():
-        totals[get_value(transaction)] += probability
+        if (value := get_value(transaction)) is not None:
+            totals[value] += probability
+    values = sorted(totals, key=totals.__getitem__, reverse=True)
+    return {value: totals[value] for value in values if totals[value] >= _MIN_CHOICE_PROBABILITY}
+
+
+def _find_likely_value(totals: Mapping[Value, float], min_probability: float) -> Value | None:
     return next((value for value, total in totals.items() if total >= min_probability), None)
 
 
@@ -77,6 +93,6 @@ def _list_customer_ids(probabilities: Mapping[ParsedTransaction, float]) -> list
     groups = (
         [item.customer_id] if item.customer_id else item.suggested_customer_ids
         for item, probability in probabilities.items()
-        if probability >= _MIN_SUGGESTION_PROBABILITY
+        if probability >= _MIN_CHOICE_PROBABILITY
     )
     return list(dict.fromkeys(customer_id for group in groups for customer_id in group))

@@ -33,8 +33,10 @@ class Scoring:
     phone_bonus: float
     temperature: float
     no_type_prior: float
-    min_probability: float
+    min_type_probability: float
+    min_amount_probability: float
     min_customer_probability: float
+    unreliable_verbs: Sequence[str]
 
 
 @dataclass(frozen=True)

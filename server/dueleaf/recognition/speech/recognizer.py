@@ -10,6 +10,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
 from itertools import chain, pairwise
+from typing import NamedTuple
 
 import numpy as np
 
@@ -20,10 +21,10 @@ from dueleaf.parsing.tokens import tokenize
 from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.parsing.vocabulary import match_phrase
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, Samples, decode_audio
-from dueleaf.recognition.speech.confidence import HEARD_FIELDS, Reading, keep_confident_fields
+from dueleaf.recognition.speech.confidence import Reading, combine_readings
 from dueleaf.recognition.speech.decoder import compute_decoder_costs
 from dueleaf.recognition.speech.grammar import Grammar
-from dueleaf.recognition.speech.language_data import LanguageData, load_language_data
+from dueleaf.recognition.speech.language_data import LanguageData, Scoring, load_language_data
 from dueleaf.recognition.speech.phone_network import compute_phone_costs
 from dueleaf.recognition.speech.search import BeamSearch, Sentence
 from dueleaf.recognition.speech.silence import add_noise_floor, shorten_silences
@@ -33,6 +34,9 @@ _MAX_SPEECH_SECONDS = 20
 _MAX_SENTENCE_COUNT = 40
 # What the chat parser reads for unknown speech. A real word could be a customer's name.
 _UNKNOWN_WORD = "qxqxqx"
+_RECOGNIZED_FIELDS = ("customer_id", "type", "amount", "occurred_on")
+# The grammar has a promise or a bounce only so that neither is heard as one of these.
+_RECOGNIZED_TYPES = ("debt", "payment", "cheque")
 
 Phrases = tuple[str, ...]
 
@@ -45,56 +49,78 @@ class VoiceNoteResult:
     transcript: str | None
 
 
+class Hypothesis(NamedTuple):
+    """A sentence that may have been said, with the negative log-likelihood by each model."""
+
+    phrases: Phrases
+    network_cost: float
+    decoder_cost: float
+    phone_count: int
+
+
 def recognize_voice_note(
     content: bytes, language: str, customers: Sequence[KnownCustomer], currency: str, today: date
 ) -> VoiceNoteResult:
     """Raises UnreadableAudioError and AudioTooLongError. It is CPU-bound and holds the GIL."""
     language_data = load_language_data(language)
-    costs = _score_sentences(shorten_silences(decode_audio(content)), language_data, customers)
-    if not costs:
-        return VoiceNoteResult(ParsedTransaction(), None)
+    hypotheses = decode_hypotheses(content, language_data, customers)
+    return read_hypotheses(hypotheses, language_data, customers, currency, today)
 
+
+def decode_hypotheses(
+    content: bytes, language: LanguageData, customers: Sequence[KnownCustomer]
+) -> list[Hypothesis]:
+    speech = shorten_silences(decode_audio(content))
+    if not 0 < len(speech) <= _MAX_SPEECH_SECONDS * SAMPLE_RATE:
+        return []
+    speech = add_noise_floor(speech)
+    search = BeamSearch(Grammar(language, customers))
+    sentences = search.find_sentences(compute_phone_costs(speech))[:_MAX_SENTENCE_COUNT]
+    decoder_costs = compute_decoder_costs(speech, sentences) if sentences else []
+    return [
+        Hypothesis(_list_phrases(sentence), sentence.cost, decoder_cost, sentence.phone_count)
+        for sentence, decoder_cost in zip(sentences, decoder_costs, strict=True)
+        if decoder_cost < math.inf
+    ]
+
+
+def read_hypotheses(
+    hypotheses: Sequence[Hypothesis],
+    language: LanguageData,
+    customers: Sequence[KnownCustomer],
+    currency: str,
+    today: date,
+) -> VoiceNoteResult:
+    if not hypotheses:
+        return VoiceNoteResult(ParsedTransaction(), None)
+    costs = _combine_costs(hypotheses, language.scoring)
     sentences = sorted(costs, key=costs.__getitem__)
     named_customers = _list_named_customers(sentences, customers)
     readings = [
         Reading(_parse_phrases(phrases, named_customers, currency, today), costs[phrases])
         for phrases in sentences
     ]
-    transaction = keep_confident_fields(readings, language_data.scoring)
+    transaction = combine_readings(readings, language.scoring, today)
+    if set(sentences[0]).intersection(language.scoring.unreliable_verbs):
+        transaction = replace(transaction, type=None, payment_method=None)
     is_certain = _UNKNOWN_WORD not in sentences[0] and all(
         getattr(transaction, field) == getattr(readings[0].transaction, field)
-        for field in HEARD_FIELDS
+        for field in _RECOGNIZED_FIELDS
     )
-    transcript = _format_transcript(sentences[0], language_data) if is_certain else None
+    transcript = _format_transcript(sentences[0], language) if is_certain else None
     return VoiceNoteResult(transaction, transcript)
 
 
-def _score_sentences(
-    speech: Samples, language: LanguageData, customers: Sequence[KnownCustomer]
-) -> dict[Phrases, float]:
-    """Return the negative log-probability of each likely sentence, less a constant."""
-    if not 0 < len(speech) <= _MAX_SPEECH_SECONDS * SAMPLE_RATE:
-        return {}
-    speech = add_noise_floor(speech)
-    search = BeamSearch(Grammar(language, customers))
-    sentences = search.find_sentences(compute_phone_costs(speech))[:_MAX_SENTENCE_COUNT]
-    if not sentences:
-        return {}
-
-    scoring = language.scoring
+def _combine_costs(hypotheses: Sequence[Hypothesis], scoring: Scoring) -> dict[Phrases, float]:
+    """Return the negative log-probability of each sentence, less a constant."""
     costs: dict[Phrases, float] = {}
-    for sentence, decoder_cost in zip(
-        sentences, compute_decoder_costs(speech, sentences), strict=True
-    ):
+    for phrases, network_cost, decoder_cost, phone_count in hypotheses:
         cost = (
-            sentence.cost
-            + scoring.decoder_weight * decoder_cost
-            - scoring.phone_bonus * sentence.phone_count
+            network_cost + scoring.decoder_weight * decoder_cost - scoring.phone_bonus * phone_count
         ) / scoring.temperature
         # Sentences that differ only in their unknown words add up.
-        phrases = _list_phrases(sentence)
         costs[phrases] = -np.logaddexp(-cost, -costs.get(phrases, math.inf))
-    return {phrases: cost for phrases, cost in costs.items() if cost < math.inf}
+    return costs
 
 
 def _list_phrases(sentence: Sentence) -> Phrases:
@@ -117,6 +143,8 @@ def _parse_phrases(
     phrases: Phrases, customers: Sequence[KnownCustomer], currency: str, today: date
 ) -> ParsedTransaction:
     transaction = parse_message(" ".join(phrases), customers, currency, today)[0]
+    if transaction.type not in _RECOGNIZED_TYPES or transaction.category:
+        transaction = replace(transaction, type=None)
     # Unknown speech next to an amount may be the rest of it, or may correct it.
     is_amount_unclear = any(
         match_phrase(section, tokenize(phrase), 0)

@@ -1,8 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildChequeRow, buildCustomerRow, buildDraft, buildEntryWrite, flushUpdates, pressButton, pressControl, typeText } from '@/shared/testing';
+import {
+  buildChequeRow,
+  buildCustomerRow,
+  buildDraft,
+  buildEntryWrite,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  typeText,
+} from '@/shared/testing';
 
-import { APPROVE_ROUTE, buildChoice, customer, customerId, ENTRY_ID, renderCard } from './renderCard';
+import {
+  APPROVE_ROUTE,
+  buildChoice,
+  customer,
+  customerId,
+  ENTRY_ID,
+  renderCard,
+} from './renderCard';
 
 async function pressUndo({ services }: Awaited<ReturnType<typeof renderCard>>) {
   jest.mocked(services.toast.show).mock.lastCall?.[0].action?.onPress();
@@ -10,10 +26,15 @@ async function pressUndo({ services }: Awaited<ReturnType<typeof renderCard>>) {
 }
 
 describe('the choices of a card', () => {
-  const amountChoices = [buildChoice('amount', '150.00', { calculation: '3 × 50' }), buildChoice('amount', '50.00')];
+  const amountChoices = [
+    buildChoice('amount', '150.00', { calculation: '3 × 50' }),
+    buildChoice('amount', '50.00'),
+  ];
 
   test('fill the amount with one tap', async () => {
-    const { server } = await renderCard(buildDraft({ customerId, amount: null }, { choices: amountChoices }));
+    const { server } = await renderCard(
+      buildDraft({ customerId, amount: null }, { choices: amountChoices }),
+    );
     await pressControl('radio', /^₪150.00, .?3 × 50/);
 
     await pressButton('Approve');
@@ -30,32 +51,49 @@ describe('the choices of a card', () => {
   });
 
   test('offer a return as a type', async () => {
-    const { server } = await renderCard(buildDraft({ customerId, type: null }, { choices: [buildChoice('type', 'return')] }));
+    const { server } = await renderCard(
+      buildDraft({ customerId, type: null }, { choices: [buildChoice('type', 'return')] }),
+    );
     await pressControl('radio', 'Return');
 
     await pressButton('Approve');
 
-    expect(server.getRequests(APPROVE_ROUTE)[0]?.body.parsed).toMatchObject({ type: 'payment', category: 'return' });
+    expect(server.getRequests(APPROVE_ROUTE)[0]?.body.parsed).toMatchObject({
+      type: 'payment',
+      category: 'return',
+    });
   });
 
   test('show the part of the photo that they share once', async () => {
     const box = { x: 0.7, y: 0.3, width: 0.2, height: 0.1 };
-    const media = { mediaKey: 'media-1', kind: 'image', width: 2000, height: 900, durationSeconds: null } as const;
+    const media = {
+      mediaKey: 'media-1',
+      kind: 'image',
+      width: 2000,
+      height: 900,
+      durationSeconds: null,
+    } as const;
     const choices = amountChoices.map((choice) => ({ ...choice, box }));
 
-    await renderCard(buildDraft({ customerId, amount: null }, { media, choices }), { routes: { 'GET /media/{id}': {} } });
+    await renderCard(buildDraft({ customerId, amount: null }, { media, choices }), {
+      routes: { 'GET /media/{id}': {} },
+    });
 
     expect(screen.getAllByRole('img', { name: 'On the photo' })).toHaveLength(1);
   });
 
   test('mark an archived customer', async () => {
-    await renderCard(buildDraft({ customerName: 'Yusuf' }), { customers: [buildCustomerRow({ name: 'Yusuf', archived: true })] });
+    await renderCard(buildDraft({ customerName: 'Yusuf' }), {
+      customers: [buildCustomerRow({ name: 'Yusuf', archived: true })],
+    });
 
     expect(screen.getByRole('radio', { name: /^Yusuf.*Archived/ })).not.toBeChecked();
   });
 
   test('tell two customers of one name apart', async () => {
-    const customers = ['+972521111111', '+972522222222'].map((phoneE164) => buildCustomerRow({ name: 'Sam', phoneE164 }));
+    const customers = ['+972521111111', '+972522222222'].map((phoneE164) =>
+      buildCustomerRow({ name: 'Sam', phoneE164 }),
+    );
 
     await renderCard(buildDraft(), { customers });
 
@@ -70,7 +108,9 @@ test('a computed amount shows its arithmetic', async () => {
 });
 
 test('a return that becomes a debt loses its category', async () => {
-  const { server } = await renderCard(buildDraft({ customerId, type: 'payment', category: 'return' }));
+  const { server } = await renderCard(
+    buildDraft({ customerId, type: 'payment', category: 'return' }),
+  );
   await pressButton('Edit');
   await pressControl('radio', 'Debt');
   await pressButton('Done');

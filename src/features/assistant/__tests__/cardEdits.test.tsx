@@ -2,7 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import type { Draft } from '@/features/drafts';
-import { buildDraft, buildDraftPage, failNextStorageWrite, flushUpdates, listStoredKeys, pressButton, pressControl, respondWithError, typeText, type RenderOptions } from '@/shared/testing';
+import {
+  buildDraft,
+  buildDraftPage,
+  failNextStorageWrite,
+  flushUpdates,
+  listStoredKeys,
+  pressButton,
+  pressControl,
+  respondWithError,
+  typeText,
+  type RenderOptions,
+} from '@/shared/testing';
 
 import { APPROVE_ROUTE, customerId, REJECT_ROUTE, renderCard } from './renderCard';
 

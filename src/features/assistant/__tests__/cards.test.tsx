@@ -1,8 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildChequeRow, buildCustomerRow, buildDraft, buildEntryWrite, flushUpdates, pressButton, pressControl, respondWithError, typeText } from '@/shared/testing';
+import {
+  buildChequeRow,
+  buildCustomerRow,
+  buildDraft,
+  buildEntryWrite,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  respondWithError,
+  typeText,
+} from '@/shared/testing';
 
-import { APPROVE_ROUTE, buildChoice, customer, customerId, ENTRY_ID, renderCard } from './renderCard';
+import {
+  APPROVE_ROUTE,
+  buildChoice,
+  customer,
+  customerId,
+  ENTRY_ID,
+  renderCard,
+} from './renderCard';
 
 describe('a complete card', () => {
   test('counts queued writes in its balance', async () => {
@@ -265,4 +282,3 @@ describe('the card of a file', () => {
     expect(getCurrentRoute()).toEqual({ name: 'ImportReview', params: { draftId: draft.id } });
   });
 });
-

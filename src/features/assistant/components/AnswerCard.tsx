@@ -30,13 +30,19 @@ export function AnswerCard({ text, answers, onClose }: AnswerCardProps) {
     const customer = customersById.get(id);
     const balanceText = formatBalance(customer?.balance ?? parseApiAmount(balance));
     return (
-      <PressableScale key={id} accessibilityLabel={`${name}, ${balanceText}`} onPress={() => navigation.navigate('CustomerDetail', { customerId: id })}>
+      <PressableScale
+        key={id}
+        accessibilityLabel={`${name}, ${balanceText}`}
+        onPress={() => navigation.navigate('CustomerDetail', { customerId: id })}
+      >
         <Row gap="sm" isWrapping>
           <Avatar name={name} />
           <View style={styles.name}>
             <Text variant="row">{name}</Text>
             <Text variant="secondary" color="textSecondary">
-              {customer && findNamesakeIds(customers).has(id) ? formatIdentity(customer) : t('answer.balance')}
+              {customer && findNamesakeIds(customers).has(id)
+                ? formatIdentity(customer)
+                : t('answer.balance')}
             </Text>
           </View>
           <Text variant="section">{balanceText}</Text>
@@ -52,11 +58,20 @@ export function AnswerCard({ text, answers, onClose }: AnswerCardProps) {
         <Text role="status" variant="secondary" color="textSecondary" style={styles.question}>
           {t('card.quote', { text })}
         </Text>
-        <IconButton icon="close" variant="tinted" accessibilityLabel={t('common:close')} onPress={onClose} />
+        <IconButton
+          icon="close"
+          variant="tinted"
+          accessibilityLabel={t('common:close')}
+          onPress={onClose}
+        />
       </Row>
       {answers.map((answer, index) =>
-        answer.customers.length > 0 ? answer.customers.map(renderCustomer) : (
-          <Text key={index}>{t('answer.unknownCustomer', { name: answer.customerName ?? '' })}</Text>
+        answer.customers.length > 0 ? (
+          answer.customers.map(renderCustomer)
+        ) : (
+          <Text key={index}>
+            {t('answer.unknownCustomer', { name: answer.customerName ?? '' })}
+          </Text>
         ),
       )}
     </Card>

@@ -34,7 +34,8 @@ export function useCardForm(draft: Draft, edits: CardEdits, onEdit: (edits: Card
   const draftInput = buildCardInput(draft, timezone);
   const [restoredEdits] = useState(() => getEditedFields(edits));
   const form = useForm<CardInput, unknown, CardOutput>({
-    resolver: (values: CardInput, context, options) => zodResolver(createSchema(values))(values, context, options),
+    resolver: (values: CardInput, context, options) =>
+      zodResolver(createSchema(values))(values, context, options),
     values: { ...draftInput, ...restoredEdits },
     resetOptions: { keepDirtyValues: true },
   });

@@ -49,8 +49,11 @@ export function createCardSchema(currency: string, today: CalendarDate, type: Ca
     )
     .refine((card) => type !== 'cheque' || card.bank, requireField('bank'))
     .refine((card) => type !== 'cheque' || card.number, requireField('number'))
-    .refine((card) => (type !== 'cheque' && type !== 'promise') || card.dueDate, requireField('dueDate'))
-.refine((card) => !isSettlement(type) || card.chequeId, requireField('chequeId'));
+    .refine(
+      (card) => (type !== 'cheque' && type !== 'promise') || card.dueDate,
+      requireField('dueDate'),
+    )
+    .refine((card) => !isSettlement(type) || card.chequeId, requireField('chequeId'));
 }
 
 type CardSchema = ReturnType<typeof createCardSchema>;
@@ -103,4 +106,3 @@ export function listInvalidFields(schema: CardSchema, input: CardInput): CardFie
 export function findEmptyRequiredField(input: CardInput): CardFieldName | undefined {
   return listCardFields(input.type).find((name) => !OPTIONAL_FIELDS.includes(name) && !input[name]);
 }
-

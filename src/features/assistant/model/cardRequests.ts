@@ -1,5 +1,6 @@
 import { v5 as createUuid5 } from 'uuid';
 
+import { createChequeNumberField } from '@/features/cheques';
 import type { DraftApproval } from '@/features/drafts';
 import type { Schemas } from '@/shared/api';
 import { parseAmount } from '@/shared/lib/amountParser';
@@ -10,7 +11,6 @@ import { buildCheque, type Cheque } from '@/shared/outbox/model';
 import { getEditedFields, type CardEdits } from './cardEdits';
 import { NEW_CUSTOMER_ID, type CardOutput } from './cardForm';
 import { isSettlement } from './cardTypes';
-import { createChequeNumberField } from '@/features/cheques';
 
 export function buildApproval(card: CardOutput): DraftApproval {
   const createCustomer = card.customerId === NEW_CUSTOMER_ID;
@@ -41,7 +41,8 @@ export function buildEditsRequest(edits: CardEdits, currency: string): Schemas['
   if (customerName !== undefined) request.customerName = trimText(customerName, MAX_NAME_LENGTH);
   if (bank !== undefined) request.bank = trimText(bank, MAX_NAME_LENGTH);
   if (note !== undefined) request.note = trimText(note, MAX_NOTE_LENGTH);
-  if (number !== undefined) request.number = createChequeNumberField().safeParse(number).data || null;
+  if (number !== undefined)
+    request.number = createChequeNumberField().safeParse(number).data || null;
   if (amount !== undefined) {
     const minorUnits = parseAmount(amount, currency).amount;
     request.amount = minorUnits === null ? null : formatApiAmount(minorUnits);
@@ -54,12 +55,22 @@ function trimText(text: string, maxLength: number): string | null {
 }
 
 /** Returns the entry that the approval of `card` has recorded under `id`, if it records one. */
-export function buildRecordedEntry(card: CardOutput, id: string, settledCheque: Cheque | undefined) {
+export function buildRecordedEntry(
+  card: CardOutput,
+  id: string,
+  settledCheque: Cheque | undefined,
+) {
   const { type, amount, bank, number, dueDate, occurredOn } = card;
   // The server derives the id of a customer that an approval creates.
-  const customerId = card.customerId === NEW_CUSTOMER_ID ? createUuid5('customer', id) : card.customerId;
+  const customerId =
+    card.customerId === NEW_CUSTOMER_ID ? createUuid5('customer', id) : card.customerId;
   if (type === 'cheque_bounce' && settledCheque) {
-    const cheque: Cheque = { ...settledCheque, status: 'bounced', settledOn: occurredOn, bounceEntryId: id };
+    const cheque: Cheque = {
+      ...settledCheque,
+      status: 'bounced',
+      settledOn: occurredOn,
+      bounceEntryId: id,
+    };
     return { id, customerId, amount: cheque.amount, cheque, type };
   }
   if (amount === null) return null;

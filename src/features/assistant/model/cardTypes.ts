@@ -3,7 +3,12 @@ import { CATEGORY_RULES } from '@/shared/lib/entryCategories';
 
 /** The types that record an amount. */
 export const ENTRY_CARD_TYPES = ['debt', 'payment', 'cheque'] as const;
-export const CARD_TYPES = [...ENTRY_CARD_TYPES, 'cheque_clear', 'cheque_bounce', 'promise'] as const;
+export const CARD_TYPES = [
+  ...ENTRY_CARD_TYPES,
+  'cheque_clear',
+  'cheque_bounce',
+  'promise',
+] as const;
 
 /** The categories of a payment that a message can name. */
 export const ADJUSTMENTS = ['return', 'discount'] as const;
@@ -11,7 +16,13 @@ export const ADJUSTMENTS = ['return', 'discount'] as const;
 export type CardType = (typeof CARD_TYPES)[number];
 
 export const BALANCE_SIGNS: Record<CardType, number> = {
- debt: CATEGORY_RULES.sale.sign, payment: CATEGORY_RULES.payment.sign, cheque: CATEGORY_RULES.payment.sign, cheque_bounce: CATEGORY_RULES.cheque_bounce.sign, cheque_clear: 0, promise: 0 };
+  debt: CATEGORY_RULES.sale.sign,
+  payment: CATEGORY_RULES.payment.sign,
+  cheque: CATEGORY_RULES.payment.sign,
+  cheque_bounce: CATEGORY_RULES.cheque_bounce.sign,
+  cheque_clear: 0,
+  promise: 0,
+};
 
 export function isSettlement(type: CardType | null): type is 'cheque_clear' | 'cheque_bounce' {
   return type === 'cheque_clear' || type === 'cheque_bounce';

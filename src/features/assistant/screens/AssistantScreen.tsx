@@ -70,7 +70,9 @@ export function AssistantScreen() {
       {submissions.map((submission) => (
         <SubmissionCard key={submission.clientId} submission={submission} />
       ))}
-      {answeredMessage && <AnswerCard {...answeredMessage} onClose={() => setAnsweredMessage(null)} />}
+      {answeredMessage && (
+        <AnswerCard {...answeredMessage} onClose={() => setAnsweredMessage(null)} />
+      )}
     </View>
   );
   const isLoading = query.isPending || query.isFetchingNextPage;
@@ -84,7 +86,9 @@ export function AssistantScreen() {
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          isLoading || submissions.length > 0 || answeredMessage ? null : <Examples onSelect={setText} />
+          isLoading || submissions.length > 0 || answeredMessage ? null : (
+            <Examples onSelect={setText} />
+          )
         }
         ListFooterComponent={isLoading ? <CardSkeleton /> : null}
         initialNumToRender={4}

@@ -40,7 +40,12 @@ const upgradeDraft = memoizeByObject((draft: Draft): Draft => {
     parsed: { ...draft.parsed, category: null, paymentMethod: null },
     calculation: null,
     chequeId: null,
-    choices: draft.suggestedCustomerIds.map((value) => ({ field: 'customer_id', value, calculation: null, box: null })),
+    choices: draft.suggestedCustomerIds.map((value) => ({
+      field: 'customer_id',
+      value,
+      calculation: null,
+      box: null,
+    })),
   };
 });
 
@@ -55,7 +60,10 @@ export function usePendingDrafts() {
     },
   });
   const pages = query.data?.pages;
-  const drafts = useMemo(() => pages?.flatMap((page) => page.items).map(upgradeDraft) ?? [], [pages]);
+  const drafts = useMemo(
+    () => pages?.flatMap((page) => page.items).map(upgradeDraft) ?? [],
+    [pages],
+  );
   return { drafts, query };
 }
 

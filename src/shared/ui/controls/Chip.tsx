@@ -42,10 +42,14 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <View style={styles.label}>
-      <Text variant="control" color={color} numberOfLines={1}>
-        {label}
-      </Text>
-      {detail ? <Text variant="secondary" color={isSelected ? 'brand' : 'textSecondary'}>{detail}</Text> : null}
+        <Text variant="control" color={color} numberOfLines={1}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="secondary" color={isSelected ? 'brand' : 'textSecondary'}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {hasChevron && <Icon name="chevron-down" size={14} color={color} />}
     </PressableScale>

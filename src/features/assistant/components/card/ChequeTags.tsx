@@ -6,7 +6,11 @@ import { Row, Tag } from '@/shared/ui';
 
 import type { CardInput } from '../../model/cardForm';
 
-export function ChequeTags({ bank, number, dueDate }: Pick<CardInput, 'bank' | 'number' | 'dueDate'>) {
+export function ChequeTags({
+  bank,
+  number,
+  dueDate,
+}: Pick<CardInput, 'bank' | 'number' | 'dueDate'>) {
   const { t } = useTranslation('assistant');
   const language = useLanguage();
   if (!bank && !number && !dueDate) return null;

@@ -19,7 +19,8 @@ export function ChoiceRow({ draft, field, children }: ChoiceRowProps) {
 
   return (
     <Row isWrapping>
-      {media && [...boxesByKey].map(([key, box]) => <PhotoCrop key={key} media={media} box={box} />)}
+      {media &&
+        [...boxesByKey].map(([key, box]) => <PhotoCrop key={key} media={media} box={box} />)}
       {children}
     </Row>
   );

@@ -20,7 +20,10 @@ export function PhotoCrop({ media, box }: PhotoCropProps) {
   const { data: uri } = useMediaUri(media.mediaKey, 'jpg');
   if (!media.width || !media.height) return null;
 
-  const scale = Math.min(MAX_WIDTH / (box.width * media.width), MAX_HEIGHT / (box.height * media.height));
+  const scale = Math.min(
+    MAX_WIDTH / (box.width * media.width),
+    MAX_HEIGHT / (box.height * media.height),
+  );
   const [width, height] = [media.width * scale, media.height * scale];
   // The frame centres the photo, and a transform is not mirrored in a right-to-left layout.
   const transform = [
@@ -29,7 +32,12 @@ export function PhotoCrop({ media, box }: PhotoCropProps) {
   ];
 
   return (
-    <View accessible role="img" accessibilityLabel={t('card.crop')} style={[styles.frame, { width: box.width * width, height: box.height * height }]}>
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={t('card.crop')}
+      style={[styles.frame, { width: box.width * width, height: box.height * height }]}
+    >
       {uri ? <Image aria-hidden source={{ uri }} style={{ width, height, transform }} /> : null}
     </View>
   );

@@ -39,13 +39,17 @@ export function TransactionContent({ draft, actions, edits, onEdit }: Transactio
   const { isChatOutdated } = useSendCardEdits(draft, edits);
   const customer = input.customerId === null ? undefined : customersById.get(input.customerId);
   const cheque = isSettlement(input.type)
-    ? pendingCheques.find(({ id, customerId }) => id === input.chequeId && customerId === customer?.id)
+    ? pendingCheques.find(
+        ({ id, customerId }) => id === input.chequeId && customerId === customer?.id,
+      )
     : undefined;
   // The cheque may have been settled, or the customer changed, since the card was made.
   const lacksCheque = isSettlement(input.type) && cheque === undefined;
   const inlineFields = new Set(requestedFields);
   if (lacksCheque) inlineFields.add('chequeId');
-  const amount = hasOwnAmount(input.type) ? parseAmount(input.amount, currency).amount : (cheque?.amount ?? null);
+  const amount = hasOwnAmount(input.type)
+    ? parseAmount(input.amount, currency).amount
+    : (cheque?.amount ?? null);
   const balanceChange = input.type && amount !== null ? BALANCE_SIGNS[input.type] * amount : 0;
   // For an id that the ledger lacks, the card would show the message's name and no balance.
   const hasCustomer = customer !== undefined || input.customerId === NEW_CUSTOMER_ID;
@@ -53,14 +57,24 @@ export function TransactionContent({ draft, actions, edits, onEdit }: Transactio
 
   return (
     <>
-      <TransactionSummary input={input} customer={customer} cheque={cheque} amount={amount} calculation={edits.amount === undefined ? draft.calculation : null} />
+      <TransactionSummary
+        input={input}
+        customer={customer}
+        cheque={cheque}
+        amount={amount}
+        calculation={edits.amount === undefined ? draft.calculation : null}
+      />
       {!isEditing &&
         subscriptionStatus !== 'expired' &&
         [...inlineFields].map((name) => (
           <CardField key={name} isLabelHidden name={name} form={form} draft={draft} />
         ))}
       {hasCustomer && balanceChange !== 0 && (
-        <BalanceChange customer={customer} change={balanceChange} isLimited={input.type === 'debt'} />
+        <BalanceChange
+          customer={customer}
+          change={balanceChange}
+          isLimited={input.type === 'debt'}
+        />
       )}
       {input.type === 'cheque' && (
         <DuplicateChequeWarning draftId={draft.id} bank={input.bank} number={input.number} />

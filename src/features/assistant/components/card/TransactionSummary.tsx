@@ -25,7 +25,13 @@ interface TransactionSummaryProps {
   calculation: string | null;
 }
 
-export function TransactionSummary({ input, customer, cheque, amount, calculation }: TransactionSummaryProps) {
+export function TransactionSummary({
+  input,
+  customer,
+  cheque,
+  amount,
+  calculation,
+}: TransactionSummaryProps) {
   const { t } = useTranslation(['assistant', 'common', 'entries', 'ledger']);
   const language = useLanguage();
   const { currency } = useBusiness();
@@ -64,15 +70,17 @@ export function TransactionSummary({ input, customer, cheque, amount, calculatio
             <Amount amount={amount} currency={currency} variant="section" align="end" />
           )}
           <Row gap="xxs">
-          {paymentMethod && <Tag label={t(`entries:paymentMethods.${paymentMethod}`)} />}
-          {type && <Tag {...describeType(type, category)} />}
+            {paymentMethod && <Tag label={t(`entries:paymentMethods.${paymentMethod}`)} />}
+            {type && <Tag {...describeType(type, category)} />}
           </Row>
         </View>
       </Row>
       {calculation && amount !== null ? (
         <Row>
           <Icon name="calculator-outline" size={17} color="textSecondary" />
-          <Text variant="secondary" style={styles.calculation}>{isolateLeftToRight(`${calculation} = ${formatAmountInput(amount)}`)}</Text>
+          <Text variant="secondary" style={styles.calculation}>
+            {isolateLeftToRight(`${calculation} = ${formatAmountInput(amount)}`)}
+          </Text>
         </Row>
       ) : null}
       {type === 'cheque' && <ChequeTags {...input} />}

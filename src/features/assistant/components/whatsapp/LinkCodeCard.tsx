@@ -36,12 +36,20 @@ export function LinkCodeCard({ linkCode, assistantPhone, onExpire, onReplace }: 
       <Text variant="secondary" color="textSecondary" align="center">
         {t('whatsapp.codeWarning')}
       </Text>
-      {hasTimedOut ? <Banner tone="warning" message={t('whatsapp.codeNotReceived')} action={{ label: t('whatsapp.newCode'), onPress: onReplace }} /> : <Row justify="center">
-        <ActivityIndicator aria-hidden color={colors.brand} />
-        <Text role="status" variant="control" color="brand" style={styles.status}>
-          {t('whatsapp.waiting')}
-        </Text>
-      </Row>}
+      {hasTimedOut ? (
+        <Banner
+          tone="warning"
+          message={t('whatsapp.codeNotReceived')}
+          action={{ label: t('whatsapp.newCode'), onPress: onReplace }}
+        />
+      ) : (
+        <Row justify="center">
+          <ActivityIndicator aria-hidden color={colors.brand} />
+          <Text role="status" variant="control" color="brand" style={styles.status}>
+            {t('whatsapp.waiting')}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }

@@ -65,7 +65,13 @@ export function UnlinkedContent({ assistantPhone, header, banner }: UnlinkedCont
         />
       )}
       {linkCode ? (
-        <LinkCodeCard key={linkCode.code} onReplace={sendNewCode} linkCode={linkCode} assistantPhone={assistantPhone} onExpire={reset} />
+        <LinkCodeCard
+          key={linkCode.code}
+          onReplace={sendNewCode}
+          linkCode={linkCode}
+          assistantPhone={assistantPhone}
+          onExpire={reset}
+        />
       ) : (
         // Focusable, so that a keyboard can scroll to the steps.
         <View tabIndex={0}>

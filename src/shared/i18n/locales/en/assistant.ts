@@ -58,7 +58,8 @@ export default {
     crop: 'On the photo',
     saved: 'Saved for {{name}}: {{type}}',
     noPendingCheque: 'This customer has no pending cheque.',
-    chatOutdated: 'WhatsApp doesn’t have your changes yet. Approve this card here, not in the chat.',
+    chatOutdated:
+      'WhatsApp doesn’t have your changes yet. Approve this card here, not in the chat.',
   },
   answer: {
     balance: 'Balance now',
@@ -107,7 +108,8 @@ export default {
     codeWarning:
       'It works once, for 10 minutes. Don’t share it: whoever sends it can record in your ledger.',
     waiting: 'Waiting for your message…',
-    codeNotReceived: 'The code hasn’t arrived. If the chat says it is wrong or used, send a new one.',
+    codeNotReceived:
+      'The code hasn’t arrived. If the chat says it is wrong or used, send a new one.',
     newCode: 'New code',
     linkedTitle: 'WhatsApp is linked',
     linkedMessage:

@@ -38,7 +38,9 @@ export function CardAmountField({ form, draft, ...frame }: CardFieldProps) {
       <FormField
         control={form.control}
         name="amount"
-        render={(field) => <AmountField {...field} {...frame} placeholder={placeholder} currency={currency} />}
+        render={(field) => (
+          <AmountField {...field} {...frame} placeholder={placeholder} currency={currency} />
+        )}
       />
     </>
   );

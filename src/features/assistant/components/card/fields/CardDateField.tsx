@@ -28,7 +28,12 @@ export function CardDateField({ name, form, draft, ...frame }: CardDateFieldProp
       {choices.length > 0 && (
         <ChoiceRow draft={draft} field={CHOICE_FIELDS[name]}>
           {choices.map(({ value }) => (
-            <Chip key={value} label={formatDate(value, language)} isSelected={value === selectedDate} onPress={() => form.setValue(name, value, EDIT_OPTIONS)} />
+            <Chip
+              key={value}
+              label={formatDate(value, language)}
+              isSelected={value === selectedDate}
+              onPress={() => form.setValue(name, value, EDIT_OPTIONS)}
+            />
           ))}
         </ChoiceRow>
       )}

@@ -1,7 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PAYMENT_METHODS, type EntryCategory, type PaymentMethod } from '@/shared/lib/entryCategories';
+import {
+  PAYMENT_METHODS,
+  type EntryCategory,
+  type PaymentMethod,
+} from '@/shared/lib/entryCategories';
 import { Chip, FieldFrame, Row } from '@/shared/ui';
 
 import type { CardFieldProps } from './types';
@@ -13,7 +17,10 @@ import { ADJUSTMENTS } from '../../../model/cardTypes';
 export function CategoryField({ form, draft, ...frame }: CardFieldProps) {
   const { t } = useTranslation('entries');
   const describeType = useDescribeType();
-  const [selectedCategory, selectedMethod] = useWatch({ control: form.control, name: ['category', 'paymentMethod'] });
+  const [selectedCategory, selectedMethod] = useWatch({
+    control: form.control,
+    name: ['category', 'paymentMethod'],
+  });
   const categories = new Set<EntryCategory>(ADJUSTMENTS);
   if (draft.parsed.category) categories.add(draft.parsed.category);
 
@@ -26,10 +33,20 @@ export function CategoryField({ form, draft, ...frame }: CardFieldProps) {
     <FieldFrame {...frame}>
       <Row isWrapping role="radiogroup" accessibilityLabel={frame.label}>
         {PAYMENT_METHODS.map((method) => (
-          <Chip key={method} label={t(`paymentMethods.${method}`)} isSelected={method === selectedMethod} onPress={() => setValues(null, method === selectedMethod ? null : method)} />
+          <Chip
+            key={method}
+            label={t(`paymentMethods.${method}`)}
+            isSelected={method === selectedMethod}
+            onPress={() => setValues(null, method === selectedMethod ? null : method)}
+          />
         ))}
         {[...categories].map((category) => (
-          <Chip key={category} label={describeType('payment', category).label} isSelected={category === selectedCategory} onPress={() => setValues(category === selectedCategory ? null : category, null)} />
+          <Chip
+            key={category}
+            label={describeType('payment', category).label}
+            isSelected={category === selectedCategory}
+            onPress={() => setValues(category === selectedCategory ? null : category, null)}
+          />
         ))}
       </Row>
     </FieldFrame>

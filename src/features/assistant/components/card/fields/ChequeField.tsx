@@ -16,7 +16,10 @@ export function ChequeField({ form, ...frame }: Omit<CardFieldProps, 'draft'>) {
   const language = useLanguage();
   const today = useToday();
   const formatAmount = useFormatAmount();
-  const [customerId, chequeId] = useWatch({ control: form.control, name: ['customerId', 'chequeId'] });
+  const [customerId, chequeId] = useWatch({
+    control: form.control,
+    name: ['customerId', 'chequeId'],
+  });
   const cheques = useLedger().pendingCheques.filter((cheque) => cheque.customerId === customerId);
   if (customerId === null) return null;
   if (cheques.length === 0) return <FieldFrame {...frame} warning={t('card.noPendingCheque')} />;
@@ -29,7 +32,10 @@ export function ChequeField({ form, ...frame }: Omit<CardFieldProps, 'draft'>) {
           <Chip
             key={id}
             label={formatAmount(amount)}
-            detail={joinDetails([t('card.chequeNumber', { number }), formatShortDate(dueDate, language, today)])}
+            detail={joinDetails([
+              t('card.chequeNumber', { number }),
+              formatShortDate(dueDate, language, today),
+            ])}
             isSelected={id === chequeId}
             onPress={() => form.setValue('chequeId', id, EDIT_OPTIONS)}
           />

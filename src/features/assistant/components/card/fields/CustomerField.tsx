@@ -51,7 +51,11 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
     <Chip
       key={customer.id}
       label={customer.name}
-      detail={customer.archived || findNamesakeIds(customers).has(customer.id) ? describeCustomer(customer) : undefined}
+      detail={
+        customer.archived || findNamesakeIds(customers).has(customer.id)
+          ? describeCustomer(customer)
+          : undefined
+      }
       isSelected={customer.id === selectedId}
       onPress={() => {
         selectCustomer(customer.id);
@@ -77,12 +81,14 @@ export function CustomerField({ form, draft, onSelected, ...frame }: CustomerFie
         {isScrollable && <ChipScrollView>{customerChips}</ChipScrollView>}
         <ChoiceRow draft={draft} field="customer_id">
           {!isScrollable && customerChips}
-          {hasOwnAmount(type) && <Chip
-            label={t('customer.create')}
-            icon="person-add-outline"
-            isSelected={selectedId === NEW_CUSTOMER_ID}
-            onPress={selectNewCustomer}
-          />}
+          {hasOwnAmount(type) && (
+            <Chip
+              label={t('customer.create')}
+              icon="person-add-outline"
+              isSelected={selectedId === NEW_CUSTOMER_ID}
+              onPress={selectNewCustomer}
+            />
+          )}
           {customers.length > 0 && (
             <IconButton
               icon="search-outline"

@@ -24,7 +24,8 @@ export function TypeField({ form, draft, onSelected, ...frame }: TypeFieldProps)
   const [type, category] = useWatch({ control: form.control, name: ['type', 'category'] });
   const choices = listChoices(draft, 'type');
   const optionsByValue = new Map<string, TypeOption>();
-  for (const value of listSelectableTypes(draft)) optionsByValue.set(value, { type: value, category: null });
+  for (const value of listSelectableTypes(draft))
+    optionsByValue.set(value, { type: value, category: null });
   for (const value of ADJUSTMENTS) {
     const isOffered = choices.some((choice) => choice.value === value);
     if (isOffered) optionsByValue.set(value, { type: 'payment', category: value });
@@ -45,7 +46,10 @@ export function TypeField({ form, draft, onSelected, ...frame }: TypeFieldProps)
       {choices.some((choice) => choice.box) && <ChoiceRow draft={draft} field="type" />}
       <SegmentedControl
         accessibilityLabel={frame.label}
-        options={[...optionsByValue].map(([value, option]) => ({ value, ...describeType(option.type, option.category) }))}
+        options={[...optionsByValue].map(([value, option]) => ({
+          value,
+          ...describeType(option.type, option.category),
+        }))}
         value={selectedValue}
         onChange={selectOption}
       />
