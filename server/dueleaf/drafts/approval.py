@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.attachments.service import attach_photo
-from dueleaf.cheques.schemas import ChequeCreate, ChequeSettlement
+from dueleaf.cheques.schemas import ChequeBounce, ChequeCreate, ChequeSettlement
 from dueleaf.cheques.service import bounce_cheque, clear_cheque, create_cheques
 from dueleaf.core.errors import ValidationFailedError
 from dueleaf.draft_store.models import Draft, DraftStatus, RawKind, get_message_date
@@ -117,7 +117,7 @@ async def _settle_cheque(
     if card.type == "cheque_clear":
         await clear_cheque(transaction, cheque.id, _build_body(ChequeSettlement, values))
     else:
-        await bounce_cheque(transaction, cheque.id, _build_body(ChequeSettlement, values))
+        await bounce_cheque(transaction, cheque.id, _build_body(ChequeBounce, values))
 
 
 async def _create_customer(

@@ -25,7 +25,9 @@ class Reading(NamedTuple):
     cost: float
 
 
-def combine_readings(readings: Sequence[Reading], scoring: Scoring, today: date) -> ParsedTransaction:
+def combine_readings(
+    readings: Sequence[Reading], scoring: Scoring, today: date
+) -> ParsedTransaction:
     probabilities = _compute_probabilities(readings, scoring)
     # "Sam took the van" names a customer but is no entry, so the customer is only suggested.
     commands = {item: value for item, value in probabilities.items() if item.type and item.amount}

@@ -20,7 +20,7 @@ from dueleaf.parsing.names import split_name
 from dueleaf.parsing.tokens import tokenize
 from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.parsing.vocabulary import match_phrase
-from dueleaf.recognition.speech.audio import SAMPLE_RATE, Samples, decode_audio
+from dueleaf.recognition.speech.audio import SAMPLE_RATE, decode_audio
 from dueleaf.recognition.speech.confidence import Reading, combine_readings
 from dueleaf.recognition.speech.decoder import compute_decoder_costs
 from dueleaf.recognition.speech.grammar import Grammar
