@@ -143,3 +143,11 @@ def test_silence_or_noise_gives_an_empty_card(encode_wav, level, sample_count):
     content = encode_wav(np.random.default_rng(0).normal(0, level, sample_count))
 
     assert recognize_content(content).transaction == ParsedTransaction()
+
+
+def test_name_one_sound_from_a_customers_is_only_suggested(read_voice_note):
+    hannah = KnownCustomer(uuid4(), "Hannah")
+
+    transaction = recognize_content(read_voice_note("anna-paid-50.ogg"), [hannah]).transaction
+
+    assert transaction.suggested_customer_ids == (hannah.id,)

@@ -14,6 +14,7 @@ from dueleaf.parsing.vocabulary import list_features, list_stems, match_phrase, 
 SHAPES = {
     "latin": re.compile(r"[ -~]+"),
     "short": re.compile(r"[A-Za-z]{1,2}"),
+    "alphanumeric": re.compile(r"[A-Z]\d"),
     "verb_form": re.compile(r"[a-z]{4,}(ed|ing)"),
     "definite": re.compile(r"ال.+"),
     "digits": re.compile(r"\d+"),

@@ -12,6 +12,8 @@ from dueleaf.parsing.transaction import MAX_CHOICE_COUNT, Choice, ParsedTransact
 from dueleaf.recognition.speech.language_data import Scoring
 
 _MIN_CHOICE_PROBABILITY = 0.001
+# Noise resembles some numbers slightly. They are offered only if a verb or a number is this likely.
+_MIN_SPEECH_PROBABILITY = 0.5
 # A card with no date is recorded today, so a less likely "yesterday" is not asked about.
 _MIN_DATE_CHOICE_PROBABILITY = 0.2
 
@@ -42,7 +44,9 @@ def combine_readings(
     customer_id = _find_likely_value(customer_ids, scoring.min_customer_probability)
     occurred_on = _find_likely_value(days, scoring.min_amount_probability)
 
-    choices = [] if amount else [Choice("amount", value) for value in amounts][:MAX_CHOICE_COUNT]
+    choices = []
+    if amount is None and sum(types.values()) + sum(amounts.values()) >= _MIN_SPEECH_PROBABILITY:
+        choices = [Choice("amount", value) for value in amounts][:MAX_CHOICE_COUNT]
     possible_day = _find_likely_value(days, _MIN_DATE_CHOICE_PROBABILITY)
     if occurred_on is None and possible_day and possible_day != today:
         choices += [Choice("occurred_on", possible_day), Choice("occurred_on", today)]

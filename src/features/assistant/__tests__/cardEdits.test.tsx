@@ -5,6 +5,7 @@ import type { Draft } from '@/features/drafts';
 import {
   buildDraft,
   buildDraftPage,
+  buildLedgerBody,
   failNextStorageWrite,
   flushUpdates,
   listStoredKeys,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ENTRY_APPEARANCES } from '@/features/entries';
+import { CATEGORY_APPEARANCES } from '@/shared/lib/categoryAppearances';
 import { getCategoryName, type EntryCategory } from '@/shared/lib/entryCategories';
 
 import type { CardType } from '../model/cardTypes';
@@ -22,7 +23,7 @@ export function useDescribeType() {
     if (category === null || (type !== 'debt' && type !== 'payment')) {
       return { ...APPEARANCES[type], label: t(`types.${type}`) };
     }
-    const label = t(`entries:categories.${getCategoryName({ type, category })}`);
-    return { icon: APPEARANCES[type].icon, tone: 'neutral' as const, label };
+    const name = getCategoryName({ type, category });
+    return { ...CATEGORY_APPEARANCES[name], label: t(`entries:categories.${name}`) };
   };
 }

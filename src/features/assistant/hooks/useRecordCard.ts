@@ -10,6 +10,7 @@ import { useFormatAmount } from '@/shared/session';
 import { useDescribeType } from './useDescribeType';
 import type { CardOutput } from '../model/cardForm';
 import { buildApproval, buildRecordedEntry } from '../model/cardRequests';
+import { ENTRY_CARD_TYPES } from '../model/cardTypes';
 
 /** Returns a function that approves a card, and confirms it with a toast. */
 export function useRecordCard(approveDraft: (approval: DraftApproval) => Promise<{ id: string }>) {
@@ -23,10 +24,16 @@ export function useRecordCard(approveDraft: (approval: DraftApproval) => Promise
   const describeType = useDescribeType();
 
   function getSavedMessage({ type, category, amount }: CardOutput, name: string): string {
-    const isPlainEntry = (type === 'debt' || type === 'payment' || type === 'cheque') && !category;
-    return isPlainEntry && amount !== null
-      ? t(`entries:saved.${type}`, { amount: formatAmount(amount), name })
-      : t('card.saved', { type: describeType(type, category).label, name });
+    const { label } = describeType(type, category);
+    if (amount === null) return t('card.saved', { type: label, name });
+    const plainType = category
+      ? undefined
+      : ENTRY_CARD_TYPES.find((entryType) => entryType === type);
+    return t(`entries:saved.${plainType ?? 'other'}`, {
+      amount: formatAmount(amount),
+      category: label,
+      name,
+    });
   }
 
   return async (card: CardOutput) => {
