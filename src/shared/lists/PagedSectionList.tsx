@@ -17,7 +17,7 @@ interface PagedSectionListProps<Item> {
   formatGroupTitle: (group: string) => string;
   renderRow: (item: Item) => ReactNode;
   header: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   offlineMessage?: string;
 }
 

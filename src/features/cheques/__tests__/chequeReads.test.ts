@@ -2,7 +2,12 @@ import { parseCustomer } from '@/shared/outbox/model';
 import { buildChequeRow, buildCustomerRow } from '@/shared/testing/builders';
 import { openTestLedger } from '@/shared/testing/openTestLedger';
 
-import { readDuplicateIds, readSettledPage, type SettledCursor } from '../api/chequeReads';
+import {
+  readBankSamples,
+  readDuplicateIds,
+  readSettledPage,
+  type SettledCursor,
+} from '../api/chequeReads';
 
 const CUSTOMER = buildCustomerRow({ name: 'أُسامة' });
 const CLEARED = { status: 'cleared', settledOn: '2027-01-05' } as const;
@@ -49,4 +54,12 @@ test.each([
   const ids = await ledger.read((reader) => readDuplicateIds(reader, ['417']));
 
   expect(ids.size).toBe(expectedCount);
+});
+
+test('the banks of cleared cheques are suggested for a new customer', async () => {
+  const ledger = await openTestLedger({ customers: [CUSTOMER], cheques: [OLDEST] });
+
+  const samples = await ledger.read((reader) => readBankSamples(reader, 'new-customer'));
+
+  expect(samples).toMatchObject([{ bank: 'Mizrahi-Tefahot' }]);
 });

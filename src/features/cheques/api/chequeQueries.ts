@@ -9,6 +9,7 @@ import {
   type SettledCursor,
   type SettledStatus,
 } from './chequeReads';
+import type { BankSample } from '../model/matching';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -38,7 +39,7 @@ export function useDuplicateIds(cheques: readonly Cheque[]): ReadonlySet<string>
   return data ?? NO_IDS;
 }
 
-export function useBankSamples(customerId: string): readonly Cheque[] {
+export function useBankSamples(customerId: string): readonly BankSample[] {
   const { data } = useLedgerQuery(
     ['bankSamples', customerId],
     (ledger) => readBankSamples(ledger, customerId),

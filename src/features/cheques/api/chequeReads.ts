@@ -9,6 +9,7 @@ import {
 } from '@/shared/outbox';
 
 import { findDoubleCounted, listDoubleCounted } from '../model/duplicates';
+import type { BankSample } from '../model/matching';
 
 const PAGE_SIZE = 50;
 const BANK_SAMPLE_SIZE = 100;
@@ -95,16 +96,20 @@ export async function readDuplicateIds(
   return new Set(listDoubleCounted(cheques).map(({ id }) => id));
 }
 
-/** Reads the customer's latest cheques and those that cleared last. */
-export async function readBankSamples(ledger: LedgerReader, customerId: string): Promise<Cheque[]> {
+/** Reads the banks of the customer's cheques and of those that cleared last. */
+export async function readBankSamples(
+  ledger: LedgerReader,
+  customerId: string,
+): Promise<BankSample[]> {
+  const selection = 'SELECT bank, customerId, settledOn FROM cheques WHERE NOT isCancelled';
   const limit = `LIMIT ${BANK_SAMPLE_SIZE}`;
   return [
-    ...(await ledger.selectCheques(
-      `WHERE customerId = ? AND NOT isCancelled ORDER BY occurredOn DESC ${limit}`,
+    ...(await ledger.selectRows<BankSample>(
+      `${selection} AND customerId = ? ${limit}`,
       customerId,
     )),
-    ...(await ledger.selectCheques(
-      `WHERE status = 'cleared' AND NOT isCancelled ORDER BY settledOn DESC ${limit}`,
+    ...(await ledger.selectRows<BankSample>(
+      `${selection} AND status = 'cleared' ORDER BY settledOn DESC ${limit}`,
     )),
   ];
 }

@@ -2,6 +2,8 @@ import { getNameKey } from '@/shared/lib/customerSearch';
 import { createSearchMatcher, normalizeSearchText } from '@/shared/lib/search';
 import { getChequeSearchKey, type Cheque, type Customer } from '@/shared/outbox/model';
 
+export type BankSample = Pick<Cheque, 'bank' | 'customerId'>;
+
 const MAX_SUGGESTION_COUNT = 6;
 
 /** Cheques are immutable, so each is normalised once and not on every keystroke. */
@@ -28,7 +30,7 @@ export function searchCheques(
 }
 
 /** Returns each bank of `cheques` once: the customer's own first, then the most used. */
-export function rankBanks(cheques: readonly Cheque[], customerId: string): string[] {
+export function rankBanks(cheques: readonly BankSample[], customerId: string): string[] {
   const usesByKey = new Map<string, { bank: string; customerCount: number; totalCount: number }>();
   for (const cheque of cheques) {
     const key = normalizeSearchText(cheque.bank);

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/shared/i18n';
 import { formatDate, getMonthStart } from '@/shared/lib/dates';
-import { PagedSectionList } from '@/shared/lists';
+import { HistoryProgress, PagedSectionList } from '@/shared/lists';
 import { useHistoryStatus } from '@/shared/outbox';
-import { Banner } from '@/shared/ui';
 
 import { EmptyList } from './EmptyList';
 import { useDuplicateIds, useSettledCheques } from '../../api/chequeQueries';
@@ -41,13 +40,15 @@ export function SettledList({ status, search, onShowPending }: SettledListProps)
           onPress={() => navigation.navigate('ChequeDetail', { chequeId: cheque.id })}
         />
       )}
-      header={!isComplete && <Banner tone="info" message={t('downloading')} />}
+      header={<HistoryProgress />}
       emptyState={
-        <EmptyList
-          status={status}
-          search={search}
-          action={{ label: t('empty.showPending'), onPress: onShowPending }}
-        />
+        isComplete ? (
+          <EmptyList
+            status={status}
+            search={search}
+            action={{ label: t('empty.showPending'), onPress: onShowPending }}
+          />
+        ) : null
       }
     />
   );
