@@ -97,7 +97,8 @@ test('the owner says which value means credit', async ({ page, owner, openApp })
   await getRow(page, 'Haben').tap(RECOGNITION_TIMEOUT);
   await pickOption(page, 'Credit or payment');
   await expect(page.getByText('In credit')).toBeVisible();
-  await tapButtons(page, 'Review 2 lines', 'Import checked');
+  await tapButtons(page, 'Review 2 lines');
+  await getButton(page, 'Import checked').press('Enter');
 
   await expect(page.getByTestId('toast')).toBeVisible();
   expect(await fetchEntriesByName(owner)).toMatchObject({

@@ -46,6 +46,7 @@ export function ColumnCheck({
   });
   const previewMapping = (edits: MappingEdits) =>
     changeMapping({ mapping: edits, isPreview: true });
+  const isAskingAboutValues = preview.questions.some(({ code }) => code === 'column_values');
   const editorProps = { mapping, preview, onChange: previewMapping };
 
   return (
@@ -77,10 +78,11 @@ export function ColumnCheck({
           <DeductionQuestion mapping={mapping} onChange={previewMapping} />
         )}
         <ColumnTable {...editorProps} />
-        <ValueMeanings {...editorProps} />
-        <MappingOptions {...editorProps} />
+        {isAskingAboutValues && <ValueMeanings {...editorProps} />}
         <SampleLines lines={draft.lines} />
         {draft.lineCount > 0 && <TotalNotice preview={preview} />}
+        <MappingOptions {...editorProps} />
+        {!isAskingAboutValues && <ValueMeanings {...editorProps} />}
       </View>
     </ScrollScreen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { isolateText } from '@/shared/lib/bidi';
-import { createStyles, MAX_FONT_SCALE } from '@/shared/theme';
+import { createStyles, MAX_FONT_SCALE, sizes } from '@/shared/theme';
 import { Card, PickerSheet, Text } from '@/shared/ui';
 
 import type { MappingEditorProps } from './editorProps';
@@ -24,6 +24,8 @@ export function ColumnTable({ mapping, preview, onChange }: MappingEditorProps) 
   const styles = useStyles();
   const getColumnName = useColumnName(preview);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
   function getRoleName(role: ColumnRole | 'unused') {
@@ -43,7 +45,12 @@ export function ColumnTable({ mapping, preview, onChange }: MappingEditorProps) 
 
   return (
     <Card isPadded={false}>
-      <ScrollView horizontal contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        contentContainerStyle={styles.content}
+        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+      >
         <View style={styles.table}>
           <View style={styles.roles}>
             {columns.map(({ label, isUsed, style }, index) => (
@@ -78,6 +85,11 @@ export function ColumnTable({ mapping, preview, onChange }: MappingEditorProps) 
           })}
         </View>
       </ScrollView>
+      {contentWidth > viewportWidth + sizes.touchTarget && (
+        <Text variant="secondary" color="textSecondary" align="center" style={styles.hint}>
+          {t('columns.more')}
+        </Text>
+      )}
       {editedIndex !== null && (
         <PickerSheet
           isVisible
@@ -109,5 +121,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  hint: { paddingBottom: spacing.xs },
   cell: { flexGrow: 1, paddingHorizontal: spacing.xxs },
 }));

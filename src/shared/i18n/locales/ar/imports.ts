@@ -32,6 +32,7 @@ export default {
     hint_few: '{{count}} صفوف. اضغط على عمود لتغيير معناه.',
     hint_many: '{{count}} صفًا. اضغط على عمود لتغيير معناه.',
     hint_other: '{{count}} صف. اضغط على عمود لتغيير معناه.',
+    more: 'اسحب جانبًا لبقية الأعمدة',
     numbered: 'العمود {{number}}',
     rowKind: 'كل صف هو',
     sheet: 'الورقة',

@@ -31,6 +31,7 @@ export default {
     title: 'Check the columns',
     hint_one: '{{count}} row. Tap a column to change what it means.',
     hint_other: '{{count}} rows. Tap a column to change what it means.',
+    more: 'Swipe sideways for more columns',
     numbered: 'Column {{number}}',
     rowKind: 'Each row is',
     sheet: 'Sheet',
