@@ -24,8 +24,17 @@ test.beforeEach(async ({ page, owner, openApp }) => {
   chequeId = await createCheque(owner, customerId, '200', { number: NUMBER });
   await openApp({ account: owner });
   await openChequesTab(page);
-  await getButton(page, `More actions, cheque ${NUMBER}`).waitFor();
+  await waitForHistory(page);
 });
+
+/** The Cleared tab says that it is empty only once the history is complete. */
+async function waitForHistory(page: Page) {
+  await page.getByRole('radio', { name: 'Pending · 1' }).waitFor();
+  await page.getByText(/^Downloading the history/).waitFor({ state: 'hidden' });
+  await page.getByRole('radio', { name: 'Cleared' }).tap();
+  await page.getByText('No cleared cheques yet').waitFor();
+  await page.getByRole('radio', { name: 'Pending' }).tap();
+}
 
 async function openCheque(page: Page, tabName: string) {
   await page.getByRole('radio', { name: tabName }).tap();
@@ -94,6 +103,7 @@ test('a second phone shows the same cheque after every step was taken offline', 
   const secondPage = await browser.newPage();
   await launchApp(secondPage, apiUrl, { account: owner });
   await openChequesTab(secondPage);
+  await waitForHistory(secondPage);
   await openCheque(secondPage, 'Bounced');
 
   await expect.poll(() => readDetailText(secondPage)).toBe(offlineDetail);
