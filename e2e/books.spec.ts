@@ -20,11 +20,11 @@ test('a return leaves a stale customer stale', async ({ page, owner, openApp }) 
   await createEntry(owner, customerId, '14900.00', { occurredOn: getDate(-83) });
   await openApp({ account: owner });
 
-  await swipeHorizontally(getRow(page, 'Adam'), SWIPE_RIGHT);
-  await tapButtons(page, ...'120');
+  await getRow(page, 'Adam').tap();
+  await tapButtons(page, 'Add payment', ...'120');
   await page.getByRole('radio', { name: 'Other' }).tap();
   await getRow(page, 'Return').tap();
-  await tapButtons(page, 'Save return');
+  await tapButtons(page, 'Save return', 'Back');
 
   await expect.poll(() => fetchBalance(owner)).toBe('14780.00');
   await expect(getRow(page, 'Adam')).toHaveText(/No payment yet.*Stale/);

@@ -25,6 +25,7 @@ export const analyzeName = memoizeByObject(({ name }: CustomerIdentity) => {
 
 /** Whether inserting, deleting or replacing one letter, or swapping two, makes the words equal. */
 function isOneEditApart(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) return false;
   let index = 0;
   while (index < first.length && first[index] === second[index]) index++;
   const haveEqualRest = (firstOffset: number, secondOffset: number) =>

@@ -42,7 +42,7 @@ export function useCustomerForm({ navigation, route }: StackScreenProps<'Custome
     resolver: zodResolver(createCustomerSchema(currency, today)),
     defaultValues,
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   async function saveCustomer(values: CustomerFormOutput) {
     const writes = originalCustomer
@@ -54,7 +54,7 @@ export function useCustomerForm({ navigation, route }: StackScreenProps<'Custome
       form.setError('root', { message: getErrorMessage(error) });
       return;
     }
-    allowLeaving();
+    disableDiscardGuard();
     if (originalCustomer || refusedClientId) {
       navigation.goBack();
     } else {

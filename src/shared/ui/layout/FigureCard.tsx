@@ -10,7 +10,7 @@ import { useRowLayout } from './useRowLayout';
 /** In characters. A longer amount needs the badge's width. */
 const MAX_LENGTH_BESIDE_BADGE = 11;
 /** In points: what a character of an amount needs to stay legible, and a cell's padding. */
-const MIN_CHARACTER_WIDTH = 7;
+const MIN_CHARACTER_WIDTH = 6;
 const CELL_PADDING = 20;
 
 function countCharacters({ amountText }: Figure): number {
