@@ -15,7 +15,8 @@ const querySchema = z.object({
   data: z.unknown(),
   updatedAt: z.number(),
 });
-const CACHE_FORMAT = { version: 1, schema: z.array(querySchema) };
+/** Raise the version when a cached response changes its shape. */
+const CACHE_FORMAT = { version: 2, schema: z.array(querySchema) };
 
 type StoredQuery = z.infer<typeof querySchema>;
 

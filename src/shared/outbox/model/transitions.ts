@@ -58,7 +58,9 @@ function appendToQueue(outbox: Outbox, writes: OutboxWrite[]): OutboxWrite[] {
 /** Returns the fields that the kind's schema names, in its order. It throws if one is invalid. */
 function parsePayload(write: Write): Write {
   const { clientId, dependencyIds } = write;
-  return { ...(getDefinition(write).schema.parse(write) as Write), clientId, dependencyIds };
+  const payload = getDefinition(write).schema.parse(write) as Write;
+  // As in storage, undefined values are dropped. They would otherwise overwrite a row's fields.
+  return JSON.parse(JSON.stringify({ ...payload, clientId, dependencyIds }));
 }
 
 function isSameCommand(write: Write, other: Write): boolean {

@@ -2,9 +2,9 @@ import { ignoreError } from '@/shared/async';
 import type { Services } from '@/shared/services';
 import { StorageError, type RecordStorage } from '@/shared/storage';
 
-import { buildView, UNLOADED_VIEW } from './buildView';
 import { createProjection, type Projection } from './projection';
 import type { LedgerReader } from './types';
+import { UNLOADED_VIEW, updateRows, updateUnsyncedIds } from './view';
 import type {
   Download,
   DownloadPage,
@@ -100,6 +100,7 @@ export function createProjectedReplica(options: ProjectedReplicaOptions): Projec
   async function updateProjection(outbox: readonly OutboxWrite[]): Promise<void> {
     if (!snapshot || (projection?.snapshot === snapshot && outbox === projectedOutbox)) return;
     const { revision } = snapshot;
+    const previousRowVersion = rowVersion;
     const writes = outbox.filter((write) => isPendingAt(write, revision));
     if (projection?.snapshot !== snapshot || !startsWith(writes, projection.writes)) {
       projection = createProjection(replica, snapshot, memberId);
@@ -109,7 +110,8 @@ export function createProjectedReplica(options: ProjectedReplicaOptions): Projec
       await projection.applyWrite(write);
       rowVersion += 1;
     }
-    view = buildView(projection, outbox, view);
+    if (rowVersion !== previousRowVersion) view = updateRows(view, projection);
+    view = updateUnsyncedIds(view, projection, outbox);
     projectedOutbox = outbox;
   }
 

@@ -70,18 +70,19 @@ function defineColumns<Row>({ fields, searchColumns }: Table<Row>): string {
   ].join(', ');
 }
 
-function defineSyncedTable<Row>(table: Table<Row>): string {
-  const name = `synced_${table.name}`;
+function defineTable<Row>(table: Table<Row>, schemaName: 'main' | 'temp', name: string): string {
   const indexes = table.indexes.map(
-    (columns, index) => `CREATE INDEX ${name}_${index} ON ${name} ${columns};`,
+    (columns, index) =>
+      `CREATE INDEX IF NOT EXISTS ${schemaName}.${name}_${index} ON ${name} ${columns};`,
   );
-  return [`CREATE TABLE ${name} (${defineColumns(table)});`, ...indexes].join('\n');
+  const columns = defineColumns(table);
+  return [`CREATE TABLE IF NOT EXISTS ${schemaName}.${name} (${columns});`, ...indexes].join('\n');
 }
 
 function defineView<Row>(table: Table<Row>): string {
   const { name } = table;
   return `
-    CREATE TEMP TABLE IF NOT EXISTS pending_${name} (${defineColumns(table)});
+    ${defineTable(table, 'temp', `pending_${name}`)}
     CREATE TEMP VIEW IF NOT EXISTS ${name} AS
       SELECT * FROM synced_${name} WHERE id NOT IN (SELECT id FROM pending_${name})
       UNION ALL SELECT * FROM pending_${name};`;
@@ -90,8 +91,8 @@ function defineView<Row>(table: Table<Row>): string {
 /** Customers are only ever read all at once, for which one JSON text per row is the fastest. */
 export const STORED_SCHEMA = `
   CREATE TABLE synced_customers (id TEXT PRIMARY KEY, json TEXT);
-  ${defineSyncedTable(CHEQUES)}
-  ${defineSyncedTable(ENTRIES)}`;
+  ${defineTable(CHEQUES, 'main', 'synced_cheques')}
+  ${defineTable(ENTRIES, 'main', 'synced_entries')}`;
 
 export const TEMPORARY_SCHEMA = defineView(CHEQUES) + defineView(ENTRIES);
 

@@ -43,11 +43,30 @@ function buildCustomers(
   return isUnchanged ? previous : { customers, customersById };
 }
 
-function collectUnsyncedIds(
+/** A row or list that equals the one in `previous` keeps its identity, and is not rendered again. */
+export function updateRows(previous: LedgerView, projection: Projection): LedgerView {
+  const { snapshot, changedCheques } = projection;
+  const { customers, customersById } = buildCustomers(projection, previous);
+  const chequesById = new Map([...snapshot.pendingCheques, ...changedCheques]);
+  const pendingCheques = [...chequesById.values()].filter(isPendingCheque);
+  const view: LedgerView = {
+    ...previous,
+    isLoaded: true,
+    customers,
+    customersById,
+    pendingCheques: haveSameRows(pendingCheques, previous.pendingCheques)
+      ? previous.pendingCheques
+      : pendingCheques,
+    memberNamesById: snapshot.memberNamesById,
+  };
+  return haveSameFields(view, previous) ? previous : view;
+}
+
+export function updateUnsyncedIds(
+  previous: LedgerView,
   { changedIdsByClientId }: Projection,
   outbox: readonly OutboxWrite[],
-  previous: LedgerView,
-): ReadonlySet<string> {
+): LedgerView {
   const ids = new Set<string>();
   for (const write of outbox.filter(isQueued)) {
     const customerId = getCustomerId(write);
@@ -56,28 +75,5 @@ function collectUnsyncedIds(
   }
   const isUnchanged =
     ids.size === previous.unsyncedIds.size && [...ids].every((id) => previous.unsyncedIds.has(id));
-  return isUnchanged ? previous.unsyncedIds : ids;
-}
-
-/** A row or list that equals the one in `previous` keeps its identity, and is not rendered again. */
-export function buildView(
-  projection: Projection,
-  outbox: readonly OutboxWrite[],
-  previous: LedgerView,
-): LedgerView {
-  const { snapshot, changedCheques } = projection;
-  const { customers, customersById } = buildCustomers(projection, previous);
-  const chequesById = new Map([...snapshot.pendingCheques, ...changedCheques]);
-  const pendingCheques = [...chequesById.values()].filter(isPendingCheque);
-  const view: LedgerView = {
-    isLoaded: true,
-    customers,
-    customersById,
-    pendingCheques: haveSameRows(pendingCheques, previous.pendingCheques)
-      ? previous.pendingCheques
-      : pendingCheques,
-    memberNamesById: snapshot.memberNamesById,
-    unsyncedIds: collectUnsyncedIds(projection, outbox, previous),
-  };
-  return haveSameFields(view, previous) ? previous : view;
+  return isUnchanged ? previous : { ...previous, unsyncedIds: ids };
 }
