@@ -5,13 +5,7 @@ import { generateEmail, signIn, unwrapResponse } from './support/api';
 import { answerDialog } from './support/app';
 import { pickOption } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-async function requestEmailCode(page: Page, email: string) {
-  await page.getByRole('button', { name: 'Continue with email' }).click();
-  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByRole('textbox', { name: 'Sign-in code' }).first()).toBeFocused();
-}
+import { requestEmailCode } from './support/signIn';
 
 function getSetupHeading(page: Page) {
   return page.getByRole('heading', { name: 'Set up your business' });

@@ -1,4 +1,10 @@
-import { isPendingCheque, isRefused, type LedgerView } from '@/shared/outbox/model';
+import {
+  getRecordIds,
+  isPendingCheque,
+  isRefused,
+  type LedgerView,
+  type Write,
+} from '@/shared/outbox/model';
 
 import { KIND_MODELS } from './kinds';
 import { applyUnlessRefused, convertToOperation } from './operations';
@@ -10,6 +16,11 @@ type Row = { id: string } & Record<string, unknown>;
 
 function listClientIds(writes: readonly { clientId: string }[]): string[] {
   return writes.map(({ clientId }) => clientId);
+}
+
+/** A write that names nothing but its customer needs no entry or cheque. */
+function readsHistory(write: Write): boolean {
+  return Boolean(KIND_MODELS[write.kind].readsHistory) && getRecordIds(write).length > 1;
 }
 
 function sortById(rows: Iterable<Row>): Row[] {
@@ -68,9 +79,7 @@ export function checkObservations(server: ReferenceServer, member: SimulatedMemb
       (write) => !isRefused(write) && !write.mayBeApplied && !pulledIds.includes(write.clientId),
     );
     const { isHistoryComplete } = snapshot;
-    if (!isHistoryComplete && pendingWrites.some(({ kind }) => KIND_MODELS[kind].readsHistory)) {
-      continue;
-    }
+    if (!isHistoryComplete && pendingWrites.some(readsHistory)) continue;
     const expected = pendingWrites
       .map((write) => convertToOperation(write, getMemberId(member.userId)))
       .reduce(applyUnlessRefused, ledger);
