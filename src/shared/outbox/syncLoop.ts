@@ -78,6 +78,7 @@ export function createSyncLoop(
   let failureCount = 0;
   /** The number of 500s that the write at the head of the queue has had. */
   let serverErrorCount = 0;
+  let wasRestored = false;
   let isDownloading = false;
   let isStopped = false;
 
@@ -112,8 +113,9 @@ export function createSyncLoop(
     const state = store.state.getState();
     const changes = await fetchChanges(api, state);
     await store.applyChanges(state.snapshot, changes);
-    // The acknowledged writes are queued again.
-    if (changes.isRestored) void syncNow();
+    // The acknowledged writes are queued again. If the report repeats, they wait for the next poll.
+    if (changes.isRestored && !wasRestored) void syncNow();
+    wasRestored = changes.isRestored;
   }
 
   async function downloadPages(): Promise<void> {

@@ -172,6 +172,15 @@ describe('a cheque of 500 against a debt of 800', () => {
     expect(samir.balance).toBe(1300_00);
   });
 
+  test('is pending again when its bounce is undone before its row has arrived', async () => {
+    const bouncedCheque = { ...cheque, status: 'bounced', bounceEntryId: 'bounce' };
+    const writes = [{ ...bounceUndo, cheque: bouncedCheque }];
+
+    const view = await getView({ isHistoryPending: true, writes });
+
+    expect(view.pendingCheques).toMatchObject([{ id: cheque.id }]);
+  });
+
   test("that was already deducted gives its matching debt the server's id", async () => {
     const writes = [{ ...deducted, clientId: '3f2c1a9e-7b4d-4e6f-8a10-5c9d2e7f4b31' }];
     const ledger = await openLedger({ writes });

@@ -1,12 +1,13 @@
-// Storage format 1 kept the customers and cheques in AsyncStorage. Reading them once lets a phone
+// Version 0.1.0 kept the customers and cheques in AsyncStorage. Reading them once lets a phone
 // that updates with no connection still show its balances.
 
 import { z } from 'zod';
 
 import type { RecordStorage } from '@/shared/storage';
 
-import type { Cheque, Customer, LedgerChanges } from '../model';
-import { CHEQUE_DEFAULTS, CUSTOMER_DEFAULTS } from '../model/rows';
+import type { Customer, LedgerChanges } from '../model';
+import { CUSTOMER_DEFAULTS } from '../model/rows';
+import { chequeCopySchema, convertChequeCopy } from '../writes/chequeCopy';
 
 const MANIFEST_FORMAT = {
   version: 1,
@@ -17,7 +18,7 @@ const CHUNK_FORMAT = {
   version: 1,
   schema: z.object({
     customers: z.custom<Customer[]>(Array.isArray),
-    cheques: z.custom<Cheque[]>(Array.isArray),
+    cheques: z.array(chequeCopySchema),
   }),
 };
 
@@ -43,7 +44,7 @@ export async function readChunkedSnapshot(
     isFull: true,
     isRestored: false,
     customers: customers.map((customer) => ({ ...CUSTOMER_DEFAULTS, ...customer })),
-    cheques: cheques.map((cheque) => ({ ...CHEQUE_DEFAULTS, ...cheque })),
+    cheques: cheques.map(convertChequeCopy),
     entries: null,
     members: [],
   };

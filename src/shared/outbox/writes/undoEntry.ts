@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { i18n } from '@/shared/i18n';
 
-import { chequeCopySchema } from './chequeCopy';
+import { chequeCopySchema, convertChequeCopy } from './chequeCopy';
 import { defineWrite } from './defineWrite';
 import { entryReferenceSchema } from './entryFields';
-import { CHEQUE_DEFAULTS } from '../model/rows';
 import { cancelCheque, reopenCheque } from '../projection/chequeRules';
 import { reverseEntries } from '../projection/entryRules';
 
@@ -39,10 +38,10 @@ export const undoEntry = defineWrite({
     const entry = storedEntry ?? { ...write.entry, chequeId: write.cheque?.id, category: null };
     if (!entry.chequeId || entry.category === 'fee') return reverseEntries(ledger, write, [entry]);
 
-    // A copy that an earlier release stored lacks the newer fields.
-    const copy = write.cheque && { ...CHEQUE_DEFAULTS, ...write.cheque };
-    const cheque = (await ledger.findCheque(entry.chequeId)) ?? copy;
-    if (!cheque) return;
+    const cheque =
+      (await ledger.findCheque(entry.chequeId)) ??
+      (write.cheque && convertChequeCopy(write.cheque));
+    if (!cheque || cheque.isCancelled) return;
     if (entry.type !== 'cheque_bounce') await cancelCheque(ledger, write, cheque);
     else if (entry.id === cheque.bounceEntryId) await reopenCheque(ledger, write, cheque);
   },

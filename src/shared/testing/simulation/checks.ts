@@ -29,12 +29,12 @@ function sortById(rows: Iterable<Row>): Row[] {
 
 /** Like `toMatchObject`, which is too slow to run on every state. */
 function checkRows(rows: Row[], expectedRows: Row[]): void {
-  const isMatch =
-    rows.length === expectedRows.length &&
-    expectedRows.every((expected, index) =>
-      Object.entries(expected).every(([name, value]) => rows[index]?.[name] === value),
-    );
-  if (!isMatch) expect(rows).toMatchObject(expectedRows);
+  if (rows.length !== expectedRows.length) expect(rows).toMatchObject(expectedRows);
+  expectedRows.forEach((expected, index) => {
+    const row = rows[index];
+    const isMatch = Object.entries(expected).every(([name, value]) => row?.[name] === value);
+    if (!isMatch) expect(row).toMatchObject(expected);
+  });
 }
 
 function checkLedger(

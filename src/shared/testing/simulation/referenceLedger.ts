@@ -71,7 +71,7 @@ export class ReferenceLedger {
     customer.archived = false;
     this.changedCustomerIds.add(customer.id);
     this.entries.set(entry.id, {
-      firstCreatedBy: createdBy,
+      firstCreatedBy: this.entries.get(entry.correctsEntryId ?? '')?.firstCreatedBy ?? createdBy,
       ...entry,
       category,
       customerId: customer.id,

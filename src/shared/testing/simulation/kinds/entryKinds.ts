@@ -51,9 +51,8 @@ export const correctEntry: KindModel = {
   applyOperation(ledger, { clientId: id, memberId, targetId, fields }) {
     const original = getRow(ledger.entries, targetId);
     requireCondition(!original.undoneBy, 'already_undone');
-    const { firstCreatedBy } = original;
     ledger.undoEntries([original], memberId);
-    ledger.addEntry({ ...fields, id, correctsEntryId: targetId, firstCreatedBy }, memberId);
+    ledger.addEntry({ ...fields, id, correctsEntryId: targetId }, memberId);
   },
   checkResult: checkDebtLimit,
 };

@@ -6,9 +6,9 @@ import * as entryKinds from './entryKinds';
 import type { KindModel } from './kindModel';
 import * as reminderKinds from './reminderKinds';
 
-export const KIND_MODELS = {
+export const KIND_MODELS: Record<Write['kind'], KindModel> = {
   ...customerKinds,
   ...entryKinds,
   ...chequeKinds,
   ...reminderKinds,
-} as Record<Write['kind'], KindModel>;
+};
