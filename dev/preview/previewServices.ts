@@ -27,7 +27,8 @@ export function createPreviewServices(): Services {
     createId: randomUUID,
     secureStorage,
     // In a browser, expo-sqlite runs as WebAssembly in a worker, on the origin's file system.
-    database: createDatabase(),
+    // In a private window each read or write is a call to another process, so pages are large.
+    database: createDatabase(65_536),
     toast,
     dialogs,
     DatePicker,

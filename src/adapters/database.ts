@@ -5,14 +5,18 @@ import type { Database } from '@/shared/services';
 
 const FILE_NAME = 'replica.db';
 
-export function createDatabase(): Database {
+/** `pageSize` is in bytes, and applies to a new file. */
+export function createDatabase(pageSize?: number): Database {
   // Concurrent statements on one connection can crash expo-sqlite's native code.
   const runExclusive = createMutex();
   let connection: SQLiteDatabase | undefined;
 
   function runOnConnection<Result>(task: (opened: SQLiteDatabase) => Promise<Result>) {
     return runExclusive(async () => {
-      connection ??= await openDatabaseAsync(FILE_NAME);
+      if (!connection) {
+        connection = await openDatabaseAsync(FILE_NAME);
+        if (pageSize) await connection.execAsync(`PRAGMA page_size = ${pageSize}`);
+      }
       return task(connection);
     });
   }

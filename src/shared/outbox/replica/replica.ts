@@ -19,9 +19,11 @@ import type { Cheque, Customer, Entry, Snapshot } from '../model';
 const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|not a database/;
 
 // A commit that a power cut loses is downloaded again, so none has to wait for the disk.
+// The cache of 16 MB holds the index pages that a page of history changes.
 const OPENING_SCRIPT = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
+  PRAGMA cache_size = -16000;
   PRAGMA temp_store = MEMORY;
   CREATE TABLE IF NOT EXISTS sync_state (identity TEXT PRIMARY KEY, json TEXT);`;
 
