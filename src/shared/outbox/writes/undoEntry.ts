@@ -41,7 +41,7 @@ export const undoEntry = defineWrite({
     const cheque =
       (await ledger.findCheque(entry.chequeId)) ??
       (write.cheque && convertChequeCopy(write.cheque));
-    if (!cheque || cheque.isCancelled) return;
+    if (!cheque) return;
     if (entry.type !== 'cheque_bounce') await cancelCheque(ledger, write, cheque);
     else if (entry.id === cheque.bounceEntryId) await reopenCheque(ledger, write, cheque);
   },
