@@ -14,7 +14,8 @@ export function getScaleMaximum(maxAmount: MinorUnits): MinorUnits {
 /** Splits `amount` into a short number and its magnitude, such as 1.5 and `thousands`. */
 export function abbreviateAmount(amount: MinorUnits) {
   const units = amount / MINOR_UNITS_PER_UNIT;
-  if (units >= 1_000_000) return { value: units / 1_000_000, magnitude: 'millions' } as const;
-  if (units >= 1_000) return { value: units / 1_000, magnitude: 'thousands' } as const;
+  if (units >= 1e9) return { value: units / 1e9, magnitude: 'billions' } as const;
+  if (units >= 1e6) return { value: units / 1e6, magnitude: 'millions' } as const;
+  if (units >= 1e3) return { value: units / 1e3, magnitude: 'thousands' } as const;
   return { value: units, magnitude: 'units' } as const;
 }

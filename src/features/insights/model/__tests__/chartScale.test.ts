@@ -15,6 +15,7 @@ test.each([
   [800_00, 800, 'units'],
   [1_500_00, 1.5, 'thousands'],
   [2_500_000_00, 2.5, 'millions'],
+  [4_000_000_000_00, 4, 'billions'],
 ])('%i is abbreviated as %d %s', (amount, value, magnitude) => {
   expect(abbreviateAmount(amount)).toEqual({ value, magnitude });
 });

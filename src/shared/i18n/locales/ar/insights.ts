@@ -31,7 +31,12 @@ export default {
     earlier: 'الأشهر السابقة',
     later: 'الأشهر التالية',
     openReport: 'عرض التقرير',
-    scale: { units: '{{value}}', thousands: '{{value}} ألف', millions: '{{value}} مليون' },
+    scale: {
+      units: '{{value}}',
+      thousands: '{{value}} ألف',
+      millions: '{{value}} مليون',
+      billions: '{{value}} مليار',
+    },
   },
   forecast: {
     title: 'شيكات قادمة',

@@ -31,7 +31,12 @@ export default {
     earlier: 'Earlier months',
     later: 'Later months',
     openReport: 'See report',
-    scale: { units: '{{value}}', thousands: '{{value}}K', millions: '{{value}}M' },
+    scale: {
+      units: '{{value}}',
+      thousands: '{{value}}K',
+      millions: '{{value}}M',
+      billions: '{{value}}B',
+    },
   },
   forecast: {
     title: 'Cheques coming in',

@@ -31,7 +31,12 @@ export default {
     earlier: 'החודשים הקודמים',
     later: 'החודשים הבאים',
     openReport: 'הצגת הדוח',
-    scale: { units: '{{value}}', thousands: '{{value}}K', millions: '{{value}}M' },
+    scale: {
+      units: '{{value}}',
+      thousands: '{{value}}K',
+      millions: '{{value}}M',
+      billions: '{{value}}B',
+    },
   },
   forecast: {
     title: 'צ׳קים בדרך',
