@@ -1,6 +1,8 @@
 import { i18n } from '@/shared/i18n';
 import type { AppleCredential, Dialogs, IdentityCredential, SignInSheet } from '@/shared/services';
 
+import { FakeAppleSignInButton } from './FakeAppleSignInButton';
+
 const USER_NAME = 'Sami Odeh';
 
 /** Dialogs in place of Apple's and Google's sheets. The dev server signs their tokens. */
@@ -27,6 +29,7 @@ export function createSignInSheets(apiUrl: string, dialogs: Dialogs) {
 
   return {
     appleSignIn: createSheet<AppleCredential>('apple'),
+    AppleSignInButton: FakeAppleSignInButton,
     googleSignIn: createSheet<IdentityCredential>('google'),
   };
 }

@@ -5,6 +5,7 @@ import { Appearance } from 'react-native';
 import type { Services } from '@/shared/services';
 
 import { appleSignIn } from './appleSignIn';
+import { AppleSignInButton } from './AppleSignInButton';
 import { billing } from './billing';
 import { eraseCachedFiles } from './cachedFiles';
 import { camera } from './camera';
@@ -44,6 +45,7 @@ export function createNativeServices(apiUrl: string): Services {
     contacts,
     pickSpreadsheet,
     appleSignIn,
+    AppleSignInButton,
     googleSignIn,
     billing,
     deviceLock,

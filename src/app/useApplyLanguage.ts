@@ -1,6 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { getDeviceLanguage, i18n, isRightToLeft, type Language } from '@/shared/i18n';
+import {
+  getDeviceLanguage,
+  i18n,
+  isRightToLeft,
+  useLanguagePreview,
+  type Language,
+} from '@/shared/i18n';
 import { usePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
 import { useSession } from '@/shared/session';
@@ -25,6 +31,11 @@ export function useApplyLanguage(canReload: boolean): boolean {
       setLayoutDirection(isRightToLeft(language) ? 'rtl' : 'ltr'),
     ]).finally(() => setAppliedLanguage(language));
   }, [appliedLanguage, canReload, language, setLayoutDirection]);
+
+  const textLanguage = useLanguagePreview() ?? appliedLanguage;
+  useEffect(() => {
+    if (textLanguage && textLanguage !== i18n.language) void i18n.changeLanguage(textLanguage);
+  }, [textLanguage]);
 
   return appliedLanguage !== null;
 }

@@ -1,3 +1,4 @@
+import { AddContactScreen, ProfileScreen } from '@/features/account';
 import { WhatsAppLinkScreen } from '@/features/assistant';
 import { BackupScreen } from '@/features/backups';
 import { PaywallScreen, useReceiptRecovery } from '@/features/billing';
@@ -31,7 +32,7 @@ import {
 } from '@/features/reminders';
 import { DeleteAccountScreen, PaymentInstructionsScreen, RenameScreen } from '@/features/settings';
 import { SyncBannerLayout, SyncScreen } from '@/features/sync';
-import { InvitationFormScreen, TeamScreen } from '@/features/team';
+import { InvitationFormScreen, InvitationsScreen, TeamScreen } from '@/features/team';
 import { useIsOwner } from '@/shared/session';
 
 import { SCREEN_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
@@ -71,6 +72,9 @@ export function MemberNavigator() {
           <Stack.Screen name="StatementPdf" component={StatementPdfScreen} />
         </Stack.Group>
         <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="AddContact" component={AddContactScreen} />
+        <Stack.Screen name="Invitations" component={InvitationsScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Rename" component={RenameScreen} options={SHEET_OPTIONS} />
         {isOwner && (

@@ -13,6 +13,7 @@ const errorBodySchema = z.object({
   message: z.string(),
   recordId: z.string().optional(),
   isAccountDeleted: z.boolean().optional(),
+  retryAfterSeconds: z.number().optional(),
 });
 
 type Transport = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
@@ -46,8 +47,14 @@ export function createApiClient({ apiUrl, fetch, token, onApiError }: ApiClientO
     if (!body.success) {
       throw new ConnectionError(`status=${response.status} came without the API's error body`);
     }
-    const { code, recordId, isAccountDeleted } = body.data;
-    const error = new ApiError(response.status, code, recordId, isAccountDeleted);
+    const { code, recordId, isAccountDeleted, retryAfterSeconds } = body.data;
+    const error = new ApiError(
+      response.status,
+      code,
+      recordId,
+      isAccountDeleted,
+      retryAfterSeconds,
+    );
     onApiError?.(error);
     throw error;
   }

@@ -9,6 +9,8 @@ export class ApiError extends Error {
     readonly recordId?: string,
     /** Whether the deletion of the account is what ended the session. */
     readonly isAccountDeleted = false,
+    /** How long a rate limit lasts, where the server knows. */
+    readonly retryAfterSeconds?: number,
   ) {
     // The API's message can hold names and amounts, which must stay out of crash reports.
     super(`The API returned status=${status} code=${code}`);

@@ -18,6 +18,9 @@ export function useErrorMessage(): (error: unknown) => string {
       if (error instanceof ConnectionError) return t('connection');
       if (error instanceof StorageError) return t('storage');
       if (!(error instanceof ApiError)) return t('unknown');
+      if (error.retryAfterSeconds) {
+        return t('retryAfter', { minuteCount: Math.ceil(error.retryAfterSeconds / 60) });
+      }
       if (isTranslatedCode(error.code)) return t(`codes.${error.code}`);
       return t(error.status >= 500 ? 'server' : 'unknown');
     },

@@ -8,3 +8,4 @@ export {
   type Language,
 } from './languages';
 export { getLanguage, useLanguage } from './useLanguage';
+export { useLanguagePreview } from './useLanguagePreview';

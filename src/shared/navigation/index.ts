@@ -71,7 +71,11 @@ export type StackParamList = {
   AgeingBucket: { index: 0 | 1 | 2 | 3 };
   Sync: undefined;
   Paywall: undefined;
-  Rename: { target: 'business' | 'member' };
+  /** Without `member`, it renames the business. */
+  Rename: { member?: { id: string; displayName: string } };
+  Profile: undefined;
+  Invitations: undefined;
+  AddContact: { channel: 'email' | 'phone' };
   DeleteAccount: undefined;
   Team: undefined;
   InvitationForm: undefined;

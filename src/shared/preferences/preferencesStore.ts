@@ -16,6 +16,8 @@ interface Preferences {
   hasSeenSwipeHint: boolean;
   /** The customers whose offer to merge into an older one was dismissed. */
   distinctCustomerIds: string[];
+  /** The ids of dismissed invitations, and of businesses whose safety card was dismissed. */
+  dismissedNoticeIds: string[];
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -24,6 +26,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   isAppLockEnabled: false,
   hasSeenSwipeHint: false,
   distinctCustomerIds: [],
+  dismissedNoticeIds: [],
 };
 
 export const usePreferences = create<Preferences>()(

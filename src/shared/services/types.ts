@@ -91,6 +91,10 @@ export interface SignInSheet<Credential> {
   requestCredential(): Promise<Credential | null>;
 }
 
+export interface AppleSignInButtonProps {
+  onPress: () => void;
+}
+
 export type LayoutDirection = 'ltr' | 'rtl';
 
 /** What an entry point passes to the app: every dependency that can have a fake. */
@@ -116,6 +120,8 @@ export interface Services {
   /** Opens the system's file picker for XLSX and CSV. Resolves to null if the user cancels. */
   pickSpreadsheet(): Promise<LocalFile | null>;
   appleSignIn: SignInSheet<AppleCredential>;
+  /** App Review requires the button that the system draws. */
+  AppleSignInButton: ComponentType<AppleSignInButtonProps>;
   googleSignIn: SignInSheet<IdentityCredential>;
   billing: Billing;
   deviceLock: DeviceLock;

@@ -4,6 +4,6 @@ export * from './sessionHooks';
 export { SessionProvider } from './SessionProvider';
 export { deviceStorage, syncInBackground } from './sharedSession';
 export { useEditStorage } from './useEditStorage';
-export { useSignOut } from './useSignOut';
+export { useCountUnsentChanges, useSignOut } from './useSignOut';
 export { useToday } from './useToday';
 export { useWriteGuard } from './useWriteGuard';

@@ -33,6 +33,8 @@ export interface SessionActions {
   signIn(token: string): Promise<void>;
   signOut(): Promise<void>;
   refreshProfile(): Promise<void>;
+  /** Applies a change that the server has confirmed, with no request. It never rejects. */
+  amendProfile(changes: Partial<Profile>): Promise<void>;
   /** Sends the queued writes, pulls, and then sends the uploads. It never rejects. */
   syncNow(): Promise<void>;
   /** Signs out and erases the account's data from this device, unsent writes included. */
@@ -209,6 +211,12 @@ export function createSession(dependencies: SessionDependencies): Session {
     state,
     signIn,
     refreshProfile,
+    amendProfile(changes) {
+      // A refresh that is in flight may have been answered before the change.
+      appliedRefreshIndex = ++startedRefreshCount;
+      const { api } = state.getState();
+      return updateProfile(api, (profile) => ({ ...profile, ...changes })).catch(ignoreError);
+    },
     refreshInBackground,
     async restore() {
       await migrateUnsentData(storage).catch(ignoreError);

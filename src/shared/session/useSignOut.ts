@@ -16,6 +16,11 @@ async function countUnsentChanges({ profile, ledger, uploads }: SessionState): P
   return writes.length + uploads.state.getState().uploads.length + editCount;
 }
 
+export function useCountUnsentChanges(): () => Promise<number> {
+  const session = useSessionContext();
+  return () => countUnsentChanges(session.state.getState());
+}
+
 /** Returns a function that signs out, after a confirmation when anything is unsent. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation(['sync', 'common']);

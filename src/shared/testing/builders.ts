@@ -136,6 +136,7 @@ export function buildProfile({
     userId: 'user-1',
     userName: null,
     contact: 'rami@dueleaf.example',
+    contactChanges: [],
     member: { id: 'member-1', role, displayName: 'Rami' },
     business: {
       id: 'business-1',

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
+import { Text } from 'react-native';
 
 import type { Services } from '@/shared/services';
 
@@ -44,6 +46,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     },
     push: createTestPush(),
     appleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
+    AppleSignInButton: ({ onPress }) =>
+      createElement(Text, { role: 'button', onPress }, 'Continue with Apple'),
     googleSignIn: { isAvailable: async () => false, requestCredential: jest.fn() },
     camera: {
       takePhoto: jest.fn().mockResolvedValue(photo),

@@ -20,8 +20,6 @@ export const lightColors = {
   totalCard: '#15803D',
   onTotalCard: '#FFFFFF',
   /** Pure black or white, as Apple requires of its sign-in button. */
-  inverse: '#000000',
-  onInverse: '#FFFFFF',
   page: '#F5F7FB',
   pageTop: '#E6F1EC',
   card: '#FFFFFF',
@@ -64,8 +62,6 @@ export const darkColors: Colors = {
   onBrand: '#06240F',
   totalCard: '#14532D',
   onTotalCard: '#FFFFFF',
-  inverse: '#FFFFFF',
-  onInverse: '#000000',
   page: '#0B1120',
   pageTop: '#0E1F24',
   card: '#162032',

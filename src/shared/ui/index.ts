@@ -64,6 +64,7 @@ export { useRowHeight } from './layout/useRowHeight';
 export { useRowLayout } from './layout/useRowLayout';
 export { TabBar } from './navigation/TabBar';
 export { useDiscardGuard } from './navigation/useDiscardGuard';
+export { useIsFirstScreen } from './navigation/useIsFirstScreen';
 export { ActionMenu, type MenuAction } from './sheets/ActionMenu';
 export { ModalSheet } from './sheets/ModalSheet';
 export type { SelectOption } from './sheets/OptionList';

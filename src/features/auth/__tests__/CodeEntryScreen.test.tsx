@@ -150,3 +150,16 @@ describe('30 seconds later', () => {
     expect(server.getRequests('POST /auth/code')).toMatchObject([{ body: { contact: CONTACT } }]);
   });
 });
+
+test('asks for a new code when a lost response has used this one up', async () => {
+  const { server } = await renderCodeEntry({
+    routes: { 'POST /auth/verify': () => Promise.reject(new TypeError('Network request failed')) },
+  });
+  await enterText('048213');
+  Object.assign(server.routes, WRONG_CODE_ROUTES);
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(/that code was used up/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+});

@@ -43,6 +43,7 @@ test('requests a WhatsApp code in the language of the app', async () => {
 
   expect(server.getRequests('POST /auth/code')[0]?.body).toEqual({
     contact: '+962791234567',
+    purpose: 'sign_in',
     language: 'ar',
   });
 });
@@ -84,4 +85,35 @@ test('retries the typed address after a connection failure', async () => {
   await pressButton('Retry');
 
   expect(getCurrentRoute().name).toBe('CodeEntry');
+});
+
+test('sends no second code while the first still works', async () => {
+  const { server } = await renderContactEntry();
+  await submitContact('nadia@example.com');
+
+  await submitContact('nadia@example.com');
+
+  expect(server.getRequests('POST /auth/code')).toHaveLength(1);
+});
+
+describe('past the hourly limit', () => {
+  const body = { code: 'rate_limited', message: '', retryAfterSeconds: 1500 };
+  const routes = { 'POST /auth/code': () => new Response(JSON.stringify(body), { status: 429 }) };
+
+  test('states the length of the wait', async () => {
+    await renderContactEntry({ routes });
+
+    await submitContact('nadia@example.com');
+
+    expect(await screen.findByText(/Try again in 25 min/)).toBeOnTheScreen();
+  });
+
+  test('the code that was already sent can be entered', async () => {
+    const { getCurrentRoute } = await renderContactEntry({ routes });
+    await submitContact('nadia@example.com');
+
+    await pressButton('Enter the code I received');
+
+    expect(getCurrentRoute().name).toBe('CodeEntry');
+  });
 });

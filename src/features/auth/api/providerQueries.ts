@@ -4,8 +4,10 @@ import { unwrapResponse, useApi, useCapabilities } from '@/shared/api';
 import { useServices } from '@/shared/services';
 import { useSessionActions } from '@/shared/session';
 
+import { getDeviceName } from './deviceName';
+
 const PROVIDERS = ['apple', 'google'] as const;
-type Provider = (typeof PROVIDERS)[number];
+export type Provider = (typeof PROVIDERS)[number];
 
 /** Lists the providers that both the server and this device support. */
 export function useAvailableProviders(): Provider[] {
@@ -32,12 +34,13 @@ export function useProviderSignIn() {
   const { signIn } = useSessionActions();
 
   async function requestSession(provider: Provider) {
+    const deviceName = getDeviceName();
     if (provider === 'apple') {
       const body = await appleSignIn.requestCredential();
-      return body && unwrapResponse(api.POST('/auth/apple', { body }));
+      return body && unwrapResponse(api.POST('/auth/apple', { body: { ...body, deviceName } }));
     }
     const body = await googleSignIn.requestCredential();
-    return body && unwrapResponse(api.POST('/auth/google', { body }));
+    return body && unwrapResponse(api.POST('/auth/google', { body: { ...body, deviceName } }));
   }
 
   return useMutation({

@@ -5,7 +5,7 @@ import { formatDuration } from '@/shared/lib/dates';
 import { sizes } from '@/shared/theme';
 import { Banner, Button, ErrorBanner, Text } from '@/shared/ui';
 
-import { useSendCode } from '../api/signInMutations';
+import { useSendCode, type CodePurpose } from '../api/codeRequests';
 import { useCountdown } from '../hooks/useCountdown';
 
 /** A new code invalidates the previous one, and the rate limit is five an hour per contact. */
@@ -13,12 +13,15 @@ const RESEND_DELAY_SECONDS = 30;
 
 interface ResendCodeProps {
   contact: string;
+  purpose: CodePurpose;
+  /** Offers a new code at once, because the previous one no longer works. */
+  isCodeUsed: boolean;
   onSent: () => void;
 }
 
-export function ResendCode({ contact, onSent }: ResendCodeProps) {
+export function ResendCode({ contact, purpose, isCodeUsed, onSent }: ResendCodeProps) {
   const { t } = useTranslation('auth');
-  const sendCode = useSendCode();
+  const sendCode = useSendCode(purpose);
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   function resendCode() {
@@ -30,7 +33,7 @@ export function ResendCode({ contact, onSent }: ResendCodeProps) {
     });
   }
 
-  if (remainingSeconds === 0) {
+  if (remainingSeconds === 0 || isCodeUsed) {
     return (
       <>
         {sendCode.isError && <ErrorBanner error={sendCode.error} />}

@@ -6,6 +6,7 @@ import { ConnectionError, useCapabilities, useErrorMessage } from '@/shared/api'
 import { radii, sizes, spacing } from '@/shared/theme';
 import { Banner, Button, ErrorBanner, Skeleton } from '@/shared/ui';
 
+import { ProviderButton } from './ProviderButton';
 import { useAvailableProviders, useProviderSignIn } from '../api/providerQueries';
 import { CHANNEL_ICONS } from '../model/channelIcons';
 import type { ContactChannel } from '../model/contact';
@@ -49,13 +50,10 @@ export function SignInMethods() {
       {capabilities.isPending && <Skeleton height={sizes.button} radius={radii.button} />}
       {hasPhoneSignIn && <Button {...getChannelProps('phone')} />}
       {providers.map((provider) => (
-        <Button
+        <ProviderButton
           key={provider}
-          variant={provider === 'apple' ? 'inverse' : 'outlined'}
-          icon={`logo-${provider}`}
-          label={t(`${provider}.continue`)}
-          isLoading={signIn.isPending && signIn.variables === provider}
-          isDisabled={signIn.isPending}
+          provider={provider}
+          pendingProvider={signIn.isPending ? signIn.variables : null}
           onPress={() => signIn.mutate(provider)}
         />
       ))}

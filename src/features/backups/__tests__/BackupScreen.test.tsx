@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { WORKBOOK_MIME_TYPE } from '@/shared/downloads';
 import {
   buildCustomerWrite,
+  buildProfile,
+  flushUpdates,
   pressButton,
   pressControl,
   renderScreen,
@@ -10,6 +12,7 @@ import {
   type RenderOptions,
 } from '@/shared/testing';
 
+import { BackupSettingsRow } from '../components/BackupSettingsRow';
 import { BackupScreen } from '../screens/BackupScreen';
 
 const EMPTY_STATUS = { succeededAt: null, failure: null, failedAt: null, nextBackupOn: null };
@@ -18,7 +21,11 @@ const WEEKLY = { backupFrequency: 'weekly', backupEmail: 'books@dueleaf.example'
 function renderBackup({ routes, ...options }: RenderOptions = {}) {
   return renderScreen(BackupScreen, {
     ...options,
-    routes: { 'GET /backup/status': EMPTY_STATUS, 'PATCH /business': {}, ...routes },
+    routes: {
+      'GET /backup/status': EMPTY_STATUS,
+      'PATCH /business': buildProfile().business,
+      ...routes,
+    },
   });
 }
 
@@ -39,6 +46,24 @@ describe('schedule', () => {
     await saveWeeklySchedule(' Books@Dueleaf.example\u200f ');
 
     expect(server.getRequests('PATCH /business')).toMatchObject([{ body: WEEKLY }]);
+  });
+
+  test('saves an unknown address with the code that was sent to it', async () => {
+    const { server } = await renderBackup({
+      routes: {
+        'PATCH /business': respondWithError(422, 'code_required'),
+        'POST /auth/code': () => undefined,
+      },
+    });
+    await saveWeeklySchedule(WEEKLY.backupEmail);
+
+    fireEvent.changeText(await screen.findByTestId('otp_input_0'), '048213');
+    await flushUpdates();
+
+    expect(server.getRequests('PATCH /business')[1].body).toEqual({
+      ...WEEKLY,
+      backupEmailCode: '048213',
+    });
   });
 
   test('refuses an invalid address', async () => {
@@ -163,4 +188,15 @@ describe('export', () => {
 
     expect(screen.getByRole('button', { name: 'Export now' })).toBeDisabled();
   });
+});
+
+test('the row in Settings shows a failed backup', async () => {
+  const status = { ...EMPTY_STATUS, failure: 'delivery_failed' };
+
+  await renderScreen(BackupSettingsRow, {
+    business: WEEKLY,
+    routes: { 'GET /backup/status': status },
+  });
+
+  expect(await screen.findByText('The last backup failed')).toBeOnTheScreen();
 });

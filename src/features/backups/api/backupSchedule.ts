@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { LEDGER_QUERY_KEY, unwrapResponse, useApi } from '@/shared/api';
 import { useSessionActions, useToday } from '@/shared/session';
@@ -15,6 +16,7 @@ export function useBackupStatus() {
   return useQuery({
     queryKey: STATUS_QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET('/backup/status')),
+    subscribed: useIsFocused(),
     refetchInterval: ({ state }) => state.data?.nextBackupOn === today && DUE_POLL_INTERVAL_MS,
   });
 }
@@ -22,14 +24,10 @@ export function useBackupStatus() {
 export function useSaveBackupSchedule() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { refreshProfile } = useSessionActions();
-  return useMutation({
-    async mutationFn(schedule: BackupSchedule) {
-      await unwrapResponse(api.PATCH('/business', { body: schedule }));
-      await Promise.all([
-        refreshProfile(),
-        queryClient.invalidateQueries({ queryKey: STATUS_QUERY_KEY }),
-      ]);
-    },
-  });
+  const { amendProfile } = useSessionActions();
+  return async (body: BackupSchedule & { backupEmailCode?: string }): Promise<void> => {
+    await amendProfile({ business: await unwrapResponse(api.PATCH('/business', { body })) });
+    // The previous status may be that of another address.
+    await queryClient.resetQueries({ queryKey: STATUS_QUERY_KEY });
+  };
 }

@@ -1,11 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
+import { CodeSheet } from '@/features/auth';
 import type { StackScreenProps } from '@/shared/navigation';
-import { useServices } from '@/shared/services';
-import { useBusiness } from '@/shared/session';
 import {
   Button,
   ErrorBanner,
@@ -15,33 +11,17 @@ import {
   useDiscardGuard,
 } from '@/shared/ui';
 
-import { useSaveBackupSchedule } from '../api/backupSchedule';
 import { BackupStatusCard } from '../components/BackupStatusCard';
 import { ExportCard } from '../components/ExportCard';
 import { ScheduleFields } from '../components/ScheduleFields';
-import { scheduleSchema } from '../model/scheduleSchema';
+import { useScheduleForm } from '../hooks/useScheduleForm';
 
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>) {
   const { t } = useTranslation(['backups', 'common']);
-  const { toast } = useServices();
-  const { backupFrequency, backupEmail } = useBusiness();
-  const { mutate: saveSchedule, isPending, error } = useSaveBackupSchedule();
-  const { control, formState, getValues, handleSubmit, reset } = useForm({
-    resolver: zodResolver(scheduleSchema),
-    defaultValues: { backupFrequency, backupEmail: backupEmail ?? '' },
-  });
+  const { form, submission, submitForm, confirmation, cancelConfirmation } = useScheduleForm();
+  const { control, formState } = form;
+  const { isPending, error } = submission;
   useDiscardGuard(formState.isDirty);
-
-  const submitForm = handleSubmit((schedule) => {
-    const submittedValues = getValues();
-    Keyboard.dismiss();
-    saveSchedule(schedule, {
-      onSuccess() {
-        reset(submittedValues);
-        toast.show({ message: t('schedule.saved') });
-      },
-    });
-  });
 
   const footer = (
     <>
@@ -62,6 +42,14 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>) {
       <Section title={t('export.title')}>
         <ExportCard />
       </Section>
+      {confirmation && (
+        <CodeSheet
+          {...confirmation}
+          title={t('schedule.confirmAddress')}
+          purpose="backup_email"
+          onClose={cancelConfirmation}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -17,7 +17,7 @@ const RECEIPT_ROUTE = 'POST /subscription/receipts';
 function renderPaywall(billing: Partial<Billing> = {}, options: RenderOptions = {}) {
   return renderScreen(PaywallScreen, {
     business: { subscriptionStatus: 'expired' },
-    routes: { [RECEIPT_ROUTE]: { subscriptionStatus: 'active' } },
+    routes: { [RECEIPT_ROUTE]: { ...buildProfile().business, subscriptionStatus: 'active' } },
     services: {
       billing: {
         getStatus: async () => ({ state: 'expired', plan: PLAN }),
@@ -126,4 +126,13 @@ test('closes for a recorder whose business is subscribed again', async () => {
   const { getCurrentRoute } = await renderPaywall({}, { routes });
 
   expect(getCurrentRoute().name).toBe('Previous');
+});
+
+test('offers only Restore when the store holds a receipt that the server lacks', async () => {
+  await renderPaywall({
+    getStatus: async () => ({ state: 'active', plan: PLAN, receipt: 'paid' }),
+  });
+
+  expect(await screen.findByText('Restore purchase')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).not.toBeOnTheScreen();
 });

@@ -5,13 +5,13 @@ import { useSessionActions } from '@/shared/session';
 
 export function useSubmitReceipt() {
   const api = useApi();
-  const { refreshProfile } = useSessionActions();
+  const { amendProfile } = useSessionActions();
 
   return useMutation({
     async mutationFn(receipt: string) {
       const body = { receipt };
       const business = await unwrapResponse(api.POST('/subscription/receipts', { body }));
-      await refreshProfile();
+      await amendProfile({ business });
       return business;
     },
   });

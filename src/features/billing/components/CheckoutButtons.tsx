@@ -13,11 +13,21 @@ const FAILURE_TONES = {
   unconfirmed: 'error',
 } as const;
 
-export function CheckoutButtons({ startAction, pendingAction, failure }: Checkout) {
+interface CheckoutButtonsProps extends Checkout {
+  /** Whether the store account already holds an active subscription. */
+  hasReceipt: boolean;
+}
+
+export function CheckoutButtons({
+  startAction,
+  pendingAction,
+  failure,
+  hasReceipt,
+}: CheckoutButtonsProps) {
   const { t } = useTranslation(['billing', 'common']);
   const isOnline = useIsOnline();
   const isDisabled = !isOnline || pendingAction !== null;
-  const isPaid = failure === 'unconfirmed';
+  const isPaid = hasReceipt || failure === 'unconfirmed';
 
   return (
     <>

@@ -20,7 +20,12 @@ export function PlanOffer({ onClose }: { onClose: () => void }) {
   const { billing, toast } = useServices();
   const { subscriptionStatus } = useBusiness();
   const statusText = useStatusText();
-  const store = useQuery({ queryKey: ['storeStatus'], queryFn: () => billing.getStatus() });
+  // Not cached: a status from before a purchase would offer to subscribe again.
+  const store = useQuery({
+    queryKey: ['storeStatus'],
+    queryFn: () => billing.getStatus(),
+    gcTime: 0,
+  });
   const hasNoStore = store.data?.state === 'unavailable';
   const plan = store.data && 'plan' in store.data ? store.data.plan : null;
   const checkout = useCheckout(() => {
@@ -31,7 +36,12 @@ export function PlanOffer({ onClose }: { onClose: () => void }) {
   return (
     <ScrollScreen
       header={<ScreenHeader title={t('title')} onBack={onClose} />}
-      footer={plan && subscriptionStatus !== 'active' && <CheckoutButtons {...checkout} />}
+      footer={
+        plan &&
+        subscriptionStatus !== 'active' && (
+          <CheckoutButtons {...checkout} hasReceipt={store.data?.state === 'active'} />
+        )
+      }
     >
       <Tag tone={STATUS_TONES[subscriptionStatus]} label={statusText} />
       <Text role="heading" variant="title">

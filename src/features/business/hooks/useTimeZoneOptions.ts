@@ -5,13 +5,15 @@ import { listTimeZones } from '@/shared/lib/dates';
 import { describeTimeZone } from '@/shared/lib/timeZones';
 import type { SelectOption } from '@/shared/ui';
 
+import { getTimeZoneKeywords } from '../model/searchKeywords';
+
 function createOption(timeZone: string, language: Language): SelectOption {
   const { city, country } = describeTimeZone(timeZone, language);
   return {
     value: timeZone,
     label: city,
     description: country,
-    keywords: timeZone.replace(/[/_]/g, ' '),
+    keywords: getTimeZoneKeywords(timeZone),
   };
 }
 

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getLocales } from 'expo-localization';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SignedInAs, StepHeading } from '@/features/auth';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useLanguagePreview } from '@/shared/i18n';
 import { getDeviceTimeZone } from '@/shared/lib/timeZones';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
@@ -15,6 +16,7 @@ import {
   ScreenHeader,
   ScrollScreen,
   useDiscardGuard,
+  useIsFirstScreen,
 } from '@/shared/ui';
 
 import { useCreateBusiness } from '../api/useCreateBusiness';
@@ -38,10 +40,17 @@ export function BusinessSetupScreen({ navigation }: StackScreenProps<'BusinessSe
     },
   });
   useDiscardGuard(form.formState.isDirty);
+  const isFirstScreen = useIsFirstScreen();
+  const selectedLanguage = useWatch({ control: form.control, name: 'language' });
+
+  useEffect(() => {
+    useLanguagePreview.setState(selectedLanguage);
+    return () => useLanguagePreview.setState(null);
+  }, [selectedLanguage]);
 
   return (
     <ScrollScreen
-      header={navigation.canGoBack() && <ScreenHeader onBack={navigation.goBack} />}
+      header={!isFirstScreen && <ScreenHeader onBack={navigation.goBack} />}
       footer={
         <>
           {createBusiness.isError && <ErrorBanner error={createBusiness.error} />}

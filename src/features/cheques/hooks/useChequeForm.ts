@@ -47,7 +47,7 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
   const { photo } = photoField;
   const hasChanges = form.formState.isDirty || photoField.isDirty;
   // The series preview closes this form from above after saving, which must not ask.
-  const allowLeaving = useDiscardGuard(hasChanges && isFocused);
+  const disableDiscardGuard = useDiscardGuard(hasChanges && isFocused);
   const { saveCheques, saveError } = useSaveCheques(photo);
   // A cheque that was refused as a replacement is corrected into an ordinary one.
   const isLinkRefused = refusedCheque?.refusal.code === 'cheque_not_bounced';
@@ -77,7 +77,7 @@ export function useChequeForm({ navigation, route }: StackScreenProps<'ChequeFor
     await saveCheques(
       [{ ...cheque, clientId, replacesChequeId, seriesId: refusedCheque?.seriesId }],
       () => {
-        allowLeaving();
+        disableDiscardGuard();
         if (addsAnother) navigation.replace('ChequeForm', nextParams);
         else navigation.goBack();
       },

@@ -32,11 +32,11 @@ export function useSeriesForm({ navigation, route }: StackScreenProps<'ChequeSer
     resolver: zodResolver(createSeriesFormSchema(currency, today)),
     defaultValues,
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const { saveCheques, saveError } = useSaveCheques(photo);
 
   function closeForm() {
-    allowLeaving();
+    disableDiscardGuard();
     navigation.pop(SERIES_SCREEN_COUNT);
   }
 

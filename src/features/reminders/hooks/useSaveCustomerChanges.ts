@@ -10,14 +10,14 @@ export function useSaveCustomerChanges(customerId: string, isFormDirty: boolean)
   const navigation = useNavigation();
   const { createId } = useServices();
   const enqueue = useEnqueue();
-  const allowLeaving = useDiscardGuard(isFormDirty);
+  const disableDiscardGuard = useDiscardGuard(isFormDirty);
 
   return useMutation({
     async mutationFn(changes: Partial<CustomerFields>) {
       if (Object.keys(changes).length > 0) {
         await enqueue({ kind: 'updateCustomer', clientId: createId(), customerId, changes });
       }
-      allowLeaving();
+      disableDiscardGuard();
       navigation.goBack();
     },
   });

@@ -1,10 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, renderScreen } from '@/shared/testing';
+import { buildProfile, pressButton, renderScreen, respondWithError } from '@/shared/testing';
 
 import { RenameScreen } from '../screens/RenameScreen';
 
-const routes = { 'PATCH /me': {}, 'PATCH /business': {} };
+const { member, business } = buildProfile();
+const routes = {
+  'PATCH /members/member-1': { ...member, displayName: 'Nur' },
+  'PATCH /business': { ...business, name: 'Nur' },
+};
 
 async function saveName(currentName: string, name: string) {
   fireEvent.changeText(screen.getByDisplayValue(currentName), name);
@@ -12,10 +16,10 @@ async function saveName(currentName: string, name: string) {
 }
 
 test.each([
-  ['member', 'Rami', 'PATCH /me', { displayName: 'Nur' }],
-  ['business', 'Haddad Supplies', 'PATCH /business', { name: 'Nur' }],
-])('renames the %s', async (target, currentName, route, expectedBody) => {
-  const { server } = await renderScreen(RenameScreen, { params: { target }, routes });
+  ['member', { member }, 'Rami', 'PATCH /members/member-1', { displayName: 'Nur' }],
+  ['business', {}, 'Haddad Supplies', 'PATCH /business', { name: 'Nur' }],
+])('renames the %s', async (_target, params, currentName, route, expectedBody) => {
+  const { server } = await renderScreen(RenameScreen, { params, routes });
 
   await saveName(currentName, ' Nur ');
 
@@ -27,7 +31,7 @@ test.each([
   [' ', 'Tested'],
 ])('closes only after a valid name, given %j', async (name, expectedRoute) => {
   const { getCurrentRoute } = await renderScreen(RenameScreen, {
-    params: { target: 'member' },
+    params: { member },
     routes,
   });
 
@@ -37,7 +41,7 @@ test.each([
 });
 
 test('shows a failed save', async () => {
-  await renderScreen(RenameScreen, { params: { target: 'member' }, isOffline: true });
+  await renderScreen(RenameScreen, { params: { member }, isOffline: true });
 
   await saveName('Rami', 'Nur');
 
@@ -45,9 +49,18 @@ test('shows a failed save', async () => {
 });
 
 test('keeps the typed name after a failed save', async () => {
-  await renderScreen(RenameScreen, { params: { target: 'member' }, isOffline: true });
+  await renderScreen(RenameScreen, { params: { member }, isOffline: true });
 
   await saveName('Rami', 'Nur');
 
   expect(screen.getByDisplayValue('Nur')).toBeOnTheScreen();
+});
+
+test('a save succeeds although the profile cannot be fetched', async () => {
+  const { server, getProfile } = await renderScreen(RenameScreen, { params: {}, routes });
+  server.routes['GET /me'] = respondWithError(503, 'service_unavailable');
+
+  await saveName('Haddad Supplies', 'Nur');
+
+  expect(getProfile().business.name).toBe('Nur');
 });

@@ -62,9 +62,7 @@ test('keeps the currency when the confirmation is declined', async () => {
 
 test('shows a time zone once it is saved', async () => {
   const { server } = await renderScreen(SettingsScreen);
-  server.routes['PATCH /business'] = ({ body }: { body: object }) => {
-    server.routes['GET /me'] = buildProfile({ business: body });
-  };
+  server.routes['PATCH /business'] = ({ body }) => buildProfile({ business: body }).business;
 
   await pickOption(/Time zone/, /Amman/, 'Amman');
 

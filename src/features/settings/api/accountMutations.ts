@@ -1,30 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { unwrapResponse, useApi, type Schemas } from '@/shared/api';
+import { ignoreError } from '@/shared/async';
 import { i18n } from '@/shared/i18n';
+import { updatePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
 import { useSessionActions } from '@/shared/session';
 
 export function useUpdateBusiness() {
   const api = useApi();
-  const { refreshProfile } = useSessionActions();
+  const { amendProfile } = useSessionActions();
 
   return useMutation({
     async mutationFn(body: Schemas['BusinessUpdate']) {
-      await unwrapResponse(api.PATCH('/business', { body }));
-      await refreshProfile();
-    },
-  });
-}
-
-export function useRenameMember() {
-  const api = useApi();
-  const { refreshProfile } = useSessionActions();
-
-  return useMutation({
-    async mutationFn({ name }: { name: string }) {
-      await unwrapResponse(api.PATCH('/me', { body: { displayName: name } }));
-      await refreshProfile();
+      await amendProfile({ business: await unwrapResponse(api.PATCH('/business', { body })) });
+      // A language that was chosen on this phone, as at sign-in, would hide the change.
+      if (body.language) await updatePreferences({ language: null }).catch(ignoreError);
     },
   });
 }

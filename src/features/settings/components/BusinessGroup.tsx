@@ -23,7 +23,7 @@ export function BusinessGroup() {
         icon="storefront-outline"
         label={t('business:name')}
         value={business.name}
-        onPress={() => guardChange(() => navigation.navigate('Rename', { target: 'business' }))}
+        onPress={() => guardChange(() => navigation.navigate('Rename', {}))}
       />
       <SettingsRow
         icon="wallet-outline"

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSettingsRow } from '@/features/backups';
 import { SubscriptionRow } from '@/features/billing';
 import { useImportAction } from '@/features/imports';
 import { useHasCapability } from '@/shared/api';
-import { useBusiness } from '@/shared/session';
 import { SettingsGroup, SettingsRow } from '@/shared/ui';
 
 export function ManagementGroup() {
-  const { t } = useTranslation(['settings', 'assistant', 'backups', 'team']);
+  const { t } = useTranslation(['settings', 'assistant', 'team']);
   const navigation = useNavigation();
   const importAction = useImportAction();
-  const { backupFrequency } = useBusiness();
   const hasWhatsAppChat = useHasCapability('whatsapp_chat');
 
   return (
@@ -22,12 +21,7 @@ export function ManagementGroup() {
         onPress={() => navigation.navigate('Team')}
       />
       <SettingsRow {...importAction} />
-      <SettingsRow
-        icon="cloud-download-outline"
-        label={t('backups:title')}
-        value={t(`backups:frequencies.${backupFrequency}`)}
-        onPress={() => navigation.navigate('Backup')}
-      />
+      <BackupSettingsRow />
       {hasWhatsAppChat && (
         <SettingsRow
           icon="logo-whatsapp"

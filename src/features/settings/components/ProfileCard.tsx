@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatContact } from '@/features/auth';
 import { useMember, useSession } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { Avatar, Card, Icon, ListRow, Tag, Text } from '@/shared/ui';
+import { Avatar, Card, ListRow, Tag, Text } from '@/shared/ui';
 
 export function ProfileCard() {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('common');
   const navigation = useNavigation();
   const { displayName, role } = useMember();
   const contact = useSession().profile?.contact;
@@ -25,12 +25,11 @@ export function ProfileCard() {
                 {formatContact(contact)}
               </Text>
             )}
-            <Tag tone="brand" label={t(`common:roles.${role}`)} />
+            <Tag tone="brand" label={t(`roles.${role}`)} />
           </View>
         }
-        accessory={<Icon name="create-outline" size={20} color="textSecondary" />}
-        accessibilityHint={t('editName')}
-        onPress={() => navigation.navigate('Rename', { target: 'member' })}
+        hasChevron
+        onPress={() => navigation.navigate('Profile')}
       />
     </Card>
   );

@@ -32,12 +32,12 @@ export function PaymentInstructionsScreen({ navigation }: StackScreenProps<'Paym
   }));
   const form = useForm({ resolver: zodResolver(paymentInstructionsSchema), defaultValues });
   const update = useUpdateBusiness();
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   const saveChanges = form.handleSubmit((values) =>
     update.mutate(values, {
       onSuccess() {
-        allowLeaving();
+        disableDiscardGuard();
         navigation.goBack();
       },
     }),

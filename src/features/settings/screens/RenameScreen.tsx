@@ -1,36 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useRenameMember } from '@/features/team';
 import type { StackScreenProps } from '@/shared/navigation';
-import { useBusiness, useMember } from '@/shared/session';
+import { useBusiness } from '@/shared/session';
 import { Button, ErrorBanner, FormTextField, Sheet, useDiscardGuard } from '@/shared/ui';
 
-import { useRenameMember, useUpdateBusiness } from '../api/accountMutations';
+import { useUpdateBusiness } from '../api/accountMutations';
 import { renameSchema } from '../model/forms';
 
 export function RenameScreen({ navigation, route }: StackScreenProps<'Rename'>) {
   const { t } = useTranslation(['business', 'common']);
-  const targets = {
-    business: {
-      label: t('name'),
-      hint: undefined,
-      name: useBusiness().name,
-      mutation: useUpdateBusiness(),
-    },
-    member: {
-      label: t('displayName'),
-      hint: t('displayNameHint'),
-      name: useMember().displayName,
-      mutation: useRenameMember(),
-    },
-  };
-  const { label, hint, name, mutation } = targets[route.params.target];
+  const { member } = route.params;
+  const business = useBusiness();
+  const updateBusiness = useUpdateBusiness();
+  const renameMember = useRenameMember();
+  const mutation = useMutation({
+    mutationFn: ({ name }: { name: string }) =>
+      member ? renameMember(member.id, name) : updateBusiness.mutateAsync({ name }),
+  });
+  const label = t(member ? 'memberName' : 'name');
+  const name = member?.displayName ?? business.name;
   const form = useForm({ resolver: zodResolver(renameSchema), defaultValues: { name } });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   function closeAfterSave(): void {
-    allowLeaving();
+    disableDiscardGuard();
     navigation.goBack();
   }
 
@@ -50,7 +47,7 @@ export function RenameScreen({ navigation, route }: StackScreenProps<'Rename'>) 
         control={form.control}
         name="name"
         label={label}
-        hint={hint}
+        hint={member && t('memberNameHint')}
         autoCapitalize="words"
         enterKeyHint="done"
         onSubmitEditing={saveName}

@@ -73,3 +73,13 @@ test('finds an invitation that was made after sign-in', async () => {
 
   expect(await screen.findByText('Nur Hardware')).toBeOnTheScreen();
 });
+
+test('says that the user has joined when only the profile cannot be fetched', async () => {
+  const { server } = await renderJoin(INVITED_PROFILE);
+  server.routes['POST /invitations/2/accept'] = () => undefined;
+  server.routes['GET /me'] = respondWithError(503, 'service_unavailable');
+
+  await pressButton(/Join .*Haddad/);
+
+  expect(await screen.findByText(/You have joined/)).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode, LEDGER_QUERY_KEY, unwrapResponse, useApi, type Schemas } from '@/shared/api';
 import { ignoreError } from '@/shared/async';
 import { useLedgerList } from '@/shared/outbox';
-import { useSessionActions } from '@/shared/session';
+import { useMember, useSession, useSessionActions } from '@/shared/session';
 
 const MEMBERS_QUERY_KEY = 'members';
 
@@ -38,14 +38,35 @@ export function useRemoveMember() {
   });
 }
 
+export function useRenameMember(): (id: string, displayName: string) => Promise<void> {
+  const api = useApi();
+  const member = useMember();
+  const { amendProfile, syncNow } = useSessionActions();
+  const refetchMembers = useRefetchMembers();
+
+  return async (id, displayName) => {
+    const request = { params: { path: { id } }, body: { displayName } };
+    const renamed = await unwrapResponse(api.PATCH('/members/{id}', request));
+    if (id === member.id)
+      await amendProfile({ member: { ...member, displayName: renamed.displayName } });
+    void refetchMembers();
+    void syncNow();
+  };
+}
+
+/** An owner who accepts gives up their own business, which the server allows only if it is empty. */
 export function useAcceptInvitation() {
   const api = useApi();
-  const { refreshProfile } = useSessionActions();
+  const { dismissEndedMembership, refreshProfile } = useSessionActions();
+  const deleteEmptyBusiness = Boolean(useSession().profile?.member);
 
   return useMutation({
     async mutationFn(id: string) {
-      await unwrapResponse(api.POST('/invitations/{id}/accept', { params: { path: { id } } }));
-      await refreshProfile();
+      const request = { params: { path: { id } }, body: { deleteEmptyBusiness } };
+      await unwrapResponse(api.POST('/invitations/{id}/accept', request));
+      // The user has joined, even if this fails.
+      await refreshProfile().catch(ignoreError);
+      if (deleteEmptyBusiness) await dismissEndedMembership().catch(ignoreError);
     },
     async onError(error) {
       // The owner cancelled it, or the user joined a business on another phone.

@@ -6,10 +6,16 @@ import { Avatar, Button, Card, Row, Text } from '@/shared/ui';
 interface InvitationCardProps {
   businessName: string;
   isJoining: boolean;
+  isDisabled?: boolean;
   onJoin: () => void;
 }
 
-export function InvitationCard({ businessName, isJoining, onJoin }: InvitationCardProps) {
+export function InvitationCard({
+  businessName,
+  isJoining,
+  isDisabled,
+  onJoin,
+}: InvitationCardProps) {
   const { t } = useTranslation('team');
 
   return (
@@ -27,6 +33,7 @@ export function InvitationCard({ businessName, isJoining, onJoin }: InvitationCa
         label={t('join.accept')}
         accessibilityLabel={t('join.acceptNamed', { business: businessName })}
         isLoading={isJoining}
+        isDisabled={isDisabled}
         onPress={onJoin}
       />
     </Card>

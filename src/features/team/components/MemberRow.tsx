@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import type { TeamMember } from '../model/members';
 export function MemberRow({ member }: { member: TeamMember }) {
   const { displayName, invitedContact, role, status } = member;
   const { t } = useTranslation(['team', 'common']);
+  const navigation = useNavigation();
   const shareInvitation = useShareInvitation();
   const { confirmRemoval, isRemoving } = useConfirmRemoval();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -32,7 +34,14 @@ export function MemberRow({ member }: { member: TeamMember }) {
         { ...removal, icon: 'close-circle-outline', label: t('cancellation.action') },
       ];
     }
-    return [{ ...removal, icon: 'person-remove-outline', label: t('removal.action') }];
+    return [
+      {
+        icon: 'create-outline',
+        label: t('rename'),
+        onPress: () => navigation.navigate('Rename', { member }),
+      },
+      { ...removal, icon: 'person-remove-outline', label: t('removal.action') },
+    ];
   }
 
   if (role === 'owner') {

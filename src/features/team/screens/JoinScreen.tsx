@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { SignedInAs, StepHeading } from '@/features/auth';
-import { hasErrorCode, useErrorMessage } from '@/shared/api';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useSession } from '@/shared/session';
-import { Banner, Button, ScreenHeader, ScrollScreen } from '@/shared/ui';
+import { Button, ScreenHeader, ScrollScreen, useIsFirstScreen } from '@/shared/ui';
 
 import { useAcceptInvitation } from '../api/memberQueries';
+import { AcceptanceBanner } from '../components/AcceptanceBanner';
 import { InvitationCard } from '../components/InvitationCard';
 import { NoInvitation } from '../components/NoInvitation';
 import { RecorderPermissions } from '../components/RecorderPermissions';
@@ -14,25 +14,15 @@ import { RecorderPermissions } from '../components/RecorderPermissions';
 export function JoinScreen({ navigation }: StackScreenProps<'Join'>) {
   const { t } = useTranslation('team');
   const invitations = useSession().profile?.invitations ?? [];
-  const getErrorMessage = useErrorMessage();
   const accept = useAcceptInvitation();
-  const errorBanner = accept.isError && (
-    <Banner
-      tone="error"
-      message={
-        hasErrorCode(accept.error, 'not_found')
-          ? t('join.cancelled')
-          : getErrorMessage(accept.error)
-      }
-    />
-  );
+  const isFirstScreen = useIsFirstScreen();
 
   return (
-    <ScrollScreen header={navigation.canGoBack() && <ScreenHeader onBack={navigation.goBack} />}>
+    <ScrollScreen header={!isFirstScreen && <ScreenHeader onBack={navigation.goBack} />}>
       {invitations.length > 0 ? (
         <>
           <StepHeading icon="people-outline" title={t('join.title')} message={t('join.message')} />
-          {errorBanner}
+          <AcceptanceBanner accept={accept} />
           {invitations.map(({ id, businessName }) => (
             <InvitationCard
               key={id}
@@ -45,7 +35,7 @@ export function JoinScreen({ navigation }: StackScreenProps<'Join'>) {
         </>
       ) : (
         <>
-          {errorBanner}
+          <AcceptanceBanner accept={accept} />
           <NoInvitation />
         </>
       )}

@@ -20,10 +20,10 @@ function EmptyScreen() {
 }
 
 function EditedFormScreen({ navigation }) {
-  const allowLeaving = useDiscardGuard(true);
+  const disableDiscardGuard = useDiscardGuard(true);
 
   function saveForm() {
-    allowLeaving();
+    disableDiscardGuard();
     navigation.goBack();
   }
 

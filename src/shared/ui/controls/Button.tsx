@@ -6,7 +6,7 @@ import { PressableScale } from './PressableScale';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../text/Text';
 
-type ButtonVariant = 'filled' | 'tinted' | 'outlined' | 'plain' | 'inverse';
+type ButtonVariant = 'filled' | 'tinted' | 'outlined' | 'plain';
 
 export interface ButtonAction {
   label: string;
@@ -39,8 +39,6 @@ function getButtonColors(variant: ButtonVariant, tone: Tone): ButtonColors {
       return { content: tone, background: `${tone}Tint` };
     case 'outlined':
       return { content: tone === 'brand' ? 'text' : tone, background: 'card', border: 'border' };
-    case 'inverse':
-      return { content: 'onInverse', background: 'inverse' };
     case 'plain':
       return { content: tone };
   }

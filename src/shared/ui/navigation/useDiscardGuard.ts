@@ -12,7 +12,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const { t } = useTranslation('common');
   const { dialogs } = useServices();
   const navigation = useNavigation();
-  const isLeavingAllowed = useRef(false);
+  const isDisabled = useRef(false);
 
   function confirmDiscard(): Promise<boolean> {
     return dialogs.confirm({
@@ -25,10 +25,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   }
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isDisabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return useCallback(() => {
-    isLeavingAllowed.current = true;
+    isDisabled.current = true;
   }, []);
 }

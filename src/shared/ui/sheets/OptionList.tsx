@@ -67,7 +67,7 @@ function moveToFront<Option extends SelectOption>(
 function indexOption<Option extends SelectOption>(option: Option) {
   const { label, description, keywords } = option;
   const searchKey = normalizeSearchText([label, description, keywords].join(' '));
-  return { option, searchKey, wordKey: buildWordKey(label) };
+  return { option, searchKey, wordKey: buildWordKey([label, keywords].join(' ')) };
 }
 
 export function OptionList<Value extends string>({

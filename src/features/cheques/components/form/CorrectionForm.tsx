@@ -52,10 +52,10 @@ export function CorrectionForm({ header, cheque, paymentEntry }: CorrectionFormP
     resolver: zodResolver(createChequeFormSchema(currency, today)),
     defaultValues: { ...EMPTY_CHEQUE_FORM, ...convertToInput(original) },
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   function closeForm() {
-    allowLeaving();
+    disableDiscardGuard();
     navigation.goBack();
   }
 

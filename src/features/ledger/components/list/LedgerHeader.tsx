@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountNotice } from '@/features/account';
 import { SubscriptionBanner } from '@/features/billing';
 import { MergeOffer } from '@/features/customers';
 import { useLedger } from '@/shared/outbox';
@@ -56,6 +57,7 @@ export function LedgerHeader({ summary, options, onChangeOptions }: LedgerHeader
           </TotalCard>
         )}
         {!isSearching && isOwner && <MergeOffer />}
+        {!isSearching && <AccountNotice />}
         {hasCustomers && <SearchBar options={options} onChangeOptions={onChangeOptions} />}
         {hasCustomers && !isSearching && <SwipeHint />}
       </View>

@@ -4,6 +4,7 @@ export default {
     off: 'الإرسال بالبريد متوقف',
     next: 'النسخة التالية: {{date}}',
     lastSent: 'آخر إرسال: {{date}}، {{time}}',
+    lastFailed: 'فشلت آخر نسخة احتياطية',
     neverSent: 'لم تُرسل أي نسخة بعد',
     failed: 'لم تُرسل: {{date}}، {{time}}',
     offline: 'التحقق من آخر نسخة يحتاج إلى اتصال.',
@@ -14,6 +15,7 @@ export default {
     too_large: 'الملف أكبر من أن يُرسل بالبريد. يمكن الحصول عليه من «تصدير الآن».',
   },
   schedule: {
+    confirmAddress: 'تأكيد العنوان',
     title: 'بالبريد الإلكتروني',
     frequency: 'تكرار الإرسال',
     email: 'البريد الإلكتروني',

@@ -2,6 +2,8 @@ export default {
   name: 'اسم المنشأة',
   currency: 'العملة',
   timeZone: 'المنطقة الزمنية',
+  memberName: 'اسم العضو',
+  memberNameHint: 'يظهر على كل قيد يسجّله هذا العضو.',
   displayName: 'اسمك',
   displayNameHint: 'يظهر بجانب كل قيد تسجّله.',
   setup: {

@@ -1,3 +1,4 @@
+import account from './account';
 import activity from './activity';
 import assistant from './assistant';
 import attachments from './attachments';
@@ -24,6 +25,7 @@ import ui from './ui';
 import writes from './writes';
 
 export const ar = {
+  account,
   activity,
   assistant,
   attachments,

@@ -1,6 +1,5 @@
 export default {
   groups: { business: 'المنشأة', management: 'الإدارة', device: 'هذا الهاتف', account: 'الحساب' },
-  editName: 'لتغيير اسمك',
   businessLanguage: 'لغة المنشأة',
   businessLanguageHint: 'هذه هي اللغة الافتراضية لفريقك وللزبائن الجدد.',
   sameAsBusiness: 'حسب المنشأة',

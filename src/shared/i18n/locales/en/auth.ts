@@ -35,6 +35,8 @@ export default {
     label: 'Sign-in code',
     checking: 'Checking the code',
     invalidHint: 'A code works for 10 minutes and 5 tries. After that, ask for a new one.',
+    used: 'The connection dropped, and that code was used up. Ask for a new one.',
+    enterEarlier: 'Enter the code I received',
     resend: 'Send a new code',
     resendIn: 'New code available in {{time}}',
     resent: 'A new code is on its way. The old one no longer works.',

@@ -4,6 +4,7 @@ export default {
     off: 'Email backups are off',
     next: 'Next backup: {{date}}',
     lastSent: 'Last sent: {{date}}, {{time}}',
+    lastFailed: 'The last backup failed',
     neverSent: 'None sent yet',
     failed: 'Not sent: {{date}}, {{time}}',
     offline: 'Checking the last backup needs a connection.',
@@ -14,6 +15,7 @@ export default {
     too_large: 'The file is too large to email. Use Export now to get it.',
   },
   schedule: {
+    confirmAddress: 'Confirm the address',
     title: 'By email',
     frequency: 'How often',
     email: 'Email address',

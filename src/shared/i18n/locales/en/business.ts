@@ -2,6 +2,8 @@ export default {
   name: 'Business name',
   currency: 'Currency',
   timeZone: 'Time zone',
+  memberName: 'Member’s name',
+  memberNameHint: 'Shown on every entry that this member records.',
   displayName: 'Your name',
   displayNameHint: 'Shown beside every entry you record.',
   setup: {

@@ -3,6 +3,7 @@ export default {
   storage: 'Could not save on this phone. Free up some space and try again.',
   server: 'The server has a problem. Try again in a moment.',
   unknown: 'Something went wrong. Try again.',
+  retryAfter: 'Too many attempts. Try again in {{minuteCount}} min.',
   codes: {
     unauthenticated: 'Your session has ended. Sign in again.',
     code_invalid: 'Code invalid',

@@ -1,6 +1,5 @@
 export default {
   groups: { business: 'Business', management: 'Manage', device: 'This phone', account: 'Account' },
-  editName: 'Changes your name',
   businessLanguage: 'Business language',
   businessLanguageHint: 'Your team and new customers start with this language.',
   sameAsBusiness: 'Same as business',

@@ -6,6 +6,7 @@ export default {
   you: 'You',
   offline: 'Changing the team needs a connection.',
   invite: 'Invite a recorder',
+  rename: 'Change name',
   share: 'Share invitation',
   permissions: {
     title: 'What a recorder can do',
@@ -52,6 +53,12 @@ export default {
     accept: 'Join',
     acceptNamed: 'Join {{business}}',
     cancelled: 'The owner has cancelled this invitation.',
+    joined: 'You have joined. The ledger opens once there is a connection.',
+    deletesEmpty: 'You can belong to one business. {{business}} is empty, so joining deletes it.',
+    ownsBusiness:
+      'You can belong to one business, and you own {{business}}. Ask to be invited at another email address or number, or export your books and delete this account in Settings, then sign in again.',
+    leaveFirst:
+      'You can belong to one business. To join, first leave {{business}} from your profile.',
     setUpInstead: 'Set up my own business',
     empty: {
       title: 'No invitation yet',

@@ -4,6 +4,7 @@ export default {
     off: 'הגיבוי באימייל כבוי',
     next: 'הגיבוי הבא: {{date}}',
     lastSent: 'נשלח לאחרונה: {{date}}, {{time}}',
+    lastFailed: 'הגיבוי האחרון נכשל',
     neverSent: 'עוד לא נשלח גיבוי',
     failed: 'לא נשלח: {{date}}, {{time}}',
     offline: 'לבדיקת הגיבוי האחרון נדרש חיבור.',
@@ -14,6 +15,7 @@ export default {
     too_large: 'הקובץ גדול מדי לשליחה באימייל. אפשר לקבל אותו דרך ״ייצוא עכשיו״.',
   },
   schedule: {
+    confirmAddress: 'אישור הכתובת',
     title: 'באימייל',
     frequency: 'תדירות',
     email: 'כתובת אימייל',

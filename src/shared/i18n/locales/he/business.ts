@@ -2,6 +2,8 @@ export default {
   name: 'שם העסק',
   currency: 'מטבע',
   timeZone: 'אזור זמן',
+  memberName: 'שם בצוות',
+  memberNameHint: 'מופיע על כל רישום של חבר או חברת הצוות.',
   displayName: 'השם שלך',
   displayNameHint: 'יופיע ליד כל רישום שלך.',
   setup: {

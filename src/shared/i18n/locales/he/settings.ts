@@ -1,6 +1,5 @@
 export default {
   groups: { business: 'העסק', management: 'ניהול', device: 'הטלפון הזה', account: 'החשבון' },
-  editName: 'לשינוי השם שלך',
   businessLanguage: 'שפת העסק',
   businessLanguageHint: 'זו שפת ברירת המחדל של הצוות ושל לקוחות חדשים.',
   sameAsBusiness: 'לפי העסק',
