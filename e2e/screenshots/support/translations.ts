@@ -12,5 +12,5 @@ export function createTextPattern(language: Language, key: TranslationKey): RegE
     i18n.getResource(language, namespace, path) ??
     i18n.getResource(language, namespace, `${path}_one`);
   const source = template.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{\w+}}/g, '.+');
-  return new RegExp(`^${source}($|[,\\s])`);
+  return new RegExp(`^${source}($|[,،\\s])`);
 }

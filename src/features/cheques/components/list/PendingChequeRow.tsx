@@ -71,7 +71,7 @@ export const PendingChequeRow = memo(function PendingChequeRow(props: PendingChe
 });
 
 const styles = StyleSheet.create({
-  menuSpacer: { width: spacing.xxs },
+  menuSpacer: { width: spacing.sm },
   checkboxSpacer: { width: spacing.md },
   control: { position: 'absolute', top: 0, bottom: 0, end: 0, justifyContent: 'center' },
   buttons: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
