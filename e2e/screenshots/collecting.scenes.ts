@@ -35,7 +35,7 @@ test.describe('collecting', () => {
     const app = await startApp(owner);
     await app.tapButtons('reminders:collection.title');
     await app.captureScene('collection-setup');
-    await app.tapButtons(/no phone|بلا رقم|אין מספר/);
+    await app.tapButtons('common:add');
     await app.captureScene('missing-phones');
     await app.tapButtons(/^Samir/);
     await app.captureScene('missing-phone-form');

@@ -33,7 +33,9 @@ async def render_reminder(
         recipient.render_text(parts.greeting),
         *(recipient.render_cheque_text(parts.bounced_cheque, cheque) for cheque in cheques),
         recipient.render_text(_select_request(parts, recipient)),
+        "",
         recipient.render_text(parts.statement),
+        "",
         *_render_payment_lines(parts, recipient),
         recipient.render_text(parts.closing),
     ]
@@ -54,7 +56,7 @@ def _render_payment_lines(parts: texts.ReminderParts, recipient: Recipient) -> l
     lines = []
     if business.payment_instructions:
         # As typed: a direction mark would become part of a link or of a copied account number.
-        lines += [recipient.render_text(parts.how_to_pay), business.payment_instructions]
+        lines += [recipient.render_text(parts.how_to_pay), business.payment_instructions, ""]
     if business.phone_e164:
         phone = isolate_left_to_right(business.phone_e164, recipient.customer.language)
         lines.append(recipient.render_text(parts.phone, phone=phone))

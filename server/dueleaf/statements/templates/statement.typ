@@ -58,7 +58,7 @@
 )
 #let render-row((date, title, note, ..amounts)) = (
   date,
-  if note == "" { title } else [#title #h(2pt) #text(fill: secondary, note)],
+  if note == "" { title } else { title + "  " + text(fill: secondary, note) },
   ..amounts,
 )
 #let render-heading(section) = heading[

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { useAmountsDue } from '@/features/reminders';
+import { useAmountsDue, useCustomerLabels } from '@/features/reminders';
 import type { CalendarDate } from '@/shared/lib/dates';
 import type { Customer } from '@/shared/outbox';
 
@@ -21,6 +21,7 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
   const { filter, sortOrder } = options;
   const query = options.query.trim();
   const getAmountDue = useAmountsDue(filter === 'due' ? customers : []);
+  const { describeAmountDue, describePromise } = useCustomerLabels();
 
   // Sorted first, so that a keystroke costs one pass and no sort.
   const sortedCustomers = useMemo(
@@ -36,6 +37,13 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
     setOptions((current) => ({ ...current, ...changes }));
   }, []);
 
+  /** Returns why the filter lists `customer`, where the row would not show it. */
+  function describeMatch(customer: Customer): string | null {
+    if (filter === 'due') return describeAmountDue(getAmountDue(customer) ?? 0);
+    const date = customer.promisedPaymentDate;
+    return filter === 'promised' && date !== null ? describePromise(date) : null;
+  }
+
   const searchesRecords = query !== '' && filter === 'all';
   const isCollapsed =
     searchesRecords &&
@@ -49,6 +57,7 @@ export function useCustomerList(customers: readonly Customer[], today: CalendarD
     options,
     query,
     searchesRecords,
+    describeMatch,
     updateOptions,
     showAllMatches: isCollapsed ? () => setExpandedQuery(query) : undefined,
   };

@@ -24,8 +24,15 @@ export function LedgerScreen() {
   const { t } = useTranslation(['ledger', 'common']);
   const today = useToday();
   const { customers, unsyncedIds } = useLedger();
-  const { visibleCustomers, options, query, searchesRecords, updateOptions, showAllMatches } =
-    useCustomerList(customers, today);
+  const {
+    visibleCustomers,
+    options,
+    query,
+    searchesRecords,
+    describeMatch,
+    updateOptions,
+    showAllMatches,
+  } = useCustomerList(customers, today);
   const summary = useMemo(() => summarizeLedger(customers, today), [customers, today]);
   const phoneQuery = getPhoneQuery(query);
   const namesakeIds = findNamesakeIds(customers);
@@ -61,6 +68,7 @@ export function LedgerScreen() {
             isPendingSync={unsyncedIds.has(item.id)}
             hasNamesake={namesakeIds.has(item.id)}
             phoneQuery={phoneQuery}
+            matchLabel={describeMatch(item)}
           />
         )}
         getItemLayout={(_, index) => ({

@@ -160,8 +160,9 @@ describe('setting up', () => {
       ],
       routes: EMPTY_LIST,
     });
+    await screen.findByText('1 debtor has no phone number');
 
-    await pressButton(/1 debtor has no phone number/);
+    await pressButton('Add');
 
     expect(getCurrentRoute().name).toBe('MissingPhones');
   });

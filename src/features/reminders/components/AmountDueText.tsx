@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import type { MinorUnits } from '@/shared/lib/money';
-import { useFormatAmount } from '@/shared/session';
 import { Text } from '@/shared/ui';
 
+import { useCustomerLabels } from '../hooks/useCustomerLabels';
+
 export function AmountDueText({ amount }: { amount: MinorUnits }) {
-  const { t } = useTranslation('reminders');
-  const formatAmount = useFormatAmount();
+  const { describeAmountDue } = useCustomerLabels();
 
   return (
     <Text variant="label" color={amount > 0 ? 'debt' : 'textSecondary'}>
-      {amount > 0 ? t('dueNow', { amount: formatAmount(amount) }) : t('nothingDue')}
+      {describeAmountDue(amount)}
     </Text>
   );
 }

@@ -8,15 +8,21 @@ import {
   getCalendarDate,
   type CalendarDate,
 } from '@/shared/lib/dates';
+import type { MinorUnits } from '@/shared/lib/money';
 import type { Customer } from '@/shared/outbox';
-import { useBusiness, useToday } from '@/shared/session';
+import { useBusiness, useFormatAmount, useToday } from '@/shared/session';
 
-/** Returns functions that put a customer's terms, promise and last reminder into words. */
+/** Returns functions that describe a customer's amount due, terms, promise and last reminder. */
 export function useCustomerLabels() {
   const { t } = useTranslation('reminders');
   const language = useLanguage();
   const today = useToday();
   const { timezone } = useBusiness();
+  const formatAmount = useFormatAmount();
+
+  function describeAmountDue(amount: MinorUnits): string {
+    return amount > 0 ? t('dueNow', { amount: formatAmount(amount) }) : t('nothingDue');
+  }
 
   function describeTerms({ termDays, termStart }: Customer): string | null {
     if (termDays === null) return null;
@@ -41,5 +47,5 @@ export function useCustomerLabels() {
     return t('lastReminded', { date: formatShortDate(date, language, today) });
   }
 
-  return { describeTerms, describePromise, describeLastReminder };
+  return { describeAmountDue, describeTerms, describePromise, describeLastReminder };
 }

@@ -24,8 +24,9 @@ import { useAmountsDue } from '../api/amountDue';
 import { useCollection } from '../api/useCollection';
 import { CollectionMenu } from '../components/CollectionMenu';
 import { CollectionRow } from '../components/CollectionRow';
-import { CollectionSetup } from '../components/CollectionSetup';
 import { CollectionSummary } from '../components/CollectionSummary';
+import { EnableAllCard } from '../components/EnableAllCard';
+import { MissingPhonesBanner } from '../components/MissingPhonesBanner';
 import { COLLECTION_REASONS } from '../model/collection';
 
 export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>) {
@@ -37,7 +38,9 @@ export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>)
   const listContentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
   const isFillingQueue = useUnpulledWrites().some((write) => write.kind === 'enableAllReminders');
-  const isLoading = query.isPending || query.isFetching || (isFillingQueue && isOnline);
+  // The refetch that follows the last reminder must not replace "All done" with skeletons.
+  const isRefetching = query.isFetching && remindedTodayCount === 0;
+  const isLoading = query.isPending || isRefetching || (isFillingQueue && isOnline);
   const sections = COLLECTION_REASONS.map((reason) => ({
     key: reason,
     data: items.filter((item) => item.reason === reason),
@@ -51,10 +54,12 @@ export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>)
       {isOnline && query.error && (
         <ErrorBanner error={query.error} onRetry={() => query.refetch()} />
       )}
-      {items.length > 0 && (
+      {items.length > 0 ? (
         <CollectionSummary items={items} remindedTodayCount={remindedTodayCount} />
+      ) : (
+        <EnableAllCard />
       )}
-      <CollectionSetup hasMonthlyItems={sections.some((section) => section.key === 'monthly')} />
+      <MissingPhonesBanner />
     </View>
   );
   const emptyState =
@@ -66,10 +71,13 @@ export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>)
         secondaryAction={{ label: t('common:goToLedger'), onPress: navigation.goBack }}
       />
     ) : null;
-  const hint = (
-    <Text variant="secondary" color="textSecondary" style={styles.hint}>
-      {t('collection.hint')}
-    </Text>
+  const footer = (
+    <View style={styles.footer}>
+      <Text variant="secondary" color="textSecondary" style={styles.hint}>
+        {t('collection.hint')}
+      </Text>
+      <EnableAllCard />
+    </View>
   );
 
   return (
@@ -87,7 +95,7 @@ export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>)
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListEmptyComponent={isLoading ? <SkeletonRows /> : emptyState}
-        ListFooterComponent={items.length > 0 ? hint : null}
+        ListFooterComponent={items.length > 0 ? footer : null}
         renderSectionHeader={({ section }) => (
           <SectionHeader
             title={t(`collection.reasons.${section.key}`)}
@@ -112,5 +120,6 @@ export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>)
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
-  hint: { paddingHorizontal: spacing.xxs, paddingTop: spacing.sm },
+  footer: { gap: spacing.md, paddingTop: spacing.sm },
+  hint: { paddingHorizontal: spacing.xxs },
 });

@@ -26,6 +26,8 @@ interface CustomerRowProps {
   hasNamesake: boolean;
   /** The digits of a phone number that is being searched for. */
   phoneQuery: string | null;
+  /** Replaces the last payment while a filter is set. */
+  matchLabel: string | null;
 }
 
 /** In characters, of a name and its balance. A longer name is set smaller, so that it can wrap. */
@@ -39,6 +41,7 @@ export const CustomerRow = memo(function CustomerRow({
   isPendingSync,
   hasNamesake,
   phoneQuery,
+  matchLabel,
 }: CustomerRowProps) {
   const { t } = useTranslation('ledger');
   const { openCustomer, openQuickEntry } = useLedgerNavigation();
@@ -99,7 +102,10 @@ export const CustomerRow = memo(function CustomerRow({
                 numberOfLines={1}
                 style={!isStacked && styles.text}
               >
-                {joinDetails([hasNamesake && formatIdentity(customer), describeLastPayment()])}
+                {joinDetails([
+                  hasNamesake && formatIdentity(customer),
+                  matchLabel ?? describeLastPayment(),
+                ])}
               </Text>
             )}
             <CustomerTags customer={customer} today={today} isPendingSync={isPendingSync} />

@@ -128,7 +128,7 @@ export default {
     days_few: 'مهلة {{count}} أيام',
     days_many: 'مهلة {{count}} يومًا',
     days_other: 'مهلة {{count}} يوم',
-    monthEndPlus: 'آخر الشهر + {{termDays}}',
+    monthEndPlus: 'آخر\u00a0الشهر\u00a0+\u00a0{{termDays}}',
   },
   statement: {
     title: 'كشف الحساب',

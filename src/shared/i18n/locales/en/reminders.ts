@@ -112,7 +112,7 @@ export default {
     invalidDays: 'Enter a whole number of days, up to {{max}}.',
     days_one: '1 day to pay',
     days_other: '{{count}} days to pay',
-    monthEndPlus: 'Month end + {{termDays}}',
+    monthEndPlus: 'Month\u00a0end\u00a0+\u00a0{{termDays}}',
   },
   statement: {
     title: 'Statement',

@@ -116,7 +116,7 @@ export default {
     days_one: 'יום אשראי אחד',
     days_two: '{{count}} ימי אשראי',
     days_other: '{{count}} ימי אשראי',
-    monthEndPlus: 'שוטף + {{termDays}}',
+    monthEndPlus: 'שוטף\u00a0+\u00a0{{termDays}}',
   },
   statement: {
     title: 'דף חשבון',
