@@ -115,6 +115,7 @@ test('after an import of 400 customers, the first reminder is three taps from th
   await getButton(page, 'Import a notebook or spreadsheet').tap();
   await getButton(page, /Choose a file/).tap();
   await getButton(page, /^Import checked/).tap(RECOGNITION_TIMEOUT);
+  await page.getByTestId('toast').getByText('400 lines imported').waitFor();
   await getButton(page, 'Back').tap();
 
   await getButton(page, 'To collect').tap();

@@ -196,6 +196,11 @@ thead {
 @media screen and (max-width: 22rem) {
   tbody {
     --row-indent: 0rem;
+    font-size: 0.875rem;
+  }
+
+  tbody tr {
+    column-gap: 0.25rem;
   }
 
   .badge {
