@@ -49,6 +49,12 @@ async def test_link_stops_when_its_recorder_is_removed(
     assert (await anonymous.get(url + suffix)).status_code == 404
 
 
+async def test_link_stops_when_its_recorder_leaves(recorder, anonymous, recorder_url):
+    await recorder.post("/me/leave")
+
+    assert (await anonymous.get(recorder_url)).status_code == 404
+
+
 @pytest.mark.usefixtures("recorder_url")
 async def test_other_members_link_outlasts_the_removal(owner, recorder, anonymous, statement_url):
     await remove_member(owner, recorder)
