@@ -7,7 +7,6 @@ import {
   createDebtor,
   unwrapResponse,
   type Account,
-  type Schemas,
 } from '../support/api';
 import { chooseFixture, RECOGNITION_TIMEOUT } from '../support/files';
 
@@ -51,28 +50,12 @@ test.describe('assistant cards', () => {
     await app.captureScene('assistant-bounce');
   });
 
-  test('a doubtful amount on a photo', async ({ startApp, owner, page }) => {
-    // The fixture is read with confidence, so the list is given the choices of a blurred one.
-    await page.route(/\/drafts\?/, async (route) => {
-      const response = await route.fetch();
-      const json: Schemas['DraftPage'] = await response.json();
-      const box = { x: 0.635, y: 0.45, width: 0.13, height: 0.12 };
-      for (const draft of json.items) {
-        draft.parsed.amount = null;
-        draft.choices = ['1500.00', '7500.00'].map((value) => ({
-          field: 'amount',
-          value,
-          calculation: null,
-          box,
-        }));
-      }
-      await route.fulfill({ response, json });
-    });
+  test('a doubtful amount on a photo', async ({ startApp, owner }) => {
     const app = await startApp(owner);
     await app.openTab('assistant');
     await app.tapButtons('assistant:composer.addPhoto');
-    await chooseFixture(app.getControl('button', 'media:takePhoto'), 'photos/cheque.jpg');
-    await app.getControl('radio', /7,500/).waitFor(RECOGNITION_TIMEOUT);
+    await chooseFixture(app.getControl('button', 'media:takePhoto'), 'photos/cheque-boxed.jpg');
+    await app.getControl('radio', /2,750/).waitFor(RECOGNITION_TIMEOUT);
     await app.captureScene('assistant-photo-choices');
   });
 });

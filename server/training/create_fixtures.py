@@ -12,8 +12,9 @@ from PIL import Image, ImageOps
 
 from dev.fixtures import FIXTURES_DIRECTORY
 from dueleaf.recognition.results import ChequeReading
+from dueleaf.recognition.text.ink import TextBox
 from training.synthesis.camera import photograph_sheet
-from training.synthesis.cheque import ChequeSheet
+from training.synthesis.cheque import ChequeSheet, CodeLineWriter
 from training.synthesis.corpus import Corpus
 from training.synthesis.fonts import LANGUAGES
 from training.synthesis.sheet import Sheet
@@ -74,6 +75,25 @@ def draw_cheque(corpus: Corpus) -> Sheet:
     return ChequeSheet(Random(CHEQUE_SEED), corpus, "en", "print", cheque)
 
 
+def draw_boxed_cheque(corpus: Corpus) -> Sheet:
+    """A date in boxes, an unmarked amount, and a number that only the code line states."""
+    random = Random(SHEET_SEED)
+    sheet = Sheet(random, 1300, 600)
+    printer = corpus.create_writer(random, "print")
+    sheet.draw_text(printer, "Bank of Palestine Main Branch", (60, 70), 0.9)
+    sheet.draw_text(printer, "Pay to the order of", (60, 250), 0.7)
+    sheet.draw_text(printer, "Signature", (60, 430), 0.7)
+    sheet.draw_text(printer, "2750", (980, 300), 1.3)
+    for index, digit in enumerate("11042027"):
+        left = 860 + 46 * index
+        box = TextBox(left + 23, 80, 46, 46, 0)
+        sheet.draw_path(box.get_corners()[[0, 1, 2, 3, 0]], sheet.ink_level, 2)
+        sheet.draw_text(printer, digit, (left + 14, 80), 1)
+    code_line_writer = CodeLineWriter(random, corpus.fonts, "print", {})
+    sheet.draw_text(code_line_writer, '"203958" :89461: 7012345678"', (130, 540), 0.75)
+    return sheet
+
+
 def draw_flower() -> Sheet:
     sheet = Sheet(Random(SHEET_SEED), PAGE_WIDTH, PAGE_HEIGHT)
     angles = np.linspace(0, 2 * np.pi, 400)
@@ -97,6 +117,7 @@ def main() -> None:
         save_photo(f"notebook-{language}.jpg", draw_simple_page(corpus, language))
     save_photo("notebook-mixed.jpg", draw_mixed_page(corpus))
     save_photo("cheque.jpg", draw_cheque(corpus))
+    save_photo("cheque-boxed.jpg", draw_boxed_cheque(corpus))
     save_photo("unrelated.jpg", draw_flower())
 
 

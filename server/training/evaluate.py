@@ -3,7 +3,6 @@
 import argparse
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator
-from dataclasses import asdict, fields
 from pathlib import Path
 
 from dueleaf.recognition.photo import recognize_photo
@@ -12,6 +11,7 @@ from training import cases
 from training.scoring import CURRENCY, PageCase, score_matching, score_reading
 from training.synthesis.corpus import Corpus
 
+CHEQUE_FIELDS = ("amount", "bank", "number", "due_date")
 # A column's numerator and denominator.
 PERCENT_COLUMNS = {
     "Lines found": ("found", "expected"),
@@ -52,18 +52,20 @@ def report_cheques(cheque_cases: Iterable[tuple[bytes, ChequeReading]]) -> None:
     counts: Counter[tuple[str, str]] = Counter()
     for image_bytes, expected in cheque_cases:
         result = recognize_photo(image_bytes, [], CURRENCY)
-        for field, expected_value in asdict(expected).items():
+        for field in CHEQUE_FIELDS:
+            expected_value = getattr(expected, field)
             if not isinstance(result, ChequeReading):
                 counts[field, "Not seen as a cheque"] += 1
             elif (value := getattr(result, field)) is None:
-                counts[field, "Left empty"] += 1
+                is_offered = any(choice.value == expected_value for choice in result.choices)
+                counts[field, "One tap" if is_offered else "Left empty"] += 1
             else:
                 # A bank is returned without its legal form.
                 is_right = str(value) == str(expected_value).removesuffix(' בע"מ')
                 counts[field, "Right" if is_right else "Wrong"] += 1
-    outcomes = ("Right", "Left empty", "Wrong", "Not seen as a cheque")
+    outcomes = ("Right", "One tap", "Left empty", "Wrong", "Not seen as a cheque")
     print_row("Cheque field", *outcomes)
-    for name in (field.name for field in fields(ChequeReading)):
+    for name in CHEQUE_FIELDS:
         print_row(name, *(counts[name, outcome] for outcome in outcomes))
 
 

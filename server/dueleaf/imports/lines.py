@@ -12,7 +12,7 @@ from dueleaf.draft_store.models import Draft, DraftStatus
 from dueleaf.imports.customer_index import CustomerIndex
 from dueleaf.imports.duplicates import flag_duplicates
 from dueleaf.imports.keys import compute_digest
-from dueleaf.imports.models import DraftReading, ImportLine, ReviewReason
+from dueleaf.imports.models import DraftReading, ImportLine, LineKind, ReviewReason
 from dueleaf.imports.schemas import DraftLines, Line, LineBox
 from dueleaf.recognition.results import NotebookPage, PageLine
 
@@ -22,9 +22,12 @@ def build_page_lines(page: NotebookPage) -> DraftLines:
 
 
 def _build_page_line(page_line: PageLine) -> Line:
+    amount = page_line.amount
     line = Line(
+        kind=LineKind.TRANSACTION if page_line.note or page_line.is_payment else LineKind.BALANCE,
         name=page_line.name,
-        amount=page_line.amount,
+        amount=-amount if amount and page_line.is_payment else amount,
+        note=page_line.note,
         matched_customer_id=page_line.customer_id,
         suggested_customer_ids=list(page_line.suggested_customer_ids),
         box=LineBox.model_validate(page_line.box),

@@ -8,6 +8,8 @@ import numpy as np
 from PIL import Image, ImageOps
 
 from dueleaf.parsing.customers import KnownCustomer
+from dueleaf.recognition.cheques.code_line import find_code_line
+from dueleaf.recognition.cheques.digit_boxes import reread_boxed_digits
 from dueleaf.recognition.cheques.reader import is_cheque, read_cheque
 from dueleaf.recognition.pages.reader import read_page_lines
 from dueleaf.recognition.results import (
@@ -17,7 +19,8 @@ from dueleaf.recognition.results import (
     PhotoRefusal,
 )
 from dueleaf.recognition.text.ink import Array, extract_ink, scale_image
-from dueleaf.recognition.text.orientation import scan_upright
+from dueleaf.recognition.text.orientation import Scan, scan_upright
+from dueleaf.recognition.text.scan import Row
 
 _MAX_PIXEL_COUNT = 50_000_000
 _WORKING_SIDE = 2400
@@ -43,17 +46,22 @@ def recognize_photo(
     if isinstance(gray, PhotoRefusal):
         return gray
     scan = scan_upright(extract_ink(gray))
-    has_cheque_form = is_cheque(scan.rows)
+    code_line, form_rows = find_code_line(scan.ink, scan.rows)
+    has_cheque_form = is_cheque(form_rows, code_line)
     if document_type == "cheque" or (document_type is None and has_cheque_form):
-        return read_cheque(scan.rows, currency)
-    lines = read_page_lines(scan.rows, customers, currency, scan.locate_row)
+        return _read_cheque_form(scan, form_rows, code_line, currency)
+    lines = read_page_lines(scan.rows, customers, currency, scan.locate_boxes)
     complete_count = sum(bool(line.name and line.amount) for line in lines)
     if has_cheque_form and complete_count <= _MAX_CHEQUE_LINE_COUNT:
-        return read_cheque(scan.rows, currency)
+        return _read_cheque_form(scan, form_rows, code_line, currency)
     min_count = 1 if document_type else max(1, _MIN_COMPLETE_LINE_FRACTION * len(lines))
     if complete_count < min_count or scan.legibility < _MIN_LEGIBILITY:
         return PhotoRefusal("document_not_recognized")
     return NotebookPage(tuple(lines))
+
+
+def _read_cheque_form(scan: Scan, rows: list[Row], code_line: str, currency: str) -> ChequeReading:
+    return read_cheque(reread_boxed_digits(scan.ink, rows), code_line, currency, scan.locate_boxes)
 
 
 def _decode_image(image_bytes: bytes) -> Array | PhotoRefusal:

@@ -22,6 +22,8 @@ class PageLine:
     customer_id: UUID | None
     suggested_customer_ids: tuple[UUID, ...]
     needs_review: bool
+    note: str | None = None
+    is_payment: bool = False
 
 
 @dataclass(frozen=True)

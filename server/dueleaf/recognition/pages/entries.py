@@ -1,15 +1,16 @@
 """Tells apart the name and the numbers of one row."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from dueleaf.parsing.text import normalize_digits
 from dueleaf.recognition.text.alphabet import is_right_to_left
 from dueleaf.recognition.text.amounts import list_named_currencies
-from dueleaf.recognition.text.scan import Row, TextRun
+from dueleaf.recognition.text.scan import Row, TextRun, list_words
 from dueleaf.recognition.text.words import Word, join_words, merge_into_number
 
-_MAX_NAME_LENGTH = 120
+_MAX_TEXT_LENGTH = 120
+_SEPARATORS = " -:=,*#+/"
 _DATE_OR_PHONE = re.compile(r".*\d[/-]\d.*|\d\d?[.,]\d\d?[.,]\d\d(\d\d)?|[0+]\d{6,}")
 _SPACED_THOUSANDS = re.compile(r"\D?\d+ \d{3}([.,]\d\d?)?\D?")
 
@@ -22,10 +23,17 @@ class Entry:
     name_words: list[Word]
     numbers: list[Word]
     has_uncertain_layout: bool = False
+    note_words: list[Word] = field(default_factory=list)
+    is_payment: bool = False
 
     @property
     def name(self) -> str:
-        return join_words(self.name_words).strip(" -:=,*#+/")[:_MAX_NAME_LENGTH]
+        return join_words(self.name_words).strip(_SEPARATORS)[:_MAX_TEXT_LENGTH]
+
+    @property
+    def note(self) -> str:
+        text = " ".join(word.text for word in self.sort_words(self.note_words))
+        return text.strip(f"{_SEPARATORS}()")[:_MAX_TEXT_LENGTH]
 
     @property
     def amount_word(self) -> Word | None:
@@ -33,6 +41,12 @@ class Entry:
         if not self.numbers:
             return None
         return self.numbers[0 if is_right_to_left(self.name) else -1]
+
+    def sort_words(self, words: list[Word]) -> list[Word]:
+        """Return `words` in the reading order of most of the row's letters."""
+        letters = "".join(word.text for word in list_words(self.runs) if word.has_letters)
+        is_reversed = sum(map(is_right_to_left, letters)) > len(letters) / 2
+        return sorted(words, key=lambda word: word.left, reverse=is_reversed)
 
 
 def parse_row(row: Row) -> Entry:

@@ -17,9 +17,11 @@ from dueleaf.recognition.pages.headings import (
     may_have_total_label,
     remove_headings,
 )
-from dueleaf.recognition.pages.matching import match_customers, score_name
+from dueleaf.recognition.pages.matching import WrittenNameMatcher, score_name
+from dueleaf.recognition.pages.notes import separate_notes
 from dueleaf.recognition.results import PageLine
-from dueleaf.recognition.text.amounts import list_named_currencies, read_amount
+from dueleaf.recognition.text.amounts import list_named_currencies, read_amounts
+from dueleaf.recognition.text.ink import TextBox
 from dueleaf.recognition.text.scan import Row, list_words
 
 # Below the first probability an amount is left empty; below the second it is flagged.
@@ -38,7 +40,7 @@ def read_page_lines(
     rows: list[Row],
     customers: Sequence[KnownCustomer],
     currency: str,
-    locate_row: Callable[[Row], BoundingBox],
+    locate_boxes: Callable[[list[TextBox]], BoundingBox],
 ) -> list[PageLine]:
     entries = [entry for entry in extract_entries(rows) if not _is_noise(entry)]
     entries = [
@@ -46,10 +48,16 @@ def read_page_lines(
         for entry in remove_headings(entries)
         if _compute_strike_logit(entry) < _CERTAIN_STRIKE_LOGIT
     ]
-    entries = _remove_totals(entries, currency)
+    matcher = WrittenNameMatcher(customers)
+    entries = _remove_totals(separate_notes(entries, matcher), currency)
     return [
-        _build_line(entry, match, currency, locate_row(entry.runs))
-        for entry, match in zip(entries, match_customers(entries, customers), strict=True)
+        _build_line(
+            entry,
+            matcher.match_entry(entry),
+            currency,
+            locate_boxes([run.box for run in entry.runs]),
+        )
+        for entry in entries
     ]
 
 
@@ -64,9 +72,10 @@ def _compute_strike_logit(entry: Entry) -> float:
 
 
 def _read_entry_amount(entry: Entry, currency: str) -> tuple[Decimal | None, float]:
-    if entry.amount_word is None:
+    probabilities = read_amounts(entry.amount_word, currency) if entry.amount_word else {}
+    if not probabilities:
         return None, 0
-    amount, probability = read_amount(entry.amount_word, currency)
+    amount, probability = max(probabilities.items(), key=lambda item: item[1])
     return amount if probability >= _MIN_AMOUNT_PROBABILITY else None, probability
 
 
@@ -86,34 +95,49 @@ def _remove_totals(entries: list[Entry], currency: str) -> list[Entry]:
         may_be_total = entry is entries[-1] and (
             is_exact_sum or (is_large and may_have_total_label(entry))
         )
-        is_doubtful = may_be_total or has_total_label(entry)
-        debts.append(replace(entry, has_uncertain_layout=True) if is_doubtful else entry)
+        needs_review = may_be_total or has_total_label(entry)
+        debts.append(replace(entry, has_uncertain_layout=True) if needs_review else entry)
         amounts.append(amount or Decimal(0))
     return debts
 
 
-def _names_other_currency(entry: Entry, currency: str) -> bool:
-    units = [
-        word for word in list_words(entry.runs) if word.has_letters and word not in entry.name_words
-    ]
-    return any(currency not in list_named_currencies(unit.text) for unit in units)
+def _has_other_currency(entry: Entry, currency: str) -> bool:
+    return any(
+        (codes := list_named_currencies(word.text)) and currency not in codes
+        for word in list_words(entry.runs)
+        if word.has_letters and word not in entry.name_words
+    )
 
 
 def _build_line(entry: Entry, match: CustomerMatch, currency: str, box: BoundingBox) -> PageLine:
     amount, amount_probability = _read_entry_amount(entry, currency)
+    # A payment is expected to come from an existing customer.
     is_name_certain = match.customer_id is not None or (
-        not match.suggested_customer_ids
+        not (match.suggested_customer_ids or entry.is_payment)
         and math.exp(score_name(entry, entry.name)) >= _CONFIDENT_NAME_PROBABILITY
     )
     is_amount_certain = (
         amount_probability >= _CONFIDENT_AMOUNT_PROBABILITY
         and len(entry.numbers) == 1
-        and not _names_other_currency(entry, currency)
+        and not _has_other_currency(entry, currency)
+    )
+    # An illegible note may be a payment word.
+    is_type_certain = entry.is_payment or all(
+        word.compute_probability() >= _CONFIDENT_NAME_PROBABILITY for word in entry.note_words
     )
     may_be_struck = any(run.strike_logit > _POSSIBLE_STRIKE_LOGIT for run in entry.runs)
     needs_review = (
-        not (is_name_certain and is_amount_certain) or may_be_struck or entry.has_uncertain_layout
+        not (is_name_certain and is_amount_certain and is_type_certain)
+        or may_be_struck
+        or entry.has_uncertain_layout
     )
     return PageLine(
-        entry.name, amount, box, match.customer_id, match.suggested_customer_ids, needs_review
+        entry.name,
+        amount,
+        box,
+        match.customer_id,
+        match.suggested_customer_ids,
+        needs_review,
+        note=entry.note or None,
+        is_payment=entry.is_payment,
     )

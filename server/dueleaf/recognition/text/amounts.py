@@ -4,7 +4,7 @@ import re
 from decimal import Decimal
 
 from dueleaf.parsing.amounts import InvalidAmountError, list_currency_codes, parse_amount
-from dueleaf.recognition.text.words import Word, read_value
+from dueleaf.recognition.text.words import Word, read_values
 
 # Marks that prevent adding digits to an amount: "#500#", "**500**", "=500=", "500/-", "500.-".
 _GUARD_MARKS = re.compile(r"^[#*=:]+|(?:[#*=:]+|\.-|/[-.]?)$")
@@ -14,17 +14,17 @@ _ARABIC_DECIMAL_SEPARATOR = re.compile(r",(?=[٠-٩]{1,2}\D*$)")
 _ARABIC_ZERO = re.compile(r"(?<=[٠-٩])\.(?![٠-٩]{1,3}\D*$)")
 
 
-def read_amount(word: Word, currency: str) -> tuple[Decimal | None, float]:
-    """Return the likeliest valid amount and its probability."""
+def read_amounts(word: Word, currency: str, start_index: int = 0) -> dict[Decimal, float]:
+    """Return the probability of each valid amount in the characters from `start_index`."""
 
     def parse_reading(text: str) -> Decimal | None:
-        text = _ARABIC_ZERO.sub("٠", _GUARD_MARKS.sub("", text))
+        text = _ARABIC_ZERO.sub("٠", _GUARD_MARKS.sub("", text[start_index:]))
         try:
             return parse_amount(_ARABIC_DECIMAL_SEPARATOR.sub("٫", text), currency)
         except InvalidAmountError:
             return None
 
-    return read_value(word, parse_reading)
+    return read_values(word, parse_reading)
 
 
 def list_named_currencies(text: str) -> list[str]:

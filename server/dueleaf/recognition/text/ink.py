@@ -41,6 +41,11 @@ class TextBox:
         center_x, center_y = self.get_axes()[0] * distance / 2 + [self.center_x, self.center_y]
         return TextBox(center_x, center_y, self.width + distance, self.height, self.angle)
 
+    def add_margins(self, horizontal: float, vertical: float) -> "TextBox":
+        """The margins are in units of the box's height."""
+        width, height = self.width + 2 * horizontal * self.height, self.height * (1 + 2 * vertical)
+        return TextBox(self.center_x, self.center_y, width, height, self.angle)
+
     def get_corners(self) -> Array:
         """Return the corners clockwise from the top-left one."""
         signs = np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]])
@@ -57,6 +62,16 @@ def fit_box(corners: Array) -> TextBox:
     return TextBox(float(center_x), float(center_y), width, height, math.atan2(along_y, along_x))
 
 
+def merge_boxes(boxes: list[TextBox]) -> TextBox:
+    """Return the box around `boxes`, at the angle of the widest."""
+    main_box = max(boxes, key=lambda box: box.width)
+    axes = main_box.get_axes()
+    corners = np.vstack([box.get_corners() for box in boxes]) @ axes.T
+    center_x, center_y = (corners.min(axis=0) + corners.max(axis=0)) / 2 @ axes
+    width, height = np.ptp(corners, axis=0)
+    return TextBox(center_x, center_y, width, height, main_box.angle)
+
+
 def scale_image(image: Array, factor: float) -> Array:
     size = (max(1, round(image.shape[1] * factor)), max(1, round(image.shape[0] * factor)))
     return cv2.resize(image, size, interpolation=cv2.INTER_AREA if factor < 1 else cv2.INTER_CUBIC)
@@ -71,14 +86,19 @@ def extract_ink(gray: Array) -> Array:
     return cv2.divide(cv2.subtract(paper, gray), np.maximum(paper, floor), scale=255)
 
 
-def crop_text(ink: Array, box: TextBox) -> Array:
-    """Return the box level, CROP_HEIGHT pixels high and stretched to full contrast."""
-    width = max(2, round(box.width + 2 * HORIZONTAL_MARGIN * box.height))
-    height = max(2, round(box.height * (1 + 2 * VERTICAL_MARGIN)))
+def crop_box(ink: Array, box: TextBox) -> Array:
+    """Return the content of `box`, level."""
+    width, height = max(2, round(box.width)), max(2, round(box.height))
     rotation = box.get_axes().T
     origin = np.array([box.center_x, box.center_y]) - rotation @ [width / 2, height / 2]
     flags = cv2.INTER_CUBIC | cv2.WARP_INVERSE_MAP
-    crop = cv2.warpAffine(ink, np.column_stack([rotation, origin]), (width, height), flags=flags)
+    return cv2.warpAffine(ink, np.column_stack([rotation, origin]), (width, height), flags=flags)
+
+
+def crop_text(ink: Array, box: TextBox) -> Array:
+    """Return the box level, CROP_HEIGHT pixels high and stretched to full contrast."""
+    crop = crop_box(ink, box.add_margins(HORIZONTAL_MARGIN, VERTICAL_MARGIN))
+    height, width = crop.shape
     scaled_width = round(width * HORIZONTAL_STRETCH * CROP_HEIGHT / height)
     size = (min(max(scaled_width, 16), MAX_CROP_WIDTH), CROP_HEIGHT)
     interpolation = cv2.INTER_AREA if height > CROP_HEIGHT * 1.3 else cv2.INTER_LINEAR

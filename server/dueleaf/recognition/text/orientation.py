@@ -6,27 +6,29 @@ import numpy as np
 
 from dueleaf.core.geometry import BoundingBox
 from dueleaf.recognition.text.detection import detect_text
-from dueleaf.recognition.text.ink import Array
+from dueleaf.recognition.text.ink import Array, TextBox
 from dueleaf.recognition.text.scan import Row, list_words, scan_rows
 
 _SAMPLE_RUN_COUNT = 10
 _UPRIGHT_LEGIBILITY = 0.65
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Scan:
-    """The text of an image after `quarter_turns` counterclockwise, which gave it `shape`."""
+    """The text of an image after `quarter_turns` counterclockwise, which made it `ink`."""
 
     rows: list[Row]
     quarter_turns: int
-    shape: tuple[int, ...]
+    ink: Array
 
     @property
     def legibility(self) -> float:
         return _compute_legibility(self.rows)
 
-    def locate_row(self, row: Row) -> BoundingBox:
-        corners = (np.vstack([run.box.get_corners() for run in row]) / self.shape[::-1]).clip(0, 1)
+    def locate_boxes(self, boxes: list[TextBox]) -> BoundingBox:
+        corners = (np.vstack([box.get_corners() for box in boxes]) / self.ink.shape[::-1]).clip(
+            0, 1
+        )
         for _ in range(self.quarter_turns):
             corners = np.column_stack([1 - corners[:, 1], corners[:, 0]])
         return BoundingBox(*corners.min(axis=0).tolist(), *np.ptp(corners, axis=0).tolist())
@@ -43,7 +45,7 @@ def scan_upright(ink: Array) -> Scan:
         if _compute_legibility(sample) >= _UPRIGHT_LEGIBILITY:
             break
     _, quarter_turns, rotated, detections = max(candidates, key=lambda candidate: candidate[0])
-    return Scan(scan_rows(rotated, detections), quarter_turns, rotated.shape)
+    return Scan(scan_rows(rotated, detections), quarter_turns, rotated)
 
 
 def _compute_legibility(rows: list[Row]) -> float:

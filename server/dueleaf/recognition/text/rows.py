@@ -5,7 +5,7 @@ from dataclasses import replace
 import numpy as np
 
 from dueleaf.recognition.text.detection import Detection
-from dueleaf.recognition.text.ink import Array
+from dueleaf.recognition.text.ink import Array, merge_boxes
 
 # In text heights.
 _MAX_ROW_OFFSET = 0.8
@@ -90,10 +90,5 @@ def _merge_neighbors(row: list[Detection]) -> list[Detection]:
 
 
 def _merge_detections(first: Detection, second: Detection) -> Detection:
-    wider = max(first, second, key=lambda detection: detection.box.width)
-    axes = wider.box.get_axes()
-    corners = np.vstack([first.box.get_corners(), second.box.get_corners()]) @ axes.T
-    center_x, center_y = (corners.min(axis=0) + corners.max(axis=0)) / 2 @ axes
-    width, height = np.ptp(corners, axis=0)
-    box = replace(wider.box, center_x=center_x, center_y=center_y, width=width, height=height)
-    return replace(wider, box=box)
+    main_detection = max(first, second, key=lambda detection: detection.box.width)
+    return replace(main_detection, box=merge_boxes([first.box, second.box]))

@@ -27,7 +27,7 @@ Row = list[TextRun]
 
 def scan_rows(ink: Array, detections: list[Detection]) -> list[Row]:
     rows = [
-        [run for detection in row if (run := _read_run(ink, detection)).words]
+        [run for detection in row if (run := read_run(ink, detection)).words]
         for row in group_rows(detections)
     ]
     return [row for row in rows if row]
@@ -37,7 +37,7 @@ def list_words(row: Row) -> list[Word]:
     return [word for run in row for word in run.words]
 
 
-def _read_run(ink: Array, detection: Detection) -> TextRun:
+def read_run(ink: Array, detection: Detection) -> TextRun:
     # The detector tends to miss a final Arabic-Indic zero, which is only a dot.
     box = detection.box.extend_right(0.25 * detection.box.height)
     crop = crop_text(ink, box)

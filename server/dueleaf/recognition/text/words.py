@@ -128,13 +128,11 @@ def join_words(words: Sequence[Word]) -> str:
     return " ".join(texts)
 
 
-def read_value(word: Word, parse: Callable[[str], Value | None]) -> tuple[Value | None, float]:
-    """Return the likeliest value that `parse` finds in a number, and its mean probability."""
+def read_values(word: Word, parse: Callable[[str], Value | None]) -> dict[Value, float]:
+    """Return the mean probability of each value that `parse` finds in a number's readings."""
     probabilities: dict[Value, float] = defaultdict(float)
     for frames in word.outputs:
         for text, probability in ctc.search_readings(frames, word.script + _SYMBOLS).items():
             if (value := parse(text)) is not None:
                 probabilities[value] += probability / len(word.outputs)
-    if not probabilities:
-        return None, 0
-    return max(probabilities.items(), key=lambda item: item[1])
+    return probabilities

@@ -1,10 +1,14 @@
 import json
 from io import BytesIO
+from uuid import UUID
 
 import numpy as np
 from PIL import Image
 
 from dev.fixtures import read_fixture
+from dueleaf.core.geometry import BoundingBox
+from dueleaf.parsing.customers import KnownCustomer
+from dueleaf.recognition.pages.reader import read_page_lines
 from dueleaf.recognition.text.alphabet import (
     ALPHABET,
     BLANK,
@@ -39,6 +43,11 @@ def encode_image(image, image_format="JPEG", **options):
 
 def summarize_lines(lines):
     return [{"name": line.name, "amount": str(line.amount)} for line in lines]
+
+
+def read_lines(rows, customer_names=(), currency="ILS"):
+    customers = [KnownCustomer(UUID(int=index), name) for index, name in enumerate(customer_names)]
+    return read_page_lines(rows, customers, currency, lambda boxes: BoundingBox(0, 0, 1, 1))
 
 
 def build_rows(*texts):

@@ -4,18 +4,10 @@ from uuid import UUID
 
 import pytest
 
-from dueleaf.core.geometry import BoundingBox
-from dueleaf.parsing.customers import KnownCustomer
-from dueleaf.recognition.pages.reader import read_page_lines
-from tests.recognition.photos.support import build_rows, summarize_lines
+from tests.recognition.photos.support import build_rows, read_lines, summarize_lines
 
 DEBT_ROWS = ["Sam Reed | 250", "Dana Fox | 80"]
 DEBT_LINES = [{"name": "Sam Reed", "amount": "250.00"}, {"name": "Dana Fox", "amount": "80.00"}]
-
-
-def read_lines(rows, customer_names=(), currency="ILS"):
-    customers = [KnownCustomer(UUID(int=index), name) for index, name in enumerate(customer_names)]
-    return read_page_lines(rows, customers, currency, lambda row: BoundingBox(0, 0, 1, 1))
 
 
 @pytest.mark.parametrize(

@@ -19,6 +19,7 @@ from tests.recognition.photos.support import (
 )
 
 ENGLISH_PAGE = "notebook-en.jpg"
+BOXED_CHEQUE = "cheque-boxed.jpg"
 SIMPLE_PAGES = [ENGLISH_PAGE, "notebook-ar.jpg", "notebook-he.jpg"]
 
 
@@ -113,6 +114,25 @@ def test_cheque_is_recognized_and_read():
     result = recognize_photo(read_photo("cheque.jpg"), [], "ILS")
 
     assert result == ChequeReading(Decimal("1500.00"), "Arab Bank", "000417", date(2027, 3, 5))
+
+
+def test_number_is_read_from_the_code_line():
+    assert recognize_photo(read_photo(BOXED_CHEQUE), [], "ILS").number == "203958"
+
+
+def test_date_is_read_from_printed_boxes():
+    assert recognize_photo(read_photo(BOXED_CHEQUE), [], "ILS").due_date == date(2027, 4, 11)
+
+
+def test_crop_of_a_choice_shows_its_amount():
+    image = open_photo(BOXED_CHEQUE)
+    box = recognize_photo(read_photo(BOXED_CHEQUE), [], "ILS").choices[0].box
+    left, top = box.x * image.width, box.y * image.height
+    crop = image.crop((left, top, left + box.width * image.width, top + box.height * image.height))
+
+    result = recognize_photo(encode_image(crop), [], "ILS", "cheque")
+
+    assert result.choices[0].value == Decimal(2750)
 
 
 def test_illegible_photo_declared_a_cheque_has_no_fields():
