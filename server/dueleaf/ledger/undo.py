@@ -39,6 +39,9 @@ async def get_undoable_entry(transaction: BusinessTransaction, entry_id: UUID) -
 async def undo_entry(transaction: BusinessTransaction, entry_id: UUID) -> None:
     entry = await get_undoable_entry(transaction, entry_id)
     if entry.cheque_id is not None and entry.category is not EntryCategory.FEE:
+        if entry.type is EntryType.DEBT:
+            # After a correction, only the payment has the `first_created_at` of the first cheque.
+            await get_undoable_entry(transaction, entry.cheque_id)
         await undo_cheque_entry(transaction, entry, entry.cheque_id)
         return
     customers = await reverse_entries(transaction, [entry])

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID, uuid5
 
 from tests.support.cheques import correct_cheque, get_cheque, patch_cheque, post_cheque_correction
 from tests.support.http import read_error
@@ -10,6 +11,7 @@ from tests.support.ledger import (
     get_entry,
     post_bounce,
     post_clear,
+    post_undo,
 )
 
 
@@ -92,5 +94,18 @@ async def test_correction_does_not_renew_the_24_hours_of_a_recorder(recorder, cu
     clock.freeze(clock.now() + timedelta(hours=2))
 
     response = await post_cheque_correction(recorder, corrected_id, customer_id)
+
+    assert read_error(response) == (403, "owner_required")
+
+
+async def test_matching_debt_does_not_renew_the_24_hours_of_a_recorder(
+    recorder, customer_id, clock
+):
+    cheque_id = await create_cheque(recorder, customer_id)
+    clock.freeze(clock.now() + timedelta(hours=23))
+    corrected_id = await correct_cheque(recorder, cheque_id, customer_id, alreadyDeducted=True)
+    clock.freeze(clock.now() + timedelta(hours=2))
+
+    response = await post_undo(recorder, uuid5(UUID(corrected_id), "debt"))
 
     assert read_error(response) == (403, "owner_required")
