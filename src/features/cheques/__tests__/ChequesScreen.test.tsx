@@ -245,8 +245,8 @@ describe("a row's menu", () => {
 });
 
 describe('a selection', () => {
-  async function selectTwoCheques() {
-    const cheques = [CHEQUE, LATER, { ...LATER, id: 'unselected', number: '901' }];
+  async function selectTwoCheques(secondCheque = LATER) {
+    const cheques = [CHEQUE, secondCheque, { ...LATER, id: 'unselected', number: '901' }];
     const result = await renderCheques({ cheques, isOffline: true });
     await pressButton('Select cheques');
     await pressControl('checkbox', 'Select all: Due');
@@ -272,5 +272,13 @@ describe('a selection', () => {
       { kind, cheque: { id: expect.not.stringMatching('unselected') } },
       { kind, cheque: { id: expect.not.stringMatching('unselected') } },
     ]);
+  });
+
+  test('does not deposit a cheque that was passed on', async () => {
+    const { getWrites } = await selectTwoCheques({ ...LATER, location: 'endorsed' });
+
+    await pressButton('Mark deposited');
+
+    expect(getWrites()).toMatchObject([{ cheque: { id: CHEQUE.id } }]);
   });
 });

@@ -21,7 +21,7 @@ export function SelectionBar({ cheques, onSaved }: SelectionBarProps) {
   const styles = useStyles();
   const clearCheques = useClearCheques(onSaved);
   const { depositCheques } = useUpdateCheques(onSaved);
-  const undepositedCheques = cheques.filter(({ location }) => location !== 'deposited');
+  const inHandCheques = cheques.filter(({ location }) => location === 'in_hand');
 
   return (
     <View style={styles.bar}>
@@ -42,8 +42,8 @@ export function SelectionBar({ cheques, onSaved }: SelectionBarProps) {
           variant="tinted"
           tone="cheque"
           label={t('deposit.action')}
-          isDisabled={undepositedCheques.length === 0}
-          onPress={() => depositCheques(undepositedCheques)}
+          isDisabled={inHandCheques.length === 0}
+          onPress={() => depositCheques(inHandCheques)}
         />
       </ButtonRow>
     </View>
