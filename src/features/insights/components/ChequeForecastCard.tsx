@@ -15,13 +15,14 @@ import { buildChequeForecast } from '../model/chequeForecast';
 const BAR_HEIGHT = 8;
 
 export function ChequeForecastCard() {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'cheques']);
   const language = useLanguage();
   const forecast = buildChequeForecast(usePendingCheques(), useToday());
   const maxAmount = Math.max(...forecast.map(({ amount }) => amount));
 
   function formatPeriod(period: string): string {
     if (period === 'pastDue' || period === 'later') return t(`forecast.${period}`);
+    if (period === 'deposited' || period === 'endorsed') return t(`cheques:locations.${period}`);
     return formatDate(period, language, 'monthYear');
   }
 
