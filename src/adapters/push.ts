@@ -1,11 +1,12 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { i18n } from '@/shared/i18n';
 import type { NotificationPermission, Push } from '@/shared/services';
 
 /** The server addresses the same channel in `adapters/gorush.py`. */
 const ANDROID_CHANNEL_ID = 'cheques';
+const ANDROID_15_API_LEVEL = 35;
 
 /** Android needs a channel before it prompts or notifies. A later call translates its name. */
 async function createChannel(): Promise<void> {
@@ -39,10 +40,22 @@ function subscribeToTaps(listener: (chequeId: string) => void): () => void {
 }
 
 export function createPush(): Push {
+  const launchTime = Date.now();
   // React Native's `performance.now()` counts from the system's boot. It leaves out deep sleep,
   // so the boot was at this instant or earlier.
-  const latestBootTime = Date.now() - performance.now();
+  const latestBootTime = launchTime - performance.now();
   const tappedChequeIds = new Set<string>();
+
+  /**
+   * On BOOT_COMPLETED, expo-notifications drops past triggers without showing them. Android 15 also
+   * sends it when the user opens a force-stopped app. No background task runs before that.
+   */
+  function mayBeDropped(triggerAt: number): boolean {
+    if (Platform.OS !== 'android') return false;
+    const mayFollowForceStop =
+      Platform.Version >= ANDROID_15_API_LEVEL && AppState.currentState === 'active';
+    return triggerAt <= (mayFollowForceStop ? launchTime : latestBootTime);
+  }
 
   // Without a handler, a notification that arrives in the foreground is not shown.
   Notifications.setNotificationHandler({
@@ -90,11 +103,10 @@ export function createPush(): Push {
       });
     },
     async wasShown({ chequeId, triggerAt }) {
-      // A force stop erases Android's alarm and leaves the request scheduled.
+      // Before Android 15, a force stop erases the alarm and leaves the request scheduled.
       const scheduled = await Notifications.getAllScheduledNotificationsAsync();
       if (scheduled.some(({ identifier }) => identifier === chequeId)) return false;
-      if (Platform.OS !== 'android' || latestBootTime < triggerAt) return true;
-      // When Android boots, expo-notifications drops past triggers without showing them.
+      if (!mayBeDropped(triggerAt)) return true;
       const presented = await Notifications.getPresentedNotificationsAsync();
       return (
         tappedChequeIds.has(chequeId) ||

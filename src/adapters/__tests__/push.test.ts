@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createPush } from '../push';
 
@@ -98,34 +98,29 @@ describe('on Android, a notification that was due two hours ago', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
+  const DEFAULT_DEVICE = {
+    apiLevel: 34,
+    appState: 'active',
+    uptimeHours: 3,
+    scheduled: [] as object[],
+    presented: [] as object[],
+  };
+
   test.each([
-    { name: 'the phone stayed on', uptimeHours: 3, scheduled: [], presented: [], expected: true },
-    {
-      name: 'a force stop left it scheduled',
-      uptimeHours: 3,
-      scheduled: [request],
-      presented: [],
-      expected: false,
-    },
-    {
-      name: 'the phone has booted since',
-      uptimeHours: 1,
-      scheduled: [],
-      presented: [],
-      expected: false,
-    },
-    {
-      name: 'it is still visible',
-      uptimeHours: 1,
-      scheduled: [],
-      presented: [{ request }],
-      expected: true,
-    },
-  ])('has wasShown=$expected if $name', async ({ uptimeHours, scheduled, presented, expected }) => {
+    ['the phone stayed on', true, {}],
+    ['a force stop left it scheduled', false, { scheduled: [request] }],
+    ['the phone has booted since', false, { uptimeHours: 1 }],
+    ['it is still visible', true, { uptimeHours: 1, presented: [{ request }] }],
+    ['the launch may follow a force stop on Android 15', false, { apiLevel: 35 }],
+    ['Android 15 runs the background task', true, { apiLevel: 35, appState: 'background' }],
+  ])('if %s, has wasShown=%s', async (_name, expected, overrides) => {
+    const device = { ...DEFAULT_DEVICE, ...overrides };
     jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(performance, 'now').mockReturnValue(uptimeHours * HOUR_MS);
-    nativeModule.getAllScheduledNotificationsAsync.mockResolvedValue(scheduled);
-    nativeModule.getPresentedNotificationsAsync.mockResolvedValue(presented);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(device.apiLevel);
+    Object.assign(AppState, { currentState: device.appState });
+    jest.spyOn(performance, 'now').mockReturnValue(device.uptimeHours * HOUR_MS);
+    nativeModule.getAllScheduledNotificationsAsync.mockResolvedValue(device.scheduled);
+    nativeModule.getPresentedNotificationsAsync.mockResolvedValue(device.presented);
 
     const wasShown = await createPush().wasShown({
       ...CONTENT,
