@@ -5,8 +5,8 @@ import { createNativeServices } from '@/adapters';
 import { scheduleBackgroundTask } from '@/adapters/backgroundTask';
 import type * as CrashReports from '@/adapters/crashReports';
 import { App } from '@/app/App';
+import { runBackgroundTask } from '@/app/runBackgroundTask';
 import type { Services } from '@/shared/services';
-import { syncInBackground } from '@/shared/session';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -22,5 +22,5 @@ if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
 
 const services = { ...createNativeServices(apiUrl), reportError };
 
-scheduleBackgroundTask(() => syncInBackground(services));
+scheduleBackgroundTask(() => runBackgroundTask(services));
 registerRootComponent(() => createElement(App, { services }));

@@ -1,7 +1,7 @@
 import { createNativeServices } from '@/adapters';
 import { scheduleBackgroundTask } from '@/adapters/backgroundTask';
 import { App } from '@/app/App';
-import { syncInBackground } from '@/shared/session';
+import { runBackgroundTask } from '@/app/runBackgroundTask';
 
 import { getDevApiUrl } from './apiUrl';
 import { createDevServices } from './devServices';
@@ -15,7 +15,7 @@ const services = {
   push: withFakePushService(nativeServices.push, apiUrl),
 };
 
-scheduleBackgroundTask(() => syncInBackground(services));
+scheduleBackgroundTask(() => runBackgroundTask(services));
 
 export default function PhoneApp() {
   return <App services={services} />;

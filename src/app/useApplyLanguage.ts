@@ -1,26 +1,21 @@
 import { useEffect, useState } from 'react';
 
-import {
-  getDeviceLanguage,
-  i18n,
-  isRightToLeft,
-  useLanguagePreview,
-  type Language,
-} from '@/shared/i18n';
+import { i18n, isRightToLeft, useLanguagePreview, type Language } from '@/shared/i18n';
 import { usePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
 import { useSession } from '@/shared/session';
 
+import { selectLanguage } from './selectLanguage';
+
 /**
- * Applies the language chosen on this device, or else the business's, or else the system's, and
- * returns true once one is applied. A change waits until `canReload` is true, because a new
- * layout direction reloads the app.
+ * Applies the language, and returns true once one is applied. A change waits until `canReload` is
+ * true, because a new layout direction reloads the app.
  */
 export function useApplyLanguage(canReload: boolean): boolean {
   const { setLayoutDirection } = useServices();
   const { profile } = useSession();
   const preferredLanguage = usePreferences((preferences) => preferences.language);
-  const language = preferredLanguage ?? profile?.business?.language ?? getDeviceLanguage();
+  const language = selectLanguage(preferredLanguage, profile);
   const [appliedLanguage, setAppliedLanguage] = useState<Language | null>(null);
 
   useEffect(() => {

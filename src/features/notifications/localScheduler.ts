@@ -7,6 +7,8 @@ import { createRecordStorage } from '@/shared/storage';
 
 import { buildSchedule, type NotificationRecord, type ScheduleInput } from './model/schedule';
 
+type LocalScheduler = (input: ScheduleInput) => Promise<void>;
+
 const STORAGE_KEY = 'notifications/records';
 const RECORDS_FORMAT = {
   version: 1,
@@ -23,6 +25,8 @@ const RECORDS_FORMAT = {
 const storage = createRecordStorage(AsyncStorage);
 /** Shared with `clearLocalSchedule`, so that an update in progress cannot outlive a sign-out. */
 const runExclusive = createMutex();
+/** The React tree and the background task share a scheduler, since it holds records in memory. */
+const schedulers = new WeakMap<Push, LocalScheduler>();
 
 async function loadRecords(): Promise<NotificationRecord[]> {
   const [records] = await storage.read(RECORDS_FORMAT, [STORAGE_KEY]);
@@ -30,7 +34,7 @@ async function loadRecords(): Promise<NotificationRecord[]> {
 }
 
 /** Returns a function that makes the system's scheduled notifications match `input`. */
-export function createLocalScheduler(push: Push): (input: ScheduleInput) => Promise<void> {
+export function createLocalScheduler(push: Push): LocalScheduler {
   // Also held in memory, so that full storage does not repeat a notification at every update.
   let records: NotificationRecord[] | undefined;
   // Empty at launch, so everything is scheduled again: a force stop erases Android's alarms.
@@ -73,7 +77,14 @@ export function createLocalScheduler(push: Push): (input: ScheduleInput) => Prom
   return (input) => runExclusive(() => updateSchedule(input));
 }
 
+export function updateLocalSchedule(push: Push, input: ScheduleInput): Promise<void> {
+  const updateSchedule = schedulers.get(push) ?? createLocalScheduler(push);
+  schedulers.set(push, updateSchedule);
+  return updateSchedule(input);
+}
+
 export function clearLocalSchedule(push: Push): Promise<void> {
+  schedulers.delete(push);
   return runExclusive(async () => {
     await push.clearNotifications();
     await storage.remove([STORAGE_KEY]);

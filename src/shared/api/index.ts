@@ -12,5 +12,5 @@ export {
 } from './queryClient';
 export { persistQueries } from './queryPersistence';
 export type { ResponseBody, Schemas } from './types';
-export { useCapabilities, useHasCapability } from './useCapabilities';
+export { getCachedCapabilities, useCapabilities, useHasCapability } from './useCapabilities';
 export { useErrorMessage } from './useErrorMessage';

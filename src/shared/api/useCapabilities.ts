@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from './ApiContext';
 import { unwrapResponse } from './client';
@@ -15,6 +15,12 @@ export function useCapabilities(): UseQueryResult<ResponseBody<'/capabilities'>>
     queryFn: () => unwrapResponse(api.GET('/capabilities')),
     staleTime: STALE_TIME_MS,
   });
+}
+
+export function getCachedCapabilities(
+  queryClient: QueryClient,
+): ResponseBody<'/capabilities'> | undefined {
+  return queryClient.getQueryData([CAPABILITIES_QUERY_KEY]);
 }
 
 /** Returns false until the capabilities are loaded. */

@@ -1,5 +1,6 @@
 export type { EndedMembership } from './memberships';
 export type { Business, Member, Profile } from './profile';
+export type { Session } from './session';
 export * from './sessionHooks';
 export { SessionProvider } from './SessionProvider';
 export { deviceStorage, syncInBackground } from './sharedSession';

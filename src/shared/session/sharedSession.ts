@@ -62,9 +62,20 @@ export function getSharedSession(services: Services): SharedSession {
   return sharedSession;
 }
 
-/** Sends the signed-in member's writes and uploads. It needs no React tree. */
-export async function syncInBackground(services: Services): Promise<void> {
-  const { session, acquire, release } = getSharedSession(services);
+/**
+ * Sends the signed-in member's writes and uploads, and then calls `afterSync` while the session is
+ * open. It needs no React tree.
+ */
+export async function syncInBackground(
+  services: Services,
+  afterSync?: (session: Session, queryClient: QueryClient) => Promise<void>,
+): Promise<void> {
+  const { session, queryClient, acquire, release } = getSharedSession(services);
   await acquire();
-  await session.syncNow().finally(release);
+  try {
+    await session.syncNow();
+    await afterSync?.(session, queryClient);
+  } finally {
+    await release();
+  }
 }

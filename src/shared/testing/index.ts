@@ -8,7 +8,7 @@ export * from './interactions';
 export { listStoredKeys } from './listStoredKeys';
 export { openTestLedger } from './openTestLedger';
 export * from './photos';
-export { prepareDevice } from './prepareDevice';
+export { prepareDevice, type DeviceOptions } from './prepareDevice';
 export { renderScreen, type RenderOptions } from './renderScreen';
 export * from './uploadBuilders';
 export { withRestartButton } from './withRestartButton';

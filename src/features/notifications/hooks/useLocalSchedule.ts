@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { ignoreError } from '@/shared/async';
 import { useLanguage } from '@/shared/i18n';
@@ -7,7 +7,7 @@ import { useServices } from '@/shared/services';
 import { useBusiness, useToday } from '@/shared/session';
 
 import { useNotificationMode } from './useNotificationMode';
-import { createLocalScheduler } from '../localScheduler';
+import { updateLocalSchedule } from '../localScheduler';
 
 /** Synchronises local notifications with the pending cheques. Any other mode cancels them. */
 export function useLocalSchedule(): void {
@@ -18,27 +18,16 @@ export function useLocalSchedule(): void {
   const mode = useNotificationMode();
   // A new day frees capacity for later cheques.
   const today = useToday();
-  const [updateSchedule] = useState(() => createLocalScheduler(push));
 
   useEffect(() => {
     if (!isLoaded || mode === 'unknown') return;
     // The next change or launch repeats an update that failed.
-    updateSchedule({
+    updateLocalSchedule(push, {
       pendingCheques: mode === 'local' ? pendingCheques : [],
       customersById,
       timezone,
       currency,
       language,
     }).catch(ignoreError);
-  }, [
-    updateSchedule,
-    isLoaded,
-    mode,
-    pendingCheques,
-    customersById,
-    timezone,
-    currency,
-    language,
-    today,
-  ]);
+  }, [push, isLoaded, mode, pendingCheques, customersById, timezone, currency, language, today]);
 }
