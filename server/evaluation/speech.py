@@ -64,9 +64,10 @@ def score_utterance(
 def evaluate_synthetic_speech(language: Language, arguments: argparse.Namespace) -> None:
     data = load_utterance_data(language)
     voice_group = arguments.voices or next(iter(data["voices"]))
+    businesses = data["businesses"][arguments.set][: arguments.business_count]
     utterances = [
         utterance
-        for seed, business in enumerate(data["businesses"][arguments.set], arguments.seed)
+        for seed, business in enumerate(businesses, arguments.seed)
         for utterance in build_utterances(data, business, data["voices"][voice_group], seed)
     ]
     with Pool(arguments.process_count) as pool:
@@ -106,6 +107,7 @@ def main() -> None:
     )
     parser.add_argument("--set", choices=["held-out", "tuning"], default="held-out")
     parser.add_argument("--seed", type=int, default=0)
+    parser.add_argument("--business-count", type=int, default=1, help="English has three")
     parser.add_argument("--process-count", type=int)
     parser.add_argument(
         "--cache-directory",

@@ -10,7 +10,7 @@ import numpy as np
 from rapidfuzz import fuzz, process
 
 from dueleaf.parsing.names import split_name
-from dueleaf.parsing.transliteration import is_transliteration
+from dueleaf.parsing.transliteration import get_script, is_transliteration
 
 MAX_SUGGESTION_COUNT = 5
 # RapidFuzz's ratio, 0 to 100. Three-letter names that differ in one letter score 67.
@@ -40,7 +40,7 @@ class CustomerMatcher:
         self._ids_by_leading_words: dict[str, list[UUID]] = defaultdict(list)
         self._ids_by_consecutive_words: dict[str, list[UUID]] = defaultdict(list)
         self._keys_by_key_without_articles: dict[str, set[str]] = defaultdict(set)
-        self._words_by_id: dict[UUID, list[str]] = {}
+        self._names_by_script: dict[str, list[tuple[UUID, list[str]]]] = defaultdict(list)
         self._archived_ids: set[UUID] = set()
         for customer in customers:
             if words := split_name(customer.name):
@@ -50,11 +50,12 @@ class CustomerMatcher:
 
     def _index_customer(self, customer_id: UUID, words: list[str]) -> None:
         self._ids_by_full_name["".join(words)].append(customer_id)
-        self._words_by_id[customer_id] = words
-        short_keys = accumulate(_remove_articles(words))
-        for key, short_key in zip(accumulate(words), short_keys, strict=True):
+        self._names_by_script[get_script(words[0])].append((customer_id, words))
+        for key in accumulate(words):
             self._ids_by_leading_words[key].append(customer_id)
-            self._keys_by_key_without_articles[short_key].add(key)
+        if (short_words := _remove_articles(words)) != words:
+            for key, short_key in zip(accumulate(words), accumulate(short_words), strict=True):
+                self._keys_by_key_without_articles[short_key].add(key)
         keys = (key for index in range(len(words)) for key in accumulate(words[index:]))
         for key in dict.fromkeys(keys):
             self._ids_by_consecutive_words[key].append(customer_id)
@@ -99,8 +100,10 @@ class CustomerMatcher:
         """Return the customers whose name starts like `words` in another script."""
         return [
             customer_id
-            for customer_id, customer_words in self._words_by_id.items()
-            if words and all(map(is_transliteration, words, customer_words))
+            for script, names in self._names_by_script.items()
+            if words and script != get_script(words[0])
+            for customer_id, customer_words in names
+            if all(map(is_transliteration, words, customer_words))
         ]
 
     def _find_key(self, words: Sequence[str]) -> str:
@@ -111,7 +114,10 @@ class CustomerMatcher:
         # Standard Arabic declines أبو علي as أبي علي and أبا علي.
         if len(words) > 1 and words[0] in ("ابي", "ابا"):
             return "".join(["ابو", *words[1:]])
-        keys = self._keys_by_key_without_articles.get("".join(_remove_articles(words)), set())
+        short_key = "".join(_remove_articles(words))
+        keys = self._keys_by_key_without_articles.get(short_key, set())
+        if short_key in self._ids_by_leading_words:
+            keys = keys | {short_key}
         return next(iter(keys)) if len(keys) == 1 else key
 
     def _build_match(

@@ -40,14 +40,12 @@ _LAST_SOUNDS = _SOUNDS | _index_sounds(
 
 
 def is_transliteration(word: str, other_word: str) -> bool:
-    """Whether two normalised words are in different scripts and may sound alike."""
-    if _get_script(word[0]) == _get_script(other_word[0]):
-        return False
+    """Whether two normalised words of different scripts may sound alike."""
     return not _build_keys(word).isdisjoint(_build_keys(other_word))
 
 
-def _get_script(letter: str) -> str:
-    return unicodedata.name(letter, "").partition(" ")[0]
+def get_script(word: str) -> str:
+    return unicodedata.name(word[0], "").partition(" ")[0]
 
 
 @lru_cache(maxsize=16_384)

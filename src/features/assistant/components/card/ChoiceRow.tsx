@@ -18,7 +18,7 @@ export function ChoiceRow({ draft, field, children }: ChoiceRowProps) {
   const boxesByKey = new Map(boxes.map((box) => [JSON.stringify(box), box]));
 
   return (
-    <Row isWrapping>
+    <Row isWrapping align="stretch">
       {media &&
         [...boxesByKey].map(([key, box]) => <PhotoCrop key={key} media={media} box={box} />)}
       {children}
