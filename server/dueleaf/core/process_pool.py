@@ -1,9 +1,12 @@
 import asyncio
 import os
+import pickle
 import signal
+import sys
 from collections.abc import Callable
 from functools import cache, partial
-from typing import TypeVar, TypeVarTuple
+from types import ModuleType
+from typing import TypeVar, TypeVarTuple, cast
 
 import anyio
 import anyio.to_process
@@ -60,24 +63,28 @@ class ProcessPool:
     async def _run_once(self, call: Callable[[], ResultT], timeout_seconds: float) -> ResultT:
         try:
             with anyio.fail_after(timeout_seconds):
-                return await anyio.to_process.run_sync(
-                    _call_in_child, call, cancellable=True, limiter=self._limiter
+                result = await anyio.to_process.run_sync(
+                    _call_in_child, pickle.dumps(call), cancellable=True, limiter=self._limiter
                 )
         except TimeoutError as error:
             message = f"a child process exceeded timeout_seconds={timeout_seconds}"
             raise ProcessTimeoutError(message) from error
         except (anyio.BrokenWorkerProcess, ProcessLookupError) as error:
             raise ProcessExitedError("a child process exited without a result") from error
+        return cast(ResultT, result)
 
 
-def _call_in_child(call: Callable[[], ResultT]) -> ResultT:
+def _call_in_child(pickled_call: bytes) -> object:
     _configure_child()
-    return call()
+    # Unpickling imports the function's module, which needs the configuration.
+    return pickle.loads(pickled_call)()
 
 
 @cache
 def _configure_child() -> None:
     os.nice(CHILD_NICE_INCREMENT)
+    # anyio leaves none if the parent's main module has no file.
+    sys.modules.setdefault("__main__", ModuleType("__main__"))
     # A supervisor signals the whole process group. The parent waits for the work in progress, and
     # the child exits when the parent closes its pipe.
     for signal_number in (signal.SIGINT, signal.SIGTERM):

@@ -13,7 +13,7 @@ from tests.support.ledger import create_customer, post_entry
     [
         ("GET", "/dev/messages", (404, "not_found")),
         ("DELETE", "/ledger", (405, "method_not_allowed")),
-        ("GET", "/entries/not-a-uuid", (422, "validation_failed")),
+        ("GET", "/media/not-a-uuid", (422, "validation_failed")),
     ],
 )
 async def test_framework_error_has_the_api_error_body(owner, method, path, expected_error):
