@@ -16,13 +16,13 @@ PRIVACY_POLICY = Document(
             LocalizedText(en="What we store", ar="ما الذي نحفظه", he="מה נשמר"),
             [
                 LocalizedText(
-                    en="Your account: your name, your email address or phone number, the "
-                    "identifier and token from Apple or Google sign-in, and your phone's "
-                    "notification token.",
+                    en="Your account: your name, your email addresses and phone numbers, the "
+                    "identifier and token from Apple or Google sign-in, and each phone's "
+                    "name and notification token.",
                     ar="حسابك: اسمك، وبريدك الإلكتروني أو رقم هاتفك، والمعرّف والرمز عند الدخول "
-                    "عبر Apple أو Google، ورمز الإشعارات الخاص بهاتفك.",
+                    "عبر Apple أو Google، واسم كل هاتف لك ورمز إشعاراته.",
                     he="החשבון: שם, כתובת אימייל או מספר טלפון, המזהה והאסימון מכניסה עם Apple או "
-                    "Google, ואסימון ההתראות של הטלפון.",
+                    "Google, והשם ואסימון ההתראות של כל טלפון.",
                 ),
                 LocalizedText(
                     en="Your business: its settings, team and subscription receipt; customers' "

@@ -22,12 +22,13 @@ export function InvitationsScreen({ navigation }: StackScreenProps<'Invitations'
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('join.title')} onBack={navigation.goBack} />}>
-      {isOwner ? (
+      {isOwner && isLoaded && (
         <Banner
           tone="info"
           message={t(canJoin ? 'join.deletesEmpty' : 'join.ownsBusiness', { business })}
         />
-      ) : (
+      )}
+      {!isOwner && (
         <Banner
           tone="info"
           message={t('join.leaveFirst', { business })}
