@@ -63,6 +63,7 @@ export { useListContentStyle } from './layout/useListContentStyle';
 export { useRowHeight } from './layout/useRowHeight';
 export { useRowLayout } from './layout/useRowLayout';
 export { TabBar } from './navigation/TabBar';
+export { useAndroidBack } from './navigation/useAndroidBack';
 export { useDiscardGuard } from './navigation/useDiscardGuard';
 export { useIsFirstScreen } from './navigation/useIsFirstScreen';
 export { ActionMenu, type MenuAction } from './sheets/ActionMenu';

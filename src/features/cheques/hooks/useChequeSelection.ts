@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import type { Cheque } from '@/shared/outbox';
+import { useAndroidBack } from '@/shared/ui';
 
 export interface ChequeSelection {
   /** Null outside the selection mode. */
@@ -27,21 +26,13 @@ export function useChequeSelection(): ChequeSelection {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const endSelection = () => setSelectedIds(null);
+  useAndroidBack(isSelecting, endSelection);
 
   return {
     selectedIds,
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
     setSelected,
   };
 }

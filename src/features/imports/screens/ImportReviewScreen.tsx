@@ -6,7 +6,14 @@ import { useErrorMessage } from '@/shared/api';
 import type { StackScreenProps } from '@/shared/navigation';
 import { useLedger } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
-import { Banner, IconButton, Screen, ScreenHeader, ScrollScreen } from '@/shared/ui';
+import {
+  Banner,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  ScrollScreen,
+  useAndroidBack,
+} from '@/shared/ui';
 
 import { ColumnCheck } from '../components/columns/ColumnCheck';
 import { LineList } from '../components/review/LineList';
@@ -51,10 +58,12 @@ export function ImportReviewScreen({ navigation, route }: StackScreenProps<'Impo
   const isCheckingColumns = sheetDraft && (sheetDraft.needsMapping || areColumnsOpen);
   const reviewTitle = draft?.rawKind === 'image' ? 'review.pageTitle' : 'review.fileTitle';
   const closeColumns = () => setAreColumnsOpen(false);
+  const canCloseColumns = areColumnsOpen && !draft?.needsMapping;
+  useAndroidBack(canCloseColumns, closeColumns);
   const header = (
     <ScreenHeader
       title={draft && t(isCheckingColumns ? 'columns.title' : reviewTitle)}
-      onBack={areColumnsOpen && !draft?.needsMapping ? closeColumns : navigation.goBack}
+      onBack={canCloseColumns ? closeColumns : navigation.goBack}
       actions={
         isPending && (
           <>
