@@ -92,6 +92,9 @@ class QuestionCode(StrEnum):
     COLUMN_ROLE = auto()
     UNUSED_AMOUNTS = auto()
     COLUMN_VALUES = auto()
+    UNREAD_COLUMN = auto()
+    UNREAD_TEXT = auto()
+    MARKED_ROWS = auto()
     ROW_KIND = auto()
     DATE_ORDER = auto()
     SUPPLIERS = auto()
@@ -103,6 +106,8 @@ class QuestionCode(StrEnum):
 class MappingQuestion(ResponseSchema):
     code: QuestionCode
     column_index: int | None = None
+    text: str | None = None
+    """The title, heading or footnote to which `unread_text` refers."""
 
 
 class PreviewColumn(ResponseSchema):

@@ -30,6 +30,7 @@ class ReviewReason(StrEnum):
     SHARED_NAME = auto()
     REPEATED_BALANCE = auto()
     MARKED_PAID = auto()
+    MARKED_ROW = auto()
     POSSIBLE_TOTAL = auto()
     REPEATED_ROW = auto()
     OTHER_SECTION = auto()

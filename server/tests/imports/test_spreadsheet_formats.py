@@ -1,21 +1,12 @@
 from datetime import date
 from decimal import Decimal
-from io import BytesIO
 
 import pytest
-from xlsxwriter import Workbook
 
 from tests.support.drafts import recognize_content
-from tests.support.spreadsheets import build_ods, build_xls, read_balances, read_lines
+from tests.support.spreadsheets import build_ods, build_xls, build_xlsx, read_balances, read_lines
 
 ODS_HEADER = "<row><cell><p>Name</p></cell><cell><p>Balance</p></cell></row>"
-
-
-def build_xlsx(write_cells):
-    output = BytesIO()
-    with Workbook(output, {"in_memory": True}) as workbook:
-        write_cells(workbook, workbook.add_worksheet())
-    return output.getvalue()
 
 
 def build_xlsx_balance(value, number_format="General", formula=None):
@@ -107,7 +98,7 @@ def test_text_is_decoded(encoding, header, names):
 
 @pytest.mark.parametrize("content", FILES_WITH_MERGED_CELLS.values(), ids=FILES_WITH_MERGED_CELLS)
 def test_merged_cell_names_each_row_and_counts_once(content):
-    assert read_balances(content) == {"Sam": 90}
+    assert read_balances(content, row_kind="transaction") == {"Sam": 90}
 
 
 @pytest.mark.parametrize(

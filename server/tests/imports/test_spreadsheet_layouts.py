@@ -32,13 +32,12 @@ CERTAIN_LAYOUTS = {
     "running_balance": "Name,Took,Gave,Balance\nSam,100,,100\nDana,,20,-20\nSam,,10,90",
     "newest_row_first": "Name,Debit,Credit,Balance\nSam,,10,90\nDana,,20,-20\nSam,100,,100",
     "running_balance_of_everybody": "Name,Debit,Credit,Balance\nSam,90,,90\nDana,,20,70",
-    "other_block": "Owe me\nName,Amount\nSam,90\nDana,-20\nI owe\nName,Amount\nDelta,400",
-    "other_block_after_a_gap": "Name,Amount\nSam,90\nDana,-20\n\nI owe\nDelta,400",
+    "title_of_debts": "Olive Garage\nCustomer balance summary\nName,Amount\nSam,90\nDana,-20",
+    "delimiter_line": "sep=;\nName;Balance\nSam;90\nDana;-20",
+    "local_currency": "Name,Balance (ILS),Crcy\nSam,90,ILS\nDana,-20,ILS",
     "figure_below_the_total": "Name,Balance\nSam,90\nDana,-20\nTotal,70\nCash in the drawer,400",
     "second_page": "Name,Balance\nSam,90\n\nPage 2\nName,Balance\nDana,-20",
-    "partly_paid_balance": "Name,Balance,Notes\nSam,90,Partly paid\nDana,-20,",
     "suppliers_below": "Customer,Balance\nSam,90\nDana,-20\n\nSupplier,Balance\nDelta,400",
-    "other_list_below_the_total": "Name,Balance\nSam,90\nDana,-20\nTotal,70\nWe owe\nDelta,400",
 }
 
 UNCERTAIN_LAYOUTS = {
@@ -63,6 +62,26 @@ UNCERTAIN_LAYOUTS = {
         "Name,Item,Amount\nSam,,\n,Oil,50\n,Tyres,40\nTotal for Sam,,90\nDana,,\n,Oil,-20",
         "row_kind",
     ),
+    "unknown_unit": ("Name,Balance (tokens)\nSam,90\nDana,-20", "column_role"),
+    "thousands": ("Name,Balance '000\nSam,90\nDana,-20", "column_role"),
+    "unknown_title": ("What I owe\nName,Balance\nSam,90\nDana,-20", "unread_text"),
+    "currency_in_the_title": (
+        "Customer balances\nIn USD\nName,Balance\nSam,90\nDana,-20",
+        "unread_text",
+    ),
+    "footnote": ("Name,Balance\nSam,90\nDana,-20\n,Half of it is for my brother", "unread_text"),
+    "other_block": (
+        "Owe me\nName,Amount\nSam,90\nDana,-20\nI owe\nName,Amount\nDelta,400",
+        "unread_text",
+    ),
+    "other_block_after_a_gap": ("Name,Amount\nSam,90\nDana,-20\n\nI owe\nDelta,400", "unread_text"),
+    "other_list_below_the_total": (
+        "Name,Balance\nSam,90\nDana,-20\nTotal,70\nWe owe\nDelta,400",
+        "unread_text",
+    ),
+    "notes": ("Name,Balance,Notes\nSam,90,Partly paid\nDana,-20,", "unread_column"),
+    "one_unknown_value": ("Name,Amount,Method\nSam,90,Cash\nDana,-20,Cash", "unread_column"),
+    "quantity_without_a_price": ("Name,Qty,Amount\nSam,3,90\nDana,2,-20", "unread_column"),
     "suppliers_title": ("Accounts payable\nName,Balance\nSam,90\nDana,-20", "suppliers"),
     "different_total": ("Name,Balance\nSam,90\nDana,-20\nTotal,110", "total_differs"),
 }
@@ -88,6 +107,37 @@ def test_confirming_the_proposal_checks_its_lines(layout):
     content, _ = UNCERTAIN_LAYOUTS[layout]
 
     assert read_balances(content, **read_file(content).mapping.model_dump()) == BALANCES
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param("Name,Details,Amount\nSam,Tyres,90\nSam,Brought cash,20", id="description"),
+        pytest.param("Invoice No,Name,Amount\nINV-1,Sam,90\nCN-2,Sam,20", id="number_prefix"),
+        pytest.param("Receipt No,Name,Amount\n101,Sam,90\n102,Dana,20", id="receipt_number"),
+    ],
+)
+def test_column_that_may_identify_payments_is_asked_about(content):
+    assert list_question_codes(read_file(content)) == {"unread_column"}
+
+
+def test_question_quotes_an_unexplained_sheet_name():
+    reading = read_file(build_workbook(Collected=[["Name", "Amount"], ["Sam", 5]]))
+
+    assert [question.text for question in reading.preview.questions] == ["Collected"]
+
+
+def test_balance_with_a_number_in_its_note_is_flagged():
+    [line] = read_lines("Name,Balance,Notes\nSam,450,gave 200 on Sunday")
+
+    assert (line.review_reason, line.review_text) == ("marked_paid", "gave 200 on Sunday")
+
+
+@pytest.mark.parametrize("ditto", ['""""', "Ditto", "نفسه", "כנ״ל"])
+def test_ditto_continues_the_customer_above(ditto):
+    content = f"Name,Amount\nSam,50\n{ditto},40"
+
+    assert read_balances(content, row_kind="transaction") == {"Sam": 90}
 
 
 def test_owner_says_which_values_mean_credit_and_void():

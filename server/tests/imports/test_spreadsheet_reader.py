@@ -204,7 +204,7 @@ def test_unreadable_phone_is_only_a_notice():
 
 
 def test_remark_about_a_customer_does_not_become_a_note():
-    [line] = read_lines("Name,Balance,Notes\nSam,70,always late")
+    [line] = read_lines("Name,Balance,Notes\nSam,70,always late", row_kind="balance")
 
     assert (line.checked, line.note) == (True, None)
 
@@ -245,13 +245,17 @@ def test_transaction_that_was_pasted_twice_is_flagged():
 
 
 def test_invoice_total_on_each_of_its_items_counts_once():
-    lines = read_lines("Invoice No,Name,Item,Total\n7,Sam,Oil,90\n7,Sam,Tyres,90")
+    content = "Invoice No,Name,Item,Total\n7,Sam,Oil,90\n7,Sam,Tyres,90"
+
+    lines = read_lines(content, row_kind="transaction")
 
     assert [line.checked for line in lines] == [True, False]
 
 
 def test_footer_of_a_report_without_a_header_is_not_a_misaligned_row():
-    lines = read_lines('Balance Summary\n,Total\nSam,5\nDana,7\nTOTAL,12\n\n"Friday, Jan 8"')
+    content = 'Balance Summary\n,Total\nSam,5\nDana,7\nTOTAL,12\n\n"Friday, Jan 8"'
+
+    lines = read_lines(content, row_kind="balance")
 
     assert [line.name for line in lines if line.checked] == ["Sam", "Dana"]
 

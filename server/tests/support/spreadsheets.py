@@ -30,6 +30,13 @@ def build_workbook(**rows_by_sheet):
     return output.getvalue()
 
 
+def build_xlsx(write_cells):
+    output = BytesIO()
+    with Workbook(output, {"in_memory": True}) as workbook:
+        write_cells(workbook, workbook.add_worksheet())
+    return output.getvalue()
+
+
 def build_xls(rows, number_format="General", merged_ranges=()):
     workbook = xlwt.Workbook()
     sheet = workbook.add_sheet("Debts", cell_overwrite_ok=True)
@@ -50,7 +57,7 @@ def build_ods(rows_xml):
     rows_xml = re.sub(r"(</?)p>", r"\1text:p>", rows_xml)
     namespaces = " ".join(
         f'xmlns:{name}="urn:oasis:names:tc:opendocument:xmlns:{name}:1.0"'
-        for name in ("office", "table", "text")
+        for name in ("office", "style", "table", "text")
     )
     output = BytesIO()
     with ZipFile(output, "w", ZIP_DEFLATED) as archive:

@@ -44,6 +44,7 @@ NAME_LABELS = (Label.NAME, Label.FIRST_NAME, Label.COMPANY)
 MONEY_LABELS = (Label.BALANCE, Label.OPENING_BALANCE, Label.AMOUNT, Label.DEBIT, Label.CREDIT)
 
 _PARENTHESIS = re.compile(r"\(.*?\)")
+_THOUSANDS_UNIT = re.compile(r"(?<![\d.,-])000(?!\d)")
 _DAY_RANGE = re.compile(r"\d{1,3} ?[-–] ?\d{2,3}|[<>] ?\d{2,3}|\d{2,3} ?\+|\+?(30|60|90|120)")
 
 _CUSTOMER = split_words(
@@ -70,10 +71,10 @@ _BALANCE = split_words(
     " رصيد أرصدة باقي متبقي ختامي יתרה יתרת יתרות נותר נשאר סגירה"
 )
 _TOTAL = split_words("total totals subtotal sum مجموع إجمالي סהכ סך סיכום")
-_AMOUNT = _TOTAL | split_words(
-    "amount amounts amt debt debts owes owed owing net gross"
-    " مبلغ دين ديون مديونية مستحق مطلوب قيمة ذمة صافي סכום חוב חובות חייב לתשלום"
+_DEBT = split_words(
+    "debt debts owes owed owing دين ديون مديونية مستحق مطلوب ذمة חוב חובות חייב לתשלום"
 )
+_AMOUNT = _TOTAL | _DEBT | split_words("amount amounts amt net gross مبلغ قيمة صافي סכום")
 _DEBIT = split_words("debit debits dr receivable receivables مدين عليه لنا חובה")
 _SALES = split_words(
     "sale sales invoiced billed charge charges purchases took"
@@ -84,6 +85,7 @@ _CREDIT = split_words(
     " discount returns مدفوع مدفوعات دفع دفعة دفعات واصل مسدد تسديد سداد مقبوضات دائن له علينا"
     " خصم مرتجع שולם שילם תשלום תשלומים תקבולים זכות זיכוי מקדמה"
 )
+_RECEIPT = split_words("receipt إيصال وصل قبض קבלה קבלות")
 _OPENING = split_words("opening previous beginning old forward سابق افتتاحي مدور פתיחה קודמת קודם")
 _MONEY = _BALANCE | _AMOUNT | _DEBIT | _SALES | _CREDIT
 _NEGATION = split_words("not غير לא")
@@ -119,6 +121,12 @@ _CONTACT_DETAIL = split_words(
 _BALANCE_QUALIFIERS = split_words(
     "current final open in as of at to date the حالي نهائي كلي נוכחית נוכחי סופית סופי פתוח"
 )
+_REPORT = split_words(
+    "report list summary detail detailed statement book aged ageing aging analysis accounts a r by"
+    " sundry تقرير قائمة كشف ملخص دفتر أعمار ذمم حسابات דוח רשימת ריכוז גיול חייבים הקפות"
+)
+_SCALE = split_words("thousands cents آلاف بالآلاف أغورات אלפי באלפי אלפים באלפים אגורות באגורות")
+_DEFAULT_SHEET_NAME = split_words("sheet worksheet ورقة גיליון גליון")
 _WHOLE = split_words("grand all report كلي عام הכל הכול כללי לדוח")
 _PART = split_words("sub subtotal page فرعي صفحة ביניים עמוד")
 _CARRIED_TOTAL = split_words("carried brought منقول مرحل מועבר")
@@ -194,10 +202,25 @@ def _classify_name(words: frozenset[str]) -> Label | None:
 
 
 def is_amount_owed_header(text: str) -> bool:
-    """True for "Balance due (ILS)", and false for "Total sales" and "Gift card balance"."""
+    """True for "Balance due (ILS)", and false for "Total sales" and "Balance (gift card)"."""
     known_words = _BALANCE | _AMOUNT | _DEBIT | _OPENING | _BALANCE_QUALIFIERS
-    other_words = split_words(_PARENTHESIS.sub("", text)) - known_words - _CUSTOMER - _COMPANY
-    return classify_header(text) in MONEY_LABELS and all(map(list_currency_codes, other_words))
+    other_words = split_words(text) - known_words - _CUSTOMER - _COMPANY
+    is_known = all(map(list_currency_codes, other_words)) and not has_scale_word(text)
+    return classify_header(text) in MONEY_LABELS and is_known
+
+
+def has_debt_word(text: str) -> bool:
+    """True for "Balance" and "Owes", and false for "Amount", which may as well be paid."""
+    return bool(split_words(text) & (_BALANCE | _DEBT | _DEBIT))
+
+
+def has_credit_word(text: str) -> bool:
+    return bool(split_words(text) & (_CREDIT | _RECEIPT))
+
+
+def has_scale_word(text: str) -> bool:
+    """True for "In thousands" and "ILS '000"."""
+    return bool(split_words(text) & _SCALE or _THOUSANDS_UNIT.search(text))
 
 
 def has_closing_word(text: str) -> bool:
@@ -244,3 +267,14 @@ def is_page_label(text: str) -> bool:
 def is_customer_title(text: str) -> bool:
     words = split_words(text)
     return bool(words) and words <= _CUSTOMER
+
+
+def is_debts_title(text: str) -> bool:
+    """True for "Customer balance summary", and false for "Debts that we owe"."""
+    subjects = _BALANCE | _DEBT | _DEBIT | _CUSTOMER
+    words = split_words(text)
+    return bool(words & subjects) and words <= subjects | _REPORT | _BALANCE_QUALIFIERS
+
+
+def is_default_sheet_name(text: str) -> bool:
+    return split_words(text) <= _DEFAULT_SHEET_NAME

@@ -42,6 +42,8 @@ def build_preview(
     questions = _list_required_questions(proposal.mapping, reading)
     if not is_confirmed:
         questions += proposal.questions
+        if any(line.review_reason is ReviewReason.MARKED_ROW for line in reading.lines):
+            questions.append(MappingQuestion(code=QuestionCode.MARKED_ROWS))
         if _has_mostly_credits(balances):
             questions.append(MappingQuestion(code=QuestionCode.MOSTLY_CREDITS))
         if reading.file_total not in (None, total):

@@ -9,6 +9,7 @@ from dataclasses import dataclass, field
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.mapping import MAX_CELL_LENGTH, MAX_COLUMN_COUNT
 from dueleaf.imports.schemas import MAX_LINE_COUNT
+from dueleaf.imports.spreadsheet.marks import Marks
 
 # The margin is for titles, headers and totals.
 MAX_ROW_COUNT = MAX_LINE_COUNT + 1000
@@ -33,6 +34,8 @@ class Row:
     cells: list[str]
     # By column index, the text of each merged range that covers a cell but starts elsewhere.
     merged_cells: dict[int, str] = field(default_factory=dict)
+    # By column index, for filled cells.
+    marks: dict[int, Marks] = field(default_factory=dict)
 
     def get_cell(self, index: int) -> str:
         """Return the cell's own text, so that a merged amount counts once."""

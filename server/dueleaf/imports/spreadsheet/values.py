@@ -68,6 +68,8 @@ _NOT_OWED = split_words(
 # They reverse a remark: "Not paid", "Credit sale", "Payment due".
 _OWED_QUALIFIERS = split_words("no not sale due pending awaiting غير لم ما مش לא טרם")
 _PARTLY = split_words("partial partially partly part جزئي جزئيا חלקי חלקית")
+_DITTO_MARKS = ('"', "''", "//", "״", "〃", "”")
+_DITTO_PHRASES = _split_phrases('ditto, same, same as above, نفسه, نفس الزبون, כנ"ל')
 
 
 def normalize_value(text: str) -> str:
@@ -93,6 +95,11 @@ def get_side_sign(text: str) -> int:
     if words in _CREDIT_SIDES:
         return -1
     return 1 if words in _DEBIT_SIDES else 0
+
+
+def is_ditto(text: str) -> bool:
+    """Whether `text` stands for the cell above it."""
+    return text in _DITTO_MARKS or split_words(text) in _DITTO_PHRASES
 
 
 def is_partial_remark(text: str) -> bool:

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import type { Draft } from '@/features/drafts';
 import {
@@ -43,7 +44,7 @@ const preview: Preview = {
   customerCount: 1,
   total: '100.00',
   fileTotal: null,
-  questions: [{ code: 'unused_amounts', columnIndex: 1 }],
+  questions: [{ code: 'unused_amounts', columnIndex: 1, text: null }],
 };
 
 function buildLine(fields: Partial<DraftLine> = {}): DraftLine {
@@ -74,6 +75,24 @@ describe('checking the columns', () => {
     await renderSheet({ needsMapping: true });
 
     expect(screen.getByText(/The amounts under .*Opening.* are not used/)).toBeOnTheScreen();
+  });
+
+  test('quotes a title that it cannot explain', async () => {
+    const question = { code: 'unread_text', columnIndex: null, text: 'What I owe' } as const;
+
+    await renderSheet({ needsMapping: true, preview: { ...preview, questions: [question] } });
+
+    expect(screen.getByText(/The file also says .*What I owe/)).toBeOnTheScreen();
+  });
+
+  test('returns to the lines on the Android back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderSheet({});
+    await pressButton('Check the columns');
+
+    act(() => void addListener.mock.lastCall?.[1]());
+
+    expect(screen.getByRole('checkbox', { name: 'Sam' })).toBeOnTheScreen();
   });
 
   test('takes one tap if the proposal is right', async () => {

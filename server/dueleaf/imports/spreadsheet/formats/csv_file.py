@@ -54,6 +54,8 @@ def _read_records(text: str, delimiter: str) -> Iterator[Record]:
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):
-            yield row_number, cells
+            # "sep=;" tells Excel the delimiter.
+            if cells[:1] != ["sep="]:
+                yield row_number, cells
     except csv.Error as error:
         raise RecognitionError(DraftErrorCode.ROW_MISALIGNED, row_number + 1) from error

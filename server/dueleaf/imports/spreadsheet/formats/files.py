@@ -40,6 +40,6 @@ def _decode_text(content: bytes) -> str:
 
 
 def _rank_match(match: CharsetMatch) -> tuple[bool, int]:
-    """The library's own order suits prose. It takes a short list of Arabic names for Hebrew."""
+    """`best()` suits prose. With any thresholds, it garbles some lists of names, even in UTF-8."""
     is_unicode = match.bom or "utf_8" in match.could_be_from_charset
     return is_unicode, -sum(not character.isalpha() for character in str(match)[:_SAMPLE_LENGTH])

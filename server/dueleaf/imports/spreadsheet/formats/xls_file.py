@@ -8,6 +8,7 @@ import xlrd
 
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.formats.numbers import format_number
+from dueleaf.imports.spreadsheet.marks import COMMENTED, HIDDEN, Marks, build_marks
 from dueleaf.imports.spreadsheet.table import (
     MergedRange,
     Row,
@@ -61,7 +62,37 @@ def _read_sheet(book: xlrd.Book, name: str) -> list[Row]:
         for top, bottom, left, right in sheet.merged_cells
     )
     fill_merged_cells(rows, merged_ranges)
+    _fill_marks(book, sheet, rows)
     return rows
+
+
+@_refuse_damaged_file()
+def _fill_marks(book: xlrd.Book, sheet: xlrd.sheet.Sheet, rows: list[Row]) -> None:
+    style_marks = [_read_style_marks(book, style) for style in book.xf_list]
+    for row in rows:
+        row_index = row.number - 1
+        is_hidden = row_index in sheet.rowinfo_map and sheet.rowinfo_map[row_index].hidden
+        for index in (index for index, text in enumerate(row.cells) if text):
+            if is_hidden:
+                row.marks[index] = HIDDEN
+            elif (row_index, index) in sheet.cell_note_map:
+                row.marks[index] = COMMENTED
+            elif marks := style_marks[sheet.cell_xf_index(row_index, index)]:
+                row.marks[index] = marks
+
+
+def _read_style_marks(book: xlrd.Book, style: xlrd.formatting.XF) -> Marks:
+    font, fill = book.font_list[style.font_index], style.background
+    return build_marks(
+        _get_color(book, font.colour_index),
+        _get_color(book, fill.pattern_colour_index) if fill.fill_pattern else None,
+        is_struck_out=bool(font.struck_out),
+    )
+
+
+def _get_color(book: xlrd.Book, index: int) -> str | None:
+    rgb = book.colour_map.get(index)
+    return bytes(rgb).hex() if rgb else None
 
 
 def _format_cell(book: xlrd.Book, cell: xlrd.sheet.Cell) -> str:

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
+from dataclasses import dataclass, field
 from datetime import date
 from io import BytesIO
 from pathlib import PurePosixPath
@@ -20,8 +21,16 @@ from python_calamine import (
 
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.formats.numbers import format_number
+from dueleaf.imports.spreadsheet.formats.xlsx_styles import (
+    DEFAULT_STYLE,
+    CellStyle,
+    read_comment_references,
+    read_styles,
+)
+from dueleaf.imports.spreadsheet.marks import COMMENTED, HIDDEN, NO_MARKS, Marks
 from dueleaf.imports.spreadsheet.table import (
     MAX_CELL_COUNT,
+    MAX_ROW_COUNT,
     MAX_XML_BYTES,
     MergedRange,
     Row,
@@ -34,22 +43,29 @@ from dueleaf.imports.spreadsheet.table import (
 # With empty cells, which are streamed. Ten formatted columns of 1,048,576 rows take 260 MB.
 MAX_STREAMED_BYTES = 400_000_000
 _CHUNK_BYTES = 1_000_000
-# The ids of the built-in number and accounting formats. None shows over two decimals.
-_BUILT_IN_FORMATS = {str(format_id): "0.00" for format_id in [*range(1, 9), *range(37, 45)]}
 
 _EMPTY_CELL = re.compile(rb"<c [^<>/]*+(?:/>|></c>)")
 _EMPTY_ROW = re.compile(rb"<row [^<>/]*+(?:/>|></row>)")
 _CELL_WITHOUT_REFERENCE = re.compile(rb"<(?:\w+:)?c\b(?![^<>]*\sr=)")
 _ROW_OR_CELL = re.compile(
     rb"""<(?:\w+:)?(?:(?P<row>row)|c)\b
-    (?:(?=[^<>]*?\sr\s*=\s*["'](?P<letters>[A-Za-z]{0,9})(?P<number>\d{1,18})["']))?
+    (?:(?=[^<>]*?\sr\s*=\s*["']
+        (?P<reference>(?P<letters>[A-Za-z]{0,9})(?P<number>\d{1,18}))["']))?
     (?:(?=[^<>]*?\ss=["'](?P<style>\d{1,9})["']))?
+    (?P<hidden>(?=[^<>]*?\shidden=["'](?:1|true)["']))?
     [^<>]*?(?P<empty>/)?>\s*(?P<formula><(?:\w+:)?f\b)?(?P<end></)?""",
     re.VERBOSE,
 )
 
 # A cell's number format, and whether it holds a formula, by its row and column index.
-CellStyles = dict[tuple[int, int], tuple[str, bool]]
+CellFormats = dict[tuple[int, int], tuple[str, bool]]
+
+
+@dataclass(frozen=True)
+class _SheetFormatting:
+    formats: CellFormats = field(default_factory=dict)
+    # By row number and column index.
+    marks: dict[int, dict[int, Marks]] = field(default_factory=dict)
 
 
 @contextmanager
@@ -81,14 +97,18 @@ def _is_shared_part(path: str) -> bool:
 
 @_refuse_damaged_file()
 def _read_sheet(archive: ZipFile, workbook: CalamineWorkbook, name: str) -> list[Row]:
-    sheet_xml = _read_filled_xml(archive, _find_sheet_path(archive, name))
-    styles = _scan_cells(sheet_xml, _read_number_formats(archive))
+    path = _find_sheet_path(archive, name)
+    formatting = _scan_cells(
+        _read_filled_xml(archive, path),
+        read_styles(archive),
+        read_comment_references(archive, path),
+    )
     sheet = workbook.get_sheet_by_name(name, load_merged_cells=True)
     records: Sequence[Sequence[object]] = sheet.to_python(
         skip_empty_area=False, preserve_errors=True
     )
     rows = collect_rows(
-        (row_index + 1, _format_row(values, row_index, styles))
+        (row_index + 1, _format_row(values, row_index, formatting.formats))
         for row_index, values in enumerate(records)
         if values.count("") < len(values)
     )
@@ -97,6 +117,8 @@ def _read_sheet(archive: ZipFile, workbook: CalamineWorkbook, name: str) -> list
         for (top, left), (bottom, right) in sheet.merged_cell_ranges
     )
     fill_merged_cells(rows, merged_ranges)
+    for row in rows:
+        row.marks.update(formatting.marks.get(row.number, {}))
     return rows
 
 
@@ -129,24 +151,12 @@ def _read_filled_xml(archive: ZipFile, path: str) -> bytes:
     return bytes(sheet_xml)
 
 
-def _read_number_formats(archive: ZipFile) -> dict[int, str]:
-    """Return the number format of each cell style, by the style's index."""
-    if "xl/styles.xml" not in archive.namelist():
-        return {}
-    styles = ElementTree.fromstring(archive.read("xl/styles.xml"))
-    codes_by_id = _BUILT_IN_FORMATS | {
-        element.attrib["numFmtId"]: element.attrib["formatCode"]
-        for element in styles.iterfind("{*}numFmts/{*}numFmt")
-    }
-    return {
-        index: codes_by_id.get(style.get("numFmtId", ""), "")
-        for index, style in enumerate(styles.iterfind("{*}cellXfs/{*}xf"))
-    }
-
-
-def _scan_cells(sheet_xml: bytes, number_formats: dict[int, str]) -> CellStyles:
+def _scan_cells(
+    sheet_xml: bytes, styles: dict[int, CellStyle], comment_references: set[str]
+) -> _SheetFormatting:
     """It also checks the size: Calamine allocates the rectangle up to the last filled cell."""
-    styles = {}
+    formatting = _SheetFormatting()
+    row_marks = NO_MARKS
     row_index = column_index = -1
     row_count = column_count = 0
     for tag in _ROW_OR_CELL.finditer(sheet_xml):
@@ -154,6 +164,7 @@ def _scan_cells(sheet_xml: bytes, number_formats: dict[int, str]) -> CellStyles:
         if tag["row"]:
             row_index = int(tag["number"]) - 1 if tag["number"] else row_index + 1
             column_index = -1
+            row_marks = NO_MARKS if tag["hidden"] is None else HIDDEN
             continue
         column_index += 1
         if tag["letters"]:
@@ -163,10 +174,15 @@ def _scan_cells(sheet_xml: bytes, number_formats: dict[int, str]) -> CellStyles:
         row_count = max(row_count, row_index + 1)
         column_count = max(column_count, column_index + 1)
         check_size(row_count * column_count, MAX_CELL_COUNT)
-        number_format = number_formats.get(int(tag["style"] or 0), "")
-        if number_format or tag["formula"]:
-            styles[row_index, column_index] = (number_format, bool(tag["formula"]))
-    return styles
+        style = styles.get(int(tag["style"] or 0), DEFAULT_STYLE)
+        if style.number_format or tag["formula"]:
+            is_formula = bool(tag["formula"])
+            formatting.formats[row_index, column_index] = (style.number_format, is_formula)
+        has_comment = (tag["reference"] or b"").decode() in comment_references
+        marks = COMMENTED if has_comment else row_marks or style.marks
+        if marks and len(formatting.marks) <= MAX_ROW_COUNT:
+            formatting.marks.setdefault(row_index + 1, {})[column_index] = marks
+    return formatting
 
 
 def _parse_column_index(letters: bytes) -> int:
@@ -176,9 +192,9 @@ def _parse_column_index(letters: bytes) -> int:
     return number - 1
 
 
-def _format_row(values: Sequence[object], row_index: int, styles: CellStyles) -> list[str]:
+def _format_row(values: Sequence[object], row_index: int, formats: CellFormats) -> list[str]:
     return [
-        _format_cell(value, *styles.get((row_index, index), ("", False)))
+        _format_cell(value, *formats.get((row_index, index), ("", False)))
         for index, value in enumerate(values)
     ]
 

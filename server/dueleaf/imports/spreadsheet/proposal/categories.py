@@ -13,7 +13,7 @@ from dueleaf.imports.spreadsheet.values import (
 _MAX_CATEGORY_COUNT = 12
 _MAX_CODE_COUNT = 3
 _UNCERTAIN_MEANINGS = {None, Meaning.PAID, Meaning.EXCLUDED}
-_DESCRIPTIVE_LABELS = (
+DESCRIPTIVE_LABELS = (
     Label.NAME,
     Label.FIRST_NAME,
     Label.LAST_NAME,
@@ -30,12 +30,12 @@ _DESCRIPTIVE_LABELS = (
 def propose_category_role(column: Column) -> ColumnRole | None:
     if not _is_category(column):
         return None
-    has_sides = not _list_meanings(column).isdisjoint({Meaning.DEBIT, Meaning.CREDIT})
+    has_sides = not list_meanings(column).isdisjoint({Meaning.DEBIT, Meaning.CREDIT})
     return ColumnRole.SIDE if has_sides else ColumnRole.STATUS
 
 
 def are_values_conclusive(column: Column) -> bool:
-    meanings = _list_meanings(column)
+    meanings = list_meanings(column)
     # Without its opposite, "Credit" may mean a sale on credit.
     is_one_sided = Meaning.CREDIT in meanings and Meaning.DEBIT not in meanings
     return meanings.isdisjoint(_UNCERTAIN_MEANINGS) and not is_one_sided
@@ -45,7 +45,7 @@ def propose_values(columns: list[Column]) -> tuple[list[str], list[str]]:
     """Return the values of `columns` that mean credit, and those that mean void."""
     credit_values, void_values = [], []
     for column in columns:
-        is_paid_a_payment = Meaning.DEBIT in _list_meanings(column)
+        is_paid_a_payment = Meaning.DEBIT in list_meanings(column)
         for text in list_distinct_values(column.texts):
             meaning = classify_value(text)
             if meaning is Meaning.CREDIT or (meaning is Meaning.PAID and is_paid_a_payment):
@@ -55,7 +55,7 @@ def propose_values(columns: list[Column]) -> tuple[list[str], list[str]]:
     return credit_values[:MAX_VALUE_COUNT], void_values[:MAX_VALUE_COUNT]
 
 
-def _list_meanings(column: Column) -> set[Meaning | None]:
+def list_meanings(column: Column) -> set[Meaning | None]:
     return {classify_value(text) for text in set(column.texts) if text}
 
 
@@ -68,10 +68,10 @@ def _is_category(column: Column) -> bool:
         return False
     if value_count > _MAX_CATEGORY_COUNT and column.label is not Label.CATEGORY:
         return False
-    if _list_meanings(column) - {None, Meaning.DEBIT, Meaning.OPEN}:
+    if list_meanings(column) - {None, Meaning.DEBIT, Meaning.OPEN}:
         return column.label is not Label.IRRELEVANT
     if column.label in (Label.NOTE, Label.COMPANY):
         filled_texts = [text for text in column.texts if text]
         return has_repeats and len(set(filled_texts)) < len(filled_texts)
     # A value that every row has tells no row from another.
-    return value_count > 1 and column.label not in _DESCRIPTIVE_LABELS
+    return value_count > 1 and column.label not in DESCRIPTIVE_LABELS

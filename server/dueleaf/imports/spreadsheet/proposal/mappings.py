@@ -11,6 +11,7 @@ from dueleaf.imports.mapping import (
     MappingQuestion,
     QuestionCode,
     SheetMapping,
+    has_required_roles,
 )
 from dueleaf.imports.spreadsheet.context import SheetContext
 from dueleaf.imports.spreadsheet.dates import detect_date_order, get_usual_date_order
@@ -19,6 +20,7 @@ from dueleaf.imports.spreadsheet.proposal.categories import propose_values
 from dueleaf.imports.spreadsheet.proposal.columns import Column, describe_columns, select_columns
 from dueleaf.imports.spreadsheet.proposal.roles import RoleProposal, propose_roles
 from dueleaf.imports.spreadsheet.proposal.sheets import Sheet
+from dueleaf.imports.spreadsheet.proposal.unread_text import list_text_questions
 
 
 @dataclass(frozen=True)
@@ -90,6 +92,8 @@ def _propose_all_lists(sheet: Sheet, columns: list[Column], currency: str) -> Ro
         first.questions += [column.build_question(QuestionCode.COLUMN_ROLE) for column in names]
     if has_supplier_word(title):
         first.questions.insert(0, MappingQuestion(code=QuestionCode.SUPPLIERS))
+    elif has_required_roles(list(first.roles.values())):
+        first.questions += list_text_questions(sheet, columns, first, currency)
     if sheet.has_alternatives:
         first.questions.insert(0, MappingQuestion(code=QuestionCode.SHEET))
     return first

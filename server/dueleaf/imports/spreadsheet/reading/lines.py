@@ -7,6 +7,7 @@ from dueleaf.imports.schemas import Line
 from dueleaf.imports.spreadsheet.context import SheetContext
 from dueleaf.imports.spreadsheet.header import Table
 from dueleaf.imports.spreadsheet.reading.layout import Layout, split_layouts
+from dueleaf.imports.spreadsheet.reading.marked_rows import flag_marked_rows
 from dueleaf.imports.spreadsheet.reading.repeats import flag_repeats
 from dueleaf.imports.spreadsheet.reading.row_amounts import match_rows, read_row_amounts
 from dueleaf.imports.spreadsheet.reading.row_lines import RowLine, build_row_line
@@ -35,7 +36,9 @@ def read_lines(table: Table, mapping: SheetMapping, context: SheetContext) -> Ta
         void_flags = match_rows(layout, mapping.void_values)
         void_row_count += sum(void_flags)
         totals = remove_totals(layout, _build_row_lines(layout, void_flags))
-        row_lines += _resolve_customers(layout, flag_other_sections(layout, totals))
+        layout_lines = _resolve_customers(layout, flag_other_sections(layout, totals))
+        flag_marked_rows(layout, layout_lines)
+        row_lines += layout_lines
         if totals.file_total is not None and mapping.row_kind is not RowKind.RUNNING_BALANCE:
             file_totals.append(totals.file_total)
     flag_repeats(layouts[0], row_lines)

@@ -7,7 +7,7 @@ from dueleaf.imports.mapping import RowKind
 from dueleaf.imports.models import ReviewReason
 from dueleaf.imports.spreadsheet.labels import Label
 from dueleaf.imports.spreadsheet.reading.layout import Layout
-from dueleaf.imports.spreadsheet.reading.row_lines import RowLine
+from dueleaf.imports.spreadsheet.reading.row_lines import RowLine, flag_unflagged
 
 
 def group_by_name(row_lines: list[RowLine]) -> list[list[RowLine]]:
@@ -23,17 +23,11 @@ def flag_repeats(layout: Layout, row_lines: list[RowLine]) -> None:
         if len(group) == 1:
             continue
         if _has_several_people(layout, group):
-            _flag_unflagged(group, ReviewReason.SHARED_NAME)
+            flag_unflagged(group, ReviewReason.SHARED_NAME)
         elif layout.mapping.row_kind is RowKind.BALANCE:
-            _flag_unflagged(group, ReviewReason.REPEATED_BALANCE)
+            flag_unflagged(group, ReviewReason.REPEATED_BALANCE)
         elif layout.mapping.row_kind is not RowKind.RUNNING_BALANCE:
-            _flag_unflagged(_list_copies(layout, group), ReviewReason.REPEATED_ROW)
-
-
-def _flag_unflagged(row_lines: list[RowLine], reason: ReviewReason) -> None:
-    for item in row_lines:
-        if not item.line.needs_review:
-            item.line.flag_for_review(reason)
+            flag_unflagged(_list_copies(layout, group), ReviewReason.REPEATED_ROW)
 
 
 def _has_several_people(layout: Layout, group: list[RowLine]) -> bool:

@@ -1,6 +1,7 @@
 """Builds the line of each row on its own."""
 
 from dataclasses import dataclass
+from itertools import filterfalse
 
 from dueleaf.core.fields import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from dueleaf.imports.mapping import CATEGORY_ROLES, ColumnRole, RowKind
@@ -13,7 +14,7 @@ from dueleaf.imports.spreadsheet.phones import choose_phone
 from dueleaf.imports.spreadsheet.reading.layout import Layout
 from dueleaf.imports.spreadsheet.reading.row_amounts import RowAmount
 from dueleaf.imports.spreadsheet.table import Row
-from dueleaf.imports.spreadsheet.values import is_not_owed_remark, is_partial_remark
+from dueleaf.imports.spreadsheet.values import is_ditto, is_not_owed_remark, is_partial_remark
 from dueleaf.imports.spreadsheet.words import has_digit, has_letter
 
 # A cheque needs a bank, and many lists name none.
@@ -29,7 +30,7 @@ class RowLine:
 
 
 def build_row_line(layout: Layout, row: Row, amount: RowAmount) -> RowLine:
-    name = " ".join(layout.list_texts(row, ColumnRole.NAME))
+    name = " ".join(filterfalse(is_ditto, layout.list_texts(row, ColumnRole.NAME)))
     date_text = layout.get_text(row, ColumnRole.DATE)
     line = Line(
         kind=_get_line_kind(layout, row),
@@ -45,7 +46,7 @@ def build_row_line(layout: Layout, row: Row, amount: RowAmount) -> RowLine:
     # A later flag replaces an earlier one, so the most serious comes last.
     if line.occurred_on is None and any(map(str.isalnum, date_text)):
         line.flag_for_review(ReviewReason.DATE_UNREADABLE, date_text)
-    if remark := _find_not_owed_remark(layout, row, line):
+    if remark := _find_not_owed_remark(layout, row, line) or _find_noted_number(layout, row):
         line.flag_for_review(ReviewReason.MARKED_PAID, remark)
     if name and (not has_letter(name) or len(name) > MAX_NAME_LENGTH):
         line.flag_for_review(ReviewReason.NAME_UNREADABLE)
@@ -55,6 +56,12 @@ def build_row_line(layout: Layout, row: Row, amount: RowAmount) -> RowLine:
         line.flag_for_review(ReviewReason.OTHER_CURRENCY, f"{line.amount} {currency_text}")
         line.amount = None
     return RowLine(row, line)
+
+
+def flag_unflagged(row_lines: list[RowLine], reason: ReviewReason) -> None:
+    for item in row_lines:
+        if not item.line.needs_review:
+            item.line.flag_for_review(reason)
 
 
 def _get_line_kind(layout: Layout, row: Row) -> LineKind:
@@ -99,7 +106,7 @@ def _find_not_owed_remark(layout: Layout, row: Row, line: Line) -> str | None:
     if line.kind is LineKind.CHEQUE or line.amount is None or line.amount <= 0:
         return None
     settings = [row.get_cell(index) for index in layout.indexes_by_label[Label.IRRELEVANT]]
-    for text in filter(has_letter, layout.list_texts(row, *_REMARK_ROLES)):
+    for text in filter(has_letter, layout.list_texts(row, *_REMARK_ROLES, ColumnRole.PHONE)):
         is_in_balance = layout.indexes_by_label[Label.BALANCE] and is_partial_remark(text)
         if text not in settings and is_not_owed_remark(text) and not is_in_balance:
             return text
@@ -114,6 +121,12 @@ def _find_not_owed_remark(layout: Layout, row: Row, line: Line) -> str | None:
         if is_unused and has_digit(text) and not is_amount(text, layout.context.currency):
             return f"{layout.table.headers[index]} {text}"
     return None
+
+
+def _find_noted_number(layout: Layout, row: Row) -> str | None:
+    """Return a note that is not imported and that may change the amount, as "gave 200"."""
+    indexes = set(layout.indexes_by_label[Label.NOTE]) & set(layout.indexes_by_role[None])
+    return next(filter(has_digit, map(row.get_cell, sorted(indexes))), None)
 
 
 def _find_other_currency(layout: Layout, row: Row) -> str | None:

@@ -15,13 +15,12 @@ export function MappingQuestions({ preview }: { preview: Preview }) {
   const sentences = codes.flatMap((code) => {
     // DeductionQuestion asks this one.
     if (code === 'already_deducted') return [];
-    const names = preview.questions.map(
-      (question) =>
-        question.code === code &&
-        question.columnIndex !== null &&
-        getColumnName(question.columnIndex),
+    const questions = preview.questions.filter((question) => question.code === code);
+    const names = questions.map(
+      ({ columnIndex }) => columnIndex !== null && getColumnName(columnIndex),
     );
-    return t(`questions.${code}`, { columns: joinDetails(names) });
+    const texts = questions.map(({ text }) => text);
+    return t(`questions.${code}`, { columns: joinDetails(names), texts: joinDetails(texts) });
   });
 
   if (sentences.length === 0) return null;

@@ -58,6 +58,10 @@ export default {
     column_role: 'Check what “{{columns}}” holds.',
     unused_amounts: 'The amounts under “{{columns}}” are not used. Do they change what is owed?',
     column_values: 'Check whether a value under “{{columns}}” means credit, or a row to leave out.',
+    unread_column: 'Check whether the text under “{{columns}}” changes what is owed.',
+    unread_text: 'The file also says “{{texts}}”. Does that change what is owed?',
+    marked_rows:
+      'Some rows are coloured, crossed out, hidden or have a comment. They will start unticked.',
     row_kind: 'A customer has several rows. Check what each row is.',
     date_order: 'Check whether dates start with the day or the month.',
     suppliers: 'The title mentions suppliers. Import only what customers owe you.',
@@ -180,6 +184,7 @@ export default {
     repeated_balance:
       'This name has several rows, and ticked rows add up. If they are different people, change one name.',
     marked_paid: 'The file says “{{value}}”. Check that this is still owed.',
+    marked_row: 'In the file, this row is coloured, crossed out, hidden or has a comment.',
     possible_total: 'This looks like a total, not a customer.',
     already_imported: 'Imported on {{date}}. Tick only to add it again.',
     same_phone: 'You have a customer with this phone number.',
