@@ -10,6 +10,7 @@ from dueleaf.deletion.jobs import purge_deleted_accounts
 from dueleaf.deletion.service import mark_account_deleted
 from dueleaf.schedule import JOBS
 from tests.support.accounts import create_owner, create_user
+from tests.support.codes import add_contact
 from tests.support.concurrency import wait_until_blocked
 from tests.support.http import get_json, read_error
 from tests.support.ledger import create_cheque, post_entry
@@ -97,6 +98,8 @@ async def test_linked_chat_gets_no_reply(app, owner, messages):
 async def test_jobs_send_only_for_a_business_that_is_not_deleted(
     owner, recorder, customer_id, container, messages, is_deleted, expected_channels
 ):
+    await add_contact(owner, messages, EMAIL)
+    messages.items.clear()
     await owner.patch("/business", json={"backupFrequency": "daily", "backupEmail": EMAIL})
     await register_device(recorder, "recorder-phone")
     await create_cheque(owner, customer_id, dueDate="2027-03-16")
