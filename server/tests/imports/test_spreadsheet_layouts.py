@@ -201,3 +201,19 @@ def test_list_of_cheques_is_recognized(header):
 
     assert reading.mapping.column_roles == ["name", "cheque_number", "bank", "due_date", "amount"]
     assert list_question_codes(reading) == {"already_deducted"}
+
+
+def test_remark_after_a_name_is_flagged():
+    [line] = read_lines("Name,Balance\nSam (paid 2/3),85")
+
+    assert line.review_reason == "marked_paid"
+
+
+def test_heading_above_an_html_table_is_its_title():
+    content = "<html><h2>Suppliers</h2><table><tr><th>Name<th>Balance<tr><td>Delta<td>90</table>"
+
+    assert list_question_codes(read_file(content)) == {"suppliers"}
+
+
+def test_arabic_town_is_not_read_as_a_credit_marker():
+    assert read_balances("Name,City,Balance\nSam,رام الله,90") == {"Sam": 90}

@@ -6,7 +6,8 @@ from dueleaf.parsing.text import normalize_text
 _QUOTE = re.compile("['\"]")
 _WORD = re.compile(r"[^\W\d_]+")
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z])")
-_DEFINITE_ARTICLE = re.compile(r"^(ال|ה)(?=..)")
+# Without its article, the second word of "عبد الله" would be the credit marker "له".
+_DEFINITE_ARTICLE = re.compile(r"^(?!الله$)(ال|ה)(?=..)")
 
 
 @lru_cache(maxsize=16_384)

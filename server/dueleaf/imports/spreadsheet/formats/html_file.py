@@ -17,6 +17,8 @@ from dueleaf.imports.spreadsheet.table import (
 
 _CHUNK_LENGTH = 500_000
 _MAX_SPAN_DIGIT_COUNT = 7
+# Outside a cell, each starts a row of one cell, as a title does in a sheet.
+_TITLE_TAGS = ("caption", "h1", "h2", "h3", "h4", "p", "div", "span", "b")
 
 
 def open_html(text: str) -> Workbook:
@@ -59,6 +61,9 @@ class _TableParser(HTMLParser):
             self._row_number += 1
         elif tag in ("td", "th"):
             self._start_cell(dict(attrs))
+        elif tag in _TITLE_TAGS and self._open_cell is None:
+            self.handle_starttag("tr", [])
+            self._start_cell({})
         elif tag in ("br", "p", "div"):
             self.handle_data(" ")
 

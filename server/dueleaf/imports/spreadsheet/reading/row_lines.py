@@ -1,5 +1,6 @@
 """Builds the line of each row on its own."""
 
+import re
 from dataclasses import dataclass
 from itertools import filterfalse
 
@@ -20,6 +21,7 @@ from dueleaf.imports.spreadsheet.words import has_digit, has_letter
 # A cheque needs a bank, and many lists name none.
 UNKNOWN_BANK = "—"
 _MAX_CHEQUE_NUMBER_LENGTH = 40
+_REMARK_SEPARATOR = re.compile(r"[()\[\]*]| [-–—] ")
 _REMARK_ROLES = (None, ColumnRole.NOTE, ColumnRole.STATUS)
 
 
@@ -106,7 +108,9 @@ def _find_not_owed_remark(layout: Layout, row: Row, line: Line) -> str | None:
     if line.kind is LineKind.CHEQUE or line.amount is None or line.amount <= 0:
         return None
     settings = [row.get_cell(index) for index in layout.indexes_by_label[Label.IRRELEVANT]]
-    for text in filter(has_letter, layout.list_texts(row, *_REMARK_ROLES, ColumnRole.PHONE)):
+    _, *name_remarks = _REMARK_SEPARATOR.split(line.name)
+    texts = layout.list_texts(row, *_REMARK_ROLES, ColumnRole.PHONE) + name_remarks
+    for text in filter(has_letter, texts):
         is_in_balance = layout.indexes_by_label[Label.BALANCE] and is_partial_remark(text)
         if text not in settings and is_not_owed_remark(text) and not is_in_balance:
             return text
