@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from dueleaf.activity.actions import ActivityAction
+from dueleaf.activity.actions import ActivityAction, ActivityParameters
 from dueleaf.activity.models import ActivityLog
 from dueleaf.activity_feed.schemas import ActivityFilter, ActivityItem, ActivityPage
 from dueleaf.core.fields import Counter
@@ -15,7 +15,7 @@ from dueleaf.core.models import build_join_condition
 from dueleaf.core.pagination import Cursor, fetch_page
 from dueleaf.ledger.models import Cheque, Entry
 from dueleaf.ledger.undo import can_undo
-from dueleaf.tenancy.models import Business, Member
+from dueleaf.tenancy.models import Business, Member, Role
 
 UNDOABLE_ACTIONS = {
     ActivityAction.DEBT_RECORDED,
@@ -65,11 +65,19 @@ async def list_activity(
         )
         for activity, member_name, entry, cheque in rows
     ]
+    if member.role is not Role.OWNER:
+        for item in items:
+            _remove_backup_email(item.parameters)
     if not has_more:
         return ActivityPage(items=items, next_cursor=None)
     last_activity = rows[-1].ActivityLog
     next_cursor = ActivityCursor(at=last_activity.at, sequence=last_activity.sequence)
     return ActivityPage(items=items, next_cursor=next_cursor.encode())
+
+
+def _remove_backup_email(parameters: ActivityParameters) -> None:
+    """`changed_fields` still names the field."""
+    parameters.changes = [change for change in parameters.changes if change.field != "backupEmail"]
 
 
 def _build_date_conditions(

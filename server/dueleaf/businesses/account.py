@@ -10,7 +10,7 @@ from dueleaf.businesses.service import serialize_business
 from dueleaf.core.container import Container
 from dueleaf.core.errors import AccountDeletedError
 from dueleaf.team.queries import select_invitations
-from dueleaf.tenancy.models import Business, Member
+from dueleaf.tenancy.models import Business, Member, Role
 
 USER_ID = bindparam("user_id", type_=Uuid)
 
@@ -50,6 +50,8 @@ async def get_account(container: Container, caller: Caller) -> Account:
         raise AccountDeletedError(f"user_id={caller.user_id} was deleted")
     user_name, contact, invitations, contact_changes, *business_values = row
     business = Business(**dict(zip(BUSINESS_COLUMNS.keys(), business_values, strict=True)))
+    if member and member.role is not Role.OWNER:
+        business.backup_email = None
     return Account(
         user_id=caller.user_id,
         user_name=user_name,

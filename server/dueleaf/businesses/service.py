@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType
+from dueleaf.activity.actions import ActivityAction, ActivityParameters, TargetType, list_changes
 from dueleaf.activity.service import NewActivity, log_activity
 from dueleaf.auth.codes import redeem_code
 from dueleaf.auth.models import CodePurpose, IdentityProvider, UserIdentity
@@ -68,13 +68,17 @@ async def confirm_backup_email(container: Container, owner: Member, body: Busine
 
 async def update_business(transaction: BusinessTransaction, body: BusinessUpdate) -> None:
     business = transaction.business
-    changed_fields = business.apply_changes(body.model_dump(exclude={"backup_email_code"}))
+    values = body.model_dump(exclude={"backup_email_code"})
+    changes = list_changes({name: getattr(business, name) for name in values}, values)
+    changed_fields = business.apply_changes(values)
     if business.backup_frequency is not BackupFrequency.OFF and business.backup_email is None:
         raise ValidationFailedError(
             f"backup_frequency={business.backup_frequency} requires backup_email"
         )
     if changed_fields:
-        parameters = ActivityParameters(name=business.name, changed_fields=changed_fields)
+        parameters = ActivityParameters(
+            name=business.name, changed_fields=changed_fields, changes=changes
+        )
         await log_activity(
             transaction,
             NewActivity(

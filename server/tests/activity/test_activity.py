@@ -139,6 +139,16 @@ async def test_edit_has_the_old_and_new_values(owner, customer_id):
     ]
 
 
+async def test_settings_edit_has_the_old_and_new_values(owner):
+    await owner.patch("/business", json={"currency": "JOD", "timezone": "Asia/Jerusalem"})
+
+    row = await get_newest_row(owner)
+
+    assert row["parameters"]["changes"] == [
+        {"field": "currency", "oldValue": "ILS", "newValue": "JOD"}
+    ]
+
+
 async def test_correction_has_the_old_and_new_values(owner, customer_id):
     entry_id = await create_debt(owner, customer_id, "100.00")
     await create_correction(owner, entry_id, await create_customer(owner, "Lina"), "70")

@@ -29,6 +29,15 @@ async def change_address(owner, messages):
     )
 
 
+async def test_owner_reads_the_address_in_the_activity(owner):
+    assert OWN_ADDRESS in (await owner.get("/activity")).text
+
+
+@pytest.mark.parametrize("path", ["/activity", "/me"])
+async def test_recorder_does_not_get_the_address(recorder, path):
+    assert OWN_ADDRESS not in str(await get_json(recorder, path))
+
+
 async def test_unknown_address_needs_a_code(owner):
     response = await owner.patch("/business", json={"backupEmail": OTHER_ADDRESS})
 

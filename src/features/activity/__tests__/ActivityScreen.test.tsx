@@ -104,6 +104,17 @@ test('an edit that was logged without values names its fields', async () => {
   expect(screen.getByText('Name, Time zone')).toBeOnTheScreen();
 });
 
+test('an edit names a field whose values are withheld', async () => {
+  const parameters = {
+    changedFields: ['backupFrequency', 'backupEmail'],
+    changes: [{ field: 'backupFrequency', oldValue: 'off', newValue: 'weekly' }],
+  };
+
+  await renderActivity([buildItem(parameters, { action: 'business_updated', entry: null })]);
+
+  expect(screen.getByText('Backup email')).toBeOnTheScreen();
+});
+
 test("rows are grouped by the day in the business's time zone", async () => {
   await renderActivity([buildItem()]);
 

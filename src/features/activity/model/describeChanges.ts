@@ -55,21 +55,24 @@ function formatFieldName(field: string): string {
   return translateCode(field, 'writes:customerFields', 'activity:fields');
 }
 
-/** Returns a line for each changed field. An old row has only the names of the fields. */
+/**
+ * Returns a line for each change, then one that names the fields without values: all of an old
+ * row's, and for a recorder the backup email.
+ */
 export function describeChanges(
-  { changes, changedFields }: Schemas['ActivityParameters'],
+  { changes = [], changedFields = [] }: Schemas['ActivityParameters'],
   context: FormatContext,
 ): string[] {
-  if (changes?.length) {
-    return changes.map(({ field, oldValue, newValue }) =>
-      i18n.t('activity:change', {
-        field: formatFieldName(field),
-        oldValue: formatValue(field, oldValue, context),
-        newValue: formatValue(field, newValue, context),
-      }),
-    );
-  }
-  return changedFields?.length
-    ? [changedFields.map(formatFieldName).join(i18n.t('activity:fieldSeparator'))]
-    : [];
+  const lines = changes.map(({ field, oldValue, newValue }) =>
+    i18n.t('activity:change', {
+      field: formatFieldName(field),
+      oldValue: formatValue(field, oldValue, context),
+      newValue: formatValue(field, newValue, context),
+    }),
+  );
+  const otherNames = changedFields
+    .filter((name) => !changes.some(({ field }) => field === name))
+    .map(formatFieldName)
+    .join(i18n.t('activity:fieldSeparator'));
+  return otherNames ? [...lines, otherNames] : lines;
 }
