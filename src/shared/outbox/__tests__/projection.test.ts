@@ -203,6 +203,26 @@ test('an entry reads back as the server sent it', async () => {
   expect(await ledger.read((rows) => rows.findEntry(row.id))).toEqual(parseEntry(row));
 });
 
+test('a queued merge moves each synced and queued entry once', async () => {
+  const synced = buildEntryRow({ customerId: 'samir' });
+  const queued = buildEntryWrite('samir');
+  const merge = {
+    kind: 'mergeCustomers',
+    clientId: randomUUID(),
+    customerId: 'samir',
+    targetId: 'nour',
+    duplicateName: 'Samir',
+  };
+  const ledger = await openLedger({ entries: [synced], writes: [queued, merge] });
+
+  const entries = await ledger.read((rows) => rows.selectEntries('ORDER BY sequence'));
+
+  expect(entries).toMatchObject([
+    { id: synced.id, customerId: 'nour' },
+    { id: queued.clientId, customerId: 'nour' },
+  ]);
+});
+
 test('the list of customers omits a merged duplicate', async () => {
   expect((await getView()).customers.map(({ id }) => id)).toEqual(['samir', 'nour']);
 });

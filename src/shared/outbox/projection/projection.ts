@@ -33,9 +33,13 @@ export function createProjection(
   /** Rows reach SQLite just before the next query, so that saving an entry runs no statement. */
   let unstagedRows = { replacesAll: true, cheques: [] as Cheque[], entries: [] as Entry[] };
 
-  async function selectRows<Row>(sql: string, ...parameters: SqlValue[]): Promise<Row[]> {
+  async function stageRows(): Promise<void> {
     await replica.stagePendingRows(unstagedRows);
     unstagedRows = { replacesAll: false, cheques: [], entries: [] };
+  }
+
+  async function selectRows<Row>(sql: string, ...parameters: SqlValue[]): Promise<Row[]> {
+    await stageRows();
     return replica.query<Row>(sql, parameters);
   }
 
@@ -76,6 +80,10 @@ export function createProjection(
       changedIds.push(entry.id);
       pendingEntryCount += 1;
       unstagedRows.entries.push(entry);
+    },
+    async moveEntries(sourceId, targetId) {
+      await stageRows();
+      await replica.stageMovedEntries(sourceId, targetId);
     },
   };
 

@@ -29,4 +29,6 @@ export interface WorkingLedger extends LedgerReader {
   putCustomer(customer: Customer): void;
   putCheque(cheque: Cheque): void;
   putEntry(entry: Entry): void;
+  /** Gives the entries of the customer `sourceId` to `targetId`, without reading them into memory. */
+  moveEntries(sourceId: string, targetId: string): Promise<void>;
 }

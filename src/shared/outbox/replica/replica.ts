@@ -7,6 +7,7 @@ import {
   decodeRow,
   encodeRows,
   ENTRIES,
+  listColumns,
   SCHEMA_SIGNATURE,
   selectEncodedRows,
   STORED_SCHEMA,
@@ -45,6 +46,8 @@ export interface Replica extends Pick<Database, 'query' | 'erase'> {
   /** Stores `rows` and the state of `snapshot` in one transaction. */
   save(snapshot: Snapshot, rows: RowBatch & { customers?: readonly Customer[] }): Promise<void>;
   stagePendingRows(rows: RowBatch): Promise<void>;
+  /** Stages each entry of the customer `sourceId` as an entry of `targetId`. */
+  stageMovedEntries(sourceId: string, targetId: string): Promise<void>;
 }
 
 function throwStorageError(cause: unknown): never {
@@ -166,6 +169,14 @@ export function createReplica(database: Database, ownerKey: string): Replica {
       if (replacesAll) await execute('DELETE FROM pending_cheques; DELETE FROM pending_entries');
       await stageRows(CHEQUES, cheques);
       await stageRows(ENTRIES, entries);
+    },
+
+    async stageMovedEntries(sourceId, targetId) {
+      const values = listColumns(ENTRIES).map((name) => (name === 'customerId' ? '?' : name));
+      await query(
+        `REPLACE INTO pending_entries SELECT ${values.join(', ')} FROM entries WHERE customerId = ?`,
+        [targetId, sourceId],
+      );
     },
   };
 }

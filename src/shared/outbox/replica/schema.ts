@@ -99,10 +99,13 @@ export const TEMPORARY_SCHEMA = defineView(CHEQUES) + defineView(ENTRIES);
 /** Changes with any field or index. A replica with another signature is downloaded again. */
 export const SCHEMA_SIGNATURE = STORED_SCHEMA + Object.keys(CUSTOMER_FIELDS).join();
 
+export function listColumns<Row>({ fields, searchColumns }: Table<Row>): string[] {
+  return Object.keys({ ...fields, ...searchColumns });
+}
+
 /** Returns a `SELECT` of the rows that `encodeRows` puts in its one parameter. */
-export function selectEncodedRows<Row>({ fields, searchColumns }: Table<Row>): string {
-  const columns = Object.keys({ ...fields, ...searchColumns });
-  const values = columns.map((name, index) => `value ->> ${index} AS ${name}`);
+export function selectEncodedRows<Row>(table: Table<Row>): string {
+  const values = listColumns(table).map((name, index) => `value ->> ${index} AS ${name}`);
   return `SELECT ${values.join(', ')} FROM json_each(?)`;
 }
 

@@ -71,9 +71,7 @@ export const mergeCustomers = defineWrite({
     const kept = ledger.getCustomer(write.targetId);
     if (!duplicate || !kept || duplicate.id === kept.id) return;
 
-    for (const entry of await ledger.selectEntries('WHERE customerId = ?', duplicate.id)) {
-      ledger.putEntry({ ...entry, customerId: kept.id });
-    }
+    await ledger.moveEntries(duplicate.id, kept.id);
     for (const cheque of await ledger.selectCheques('WHERE customerId = ?', duplicate.id)) {
       ledger.putCheque({ ...cheque, customerId: kept.id });
     }
