@@ -13,10 +13,12 @@ export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  /** A control that is shown instead of `title`, for a sheet with no height to spare. */
+  titleControl?: ReactNode;
   onClose: () => void;
 }
 
-export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps) {
+export function SheetHeader({ title, subtitle, leading, titleControl, onClose }: SheetHeaderProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
@@ -28,9 +30,11 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
       <View style={styles.row}>
         {leading}
         <View style={styles.texts}>
-          <Text role="heading" variant={leading ? 'row' : 'section'} numberOfLines={lineCount}>
-            {title}
-          </Text>
+          {titleControl ?? (
+            <Text role="heading" variant={leading ? 'row' : 'section'} numberOfLines={lineCount}>
+              {title}
+            </Text>
+          )}
           {subtitle ? (
             <Text variant="secondary" color="textSecondary">
               {subtitle}

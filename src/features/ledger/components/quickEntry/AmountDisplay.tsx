@@ -9,7 +9,7 @@ import { isolateLeftToRight } from '@/shared/lib/bidi';
 import { getCurrencySymbol } from '@/shared/lib/currencies';
 import { addCurrencySymbol, type MinorUnits } from '@/shared/lib/money';
 import { useBusiness } from '@/shared/session';
-import type { Tone } from '@/shared/theme';
+import { spacing, type Tone } from '@/shared/theme';
 import { NumericText, RoundingOffer, Text, useIsShortWindow } from '@/shared/ui';
 
 import {
@@ -60,7 +60,7 @@ export function AmountDisplay({
 
   const errorMessage = getErrorMessage();
   return (
-    <View>
+    <View style={isShortWindow && styles.compact}>
       <View
         accessible
         aria-live="polite"
@@ -73,7 +73,7 @@ export function AmountDisplay({
           </Text>
         )}
         <NumericText
-          variant={isCalculation ? 'total' : 'display'}
+          variant={isCalculation || isShortWindow ? 'total' : 'display'}
           color={expression === '' ? 'textSecondary' : tone}
           align="center"
         >
@@ -97,4 +97,5 @@ export function AmountDisplay({
 const styles = StyleSheet.create({
   // As tall as a calculation and its result, so that the sheet does not move when one starts.
   amount: { minHeight: 56, justifyContent: 'center' },
+  compact: { marginVertical: -spacing.xxs },
 });

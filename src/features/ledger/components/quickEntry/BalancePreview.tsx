@@ -17,6 +17,7 @@ interface BalancePreviewProps {
   classification: Classification;
   baseBalance: MinorUnits;
   newBalance: MinorUnits;
+  showsPendingCheques: boolean;
   onFillAmount: (amount: MinorUnits) => void;
 }
 
@@ -25,6 +26,7 @@ export function BalancePreview({
   classification,
   baseBalance,
   newBalance,
+  showsPendingCheques,
   onFillAmount,
 }: BalancePreviewProps) {
   const { t } = useTranslation('ledger');
@@ -61,7 +63,7 @@ export function BalancePreview({
           {t('quickEntry.overLimit', { excess: formatAmount(violation.excessAmount) })}
         </Text>
       )}
-      {type === 'debt' && chequeTotal > 0 && (
+      {showsPendingCheques && chequeTotal > 0 && (
         <Text variant="label" color="cheque" align="center">
           {t('customer.pendingCheques', { amount: formatAmount(chequeTotal) })}
         </Text>

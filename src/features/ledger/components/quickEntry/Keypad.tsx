@@ -24,7 +24,7 @@ export const Keypad = memo(function Keypad({ onPressKey }: KeypadProps) {
   const height = isLarge ? sizes.button : sizes.touchTarget;
 
   return (
-    <View style={[styles.keypad, { gap: spacing[gap] }]}>
+    <View style={[isLarge && styles.largeKeypad, { gap: spacing[gap] }]}>
       {KEY_ROWS.map((keys) => (
         <Row key={keys[0]} isLeftToRight align="stretch" gap={gap} style={{ height }}>
           {keys.map((key) => (
@@ -37,5 +37,5 @@ export const Keypad = memo(function Keypad({ onPressKey }: KeypadProps) {
 });
 
 const styles = StyleSheet.create({
-  keypad: { marginBottom: spacing.xxs },
+  largeKeypad: { marginBottom: spacing.xxs },
 });

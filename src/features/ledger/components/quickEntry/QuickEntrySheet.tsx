@@ -10,7 +10,7 @@ import { CATEGORY_APPEARANCES } from '@/shared/lib/categoryAppearances';
 import { getBalanceChange, getCategoryName } from '@/shared/lib/entryCategories';
 import type { MinorUnits } from '@/shared/lib/money';
 import { useBusiness } from '@/shared/session';
-import { Avatar, Banner, Button, SegmentedControl, Sheet } from '@/shared/ui';
+import { Avatar, Banner, Button, SegmentedControl, Sheet, useIsShortWindow } from '@/shared/ui';
 
 import { AmountDisplay } from './AmountDisplay';
 import { BalancePreview } from './BalancePreview';
@@ -42,6 +42,7 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
   const { currency } = useBusiness();
   const balanceDescription = useBalanceDescription(customer.balance);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isShortWindow = useIsShortWindow();
   const { form, photoField, submitForm } = useEntryForm(options);
   const { clearErrors, control, getValues, setValue } = form;
   const [classification, expression] = useWatch({ control, name: ['classification', 'amount'] });
@@ -68,8 +69,16 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
   );
   const setAmount = (value: MinorUnits) => setExpression(createResultExpression(value));
 
+  const customerSelect = (
+    <CustomerSelect
+      isLabelHidden
+      label={t('common:customer')}
+      value={customer.id}
+      onChange={onChangeCustomer}
+    />
+  );
   const header = isCorrection
-    ? { title: t('quickEntry.correctTitle') }
+    ? { title: t('quickEntry.correctTitle'), titleControl: isShortWindow ? customerSelect : null }
     : {
         title: customer.name,
         subtitle: balanceDescription,
@@ -91,20 +100,14 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
           {!isKeyboardVisible && <Keypad onPressKey={handlePressKey} />}
           <Button
             tone={tone}
+            size={isShortWindow ? 'small' : 'large'}
             label={t(`quickEntry.save.${isCorrection ? 'correction' : category}`)}
             onPress={submitForm}
           />
         </>
       }
     >
-      {isCorrection && (
-        <CustomerSelect
-          isLabelHidden
-          label={t('common:customer')}
-          value={customer.id}
-          onChange={onChangeCustomer}
-        />
-      )}
+      {isCorrection && !isShortWindow && customerSelect}
       <SegmentedControl
         accessibilityLabel={t('quickEntry.type')}
         options={ENTRY_TYPES.map((value) => ({ value, tone: value, label: t(`common:${value}`) }))}
@@ -117,6 +120,7 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
           classification={classification}
           baseBalance={baseBalance}
           newBalance={baseBalance + getBalanceChange({ ...classification, amount })}
+          showsPendingCheques={type === 'debt' && !isCorrection}
           onFillAmount={setAmount}
         />
       </AmountDisplay>
