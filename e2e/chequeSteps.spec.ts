@@ -30,7 +30,6 @@ test.beforeEach(async ({ page, owner, openApp }) => {
 /** The Cleared tab says that it is empty only once the history is complete. */
 async function waitForHistory(page: Page) {
   await page.getByRole('radio', { name: 'Pending · 1' }).waitFor();
-  await page.getByText(/^Downloading the history/).waitFor({ state: 'hidden' });
   await page.getByRole('radio', { name: 'Cleared' }).tap();
   await page.getByText('No cleared cheques yet').waitFor();
   await page.getByRole('radio', { name: 'Pending' }).tap();

@@ -22,7 +22,9 @@ test('a new phone downloads a long history, works on it offline and converges', 
   test.slow();
   const owner = await createLargeBusiness(devServer, SIZE);
   const resumeHistory = await pauseHistory(page, apiUrl);
-  const progressBar = page.getByRole('progressbar', { name: /Downloading the history/ });
+  const progressBar = page.getByRole('progressbar', {
+    name: 'Downloading the history to this phone',
+  });
 
   await test.step('record a payment before the history has arrived', async () => {
     await openApp();

@@ -63,6 +63,8 @@ test('interrupted upload', async ({ startApp, page, apiUrl, owner }) => {
 test('first download', async ({ startApp, page }) => {
   await page.route(/\/entries\?/, ROUTE_HANDLERS.loading);
   const app = await startApp(DEMO_OWNER);
-  await app.tapButtons('sync:banner.downloading');
+  await app.captureScene('ledger-downloading');
+  await app.openTab('settings');
+  await app.tapButtons('sync:title');
   await app.captureScene('sync-downloading');
 });

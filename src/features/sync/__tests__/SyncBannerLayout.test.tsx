@@ -57,6 +57,15 @@ test('shows the writes that remain while a send is slow', async () => {
   expect(await screen.findByText('Sending 1 change…', {}, { timeout: 20_000 })).toBeOnTheScreen();
 });
 
+test('shows the download of the history as a progress bar', async () => {
+  const stall = () => new Promise(jest.fn());
+  const routes = { 'GET /entries': stall, 'GET /cheques': stall };
+
+  await renderLayout({ routes, isHistoryPending: true });
+
+  expect(screen.getByRole('progressbar', { name: 'Downloading the history' })).toBeOnTheScreen();
+});
+
 test('reports a refusal in a toast as it happens', async () => {
   const { server, services, syncNow } = await renderLayout({ writes: writes.slice(1) });
   Object.assign(server.routes, refusals);

@@ -2,6 +2,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HistoryProgressOverlay } from './HistoryProgressOverlay';
 import { SyncBanner } from './SyncBanner';
 import { useBannerContent } from '../hooks/useBannerContent';
 import { useRefusalToast } from '../hooks/useRefusalToast';
@@ -20,6 +21,7 @@ export function SyncBannerLayout({ children }: PropsWithChildren) {
     <View style={styles.layout}>
       {content && <SyncBanner {...content} />}
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      {!content && <HistoryProgressOverlay />}
     </View>
   );
 }

@@ -28,11 +28,12 @@ function useIsProlonged(condition: boolean, delayMs: number): boolean {
 export function useBannerContent(): BannerContent | null {
   const { t } = useTranslation('sync');
   const summary = useSyncSummary();
-  const { failure } = useSyncStatus();
+  const syncFailure = useSyncStatus().failure;
   const areWritesSlow = useIsProlonged(summary.waitingWriteCount > 0, WRITE_DELAY_MS);
   const areUploadsSlow = useIsProlonged(summary.waitingUploadCount > 0, UPLOAD_DELAY_MS);
   const isHistorySlow = useIsProlonged(summary.historyProgress !== null, HISTORY_DELAY_MS);
   const showsSending = areWritesSlow || areUploadsSlow;
-  const shownSummary = isHistorySlow ? summary : { ...summary, failure, historyProgress: null };
-  return getBannerContent({ ...shownSummary, showsSending }, t);
+  const failure = isHistorySlow ? summary.failure : syncFailure;
+  // `HistoryProgressOverlay` shows the progress.
+  return getBannerContent({ ...summary, failure, showsSending, historyProgress: null }, t);
 }
