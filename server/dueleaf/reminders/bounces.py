@@ -9,12 +9,13 @@ from itertools import accumulate, groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, ScalarSelect, exists, func, select, tuple_
+from sqlalchemy import Exists, Row, ScalarSelect, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from dueleaf.core.models import build_join_condition
 from dueleaf.ledger.aggregates import BOUNCED_ON
+from dueleaf.ledger.categories import IS_SALE
 from dueleaf.ledger.models import Cheque, ChequeStatus, Customer, Entry, EntryType
 from dueleaf.reminders.schemas import UnpaidCheque
 
@@ -45,6 +46,7 @@ async def list_unpaid_cheques(
             Cheque.replacement_count == 0,
             ~Cheque.is_cancelled,
             Customer.balance > 0,
+            ~_match_balance_of_later_sales(bounce),
         )
         .order_by(Cheque.customer_id, bounce.occurred_on.desc(), bounce.sequence.desc())
     )
@@ -56,6 +58,27 @@ async def list_unpaid_cheques(
         for _, customer_rows in groupby(rows, key=lambda row: row.customer_id)
         for row in _filter_unpaid_rows(list(customer_rows))
     ]
+
+
+def _match_balance_of_later_sales(bounce: type[Entry]) -> Exists:
+    """Match if the sales after `bounce` make up the whole balance, so that the cheque is paid.
+
+    The running total stops at the balance, so an old bounce does not read the history since.
+    """
+    later_sales = (
+        select(func.sum(Entry.amount).over(rows=(None, 0)).label("running_total"))
+        .where(
+            Entry.business_id == bounce.business_id,
+            Entry.customer_id == bounce.customer_id,
+            Entry.occurred_on >= bounce.occurred_on,
+            Entry.sequence > bounce.sequence,
+            Entry.undone_at.is_(None),
+            IS_SALE,
+        )
+        .correlate(bounce)
+        .subquery()
+    )
+    return exists().where(later_sales.c.running_total >= Customer.balance)
 
 
 def _select_amount_paid_after(bounce: type[Entry]) -> ScalarSelect[Decimal]:

@@ -87,6 +87,20 @@ async def test_paid_cheque_does_not_return_with_a_new_debt(owner, customer_id):
     assert await list_unpaid_numbers(owner) == []
 
 
+async def test_cheque_paid_before_its_bounce_does_not_return_with_a_new_debt(owner, customer_id):
+    await create_payment(owner, customer_id, "5000.00", occurredOn="2027-03-01")
+
+    await create_debt(owner, customer_id, "900.00")
+
+    assert await list_unpaid_numbers(owner) == []
+
+
+async def test_unpaid_cheque_stays_listed_after_a_larger_sale(owner, customer_id):
+    await create_debt(owner, customer_id, "9000.00")
+
+    assert await list_unpaid_numbers(owner) == ["1"]
+
+
 async def test_cancelled_cheque_is_not_listed(owner, cheque_id):
     await post_undo(owner, cheque_id)
 
