@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import update
@@ -53,6 +54,8 @@ def _fill_empty_fields(kept: Customer, duplicate: Customer) -> None:
         kept.term_days, kept.term_start = duplicate.term_days, duplicate.term_start
     if duplicate.last_reminded_at is not None:
         kept.keep_latest_reminder(duplicate.last_reminded_at, duplicate.last_reminded_by)
+    if duplicate.queued_month is not None:
+        kept.queued_month = max(kept.queued_month or date.min, duplicate.queued_month)
 
 
 def _close_duplicate(transaction: BusinessTransaction, duplicate: Customer, kept: Customer) -> None:

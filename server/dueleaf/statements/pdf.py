@@ -8,6 +8,7 @@ from dueleaf.core.container import Container
 from dueleaf.core.database import get_record
 from dueleaf.core.errors import ValidationFailedError
 from dueleaf.ledger.models import Customer
+from dueleaf.ledger.resolution import resolve_customer
 from dueleaf.ledger.totals import get_period_totals
 from dueleaf.statements.document import build_document
 from dueleaf.statements.schemas import DateRange
@@ -37,7 +38,9 @@ async def render_member_pdf(
     container: Container, business_id: UUID, customer_id: UUID, date_range: DateRange
 ) -> StatementPdf:
     async with container.concurrency_limiter.acquire("statement", business_id):
-        return await _render_pdf(container, business_id, customer_id, date_range)
+        async with container.database.begin_snapshot() as session:
+            customer = await resolve_customer(session, business_id, customer_id)
+        return await _render_pdf(container, business_id, customer.id, date_range)
 
 
 async def render_public_pdf(

@@ -7,6 +7,7 @@ from tests.support.ledger import (
     get_customer,
     get_revision,
     patch_customer,
+    post_merge,
 )
 from tests.support.reminders import create_debtor, list_queue, post_reminder
 
@@ -76,6 +77,15 @@ async def test_debtor_joins_the_queue_once_a_phone_number_is_added(owner, record
     await patch_customer(recorder, customer_id, phoneE164="+972523456789")
 
     assert await list_queue(owner) == [customer_id]
+
+
+async def test_queued_debt_stays_queued_after_a_merge(owner, customer_id):
+    kept_id = await create_customer(owner, "Samir", autoRemind=True)
+    await enable_all(owner)
+
+    await post_merge(owner, customer_id, kept_id)
+
+    assert await list_queue(owner) == [kept_id]
 
 
 async def test_replay_is_logged_once(owner):

@@ -13,6 +13,7 @@ from tests.support.ledger import (
     create_debt,
     create_payment,
     patch_customer,
+    post_merge,
 )
 from tests.support.statements import get_statement_url, read_pdf_pages, read_text
 
@@ -82,6 +83,15 @@ async def test_pending_cheque_is_listed(owner, customer_id, get_pdf_text):
     await create_cheque(owner, customer_id, "200.00", dueDate="2027-04-15")
 
     assert "15/04/2027 Cheque 000417 Leumi 200.00" in await get_pdf_text()
+
+
+async def test_member_gets_the_kept_customers_pdf_for_a_merged_duplicate(owner, customer_id):
+    await create_debt(owner, customer_id, "750.00")
+    await post_merge(owner, customer_id, await create_customer(owner, "Samir"))
+
+    response = await owner.get(f"/customers/{customer_id}/statement-pdf")
+
+    assert "750.00" in read_pdf_pages(response)[0]
 
 
 async def test_pdf_says_how_to_pay(owner, get_pdf_text):
