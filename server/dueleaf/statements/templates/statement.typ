@@ -6,6 +6,9 @@
 #let secondary = rgb("#4a5a78")
 #let divider = 0.5pt + rgb("#dde2ea")
 #let subtotal-fill = rgb("#f3f5f9")
+#let cell-inset = (x: 6pt, y: 6.5pt)
+#let side-margin = 16mm
+#let content-width = 210mm - 2 * side-margin
 
 #set document(title: data.title + " · " + data.customer, author: data.business, date: none)
 #set text(
@@ -18,7 +21,7 @@
 #set par(leading: 0.75em, spacing: 0.9em)
 #set page(
   paper: "a4",
-  margin: (x: 16mm, top: 20mm, bottom: 20mm),
+  margin: (x: side-margin, top: 20mm, bottom: 20mm),
   header: context if here().page() > 1 {
     set text(size: 8pt, fill: secondary)
     grid(columns: (1fr, auto), gutter: 8mm, data.title + " · " + data.customer, data.period)
@@ -38,10 +41,7 @@
     )
   },
 )
-#set table(
-  inset: (x: 6pt, y: 6.5pt),
-  stroke: (bottom: divider, rest: none),
-)
+#set table(inset: cell-inset, stroke: (bottom: divider, rest: none))
 #set table.cell(breakable: false)
 #show heading: set text(size: 11pt, weight: 600)
 #show heading: set block(above: 8mm, below: 3mm)
@@ -107,19 +107,28 @@
   ..data.totals.map(((label, amount)) => [#render-caption(label) #parbreak() #render-strong(amount)]),
 ))
 
-// An `auto` column would lay out each of its cells twice.
-#let amount-widths = data.entries.amount_lengths.map(length => calc.max(length, 9) * 5.6pt + 12pt)
+// Typst lays out each cell of an `auto` row or column twice, which doubles a long statement's time.
+#let amount-widths = data.entries.amount_lengths.map(length => (
+  calc.max(length, 9) * 5.6pt + 2 * cell-inset.x
+))
+#let date-width = 23mm
+#let details-width = content-width - date-width - amount-widths.sum()
+#let measure-row-height((_, details, ..)) = (
+  measure(details, width: details-width - 2 * cell-inset.x).height + 2 * cell-inset.y
+)
+#let entry-rows = data.entries.rows.map(render-row)
 #render-heading(data.entries)
-#table(
-  columns: (23mm, 1fr, ..amount-widths),
+#context table(
+  columns: (date-width, details-width, ..amount-widths),
+  rows: (auto, auto, ..entry-rows.map(measure-row-height), auto),
   // Decimal points line up at the right in every language.
   align: (start, start, right, right, right),
   render-header(data.entries.columns),
   ..render-subtotal(data.entries.opening),
-  ..if data.entries.rows == () {
+  ..if entry-rows == () {
     (table.cell(colspan: 5, align: center, inset: 8mm, text(fill: secondary, data.entries.empty)),)
   },
-  ..data.entries.rows.map(render-row).flatten(),
+  ..entry-rows.flatten(),
   ..render-subtotal(data.entries.closing),
 )
 
