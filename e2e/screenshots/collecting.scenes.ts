@@ -29,6 +29,14 @@ test.describe('collecting', () => {
     await app.captureScene('statement-pdf-dates');
   });
 
+  test('terms', async ({ startApp, owner }) => {
+    const app = await startApp(owner);
+    await app.tapButtons('ledger:addCustomer');
+    await app.fillField('reminders:terms.dayCount', '30');
+    await app.selectOption('reminders:terms.starts.month_end');
+    await app.captureScene('terms-fields', { isScrolled: true });
+  });
+
   test('a new business', async ({ startApp, owner }) => {
     await createDebtor(owner, 'Samir Mansour', '1250.00');
     await createDebtor(owner, 'ורד כהן', '380.00');

@@ -15,7 +15,7 @@ from dueleaf.ledger.schemas import CustomerCreate, CustomerUpdate, EntryCreate
 from dueleaf.writes.service import BusinessTransaction
 
 CORRECTION_AGE_DAYS = 1
-DETAILS_AGE_DAYS = 7
+DETAILS_AGE_DAYS = 2
 MERGE_AGE_DAYS = 9
 
 
@@ -44,13 +44,17 @@ ADJUSTMENTS = [
 ]
 
 CUSTOMER_DETAILS: dict[str, dict[str, object]] = {
-    "Mansour Contracting": {"term_days": 30, "term_start": TermStart.MONTH_END},
+    "Mansour Contracting": {
+        "term_days": 30,
+        "term_start": TermStart.MONTH_END,
+        "private_note": "Ask for Samira in accounts. Mornings only.",
+    },
     "شركة البناء الحديث": {"term_days": 60, "term_start": TermStart.MONTH_END},
     "אבני הגליל בע״מ": {"term_days": 45},
     "Daniel Levy": {"private_note": "Call after 5. His brother Avi also buys on this account."},
     "أُسامة زعبي": {"private_note": "يقبض راتبه في العاشر من الشهر"},
 }
-PROMISED_IN_DAYS = {"Daniel Levy": 0, "مصطفى عودة": -4, "משה ביטון": 6}
+PROMISED_IN_DAYS = {"Mansour Contracting": 0, "Northside Roofing": -1, "משה ביטון": 6}
 
 
 async def seed_adjustments(shop: DemoShop, age_days: int) -> None:
