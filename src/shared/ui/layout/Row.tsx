@@ -26,7 +26,8 @@ export function Row({
     flexWrap: isWrapping ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
+    columnGap: spacing[gap],
+    rowGap: spacing[gap],
   };
 
   return <View {...viewProps} style={[rowStyle, style]} />;
