@@ -1,6 +1,4 @@
-import math
-
-from charset_normalizer import CharsetMatch, from_bytes
+import chardet
 
 from dueleaf.draft_store.errors import DraftErrorCode, RecognitionError
 from dueleaf.imports.spreadsheet.formats.csv_file import open_csv
@@ -11,7 +9,7 @@ from dueleaf.imports.spreadsheet.formats.xlsx_file import open_xlsx
 from dueleaf.imports.spreadsheet.table import Workbook
 from dueleaf.media.spreadsheets import SpreadsheetFormat, detect_spreadsheet_format
 
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1255", "cp1256"]
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252", "cp1255", "cp1256"]
 _SAMPLE_LENGTH = 100_000
 
 
@@ -32,14 +30,8 @@ def open_workbook(content: bytes) -> Workbook:
 
 
 def _decode_text(content: bytes) -> str:
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
-    match = max(matches, key=_rank_match, default=None)
-    if match is None:
-        raise RecognitionError(DraftErrorCode.ENCODING_UNSUPPORTED)
-    return str(match)
-
-
-def _rank_match(match: CharsetMatch) -> tuple[bool, int]:
-    """`best()` suits prose. With any thresholds, it garbles some lists of names, even in UTF-8."""
-    is_unicode = match.bom or "utf_8" in match.could_be_from_charset
-    return is_unicode, -sum(not character.isalpha() for character in str(match)[:_SAMPLE_LENGTH])
+    result = chardet.detect(content, include_encodings=ENCODINGS, max_bytes=len(content))
+    try:
+        return content.decode(str(result["encoding"]))
+    except (LookupError, UnicodeDecodeError) as error:
+        raise RecognitionError(DraftErrorCode.ENCODING_UNSUPPORTED) from error
