@@ -117,7 +117,7 @@ async def test_job_that_holds_the_business_lock_can_change_a_contended_cheque(
     await bounce
 
     detail = await get_cheque(owner, cheque_id)
-    assert (detail["status"], detail["notifiedAt"]) == ("bounced", "2027-03-15T08:00:00Z")
+    assert (detail["status"], detail["notifiedAt"]) == ("bounced", "2027-03-15T08:00:00+00:00")
 
 
 async def test_member_removed_while_waiting_for_the_lock_cannot_write(
