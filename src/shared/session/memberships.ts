@@ -53,13 +53,14 @@ export async function collectEndedMembership(
   return { ...ended, ...(await readUnsentData(storage, ended.keyPrefix)) };
 }
 
-/** Erases every ledger of the user, and other users' copies of the user's business. */
+/** Erases every ledger of the user, and other users' copies of a business that the user owns. */
 export async function eraseAccountLedgers(storage: RecordStorage, profile: Profile): Promise<void> {
   const keys = await storage.listKeys(ROOT_PREFIX);
+  const ownedBusinessId = profile.member?.role === 'owner' ? profile.business?.id : null;
   await storage.remove(
     keys.filter((key) => {
       const [, userId, businessId] = key.split('/');
-      return userId === profile.userId || businessId === profile.business?.id;
+      return userId === profile.userId || businessId === ownedBusinessId;
     }),
   );
 }

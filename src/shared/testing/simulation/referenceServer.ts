@@ -137,6 +137,7 @@ export class ReferenceServer {
 
   private getProfile(userId: string): object {
     const profile = buildProfile({
+      role: userId === 'owner' ? 'owner' : 'recorder',
       business: { subscriptionStatus: this.isExpired ? 'expired' : 'active' },
     });
     return this.removedUserIds.has(userId)
