@@ -91,9 +91,13 @@ export async function openLedger(
   };
 }
 
+export async function eraseCaches(storage: RecordStorage, keyPrefix: string): Promise<void> {
+  await storage.remove(await storage.listKeys(`${keyPrefix}cache/`));
+}
+
 /** Erases a closed ledger's records that the server also has. Unsent and refused writes stay. */
 export async function eraseSyncedData(storage: RecordStorage, keyPrefix: string): Promise<void> {
-  await storage.remove(await storage.listKeys(`${keyPrefix}cache/`));
+  await eraseCaches(storage, keyPrefix);
   const outboxStorage = createOutboxStorage(storage, keyPrefix);
   const { outbox } = await outboxStorage.load();
   await outboxStorage.remove(outbox.filter((write) => write.status === 'acknowledged'));

@@ -155,9 +155,16 @@ export async function openLedgerStore(
     await saveWrites(requeueAcknowledgedWrites(outbox));
   }
 
+  /** The full ledger has every acknowledged write, also one whose revision `acknowledge` raised. */
+  function capAcknowledgedRevisions(revision: number): Promise<void> {
+    const writes = outbox.filter((write) => isAcknowledged(write) && isUnpulledAt(write, revision));
+    return saveWrites(writes.map((write) => ({ ...write, revision })));
+  }
+
   async function applyChanges(base: Snapshot | null, changes: LedgerChanges): Promise<void> {
     // This comes first, since the restore is not detected again once the replica is replaced.
     if (changes.isRestored) await requeueAfterRestore(base?.revision ?? 0);
+    else if (!base) await capAcknowledgedRevisions(changes.revision);
     const snapshot = await replica.applyChanges(base, changes);
     if (snapshot) await removeWrites(findObsoleteWrites(outbox, snapshot.revision));
   }

@@ -8,6 +8,7 @@ import { fetchChanges, fetchPage } from './api/fetchChanges';
 import { sendWrite } from './api/sendWrite';
 import type { LedgerStore } from './ledgerStore';
 import type { OutboxWrite } from './model';
+import { isAcknowledged } from './model/writes';
 
 const POLL_INTERVAL_MS = 15_000;
 const MIN_BACKOFF_MS = 1_000;
@@ -73,6 +74,7 @@ export function createSyncLoop(
     blockingClientId: null,
   }));
   const runExclusive = createMutex();
+  const priorWriteId = store.state.getState().outbox.findLast(isAcknowledged)?.clientId;
   let nextRun: Promise<void> | undefined;
   let cancelTimeout: (() => void) | undefined;
   let failureCount = 0;
@@ -111,7 +113,7 @@ export function createSyncLoop(
       await deliverWrite(write);
     }
     const state = store.state.getState();
-    const changes = await fetchChanges(api, state);
+    const changes = await fetchChanges(api, state, priorWriteId);
     await store.applyChanges(state.snapshot, changes);
     // The acknowledged writes are queued again. If the report repeats, they wait for the next poll.
     if (changes.isRestored && !wasRestored) void syncNow();

@@ -3,7 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient, removeMemberQueries, type ApiClient, type ApiError } from '@/shared/api';
 import { createMutex, ignoreError } from '@/shared/async';
-import { eraseSyncedData, openLedger, type Ledger, type LedgerDependencies } from '@/shared/outbox';
+import {
+  eraseCaches,
+  eraseSyncedData,
+  openLedger,
+  type Ledger,
+  type LedgerDependencies,
+} from '@/shared/outbox';
 import { openUploadQueue, type UploadDependencies, type UploadQueue } from '@/shared/uploads';
 
 import { createCredentialStore, type CredentialDependencies } from './credentials';
@@ -147,7 +153,10 @@ export function createSession(dependencies: SessionDependencies): Session {
     await credentials.remove();
     await eraseReplica();
     const keyPrefix = getKeyPrefix(profile);
-    if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
+    if (!keyPrefix) return;
+    // A database restore can cause the 401, and the acknowledged writes are then the only copy.
+    if (hasExpired) await eraseCaches(storage, keyPrefix);
+    else await eraseSyncedData(storage, keyPrefix);
   }
 
   async function eraseAccount(profile: Profile): Promise<void> {
@@ -186,7 +195,7 @@ export function createSession(dependencies: SessionDependencies): Session {
       // Completes a sign-out that a crash has interrupted.
       const keyPrefix = getKeyPrefix(profile);
       await eraseReplica();
-      if (keyPrefix) await eraseSyncedData(storage, keyPrefix);
+      if (keyPrefix) await eraseCaches(storage, keyPrefix);
       await saveMembership(storage, profile);
       await credentials.save(token, profile);
       await activateProfile(api, profile);

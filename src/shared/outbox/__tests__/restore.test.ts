@@ -74,3 +74,34 @@ test('a discarded rename does not overwrite one that reached the restored server
 
   expect(server.ledger.getCustomer(customerId).name).toBe('Newer');
 });
+
+test.each([0, 60])(
+  'a write that was discarded with its session is applied again, beside %d queued ones',
+  async (queuedCount) => {
+    const { server, device, customerId } = await startDevice();
+    await device.record(buildEntryWrite(customerId));
+    server.restoreBackup(BACKUP_REVISION);
+    server.userIdsByToken.clear();
+    await device.record(...Array.from({ length: queuedCount }, () => buildEntryWrite(customerId)));
+
+    await device.signIn();
+
+    expect(server.ledger.getBalance(customerId)).toBe((queuedCount + 1) * 100_00);
+  },
+);
+
+test('a write to a restored server counts once on a phone that then loses its replica', async () => {
+  const { server, device, otherDevice, customerId } = await startTwoDevices();
+  await otherDevice.record(buildCustomerWrite('Lost customer'));
+  await device.sync();
+  server.restoreBackup(BACKUP_REVISION);
+  const { routes } = device.network;
+  device.network.routes = { 'GET /ledger': NETWORK_FAULTS.lostRequest, ...routes };
+  await device.record(buildEntryWrite(customerId));
+  device.network.routes = routes;
+  await device.services.database.erase();
+
+  await device.restart();
+
+  expect(device.getBalance(customerId)).toBe(100_00);
+});

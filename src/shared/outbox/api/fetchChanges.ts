@@ -15,21 +15,28 @@ import { isAcknowledged, isUnpulledAt } from '../model/writes';
 const TIMEOUT_MS = 60_000;
 const MAX_WRITE_ID_COUNT = 50;
 
+/** A long queue that was sent to a restored server must not displace `priorWriteId`. */
+function selectWriteIds(clientIds: string[], priorWriteId: string | undefined): string[] {
+  const newestIds = clientIds.slice(1 - MAX_WRITE_ID_COUNT);
+  return clientIds.filter((id) => id === priorWriteId || newestIds.includes(id));
+}
+
 /**
  * Fetches the rows that changed after `snapshot`, or the full ledger without it. The server reports
  * a restore if it does not know the checkpoint, or a write that it acknowledged after that.
+ * `priorWriteId` is the last write that was acknowledged before the ledger was opened.
  */
 export async function fetchChanges(
   api: ApiClient,
   { snapshot, outbox }: LedgerState,
+  priorWriteId: string | undefined,
 ): Promise<LedgerChanges> {
   const checkpoint = snapshot?.checkpoint ?? undefined;
   const since = checkpoint ? snapshot?.revision : undefined;
-  const writeIds = outbox
+  const unpulledIds = outbox
     .filter((write) => isAcknowledged(write) && isUnpulledAt(write, since ?? 0))
-    .slice(-MAX_WRITE_ID_COUNT)
     .map((write) => write.clientId);
-  const query = { since, checkpoint, writeIds };
+  const query = { since, checkpoint, writeIds: selectWriteIds(unpulledIds, priorWriteId) };
   const body = await unwrapResponse(
     api.withTimeout(TIMEOUT_MS).GET('/ledger', { params: { query } }),
   );

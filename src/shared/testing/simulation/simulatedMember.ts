@@ -57,7 +57,7 @@ export class SimulatedMember {
   observations: Observation[] = [];
   confirmedIds = new Set<string>();
   failedIds = new Set<string>();
-  /** The acknowledged writes that the end of a session has erased from the phone. */
+  /** The acknowledged writes that a sign-out has erased from the phone. */
   erasedIds = new Set<string>();
   private writes: Write[] = [];
   private history: HistoryRows = { cheques: [], entries: [] };
@@ -69,7 +69,7 @@ export class SimulatedMember {
   ) {
     this.device = new SteppedDevice(server, {
       onLedgerState: (state) => this.addObservation(state),
-      onSessionEnd: ({ outbox }) => {
+      onSignOut: ({ outbox }) => {
         for (const { clientId, status } of outbox) {
           if (status === 'acknowledged') this.erasedIds.add(clientId);
         }

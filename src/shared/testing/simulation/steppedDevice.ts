@@ -21,7 +21,7 @@ const SQLITE_PAGE_SIZE = 4096;
 interface DeviceListener {
   onLedgerState(state: LedgerState): void;
   /** Receives the last state of the session's ledger. */
-  onSessionEnd(state: LedgerState): void;
+  onSignOut(state: LedgerState): void;
 }
 
 /**
@@ -114,8 +114,10 @@ export class SteppedDevice {
       database: steppedDatabase,
       reportError: (error) => this.reportedErrors.push(error),
     });
-    session.state.subscribe(({ ledger }, previous) => {
-      if (!ledger && previous.ledger) this.listener.onSessionEnd(previous.ledger.state.getState());
+    session.state.subscribe(({ ledger, hasExpired }, previous) => {
+      if (!ledger && previous.ledger && !hasExpired) {
+        this.listener.onSignOut(previous.ledger.state.getState());
+      }
       if (!ledger || ledger === previous.ledger) return;
       this.listener.onLedgerState(ledger.state.getState());
       ledger.state.subscribe(this.listener.onLedgerState);
