@@ -1,3 +1,4 @@
+from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter
@@ -14,7 +15,10 @@ from dueleaf.drafts.schemas import DraftApproval, DraftCreate, DraftList, DraftP
 from dueleaf.imports.schemas import MappingChange
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
-from dueleaf.writes.service import begin_transaction
+from dueleaf.writes.service import begin_transaction, get_recorded_time
+
+# Below PENDING_DRAFT_RETENTION, so that a message that waited on a phone is not purged on arrival.
+MAX_MESSAGE_AGE = timedelta(days=60)
 
 router = APIRouter(tags=["drafts"])
 
@@ -26,9 +30,11 @@ async def create_drafts(
     """Create a draft per transaction of a text, or one draft that a job reads from a file."""
     business_id = owner.business_id
     now = container.clock.now()
-    parsed = await parse_text(container, business_id, body.text, now) if body.text else []
+    sent_at = max(get_recorded_time(owner, now, writer.queue_duration), now - MAX_MESSAGE_AGE)
+    parsed = await parse_text(container, business_id, body.text, sent_at) if body.text else []
     await writer.apply_once(
-        body.client_id, lambda transaction: service.create_app_drafts(transaction, body, parsed)
+        body.client_id,
+        lambda transaction: service.create_app_drafts(transaction, body, parsed, sent_at),
     )
     async with container.database.begin_snapshot() as session:
         drafts = await service.list_message_drafts(session, business_id, str(body.client_id))

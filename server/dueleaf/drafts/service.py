@@ -43,8 +43,9 @@ async def create_app_drafts(
     transaction: BusinessTransaction,
     body: DraftCreate,
     parsed_transactions: Sequence[ParsedTransaction],
+    sent_at: datetime,
 ) -> None:
-    origin = MessageOrigin(DraftChannel.APP, str(body.client_id), transaction.now)
+    origin = MessageOrigin(DraftChannel.APP, str(body.client_id), sent_at)
     if body.media_key:
         await create_media_draft(transaction, origin, body.media_key, body.document_type)
     elif body.text:

@@ -59,6 +59,12 @@ CLAIM_STATEMENT = (
 )
 
 
+def get_recorded_time(member: Member, now: datetime, queue_duration: timedelta) -> datetime:
+    """Return when the member saved a write. A clock that was reset meanwhile yields `now`."""
+    is_possible = timedelta() <= queue_duration <= now - member.created_at
+    return now - queue_duration if is_possible else now
+
+
 @dataclass(frozen=True)
 class BusinessTransaction:
     """A transaction that holds the business lock. Its session loaded nothing before the lock."""
@@ -73,9 +79,7 @@ class BusinessTransaction:
 
     @property
     def recorded_at(self) -> datetime:
-        """When the member saved the write. A clock that was reset meanwhile yields `now`."""
-        is_possible = timedelta() <= self.queue_duration <= self.now - self.member.created_at
-        return self.now - self.queue_duration if is_possible else self.now
+        return get_recorded_time(self.member, self.now, self.queue_duration)
 
     @property
     def revision(self) -> int:

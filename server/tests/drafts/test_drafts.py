@@ -5,6 +5,7 @@ import pytest
 from tests.support.drafts import (
     create_text_draft,
     list_pending_drafts,
+    post_approval,
     post_draft,
     post_rejection,
     upload_media,
@@ -114,3 +115,19 @@ async def test_expired_business_cannot_create_drafts(owner, clock):
     clock.advance(timedelta(days=15))
 
     assert read_error(await post_draft(owner, text="Sam took 250")) == (402, "subscription_expired")
+
+
+@pytest.mark.parametrize(
+    ("text", "day_count"), [("Sam took 250", 0), ("Sam took 250 yesterday", 1)]
+)
+async def test_message_that_waited_offline_is_dated_from_when_it_was_written(
+    owner, customer_id, clock, text, day_count
+):
+    written_at = (clock.now() + timedelta(days=1)).replace(hour=12)
+    clock.advance(timedelta(days=4))
+    response = await post_draft(owner, text=text, recordedAt=written_at.isoformat())
+
+    await post_approval(owner, read_json(response)["items"][0])
+
+    [entry] = await list_history(owner, customer_id)
+    assert entry["occurredOn"] == str(written_at.date() - timedelta(days=day_count))

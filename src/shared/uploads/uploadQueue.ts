@@ -150,10 +150,21 @@ export function openUploadQueue(
     store.update(upload, changes).catch(ignoreError);
   }
 
+  /** A restored server lacks an entry until the outbox has sent it again. */
+  function retryPhotosOfQueuedEntries(outbox: readonly OutboxWrite[]): void {
+    const queuedIds = collectClientIds(outbox.filter(({ status }) => status === 'queued'));
+    getUploads()
+      .filter(isAttachment)
+      .filter((photo) => hasErrorCode(getUploadError(photo), 'not_found'))
+      .filter((photo) => queuedIds.has(photo.content.entryId))
+      .forEach(retry);
+  }
+
   const unsubscribers = [
     store.state.subscribe(startNextAttempt),
     ledger.state.subscribe(({ outbox }, previous) => {
       removeDismissedPhotos(outbox, previous.outbox);
+      retryPhotosOfQueuedEntries(previous.outbox);
       startNextAttempt();
     }),
     ledger.status.subscribe(({ failure }, previous) => {

@@ -77,9 +77,11 @@ export function createUploadSender(
     onProgress: ProgressListener,
   ): Promise<Schemas['DraftCreate']> {
     const { clientId, content } = upload;
-    if (content.kind === 'text') return { clientId, text: content.text };
+    // The server reads "yesterday" from this time, however long the upload has waited.
+    const recordedAt = new Date(upload.createdAtMs).toISOString();
+    if (content.kind === 'text') return { clientId, recordedAt, text: content.text };
     const mediaKey = await transferFile({ ...upload, content }, onProgress);
-    return { clientId, mediaKey, documentType: content.documentType };
+    return { clientId, recordedAt, mediaKey, documentType: content.documentType };
   }
 
   async function createDrafts(
@@ -98,6 +100,8 @@ export function createUploadSender(
       }
       await attachPhoto({ ...upload, content }, onProgress);
     } catch (error) {
+      // A restore can have discarded the transferred file.
+      if (hasErrorCode(error, 'not_found')) transfers.delete(upload.clientId);
       // An earlier attempt, with another media key, was applied and its response was lost.
       if (!hasErrorCode(error, 'client_id_reused')) throw error;
     }

@@ -322,3 +322,28 @@ test('no photo is transferred when several refused entries are dismissed togethe
 
   expect(device.server.getRequests('POST /media')).toEqual([]);
 });
+
+test('a photo whose entry the server lacked is attached once the outbox sends the entry', async () => {
+  const device = await startDevice({ [ATTACH_ROUTE]: respondWithError(404, 'not_found') });
+  await device.addUpload(PHOTO);
+  Object.assign(device.server.routes, {
+    'POST /entries': WRITE_RESULT,
+    [ATTACH_ROUTE]: WRITE_RESULT,
+  });
+
+  await device.getLedger().enqueue(DEBT);
+  await device.session.syncNow();
+
+  expect(device.server.getRequests(ATTACH_ROUTE)).toHaveLength(2);
+});
+
+test('a text that waited offline carries the time at which it was added', async () => {
+  const device = await startDevice();
+  await device.disconnect();
+  await device.addUpload(TEXT);
+  const recordedAt = new Date(device.getUploads()[0]!.createdAtMs).toISOString();
+
+  await device.restartOnline();
+
+  expect(device.server.getRequests('POST /drafts')).toMatchObject([{ body: { recordedAt } }]);
+});
