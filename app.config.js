@@ -77,6 +77,31 @@ function withoutDocumentBackup(config) {
   });
 }
 
+// In a debug build, the development launcher starts React Native.
+const START_WITHOUT_SCENE = `
+#if !DEBUG
+    DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
+      factory.rootViewFactory.initializeReactHost(
+        launchOptions: nil,
+        bundleConfiguration: factory.bundleConfiguration,
+        devMenuConfiguration: RCTDevMenuConfiguration.default())
+    }
+#endif`;
+
+/**
+ * Expo starts React Native when a scene connects, and iOS connects none when it launches the app
+ * for the background task. After any other launch, the delayed call finds the host running.
+ */
+function withBackgroundLaunch(config) {
+  return withAppDelegate(config, (modConfig) => {
+    const { modResults } = modConfig;
+    modResults.contents = modResults.contents
+      .replace(START_WITHOUT_SCENE, '')
+      .replace('reactNativeFactory = factory', `$&${START_WITHOUT_SCENE}`);
+    return modConfig;
+  });
+}
+
 /** On iOS, Google's sheet returns to the app through the reversed client id. */
 function withOptionalGoogleSignIn(config) {
   const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
@@ -126,6 +151,7 @@ module.exports = {
     ],
   },
   plugins: [
+    withBackgroundLaunch,
     withLargerAsyncStorage,
     withOptionalAppleSignIn,
     withOptionalGoogleSignIn,

@@ -22,6 +22,7 @@ function checkIosProject() {
   assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/);
   assert.match(plist, /<key>BGTaskSchedulerPermittedIdentifiers<\/key>/);
   assert.doesNotMatch(plist, /<string>audio<\/string>/);
+  assert.match(readProjectFile('ios/Dueleaf/AppDelegate.swift'), /initializeReactHost/);
 }
 
 function checkAndroidProject() {
