@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { createQueryClient } from '@/shared/api';
 import { createMutex, scheduleTimeout } from '@/shared/async';
+import { isRefused } from '@/shared/outbox';
 import type { Services } from '@/shared/services';
 import { createRecordStorage } from '@/shared/storage';
 
@@ -73,6 +74,9 @@ export async function syncInBackground(
   const { session, queryClient, acquire, release } = getSharedSession(services);
   await acquire();
   try {
+    // A renewal requeues the writes that were refused for expiry, in time for this run.
+    const outbox = session.state.getState().ledger?.state.getState().outbox;
+    if (outbox?.some(isRefused)) await session.refreshInBackground();
     await session.syncNow();
     await afterSync?.(session, queryClient);
   } finally {

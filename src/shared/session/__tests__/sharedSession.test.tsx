@@ -6,6 +6,7 @@ import {
   buildAttachment,
   buildCustomerRow,
   buildEntryWrite,
+  buildProfile,
   buildStoredEdits,
   buildStoredUpload,
   flushUpdates,
@@ -61,6 +62,20 @@ test('signed out, the task makes no request', async () => {
   await syncInBackground(services);
 
   expect(server.getRequests()).toEqual([]);
+});
+
+test('after a renewal, the task sends a write that was refused for expiry', async () => {
+  const { server, services } = await prepareDevice({
+    ...QUEUED_DEBT,
+    business: { subscriptionStatus: 'expired' },
+    routes: { 'POST /entries': respondWithError(402, 'subscription_expired') },
+  });
+  server.routes['GET /me'] = () => new Promise(setImmediate).then(() => buildProfile());
+  server.routes['POST /entries'] = WRITE_RESULT;
+
+  await syncInBackground(services);
+
+  expect(server.getRequests('POST /entries')).toHaveLength(1);
 });
 
 test('an app that opens during the task does not send its write again', async () => {
