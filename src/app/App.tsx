@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restorePreferences } from '@/shared/preferences';
 import { ServicesContext, type Services } from '@/shared/services';
 import { SessionProvider } from '@/shared/session';
-import { useAppFonts } from '@/shared/theme';
+import { useAppFonts, WindowInsetProvider } from '@/shared/theme';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -27,13 +27,15 @@ export function App({ services }: { services: Services }) {
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <KeyboardProvider>
-            <ErrorBoundary onError={services.reportError}>
-              <SessionProvider>
-                {areFontsReady && arePreferencesReady && <AppNavigation />}
-              </SessionProvider>
-            </ErrorBoundary>
-          </KeyboardProvider>
+          <WindowInsetProvider>
+            <KeyboardProvider>
+              <ErrorBoundary onError={services.reportError}>
+                <SessionProvider>
+                  {areFontsReady && arePreferencesReady && <AppNavigation />}
+                </SessionProvider>
+              </ErrorBoundary>
+            </KeyboardProvider>
+          </WindowInsetProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

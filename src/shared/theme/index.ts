@@ -6,3 +6,4 @@ export { toastAppearance } from './toastAppearance';
 export { interTypeface, MAX_FONT_SCALE, selectTypeface } from './typography';
 export type { FontWeight, TextVariant } from './typography';
 export { useTheme } from './useTheme';
+export { useWindowTopInset, WindowInsetProvider } from './windowInset';

@@ -2,9 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing } from '@/shared/theme';
+import { createStyles, spacing, useWindowTopInset } from '@/shared/theme';
 
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useSheetMotion } from './useSheetMotion';
@@ -27,8 +26,7 @@ export function Sheet({ footer, layout = 'content', children, ...headerProps }: 
   const styles = useStyles();
   const gap = useIsShortWindow() ? spacing.xs : spacing.sm;
   const { dragGesture, panelStyle } = useSheetMotion(headerProps.onClose);
-  // A modal covers the banner that may have consumed the context's top inset.
-  const topInset = Math.max(useSafeAreaInsets().top, initialWindowMetrics?.insets.top ?? 0);
+  const topInset = useWindowTopInset();
 
   return (
     <GestureHandlerRootView style={[styles.root, { paddingTop: topInset + gap }]}>
