@@ -63,6 +63,7 @@ test('interrupted upload', async ({ startApp, page, apiUrl, owner }) => {
 test('first download', async ({ startApp, page }) => {
   await page.route(/\/entries\?/, ROUTE_HANDLERS.loading);
   const app = await startApp(DEMO_OWNER);
+  await app.openTab('ledger');
   await app.captureScene('ledger-downloading');
   await app.openTab('settings');
   await app.tapButtons('sync:title');
