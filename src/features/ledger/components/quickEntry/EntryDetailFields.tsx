@@ -14,16 +14,22 @@ interface EntryDetailFieldsProps {
   /** Absent in a correction, where the entry keeps its photo. */
   photoField: PhotoField | undefined;
   isNoteInternal: boolean;
+  canShowHint: boolean;
 }
 
-export function EntryDetailFields({ control, photoField, isNoteInternal }: EntryDetailFieldsProps) {
+export function EntryDetailFields({
+  control,
+  photoField,
+  isNoteInternal,
+  canShowHint,
+}: EntryDetailFieldsProps) {
   const { t } = useTranslation(['common', 'ledger']);
   const today = useToday();
   const hasNote = useWatch({ control, name: 'note' }) !== '';
   const hint = t(isNoteInternal ? 'ledger:quickEntry.internalNote' : 'noteVisibility');
 
   return (
-    <FieldFrame isLabelHidden label={t('note')} hint={hasNote ? hint : undefined}>
+    <FieldFrame isLabelHidden label={t('note')} hint={hasNote && canShowHint ? hint : undefined}>
       <Row isWrapping align="flex-start">
         <FormTextField
           control={control}

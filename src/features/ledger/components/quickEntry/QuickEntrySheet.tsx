@@ -129,6 +129,7 @@ export const QuickEntrySheet = memo(function QuickEntrySheet({
         control={control}
         photoField={isCorrection ? undefined : photoField}
         isNoteInternal={category === 'write_off'}
+        canShowHint={!isShortWindow || isKeyboardVisible}
       />
       <PhotoFieldNotice field={photoField} />
     </Sheet>
