@@ -13,7 +13,8 @@ async function recordWithPhoto(app: SceneDriver, type: 'debt' | 'payment', digit
   await app.tapDigits(digits);
   await app.tapButtons('attachments:attach');
   await chooseFixture(app.getControl('button', 'media:takePhoto'), 'photos/notebook-en.jpg');
-  await app.tapButtons(`ledger:quickEntry.save.${type}`, 'common:back');
+  const category = type === 'debt' ? 'sale' : 'payment';
+  await app.tapButtons(`ledger:quickEntry.save.${category}`, 'common:back');
 }
 
 for (const fontScale of [1, 2]) {
