@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/app/App';
 import { isRightToLeft, useLanguage } from '@/shared/i18n';
@@ -9,6 +10,9 @@ import { DialogHost } from './DialogHost';
 import { NotificationHost } from './NotificationHost';
 import { createPreviewServices } from './previewServices';
 import { ToastHost } from './ToastHost';
+
+// As on a phone, an inactive tab is then hidden, and cannot take the focus.
+enableScreens();
 
 const services = createPreviewServices();
 
