@@ -4,7 +4,7 @@ import type { FileChooser, Locator } from '@playwright/test';
 export const RECOGNITION_TIMEOUT = { timeout: 90_000 };
 
 /** The app ignores a second tap on one spot within this time, also on the next screen. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Presses `button`, and answers the preview's file chooser. */
 async function chooseFile(button: Locator, file: Parameters<FileChooser['setFiles']>[0]) {
