@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { fetchDevMessages } from '../dev/devMessages';
+import { fetchDevMessages, fetchSignInCode } from '../dev/devMessages';
 import { generateEmail, getDate } from './support/api';
 
 test.beforeEach(async ({ page, owner, openApp }) => {
@@ -8,18 +8,22 @@ test.beforeEach(async ({ page, owner, openApp }) => {
   await page.getByRole('button', { name: 'Backup' }).tap();
 });
 
-test('switching backups on emails the first workbook', async ({ page, apiUrl, runJobsAt }) => {
+test('a confirmed address gets the first workbook', async ({ page, apiUrl, runJobsAt }) => {
   const address = generateEmail();
   await page.getByRole('radio', { name: 'Weekly' }).tap();
   await page.getByLabel('Email address').fill(address);
   await page.getByRole('button', { name: 'Save' }).tap();
+  const firstCell = page.getByRole('textbox', { name: 'Sign-in code' }).first();
+  await firstCell.waitFor();
+  await firstCell.fill(await fetchSignInCode(apiUrl, address));
   await page.getByText('Next backup').waitFor();
 
   await runJobsAt(new Date().toISOString());
 
   await expect(page.getByText('Last sent: Today')).toBeVisible();
-  expect(await fetchDevMessages(apiUrl, address)).toMatchObject([
-    { attachmentNames: [`Dueleaf-${getDate()}.xlsx`] },
+  const messages = await fetchDevMessages(apiUrl, address);
+  expect(messages.flatMap(({ attachmentNames }) => attachmentNames)).toEqual([
+    `Dueleaf-${getDate()}.xlsx`,
   ]);
 });
 
