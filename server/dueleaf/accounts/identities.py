@@ -15,6 +15,7 @@ from dueleaf.auth.users import lock_identity
 from dueleaf.core.errors import ContactInUseError, LastContactError, NotFoundError
 from dueleaf.deletion.service import mark_account_deleted
 from dueleaf.tenancy.models import Member, MemberStatus
+from dueleaf.whatsapp.links import unlink_phone
 
 
 async def list_identities(session: AsyncSession, user_id: UUID) -> list[UserIdentity]:
@@ -65,6 +66,9 @@ async def remove_identity(
     change = _build_change("removed", identity, now)
     await queue_notices(session, caller.user_id, change, caller.session_id)
     await session.delete(identity)
+    if identity.provider is IdentityProvider.PHONE:
+        # Whoever has the number could otherwise still read balances and approve entries in chat.
+        await unlink_phone(session, caller.user_id, identity.subject)
 
 
 async def _release_identity(session: AsyncSession, identity: UserIdentity, now: datetime) -> None:

@@ -71,6 +71,16 @@ async def delete_link(session: AsyncSession, business_id: UUID) -> None:
         await session.execute(delete(model).where(model.business_id == business_id))
 
 
+async def unlink_phone(session: AsyncSession, user_id: UUID, phone_e164: str) -> None:
+    """Delete the link of `phone_e164`, if it is to the business that `user_id` owns."""
+    owned_ids = select(Member.business_id).filter_by(user_id=user_id, role=Role.OWNER)
+    await session.execute(
+        delete(WhatsAppLink).where(
+            WhatsAppLink.phone_e164 == phone_e164, WhatsAppLink.business_id.in_(owned_ids)
+        )
+    )
+
+
 async def find_linked_owner(session: AsyncSession, sender: ChatUser) -> Member | None:
     has_phone = _has_phone(sender)
     if sender.user_id:

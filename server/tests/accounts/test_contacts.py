@@ -9,7 +9,9 @@ from dueleaf import admin
 from dueleaf.accounts.notices import send_queued_emails
 from tests.support.accounts import create_client, create_owner, create_user
 from tests.support.codes import add_contact, post_contact, request_code
+from tests.support.drafts import list_pending_drafts
 from tests.support.http import get_json, read_error, read_json
+from tests.support.whatsapp import ChatClient
 
 EMAIL = "nadia@dueleaf.example"
 NEW_EMAIL = "new@dueleaf.example"
@@ -101,6 +103,20 @@ async def test_only_a_week_old_contact_removes_another(
     response = await post_removal(owner, messages, EMAIL, code_contact=PHONE)
 
     assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("chat_phone", "expected_draft_count"), [(PHONE, 0), ("+972529999999", 1)])
+async def test_only_a_removed_number_loses_the_assistant(
+    app, owner, messages, chat_phone, expected_draft_count
+):
+    chat = ChatClient(app, {"from": chat_phone.removeprefix("+")})
+    await chat.link_to(owner)
+    await add_contact(owner, messages, PHONE)
+    await post_removal(owner, messages, PHONE, code_contact=PHONE)
+
+    await chat.send_text("Sam took 250")
+
+    assert len(await list_pending_drafts(owner)) == expected_draft_count
 
 
 async def test_last_contact_cannot_be_removed(owner, messages):
