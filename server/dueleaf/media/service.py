@@ -1,3 +1,4 @@
+import math
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -36,14 +37,24 @@ async def import_media(container: Container, business_id: UUID, content: bytes) 
 
 
 async def _check_upload_quota(container: Container, business_id: UUID) -> None:
-    query = select(func.sum(Media.byte_count)).where(
-        Media.business_id == business_id, Media.created_at > container.clock.now() - QUOTA_PERIOD
+    quota = container.settings.daily_upload_bytes_per_business
+    window_start = container.clock.now() - QUOTA_PERIOD
+    running_total = func.sum(Media.byte_count).over(order_by=Media.created_at.desc())
+    uploads = (
+        select(Media.created_at, running_total.label("running_total"))
+        .where(Media.business_id == business_id, Media.created_at > window_start)
+        .subquery()
     )
     async with container.database.begin() as session:
-        byte_count = await session.scalar(query) or 0
-    quota = container.settings.daily_upload_bytes_per_business
-    if byte_count >= quota:
-        raise RateLimitedError(f"byte_count={byte_count} in 24 hours has reached quota={quota}")
+        # The next upload is allowed when this one leaves the window.
+        oldest_counted_at = await session.scalar(
+            select(func.max(uploads.c.created_at)).where(uploads.c.running_total >= quota)
+        )
+    if oldest_counted_at is not None:
+        raise RateLimitedError(
+            f"the uploads of 24 hours have reached quota={quota} bytes",
+            retry_after_seconds=math.ceil((oldest_counted_at - window_start).total_seconds()),
+        )
 
 
 async def store_media(container: Container, business_id: UUID, prepared: PreparedMedia) -> Media:

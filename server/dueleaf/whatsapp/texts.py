@@ -184,5 +184,11 @@ REFUSALS = {
         ar="الرسالة أكبر من المسموح: 100 قيد، أو 2,000 حرف، أو دقيقتان، أو 16 ميغابايت.",
         he="ההודעה גדולה מדי. אפשר לשלוח עד 100 רישומים, 2,000 תווים, שתי דקות או 16 מגה.",
     ),
+    # The job handles one message at a time, so the upload quota is its only rate limit.
+    ErrorCode.RATE_LIMITED: LocalizedText(
+        en="Nothing was saved: the daily limit for files is reached. Write it, or send it later.",
+        ar="لم يُحفظ شيء لأنك بلغت الحد اليومي للملفات. اكتب رسالة نصية أو أرسل الملف لاحقًا.",
+        he="שום דבר לא נשמר, כי המכסה היומית לקבצים נוצלה. אפשר לכתוב, או לשלוח מאוחר יותר.",
+    ),
     ErrorCode.UNSUPPORTED_MEDIA: UNREADABLE,
 }

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.drafts import build_image, post_media, upload_media
 from tests.support.http import read_error
+from tests.support.whatsapp import ChatClient
 
 
 @pytest.fixture(autouse=True)
@@ -24,3 +25,20 @@ async def test_quota_renews_after_a_day(owner, clock):
     clock.advance(timedelta(days=1))
 
     assert (await post_media(owner, build_image())).status_code == 200
+
+
+async def test_refusal_states_when_the_quota_renews(owner, clock):
+    clock.advance(timedelta(hours=23))
+
+    response = await post_media(owner, build_image())
+
+    assert response.json()["retryAfterSeconds"] == 3600
+
+
+async def test_whatsapp_sender_is_told_of_the_quota(app, owner, messages):
+    chat = ChatClient(app, {"from": "972523456789"})
+    await chat.link_to(owner)
+
+    await chat.send_file("image", build_image())
+
+    assert "daily limit" in messages.items[-1].text
