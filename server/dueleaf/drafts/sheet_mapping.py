@@ -47,10 +47,11 @@ async def prepare_mapping_change(
         raise ValidationFailedError(f"draft_id={draft_id} has raw_kind={draft.raw_kind}")
     if change.mapping.sheet_index is None and reading and reading.mapping:
         change.mapping.sheet_index = reading.mapping["sheet_index"]
-    _, content = await read_media(container, business_id, draft.media_key)
-    context = await load_context(container, business_id, draft.created_at)
     try:
-        lines = await read_sheet(container, content, context, change)
+        async with container.concurrency_limiter.acquire("mapping", business_id):
+            _, content = await read_media(container, business_id, draft.media_key)
+            context = await load_context(container, business_id, draft.created_at)
+            lines = await read_sheet(container, content, context, change)
     except InvalidMappingError as error:
         raise ValidationFailedError(str(error)) from error
     except RecognitionError as error:

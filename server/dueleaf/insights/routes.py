@@ -1,15 +1,23 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Depends, Path
 
 from dueleaf.auth.dependencies import OwnerDep
-from dueleaf.core.dependencies import NowDep, SnapshotDep
+from dueleaf.core.dependencies import ContainerDep, NowDep, SnapshotDep
 from dueleaf.core.fields import CalendarDate
 from dueleaf.insights import months, service
 from dueleaf.insights.ageing import BUCKET_COUNT
 from dueleaf.insights.schemas import AgeingBucket, Insights, MonthList
 
-router = APIRouter(tags=["insights"])
+
+async def limit_concurrency(owner: OwnerDep, container: ContainerDep) -> AsyncIterator[None]:
+    """Runs before the route's `SnapshotDep`, so a waiting request holds no connection."""
+    async with container.concurrency_limiter.acquire("insights", owner.business_id):
+        yield
+
+
+router = APIRouter(tags=["insights"], dependencies=[Depends(limit_concurrency, scope="function")])
 
 
 @router.get("/insights")

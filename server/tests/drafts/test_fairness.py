@@ -1,10 +1,8 @@
-import asyncio
 from dataclasses import replace
 
 from dueleaf.drafts.recognition_jobs import recognize_drafts
-from tests.support.concurrency import count_statuses
+from tests.support.concurrency import send_behind_running_request
 from tests.support.drafts import create_file_draft, get_draft, mock_recognition, post_draft
-from tests.support.http import read_error
 
 
 def create_stopping_worker(container, draft_count):
@@ -40,12 +38,11 @@ async def test_stopping_worker_leaves_the_queued_drafts(container, owner):
 
 
 async def test_ninth_concurrent_message_is_refused(container, owner):
-    async with container.concurrency_limiter.acquire("chat", owner.member.business_id):
-        requests = [asyncio.create_task(post_draft(owner, text="Sam took 5")) for _ in range(8)]
-        first_response = await next(asyncio.as_completed(requests))
+    status_counts = await send_behind_running_request(
+        container, owner, "chat", lambda: post_draft(owner, text="Sam took 5")
+    )
 
-    assert read_error(first_response) == (429, "rate_limited")
-    assert count_statuses(await asyncio.gather(*requests)) == {200: 7, 429: 1}
+    assert status_counts == {200: 7, 429: 1}
 
 
 async def test_message_does_not_wait_for_another_business(container, owner, other_owner):

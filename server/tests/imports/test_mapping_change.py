@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import send_behind_running_request
 from tests.support.drafts import get_draft, post_approval, post_mapping, recognize_content
 from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import create_cheque, create_debt
@@ -36,6 +37,14 @@ async def test_owners_mapping_gives_the_balances(owner, side_draft):
     await post_approval(owner, side_draft)
 
     assert await get_balances(owner) == [("Dana", "-20.00"), ("Sam", "90.00")]
+
+
+async def test_ninth_concurrent_mapping_is_refused(container, owner, side_draft):
+    status_counts = await send_behind_running_request(
+        container, owner, "mapping", lambda: post_mapping(owner, side_draft, SIDE_MAPPING)
+    )
+
+    assert status_counts == {200: 7, 429: 1}
 
 
 async def test_proposal_can_be_sent_back_as_it_was_received(owner, side_draft):

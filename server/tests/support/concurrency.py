@@ -39,3 +39,11 @@ async def drop_connections(database):
     """)
     async with database.begin() as session:
         await session.execute(query)
+
+
+async def send_behind_running_request(container, client, operation_name, send_request):
+    """Send eight requests while a ninth holds the limiter, and return their status counts."""
+    async with container.concurrency_limiter.acquire(operation_name, client.member.business_id):
+        requests = [asyncio.create_task(send_request()) for _ in range(8)]
+        await asyncio.wait(requests, return_when=asyncio.FIRST_COMPLETED)
+    return count_statuses(await asyncio.gather(*requests))
