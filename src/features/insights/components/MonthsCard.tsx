@@ -26,6 +26,7 @@ export function MonthsCard({ months: latestMonths, today, firstEntryOn }: Insigh
   const actions = (
     <>
       <IconButton
+        isRepeatable
         icon="chevron-back"
         variant="tinted"
         accessibilityLabel={t('months.earlier')}
@@ -33,6 +34,7 @@ export function MonthsCard({ months: latestMonths, today, firstEntryOn }: Insigh
         onPress={() => setMonthOffset(monthOffset - monthCount)}
       />
       <IconButton
+        isRepeatable
         icon="chevron-forward"
         variant="tinted"
         accessibilityLabel={t('months.later')}

@@ -1,12 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { Button, IconButton, ListRow } from '..';
+import { Button, IconButton, ListRow, SwitchRow } from '..';
 
 let nowMs = 0;
 
-function tapControl(name, { delayMs = 10_000, pageY = 300 } = {}) {
+function tapControl(name, { role = 'button', delayMs = 10_000, pageY = 300 } = {}) {
   nowMs += delayMs;
-  fireEvent.press(screen.getByRole('button', { name }), {
+  fireEvent.press(screen.getByRole(role, { name }), {
     nativeEvent: { pageX: 100, pageY, timestamp: nowMs },
   });
 }
@@ -18,6 +18,7 @@ function renderControls() {
       <Button label="Approve" onPress={onPress} />
       <ListRow title="Next row" onPress={onPress} />
       <IconButton isRepeatable icon="add" accessibilityLabel="Next day" onPress={onPress} />
+      <SwitchRow label="Reminders" value={false} onChange={onPress} />
     </>,
   );
   return onPress;
@@ -44,11 +45,14 @@ test.each([{ delayMs: 600 }, { delayMs: 100, pageY: 360 }])(
   },
 );
 
-test('a repeatable control counts both taps', () => {
+test.each([
+  ['button', 'Next day'],
+  ['switch', 'Reminders'],
+])('a repeatable %s counts both taps', (role, name) => {
   const onPress = renderControls();
-  tapControl('Next day');
+  tapControl(name, { role });
 
-  tapControl('Next day', { delayMs: 100 });
+  tapControl(name, { role, delayMs: 100 });
 
   expect(onPress).toHaveBeenCalledTimes(2);
 });

@@ -16,7 +16,6 @@ export function Checkbox({ value, onChange, accessibilityLabel }: CheckboxProps)
 
   return (
     <PressableScale
-      isRepeatable
       role="checkbox"
       aria-checked={value}
       accessibilityLabel={accessibilityLabel}

@@ -15,13 +15,18 @@ const DOUBLE_TAP_RADIUS = 24;
 let previousTap: { x: number; y: number; timeMs: number } | null = null;
 
 export interface PressableProps extends NativePressableProps {
-  /** For a control that is meant to be tapped in quick succession, such as a keypad's key. */
+  /** For a key or a stepper, which is tapped in quick succession. True by default for a toggle. */
   isRepeatable?: boolean;
   ref?: Ref<View>;
 }
 
 /** Ignores the second tap of a double tap, whichever control receives it. */
-export function Pressable({ isRepeatable = false, onPress, ...pressableProps }: PressableProps) {
+export function Pressable({
+  role,
+  isRepeatable = role === 'checkbox' || role === 'switch',
+  onPress,
+  ...pressableProps
+}: PressableProps) {
   function handlePress(event: GestureResponderEvent) {
     // A press by a screen reader or a keyboard has no position.
     if (event?.nativeEvent?.pageX) {
@@ -36,5 +41,5 @@ export function Pressable({ isRepeatable = false, onPress, ...pressableProps }: 
     onPress?.(event);
   }
 
-  return <NativePressable {...pressableProps} onPress={handlePress} />;
+  return <NativePressable {...pressableProps} role={role} onPress={handlePress} />;
 }
