@@ -80,10 +80,10 @@ function checkBodyLength({ byteLength }: ArrayBuffer, headers: Headers): void {
   }
 }
 
+type ApiCall<Data> = Promise<{ data?: Data; response: Response }>;
+
 /** Resolves to the body of a client call, or rejects with `ApiError` or `ConnectionError`. */
-export async function unwrapResponse<Data>(
-  call: Promise<{ data?: Data; response: Response }>,
-): Promise<Data> {
+export async function unwrapResponse<Data>(call: ApiCall<Data>): Promise<Data> {
   const { data, response } = await call.catch((cause: unknown) => {
     if (cause instanceof ApiError || cause instanceof ConnectionError) throw cause;
     throw new ConnectionError('The request failed or its response was not JSON', { cause });
@@ -93,4 +93,23 @@ export async function unwrapResponse<Data>(
   }
   if (data instanceof ArrayBuffer) checkBodyLength(data, response.headers);
   return data as Data;
+}
+
+/** Like `unwrapResponse`, but rejects a body without `expectedId`, such as a proxy's JSON. */
+export async function unwrapRecord<Data extends { id: string }>(
+  call: ApiCall<Data>,
+  expectedId: string,
+): Promise<Data> {
+  const record = await unwrapResponse(call);
+  if (record?.id !== expectedId) {
+    throw new ConnectionError(`The response was not the record with id=${expectedId}`);
+  }
+  return record;
+}
+
+/** Like `unwrapResponse`, but rejects any status other than 204, such as a proxy's 200. */
+export async function expectNoContent(call: ApiCall<unknown>): Promise<void> {
+  if ((await unwrapResponse(call)) !== undefined) {
+    throw new ConnectionError('The response had a body instead of status=204');
+  }
 }

@@ -1,5 +1,11 @@
 export { ApiContext, useApi } from './ApiContext';
-export { createApiClient, unwrapResponse, type ApiClient } from './client';
+export {
+  createApiClient,
+  expectNoContent,
+  unwrapRecord,
+  unwrapResponse,
+  type ApiClient,
+} from './client';
 export { ApiError, ConnectionError, hasErrorCode } from './errors';
 export {
   createQueryClient,

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { unwrapResponse, useApi } from '@/shared/api';
+import { expectNoContent, useApi } from '@/shared/api';
 import { useServices } from '@/shared/services';
 import { useBusiness, useCountUnsentChanges, useSessionActions } from '@/shared/session';
 import { ErrorBanner, SettingsGroup, SettingsRow } from '@/shared/ui';
@@ -27,7 +27,7 @@ export function LeaveGroup() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await unwrapResponse(api.POST('/me/leave'));
+    await expectNoContent(api.POST('/me/leave'));
     await amendProfile({ member: null, business: null });
     await dismissEndedMembership();
   }

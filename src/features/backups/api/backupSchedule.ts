@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { LEDGER_QUERY_KEY, unwrapResponse, useApi } from '@/shared/api';
-import { useSessionActions, useToday } from '@/shared/session';
+import { LEDGER_QUERY_KEY, unwrapRecord, unwrapResponse, useApi } from '@/shared/api';
+import { useBusiness, useSessionActions, useToday } from '@/shared/session';
 
 import type { BackupSchedule } from '../model/scheduleSchema';
 
@@ -24,9 +24,10 @@ export function useBackupStatus() {
 export function useSaveBackupSchedule() {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { id } = useBusiness();
   const { amendProfile } = useSessionActions();
   return async (body: BackupSchedule & { backupEmailCode?: string }): Promise<void> => {
-    await amendProfile({ business: await unwrapResponse(api.PATCH('/business', { body })) });
+    await amendProfile({ business: await unwrapRecord(api.PATCH('/business', { body }), id) });
     // The previous status may be that of another address.
     await queryClient.resetQueries({ queryKey: STATUS_QUERY_KEY });
   };

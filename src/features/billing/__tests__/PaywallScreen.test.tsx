@@ -70,7 +70,7 @@ test.each([
 });
 
 test.each([
-  [/no active subscription/, { subscriptionStatus: 'expired' }],
+  [/no active subscription/, { ...buildProfile().business, subscriptionStatus: 'expired' }],
   [/could not be confirmed/, respondWithError(422, 'validation_failed')],
 ])('explains an answer of the server with %s', async (message, response) => {
   await renderPaywall({}, { routes: { [RECEIPT_ROUTE]: response } });

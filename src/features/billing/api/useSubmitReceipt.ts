@@ -1,16 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { unwrapResponse, useApi } from '@/shared/api';
-import { useSessionActions } from '@/shared/session';
+import { unwrapRecord, useApi } from '@/shared/api';
+import { useBusiness, useSessionActions } from '@/shared/session';
 
 export function useSubmitReceipt() {
   const api = useApi();
+  const { id } = useBusiness();
   const { amendProfile } = useSessionActions();
 
   return useMutation({
     async mutationFn(receipt: string) {
       const body = { receipt };
-      const business = await unwrapResponse(api.POST('/subscription/receipts', { body }));
+      const business = await unwrapRecord(api.POST('/subscription/receipts', { body }), id);
       await amendProfile({ business });
       return business;
     },

@@ -47,9 +47,9 @@ test('erases the stored ledger and the unsent writes', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-test('erases nothing when a captive portal answers', async () => {
+test.each(['<html>', '{}'])('erases nothing when a captive portal answers %s', async (body) => {
   const { getWrites } = await renderScreen(DeleteAccountScreen, {
-    routes: { 'DELETE /account': () => new Response('<html>') },
+    routes: { 'DELETE /account': () => new Response(body) },
     writes: [buildCustomerWrite()],
   });
 

@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderScreen, typeText } from '@/shared/testing';
+import { buildProfile, pressButton, renderScreen, typeText } from '@/shared/testing';
 
 import { PaymentInstructionsScreen } from '../screens/PaymentInstructionsScreen';
 
 const ROUTE = 'PATCH /business';
 
 test('saves the instructions and the phone number', async () => {
-  const { server } = await renderScreen(PaymentInstructionsScreen, { routes: { [ROUTE]: {} } });
+  const { server } = await renderScreen(PaymentInstructionsScreen, {
+    routes: { [ROUTE]: buildProfile().business },
+  });
   await typeText('Payment instructions', 'Leumi 800\nAccount 12345');
   await typeText('Business phone', '04-655-0100');
 
@@ -22,7 +24,7 @@ test('saves the instructions and the phone number', async () => {
 test('removes instructions that were erased', async () => {
   const { server } = await renderScreen(PaymentInstructionsScreen, {
     business: { paymentInstructions: 'Cash only' },
-    routes: { [ROUTE]: {} },
+    routes: { [ROUTE]: buildProfile().business },
   });
   await typeText('Payment instructions', '');
 

@@ -64,3 +64,17 @@ test('a save succeeds although the profile cannot be fetched', async () => {
 
   expect(getProfile().business.name).toBe('Nur');
 });
+
+test.each([
+  ['member', { member }, 'Rami'],
+  ['business', {}, 'Haddad Supplies'],
+])("a proxy's JSON does not replace the %s", async (_target, params, currentName) => {
+  const { server, getProfile } = await renderScreen(RenameScreen, { params });
+  const expectedProfile = getProfile();
+  server.routes = { '*': { status: 'ok' } };
+
+  await saveName(currentName, 'Nur');
+
+  await screen.findByText(/No connection/);
+  expect(getProfile()).toEqual(expectedProfile);
+});

@@ -1,19 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { unwrapResponse, useApi, type Schemas } from '@/shared/api';
+import { expectNoContent, unwrapRecord, useApi, type Schemas } from '@/shared/api';
 import { ignoreError } from '@/shared/async';
 import { i18n } from '@/shared/i18n';
 import { updatePreferences } from '@/shared/preferences';
 import { useServices } from '@/shared/services';
-import { useSessionActions } from '@/shared/session';
+import { useBusiness, useSessionActions } from '@/shared/session';
 
 export function useUpdateBusiness() {
   const api = useApi();
+  const { id } = useBusiness();
   const { amendProfile } = useSessionActions();
 
   return useMutation({
     async mutationFn(body: Schemas['BusinessUpdate']) {
-      await amendProfile({ business: await unwrapResponse(api.PATCH('/business', { body })) });
+      await amendProfile({ business: await unwrapRecord(api.PATCH('/business', { body }), id) });
       // A language that was chosen on this phone, as at sign-in, would hide the change.
       if (body.language) await updatePreferences({ language: null }).catch(ignoreError);
     },
@@ -27,7 +28,7 @@ export function useDeleteAccount() {
 
   return useMutation({
     async mutationFn() {
-      await unwrapResponse(api.DELETE('/account'));
+      await expectNoContent(api.DELETE('/account'));
       await eraseAccount();
     },
     onSuccess: () => toast.show({ message: i18n.t('settings:deletion.done') }),

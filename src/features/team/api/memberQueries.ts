@@ -1,6 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode, LEDGER_QUERY_KEY, unwrapResponse, useApi, type Schemas } from '@/shared/api';
+import {
+  expectNoContent,
+  hasErrorCode,
+  LEDGER_QUERY_KEY,
+  unwrapRecord,
+  unwrapResponse,
+  useApi,
+  type Schemas,
+} from '@/shared/api';
 import { ignoreError } from '@/shared/async';
 import { useLedgerList } from '@/shared/outbox';
 import { useMember, useSession, useSessionActions } from '@/shared/session';
@@ -46,7 +54,7 @@ export function useRenameMember(): (id: string, displayName: string) => Promise<
 
   return async (id, displayName) => {
     const request = { params: { path: { id } }, body: { displayName } };
-    const renamed = await unwrapResponse(api.PATCH('/members/{id}', request));
+    const renamed = await unwrapRecord(api.PATCH('/members/{id}', request), id);
     if (id === member.id)
       await amendProfile({ member: { ...member, displayName: renamed.displayName } });
     void refetchMembers();
@@ -63,7 +71,7 @@ export function useAcceptInvitation() {
   return useMutation({
     async mutationFn(id: string) {
       const request = { params: { path: { id } }, body: { deleteEmptyBusiness } };
-      await unwrapResponse(api.POST('/invitations/{id}/accept', request));
+      await expectNoContent(api.POST('/invitations/{id}/accept', request));
       // The user has joined, even if this fails.
       await refreshProfile().catch(ignoreError);
       if (deleteEmptyBusiness) await dismissEndedMembership().catch(ignoreError);
