@@ -23,8 +23,12 @@ export interface FakeServer {
 }
 
 /** Returns a handler that answers with the API's error body. */
-export function respondWithError(status: number, code: string): () => Response {
-  return () => new Response(JSON.stringify({ code, message: code }), { status });
+export function respondWithError(
+  status: number,
+  code: string,
+  fields: object = {},
+): () => Response {
+  return () => new Response(JSON.stringify({ code, message: code, ...fields }), { status });
 }
 
 export function matchesRoute(pattern: string, route: string): boolean {

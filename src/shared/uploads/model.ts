@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { hasErrorCode, type Schemas } from '@/shared/api';
+import { ApiError, hasErrorCode, type Schemas } from '@/shared/api';
 import type { LocalFile } from '@/shared/services';
 
 export const localFileSchema = z.object({ uri: z.string(), mimeType: z.string() });
@@ -37,7 +37,8 @@ export type SubmissionResult = Schemas['DraftList'];
 export type Delivery =
   | { status: 'storing' | 'queued' }
   | { status: 'sending'; progress: number }
-  | { status: 'interrupted' | 'refused'; error: Error };
+  | { status: 'interrupted'; error: Error; quotaRenewsAtMs?: number }
+  | { status: 'refused'; error: Error };
 
 export interface Upload<Content = UploadContent> {
   /** Every attempt carries it, so that the server applies the upload once. */
@@ -66,6 +67,11 @@ const FINAL_CODES = [
 export function isRetryableError(error: Error): boolean {
   if (error instanceof MissingFileError) return false;
   return !FINAL_CODES.some((code) => hasErrorCode(error, code));
+}
+
+/** Of the rate limits on an upload, only the business's daily quota states its length. */
+export function isQuotaError(error: Error): error is ApiError & { retryAfterSeconds: number } {
+  return error instanceof ApiError && error.retryAfterSeconds !== undefined;
 }
 
 export function isAttachment(upload: Upload): upload is Upload<AttachmentContent> {

@@ -5,6 +5,7 @@ import { isRefusal, isRefused, type Ledger, type OutboxWrite } from '@/shared/ou
 import {
   getUploadError,
   isAttachment,
+  isQuotaError,
   MissingFileError,
   type SubmissionResult,
   type Upload,
@@ -53,7 +54,7 @@ export function openUploadQueue(
   dependencies: UploadDependencies,
   { api, ledger, keyPrefix }: { api: ApiClient; ledger: Ledger; keyPrefix: string },
 ): UploadQueue {
-  const { scheduleTimeout, isForeground } = dependencies;
+  const { scheduleTimeout, isForeground, now } = dependencies;
   const store = createUploadStore(createUploadStorage(dependencies, keyPrefix), {
     ...dependencies,
     onStorageFailure: (upload) => void emitEvent({ type: 'storageFailed', upload }),
@@ -86,8 +87,18 @@ export function openUploadQueue(
 
   function requeueInterrupted(): void {
     for (const upload of getUploads()) {
-      if (upload.delivery.status === 'interrupted') store.setDelivery(upload, { status: 'queued' });
+      if (upload.delivery.status !== 'interrupted') continue;
+      // An attempt before the quota renews would transfer the whole file and be refused.
+      if ((upload.delivery.quotaRenewsAtMs ?? 0) > now().getTime()) scheduleRetry();
+      else store.setDelivery(upload, { status: 'queued' });
     }
+  }
+
+  function scheduleRetry(): void {
+    cancelRetry ??= scheduleTimeout(() => {
+      cancelRetry = undefined;
+      if (isForeground()) requeueInterrupted();
+    }, RETRY_DELAY_MS);
   }
 
   async function recordFailure(upload: Upload, error: Error): Promise<void> {
@@ -97,11 +108,11 @@ export function openUploadQueue(
       await store.update(upload, { delivery: { status: 'refused', error } }).catch(ignoreError);
       return;
     }
-    store.setDelivery(upload, { status: 'interrupted', error });
-    cancelRetry ??= scheduleTimeout(() => {
-      cancelRetry = undefined;
-      if (isForeground()) requeueInterrupted();
-    }, RETRY_DELAY_MS);
+    const quotaRenewsAtMs = isQuotaError(error)
+      ? now().getTime() + error.retryAfterSeconds * 1000
+      : undefined;
+    store.setDelivery(upload, { status: 'interrupted', error, quotaRenewsAtMs });
+    scheduleRetry();
   }
 
   async function deliverUpload(upload: Upload): Promise<void> {

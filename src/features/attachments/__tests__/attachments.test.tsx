@@ -100,6 +100,16 @@ test('a photo taken offline is attached after its record syncs', async () => {
   expect(result.server.getRequests(ATTACH_ROUTE)).toHaveLength(1);
 });
 
+test('a photo past the daily quota says that it waits', async () => {
+  const { services } = await renderRecord({
+    routes: { 'POST /media': respondWithError(429, 'rate_limited', { retryAfterSeconds: 3600 }) },
+  });
+
+  await takePhoto(services);
+
+  expect(await screen.findByText(/daily limit/)).toBeOnTheScreen();
+});
+
 test('a retry uses the same clientId', async () => {
   const result = await renderFailedUpload(503, 'service_unavailable');
 

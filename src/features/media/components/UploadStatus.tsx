@@ -8,6 +8,7 @@ import { useWriteGuard } from '@/shared/session';
 import { Banner, Button, ButtonRow, ProgressBar, Text } from '@/shared/ui';
 import {
   getUploadError,
+  isQuotaError,
   isRetryableError,
   MissingFileError,
   useUploadQueue,
@@ -33,8 +34,13 @@ export function UploadStatus({ upload, waitingMessage, children }: UploadStatusP
   const queue = useUploadQueue();
   const guardWrite = useWriteGuard();
   const getErrorMessage = useErrorMessage();
-  const waitingReason = useIsOnline() ? waitingMessage : t('waitingForConnection');
+  const isOnline = useIsOnline();
   const error = getUploadError(upload);
+
+  function getWaitingReason(): string | undefined {
+    if (error && isQuotaError(error)) return t('waitingForQuota');
+    return isOnline ? waitingMessage : t('waitingForConnection');
+  }
 
   async function confirmRemoval() {
     const isConfirmed = await dialogs.confirm({
@@ -58,6 +64,7 @@ export function UploadStatus({ upload, waitingMessage, children }: UploadStatusP
     />
   );
 
+  const waitingReason = getWaitingReason();
   if (waitingReason && delivery.status !== 'refused' && delivery.status !== 'sending') {
     return (
       <>

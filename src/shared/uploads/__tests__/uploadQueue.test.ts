@@ -41,7 +41,9 @@ async function startDevice(routes: Routes = {}) {
     },
   });
   const timeouts = new Set<() => void>();
+  let clockOffsetMs = 0;
   const session = createTestSession(services, AsyncStorage, {
+    now: () => new Date(Date.now() + clockOffsetMs),
     scheduleTimeout(callback) {
       timeouts.add(callback);
       return () => timeouts.delete(callback);
@@ -72,7 +74,8 @@ async function startDevice(routes: Routes = {}) {
       await session.restore();
       await session.syncNow();
     },
-    async fireTimeouts() {
+    async fireTimeouts(elapsedMs = 0) {
+      clockOffsetMs += elapsedMs;
       [...timeouts].forEach((callback) => callback());
       await waitForMicrotasks();
     },
@@ -131,6 +134,23 @@ describe.each(CONTENTS_WITH_ROUTES)('a %s', (_name, content, route) => {
     expect(device.getUploads()).toEqual([]);
   });
 });
+
+test.each([
+  [59, 1],
+  [61, 2],
+])(
+  '%d minutes into an hour without quota, a file has had %d attempts',
+  async (minuteCount, expectedCount) => {
+    const device = await startDevice({
+      'POST /media': respondWithError(429, 'rate_limited', { retryAfterSeconds: 3600 }),
+    });
+    await device.addUpload(VOICE_NOTE);
+
+    await device.fireTimeouts(minuteCount * 60_000);
+
+    expect(device.server.getRequests('POST /media')).toHaveLength(expectedCount);
+  },
+);
 
 test('texts that were added offline are sent in order on reconnection', async () => {
   const device = await startDevice();

@@ -14,6 +14,8 @@ export default {
   sending: 'Sending…',
   notSent: 'Not sent',
   waitingForConnection: 'It stays on this phone and is sent when you are back online.',
+  waitingForQuota:
+    'Your business has reached its daily limit for photos and files. This one stays on this phone and is sent within a day.',
   fileMissing: 'The file is no longer on this phone. Remove it and choose it again.',
   removal: {
     title: 'Remove without sending?',
