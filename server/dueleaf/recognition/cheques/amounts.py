@@ -36,11 +36,9 @@ def list_amount_candidates(rows: list[Row], currency: str) -> list[Candidate[Dec
         for number in group_numbers(row, max_gap=0)
         if number.digit_count <= _MAX_DIGIT_COUNT and number.box.height >= _MIN_HEIGHT * text_height
     ]
-    is_sign_readable = currency not in _UNREADABLE_SIGN_CURRENCIES
+    is_doubtful = currency in _UNREADABLE_SIGN_CURRENCIES or _has_foreign_currency(rows, currency)
     candidates = [
-        Candidate(
-            amount, probability, number.box, not (is_sign_readable and _is_whole(number, row))
-        )
+        Candidate(amount, probability, number.box, is_doubtful or not _is_whole(number, row))
         for number, row in numbers
         if _is_marked_as_money(number, row, currency)
         for amount, probability in read_amounts(merge_into_number(number.words), currency).items()
@@ -51,6 +49,18 @@ def list_amount_candidates(rows: list[Row], currency: str) -> list[Candidate[Dec
         if _may_be_amount(number, row, currency):
             return candidates + _read_loosely(number, row, currency)
     return candidates
+
+
+def _has_foreign_currency(rows: list[Row], currency: str) -> bool:
+    """A single character is ignored, since a misread mark often is a currency's sign or initial."""
+    codes = [
+        code
+        for row in rows
+        for word in list_words(row)
+        if len(word.text) > 1
+        for code in list_named_currencies(word.text)
+    ]
+    return bool(codes) and currency not in codes
 
 
 def _may_be_amount(number: Number, row: Row, currency: str) -> bool:

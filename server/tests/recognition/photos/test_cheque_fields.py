@@ -127,6 +127,13 @@ def test_rupee_sign_that_was_read_as_a_digit_gives_choices():
     assert list_choices(reading) == {("amount", 742020), ("amount", 42020)}
 
 
+@pytest.mark.parametrize("texts", [["JOD 1,500.00"], ["دولار", "#1500#"]])
+def test_amount_in_a_foreign_currency_is_only_offered(texts):
+    reading = read_fields(*texts, currency="ILS")
+
+    assert (reading.amount, list_choices(reading)) == (None, {("amount", 1500)})
+
+
 def test_certain_fields_have_no_choices():
     assert read_fields("Branch 612", "#1500#", "5/3/2027").choices == ()
 
