@@ -8,7 +8,6 @@ import { EDIT_OPTIONS } from '../../../hooks/useCardForm';
 import { useDescribeType } from '../../../hooks/useDescribeType';
 import { ADJUSTMENTS, listSelectableTypes, type CardType } from '../../../model/cardTypes';
 import { listChoices } from '../../../model/choices';
-import { ChoiceRow } from '../ChoiceRow';
 
 interface TypeFieldProps extends CardFieldProps {
   onSelected: () => void;
@@ -43,7 +42,6 @@ export function TypeField({ form, draft, onSelected, ...frame }: TypeFieldProps)
 
   return (
     <FieldFrame {...frame}>
-      {choices.some((choice) => choice.box) && <ChoiceRow draft={draft} field="type" />}
       <SegmentedControl
         accessibilityLabel={frame.label}
         options={[...optionsByValue].map(([value, option]) => ({
