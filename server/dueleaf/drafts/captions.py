@@ -19,6 +19,8 @@ def build_cheque_transaction(
     """Either source fills a field that the other lacks. Where they differ, the card asks."""
     choices = [*reading.choices, *caption.choices]
     amount, amount_choices = _combine_values("amount", reading.amount, caption.amount, choices)
+    if caption.has_foreign_amount:
+        amount, amount_choices = None, []
     due_date, date_choices = _combine_values(
         "due_date", reading.due_date, caption.due_date, choices
     )

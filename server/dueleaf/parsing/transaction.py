@@ -61,6 +61,7 @@ class ParsedTransaction:
     due_date: date | None = None
     suggested_customer_ids: tuple[UUID, ...] = ()
     choices: tuple[Choice, ...] = ()
+    has_foreign_amount: bool = False
 
     @property
     def is_empty(self) -> bool:

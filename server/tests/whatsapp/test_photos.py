@@ -99,6 +99,15 @@ async def test_cheque_is_recorded_with_the_chosen_values(owner, chat, container,
     assert (cheque["amount"], cheque["dueDate"]) == ("1800.00", "2027-04-15")
 
 
+async def test_caption_in_a_foreign_currency_leaves_the_amount_empty(
+    owner, chat, container, customer_id
+):
+    await send_photo(chat, container, CHEQUE, caption="Sam 200 dollars")
+
+    [draft] = await list_pending_drafts(owner)
+    assert draft["parsed"]["amount"] is None
+
+
 async def test_caption_settles_a_doubtful_reading(owner, chat, container, customer_id):
     await send_photo(chat, container, DOUBTFUL_CHEQUE, caption="Sam 700")
 

@@ -151,6 +151,7 @@ def _build_transaction(
         number=normalize_digits(numbers[0].text) if len(numbers) == 1 else None,
         due_date=due_dates[0] if len(due_dates) == 1 else None,
         choices=tuple(choices),
+        has_foreign_amount=has_tag(tags, "foreign"),
     )
 
 
