@@ -8,7 +8,7 @@ import {
 import { chooseFile } from './chooseFile';
 
 /** To deny them, run `localStorage['preview.deniedPermissions'] = 'camera microphone'`. */
-export function requirePermission(permission: string): void {
+function requirePermission(permission: string): void {
   if (localStorage.getItem('preview.deniedPermissions')?.includes(permission)) {
     throw new PermissionDeniedError(permission);
   }

@@ -17,4 +17,4 @@ export { usePhotoField, type PhotoField } from './hooks/usePhotoField';
 export { usePhotoMenu } from './hooks/usePhotoMenu';
 export { useCaptureRecovery } from './hooks/useCaptureRecovery';
 export { useIsMicrophoneInUse } from './hooks/useIsMicrophoneInUse';
-export { usePhotoPicker, type PhotoPicker } from './hooks/usePhotoPicker';
+export { usePhotoPicker } from './hooks/usePhotoPicker';

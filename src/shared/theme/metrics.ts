@@ -8,11 +8,10 @@ export const sizes = {
   avatar: 44,
   input: 48,
   button: 52,
-  floatingButton: 56,
   compactRow: 58,
   row: 68,
-  /** Bottom padding that lets a list's last row scroll clear of the floating button. */
-  floatingButtonClearance: 96,
+  /** Bottom padding that lets a list's last row scroll clear of the raised tab button. */
+  tabBarClearance: 96,
 };
 
 export const motion = { pressScale: 0.96, pressDurationMs: 100, entranceDurationMs: 240 };

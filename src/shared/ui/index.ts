@@ -6,7 +6,6 @@ export { ButtonRow } from './controls/ButtonRow';
 export { Checkbox } from './controls/Checkbox';
 export { Chip } from './controls/Chip';
 export { ChipScrollView } from './controls/ChipScrollView';
-export { FloatingButton } from './controls/FloatingButton';
 export { IconButton } from './controls/IconButton';
 export { Pressable } from './controls/Pressable';
 export { PressableScale } from './controls/PressableScale';

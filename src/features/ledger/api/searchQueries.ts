@@ -34,7 +34,7 @@ async function searchCheques(
   );
 }
 
-export async function searchRecords(
+async function searchRecords(
   ledger: LedgerReader,
   { query, currency, maxRowCount }: SearchRequest,
 ) {

@@ -1,6 +1,5 @@
 export { buildCheque, type ChequeFields } from '../writes/chequeFields';
-export { formatCustomerField, type CustomerFields } from '../writes/customerFields';
-export type { WriteDescription } from '../writes/defineWrite';
+export type { CustomerFields } from '../writes/customerFields';
 export type { ChequeChanges } from '../writes/updateCheque';
 export { canTakeStep, getChequeState } from './chequeTransitions';
 export { buildMergedCustomer } from '../writes/mergeCustomers';
@@ -22,11 +21,4 @@ export {
   type EntryRow,
 } from './rows';
 export type * from './types';
-export {
-  describeWrite,
-  getCustomerId,
-  getRecordIds,
-  isPendingAt,
-  isQueued,
-  isRefused,
-} from './writes';
+export { describeWrite, getCustomerId, getRecordIds, isPendingAt, isRefused } from './writes';

@@ -40,7 +40,7 @@ const VALUE_FORMATTERS: {
 };
 
 /** Formats the value of a customer's field in the active language. */
-export function formatCustomerField<Name extends keyof FieldValues>(
+function formatCustomerField<Name extends keyof FieldValues>(
   name: Name,
   value: FieldValues[Name] | null,
   currency: string,

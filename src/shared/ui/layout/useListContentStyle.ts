@@ -7,12 +7,12 @@ import { sizes, spacing } from '@/shared/theme';
 
 /**
  * Returns the `contentContainerStyle` of a screen's list: the gutter, and enough bottom padding to
- * clear the floating buttons of a tab screen or the safe area of any other.
+ * clear the raised tab button on a tab screen, or the safe area on any other.
  */
 export function useListContentStyle(): ViewStyle {
   const insets = useSafeAreaInsets();
   const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isTabScreen ? sizes.floatingButtonClearance : insets.bottom + spacing.lg;
+  const paddingBottom = isTabScreen ? sizes.tabBarClearance : insets.bottom + spacing.lg;
 
   return useMemo(
     () => ({

@@ -10,7 +10,6 @@ from dueleaf.imports.spreadsheet.table import Workbook
 from dueleaf.media.spreadsheets import SpreadsheetFormat, detect_spreadsheet_format
 
 ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252", "cp1255", "cp1256"]
-_SAMPLE_LENGTH = 100_000
 
 
 def open_workbook(content: bytes) -> Workbook:
