@@ -25,7 +25,7 @@ async function doubleTap(control: Locator) {
       timestamp,
     });
   }
-  // Lets an unwanted second action show.
+  // Leaves time for a second action, if there is one, to take effect.
   await page.waitForTimeout(1000);
 }
 

@@ -2,7 +2,7 @@ import { isAppLocked } from '@/features/appLock';
 import type { Toast } from '@/shared/services';
 import { measureToastMargin } from '@/shared/ui';
 
-/** Lets a closing sheet or screen go first. Android would remove the toast together with it. */
+/** Waits for a sheet or screen to close, since Android would remove the toast together with it. */
 export const SHOW_DELAY_MS = 300;
 
 export interface ToastController extends Toast {

@@ -37,7 +37,7 @@ async def flag_duplicates(
     await _flag_recorded_cheques(session, reading.business_id, lines)
     await _flag_earlier_imports(session, reading, lines)
     for line in lines:
-        # A cheque is expected to meet a balance.
+        # A cheque pays an existing balance, so that balance does not suggest a duplicate.
         if line.kind is not LineKind.CHEQUE and customers.has_balance(line.matched_customer_id):
             line.flag_for_review(ReviewReason.HAS_BALANCE)
 

@@ -114,7 +114,7 @@ class ImportBatch(BusinessRecord):
 
     digest: Mapped[bytes]
     line_count: Mapped[int]
-    # Of the first line. It tells one import from another in the list.
+    # The name on the first line, which identifies the import in the list of recent ones.
     first_name: Mapped[str]
     created_customer_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     revision: Mapped[int] = mapped_column(BigInteger)

@@ -142,7 +142,8 @@ export async function openLedgerStore(
   }
 
   function acknowledge(write: OutboxWrite, serverRevision: number): Promise<void> {
-    // A restored server uses revisions again, although the replica cannot contain this write.
+    // After a restore, `serverRevision` can be at or below the replica's revision although the
+    // replica lacks `write`. Raising it to `minRevision` keeps the write projected.
     const minRevision = write.mayBeApplied ? 0 : (state.getState().snapshot?.revision ?? 0) + 1;
     const revision = Math.max(serverRevision, minRevision);
     return saveWrites([{ ...write, status: 'acknowledged', revision }]);
@@ -155,7 +156,7 @@ export async function openLedgerStore(
     await saveWrites(requeueAcknowledgedWrites(outbox));
   }
 
-  /** The full ledger has every acknowledged write, also one whose revision `acknowledge` raised. */
+  /** A full ledger at `revision` contains every acknowledged write, so none may stay projected. */
   function capAcknowledgedRevisions(revision: number): Promise<void> {
     const writes = outbox.filter((write) => isAcknowledged(write) && isUnpulledAt(write, revision));
     return saveWrites(writes.map((write) => ({ ...write, revision })));

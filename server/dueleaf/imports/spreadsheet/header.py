@@ -16,7 +16,7 @@ MAX_HEADER_INDEX = 30
 @dataclass(frozen=True)
 class Table:
     title_rows: list[Row]
-    # None, one or two.
+    # At most two rows.
     header_rows: list[Row]
     # One for each column. Those of a two-row header are joined.
     headers: list[str]

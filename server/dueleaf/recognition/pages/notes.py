@@ -12,7 +12,7 @@ from dueleaf.recognition.text.scan import list_words
 from dueleaf.recognition.text.words import Word
 
 # These end a name on any page, as payment words do.
-_NOTE_OPENERS = [
+_NOTE_START_WORDS = [
     normalize_name(word)
     for word in (
         *("took", "bought", "owes", "not", "never", "hasn't"),
@@ -104,7 +104,7 @@ def _continues_name(entry: Entry, words: list[Word], index: int) -> bool:
 
 
 def _is_keyword(word: Word) -> bool:
-    return is_payment_label(word) or normalize_name(word.text) in _NOTE_OPENERS
+    return is_payment_label(word) or normalize_name(word.text) in _NOTE_START_WORDS
 
 
 def _has_separator(entry: Entry, word: Word, next_word: Word) -> bool:

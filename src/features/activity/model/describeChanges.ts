@@ -56,8 +56,8 @@ function formatFieldName(field: string): string {
 }
 
 /**
- * Returns a line for each change, then one that names the fields without values: all of an old
- * row's, and for a recorder the backup email.
+ * Returns a line for each of `changes`, then one that names the other `changedFields`. Values are
+ * missing from rows that version 0.1.0 logged, and from the backup email for a recorder.
  */
 export function describeChanges(
   { changes = [], changedFields = [] }: Schemas['ActivityParameters'],

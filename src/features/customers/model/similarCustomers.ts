@@ -42,8 +42,8 @@ function isOneEditApart(first: string, second: string): boolean {
 
 function isSimilarWord(first: string, second: string): boolean {
   if (first === second) return true;
-  const isLongEnough = Math.max(first.length, second.length) >= MIN_MISSPELLED_LENGTH;
-  return isLongEnough && isOneEditApart(first, second) && !/\d/.test(first + second);
+  const hasMinLength = Math.max(first.length, second.length) >= MIN_MISSPELLED_LENGTH;
+  return hasMinLength && isOneEditApart(first, second) && !/\d/.test(first + second);
 }
 
 function compareNames(first: CustomerIdentity, second: CustomerIdentity): Similarity | null {

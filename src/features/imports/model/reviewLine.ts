@@ -113,7 +113,7 @@ function resolveCustomer(source: DraftLine, edits: LineEdits, context: ReviewCon
     suggestedCustomers: [...suggestedIds].flatMap(
       (id) => context.customersById.get(id ?? '') ?? [],
     ),
-    // A cheque is expected to meet a balance.
+    // A cheque pays an existing balance, so that balance does not suggest a duplicate.
     customerWithBalance: (customer ? [customer] : sameNameCustomers).find(
       ({ balance }) => balance !== 0 && source.kind !== 'cheque',
     ),
@@ -142,7 +142,7 @@ export function getLineEffect(kind: DraftLine['kind'], amount: MinorUnits) {
   return amount < 0 ? 'credit' : 'owed';
 }
 
-export function isCheckedOnlyByItself({ source, customerWithBalance }: ReviewLine): boolean {
+export function isPossibleDuplicate({ source, customerWithBalance }: ReviewLine): boolean {
   return (
     Boolean(customerWithBalance ?? source.importedOn) ||
     DUPLICATE_REASONS.includes(source.reviewReason)

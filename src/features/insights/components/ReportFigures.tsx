@@ -19,7 +19,7 @@ const ADJUSTMENT_CATEGORIES = [
   'write_off',
 ] as const;
 
-/** The way from the opening balance to the closing one, for the business or for one customer. */
+/** A period's opening balance, changes and closing balance, for the business or one customer. */
 export function ReportFigures({ totals }: { totals: Schemas['ReportTotals'] }) {
   const { t } = useTranslation('insights');
   const { currency } = useBusiness();

@@ -26,7 +26,7 @@ export const OTHER_CATEGORIES = {
   payment: ['return', 'discount', 'write_off'],
 } as const satisfies Record<EntryType, EntryCategory[]>;
 
-/** One field of the form, since each of the three limits the values of the next. */
+/** One form field, since `type` limits `category`, and `category` limits `paymentMethod`. */
 const classificationSchema = z.object({
   type: z.enum(ENTRY_TYPES),
   category: z.enum(ENTRY_CATEGORIES),

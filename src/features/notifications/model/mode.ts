@@ -1,7 +1,7 @@
 import type { ResponseBody } from '@/shared/api';
 import type { NotificationPermission } from '@/shared/services';
 
-/** The one way in which this device is notified. `unknown` must change nothing. */
+/** How this device is notified. While it is `unknown`, nothing is scheduled or cancelled. */
 export type NotificationMode = 'push' | 'local' | 'off' | 'unknown';
 
 export function getNotificationMode(

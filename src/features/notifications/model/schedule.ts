@@ -18,7 +18,7 @@ const NOTIFICATION_HOUR = 9;
 const RETENTION_MS = 4 * 24 * 60 * 60 * 1000;
 
 export interface NotificationRecord extends Pick<LocalNotification, 'chequeId' | 'triggerAt'> {
-  /** A stored record without it stands for any due date. */
+  /** A stored record without `dueDate` matches any due date. */
   dueDate?: CalendarDate;
   isShown: boolean;
 }

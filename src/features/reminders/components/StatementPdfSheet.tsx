@@ -22,7 +22,7 @@ export function StatementPdfSheet({ customer, onClose }: StatementPdfSheetProps)
   const blocker = useSyncBlocker(customer.id);
   const [period, setPeriod] = useState(() => getPeriod('month', today));
   const { mutate, reset, isPending, error } = useShareStatementPdf(customer, period);
-  // The picker cannot produce invalid dates, so that refusal is about the number of rows.
+  // The picker cannot produce invalid dates, so `validation_failed` means too many rows.
   const isPeriodTooLong = hasErrorCode(error, 'validation_failed');
 
   function changePeriod(newPeriod: Period) {

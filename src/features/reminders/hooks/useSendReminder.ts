@@ -31,7 +31,7 @@ export function useSendReminder({ id: customerId, name }: Customer, tone: Remind
   async function fetchUnlessReminded() {
     const message = await fetchReminder(api, customerId, tone);
     if (!message.recentReminder) return message;
-    // This takes the customer off the list of a phone that had not heard of that reminder.
+    // The pull brings `recentReminder` to this phone, which removes the customer from To collect.
     void syncNow();
     return (await confirmRepeat(message.recentReminder)) ? message : null;
   }

@@ -15,7 +15,7 @@ import { isAcknowledged, isUnpulledAt } from '../model/writes';
 const TIMEOUT_MS = 60_000;
 const MAX_WRITE_ID_COUNT = 50;
 
-/** A long queue that was sent to a restored server must not displace `priorWriteId`. */
+/** Keeps `priorWriteId` beside the newest ids, since a restored server may have all of those. */
 function selectWriteIds(clientIds: string[], priorWriteId: string | undefined): string[] {
   const newestIds = clientIds.slice(1 - MAX_WRITE_ID_COUNT);
   return clientIds.filter((id) => id === priorWriteId || newestIds.includes(id));

@@ -33,8 +33,7 @@ export function buildChequeEntry(cheque: Cheque, id: string, type: Entry['type']
   return { id, type, customerId, amount, occurredOn, alreadyDeducted, chequeId: cheque.id };
 }
 
-// The next two derive entries from the cheque, which the replica has before it has the history.
-
+/** Derives the entries from `cheque`, since the replica can lack them until it has the history. */
 export function listPaymentEntries(cheque: Cheque, paymentFields: Partial<Entry> = {}): NewEntry[] {
   const payment = { ...buildChequeEntry(cheque, cheque.id, 'payment'), ...paymentFields };
   if (!cheque.alreadyDeducted) return [payment];

@@ -22,7 +22,7 @@ export function FigureCard({ figures }: { figures: readonly Figure[] }) {
   const styles = useStyles();
   const layout = useRowLayout();
   const maxLength = Math.max(...figures.map(countCharacters));
-  const hasRoomForBadge = layout === 'regular' && maxLength <= MAX_LENGTH_BESIDE_BADGE;
+  const canShowBadge = layout === 'regular' && maxLength <= MAX_LENGTH_BESIDE_BADGE;
   const flexBasis = layout === 'stacked' ? '100%' : maxLength * MIN_CHARACTER_WIDTH + CELL_PADDING;
 
   return (
@@ -30,7 +30,7 @@ export function FigureCard({ figures }: { figures: readonly Figure[] }) {
       <View style={styles.cells}>
         {figures.map((figure, index) => (
           <View key={index} style={{ flexGrow: 1, flexBasis }}>
-            <FigureCell {...figure} hasRoomForBadge={hasRoomForBadge} />
+            <FigureCell {...figure} canShowBadge={canShowBadge} />
             <View style={styles.divider} />
           </View>
         ))}

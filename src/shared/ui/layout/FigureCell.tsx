@@ -17,25 +17,19 @@ export interface Figure {
 }
 
 interface FigureCellProps extends Figure {
-  hasRoomForBadge: boolean;
+  canShowBadge: boolean;
 }
 
-export function FigureCell({
-  label,
-  amountText,
-  badge,
-  hasRoomForBadge,
-  onPress,
-}: FigureCellProps) {
+export function FigureCell({ label, amountText, badge, canShowBadge, onPress }: FigureCellProps) {
   return (
     <PressableScale
       accessibilityLabel={`${label}, ${amountText}`}
       onPress={() => onPress()}
       style={styles.cell}
     >
-      {badge && hasRoomForBadge && <IconBadge {...badge} size={34} />}
+      {badge && canShowBadge && <IconBadge {...badge} size={34} />}
       <View style={styles.texts}>
-        <Text variant="secondary" color={badge && !hasRoomForBadge ? badge.tone : 'textSecondary'}>
+        <Text variant="secondary" color={badge && !canShowBadge ? badge.tone : 'textSecondary'}>
           {label}
         </Text>
         <NumericText weight="bold">{amountText}</NumericText>

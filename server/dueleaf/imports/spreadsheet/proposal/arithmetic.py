@@ -71,7 +71,7 @@ def _list_changes(
         if starts_at_zero or keys[index] in previous_amounts:
             changes[index] = balance.amounts[index] - previous_amounts.get(keys[index], 0)
         previous_amounts[keys[index]] = balance.amounts[index]
-    # With one row per key, nothing runs.
+    # A running balance needs at least one key with several rows.
     return changes if len(previous_amounts) < sum(map(bool, balance.texts)) else {}
 
 

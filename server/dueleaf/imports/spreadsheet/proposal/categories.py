@@ -36,7 +36,7 @@ def propose_category_role(column: Column) -> ColumnRole | None:
 
 def are_values_conclusive(column: Column) -> bool:
     meanings = list_meanings(column)
-    # Without its opposite, "Credit" may mean a sale on credit.
+    # In a column with no debit value, "Credit" may mean a sale on credit.
     is_one_sided = Meaning.CREDIT in meanings and Meaning.DEBIT not in meanings
     return meanings.isdisjoint(_UNCERTAIN_MEANINGS) and not is_one_sided
 

@@ -167,7 +167,7 @@ def _propose_running_balance(
         roles = _assign_sides(terms) | {balance: ColumnRole.AMOUNT}
         row_kind = RowKind.RUNNING_BALANCE
     elif terms := find_running_terms(balance, others, [""] * len(name_keys)):
-        # It runs over all customers, so it is nobody's balance.
+        # `balance` is a running total of all customers' rows, so it gets no role.
         roles, row_kind = _assign_roles(terms), RowKind.TRANSACTION
     else:
         return None

@@ -15,7 +15,7 @@ interface LinkCodeCardProps {
   onReplace: () => void;
 }
 
-/** The server cannot tell whose code a wrong one was meant to be, so the wait ends by a timeout. */
+/** The server cannot attribute a mistyped code to a user, so the app relies on a timeout. */
 const WAIT_TIMEOUT_MS = 30_000;
 
 export function LinkCodeCard({ linkCode, assistantPhone, onExpire, onReplace }: LinkCodeCardProps) {

@@ -7,7 +7,7 @@ import { Checkbox, Chip, Row, SearchField, Text, TextLink } from '@/shared/ui';
 
 import { ReviewNotices } from './ReviewNotices';
 import type { LineFilter } from '../../hooks/useLineFilter';
-import { isCheckedOnlyByItself, type ReviewLine } from '../../model/reviewLine';
+import { isPossibleDuplicate, type ReviewLine } from '../../model/reviewLine';
 
 const MAX_LINE_COUNT_WITHOUT_FILTERS = 30;
 
@@ -31,7 +31,7 @@ export function LineListHeader({
   const isFlaggedOnly = filter.kind === 'flagged';
   const areAllChecked =
     lines.some((line) => line.isChecked) &&
-    lines.every((line) => line.isChecked || isCheckedOnlyByItself(line));
+    lines.every((line) => line.isChecked || isPossibleDuplicate(line));
 
   return (
     <View style={styles.header}>

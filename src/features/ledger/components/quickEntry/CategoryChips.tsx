@@ -31,7 +31,7 @@ export const CategoryChips = memo(function CategoryChips({
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { type, category } = value;
   const isOther = category !== DEFAULT_CATEGORIES[type];
-  // A method keeps a refund, which has one, but turns an adjustment back into a payment.
+  // A chip keeps a category that has a payment method, and resets any other to the default.
   const base = getCategoryRule(value).hasPaymentMethod ? value : createClassification(type);
   const choices = getCategoryRule(base).hasPaymentMethod
     ? PAYMENT_METHODS.map((paymentMethod) => ({ ...base, paymentMethod }))
