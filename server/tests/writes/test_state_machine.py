@@ -232,6 +232,9 @@ class LedgerMachine(RuleBasedStateMachine):
             cheque_id: "cancelled" if cheque["isCancelled"] else cheque["status"]
             for cheque_id, cheque in self.cheques.items()
         } == self.model.compute_cheque_states()
+        for cheque_id, cheque in self.cheques.items():
+            expected = self.model.compute_cheque(cheque_id)
+            assert {name: cheque[name] for name in expected} == expected
 
     def teardown(self):
         for customer_id in self.customer_ids:
