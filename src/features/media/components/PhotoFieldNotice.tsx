@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { PhotoFailureBanner } from '@/features/media';
 import { useIsOnline } from '@/shared/outbox';
 
+import { PhotoFailureBanner } from './PhotoFailureBanner';
 import { WaitingNote } from './WaitingNote';
 import type { PhotoField } from '../hooks/usePhotoField';
 
