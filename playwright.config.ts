@@ -2,12 +2,15 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
 
+/** The app ignores a second tap on one spot within this time, also on the next screen. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 const previewPort = Number(process.env.PREVIEW_PORT ?? 8091);
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 3,
+  workers: 4,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -22,7 +25,7 @@ export default defineConfig({
     timezoneId: 'Asia/Jerusalem',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), slowMo: DOUBLE_TAP_INTERVAL_MS },
   },
   webServer: {
     command: `expo serve --port ${previewPort}`,

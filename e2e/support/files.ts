@@ -9,7 +9,6 @@ export const DOUBLE_TAP_INTERVAL_MS = 500;
 /** Presses `button`, and answers the preview's file chooser. */
 async function chooseFile(button: Locator, file: Parameters<FileChooser['setFiles']>[0]) {
   const fileChooser = button.page().waitForEvent('filechooser');
-  await button.page().waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await button.click();
   await (await fileChooser).setFiles(file);
 }
