@@ -92,6 +92,7 @@ test('a double tap on Export shares one workbook', async ({ page, owner, openApp
   await getRow(page, 'Backup').tap();
 
   await doubleTap(getButton(page, 'Export now'));
+  await getButton(page, 'Export now').waitFor();
 
   await expect.poll(() => downloads).toHaveLength(1);
 });
