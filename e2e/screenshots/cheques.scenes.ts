@@ -1,10 +1,9 @@
 import { createCheque, createCustomer, getDate } from '../support/api';
-import { DOUBLE_TAP_INTERVAL_MS } from '../support/files';
 import { setFontScale } from '../support/fontScale';
 import { DEMO_OWNER, test } from './support/fixtures';
 
 test.describe('cheque steps', () => {
-  test('list, menu and sheets', async ({ startApp, page }) => {
+  test('list, menu and sheets', async ({ startApp }) => {
     const app = await startApp(DEMO_OWNER);
     await app.openTab('cheques');
     await app.captureScene('cheques-by-location');
@@ -16,10 +15,7 @@ test.describe('cheque steps', () => {
     await app.selectOption('cheques:bounce.reasons.no_funds');
     await app.fillField('cheques:bounce.fee', '35');
     await app.captureScene('cheque-bounce');
-    await app.tapButtons('common:close');
-    // On a small phone, the menu's button is where the close button was.
-    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-    await app.tapButtons('cheques:moreActions');
+    await app.tapButtons('common:close', 'cheques:moreActions');
     await app.captureScene('cheque-menu');
     await app.tapButtons('cheques:correct.action');
     await app.waitForText('cheques:correct.save');

@@ -1,6 +1,7 @@
 import { test as base } from './support/fixtures';
 import { createLongContent } from './support/longContent';
 import { createEntry, fetchStatementUrl } from '../support/api';
+import { createLargeBusiness } from '../support/largeBusiness';
 
 const test = base.extend<{ content: Awaited<ReturnType<typeof createLongContent>> }>({
   content: async ({ apiUrl, language }, provide) =>
@@ -22,6 +23,16 @@ test.describe('long content', () => {
     await app.captureScene('reminder-long');
     await app.tapButtons('common:back', 'ledger:addEntry.payment', 'ledger:quickEntry.payInFull');
     await app.captureScene('quick-entry-long');
+  });
+
+  test('400 customers', async ({ startApp, apiUrl }) => {
+    const server = { url: apiUrl, databaseUrl: String(process.env.SCENE_DATABASE_URL) };
+    const owner = await createLargeBusiness(server, { customerCount: 400, entryCount: 12_000 });
+    const app = await startApp(owner);
+    await app.waitForText('account:safety.title');
+    await app.captureScene('ledger-large');
+    await app.tapButtons('insights:title');
+    await app.captureScene('insights-large');
   });
 
   test('insights', async ({ startApp, content }) => {

@@ -4,7 +4,8 @@ const OUTPUT_DIRECTORY = 'docs/screenshots';
 
 test('English', async ({ startApp }) => {
   const app = await startApp(DEMO_OWNER);
-  await app.waitForText(DEMO_CUSTOMER_NAME);
+  await app.waitForText('account:safety.title');
+  await app.tapButtons('common:dismiss');
   await app.saveScreenshot(`${OUTPUT_DIRECTORY}/ledger.png`);
   await app.openTab('cheques');
   await app.tapButtons('cheques:notifications.banner.turnOn', /^Allow$/);
@@ -21,7 +22,7 @@ test.describe(() => {
   test('Arabic', async ({ startApp }) => {
     const app = await startApp(DEMO_OWNER);
     await app.tapButtons(/^أبو خالد/);
-    await app.waitForText(/\+.*₪/);
+    await app.getControl('button', /\+.*₪/).waitFor();
     await app.saveScreenshot(`${OUTPUT_DIRECTORY}/customer-arabic.png`);
   });
 });

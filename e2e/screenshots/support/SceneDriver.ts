@@ -6,6 +6,7 @@ import type navigation from '@/shared/i18n/locales/en/navigation';
 
 import { ROUTE_HANDLERS, type NetworkState } from './network';
 import { createTextPattern, type TranslationKey } from './translations';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../support/files';
 
 /** A translation key, or a pattern for text that users typed. */
 type Label = TranslationKey | RegExp;
@@ -28,6 +29,7 @@ export class SceneDriver {
     { width: 390, height: 844 },
     { width: 320, height: 568 },
   ];
+  private lastTapTimeMs = 0;
 
   constructor(
     private readonly page: Page,
@@ -41,7 +43,7 @@ export class SceneDriver {
   }
 
   async tapButtons(...labels: Label[]) {
-    for (const label of labels) await this.getControl('button', label).tap();
+    for (const label of labels) await this.tapControl(this.getControl('button', label));
   }
 
   tapDigits(digits: string) {
@@ -49,15 +51,15 @@ export class SceneDriver {
   }
 
   openTab(name: keyof typeof navigation) {
-    return this.getControl('tab', `navigation:${name}`).tap();
+    return this.tapControl(this.getControl('tab', `navigation:${name}`));
   }
 
   selectOption(label: Label) {
-    return this.getControl('radio', label).tap();
+    return this.tapControl(this.getControl('radio', label));
   }
 
   toggleSwitch(label: Label) {
-    return this.getControl('switch', label).tap();
+    return this.tapControl(this.getControl('switch', label));
   }
 
   fillField(label: Label, text: string) {
@@ -100,6 +102,14 @@ export class SceneDriver {
   async saveScreenshot(path: string) {
     await this.page.waitForTimeout(LAYOUT_DELAY_MS);
     await this.page.screenshot({ path, animations: 'disabled' });
+  }
+
+  /** Spaces taps out, since the app ignores a second tap at one position within the interval. */
+  private async tapControl(control: Locator) {
+    const delayMs = this.lastTapTimeMs + DOUBLE_TAP_INTERVAL_MS - Date.now();
+    if (delayMs > 0) await this.page.waitForTimeout(delayMs);
+    await control.tap();
+    this.lastTapTimeMs = Date.now();
   }
 
   private async scrollDown() {
