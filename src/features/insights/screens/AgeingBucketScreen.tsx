@@ -15,6 +15,7 @@ import {
   SectionHeader,
   SkeletonRows,
   useListContentStyle,
+  useRowLayout,
 } from '@/shared/ui';
 
 import { useAgeingBucket } from '../api/insightQueries';
@@ -28,6 +29,7 @@ export function AgeingBucketScreen({ navigation, route }: StackScreenProps<'Agei
   const { customersById } = useLedger();
   const formatAmount = useFormatAmount();
   const listContentStyle = useListContentStyle();
+  const dividerInset = useRowLayout() === 'regular' ? 'avatar' : 'text';
   const refreshControl = useRefreshControl(refetch);
   const debtors = useMemo(
     () =>
@@ -69,7 +71,7 @@ export function AgeingBucketScreen({ navigation, route }: StackScreenProps<'Agei
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
-          <CardRow index={index} rowCount={debtors.length}>
+          <CardRow index={index} rowCount={debtors.length} dividerInset={dividerInset}>
             <DebtorRow {...item} />
           </CardRow>
         )}

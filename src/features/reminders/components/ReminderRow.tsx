@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { createStyles, useTheme } from '@/shared/theme';
-import { Avatar, Icon, ListRow, PressableScale } from '@/shared/ui';
+import { Avatar, Icon, ListRow, PressableScale, useRowLayout } from '@/shared/ui';
 
 import { CHANNEL_ICONS, type Channel } from '../model/channels';
 
@@ -23,13 +23,14 @@ interface ReminderRowProps {
 export function ReminderRow({ customerName, subtitle, onPress, remindAction }: ReminderRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasAvatar = useRowLayout() === 'regular';
   const { label, channel = 'whatsapp', isDisabled, isLoading } = remindAction;
 
   return (
     <View style={styles.row}>
       <View style={styles.customer}>
         <ListRow
-          leading={<Avatar name={customerName} />}
+          leading={hasAvatar && <Avatar name={customerName} />}
           title={customerName}
           subtitle={subtitle}
           onPress={onPress}

@@ -18,6 +18,7 @@ import {
   SkeletonRows,
   Text,
   useListContentStyle,
+  useRowLayout,
 } from '@/shared/ui';
 
 import { useAmountsDue } from '../api/amountDue';
@@ -36,6 +37,7 @@ export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>)
   const isOnline = useIsOnline();
   const isOwner = useIsOwner();
   const listContentStyle = useListContentStyle();
+  const dividerInset = useRowLayout() === 'regular' ? 'avatar' : 'text';
   const refreshControl = useRefreshControl(query.refetch);
   const isFillingQueue = useUnpulledWrites().some((write) => write.kind === 'enableAllReminders');
   // The refetch that follows the last reminder must not replace "All done" with skeletons.
@@ -109,7 +111,7 @@ export function CollectionScreen({ navigation }: StackScreenProps<'Collection'>)
           />
         )}
         renderItem={({ item, index, section }) => (
-          <CardRow index={index} rowCount={section.data.length}>
+          <CardRow index={index} rowCount={section.data.length} dividerInset={dividerInset}>
             <CollectionRow item={item} amountDue={getAmountDue(item.customer)} />
           </CardRow>
         )}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/shared/theme';
 
+import { useRowLayout } from './useRowLayout';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../text/Text';
 
@@ -24,6 +25,7 @@ export function ScreenHeader({
   hasGutter = true,
 }: ScreenHeaderProps) {
   const { t } = useTranslation('common');
+  const isTitleLarge = useRowLayout() === 'regular' && !onBack;
 
   return (
     <View style={[styles.header, hasGutter ? styles.gutter : styles.insideList]}>
@@ -35,7 +37,7 @@ export function ScreenHeader({
           {title ? (
             <Text
               role="heading"
-              variant={onBack ? 'section' : 'title'}
+              variant={isTitleLarge ? 'title' : 'section'}
               numberOfLines={2}
               maxFontSizeMultiplier={1.5}
             >

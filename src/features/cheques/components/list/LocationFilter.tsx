@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CHEQUE_LOCATIONS, type Cheque, type ChequeLocation } from '@/shared/outbox';
 import { useBusiness, useFormatAmount } from '@/shared/session';
 import { createStyles } from '@/shared/theme';
-import { Amount, PressableScale, Row, Text } from '@/shared/ui';
+import { Amount, PressableScale, Row, Text, useRowLayout } from '@/shared/ui';
 
 import { sumCheques } from '../../model/totals';
 
@@ -19,6 +19,7 @@ export function LocationFilter({ cheques, value, onChange }: LocationFilterProps
   const { currency } = useBusiness();
   const formatAmount = useFormatAmount();
   const styles = useStyles();
+  const isNarrow = useRowLayout() === 'narrow';
 
   function renderLocation(location: ChequeLocation) {
     const matches = cheques.filter((cheque) => cheque.location === location);
@@ -37,7 +38,7 @@ export function LocationFilter({ cheques, value, onChange }: LocationFilterProps
         aria-checked={isSelected}
         accessibilityLabel={`${label}, ${formatAmount(total)}`}
         onPress={() => onChange(isSelected ? null : location)}
-        style={[styles.tile, isSelected && styles.selectedTile]}
+        style={[styles.tile, isNarrow && styles.narrowTile, isSelected && styles.selectedTile]}
       >
         <Text variant="caption" color={isSelected ? 'brand' : 'textSecondary'}>
           {label}
@@ -49,7 +50,7 @@ export function LocationFilter({ cheques, value, onChange }: LocationFilterProps
 
   if (cheques.every(({ location }) => location === 'in_hand')) return null;
   return (
-    <Row isWrapping align="stretch" style={styles.row}>
+    <Row isWrapping gap={isNarrow ? 'xxs' : 'xs'} align="stretch" style={styles.row}>
       {CHEQUE_LOCATIONS.map(renderLocation)}
     </Row>
   );
@@ -68,5 +69,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrowTile: { paddingHorizontal: 6 },
   selectedTile: { borderColor: colors.brand, backgroundColor: colors.brandTint },
 }));

@@ -35,7 +35,7 @@ export function CreditSummary({ customer }: { customer: Customer }) {
           accessibilityLabel={t('customer.limitUsed')}
         />
       )}
-      <Row isWrapping justify="space-between">
+      <Row isWrapping justify="space-between" style={styles.figures}>
         {hasAmountDue && <AmountDueText amount={amountDue} />}
         {limitAmount !== null && (
           <Text variant="secondary" color="textSecondary">
@@ -57,4 +57,5 @@ export function CreditSummary({ customer }: { customer: Customer }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, marginTop: spacing.xs },
+  figures: { rowGap: spacing.xxs },
 });

@@ -66,7 +66,7 @@ export default {
   allChanges: 'כל השינויים',
   undone: 'ביטול: {{category}}',
   dated: 'לתאריך {{date}}',
-  change: '{{field}}: מ־{{oldValue}} ל־{{newValue}}',
+  change: '{{field}}: {{oldValue}} ← {{newValue}}',
   types: { debt: 'חוב', payment: 'תשלום' },
   filters: {
     title: 'סינון',
