@@ -119,7 +119,7 @@ test('business setup opens the ledger in the chosen language', async ({
   await pickOption(page, /Hebron/);
   await page.getByRole('radio', { name: 'العربية' }).click();
 
-  await page.getByRole('button', { name: 'Open my ledger' }).click();
+  await page.getByRole('button', { name: 'فتح دفتري' }).click();
 
   await expect(page.getByRole('tab', { name: 'الدفتر' })).toBeVisible();
   const { business } = await unwrapResponse(account.api.GET('/me'));
