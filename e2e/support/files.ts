@@ -3,9 +3,6 @@ import type { FileChooser, Locator } from '@playwright/test';
 /** The first recognition also starts a process and loads its models. */
 export const RECOGNITION_TIMEOUT = { timeout: 90_000 };
 
-/** The app ignores a second tap on one spot within this time, also on the next screen. */
-export const DOUBLE_TAP_INTERVAL_MS = 500;
-
 /** Presses `button`, and answers the preview's file chooser. */
 async function chooseFile(button: Locator, file: Parameters<FileChooser['setFiles']>[0]) {
   const fileChooser = button.page().waitForEvent('filechooser');

@@ -6,7 +6,6 @@ import type navigation from '@/shared/i18n/locales/en/navigation';
 
 import { ROUTE_HANDLERS, type NetworkState } from './network';
 import { createTextPattern, type TranslationKey } from './translations';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../support/files';
 
 /** A translation key, or a pattern for text that users typed. */
 type Label = TranslationKey | RegExp;
@@ -29,7 +28,6 @@ export class SceneDriver {
     { width: 390, height: 844 },
     { width: 320, height: 568 },
   ];
-  private lastTapTimeMs = 0;
 
   constructor(
     private readonly page: Page,
@@ -43,7 +41,7 @@ export class SceneDriver {
   }
 
   async tapButtons(...labels: Label[]) {
-    for (const label of labels) await this.tapControl(this.getControl('button', label));
+    for (const label of labels) await this.getControl('button', label).tap();
   }
 
   tapDigits(digits: string) {
@@ -51,15 +49,15 @@ export class SceneDriver {
   }
 
   openTab(name: keyof typeof navigation) {
-    return this.tapControl(this.getControl('tab', `navigation:${name}`));
+    return this.getControl('tab', `navigation:${name}`).tap();
   }
 
   selectOption(label: Label) {
-    return this.tapControl(this.getControl('radio', label));
+    return this.getControl('radio', label).tap();
   }
 
   toggleSwitch(label: Label) {
-    return this.tapControl(this.getControl('switch', label));
+    return this.getControl('switch', label).tap();
   }
 
   fillField(label: Label, text: string) {
@@ -102,14 +100,6 @@ export class SceneDriver {
   async saveScreenshot(path: string) {
     await this.page.waitForTimeout(LAYOUT_DELAY_MS);
     await this.page.screenshot({ path, animations: 'disabled' });
-  }
-
-  /** Spaces taps out, since the app ignores a second tap at one position within the interval. */
-  private async tapControl(control: Locator) {
-    const delayMs = this.lastTapTimeMs + DOUBLE_TAP_INTERVAL_MS - Date.now();
-    if (delayMs > 0) await this.page.waitForTimeout(delayMs);
-    await control.tap();
-    this.lastTapTimeMs = Date.now();
   }
 
   private async scrollDown() {
