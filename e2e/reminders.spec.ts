@@ -168,7 +168,8 @@ test('a receipt has the amount and the new balance', async ({ page, owner, openA
   await createEntry(owner, await createReminderRecipient(owner), '250.00', { type: 'payment' });
   await openApp({ account: owner });
   await getButton(page, /^Samir/).tap();
-  await getButton(page, /^Payment/).tap();
+  // The running balance appears when the download ends, which also moves the rows.
+  await getButton(page, /^Payment.*₪1,000\.00/).tap();
 
   await getButton(page, 'Send receipt').tap();
 
