@@ -4,9 +4,13 @@ The checkpoint of a revision is the id of the newest activity row at that revisi
 used again after a restore, even by the same writes, but those random ids are not.
 """
 
+from uuid import UUID
+
 from sqlalchemy import Uuid, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from dueleaf.activity.models import ActivityLog
+from dueleaf.core.errors import CheckpointMismatchError
 
 BUSINESS_ID = bindparam("business_id", type_=Uuid)
 
@@ -28,3 +32,10 @@ CHECKPOINT_AT_SINCE = func.coalesce(ID_AT_SINCE.scalar_subquery(), BUSINESS_ID)
 IS_AFTER_SINCE = (ActivityLog.business_id == BUSINESS_ID) & (
     ActivityLog.sequence > func.coalesce(SEQUENCE_AT_SINCE.scalar_subquery(), 0)
 )
+
+
+async def require_current_checkpoint(
+    session: AsyncSession, business_id: UUID, checkpoint: UUID
+) -> None:
+    if checkpoint != await session.scalar(select(CURRENT_CHECKPOINT), {"business_id": business_id}):
+        raise CheckpointMismatchError(f"checkpoint={checkpoint} is not the current one")

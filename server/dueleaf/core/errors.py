@@ -29,6 +29,7 @@ class ErrorCode(StrEnum):
     NOTHING_OWED = auto()
     PHOTO_CONFLICT = auto()
     CLIENT_ID_REUSED = auto()
+    CHECKPOINT_MISMATCH = auto()
     PAYLOAD_TOO_LARGE = auto()
     UNSUPPORTED_MEDIA = auto()
     VALIDATION_FAILED = auto()
@@ -164,6 +165,11 @@ class PhotoConflictError(ApiError):
 class ClientIdReusedError(ApiError):
     status_code = 409
     code = ErrorCode.CLIENT_ID_REUSED
+
+
+class CheckpointMismatchError(ApiError):
+    status_code = 409
+    code = ErrorCode.CHECKPOINT_MISMATCH
 
 
 class PayloadTooLargeError(ApiError):

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dueleaf.activity.checkpoints import require_current_checkpoint
 from dueleaf.core.fields import Counter
 from dueleaf.core.pagination import Cursor, fetch_page
 from dueleaf.ledger.json_rows import select_json_rows
@@ -45,6 +46,9 @@ async def _get_page_json(
     schema: type[BaseModel],
     cursor_class: type[Cursor],
 ) -> str:
+    if filters.checkpoint is not None:
+        await require_current_checkpoint(session, business_id, filters.checkpoint)
+
     sort_columns = [getattr(model, name) for name in cursor_class.model_fields]
     query = (
         select_json_rows(model, schema)

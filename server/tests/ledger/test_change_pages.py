@@ -66,3 +66,21 @@ async def test_entry_that_changes_between_pages_leaves_the_range(owner, customer
 @pytest.mark.parametrize("query", ["since=-1", f"until={2**63}", "cursor=x"])
 async def test_invalid_range_is_refused(owner, query):
     assert read_error(await owner.get(f"/entries?{query}")) == (422, "validation_failed")
+
+
+@RECORD_KINDS
+async def test_pages_are_served_at_the_current_checkpoint(owner, customer_id, path, create_record):
+    record_id = await create_record(owner, customer_id)
+    ledger = await get_json(owner, "/ledger")
+
+    assert await list_ids(owner, path, since=0, checkpoint=ledger["checkpoint"]) == [record_id]
+
+
+@RECORD_KINDS
+async def test_page_is_refused_at_another_checkpoint(owner, customer_id, path, create_record):
+    ledger = await get_json(owner, "/ledger")
+    await create_record(owner, customer_id)
+
+    response = await owner.get(path, params={"since": 0, "checkpoint": ledger["checkpoint"]})
+
+    assert read_error(response) == (409, "checkpoint_mismatch")

@@ -30,6 +30,18 @@ import {
 import type { LedgerReader } from './projection/types';
 import { createOutboxStorage } from './storage/outboxStorage';
 
+/** A delta with no rows, after which the next pull is a full one. */
+const CHECKPOINT_RESET: LedgerChanges = {
+  revision: 0,
+  checkpoint: null,
+  isFull: false,
+  isRestored: false,
+  customers: [],
+  cheques: [],
+  entries: [],
+  members: [],
+};
+
 export interface LedgerState extends ProjectedRows {
   /** In ascending order of `sequence`. It holds only what storage holds. */
   outbox: readonly OutboxWrite[];
@@ -143,29 +155,32 @@ export async function openLedgerStore(
 
   function acknowledge(write: OutboxWrite, serverRevision: number): Promise<void> {
     // After a restore, `serverRevision` can be at or below the replica's revision although the
-    // replica lacks `write`. Raising it to `minRevision` keeps the write projected.
-    const minRevision = write.mayBeApplied ? 0 : (state.getState().snapshot?.revision ?? 0) + 1;
+    // replica lacks `write`. Raising it to `minRevision` keeps the write unpulled.
+    const minRevision = (state.getState().snapshot?.revision ?? 0) + 1;
     const revision = Math.max(serverRevision, minRevision);
     return saveWrites([{ ...write, status: 'acknowledged', revision }]);
   }
 
-  async function requeueAfterRestore(pulledRevision: number): Promise<void> {
+  /** The replica keeps its rows until the writes have been sent again, so no balance omits one. */
+  async function prepareReload(base: Snapshot | null): Promise<void> {
     // The restored server may have an unpulled edit already, which an earlier one would overwrite.
-    const isUnpulled = (write: OutboxWrite) => isUnpulledAt(write, pulledRevision);
+    const isUnpulled = (write: OutboxWrite) => isUnpulledAt(write, base?.revision ?? 0);
     await removeWrites(findSupersededEdits(outbox, isAcknowledged, isUnpulled).obsolete);
-    await saveWrites(requeueAcknowledgedWrites(outbox));
+    // Without `base`, a replica that failed to open can contain any of the writes.
+    await saveWrites(requeueAcknowledgedWrites(outbox, base?.revision ?? Infinity));
+    // This comes last, since the restore is not detected again without the checkpoint.
+    if (base) await replica.applyChanges(base, CHECKPOINT_RESET);
   }
 
-  /** A full ledger at `revision` contains every acknowledged write, so none may stay projected. */
+  /** A pull at `revision` contains every acknowledged write, so none may stay unpulled. */
   function capAcknowledgedRevisions(revision: number): Promise<void> {
     const writes = outbox.filter((write) => isAcknowledged(write) && isUnpulledAt(write, revision));
     return saveWrites(writes.map((write) => ({ ...write, revision })));
   }
 
   async function applyChanges(base: Snapshot | null, changes: LedgerChanges): Promise<void> {
-    // This comes first, since the restore is not detected again once the replica is replaced.
-    if (changes.isRestored) await requeueAfterRestore(base?.revision ?? 0);
-    else if (!base) await capAcknowledgedRevisions(changes.revision);
+    if (changes.isRestored) return prepareReload(base);
+    await capAcknowledgedRevisions(changes.revision);
     const snapshot = await replica.applyChanges(base, changes);
     if (snapshot) await removeWrites(findObsoleteWrites(outbox, snapshot.revision));
   }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError, ConnectionError, type ApiClient } from '@/shared/api';
+import { ApiError, ConnectionError, hasErrorCode, type ApiClient } from '@/shared/api';
 import { createMutex, type ScheduleTimeout } from '@/shared/async';
 import { StorageError } from '@/shared/storage';
 
@@ -8,7 +8,6 @@ import { fetchChanges, fetchPage } from './api/fetchChanges';
 import { sendWrite } from './api/sendWrite';
 import type { LedgerStore } from './ledgerStore';
 import type { OutboxWrite } from './model';
-import { isAcknowledged } from './model/writes';
 
 const POLL_INTERVAL_MS = 15_000;
 const MIN_BACKOFF_MS = 1_000;
@@ -74,7 +73,7 @@ export function createSyncLoop(
     blockingClientId: null,
   }));
   const runExclusive = createMutex();
-  const priorWriteId = store.state.getState().outbox.findLast(isAcknowledged)?.clientId;
+  const getSnapshot = () => store.state.getState().snapshot;
   let nextRun: Promise<void> | undefined;
   let cancelTimeout: (() => void) | undefined;
   let failureCount = 0;
@@ -113,26 +112,35 @@ export function createSyncLoop(
       await deliverWrite(write);
     }
     const state = store.state.getState();
-    const changes = await fetchChanges(api, state, priorWriteId);
+    const changes = await fetchChanges(api, state);
     await store.applyChanges(state.snapshot, changes);
     // The acknowledged writes are queued again. If the report repeats, they wait for the next poll.
     if (changes.isRestored && !wasRestored) void syncNow();
     wasRestored = changes.isRestored;
   }
 
+  /**
+   * A page is read at the replica's own checkpoint. At any other it could lack a row that no delta
+   * brings, since a restore can discard the change that moved the row out of the page's range.
+   */
   async function downloadPages(): Promise<void> {
-    const getDownload = () => store.state.getState().snapshot?.downloads[0];
-    for (let download = getDownload(); download; download = getDownload()) {
-      if (isStopped || !isForeground()) return;
-      await store.applyPage(download, await fetchPage(api, download));
+    while (!isStopped && isForeground()) {
+      const checkpoint = getSnapshot()?.checkpoint;
+      const download = getSnapshot()?.downloads[0];
+      if (!checkpoint || !download) return;
+      try {
+        await store.applyPage(download, await fetchPage(api, download, checkpoint));
+      } catch (error) {
+        if (!hasErrorCode(error, 'checkpoint_mismatch')) throw error;
+        await syncNow();
+        if (getSnapshot()?.checkpoint === checkpoint) return;
+      }
     }
-    // The rows that changed during the download come with this pull, which completes the history.
-    void syncNow();
   }
 
   /** Runs beside the loop, so that no write waits for a page. */
   async function downloadHistory(): Promise<void> {
-    if (isDownloading || store.state.getState().snapshot?.isHistoryComplete !== false) return;
+    if (isDownloading || !getSnapshot()?.downloads.length) return;
     isDownloading = true;
     status.setState({ downloadFailure: null });
     status.setState({ downloadFailure: await downloadPages().then(() => null, classifyFailure) });

@@ -41,3 +41,5 @@ class ChangeFilter(Schema):
     until: Counter | None = None
     """Selects the rows whose `revision` is at most this."""
     cursor: str | None = None
+    checkpoint: UUID | None = None
+    """A page of a range is refused with 409 unless this is the ledger's current checkpoint."""

@@ -2,6 +2,7 @@ import {
   buildCustomerUpdate,
   buildCustomerWrite,
   buildEntryWrite,
+  buildUndoWrite,
 } from '@/shared/testing/builders';
 import { NETWORK_FAULTS, startDevice, TestDevice } from '@/shared/testing/simulation/testDevice';
 
@@ -105,3 +106,59 @@ test('a write to a restored server counts once on a phone that then loses its re
 
   expect(device.getBalance(customerId)).toBe(100_00);
 });
+
+test('a restore early in a long queue loses none of its writes', async () => {
+  const { server, device, customerId } = await startDevice();
+  device.fault = (forward) => {
+    const response = forward();
+    server.restoreBackup(BACKUP_REVISION);
+    device.fault = NETWORK_FAULTS.none;
+    return response;
+  };
+
+  await device.record(...Array.from({ length: 120 }, () => buildEntryWrite(customerId)));
+
+  expect(server.ledger.getBalance(customerId)).toBe(120 * 100_00);
+});
+
+test('a discarded write stays in the balance while it waits to be sent again', async () => {
+  const { server, device, customerId } = await startDevice();
+  await device.record(buildEntryWrite(customerId));
+  server.restoreBackup(BACKUP_REVISION);
+  device.network.routes = { 'POST /entries': NETWORK_FAULTS.lostRequest, ...device.network.routes };
+
+  await device.sync();
+
+  expect(device.listWriteIds('queued')).toHaveLength(1);
+  expect(device.getBalance(customerId)).toBe(100_00);
+});
+
+test.each([
+  ['a later state', (server, debt) => server.applyExternalWrites(buildUndoWrite(debt))],
+  ['an earlier state', (server) => server.restoreBackup(BACKUP_REVISION)],
+])(
+  'a page that is requested from %s, which is then discarded, omits no entry',
+  async (_name, changeServer) => {
+    const { server, device, customerId } = await startDevice();
+    const debt = buildEntryWrite(customerId);
+    server.applyExternalWrites(debt);
+    const { checkpoint } = server;
+    const { routes } = device.network;
+    device.network.routes = {
+      'GET /entries': (request) => {
+        changeServer(server, debt);
+        const response = server.handleRequest(request);
+        server.restoreCheckpoint(checkpoint);
+        device.network.routes = routes;
+        return response;
+      },
+      ...routes,
+    };
+
+    await device.signIn('recorder');
+    await device.sync();
+
+    const entries = await device.ledger.read((ledger) => ledger.selectEntries(''));
+    expect(entries).toMatchObject([{ id: debt.clientId, undoneAt: null }]);
+  },
+);

@@ -16,16 +16,40 @@ const index = fc.nat(20);
 const kind = fc.constantFrom(
   ...Object.entries(KIND_MODELS).flatMap(([name, { weight }]) => Array(weight).fill(name)),
 );
+const writeChoices = fc.tuple(kind, index, fc.integer({ min: 1, max: 900_00 }));
 const stepCount = fc.integer({ min: 1, max: 16 });
 const fault = fc.constantFrom('fullStorage', ...Object.keys(NETWORK_FAULTS));
 
+/** Each of these changes the server's data without a request from either phone. */
+const SERVER_CHANGES = {
+  applyExternalWrite: (member, server, choices) =>
+    server.applyExternalWrites(...member.generateWrites(...choices)),
+  restoreBackup: (_, server, age) =>
+    server.restoreCheckpoint(
+      server
+        .listCheckpoints()
+        .slice(0, age + 1)
+        .at(-1),
+    ),
+};
+const backupAge = fc.oneof(fc.nat(3), fc.nat(8), fc.nat(60));
+const serverChange = fc.oneof(
+  fc.tuple(fc.constant('applyExternalWrite'), writeChoices),
+  fc.tuple(fc.constant('restoreBackup'), backupAge),
+);
+
+/** The next `count` steps see a change of the server's data, which a restore then discards. */
+async function advanceOnOtherTimeline(member, server, [name, argument], count) {
+  const { checkpoint } = server;
+  SERVER_CHANGES[name](member, server, argument);
+  await member.device.advance(count);
+  server.restoreCheckpoint(checkpoint);
+}
+
 /** Each command has a weight, arbitraries for its arguments, and its effect. */
 const COMMANDS = {
-  record: [
-    20,
-    [kind, index, fc.integer({ min: 1, max: 900_00 })],
-    (member, _, ...args) => member.record(...args),
-  ],
+  record: [20, [writeChoices], (member, _, choices) => member.record(...choices)],
+  applyExternalWrite: [3, [writeChoices], SERVER_CHANGES.applyExternalWrite],
   resolve: [
     4,
     [fc.constantFrom(...RESOLUTIONS), index],
@@ -37,10 +61,16 @@ const COMMANDS = {
   poll: [4, [], ({ device }) => void device.ledger?.syncNow()],
   crash: [2, [], ({ device }) => device.crash()],
   corruptReplica: [0.75, [fc.nat(40)], ({ device }, _, page) => device.corruptReplica(page)],
-  restoreBackup: [
-    0.5,
-    [fc.integer({ min: 1, max: 8 })],
-    (_, server, lostCount) => server.restoreBackup(Math.max(0, server.log.length - lostCount)),
+  restoreBackup: [0.5, [backupAge], SERVER_CHANGES.restoreBackup],
+  advanceOnOtherTimeline: [1, [serverChange, stepCount], advanceOnOtherTimeline],
+  downloadOnOtherTimeline: [
+    1,
+    [stepCount, serverChange, stepCount],
+    async (member, server, earlierStepCount, ...args) => {
+      member.device.corruptReplica(0);
+      await member.device.advance(earlierStepCount);
+      await advanceOnOtherTimeline(member, server, ...args);
+    },
   ],
   signIn: [6, [], (member) => member.signInIfSignedOut()],
   signOut: [0.25, [], ({ device }) => void device.session.signOut()],

@@ -13,30 +13,15 @@ import { isAcknowledged, isUnpulledAt } from '../model/writes';
 
 /** Long enough for a whole ledger, or a page of history, on a slow connection. */
 const TIMEOUT_MS = 60_000;
+/** The API's limit for one request, which keeps its URL short. */
 const MAX_WRITE_ID_COUNT = 50;
 
-/** Keeps `priorWriteId` beside the newest ids, since a restored server may have all of those. */
-function selectWriteIds(clientIds: string[], priorWriteId: string | undefined): string[] {
-  const newestIds = clientIds.slice(1 - MAX_WRITE_ID_COUNT);
-  return clientIds.filter((id) => id === priorWriteId || newestIds.includes(id));
-}
-
-/**
- * Fetches the rows that changed after `snapshot`, or the full ledger without it. The server reports
- * a restore if it does not know the checkpoint, or a write that it acknowledged after that.
- * `priorWriteId` is the last write that was acknowledged before the ledger was opened.
- */
-export async function fetchChanges(
+async function fetchLedger(
   api: ApiClient,
-  { snapshot, outbox }: LedgerState,
-  priorWriteId: string | undefined,
+  base: Pick<LedgerChanges, 'revision' | 'checkpoint'> | null,
+  writeIds: string[],
 ): Promise<LedgerChanges> {
-  const checkpoint = snapshot?.checkpoint ?? undefined;
-  const since = checkpoint ? snapshot?.revision : undefined;
-  const unpulledIds = outbox
-    .filter((write) => isAcknowledged(write) && isUnpulledAt(write, since ?? 0))
-    .map((write) => write.clientId);
-  const query = { since, checkpoint, writeIds: selectWriteIds(unpulledIds, priorWriteId) };
+  const query = { since: base?.revision, checkpoint: base?.checkpoint, writeIds };
   const body = await unwrapResponse(
     api.withTimeout(TIMEOUT_MS).GET('/ledger', { params: { query } }),
   );
@@ -46,7 +31,7 @@ export async function fetchChanges(
   return {
     revision: body.revision,
     checkpoint: body.checkpoint,
-    isFull: since === undefined || body.isRestored,
+    isFull: !base || body.isRestored,
     isRestored: body.isRestored,
     customers: body.customers.map(parseCustomer),
     cheques: body.cheques.map(parseCheque),
@@ -55,15 +40,42 @@ export async function fetchChanges(
   };
 }
 
+/**
+ * Fetches the rows that changed after `snapshot`, or the full ledger without its checkpoint. The
+ * server reports a restore if it lacks the checkpoint, or a write that it acknowledged after that.
+ */
+export async function fetchChanges(
+  api: ApiClient,
+  { snapshot, outbox }: LedgerState,
+): Promise<LedgerChanges> {
+  const base = snapshot?.checkpoint ? snapshot : null;
+  const uncheckedIds = outbox
+    .filter((write) => isAcknowledged(write) && isUnpulledAt(write, base?.revision ?? 0))
+    .map((write) => write.clientId);
+  const takeWriteIds = () => uncheckedIds.splice(0, MAX_WRITE_ID_COUNT);
+
+  const changes = await fetchLedger(api, base, takeWriteIds());
+  while (uncheckedIds.length > 0 && !changes.isRestored) {
+    const laterChanges = await fetchLedger(api, changes, takeWriteIds());
+    if (laterChanges.isRestored) return laterChanges;
+  }
+  return changes;
+}
+
 function checkPage<Page extends { items: unknown[] }>(page: Page): Page {
   if (!Array.isArray(page?.items)) throw new ConnectionError('The response was not a page');
   return page;
 }
 
-export async function fetchPage(api: ApiClient, download: Download): Promise<DownloadPage> {
+/** Rejects with `checkpoint_mismatch` unless `checkpoint` is the server's current one. */
+export async function fetchPage(
+  api: ApiClient,
+  download: Download,
+  checkpoint: string,
+): Promise<DownloadPage> {
   const { since, until, cursor } = download;
   const client = api.withTimeout(TIMEOUT_MS);
-  const params = { query: { since, until, cursor } };
+  const params = { query: { since, until, cursor, checkpoint } };
   if (download.table === 'cheques') {
     const page = checkPage(await unwrapResponse(client.GET('/cheques', { params })));
     return { cheques: page.items.map(parseCheque), nextCursor: page.nextCursor };

@@ -43,14 +43,13 @@ export interface HistoryStatus {
 }
 
 export function useHistoryStatus(): HistoryStatus {
-  const isComplete = useLedgerState(({ snapshot }) => snapshot?.isHistoryComplete ?? false);
-  const isDownloaded = useLedgerState(({ snapshot }) => snapshot?.downloads.length === 0);
+  const isComplete = useLedgerState(({ snapshot }) => snapshot?.downloads.length === 0);
   const download = useLedgerState(({ snapshot }) =>
     snapshot?.downloads.find(({ table }) => table === 'entries'),
   );
   const failure = useStore(useLedgerContext().status, (status) =>
     isComplete ? null : (status.failure ?? status.downloadFailure),
   );
-  const progress = isDownloaded ? 1 : (download?.progress ?? 0);
+  const progress = isComplete ? 1 : (download?.progress ?? 0);
   return { isComplete, entryCount: download?.rowCount ?? 0, progress, failure };
 }

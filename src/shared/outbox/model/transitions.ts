@@ -9,6 +9,7 @@ import {
   getDefinition,
   getRecordIds,
   isAcknowledged,
+  isPulledAt,
   isQueued,
   isRefused,
 } from './writes';
@@ -57,10 +58,9 @@ function appendToQueue(outbox: Outbox, writes: OutboxWrite[]): OutboxWrite[] {
 
 /** Returns the fields that the kind's schema names, in its order. It throws if one is invalid. */
 function parsePayload(write: Write): Write {
-  const { clientId, dependencyIds } = write;
   const payload = getDefinition(write).schema.parse(write) as Write;
   // As in storage, undefined values are dropped. They would otherwise overwrite a row's fields.
-  return JSON.parse(JSON.stringify({ ...payload, clientId, dependencyIds }));
+  return JSON.parse(JSON.stringify({ ...payload, clientId: write.clientId }));
 }
 
 function isSameCommand(write: Write, other: Write): boolean {
@@ -138,9 +138,10 @@ export function refuseWrite(outbox: Outbox, write: OutboxWrite, refusal: Refusal
 
 /**
  * Queues every acknowledged write again in its original position, for a server that was restored
- * from a backup. A write that it refused for lack of one of their records goes with them.
+ * from a backup. A write that it refused for lack of one of their records goes with them. Those
+ * that a replica at `pulledRevision` contains are not projected again.
  */
-export function requeueAcknowledgedWrites(outbox: Outbox): OutboxWrite[] {
+export function requeueAcknowledgedWrites(outbox: Outbox, pulledRevision: number): OutboxWrite[] {
   const acknowledgedWrites = outbox.filter(isAcknowledged);
   const dependents = selectWithDependents(
     outbox.filter((write) => isRefused(write) && write.refusal.code === 'not_found'),
@@ -149,13 +150,11 @@ export function requeueAcknowledgedWrites(outbox: Outbox): OutboxWrite[] {
   return [...acknowledgedWrites, ...dependents].map((write) => ({
     ...write,
     status: 'queued',
-    mayBeApplied: true,
+    mayBeApplied: write.mayBeApplied || isPulledAt(write, pulledRevision),
   }));
 }
 
 /** Returns the writes that a stored replica at `revision` makes unnecessary. */
 export function findObsoleteWrites(outbox: Outbox, revision: number): OutboxWrite[] {
-  return outbox
-    .filter((write) => write.status === 'acknowledged' && write.revision <= revision)
-    .slice(0, -RETAINED_WRITE_COUNT);
+  return outbox.filter((write) => isPulledAt(write, revision)).slice(0, -RETAINED_WRITE_COUNT);
 }

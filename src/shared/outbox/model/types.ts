@@ -28,10 +28,7 @@ interface WriteMetadata {
   recordedAt?: string;
   /** Names the write in a list after the replica is erased. */
   customerName: string;
-  /**
-   * The write has left the queue before, so a pull since then may have stored its effect. It is
-   * never projected, and shows once it is pulled.
-   */
+  /** A pull may have stored the effect of an earlier attempt, so the write is not projected. */
   mayBeApplied: boolean;
 }
 
@@ -73,10 +70,8 @@ export interface DownloadPage {
 
 /** The part of the replica that is held in memory. Its size does not depend on the entries. */
 export interface Snapshot extends Pick<LedgerChanges, 'revision' | 'checkpoint'> {
-  /** What is still to be fetched, in order. */
+  /** What is still to be fetched, in order. With none, the history is complete at `revision`. */
   downloads: readonly Download[];
-  /** Whether the replica has every entry and cheque as of `revision`. */
-  isHistoryComplete: boolean;
   memberNamesById: ReadonlyMap<string, string>;
   customers: ReadonlyMap<string, Customer>;
   pendingCheques: ReadonlyMap<string, Cheque>;

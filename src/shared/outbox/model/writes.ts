@@ -18,6 +18,10 @@ export function isRefused(write: OutboxWrite): write is RefusedWrite {
   return write.status === 'refused';
 }
 
+export function isPulledAt(write: OutboxWrite, revision: number): boolean {
+  return write.status === 'acknowledged' && write.revision <= revision;
+}
+
 /** Whether `write` is on its way to the server, or was applied there after `revision`. */
 export function isUnpulledAt(write: OutboxWrite, revision: number): boolean {
   return write.status === 'acknowledged' ? write.revision > revision : isQueued(write);
@@ -36,9 +40,7 @@ export function getCustomerId(write: Write): string | null {
 /** Returns the ids of what `write` needs. It depends on any write that has one as its `clientId`. */
 export function getRecordIds(write: Write): string[] {
   const recordIds = getDefinition(write).listRecordIds?.(write) ?? [];
-  return [getCustomerId(write), ...recordIds, ...(write.dependencyIds ?? [])].filter(
-    (id) => typeof id === 'string',
-  );
+  return [getCustomerId(write), ...recordIds].filter((id) => typeof id === 'string');
 }
 
 /** Describes `write` in the active language. */

@@ -65,8 +65,8 @@ export function createProjectedReplica(options: ProjectedReplicaOptions): Projec
     view = UNLOADED_VIEW;
   }
 
-  async function saveChanges(changes: LedgerChanges, isAfterDownloads: boolean): Promise<void> {
-    const merged = mergeChanges(changes.isFull ? null : snapshot, changes, isAfterDownloads);
+  async function saveChanges(changes: LedgerChanges): Promise<void> {
+    const merged = mergeChanges(changes.isFull ? null : snapshot, changes);
     const entries = changes.entries ?? [];
     await replica.save(merged, { ...changes, entries, replacesAll: changes.isFull });
     snapshot = merged;
@@ -76,7 +76,7 @@ export function createProjectedReplica(options: ProjectedReplicaOptions): Projec
     snapshot = await replica.open();
     if (!snapshot) {
       const changes = await readChunkedSnapshot(storage, keyPrefix);
-      if (changes) await saveChanges(changes, false);
+      if (changes) await saveChanges(changes);
       await removeChunkedSnapshot(storage, keyPrefix);
     }
     isOpen = true;
@@ -134,11 +134,7 @@ export function createProjectedReplica(options: ProjectedReplicaOptions): Projec
       runOnReplica(async () => {
         // The replica can have been erased during the request.
         if (!changes.isFull && snapshot?.revision !== base?.revision) return null;
-        const isAfterDownloads = base?.downloads.length === 0;
-        const hasNewRows = changes.isFull || changes.revision !== base?.revision;
-        if (hasNewRows || (isAfterDownloads && !base.isHistoryComplete)) {
-          await saveChanges(changes, isAfterDownloads);
-        }
+        if (changes.isFull || changes.revision !== base?.revision) await saveChanges(changes);
         return snapshot;
       }),
 

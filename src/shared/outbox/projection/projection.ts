@@ -58,7 +58,7 @@ export function createProjection(
 
   const ledger: WorkingLedger = {
     memberId,
-    isHistoryComplete: snapshot.isHistoryComplete,
+    isHistoryComplete: snapshot.downloads.length === 0,
     getCustomer,
     listCustomers: () => [...new Map([...snapshot.customers, ...changedCustomers]).values()],
     countPendingEntries: () => pendingEntryCount,

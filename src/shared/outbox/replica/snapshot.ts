@@ -12,15 +12,9 @@ function listNewDownloads(base: Snapshot | null, changes: LedgerChanges): Downlo
 /**
  * Applies `changes` to `base`, which is null for the full ledger.
  *
- * A row that changes during a download leaves the range of its pages, and comes with a delta. The
- * history is therefore complete only after a delta that was requested after the last page, which
- * `isAfterDownloads` states.
+ * A row that changes during a download leaves the range of its pages, and comes with a delta.
  */
-export function mergeChanges(
-  base: Snapshot | null,
-  changes: LedgerChanges,
-  isAfterDownloads: boolean,
-): Snapshot {
+export function mergeChanges(base: Snapshot | null, changes: LedgerChanges): Snapshot {
   const customers = new Map(base?.customers);
   for (const customer of changes.customers) customers.set(customer.id, customer);
 
@@ -33,12 +27,10 @@ export function mergeChanges(
   const memberNamesById = new Map(base?.memberNamesById);
   for (const { id, displayName } of changes.members) memberNamesById.set(id, displayName);
 
-  const downloads = [...(base?.downloads ?? []), ...listNewDownloads(base, changes)];
   return {
     revision: changes.revision,
     checkpoint: changes.checkpoint,
-    downloads,
-    isHistoryComplete: downloads.length === 0 && (!base || isAfterDownloads),
+    downloads: [...(base?.downloads ?? []), ...listNewDownloads(base, changes)],
     memberNamesById: base && changes.members.length === 0 ? base.memberNamesById : memberNamesById,
     customers,
     pendingCheques,

@@ -10,8 +10,6 @@ import type { WorkingLedger } from '../projection/types';
 export interface WriteIdentity {
   /** Also the id of the record that the write creates. */
   clientId: string;
-  /** The `clientId` of each earlier write without which this one must not be sent. */
-  dependencyIds?: string[];
 }
 
 export interface WriteDescription {

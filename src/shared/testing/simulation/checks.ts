@@ -68,17 +68,22 @@ function checkNothingLost(
 
 /** Every state that a screen could have shown is the server's log, then each own write once. */
 export function checkObservations(server: ReferenceServer, member: SimulatedMember): void {
+  let checkpoint = '';
+  const refusedIds = new Set<string>();
   for (const { state, confirmedIds, history } of member.observations) {
     const { snapshot, outbox, view } = state;
-    if (!snapshot?.checkpoint) continue;
-    const { log, ledger } = server.getCommit(snapshot.checkpoint);
+    outbox.filter(isRefused).forEach(({ clientId }) => refusedIds.add(clientId));
+    if (!snapshot) continue;
+    // A replica that waits for its reload has the rows of its last checkpoint.
+    checkpoint = snapshot.checkpoint ?? checkpoint;
+    const { log, ledger } = server.getCommit(checkpoint);
     const pulledIds = listClientIds(log);
     checkNothingLost(server, member, confirmedIds, [...pulledIds, ...listClientIds(outbox)]);
 
-    const pendingWrites = outbox.filter(
-      (write) => !isRefused(write) && !write.mayBeApplied && !pulledIds.includes(write.clientId),
-    );
-    const { isHistoryComplete } = snapshot;
+    const pendingWrites = outbox
+      .filter((write) => !isRefused(write) && !pulledIds.includes(write.clientId))
+      .filter((write) => !(write.mayBeApplied && refusedIds.has(write.clientId)));
+    const isHistoryComplete = snapshot.downloads.length === 0;
     if (!isHistoryComplete && pendingWrites.some(readsHistory)) continue;
     const expected = pendingWrites
       .map((write) => convertToOperation(write, getMemberId(member.userId)))
@@ -106,7 +111,7 @@ export function checkOutcome(server: ReferenceServer, member: SimulatedMember): 
   expect(refusedWrites.filter(({ refusal }) => [401, 408, 429].includes(refusal.status))).toEqual(
     [],
   );
-  expect(state.snapshot?.isHistoryComplete).toBe(true);
+  expect(state.snapshot?.downloads).toEqual([]);
   expect(history).toBeDefined();
   checkLedger(state.view, history, server.ledger);
 }

@@ -1,8 +1,9 @@
 import { formatApiAmount } from '@/shared/lib/money';
+import type { Write } from '@/shared/outbox';
 
 import { KIND_MODELS } from './kinds';
 import type { Operation } from './kinds/kindModel';
-import { applyOperation, parseOperation } from './operations';
+import { applyOperation, convertToOperation, parseOperation } from './operations';
 import { getRow, ReferenceLedger, RefusalError, requireCondition } from './referenceLedger';
 import { buildChequeRow, buildCustomerRow, buildEntryRow, buildProfile } from '../builders';
 import { respondWithError, type FakeRequest } from '../fakeServer';
@@ -94,14 +95,36 @@ export class ReferenceServer {
     return this.head.ledger;
   }
 
+  get checkpoint(): string {
+    return this.head.checkpoint;
+  }
+
+  /** Includes the discarded commits, newest first. */
+  listCheckpoints(): string[] {
+    return [...this.commitsByCheckpoint.keys()].reverse();
+  }
+
   /** Also finds a commit that a restore has discarded. */
   getCommit(checkpoint: string): Pick<Commit, 'log' | 'ledger'> {
     return getRow(this.commitsByCheckpoint, checkpoint);
   }
 
   restoreBackup(revision: number): void {
-    this.log.slice(revision).forEach(({ clientId }) => this.lostClientIds.add(clientId));
-    this.head = this.findCommitAt(revision);
+    this.restoreCheckpoint(this.findCommitAt(revision).checkpoint);
+  }
+
+  /** Can also return to a commit that an earlier restore has discarded. */
+  restoreCheckpoint(checkpoint: string): void {
+    const previousLog = this.log;
+    this.head = getRow(this.commitsByCheckpoint, checkpoint);
+    for (const operation of previousLog) {
+      if (!this.log.includes(operation)) this.lostClientIds.add(operation.clientId);
+    }
+  }
+
+  /** Applies writes that are in no phone's outbox, like an approved card. It skips refused ones. */
+  applyExternalWrites(...writes: Write[]): void {
+    for (const write of writes) this.handleWrite(convertToOperation(write, getMemberId('owner')));
   }
 
   issueToken(userId: string): string {
@@ -120,8 +143,11 @@ export class ReferenceServer {
     if (route === 'GET /ledger') return this.getChanges(request);
     if (route === 'GET /entries') return this.getPage('entries', request);
     if (route === 'GET /cheques') return this.getPage('cheques', request);
+    return this.handleWrite(parseOperation(request, getMemberId(userId)));
+  }
+
+  private handleWrite(operation: Operation): unknown {
     try {
-      const operation = parseOperation(request, getMemberId(userId));
       return { id: operation.clientId, revision: this.applyWrite(operation) };
     } catch (error) {
       if (!(error instanceof RefusalError)) throw error;
@@ -172,6 +198,7 @@ export class ReferenceServer {
   }
 
   private getPage(table: 'cheques' | 'entries', { query }: FakeRequest): object {
+    if (query.checkpoint !== this.checkpoint) return respondWithError(409, 'checkpoint_mismatch')();
     const getSortKey = ({ revision, id }: { revision: number; id: string }) =>
       String(revision).padStart(6, '0') + id;
     const rows = this.head.rows[table]

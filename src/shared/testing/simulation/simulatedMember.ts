@@ -111,12 +111,10 @@ export class SimulatedMember {
       .catch(ignoreError);
   }
 
-  record(kind: Write['kind'], index: number, amount: number): void {
-    const { ledger } = this.device;
-    if (!ledger?.state.getState().view.isLoaded) return;
-    const { customers } = ledger.state.getState().view;
+  generateWrites(kind: Write['kind'], index: number, amount: number): Write[] {
+    const customers = this.device.ledger?.state.getState().view.customers ?? [];
     const customer = pickItem(customers, index);
-    const writes = customer
+    return customer
       ? KIND_MODELS[kind].generateWrites({
           ...this.history,
           clientId: randomUUID(),
@@ -127,7 +125,12 @@ export class SimulatedMember {
           pickItem: (items) => pickItem(items, amount),
         })
       : [buildCustomerWrite()];
+  }
 
+  record(kind: Write['kind'], index: number, amount: number): void {
+    const { ledger } = this.device;
+    if (!ledger?.state.getState().view.isLoaded) return;
+    const writes = this.generateWrites(kind, index, amount);
     this.writes.push(...writes);
     const addIds = (ids: Set<string>) => writes.forEach(({ clientId }) => ids.add(clientId));
     ledger.enqueue(...writes).then(

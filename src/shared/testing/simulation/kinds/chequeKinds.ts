@@ -37,6 +37,7 @@ function addCheque(
   const cheque = {
     location: 'in_hand',
     ...original,
+    drawerName: null,
     ...chequeFields,
     id,
     customerId: ledger.getCustomer(fields.customerId).id,
