@@ -4,6 +4,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/app/App';
 import { isRightToLeft, useLanguage } from '@/shared/i18n';
+import { ThemeProvider } from '@/shared/theme';
 
 import { ContactPickerHost } from './ContactPickerHost';
 import { DialogHost } from './DialogHost';
@@ -32,10 +33,12 @@ export default function PreviewApp() {
     <View {...directionProps} style={styles.root}>
       <style>{TEXT_INPUT_CSS}</style>
       <App services={services} />
-      <ToastHost />
-      <NotificationHost />
-      <ContactPickerHost />
-      <DialogHost />
+      <ThemeProvider>
+        <ToastHost />
+        <NotificationHost />
+        <ContactPickerHost />
+        <DialogHost />
+      </ThemeProvider>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restorePreferences } from '@/shared/preferences';
 import { ServicesContext, type Services } from '@/shared/services';
 import { SessionProvider } from '@/shared/session';
-import { useAppFonts, WindowInsetProvider } from '@/shared/theme';
+import { ThemeProvider, useAppFonts, WindowInsetProvider } from '@/shared/theme';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -25,19 +25,21 @@ export function App({ services }: { services: Services }) {
 
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <WindowInsetProvider>
-            <KeyboardProvider>
-              <ErrorBoundary onError={services.reportError}>
-                <SessionProvider>
-                  {areFontsReady && arePreferencesReady && <AppNavigation />}
-                </SessionProvider>
-              </ErrorBoundary>
-            </KeyboardProvider>
-          </WindowInsetProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ThemeProvider>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <WindowInsetProvider>
+              <KeyboardProvider>
+                <ErrorBoundary onError={services.reportError}>
+                  <SessionProvider>
+                    {areFontsReady && arePreferencesReady && <AppNavigation />}
+                  </SessionProvider>
+                </ErrorBoundary>
+              </KeyboardProvider>
+            </WindowInsetProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeProvider>
     </ServicesContext>
   );
 }

@@ -11,6 +11,7 @@ import { ServicesContext } from '@/shared/services';
 import { SessionProvider, useSession } from '@/shared/session';
 import type { Session } from '@/shared/session/session';
 import { useSessionContext } from '@/shared/session/SessionContext';
+import { ThemeProvider } from '@/shared/theme';
 
 import { flushUpdates } from './interactions';
 import { prepareDevice, type DeviceOptions } from './prepareDevice';
@@ -73,13 +74,15 @@ export async function renderScreen(Screen: ComponentType<any>, options: RenderOp
 
   render(
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <SessionProvider>
-            <TestNavigator />
-          </SessionProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ThemeProvider>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <SessionProvider>
+              <TestNavigator />
+            </SessionProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeProvider>
     </ServicesContext>,
   );
   // The first restores the session; the second answers the screen's own requests.

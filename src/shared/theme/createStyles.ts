@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { useTheme } from './ThemeProvider';
 import type { Theme } from './themes';
-import { useTheme } from './useTheme';
 
 /** Returns a hook for a style sheet. `buildStyles` runs at most once per theme. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

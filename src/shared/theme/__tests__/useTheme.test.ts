@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { i18n } from '@/shared/i18n';
 import { updatePreferences } from '@/shared/preferences';
 
-import { createStyles, useTheme } from '..';
+import { createStyles, ThemeProvider, useTheme } from '..';
 
 beforeEach(async () => {
   jest.mocked(useColorScheme).mockReturnValue('dark');
@@ -13,13 +13,13 @@ beforeEach(async () => {
 });
 
 test('the theme follows the system appearance by default', () => {
-  const { result } = renderHook(useTheme);
+  const { result } = renderHook(useTheme, { wrapper: ThemeProvider });
 
   expect(result.current.isDark).toBe(true);
 });
 
 test('the appearance preference overrides the system appearance', async () => {
-  const { result } = renderHook(useTheme);
+  const { result } = renderHook(useTheme, { wrapper: ThemeProvider });
 
   await act(() => updatePreferences({ appearance: 'light' }));
 
@@ -27,7 +27,7 @@ test('the appearance preference overrides the system appearance', async () => {
 });
 
 test('a change to Arabic selects Rubik without letter spacing', async () => {
-  const { result } = renderHook(useTheme);
+  const { result } = renderHook(useTheme, { wrapper: ThemeProvider });
 
   await act(() => i18n.changeLanguage('ar'));
 

@@ -7,6 +7,7 @@ import { i18n } from '@/shared/i18n';
 import { createAmountField, createRequiredTextField } from '@/shared/lib/formFields';
 import { ServicesContext } from '@/shared/services';
 import { createTestServices } from '@/shared/testing/createTestServices';
+import { ThemeProvider } from '@/shared/theme';
 
 import {
   AmountField,
@@ -69,7 +70,7 @@ test.each([
 ])('in Arabic, the %s input is aligned %s', async (label, expected) => {
   await i18n.changeLanguage('ar');
 
-  render(<Form />);
+  render(<Form />, { wrapper: ThemeProvider });
 
   expect(screen.getByLabelText(label)).toHaveStyle({ textAlign: expected });
 });

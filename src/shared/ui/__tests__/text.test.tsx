@@ -3,6 +3,7 @@ import { I18nManager, StyleSheet } from 'react-native';
 
 import { i18n } from '@/shared/i18n';
 import { MAX_AMOUNT } from '@/shared/lib/money';
+import { ThemeProvider } from '@/shared/theme';
 
 import { Amount, NumericText, Text } from '..';
 import { getInitials } from '../display/getInitials';
@@ -38,7 +39,7 @@ test('an Arabic name has room for the dots of a final yeh in the English app', (
 test('a partly typed amount is isolated left to right in the Hebrew app', async () => {
   await i18n.changeLanguage('he');
 
-  render(<NumericText>₪250.</NumericText>);
+  render(<NumericText>₪250.</NumericText>, { wrapper: ThemeProvider });
 
   expect(screen.getByText('\u2066₪250.\u2069')).toBeOnTheScreen();
 });
