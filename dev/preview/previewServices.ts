@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 
-import { createDatabase } from '@/adapters/database';
 import type { Services } from '@/shared/services';
 
 import { getDevApiUrl } from '../apiUrl';
@@ -8,6 +7,7 @@ import { createDevServices } from '../devServices';
 import { withFakePushService } from '../fakePushService';
 import { chooseFile } from './chooseFile';
 import { contacts } from './ContactPickerHost';
+import { database } from './database';
 import { DatePicker } from './DatePicker';
 import { deviceLock } from './deviceLock';
 import { dialogs } from './DialogHost';
@@ -26,9 +26,7 @@ export function createPreviewServices(): Services {
     fetch: (input, init) => fetch(input, init),
     createId: randomUUID,
     secureStorage,
-    // In a browser, expo-sqlite runs as WebAssembly in a worker, on the origin's file system.
-    // In a private window each read or write is a call to another process, so pages are large.
-    database: createDatabase(65_536),
+    database,
     toast,
     dialogs,
     DatePicker,

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { createMutex } from '@/shared/async';
+import { createMutex, ignoreError } from '@/shared/async';
 import type { Database } from '@/shared/services';
 
 const FILE_NAME = 'replica.db';
@@ -20,6 +20,9 @@ export function createDatabase(pageSize?: number): Database {
       return task(connection);
     });
   }
+
+  // The file opens while the session is restored. After a failure, the next statement opens it.
+  runOnConnection(async () => undefined).catch(ignoreError);
 
   return {
     execute: (script) => runOnConnection((opened) => opened.execAsync(script)),

@@ -12,6 +12,13 @@ beforeEach(() => {
   jest.mocked(openDatabaseAsync).mockResolvedValue(connection);
 });
 
+test('the file opens before the first statement', async () => {
+  createDatabase();
+  await waitForMicrotasks();
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
 test('concurrent first calls share one connection', async () => {
   const database = createDatabase();
 
@@ -34,7 +41,6 @@ test('a statement waits for the one before it', async () => {
 test('a call after a failure to open tries again', async () => {
   jest.mocked(openDatabaseAsync).mockRejectedValueOnce(new Error('unable to open database file'));
   const database = createDatabase();
-  await database.execute('SELECT 1').catch(() => undefined);
 
   await database.execute('SELECT 2');
 

@@ -38,6 +38,7 @@ import { useIsOwner } from '@/shared/session';
 import { SCREEN_OPTIONS, SHEET_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
+/** With `getComponent`, a screen's module runs when the screen is first opened. */
 export function MemberNavigator() {
   const isOwner = useIsOwner();
   useReceiptRecovery();
@@ -47,50 +48,61 @@ export function MemberNavigator() {
   return (
     <SyncBannerLayout>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
-        <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
-        <Stack.Screen name="QuickEntry" component={QuickEntryScreen} options={SHEET_OPTIONS} />
-        <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
-        <Stack.Screen name="DaybookEntries" component={DaybookEntriesScreen} />
-        <Stack.Screen name="ChequeForm" component={ChequeFormScreen} />
-        <Stack.Screen name="ChequeSeries" component={ChequeSeriesScreen} />
-        <Stack.Screen name="ChequeDetail" component={ChequeDetailScreen} />
-        <Stack.Screen name="ChequeCorrection" component={ChequeCorrectionScreen} />
-        <Stack.Screen name="ChequeBounce" component={ChequeBounceScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+        <Stack.Screen name="CustomerDetail" getComponent={() => CustomerDetailScreen} />
+        <Stack.Screen name="CustomerForm" getComponent={() => CustomerFormScreen} />
         <Stack.Screen
-          name="ChequeEndorsement"
-          component={ChequeEndorsementScreen}
+          name="QuickEntry"
+          getComponent={() => QuickEntryScreen}
           options={SHEET_OPTIONS}
         />
-        <Stack.Screen name="Reminder" component={ReminderScreen} />
-        <Stack.Screen name="Collection" component={CollectionScreen} />
-        <Stack.Screen name="MissingPhones" component={MissingPhonesScreen} />
+        <Stack.Screen name="EntryDetail" getComponent={() => EntryDetailScreen} />
+        <Stack.Screen name="DaybookEntries" getComponent={() => DaybookEntriesScreen} />
+        <Stack.Screen name="ChequeForm" getComponent={() => ChequeFormScreen} />
+        <Stack.Screen name="ChequeSeries" getComponent={() => ChequeSeriesScreen} />
+        <Stack.Screen name="ChequeDetail" getComponent={() => ChequeDetailScreen} />
+        <Stack.Screen name="ChequeCorrection" getComponent={() => ChequeCorrectionScreen} />
+        <Stack.Screen
+          name="ChequeBounce"
+          getComponent={() => ChequeBounceScreen}
+          options={SHEET_OPTIONS}
+        />
+        <Stack.Screen
+          name="ChequeEndorsement"
+          getComponent={() => ChequeEndorsementScreen}
+          options={SHEET_OPTIONS}
+        />
+        <Stack.Screen name="Reminder" getComponent={() => ReminderScreen} />
+        <Stack.Screen name="Collection" getComponent={() => CollectionScreen} />
+        <Stack.Screen name="MissingPhones" getComponent={() => MissingPhonesScreen} />
         <Stack.Group screenOptions={SHEET_OPTIONS}>
-          <Stack.Screen name="CustomerPhone" component={CustomerPhoneScreen} />
-          <Stack.Screen name="Promise" component={PromiseScreen} />
-          <Stack.Screen name="StatementPdf" component={StatementPdfScreen} />
+          <Stack.Screen name="CustomerPhone" getComponent={() => CustomerPhoneScreen} />
+          <Stack.Screen name="Promise" getComponent={() => PromiseScreen} />
+          <Stack.Screen name="StatementPdf" getComponent={() => StatementPdfScreen} />
         </Stack.Group>
-        <Stack.Screen name="Sync" component={SyncScreen} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
-        <Stack.Screen name="AddContact" component={AddContactScreen} />
-        <Stack.Screen name="Invitations" component={InvitationsScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="Rename" component={RenameScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+        <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+        <Stack.Screen name="AddContact" getComponent={() => AddContactScreen} />
+        <Stack.Screen name="Invitations" getComponent={() => InvitationsScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="Rename" getComponent={() => RenameScreen} options={SHEET_OPTIONS} />
         {isOwner && (
           <Stack.Group>
-            <Stack.Screen name="MergeCustomers" component={MergeCustomersScreen} />
-            <Stack.Screen name="Insights" component={InsightsScreen} />
-            <Stack.Screen name="PeriodReport" component={PeriodReportScreen} />
-            <Stack.Screen name="AgeingBucket" component={AgeingBucketScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
-            <Stack.Screen name="WhatsAppLink" component={WhatsAppLinkScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="PaymentInstructions" component={PaymentInstructionsScreen} />
-            <Stack.Screen name="Team" component={TeamScreen} />
-            <Stack.Screen name="InvitationForm" component={InvitationFormScreen} />
-            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            <Stack.Screen name="MergeCustomers" getComponent={() => MergeCustomersScreen} />
+            <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
+            <Stack.Screen name="PeriodReport" getComponent={() => PeriodReportScreen} />
+            <Stack.Screen name="AgeingBucket" getComponent={() => AgeingBucketScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="ImportReview" getComponent={() => ImportReviewScreen} />
+            <Stack.Screen name="WhatsAppLink" getComponent={() => WhatsAppLinkScreen} />
+            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+            <Stack.Screen
+              name="PaymentInstructions"
+              getComponent={() => PaymentInstructionsScreen}
+            />
+            <Stack.Screen name="Team" getComponent={() => TeamScreen} />
+            <Stack.Screen name="InvitationForm" getComponent={() => InvitationFormScreen} />
+            <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { AppLock } from '@/features/appLock';
 import { useNotificationCleanup } from '@/features/notifications';
 import { RemovalNoticeScreen } from '@/features/sync';
@@ -8,7 +10,8 @@ import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignInNavigator } from './SignInNavigator';
 import { useEraseCachedFiles } from '../useEraseCachedFiles';
 
-export function RootNavigator() {
+/** Memoised, because its parent renders whenever the first screen is covered or uncovered. */
+export const RootNavigator = memo(function RootNavigator() {
   const { profile, endedMembership } = useSession();
   useNotificationCleanup();
   useEraseCachedFiles();
@@ -20,4 +23,4 @@ export function RootNavigator() {
   }
 
   return profile ? <AppLock>{renderScreens(profile)}</AppLock> : <SignInNavigator />;
-}
+});

@@ -34,17 +34,33 @@ export function TabNavigator() {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} tabs={TAB_APPEARANCES} />}
       >
-        <Tab.Screen name="Ledger" component={LedgerScreen} options={{ title: t('ledger') }} />
-        <Tab.Screen name="Cheques" component={ChequesScreen} options={{ title: t('cheques') }} />
+        <Tab.Screen
+          name="Ledger"
+          getComponent={() => LedgerScreen}
+          options={{ title: t('ledger') }}
+        />
+        <Tab.Screen
+          name="Cheques"
+          getComponent={() => ChequesScreen}
+          options={{ title: t('cheques') }}
+        />
         {isOwner && (
           <Tab.Screen
             name="Assistant"
-            component={AssistantScreen}
+            getComponent={() => AssistantScreen}
             options={{ title: t('assistant'), tabBarBadge: pendingDraftCount }}
           />
         )}
-        <Tab.Screen name="Activity" component={ActivityScreen} options={{ title: t('activity') }} />
-        <Tab.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings') }} />
+        <Tab.Screen
+          name="Activity"
+          getComponent={() => ActivityScreen}
+          options={{ title: t('activity') }}
+        />
+        <Tab.Screen
+          name="Settings"
+          getComponent={() => SettingsScreen}
+          options={{ title: t('settings') }}
+        />
       </Tab.Navigator>
     </>
   );

@@ -68,6 +68,7 @@ export function createReplica(database: Database, ownerKey: string): Replica {
   const erase = () => database.erase().catch(throwStorageError);
   const query: Database['query'] = <Row>(...args: Parameters<Database['query']>) =>
     database.query<Row>(...args).catch(throwStorageError);
+  let hasPendingTables = false;
 
   async function readSnapshot(): Promise<Snapshot | null> {
     const [state] = await query<{ json: string }>(
@@ -141,7 +142,7 @@ export function createReplica(database: Database, ownerKey: string): Replica {
         await erase();
         await execute(OPENING_SCRIPT + STORED_SCHEMA);
       }
-      await execute(TEMPORARY_SCHEMA);
+      hasPendingTables = false;
       return snapshot;
     },
 
@@ -166,6 +167,9 @@ export function createReplica(database: Database, ownerKey: string): Replica {
     },
 
     async stagePendingRows({ replacesAll, cheques, entries }) {
+      // They are created here, because the first screen needs only the snapshot.
+      if (!hasPendingTables) await execute(TEMPORARY_SCHEMA);
+      hasPendingTables = true;
       if (replacesAll) await execute('DELETE FROM pending_cheques; DELETE FROM pending_entries');
       await stageRows(CHEQUES, cheques);
       await stageRows(ENTRIES, entries);
