@@ -8,7 +8,12 @@ import {
   type SqlCondition,
 } from '@/features/entries';
 import type { MinorUnits } from '@/shared/lib/money';
-import { useLedgerPages, type Entry, type LedgerReader } from '@/shared/outbox';
+import {
+  useLedgerPages,
+  usePrefetchLedgerPages,
+  type Entry,
+  type LedgerReader,
+} from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
 
 export interface HistoryEntry extends EntryWithCheque {
@@ -55,14 +60,27 @@ export async function readHistoryPage(
   return { items, nextCursor: items.length === PAGE_SIZE ? position : null };
 }
 
+function getHistoryKey(customerId: string, search: SqlCondition | null) {
+  return ['history', customerId, search];
+}
+
 /** Reads a customer's history, newest first. With a `query`, only the entries that match it. */
 export function useHistory(customerId: string, query: string) {
   const { currency } = useBusiness();
   const search = query === '' ? null : buildSearchCondition(query, currency);
 
   return useLedgerPages<HistoryEntry, HistoryCursor>(
-    ['history', customerId, search],
+    getHistoryKey(customerId, search),
     (ledger, cursor) => readHistoryPage(ledger, { customerId, search, cursor }),
     { keepsPreviousData: search !== null },
   );
+}
+
+export function usePrefetchHistory(): (customerId: string) => Promise<void> {
+  const prefetchPages = usePrefetchLedgerPages();
+
+  return (customerId) =>
+    prefetchPages<HistoryEntry, HistoryCursor>(getHistoryKey(customerId, null), (ledger, cursor) =>
+      readHistoryPage(ledger, { customerId, search: null, cursor }),
+    );
 }

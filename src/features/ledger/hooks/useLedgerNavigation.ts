@@ -13,7 +13,6 @@ export function useLedgerNavigation() {
   const guardWrite = useWriteGuard();
 
   return {
-    openCustomer: (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
     openCustomerForm: (params: StackParamList['CustomerForm'] = {}) =>
       guardWrite(() => navigation.navigate('CustomerForm', params)),
     openCorrection: (entry: Entry) =>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Button, Text } from 'react-native';
 
 import {
@@ -10,7 +11,13 @@ import {
   renderScreen,
 } from '@/shared/testing';
 
-import { useEnqueue, useHistoryStatus, useLedgerQuery } from '..';
+import {
+  useEnqueue,
+  useHistoryStatus,
+  useLedgerPages,
+  useLedgerQuery,
+  usePrefetchLedgerPages,
+} from '..';
 
 const customer = buildCustomerRow();
 
@@ -48,6 +55,26 @@ test("a query runs again after another phone's entry is pulled", async () => {
   await syncNow();
 
   expect(await screen.findByText('Cement,Paint')).toBeOnTheScreen();
+});
+
+test('a list whose first page was prefetched has it in its first render', async () => {
+  const readPage = async (ledger) => ({ items: await ledger.selectEntries(''), nextCursor: null });
+  const onRender = jest.fn();
+  function EntryList() {
+    onRender(useLedgerPages(['entries'], readPage).items.length);
+    return null;
+  }
+  function ListButton() {
+    const prefetchPages = usePrefetchLedgerPages();
+    const [isOpen, setIsOpen] = useState(false);
+    const openList = () => prefetchPages(['entries'], readPage).then(() => setIsOpen(true));
+    return isOpen ? <EntryList /> : <Button title="Open" onPress={openList} />;
+  }
+  await renderScreen(ListButton, { customers: [customer], entries: [buildEntryRow()] });
+
+  await pressButton('Open');
+
+  expect(onRender).toHaveBeenNthCalledWith(1, 1);
 });
 
 test('the status of the history has the share of revisions that are downloaded', async () => {

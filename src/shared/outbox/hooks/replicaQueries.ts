@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
@@ -24,6 +25,14 @@ interface Page<Item, Cursor> {
   items: Item[];
   nextCursor: Cursor | null;
 }
+
+type ReadPage<Item, Cursor> = (
+  ledger: LedgerReader,
+  cursor: Cursor | null,
+) => Promise<Page<Item, Cursor>>;
+
+/** How long a prefetched page stays in memory for its screen to mount. */
+const PREFETCH_RETENTION_MS = 1_000;
 
 /** Returns a function that reads the ledger once, for an event handler. */
 export function useReadLedger(): Ledger['read'] {
@@ -64,21 +73,43 @@ export function useLedgerQuery<Data>(
   });
 }
 
+function createPageOptions<Item, Cursor>(
+  read: ReturnType<typeof useCancellableRead>,
+  readPage: ReadPage<Item, Cursor>,
+) {
+  return {
+    queryFn: ({ signal, pageParam }: { signal: AbortSignal; pageParam: unknown }) =>
+      read(signal, (ledger) => readPage(ledger, pageParam as Cursor | null)),
+    initialPageParam: null,
+    getNextPageParam: (page: Page<Item, Cursor>) => page.nextCursor,
+  };
+}
+
 /** Like `useLedgerQuery`, for a paged list. The first page's cursor is null. */
 export function useLedgerPages<Item, Cursor>(
   queryKey: QueryKey,
-  readPage: (ledger: LedgerReader, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
+  readPage: ReadPage<Item, Cursor>,
   options: LedgerQueryOptions = {},
 ): { items: Item[]; query: UseInfiniteQueryResult<InfiniteData<Page<Item, Cursor>>> } {
   const read = useCancellableRead();
   const query = useInfiniteQuery<Page<Item, Cursor>>({
     ...useQueryOptions(queryKey, options),
-    queryFn: ({ signal, pageParam }) =>
-      read(signal, (ledger) => readPage(ledger, pageParam as Cursor | null)),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...createPageOptions(read, readPage),
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   return { items, query };
+}
+
+/** Returns a function that reads the first page of a `useLedgerPages` before it mounts. */
+export function usePrefetchLedgerPages() {
+  const queryClient = useQueryClient();
+  const read = useCancellableRead();
+
+  return <Item, Cursor>(queryKey: QueryKey, readPage: ReadPage<Item, Cursor>): Promise<void> =>
+    queryClient.prefetchInfiniteQuery<Page<Item, Cursor>>({
+      queryKey: [REPLICA_QUERY_KEY, ...queryKey],
+      gcTime: PREFETCH_RETENTION_MS,
+      ...createPageOptions(read, readPage),
+    });
 }

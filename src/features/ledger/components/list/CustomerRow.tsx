@@ -13,6 +13,7 @@ import { Avatar, Text, useRowLayout } from '@/shared/ui';
 
 import { useCustomerRowHeight } from '../../hooks/useCustomerRowHeight';
 import { useLedgerNavigation } from '../../hooks/useLedgerNavigation';
+import { useOpenCustomer } from '../../hooks/useOpenCustomer';
 import { BalanceAmount } from '../BalanceAmount';
 import { CustomerTags } from '../CustomerTags';
 import { SwipeableRow } from './SwipeableRow';
@@ -44,7 +45,8 @@ export const CustomerRow = memo(function CustomerRow({
   matchLabel,
 }: CustomerRowProps) {
   const { t } = useTranslation('ledger');
-  const { openCustomer, openQuickEntry } = useLedgerNavigation();
+  const { openQuickEntry } = useLedgerNavigation();
+  const openCustomer = useOpenCustomer();
   const formatIdentity = useFormatIdentity();
   const height = useCustomerRowHeight();
   const layout = useRowLayout();

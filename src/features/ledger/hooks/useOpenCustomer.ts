@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { waitWithTimeout } from '@/shared/async';
+
+import { usePrefetchHistory } from '../api/historyQueries';
+
+/** A download or a search can occupy the replica for longer than a tap may wait. */
+const PREFETCH_TIMEOUT_MS = 100;
+
+/** Reads the history first, so that the screen renders once, with its rows and no skeleton. */
+export function useOpenCustomer(): (customerId: string) => Promise<void> {
+  const navigation = useNavigation();
+  const prefetchHistory = usePrefetchHistory();
+
+  return async (customerId) => {
+    await waitWithTimeout(prefetchHistory(customerId), PREFETCH_TIMEOUT_MS);
+    navigation.navigate('CustomerDetail', { customerId });
+  };
+}
