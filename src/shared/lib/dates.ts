@@ -12,6 +12,7 @@ export type CalendarDate = string;
 type Instant = string | Date;
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 const DATE_FORMATS = {
@@ -41,8 +42,13 @@ export function getInstant(date: CalendarDate, hour: number, timeZone: string): 
   return moment.tz(date, CALENDAR_DATE_FORMAT, 'en', timeZone).hour(hour).toDate();
 }
 
+let cachedToday = { key: '', date: '' };
+
+/** Most renders call this, so the date is computed once a minute. */
 export function getToday(timeZone: string): CalendarDate {
-  return getCalendarDate(new Date(), timeZone);
+  const key = `${timeZone} ${Math.floor(Date.now() / MILLISECONDS_PER_MINUTE)}`;
+  if (key !== cachedToday.key) cachedToday = { key, date: getCalendarDate(new Date(), timeZone) };
+  return cachedToday.date;
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ignoreError } from '@/shared/async';
@@ -17,7 +18,8 @@ export function MergeOffer({ customerId }: { customerId?: string }) {
   const { t } = useTranslation('ledger');
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
-  const { customers } = useLedger();
+  // Deferred, so that a saved entry is painted before every customer is compared again.
+  const customers = useDeferredValue(useLedger().customers);
   const recentDate = addDays(useToday(), -RECENT_DAY_COUNT);
   const distinctIds = usePreferences((preferences) => preferences.distinctCustomerIds);
 

@@ -42,7 +42,7 @@ export function LedgerScreen() {
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl();
   const rowHeight = useCustomerRowHeight();
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const headerHeight = useRef(0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
   // A search hides the totals, which would move a scrolled search field off the screen.
@@ -74,11 +74,11 @@ export function LedgerScreen() {
         getItemLayout={(_, index) => ({
           index,
           length: rowHeight,
-          offset: headerHeight + rowHeight * index,
+          offset: headerHeight.current + rowHeight * index,
         })}
         ListHeaderComponent={
           <View
-            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => (headerHeight.current = event.nativeEvent.layout.height)}
             onFocus={() => setIsSearchFocused(true)}
             onBlur={() => setIsSearchFocused(false)}
           >

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { LEDGER_QUERY_KEY, unwrapResponse, useApi } from '@/shared/api';
 import { useLedger } from '@/shared/outbox';
@@ -12,11 +12,13 @@ export function useCollection() {
   const api = useApi();
   const today = useToday();
   const timeZone = useBusiness().timezone;
-  const { customers, isLoaded } = useLedger();
+  const ledger = useLedger();
+  // Deferred, so that a saved entry is painted before the Ledger's bell is counted again.
+  const customers = useDeferredValue(ledger.customers);
   const query = useQuery({
     queryKey: [LEDGER_QUERY_KEY, 'collection'],
     queryFn: () => unwrapResponse(api.GET('/reminders')),
-    enabled: isLoaded,
+    enabled: ledger.isLoaded,
   });
   const collection = useMemo(
     () => buildCollection(customers, query.data, { today, timeZone }),

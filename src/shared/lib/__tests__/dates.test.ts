@@ -10,8 +10,20 @@ import {
   formatTime,
   getCalendarDate,
   getInstant,
+  getToday,
   listTimeZones,
 } from '../dates';
+
+afterEach(() => jest.useRealTimers());
+
+test('today changes at the first second after midnight', () => {
+  jest.useFakeTimers({ now: new Date('2027-05-31T20:59:59Z') });
+  getToday('Asia/Amman');
+
+  jest.advanceTimersByTime(1_000);
+
+  expect(getToday('Asia/Amman')).toBe('2027-06-01');
+});
 
 test("an instant belongs to the day of the business's time zone", () => {
   expect(getCalendarDate('2027-05-31T21:30:00Z', 'Asia/Amman')).toBe('2027-06-01');

@@ -1,16 +1,14 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useState } from 'react';
+import { Animated, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { motion } from '@/shared/theme';
 
 import { Pressable, type PressableProps } from './Pressable';
 
+// A screen mounts dozens of these. Unlike Reanimated, Animated does no native work until a press.
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESS_TIMING = { duration: motion.pressDurationMs, useNativeDriver: true };
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.45;
 
@@ -29,12 +27,14 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps) {
   const pressedScale = useReducedMotion() ? 1 : motion.pressScale;
-  const isDimmed = isDisabled && !pressableProps['aria-busy'];
-  const progress = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: isDimmed ? DISABLED_OPACITY : 1 - progress.get() * (1 - PRESSED_OPACITY),
-    transform: [{ scale: 1 - progress.get() * (1 - pressedScale) }],
-  }));
+  const idleOpacity = isDisabled && !pressableProps['aria-busy'] ? DISABLED_OPACITY : 1;
+  const [progress] = useState(() => new Animated.Value(0));
+  const interpolateProgress = (idleValue: number, pressedValue: number) =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [idleValue, pressedValue] });
+  const animatedStyle = {
+    opacity: interpolateProgress(idleOpacity, idleOpacity * PRESSED_OPACITY),
+    transform: [{ scale: interpolateProgress(1, pressedScale) }],
+  };
 
   return (
     <AnimatedPressable
@@ -42,11 +42,11 @@ export function PressableScale({
       {...pressableProps}
       disabled={isDisabled}
       onPressIn={(event) => {
-        progress.set(withTiming(1, { duration: motion.pressDurationMs }));
+        Animated.timing(progress, { ...PRESS_TIMING, toValue: 1 }).start();
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        progress.set(withTiming(0, { duration: motion.pressDurationMs }));
+        Animated.timing(progress, { ...PRESS_TIMING, toValue: 0 }).start();
         onPressOut?.(event);
       }}
       style={[style, animatedStyle]}
