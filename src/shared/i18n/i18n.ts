@@ -4,7 +4,12 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { hasRightToLeftText, isolateText } from '@/shared/lib/bidi';
+import {
+  hasRightToLeftText,
+  isolateText,
+  LEFT_TO_RIGHT_MARK,
+  RIGHT_TO_LEFT_MARK,
+} from '@/shared/lib/bidi';
 
 import { isLanguage, isRightToLeft, LANGUAGES } from './languages';
 import { ar } from './locales/ar';
@@ -20,18 +25,24 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
+function isLanguageRightToLeft(): boolean {
+  return isLanguage(i18n.language) && isRightToLeft(i18n.language);
+}
+
 /** Keeps an interpolated name, amount or date from reordering the sentence around it. */
 function isolateValue(value: unknown): string {
   if (typeof value !== 'string') {
     return String(value);
   }
-  const isSentenceRightToLeft = isLanguage(i18n.language) && isRightToLeft(i18n.language);
-  return isSentenceRightToLeft || hasRightToLeftText(value) ? isolateText(value) : value;
+  return isLanguageRightToLeft() || hasRightToLeftText(value) ? isolateText(value) : value;
 }
 
 /** Joins the parts that are present into one line: `7 Jan · Rami`. */
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).map(isolateValue).join(' · ');
+  const line = parts.filter(Boolean).map(isolateValue).join(' · ');
+  // Isolated parts give the line no direction, so a mark sets the language's.
+  if (isLanguageRightToLeft()) return line && RIGHT_TO_LEFT_MARK + line;
+  return hasRightToLeftText(line) ? LEFT_TO_RIGHT_MARK + line : line;
 }
 
 void i18n.use(initReactI18next).init({

@@ -1,3 +1,6 @@
+export const LEFT_TO_RIGHT_MARK = '\u200e';
+export const RIGHT_TO_LEFT_MARK = '\u200f';
+
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { isAlreadySettledError, useDraftDecision } from '@/features/drafts';
 import { ApiError, useErrorMessage } from '@/shared/api';
+import { joinDetails } from '@/shared/i18n';
 import type { CalendarDate } from '@/shared/lib/dates';
 import { useSingleFlight } from '@/shared/lib/useSingleFlight';
 import { useServices } from '@/shared/services';
@@ -71,7 +72,7 @@ export function useReviewDecision(draftId: string, callbacks: DecisionCallbacks)
     const names = [...new Set(listLinesOverLimit(checkedLines, 'warn').map(getCustomerName))];
     const warnings = [
       flaggedCount > 0 && t('confirmation.flagged', { lineCount: flaggedCount }),
-      names.length > 0 && t('confirmation.overLimit', { names: names.join(' · ') }),
+      names.length > 0 && t('confirmation.overLimit', { names: joinDetails(names) }),
     ].filter(Boolean);
     if (warnings.length === 0) return true;
     return dialogs.confirm({

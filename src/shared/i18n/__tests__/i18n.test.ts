@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import { getDeviceLanguage, i18n } from '..';
+import { getDeviceLanguage, i18n, joinDetails } from '..';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -20,6 +20,12 @@ describe('interpolation', () => {
   test.each(['<b>Ali</b> & A/B', '$& {{amount}}', '$t(cancel)'])('shows %s as typed', (text) => {
     expect(i18n.t('creditAmount', { amount: text })).toBe(`${text} credit`);
   });
+});
+
+test('a Hebrew line of details that starts with a Latin letter runs right to left', async () => {
+  await i18n.changeLanguage('he');
+
+  expect(joinDetails(['JOD 75.00', 'היום'])).toBe('\u200f\u2068JOD 75.00\u2069 · \u2068היום\u2069');
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Draft } from '@/features/drafts';
-import { isolateText } from '@/shared/lib/bidi';
+import { joinDetails } from '@/shared/i18n';
 import { useWriteGuard } from '@/shared/session';
 import { sizes } from '@/shared/theme';
 import { Button, ButtonRow, IconBadge, Row, Text } from '@/shared/ui';
@@ -27,7 +27,7 @@ export function LinesContent({ draft, actions }: { draft: Draft; actions: CardAc
         <View style={styles.texts}>
           <Text variant="row">{t('card.lineCount', { count: draft.lineCount })}</Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {names.slice(0, PREVIEWED_NAME_COUNT).map(isolateText).join(' · ')}
+            {joinDetails(names.slice(0, PREVIEWED_NAME_COUNT))}
           </Text>
         </View>
       </Row>
