@@ -105,3 +105,23 @@ test('customer detail shares this year’s statement as a PDF', async ({ page, o
 
   expect((await download).suggestedFilename()).toMatch(/^Samir_\d+-01-01_\d+-12-31\.pdf$/);
 });
+
+test('a narrow phone shows each 12-digit number on one line', async ({ page, owner }) => {
+  const id = await createCustomer(owner, { name: 'Samir' });
+  await createEntry(owner, id, '888888888888.88');
+  await createCheque(owner, id, '234567890123.45', { number: '300008710042' });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await page.goto(await fetchStatementUrl(owner, id));
+
+  const lineCounts = await page.getByText(/[\d,.]{12,}/).evaluateAll((elements) =>
+    elements.map(({ lastChild }) => {
+      const match = /[\d,.]{12,}/.exec(lastChild.textContent);
+      const range = new Range();
+      range.setStart(lastChild, match.index);
+      range.setEnd(lastChild, match.index + match[0].length);
+      return range.getClientRects().length;
+    }),
+  );
+  expect(new Set(lineCounts)).toEqual(new Set([1]));
+});

@@ -32,6 +32,10 @@ header p bdi {
   font-weight: 800;
 }
 
+.total strong.long {
+  font-size: min(5.5vw, 2.25rem);
+}
+
 .total ul {
   display: flex;
   flex-wrap: wrap;

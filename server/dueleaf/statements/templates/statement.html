@@ -13,7 +13,7 @@
 <div class="total">
   {% include "pages/templates/leaf.svg" %}
   <h2>{{ headline.label }}</h2>
-  <strong>{{ headline.amount }}</strong>
+  <strong{% if headline.amount | length > 16 %} class="long"{% endif %}>{{ headline.amount }}</strong>
   <p>{{ headline.as_of }}</p>
   {% if headline.notes %}
   <ul>

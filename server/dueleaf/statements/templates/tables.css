@@ -104,15 +104,21 @@ thead {
     clip-path: inset(50%);
   }
 
+  /* Title and amount, note, then date and balance. A number that does not fit moves down whole. */
   tbody tr {
     position: relative;
-    display: grid;
-    grid-template-areas: "title title amount" "note note note" "date balance balance";
-    grid-template-columns: auto minmax(0, 1fr) auto;
+    display: flex;
+    flex-wrap: wrap;
     column-gap: 0.75rem;
     padding-block: 0.625rem;
     padding-inline-start: var(--row-indent);
     line-height: 1.375;
+  }
+
+  /* Ends the line before the date. */
+  tbody tr::after {
+    content: "";
+    flex-basis: 100%;
   }
 
   th,
@@ -126,17 +132,21 @@ thead {
 
   .details b,
   .subtotal th {
-    grid-area: title;
+    flex: 1 1 min-content;
+    min-width: 0;
     margin: 0;
+    overflow-wrap: break-word;
   }
 
   .note {
-    grid-area: note;
+    order: 1;
+    flex-basis: 100%;
     font-size: 0.875rem;
   }
 
   .date,
   .balance {
+    order: 2;
     width: auto;
     color: var(--text-secondary);
     font-size: 0.8125rem;
@@ -144,18 +154,10 @@ thead {
     white-space: normal;
   }
 
-  .date {
-    grid-area: date;
-  }
-
-  .amount {
-    grid-area: amount;
-    width: auto;
-    text-align: end;
-  }
-
+  .amount,
   .balance {
-    grid-area: balance;
+    width: auto;
+    margin-inline-start: auto;
     text-align: end;
   }
 
@@ -187,7 +189,7 @@ thead {
   }
 
   td.empty {
-    grid-column: 1 / -1;
+    flex: 1;
     margin-inline-start: calc(-1 * var(--row-indent));
   }
 }
