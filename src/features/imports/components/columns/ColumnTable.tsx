@@ -15,7 +15,7 @@ import { listColumnRoles, setColumnRole, type ColumnRole } from '../../model/map
 const CHARACTER_WIDTH = 7.4;
 const CELL_INSET = 10;
 /** In characters: the padding and the chevron of a role's button. */
-const BUTTON_INSET = 4;
+const BUTTON_INSET = 4.5;
 const MAX_CHARACTER_COUNT = 18;
 
 /** The file's first rows, under a button for the role of each column. */

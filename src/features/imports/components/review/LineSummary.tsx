@@ -63,7 +63,7 @@ export function LineSummary({ line, title, isExpanded, onPress }: LineSummaryPro
         {cheque && <Tag label={t('common:cheque')} tone="cheque" />}
       </Row>
       {details !== '' && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+        <Text variant="secondary" color="textSecondary">
           {details}
         </Text>
       )}

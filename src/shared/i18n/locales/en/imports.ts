@@ -122,7 +122,7 @@ export default {
   },
   repeat: {
     title: 'Already imported on {{date}}',
-    message: 'Lines that are already in your ledger are not ticked: {{lineCount}}.',
+    message: 'Lines already in your ledger ({{lineCount}}) are not ticked.',
   },
   recent: {
     title: 'Recent imports',
