@@ -14,6 +14,7 @@ interface Preferences {
   appearance: Appearance;
   isAppLockEnabled: boolean;
   hasSeenSwipeHint: boolean;
+  isNotificationOfferDismissed: boolean;
   /** The customers whose offer to merge into an older one was dismissed. */
   distinctCustomerIds: string[];
   /** The ids of dismissed invitations, and of businesses whose safety card was dismissed. */
@@ -25,6 +26,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   isAppLockEnabled: false,
   hasSeenSwipeHint: false,
+  isNotificationOfferDismissed: false,
   distinctCustomerIds: [],
   dismissedNoticeIds: [],
 };

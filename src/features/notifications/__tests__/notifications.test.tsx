@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/shared/lib/dates';
+import { usePreferences } from '@/shared/preferences';
 import type { Push } from '@/shared/services';
 import {
   buildChequeRow,
@@ -12,7 +13,12 @@ import {
   type RenderOptions,
 } from '@/shared/testing';
 
-import { ChequeNotifications, NotificationBanner, useNotificationCleanup } from '..';
+import {
+  ChequeNotifications,
+  NotificationBanner,
+  NotificationSettingsRow,
+  useNotificationCleanup,
+} from '..';
 
 const CHEQUE = buildChequeRow({ dueDate: addDays(getToday('Asia/Jerusalem'), 9) });
 const GATEWAY_OPTIONS = {
@@ -43,6 +49,8 @@ async function renderNotifications(overrides: Partial<Push> = {}, options: Rende
   await flushUpdates();
   return { ...result, push };
 }
+
+beforeEach(() => usePreferences.setState({ isNotificationOfferDismissed: false }));
 
 describe('with a gateway', () => {
   test('the device is registered with its language', async () => {
@@ -104,6 +112,26 @@ test('nothing is scheduled until the server has said whether it has a gateway', 
   const { push } = await renderNotifications({}, { isOffline: true });
 
   expect(push.scheduleNotification).not.toHaveBeenCalled();
+});
+
+test.each(['requestable', 'denied'] as const)(
+  'the banner of a %s permission can be dismissed',
+  async (permission) => {
+    await renderNotifications({ getPermission: async () => permission });
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(/notification/i)).not.toBeOnTheScreen();
+  },
+);
+
+test('the row in Settings asks for the permission', async () => {
+  const push = createTestPush({ getPermission: async () => 'requestable' });
+  await renderScreen(NotificationSettingsRow, { services: { push } });
+
+  await pressButton(/Notifications/);
+
+  expect(await screen.findByText('On')).toBeOnTheScreen();
 });
 
 test("the banner of a denied permission opens the system's settings", async () => {

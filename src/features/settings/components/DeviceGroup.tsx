@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppLockSwitch } from '@/features/appLock';
+import { NotificationSettingsRow } from '@/features/notifications';
 import { SyncSettingsRow } from '@/features/sync';
 import { LANGUAGE_ENDONYMS, LANGUAGE_OPTIONS } from '@/shared/i18n';
 import { APPEARANCES, updatePreferences, usePreferences } from '@/shared/preferences';
@@ -39,6 +40,7 @@ export function DeviceGroup() {
         value={preferences.appearance}
         onChange={(appearance) => savePreferences({ appearance })}
       />
+      <NotificationSettingsRow />
       <AppLockSwitch
         value={preferences.isAppLockEnabled}
         onChange={(isAppLockEnabled) => savePreferences({ isAppLockEnabled })}

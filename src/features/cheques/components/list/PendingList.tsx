@@ -76,7 +76,7 @@ export function PendingList({ search, selection }: PendingListProps) {
         )}
         ListHeaderComponent={
           <>
-            {search === '' && !selection.selectedIds && (
+            {pendingCheques.length > 0 && search === '' && !selection.selectedIds && (
               <NotificationBanner style={styles.banner} />
             )}
             <LocationFilter cheques={matches} value={location} onChange={setChosenLocation} />

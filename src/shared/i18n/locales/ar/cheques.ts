@@ -232,6 +232,7 @@ export default {
     dueTomorrow: 'شيك يستحق غدًا',
     dueToday: 'شيك يستحق اليوم',
     body: 'مبلغ {{amount}} من {{name}}، يستحق في {{date}}. {{bank}}، شيك رقم {{number}}.',
+    setting: { label: 'الإشعارات', on: 'مفعّلة', off: 'متوقفة' },
     banner: {
       offer: 'يمكن أن يصلك إشعار قبل استحقاق كل شيك بيوم.',
       turnOn: 'تفعيل الإشعارات',

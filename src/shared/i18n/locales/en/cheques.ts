@@ -216,6 +216,7 @@ export default {
     dueTomorrow: 'Cheque due tomorrow',
     dueToday: 'Cheque due today',
     body: '{{amount}} from {{name}}, due {{date}}. {{bank}}, cheque {{number}}.',
+    setting: { label: 'Notifications', on: 'On', off: 'Off' },
     banner: {
       offer: 'Get a notification the day before each cheque is due.',
       turnOn: 'Turn on notifications',

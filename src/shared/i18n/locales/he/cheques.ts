@@ -220,6 +220,7 @@ export default {
     dueTomorrow: 'צ׳ק לפירעון מחר',
     dueToday: 'צ׳ק לפירעון היום',
     body: 'סך {{amount}} מאת {{name}}, לפירעון ב־{{date}}. {{bank}}, צ׳ק {{number}}.',
+    setting: { label: 'התראות', on: 'פועלות', off: 'כבויות' },
     banner: {
       offer: 'אפשר לקבל התראה יום לפני הפירעון של כל צ׳ק.',
       turnOn: 'הפעלת התראות',
