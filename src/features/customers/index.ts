@@ -5,6 +5,7 @@ export { SimilarCustomers } from './components/SimilarCustomers';
 export { useCustomerOptions } from './hooks/useCustomerOptions';
 export { useDescribeCustomer } from './hooks/useDescribeCustomer';
 export { useFormatIdentity } from './hooks/useFormatIdentity';
+export { useMergeOffer } from './hooks/useMergeOffer';
 export { findNamesakeIds } from './model/namesakes';
 export { findSimilarCustomers } from './model/similarCustomers';
 export { MergeCustomersScreen } from './screens/MergeCustomersScreen';

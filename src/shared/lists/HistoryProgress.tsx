@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHistoryStatus, useSyncNow } from '@/shared/outbox';
@@ -8,9 +10,15 @@ export function HistoryProgress() {
   const { t } = useTranslation(['ledger', 'errors', 'common']);
   const { isComplete, progress, failure } = useHistoryStatus();
   const syncNow = useSyncNow();
+  const navigation = useNavigation();
 
-  if (isComplete) return null;
-  if (failure) {
+  // The card stays until the screen is covered, so that no row below it moves under a finger.
+  const [isVisible, setIsVisible] = useState(false);
+  if (!isComplete && !isVisible) setIsVisible(true);
+  useEffect(() => navigation.addListener('blur', () => setIsVisible(false)), [navigation]);
+
+  if (!isVisible) return null;
+  if (failure && !isComplete) {
     return (
       <Banner
         tone="info"
@@ -20,10 +28,11 @@ export function HistoryProgress() {
       />
     );
   }
+  const label = t(isComplete ? 'history.downloaded' : 'history.downloading');
   return (
     <Card>
-      <Text variant="control">{t('history.downloading')}</Text>
-      <ProgressBar progress={progress} accessibilityLabel={t('history.downloading')} />
+      <Text variant="control">{label}</Text>
+      <ProgressBar progress={isComplete ? 1 : progress} accessibilityLabel={label} />
     </Card>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMergeOffer } from '@/features/customers';
 import { useLedgerQuery } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
 import { ActionMenu, Banner } from '@/shared/ui';
@@ -20,8 +21,18 @@ export function SafetyNotice({ onDismiss }: { onDismiss: () => void }) {
   const { data: entries } = useLedgerQuery(['firstEntries'], (ledger) =>
     ledger.selectEntries('LIMIT ?', MIN_ENTRY_COUNT),
   );
+  const hasMergeOffer = useMergeOffer() !== undefined;
+  const isDue =
+    entries?.length === MIN_ENTRY_COUNT && (needsBackups || needsSecondMethod) && !hasMergeOffer;
 
-  if (entries?.length !== MIN_ENTRY_COUNT || !(needsBackups || needsSecondMethod)) return null;
+  // It is inserted only while the screen is covered, so that no row moves under a finger.
+  const [wasDueOnBlur, setWasDueOnBlur] = useState(false);
+  useEffect(
+    () => navigation.addListener('blur', () => setWasDueOnBlur(isDue)),
+    [navigation, isDue],
+  );
+
+  if (!isDue || !wasDueOnBlur) return null;
   return (
     <>
       <Banner

@@ -133,6 +133,7 @@ export default {
     alreadyDeducted: 'مخصوم مسبقًا',
     search: 'ابحث في الملاحظات والمبالغ',
     downloading: 'جارٍ تنزيل السجل إلى هذا الهاتف',
+    downloaded: 'تم تنزيل السجل إلى هذا الهاتف',
     incomplete: 'لم يكتمل السجل على هذا الهاتف بعد',
   },
   entry: {

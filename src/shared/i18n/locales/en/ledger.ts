@@ -116,7 +116,8 @@ export default {
     undoneBy: 'undone by {{name}}',
     alreadyDeducted: 'Already deducted',
     search: 'Search notes and amounts',
-    downloading: 'Downloading the history to this phone',
+    downloading: 'Downloading the history…',
+    downloaded: 'The history is downloaded',
     incomplete: 'The history is not all on this phone yet',
   },
   entry: {

@@ -121,6 +121,7 @@ export default {
     alreadyDeducted: 'כבר הופחת',
     search: 'חיפוש בהערות ובסכומים',
     downloading: 'ההיסטוריה יורדת לטלפון הזה',
+    downloaded: 'ההיסטוריה ירדה לטלפון הזה',
     incomplete: 'עוד לא כל ההיסטוריה נמצאת בטלפון הזה',
   },
   entry: {
