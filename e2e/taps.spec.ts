@@ -50,6 +50,23 @@ test("an approval's toast stays above Send", async ({ page, owner, openApp }) =>
   expect(toast.y + toast.height).toBeLessThan(input.y);
 });
 
+test('a list ends above the toast', async ({ page, owner, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await createCustomer(owner, { name: 'Sam' });
+  await openApp({ account: owner });
+  await sendMessages(page, 'Sam took 250', 'Sam took 30', 'Sam took 12');
+
+  await getButton(page, /^Approve/)
+    .first()
+    .tap();
+
+  const toast = await page.getByTestId('toast').boundingBox();
+  const lastButton = getButton(page, /^Approve/).last();
+  await lastButton.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const button = await lastButton.boundingBox();
+  expect(button.y + button.height).toBeLessThan(toast.y);
+});
+
 test('a toast does not follow to another screen', async ({ page, owner, openApp }) => {
   await createDebtor(owner, 'Adam', '100.00');
   await openApp({ account: owner });

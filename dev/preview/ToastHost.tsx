@@ -17,13 +17,18 @@ function hideToast(): void {
   useVisibleToast.setState({ options: null });
 }
 
+function closeToast(): void {
+  useVisibleToast.getState().options?.onClose?.();
+  hideToast();
+}
+
 /** Draws the snackbar that a phone draws natively. */
 export function ToastHost() {
   const { options } = useVisibleToast();
 
   useEffect(() => {
     if (!options) return;
-    const timer = setTimeout(hideToast, toastAppearance.durationMs);
+    const timer = setTimeout(closeToast, toastAppearance.durationMs);
     return () => clearTimeout(timer);
   }, [options]);
 
@@ -31,13 +36,18 @@ export function ToastHost() {
   const { message, action, marginBottom = spacing.xxl } = options;
 
   function runAction() {
-    hideToast();
+    closeToast();
     action?.onPress();
   }
 
   return (
     <View role="status" testID="toast" style={[styles.toast, { bottom: marginBottom }]}>
-      <Text variant="control" weight="regular" style={styles.message}>
+      <Text
+        variant="control"
+        weight="regular"
+        numberOfLines={toastAppearance.maxLineCount}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (

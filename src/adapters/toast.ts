@@ -1,14 +1,26 @@
-import { AccessibilityInfo, I18nManager, Platform } from 'react-native';
+import { AccessibilityInfo, I18nManager, Platform, type EventSubscription } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
 import type { Toast } from '@/shared/services';
 import { toastAppearance } from '@/shared/theme';
 
+const CLOSE_EVENTS = [
+  Snackbar.DISMISS_EVENT_TIMEOUT,
+  Snackbar.DISMISS_EVENT_ACTION,
+  Snackbar.DISMISS_EVENT_SWIPE,
+];
+
+let subscription: EventSubscription | undefined;
+
 export const toast: Toast = {
-  show({ message, action, marginBottom }) {
+  show({ message, action, marginBottom, onClose }) {
+    subscription?.remove();
+    subscription = Snackbar.onSnackbarVisibility(({ event }) => {
+      if (CLOSE_EVENTS.includes(event)) onClose?.();
+    });
     Snackbar.show({
       text: message,
-      numberOfLines: 3,
+      numberOfLines: toastAppearance.maxLineCount,
       duration: toastAppearance.durationMs,
       marginBottom,
       textColor: toastAppearance.textColor,

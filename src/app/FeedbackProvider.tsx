@@ -5,13 +5,13 @@ import { Keyboard } from 'react-native';
 import { deferUntilUnlocked, useIsAppLocked } from '@/features/appLock';
 import { ServicesContext, useServices } from '@/shared/services';
 import { useSession } from '@/shared/session';
-import { subscribeToAnchorLayout } from '@/shared/ui';
+import { subscribeToControlMovement } from '@/shared/ui';
 
 import { createToastController } from './toastController';
 
 /**
- * Ends a toast with its screen or session, or when a control moves under it, and keeps toasts and
- * dialogs off the lock screen. Place it inside the NavigationContainer.
+ * Ends a toast with its screen or session, or when controls move, and keeps toasts and dialogs
+ * off the lock screen. Place it inside the NavigationContainer.
  */
 export function FeedbackProvider({ children }: PropsWithChildren) {
   const baseServices = useServices();
@@ -30,7 +30,7 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
 
   useEffect(() => dismissVisible(), [dismissVisible, memberId, isLocked]);
 
-  useEffect(() => subscribeToAnchorLayout(dismissVisible), [dismissVisible]);
+  useEffect(() => subscribeToControlMovement(dismissVisible), [dismissVisible]);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', dismissVisible);

@@ -8,7 +8,7 @@ import { useServices } from '@/shared/services';
 import { useSessionActions } from '@/shared/session';
 import { flushUpdates, pressButton, renderScreen } from '@/shared/testing';
 import { Button } from '@/shared/ui';
-import { notifyAnchorLayout, registerAnchor } from '@/shared/ui/feedback/toastAnchors';
+import { notifyControlMovement, registerAnchor } from '@/shared/ui/feedback/toastAnchors';
 
 import { FeedbackProvider } from '../FeedbackProvider';
 import { SHOW_DELAY_MS } from '../toastController';
@@ -43,20 +43,33 @@ async function showToast() {
   return toast;
 }
 
+async function showToastAboveBar() {
+  const reserveSpace = jest.fn();
+  const measureTop = async () => Dimensions.get('window').height - 200;
+  const unregisterAnchor = registerAnchor({ measureTop, reserveSpace });
+  return { toast: await showToast().finally(unregisterAnchor), reserveSpace };
+}
+
 beforeEach(() => useIsAppLocked.setState(false));
 
 test('a toast appears above the pinned controls', async () => {
-  const unregisterAnchor = registerAnchor(async () => Dimensions.get('window').height - 200);
+  const { toast } = await showToastAboveBar();
 
-  const toast = await showToast().finally(unregisterAnchor);
-
-  expect(toast.show).toHaveBeenCalledWith({ message: 'Sam paid 40', marginBottom: 208 });
+  expect(toast.show).toHaveBeenCalledWith(expect.objectContaining({ marginBottom: 208 }));
 });
 
-test('a toast ends when a pinned control grows under it', async () => {
+test('a toast that closes releases its space', async () => {
+  const { toast, reserveSpace } = await showToastAboveBar();
+
+  jest.mocked(toast.show).mock.lastCall?.[0].onClose?.();
+
+  expect(reserveSpace).toHaveBeenLastCalledWith(0);
+});
+
+test('a toast ends when controls move', async () => {
   const toast = await showToast();
 
-  notifyAnchorLayout();
+  notifyControlMovement();
 
   expect(toast.dismiss).toHaveBeenCalled();
 });

@@ -21,6 +21,8 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
   /** In points from the window's bottom. The app sets it for every toast, from its anchors. */
   marginBottom?: number;
+  /** Called when the toast times out or the user closes it, and not after `dismiss`. */
+  onClose?: () => void;
 }
 
 export interface Toast {

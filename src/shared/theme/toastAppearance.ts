@@ -4,4 +4,5 @@ export const toastAppearance = {
   textColor: '#FFFFFF',
   actionColor: '#4ADE80',
   durationMs: 6000,
+  maxLineCount: 3,
 };

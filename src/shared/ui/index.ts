@@ -21,10 +21,15 @@ export { Tag } from './display/Tag';
 export { Banner } from './feedback/Banner';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorBanner } from './feedback/ErrorBanner';
+export { estimateToastHeight } from './feedback/estimateToastHeight';
 export { Skeleton } from './feedback/Skeleton';
 export { SkeletonRows } from './feedback/SkeletonRows';
-export { ToastAnchor } from './feedback/ToastAnchor';
-export { measureToastMargin, subscribeToAnchorLayout } from './feedback/toastAnchors';
+export {
+  measureToastPlacement,
+  subscribeToControlMovement,
+  type ToastPlacement,
+} from './feedback/toastAnchors';
+export { ToastSlot } from './feedback/ToastSlot';
 export { AmountField } from './fields/AmountField';
 export { ChipGroup } from './fields/ChipGroup';
 export { DateField } from './fields/DateField';

@@ -2,15 +2,15 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { notifyAnchorLayout, registerAnchor } from './toastAnchors';
+import { notifyControlMovement, registerAnchor, type Anchor } from './toastAnchors';
 
-interface ToastAnchorProps {
+interface ToastAnchorProps extends Pick<Anchor, 'reserveSpace'> {
   /** How far a control reaches above the parent, in points. */
   overflowTop?: number;
 }
 
-/** Place it in a pinned bar, button or sheet: a toast then appears above that parent. */
-export function ToastAnchor({ overflowTop = 0 }: ToastAnchorProps) {
+/** A toast appears above its parent. Below a scrolling list, use ToastSlot. */
+export function ToastAnchor({ overflowTop = 0, reserveSpace }: ToastAnchorProps) {
   const navigation = use(NavigationContext);
   const viewRef = useRef<View>(null);
   const lastHeight = useRef(0);
@@ -23,13 +23,13 @@ export function ToastAnchor({ overflowTop = 0 }: ToastAnchorProps) {
         view.measureInWindow((_x, y, _width, height) => resolve(height > 0 ? y : null));
       });
     }
-    return registerAnchor(measureTop);
-  }, [navigation]);
+    return registerAnchor({ measureTop, reserveSpace });
+  }, [navigation, reserveSpace]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden screen reports a height of 0.
     if (layout.height === 0) return;
-    if (layout.height > lastHeight.current) notifyAnchorLayout();
+    if (layout.height > lastHeight.current) notifyControlMovement();
     lastHeight.current = layout.height;
   }
 

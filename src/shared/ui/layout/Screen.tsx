@@ -1,10 +1,13 @@
-import type { PropsWithChildren } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '@/shared/theme';
+import { createStyles, spacing } from '@/shared/theme';
 
 import { ScreenBackground } from './ScreenBackground';
+import { notifyControlMovement } from '../feedback/toastAnchors';
+import { ToastSlot } from '../feedback/ToastSlot';
 
 /**
  * The page background and the top safe area. The inset comes from SafeAreaInsetsContext, so a
@@ -13,11 +16,13 @@ import { ScreenBackground } from './ScreenBackground';
 export function Screen({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasRaisedTab = use(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View onTouchMove={notifyControlMovement} style={[styles.screen, { paddingTop: insets.top }]}>
       <ScreenBackground />
       {children}
+      <ToastSlot bottomInset={hasRaisedTab ? spacing.lg : insets.bottom + spacing.xs} />
     </View>
   );
 }

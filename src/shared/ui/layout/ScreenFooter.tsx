@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '@/shared/theme';
 
 import { SurfaceContext } from './SurfaceContext';
-import { ToastAnchor } from '../feedback/ToastAnchor';
+import { ToastSlot } from '../feedback/ToastSlot';
 
 /** The pinned actions of a stack screen. Covers the bottom safe area and follows the keyboard. */
 export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>) {
@@ -14,13 +14,14 @@ export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' 
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View
-        onLayout={onLayout}
-        style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
-      >
-        <ToastAnchor />
-        <SurfaceContext value="card">{children}</SurfaceContext>
-      </View>
+      <ToastSlot>
+        <View
+          onLayout={onLayout}
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
+        >
+          <SurfaceContext value="card">{children}</SurfaceContext>
+        </View>
+      </ToastSlot>
     </KeyboardStickyView>
   );
 }

@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { createStyles, spacing } from '@/shared/theme';
 
 import { TabBarItem, type TabAppearance } from './TabBarItem';
-import { ToastAnchor } from '../feedback/ToastAnchor';
 
 interface TabBarProps extends BottomTabBarProps {
   /** Keyed by route name. */
@@ -26,7 +25,6 @@ export function TabBar({ tabs, state, descriptors, navigation, insets }: TabBarP
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
     >
-      <ToastAnchor overflowTop={spacing.lg} />
       {state.routes.map((route, index) => {
         const appearance = tabs[route.name];
         if (!appearance) throw new Error(`tabs has no entry for route name=${route.name}`);

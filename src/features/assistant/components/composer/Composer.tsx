@@ -9,7 +9,7 @@ import { CaptureFailureBanner, PhotoFailureBanner, usePhotoPicker } from '@/feat
 import { useIsOnline } from '@/shared/outbox';
 import { useIsSubscriptionExpired } from '@/shared/session';
 import { createStyles } from '@/shared/theme';
-import { ActionMenu, Banner, ToastAnchor } from '@/shared/ui';
+import { ActionMenu, Banner, ToastSlot } from '@/shared/ui';
 import type { DraftContent } from '@/shared/uploads';
 
 import { MessageInput } from './MessageInput';
@@ -45,52 +45,57 @@ export function Composer({ text, onChangeText, onSend }: ComposerProps) {
 
   if (isExpired && !voiceNote.isRecording) {
     return (
-      <View style={styles.composer}>
-        <Banner
-          tone="warning"
-          icon="lock-closed"
-          message={t('composer.expired')}
-          action={{ label: t('billing:subscribe'), onPress: () => navigation.navigate('Paywall') }}
-        />
-      </View>
+      <ToastSlot>
+        <View style={styles.composer}>
+          <Banner
+            tone="warning"
+            icon="lock-closed"
+            message={t('composer.expired')}
+            action={{
+              label: t('billing:subscribe'),
+              onPress: () => navigation.navigate('Paywall'),
+            }}
+          />
+        </View>
+      </ToastSlot>
     );
   }
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: tabBarHeight + RAISED_TAB_CLEARANCE }}
-      style={styles.composer}
-    >
-      <ToastAnchor />
-      {!isOnline && (
-        <Banner tone="info" icon="cloud-offline-outline" message={t('composer.offline')} />
-      )}
-      <PhotoFailureBanner picker={photoPicker} />
-      {voiceNote.failure && (
-        <CaptureFailureBanner
-          device="microphone"
-          failure={voiceNote.failure}
-          onDismiss={voiceNote.dismissFailure}
-        />
-      )}
-      <View style={styles.bar}>
-        {voiceNote.isRecording && <RecordingHint />}
-        {voiceNote.isRecording ? (
-          <RecordingBar
-            getInputLevel={voiceNote.getInputLevel}
-            onSend={voiceNote.sendRecording}
-            onDiscard={voiceNote.discardRecording}
-          />
-        ) : (
-          <MessageInput
-            text={text}
-            onChangeText={onChangeText}
-            onSend={sendText}
-            onAddPhoto={() => setIsPhotoMenuOpen(true)}
-            onRecord={voiceNote.startRecording}
-          />
-        )}
-      </View>
+    <KeyboardStickyView offset={{ opened: tabBarHeight + RAISED_TAB_CLEARANCE }}>
+      <ToastSlot>
+        <View style={styles.composer}>
+          {!isOnline && (
+            <Banner tone="info" icon="cloud-offline-outline" message={t('composer.offline')} />
+          )}
+          <PhotoFailureBanner picker={photoPicker} />
+          {voiceNote.failure && (
+            <CaptureFailureBanner
+              device="microphone"
+              failure={voiceNote.failure}
+              onDismiss={voiceNote.dismissFailure}
+            />
+          )}
+          <View style={styles.bar}>
+            {voiceNote.isRecording && <RecordingHint />}
+            {voiceNote.isRecording ? (
+              <RecordingBar
+                getInputLevel={voiceNote.getInputLevel}
+                onSend={voiceNote.sendRecording}
+                onDiscard={voiceNote.discardRecording}
+              />
+            ) : (
+              <MessageInput
+                text={text}
+                onChangeText={onChangeText}
+                onSend={sendText}
+                onAddPhoto={() => setIsPhotoMenuOpen(true)}
+                onRecord={voiceNote.startRecording}
+              />
+            )}
+          </View>
+        </View>
+      </ToastSlot>
       <ActionMenu
         isVisible={isPhotoMenuOpen}
         title={t('composer.addPhoto')}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Cheque } from '@/shared/outbox';
 import { useBusiness } from '@/shared/session';
 import { createStyles } from '@/shared/theme';
-import { Amount, Button, ButtonRow, DetailRow, ToastAnchor } from '@/shared/ui';
+import { Amount, Button, ButtonRow, DetailRow, ToastSlot } from '@/shared/ui';
 
 import { useClearCheques } from '../../hooks/useClearCheques';
 import { useUpdateCheques } from '../../hooks/useUpdateCheques';
@@ -24,29 +24,30 @@ export function SelectionBar({ cheques, onSaved }: SelectionBarProps) {
   const inHandCheques = cheques.filter(({ location }) => location === 'in_hand');
 
   return (
-    <View style={styles.bar}>
-      <ToastAnchor />
-      <DetailRow
-        label={t('selection.count', { chequeCount: cheques.length })}
-        value={<Amount amount={sumCheques(cheques)} currency={currency} align="end" />}
-      />
-      <ButtonRow>
-        <Button
-          size="small"
-          label={t('clear.action')}
-          isDisabled={cheques.length === 0}
-          onPress={() => clearCheques(cheques)}
+    <ToastSlot>
+      <View style={styles.bar}>
+        <DetailRow
+          label={t('selection.count', { chequeCount: cheques.length })}
+          value={<Amount amount={sumCheques(cheques)} currency={currency} align="end" />}
         />
-        <Button
-          size="small"
-          variant="tinted"
-          tone="cheque"
-          label={t('deposit.action')}
-          isDisabled={inHandCheques.length === 0}
-          onPress={() => depositCheques(inHandCheques)}
-        />
-      </ButtonRow>
-    </View>
+        <ButtonRow>
+          <Button
+            size="small"
+            label={t('clear.action')}
+            isDisabled={cheques.length === 0}
+            onPress={() => clearCheques(cheques)}
+          />
+          <Button
+            size="small"
+            variant="tinted"
+            tone="cheque"
+            label={t('deposit.action')}
+            isDisabled={inHandCheques.length === 0}
+            onPress={() => depositCheques(inHandCheques)}
+          />
+        </ButtonRow>
+      </View>
+    </ToastSlot>
   );
 }
 
