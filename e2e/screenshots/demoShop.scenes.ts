@@ -3,7 +3,7 @@ import { DEMO_CUSTOMER_NAME, DEMO_OWNER, test } from './support/fixtures';
 test.describe('demo shop', () => {
   test('ledger', async ({ startApp }) => {
     const app = await startApp(DEMO_OWNER);
-    await app.waitForText(DEMO_CUSTOMER_NAME);
+    await app.waitForHistory();
     await app.captureScene('ledger');
     await app.tapButtons('ledger:listOptions.title');
     await app.captureScene('ledger-options');
@@ -17,6 +17,8 @@ test.describe('demo shop', () => {
     await app.tapButtons('common:back', /\+.*₪/);
     await app.captureScene('entry');
     await app.tapButtons('common:back', 'common:back');
+    await app.waitForText('account:safety.title');
+    await app.captureScene('ledger-safety');
     await app.fillField('ledger:search.label', 'Zacharias');
     await app.captureScene('ledger-no-result');
   });

@@ -29,7 +29,7 @@ test.describe('long content', () => {
     const server = { url: apiUrl, databaseUrl: String(process.env.SCENE_DATABASE_URL) };
     const owner = await createLargeBusiness(server, { customerCount: 400, entryCount: 12_000 });
     const app = await startApp(owner);
-    await app.waitForText('account:safety.title');
+    await app.waitForText(/^Customer/);
     await app.captureScene('ledger-large');
     await app.tapButtons('insights:title');
     await app.captureScene('insights-large');
@@ -81,5 +81,6 @@ test.describe('long content', () => {
     const app = await startApp();
     await page.goto(await fetchStatementUrl(content.owner, content.customerId));
     await app.captureScene('statement-long');
+    await app.captureScene('statement-long-scrolled', { isScrolled: true });
   });
 });

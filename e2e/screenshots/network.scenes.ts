@@ -16,7 +16,7 @@ for (const state of ['loading', 'error', 'offline'] as const) {
 
     test('with a stored ledger', async ({ startApp }) => {
       const app = await startApp(DEMO_OWNER);
-      await app.waitForText(DEMO_CUSTOMER_NAME);
+      await app.waitForHistory();
       await app.setNetworkState(state);
       await app.tapButtons('insights:title');
       await app.captureScene(`insights-${state}`, { isLoading });

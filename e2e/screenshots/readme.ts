@@ -4,11 +4,10 @@ const OUTPUT_DIRECTORY = 'docs/screenshots';
 
 test('English', async ({ startApp }) => {
   const app = await startApp(DEMO_OWNER);
-  await app.waitForText('account:safety.title');
-  await app.tapButtons('common:dismiss');
+  await app.waitForHistory();
   await app.saveScreenshot(`${OUTPUT_DIRECTORY}/ledger.png`);
   await app.openTab('cheques');
-  await app.tapButtons('cheques:notifications.banner.turnOn', /^Allow$/);
+  await app.tapButtons('common:dismiss');
   await app.saveScreenshot(`${OUTPUT_DIRECTORY}/cheques.png`);
   await app.openTab('ledger');
   await app.tapButtons(DEMO_CUSTOMER_NAME, 'ledger:addEntry.payment');
@@ -21,6 +20,7 @@ test.describe(() => {
 
   test('Arabic', async ({ startApp }) => {
     const app = await startApp(DEMO_OWNER);
+    await app.waitForHistory();
     await app.tapButtons(/^أبو خالد/);
     await app.getControl('button', /\+.*₪/).waitFor();
     await app.saveScreenshot(`${OUTPUT_DIRECTORY}/customer-arabic.png`);

@@ -61,6 +61,21 @@ test('interrupted upload', async ({ startApp, page, apiUrl, owner }) => {
   await app.captureScene('sync-upload-interrupted');
 });
 
+test('upload quota', async ({ startApp, page, apiUrl, owner }) => {
+  await createCustomer(owner, CUSTOMER);
+  const json = { code: 'rate_limited', message: 'simulated quota', retryAfterSeconds: 3600 };
+  await page.route(`${apiUrl}/media`, (route) => route.fulfill({ status: 429, json }));
+  const app = await startApp(owner);
+  await recordWithPhoto(app, 'debt', '250');
+  await app.tapButtons(/^Samir Mansour/, /\+.*₪/);
+  await app.waitForText('media:waitingForQuota');
+  await app.captureScene('entry-upload-quota', { isScrolled: true });
+  await app.tapButtons('common:back', 'common:back');
+  await app.openTab('settings');
+  await app.tapButtons('sync:title');
+  await app.captureScene('sync-upload-quota');
+});
+
 test('first download', async ({ startApp, page }) => {
   await page.route(/\/entries\?/, ROUTE_HANDLERS.loading);
   const app = await startApp(DEMO_OWNER);

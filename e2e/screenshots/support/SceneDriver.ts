@@ -74,6 +74,11 @@ export class SceneDriver {
     return this.page.getByText(this.getPattern(label)).filter({ visible: true }).first().waitFor();
   }
 
+  async waitForHistory() {
+    await this.waitForText('ledger:swipeHint');
+    await this.getControl('progressbar', 'sync:status.downloading').waitFor({ state: 'hidden' });
+  }
+
   waitForToastToClose() {
     return this.page.getByTestId('toast').waitFor({ state: 'hidden' });
   }
