@@ -19,6 +19,8 @@ interface PagedSectionListProps<Item> {
   header: ReactNode;
   emptyState: ReactElement | null;
   offlineMessage?: string;
+  /** How many rows fill the screen below `header`. */
+  initialRowCount?: number;
 }
 
 /** A paged list in titled cards, with its loading, empty, offline and error states. */
@@ -31,12 +33,14 @@ export function PagedSectionList<Item extends { id: string }>({
   header,
   emptyState,
   offlineMessage,
+  initialRowCount = 9,
 }: PagedSectionListProps<Item>) {
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
   // Read while rendering, because a query reports changes only of the fields that were read.
   const { isRefetching } = query;
+  const initialSectionCount = groupIntoSections(items.slice(0, initialRowCount), getGroup).length;
 
   async function handleEndReached() {
     if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
@@ -96,6 +100,8 @@ export function PagedSectionList<Item extends { id: string }>({
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      // Each section's header and footer count as items.
+      initialNumToRender={initialRowCount + 2 * initialSectionCount}
       windowSize={5}
       contentContainerStyle={contentStyle}
     />

@@ -21,6 +21,8 @@ import { HistoryRow } from '../components/detail/HistoryRow';
 import { OwnerActions } from '../components/detail/OwnerActions';
 import { MissingCustomer } from '../components/MissingCustomer';
 
+const ROW_COUNT_BELOW_CARD = 5;
+
 export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'CustomerDetail'>) {
   const { customerId } = route.params;
   const { t } = useTranslation('ledger');
@@ -96,6 +98,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
           </View>
         }
         emptyState={renderEmptyState()}
+        initialRowCount={searchText === null ? ROW_COUNT_BELOW_CARD : undefined}
       />
       {searchText === null && <AddEntryFooter customerId={customer.id} />}
     </Screen>
