@@ -29,7 +29,7 @@ class DateMatch:
     due_date: date | None
     end_index: int
     is_relative: bool = False
-    form: Literal["calendar_day", "weekday", "day_of_month"] = "calendar_day"
+    form: Literal["calendar_day", "weekday", "next_weekday", "day_of_month"] = "calendar_day"
 
 
 def parse_past_date(text: str, today: date) -> date | None:
@@ -146,8 +146,10 @@ def _match_weekday(tokens: Sequence[Token], index: int, today: date) -> DateMatc
     # In "Friday next week", the tense belongs to the week.
     has_period = tense is not None and match_phrase("periods", tokens, tense.end_index) is not None
     if tense and tense.meaning in {"past", "future"} and not has_period:
-        day = previous_day if tense.meaning == "past" else next_day
-        return DateMatch(day, day, max(tense.end_index, weekday.end_index), is_relative=True)
+        end_index = max(tense.end_index, weekday.end_index)
+        if tense.meaning == "past":
+            return DateMatch(previous_day, previous_day, end_index, is_relative=True)
+        return DateMatch(next_day, next_day, end_index, is_relative=True, form="next_weekday")
     return DateMatch(
         today - timedelta(days=days_since), next_day, weekday.end_index, form="weekday"
     )

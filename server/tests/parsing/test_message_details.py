@@ -123,3 +123,15 @@ def test_sunday_of_last_week_is_offered_for_both_starts_of_the_week():
 
 def test_promise_for_a_weekday_of_next_week_skips_this_week():
     assert parse_transaction("Sam will pay Thursday next week").due_date == date(2027, 2, 18)
+
+
+def test_name_of_todays_weekday_is_offered_for_both_weeks():
+    choices = parse_transaction("Sam paid 50 on Wednesday").choices
+
+    assert [choice.value for choice in choices] == [date(2027, 2, 3), date(2027, 2, 10)]
+
+
+def test_next_weekday_within_this_week_is_offered_for_both_weeks():
+    choices = parse_transaction("Sam will pay next Friday").choices
+
+    assert [choice.value for choice in choices] == [date(2027, 2, 12), date(2027, 2, 19)]

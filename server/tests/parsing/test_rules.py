@@ -6,6 +6,7 @@ import pytest
 from dueleaf.parsing import messages
 from dueleaf.parsing.messages.matcher import load_rules
 from dueleaf.parsing.messages.tags import TagKind
+from dueleaf.parsing.transaction import TYPES_BY_MEANING
 from dueleaf.parsing.vocabulary import list_phrases
 from tests.support.messages import parse_transactions
 
@@ -29,12 +30,14 @@ def test_patterns_use_only_labels_that_a_tag_can_have():
         for pattern in (rule.pattern, rule.unless or "", *rule.requires)
     ]
     source = "".join(path.read_text() for path in Path(messages.__file__).parent.glob("*.py"))
+    meanings = [*TYPES_BY_MEANING, "no_fact", "unclear"]
     labels = {
         *TagKind,
         *re.findall(r'"(\w+)"', source),
         *(feature for _, feature in list_phrases("features")),
         *(label for _, rule in RULES for label in rule.result.split()),
-        *(f"{prefix}_{kind}" for prefix in ("starts", "mistyped", "after") for kind in TagKind),
+        *(f"{prefix}_{kind}" for prefix in ("starts", "mistyped") for kind in TagKind),
+        *(f"{prefix}_{meaning}" for prefix in ("means", "after") for meaning in meanings),
         *("weekday", "day_of_month"),
     }
 

@@ -15,8 +15,10 @@ SHAPES = {
     "latin": re.compile(r"[ -~]+"),
     "short": re.compile(r"[A-Za-z]{1,2}"),
     "alphanumeric": re.compile(r"[A-Z]\d"),
-    "verb_form": re.compile(r"[a-z]{4,}(ed|ing)"),
     "definite": re.compile(r"ال.+"),
+    "dual": re.compile(r".{2,}ين"),
+    "phrase": re.compile(r".+ .+"),
+    "round": re.compile(r"\d+0"),
     "digits": re.compile(r"\d+"),
     "identifier": re.compile(r"0\d[\d-]*|\d{9,}"),
     "serial": re.compile(r"\d{4,}(?!00)\d\d"),
@@ -42,6 +44,8 @@ def list_labels(tag: Tag, today: date) -> set[str]:
     labels |= list_features(*(token.text for token in tokens))
     if not any(map(str.isalnum, tag.message[: tag.start])):
         labels.add("first")
+    if tag.kind is TagKind.RELATIVE:
+        labels.add("kin")
     if text.istitle():
         labels.add("capitalized")
     if match_phrase("dual_currencies", tokens, 0):

@@ -7,7 +7,7 @@ regular expression over that text.
 import re
 import tomllib
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 from importlib.resources import files
 
@@ -65,6 +65,8 @@ def find_result(stage: str, tags: Sequence[Tag]) -> str | None:
 
 def _apply_result(result: str, tags: Sequence[Tag]) -> list[Tag]:
     first_label, *other_labels = result.split()
+    if first_label.startswith("-"):
+        return [replace(tag, labels=tag.labels - {first_label[1:]}) for tag in tags]
     if first_label in list(TagKind):
         return [merge_tags(tags, TagKind(first_label)).add_labels(*other_labels)]
     return [tag.add_labels(first_label, *other_labels) for tag in tags]

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dueleaf.core.categories import PaymentMethod
 from dueleaf.parsing.messages.matcher import find_result
 from dueleaf.parsing.messages.tags import Tag, TagKind, has_tag
+from dueleaf.parsing.transaction import MAX_CHOICE_COUNT, Choice
 
 # What each word records, by the customer's role. A missing role, as in "I paid Sam" or "bought
 # from Sam", records nothing: the ledger has no entry for what the business owes.
@@ -26,6 +27,18 @@ _MEANINGS = {
     TagKind.PAYMENT: {"subject": "payment", "source": "payment"},
     TagKind.CHEQUE: {"subject": "payment", "source": "payment"},
 }
+# A card without a type offers the meaning that lacks evidence, and those that its words suggest.
+_LABELS_BY_TYPE_CHOICE = {
+    "cheque_bounce": ["bounce"],
+    "cheque_clear": ["clearance"],
+    "promise": ["pledge"],
+    "cheque": ["cheque"],
+    "return": ["return", "return_noun", "crediting", "source"],
+    "debt": [],
+    "payment": [],
+    "discount": ["discount", "discounting", "crediting"],
+    "opening_credit": [],
+}
 
 
 def find_meaning(tags: Sequence[Tag], role: str, previous_meaning: str) -> str:
@@ -40,6 +53,14 @@ def find_meaning(tags: Sequence[Tag], role: str, previous_meaning: str) -> str:
     if TagKind.CHEQUE in kinds:
         return "cheque" if meanings == {"payment"} and TagKind.RETURN not in kinds else "unclear"
     return meanings.pop() if len(meanings) == 1 else "unclear"
+
+
+def list_type_choices(tags: Sequence[Tag]) -> list[Choice]:
+    return [
+        Choice("type", meaning)
+        for meaning, labels in _LABELS_BY_TYPE_CHOICE.items()
+        if has_tag(tags, f"means_{meaning}", *labels)
+    ][:MAX_CHOICE_COUNT]
 
 
 def find_payment_method(tags: Sequence[Tag]) -> PaymentMethod | None:

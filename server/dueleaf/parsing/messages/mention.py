@@ -1,9 +1,9 @@
 """Finds the customers that a clause names."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from dueleaf.parsing.customers import MAX_SUGGESTION_COUNT, CustomerMatch, CustomerMatcher
+from dueleaf.parsing.messages.readings import Reading
 from dueleaf.parsing.messages.tags import Tag, select_tags
 
 
@@ -13,15 +13,13 @@ class Mention:
     match: CustomerMatch = field(default_factory=CustomerMatch)
 
 
-def list_mentions(tags: Sequence[Tag], matcher: CustomerMatcher) -> list[Mention]:
+def list_mentions(reading: Reading, matcher: CustomerMatcher) -> list[Mention]:
     """Return one mention for each card of the clause: two for "Mike and Priya paid 50 each"."""
-    name_tags, other_tags = select_tags(tags, "name"), select_tags(tags, "other_name")
-    if not name_tags:
-        return [Mention()]
-    if other_tags and not select_tags(tags, "per_name"):
-        names = [_get_name(tag) for tag in name_tags + other_tags[:MAX_SUGGESTION_COUNT]]
-        return [Mention(None, _suggest_customers(names, matcher))]
-    return [_match_name(tag, matcher) for tag in select_tags(tags, "name", "other_name")]
+    name_tags = select_tags(reading.tags, "name", "other_name")
+    if "customer" in reading.evidence:
+        return [_match_name(tag, matcher) for tag in name_tags]
+    people = [*name_tags, *select_tags(reading.tags, "customer")][:MAX_SUGGESTION_COUNT]
+    return [Mention(None, _suggest_customers(list(map(_get_name, people)), matcher))]
 
 
 def _get_name(tag: Tag) -> str:

@@ -1,7 +1,7 @@
-"""Builds the transactions of each clause of a message."""
+"""Builds the transactions of a message. A value without evidence is only offered as a choice."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import date
 from itertools import groupby, islice, takewhile
 
@@ -9,10 +9,10 @@ from dueleaf.core.fields import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from dueleaf.parsing.customers import CustomerMatcher, KnownCustomer
 from dueleaf.parsing.messages.amount import find_amount, list_amount_choices
 from dueleaf.parsing.messages.clause_dates import list_due_dates, list_entry_dates
-from dueleaf.parsing.messages.clauses import split_clauses
-from dueleaf.parsing.messages.matcher import apply_rules, find_matches, find_result
-from dueleaf.parsing.messages.meaning import find_meaning, find_payment_method
+from dueleaf.parsing.messages.matcher import apply_rules
+from dueleaf.parsing.messages.meaning import find_payment_method, list_type_choices
 from dueleaf.parsing.messages.mention import list_mentions
+from dueleaf.parsing.messages.readings import Reading, read_lines
 from dueleaf.parsing.messages.sections import Section, remove_list_markers, split_sections
 from dueleaf.parsing.messages.tagging import Tagger
 from dueleaf.parsing.messages.tags import Tag, TagKind, has_tag, merge_tags, select_tags
@@ -20,16 +20,6 @@ from dueleaf.parsing.text import normalize_digits, remove_format_characters
 from dueleaf.parsing.transaction import TYPES_BY_MEANING, Choice, ParsedTransaction
 
 MAX_TRANSACTION_COUNT = 100
-
-
-@dataclass(frozen=True)
-class _Defaults:
-    """What a clause may leave out because an earlier one said it."""
-
-    name_tags: Sequence[Tag] = ()
-    role: str = "subject"
-    meaning: str = "unclear"
-    entry_dates: Sequence[date] = ()
 
 
 def parse_message(
@@ -56,31 +46,19 @@ def _parse_section(
     section: Section, matcher: CustomerMatcher, today: date
 ) -> Iterator[ParsedTransaction]:
     shares_date = _opens_with_date(section)
-    defaults = _Defaults()
-    for clause in split_clauses(section.tags):
-        if has_tag(clause[:1], "newline"):
-            defaults = _carry_to_next_line(defaults, clause, section.has_heading)
-        tags, remark = _label_fields(clause, defaults)
-        role = find_result("roles", tags) or "subject"
-        has_same_role = role in ("subject", defaults.role) or has_tag(tags, "inherited")
-        # A question or a reversal in the remark withdraws the whole clause.
-        withdrawals = select_tags(remark, "question", "reversal")
-        meaning = find_meaning(
-            tags + withdrawals, role, defaults.meaning if has_same_role else "unclear"
-        )
-        entry_dates = list_entry_dates(tags, today) or defaults.entry_dates
-        if meaning in ("no_fact", "promise", "balance_question"):
-            entry_dates = []
-        transaction = _build_transaction(tags, remark, meaning, entry_dates, today)
-        for mention in list_mentions(tags, matcher):
-            yield replace(
-                transaction,
-                customer_name=mention.name and mention.name[:MAX_NAME_LENGTH],
-                customer_id=mention.match.customer_id,
-                suggested_customer_ids=mention.match.suggested_customer_ids,
-            )
-        name_tags = select_tags(tags, "name", "other_name")
-        defaults = _Defaults(name_tags, role, meaning, entry_dates if shares_date else ())
+    shared_dates: list[date] = []
+    for line in read_lines(section):
+        for reading in line:
+            entry_dates = list_entry_dates(reading, line, shared_dates, today)
+            transaction = _build_transaction(reading, entry_dates, today)
+            for mention in list_mentions(reading, matcher):
+                yield replace(
+                    transaction,
+                    customer_name=mention.name and mention.name[:MAX_NAME_LENGTH],
+                    customer_id=mention.match.customer_id,
+                    suggested_customer_ids=mention.match.suggested_customer_ids,
+                )
+            shared_dates = entry_dates if shares_date else []
 
 
 def _opens_with_date(section: Section) -> bool:
@@ -92,64 +70,37 @@ def _opens_with_date(section: Section) -> bool:
     return has_tag(list(opening), "date")
 
 
-def _carry_to_next_line(defaults: _Defaults, clause: list[Tag], has_heading: bool) -> _Defaults:
-    """Keep the customer for a line like "paid 200", and the type and date under a heading."""
-    if not has_tag(clause[1:2], "conjunction", "direction"):
-        defaults = replace(defaults, name_tags=(), role="subject")
-    return defaults if has_heading else _Defaults(defaults.name_tags, defaults.role)
-
-
-def _label_fields(clause: list[Tag], defaults: _Defaults) -> tuple[list[Tag], list[Tag]]:
-    """Return the labelled tags of the transaction, and the tags of the remark after it."""
-    clause = apply_rules("remarks", clause)
-    tags = [tag for tag in clause if not tag.has_label("remark")]
-    if tags and defaults.meaning == "cheque" and not has_tag(tags, "direction"):
-        tags.append(Tag(TagKind.CHEQUE, tags[-1].message, tags[-1].end, tags[-1].end))
-    tags = apply_rules("fields", tags)
-    if name_match := next(find_matches("names", tags), None):
-        result, span = name_match
-        name = tags[span.start].add_labels("name")
-        if result == "name_or_goods" and defaults.name_tags:
-            name = replace(name, alternative_name=defaults.name_tags[0].text)
-        tags[span] = [name]
-    else:
-        labels = ["inherited"] if defaults.role == "subject" else ["inherited", "former_object"]
-        tags = [*(tag.add_labels(*labels) for tag in defaults.name_tags), *tags]
-    return apply_rules("amounts", apply_rules("parties", tags)), select_tags(clause, "remark")
-
-
-def _build_transaction(
-    tags: list[Tag], remark: list[Tag], meaning: str, entry_dates: Sequence[date], today: date
-) -> ParsedTransaction:
-    transaction_type, category = TYPES_BY_MEANING.get(meaning, (None, None))
-    amount = find_amount(tags)
-    is_cheque_due = has_tag(tags, "cheque") and (meaning != "no_fact" or has_tag(tags, "due"))
-    due_dates = list_due_dates(tags, today) if is_cheque_due or meaning == "promise" else []
+def _build_transaction(reading: Reading, entry_dates: list[date], today: date) -> ParsedTransaction:
+    tags = [tag for tag in reading.tags if not tag.has_label("remark")]
+    meaning, evidence = reading.meaning, reading.evidence
+    is_type_known = meaning in TYPES_BY_MEANING and "type" in evidence
+    transaction_type, category = TYPES_BY_MEANING[meaning] if is_type_known else (None, None)
+    amount = find_amount(tags) if "amount" in evidence else None
+    due_dates = list_due_dates(tags, today) if has_tag(tags, "cheque", "means_promise") else []
+    due_date = due_dates[0] if len(due_dates) == 1 and "due_date" in evidence else None
     banks, numbers = select_tags(tags, "cheque_bank"), select_tags(tags, "cheque_number")
 
     choices = [] if amount else list_amount_choices(tags)
-    if len(entry_dates) > 1:
-        choices += [Choice("occurred_on", day) for day in entry_dates]
-    if len(due_dates) > 1:
-        choices += [Choice("due_date", day) for day in due_dates]
-    if meaning == "unexplained_credit":
-        choices += [Choice("type", value) for value in ("return", "payment", "discount")]
+    choices += [Choice("occurred_on", day) for day in entry_dates if len(entry_dates) > 1]
+    choices += [] if due_date else [Choice("due_date", day) for day in due_dates]
+    choices += [] if is_type_known else list_type_choices(tags)
 
     used_labels = ["name", "other_name", "cheque_bank", "cheque_number"]
     used_labels += ["term", "stated_total", "deduction", "cents"] if amount else []
     used_labels += ["entry_date", "week_of_date"] if len(entry_dates) == 1 else []
-    used_labels += ["due_date", "week_of_date"] if len(due_dates) == 1 else []
+    used_labels += ["due_date", "week_of_date"] if due_date else []
+    note = _build_note(tags, select_tags(reading.tags, "remark"), used_labels)
     return ParsedTransaction(
         type=transaction_type,
         category=category,
-        payment_method=find_payment_method(tags) if meaning == "payment" else None,
+        payment_method=find_payment_method(tags) if "method" in evidence else None,
         amount=amount.value if amount else None,
         calculation=amount.calculation if amount else None,
-        note=_build_note(tags, remark, used_labels)[:MAX_NOTE_LENGTH] or None,
+        note=note[:MAX_NOTE_LENGTH] or None,
         occurred_on=entry_dates[0] if len(entry_dates) == 1 else None,
         bank=banks[-1].text[:MAX_NAME_LENGTH] if banks else None,
         number=normalize_digits(numbers[0].text) if len(numbers) == 1 else None,
-        due_date=due_dates[0] if len(due_dates) == 1 else None,
+        due_date=due_date,
         choices=tuple(choices),
         has_foreign_amount=has_tag(tags, "foreign"),
     )

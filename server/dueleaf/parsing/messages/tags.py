@@ -104,6 +104,7 @@ KINDS_BY_GROUP = {
     "money": {"number", "currency"},
     "numeric": {"number", "numeral"},
     "goods": {"word", "detail"},
+    "product": {"word", "detail", "unit", "numeral"},
     "person": {"customer", "word", "relative"},
     "surname": {"detail", "method", "unit", "bank_name", "title"},
     "content": {"word", "detail", "method", "number", "numeral", "unit", "each", "vague", "date"}
@@ -159,4 +160,4 @@ def has_tag(tags: Sequence[Tag], *labels: str) -> bool:
 def merge_tags(tags: Sequence[Tag], kind: TagKind) -> Tag:
     """Return one tag for the consecutive `tags`, with the labels and the value of the first."""
     tag = replace(tags[0], kind=kind, end=tags[-1].end)
-    return tag.add_labels("merged") if len(tags) > 1 else tag
+    return tag.add_labels(*("merged", "long")[: len(tags) - 1])

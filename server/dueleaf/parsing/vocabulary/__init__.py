@@ -92,7 +92,8 @@ def split_prefix(token: Token) -> tuple[str, Token] | None:
         rest = token.text.removeprefix(prefix)
         if 1 < len(rest) < len(token.text) <= _MAX_PREFIXED_WORD_LENGTH:
             # After ل, the Arabic article loses its alef: للحاج is ل + الحاج.
-            text = f"ا{rest}" if token.text.startswith("لل") else rest
+            has_article = token.text.startswith("لل") and not find_meaning("unprefixed_names", rest)
+            text = f"ا{rest}" if has_article else rest
             return meaning, Token(text, token.start + len(prefix), token.end)
     return None
 
