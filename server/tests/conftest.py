@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from dataclasses import replace
 from datetime import UTC, datetime
 
@@ -44,6 +45,12 @@ async def database(settings):
 @pytest.fixture(autouse=True)
 def lower_bcrypt_cost(monkeypatch):
     monkeypatch.setattr("dueleaf.auth.codes.BCRYPT_COST", 4)
+
+
+@pytest.fixture
+def disable_write_queue(database, monkeypatch):
+    """Let every write reach PostgreSQL at once, as if each came from another process."""
+    monkeypatch.setattr(database.write_queue, "acquire", lambda _key, _timeout_ms: nullcontext())
 
 
 @pytest.fixture

@@ -1,3 +1,4 @@
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import NullPool, create_engine, text
@@ -12,28 +13,31 @@ CHECKS_QUERY = text("""
 """)
 
 
+@pytest.fixture
+def engine(settings):
+    return create_engine(build_driver_url(str(settings.database_url)), poolclass=NullPool)
+
+
 def test_openapi_file_is_current():
     is_current = OPENAPI_PATH.read_text(encoding="utf-8") == render_openapi()
 
     assert is_current, "run `npm run generate:api`"
 
 
-def test_migrations_match_the_models(settings):
-    engine = create_engine(build_driver_url(str(settings.database_url)), poolclass=NullPool)
-
+def test_migrations_match_the_models(engine):
     with engine.connect() as connection:
         differences = compare_metadata(MigrationContext.configure(connection), load_metadata())
 
     assert differences == []
 
 
-async def test_migrations_have_the_check_constraints_of_the_models(database):
+def test_migrations_have_the_check_constraints_of_the_models(engine):
     """Alembic does not compare their expressions, which also list the values of each enum."""
-    async with database.write_pool.connect() as connection:
-        migrated = await connection.execute(CHECKS_QUERY, {"schema": "public"})
-        await connection.execute(text("CREATE SCHEMA models; SET LOCAL search_path = models"))
+    with engine.connect() as connection:
+        migrated = connection.execute(CHECKS_QUERY, {"schema": "public"})
+        connection.execute(text("CREATE SCHEMA models; SET LOCAL search_path = models"))
 
-        await connection.run_sync(load_metadata().create_all)
+        load_metadata().create_all(connection)
 
-        declared = await connection.execute(CHECKS_QUERY, {"schema": "models"})
+        declared = connection.execute(CHECKS_QUERY, {"schema": "models"})
         assert set(migrated) == set(declared)

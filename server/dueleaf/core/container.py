@@ -5,7 +5,6 @@ from dueleaf.core.chat import ChatChannel
 from dueleaf.core.clock import Clock
 from dueleaf.core.concurrency_limiter import ConcurrencyLimiter
 from dueleaf.core.database import Database
-from dueleaf.core.locks import KeyedLock
 from dueleaf.core.process_pool import ProcessPool
 from dueleaf.core.protocols import (
     AppleIdentity,
@@ -34,7 +33,6 @@ class Container:
     parser_pool: ProcessPool = field(default_factory=lambda: ProcessPool(PARSER_POOL_SIZE))
     concurrency_limiter: ConcurrencyLimiter = field(default_factory=ConcurrencyLimiter)
     rate_limiter: RateLimiter = field(default_factory=RateLimiter)
-    business_locks: KeyedLock = field(default_factory=KeyedLock)
     # Once it is set, jobs finish the work that they hold and claim no more.
     stop_requested: asyncio.Event = field(default_factory=asyncio.Event)
     media_storage: MediaStorage

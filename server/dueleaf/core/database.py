@@ -25,10 +25,10 @@ from sqlalchemy import (
 )
 from sqlalchemy.engine.interfaces import DBAPIConnection, IsolationLevel
 from sqlalchemy.exc import DisconnectionError
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 
 from dueleaf.core.errors import NotFoundError
-from dueleaf.core.locks import acquire_within
+from dueleaf.core.locks import KeyedLock, acquire_within
 from dueleaf.core.models import Base, BusinessRecord
 from dueleaf.core.settings import DatabaseSettings
 
@@ -51,72 +51,65 @@ def _discard_if_closed(connection: DBAPIConnection, _record: object, _proxy: obj
         raise DisconnectionError("the database closed an idle connection")
 
 
-class ConnectionPool:
-    """Hands out connections first in, first out."""
-
-    def __init__(self, settings: DatabaseSettings, default_isolation_level: IsolationLevel) -> None:
-        self._settings = settings
-        self._engine = create_async_engine(
-            build_driver_url(str(settings.database_url)),
-            connect_args={"connect_timeout": 5},
-            pool_size=settings.database_pool_size,
-            max_overflow=0,
-            isolation_level=default_isolation_level,
-            skip_autocommit_rollback=True,
-            hide_parameters=True,
-        )
-        event.listen(self._engine.sync_engine, "connect", self._configure_connection)
-        event.listen(self._engine.sync_engine, "checkout", _discard_if_closed)
-        # In the engine's own queue, newcomers can overtake a task indefinitely.
-        self._queue = asyncio.Semaphore(settings.database_pool_size)
-
-    @asynccontextmanager
-    async def connect(self, **execution_options: str | bool) -> AsyncIterator[AsyncConnection]:
-        async with (
-            acquire_within(self._queue, QUEUE_TIMEOUT_MS, "a database connection"),
-            self._engine.connect() as connection,
-        ):
-            if execution_options:
-                await connection.execution_options(**execution_options)
-            yield connection
-
-    @asynccontextmanager
-    async def begin(self, **execution_options: str | bool) -> AsyncIterator[AsyncSession]:
-        async with (
-            self.connect(**execution_options) as connection,
-            AsyncSession(connection, expire_on_commit=False) as session,
-            session.begin(),
-        ):
-            yield session
-
-    async def close(self) -> None:
-        await self._engine.dispose()
-
-    def _configure_connection(self, connection: DBAPIConnection, _record: object) -> None:
+def _create_engine(settings: DatabaseSettings, isolation_level: IsolationLevel) -> AsyncEngine:
+    def configure_connection(connection: DBAPIConnection, _record: object) -> None:
         # PgBouncer refuses a connection that sets these in the `options` start-up parameter.
         connection.cursor().execute(
-            f"SET statement_timeout = {self._settings.statement_timeout_ms};"
-            f" SET lock_timeout = {self._settings.lock_timeout_ms};"
+            f"SET statement_timeout = {settings.statement_timeout_ms};"
+            f" SET lock_timeout = {settings.lock_timeout_ms};"
             " SET timezone = 'UTC'"
         )
         connection.commit()
 
+    engine = create_async_engine(
+        build_driver_url(str(settings.database_url)),
+        connect_args={"connect_timeout": 5},
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        isolation_level=isolation_level,
+        skip_autocommit_rollback=True,
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "connect", configure_connection)
+    event.listen(engine.sync_engine, "checkout", _discard_if_closed)
+    return engine
+
 
 class Database:
-    """Writes have a pool of their own, so that no number of slow reads can delay them."""
+    """Writes have a connection pool of their own, so that no number of slow reads can delay them.
+
+    Each pool is behind a first-in, first-out queue. In an engine's own queue, later tasks can
+    overtake a waiting one indefinitely.
+    """
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.general_pool = ConnectionPool(settings, "AUTOCOMMIT")
-        # Only for `lock_business`, which takes at most one connection per business.
-        self.write_pool = ConnectionPool(settings, "READ COMMITTED")
+        self._lock_timeout_ms = settings.lock_timeout_ms
+        self._write_engine = _create_engine(settings, "READ COMMITTED")
+        self.write_queue = KeyedLock(max_key_count=settings.database_pool_size)
+        self._general_engine = _create_engine(settings, "AUTOCOMMIT")
+        self._general_queue = asyncio.Semaphore(settings.database_pool_size)
+
+    @asynccontextmanager
+    async def begin_write(self, business_id: UUID) -> AsyncIterator[AsyncSession]:
+        """Begin the transaction of `lock_business`, after the business's earlier writes.
+
+        A write waits once, for its business and a connection together. If it held either while
+        waiting for the other, it would block every write that is queued for the one that it holds.
+        """
+        async with (
+            self.write_queue.acquire(business_id, self._lock_timeout_ms),
+            AsyncSession(self._write_engine, expire_on_commit=False) as session,
+            session.begin(),
+        ):
+            yield session
 
     def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a transaction that commits on exit and rolls back on an exception."""
-        return self.general_pool.begin(isolation_level="READ COMMITTED")
+        return self._begin_general(isolation_level="READ COMMITTED")
 
     def begin_snapshot(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a read-only transaction whose statements all see the same data."""
-        return self.general_pool.begin(isolation_level="REPEATABLE READ", postgresql_readonly=True)
+        return self._begin_general(isolation_level="REPEATABLE READ", postgresql_readonly=True)
 
     async def fetch_row(
         self, query: Select[*ColumnTs], **parameters: object
@@ -125,12 +118,27 @@ class Database:
 
         No ORM event runs, so `query` must itself exclude a deleted business.
         """
-        async with self.general_pool.connect() as connection:
+        async with self._connect_general() as connection:
             return (await connection.execute(query, parameters)).one_or_none()
 
     async def close(self) -> None:
-        await self.general_pool.close()
-        await self.write_pool.close()
+        await self._general_engine.dispose()
+        await self._write_engine.dispose()
+
+    @asynccontextmanager
+    async def _connect_general(self) -> AsyncIterator[AsyncConnection]:
+        async with (
+            acquire_within(self._general_queue, QUEUE_TIMEOUT_MS, "a database connection"),
+            self._general_engine.connect() as connection,
+        ):
+            yield connection
+
+    @asynccontextmanager
+    async def _begin_general(self, **execution_options: str | bool) -> AsyncIterator[AsyncSession]:
+        async with self._connect_general() as connection:
+            await connection.execution_options(**execution_options)
+            async with AsyncSession(connection, expire_on_commit=False) as session, session.begin():
+                yield session
 
 
 async def insert_rows(

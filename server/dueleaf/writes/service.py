@@ -105,13 +105,9 @@ async def lock_business(
 
     A job calls this directly. A member's change goes through `begin_transaction` or `Writer`.
     """
-    settings = container.settings
-    parameters = {"business_id": business_id, "timeout_ms": str(settings.idle_lock_timeout_ms)}
-    async with (
-        # Writers queue in the process first: waiting in PostgreSQL, they would exhaust the pool.
-        container.business_locks.acquire(business_id, settings.lock_timeout_ms),
-        container.database.write_pool.begin() as session,
-    ):
+    timeout_ms = container.settings.idle_lock_timeout_ms
+    parameters = {"business_id": business_id, "timeout_ms": str(timeout_ms)}
+    async with container.database.begin_write(business_id) as session:
         business = await session.scalar(LOCK_STATEMENT, parameters)
         if business is None:
             raise MembershipRequiredError(f"business_id={business_id} was deleted")

@@ -9,13 +9,12 @@ from dueleaf.core.push import UnregisteredDeviceError
 from dueleaf.notifications.jobs import purge_push_deliveries, send_cheque_notifications
 from dueleaf.notifications.models import Device, PushDelivery
 from tests.support.cheques import get_cheque
-from tests.support.concurrency import NullKeyedLock
 from tests.support.database import count_rows
 from tests.support.http import get_json
 from tests.support.ledger import create_cheque, get_revision, post_bounce, post_clear, post_undo
 from tests.support.notifications import list_recipients, register_device, run_job_at
 
-pytestmark = pytest.mark.usefixtures("cheque_id")
+pytestmark = pytest.mark.usefixtures("cheque_id", "disable_write_queue")
 
 
 @pytest.fixture
@@ -32,8 +31,7 @@ async def failed_recorder_push(devices, cheque_id, container, messages):
 
 
 async def run_two_workers(container):
-    worker = replace(container, business_locks=NullKeyedLock())
-    await asyncio.gather(send_cheque_notifications(worker), send_cheque_notifications(worker))
+    await asyncio.gather(send_cheque_notifications(container), send_cheque_notifications(container))
 
 
 async def get_notified_at(client, cheque_id):

@@ -1,15 +1,7 @@
 import asyncio
 from collections import Counter
-from contextlib import nullcontext
 
 from sqlalchemy import text
-
-
-class NullKeyedLock:
-    """Lets every request reach PostgreSQL at once, as if each came from another API process."""
-
-    def acquire(self, _key, _timeout_ms):
-        return nullcontext()
 
 
 def count_statuses(responses):

@@ -3,6 +3,7 @@ import inspect
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import replace
 from itertools import chain
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
@@ -10,7 +11,6 @@ from sqlalchemy.exc import DBAPIError
 
 from dueleaf.app import ROUTERS
 from dueleaf.core.database import Database
-from dueleaf.core.locks import KeyedLock
 from dueleaf.writes.service import lock_business
 from tests.support.accounts import build_business_payload, create_user
 from tests.support.concurrency import count_statuses, wait_until_blocked
@@ -37,8 +37,22 @@ async def fail_commits(database, table_name):
             await session.execute(text("DROP FUNCTION fail_commit CASCADE"))
 
 
-def lock_from_another_process(container, client):
-    return lock_business(replace(container, business_locks=KeyedLock()), client.member.business_id)
+@asynccontextmanager
+async def open_database(settings, **overrides):
+    database = Database(settings.model_copy(update=overrides))
+    try:
+        yield database
+    finally:
+        await database.close()
+
+
+@asynccontextmanager
+async def lock_from_another_process(container, client):
+    async with (
+        open_database(container.settings) as database,
+        lock_business(replace(container, database=database), client.member.business_id),
+    ):
+        yield
 
 
 def list_callables(dependant):
@@ -75,6 +89,22 @@ async def test_waiting_writes_leave_connections_for_another_business(
     assert count_statuses([read, *await writes]) == {200: write_count + 1}
 
 
+async def test_queued_write_of_a_business_precedes_later_writes_of_others(settings):
+    busy_business_id = uuid4()
+    arrival_order = [busy_business_id, busy_business_id, uuid4(), uuid4()]
+    start_order = []
+
+    async def run_write(database, business_id):
+        async with database.begin_write(business_id) as session:
+            start_order.append(business_id)
+            await session.execute(text("SELECT 1"))
+
+    async with open_database(settings, database_pool_size=1) as database:
+        await asyncio.gather(*(run_write(database, business_id) for business_id in arrival_order))
+
+    assert start_order == arrival_order
+
+
 async def test_write_does_not_wait_for_the_connections_of_reads(container, owner):
     async with AsyncExitStack() as connections:
         for _ in range(container.settings.database_pool_size):
@@ -98,7 +128,7 @@ async def test_frozen_process_loses_the_business_lock(container, owner):
 async def test_idle_timeout_ends_with_the_business_lock(container, owner):
     await post_customer(owner)
 
-    async with container.database.write_pool.begin() as session:
+    async with container.database.begin_write(owner.member.business_id) as session:
         assert await session.scalar(text("SHOW idle_in_transaction_session_timeout")) == "0"
 
 
@@ -123,10 +153,8 @@ def test_no_endpoint_or_dependency_runs_in_the_thread_pool():
 
 @pytest.fixture
 async def short_timeout_container(settings, override_container):
-    settings = settings.model_copy(update={"lock_timeout_ms": 50})
-    database = Database(settings)
-    yield override_container(settings=settings, database=database)
-    await database.close()
+    async with open_database(settings, lock_timeout_ms=50) as database:
+        yield override_container(database=database)
 
 
 async def test_database_lock_timeout_asks_for_a_retry(owner, short_timeout_container):

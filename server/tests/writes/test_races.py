@@ -11,7 +11,7 @@ from dueleaf.ledger.models import Cheque
 from dueleaf.tenancy.models import Member, MemberStatus
 from dueleaf.writes.service import begin_transaction, lock_business
 from tests.support.cheques import get_cheque
-from tests.support.concurrency import NullKeyedLock, count_statuses, wait_until_blocked
+from tests.support.concurrency import count_statuses, wait_until_blocked
 from tests.support.http import get_json, read_error, read_json
 from tests.support.ledger import (
     build_entry_payload,
@@ -27,10 +27,7 @@ from tests.support.ledger import (
 
 ROUND_COUNT = 10
 
-
-@pytest.fixture(autouse=True)
-def disable_process_lock(override_container):
-    override_container(business_locks=NullKeyedLock())
+pytestmark = pytest.mark.usefixtures("disable_write_queue")
 
 
 async def test_fifty_concurrent_debts_stop_at_the_hard_limit(owner):
