@@ -99,9 +99,9 @@ class Database:
         async with (
             self.write_queue.acquire(business_id, self._lock_timeout_ms),
             AsyncSession(self._write_engine, expire_on_commit=False) as session,
-            session.begin(),
         ):
             yield session
+            await session.commit()
 
     def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Begin a transaction that commits on exit and rolls back on an exception."""

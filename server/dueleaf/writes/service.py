@@ -23,9 +23,9 @@ from dueleaf.tenancy.subscription import require_subscription
 from dueleaf.writes.models import AppliedWrite
 from dueleaf.writes.schemas import WriteResult
 
-# Built once, since building a statement costs about as much as running it. Without
-# `include_deleted`, each run would copy it to add the condition on `Business.deleted_at`.
-LOCK_STATEMENT = (
+# These are built once, since building a statement costs about as much as running it. Without
+# `include_deleted`, each run would copy a statement to add the condition on `Business.deleted_at`.
+REVISION_INCREMENT = (
     update(Business)
     .where(Business.id == bindparam("business_id"), Business.deleted_at.is_(None))
     .values(revision=Business.revision + 1)
@@ -34,7 +34,10 @@ LOCK_STATEMENT = (
         # For this transaction only: a job's claim on a row of its own table can idle for long.
         func.set_config("idle_in_transaction_session_timeout", bindparam("timeout_ms"), true()),
     )
-    .execution_options(synchronize_session=False, include_deleted=True)
+)
+# Without `from_statement`, the ORM would copy the UPDATE and compute its cache key at each run.
+LOCK_STATEMENT = (
+    select(Business).from_statement(REVISION_INCREMENT).execution_options(include_deleted=True)
 )
 MEMBER_QUERY = (
     select(Member)
@@ -74,7 +77,7 @@ class BusinessTransaction:
     member: Member
     now: datetime
     client_id: UUID | None
-    # How long the write waited on the phone, by the phone's account.
+    # How long the write waited on the phone, by the phone's clock.
     queue_duration: timedelta = timedelta()
 
     @property
