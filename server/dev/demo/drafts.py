@@ -9,7 +9,7 @@ from dueleaf.drafts.service import MessageOrigin, create_media_draft, create_tex
 from dueleaf.media.content import prepare_media
 from dueleaf.media.service import store_media
 
-# The recognition job reads them once the server runs.
+# The recognition job reads these files once the server runs.
 FIXTURE_PATHS = ["photos/notebook-en.jpg", "photos/cheque.jpg", "voice/sam-took-250.ogg"]
 FILE_AGE = timedelta(hours=2)
 

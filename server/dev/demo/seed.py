@@ -52,7 +52,7 @@ async def _run_steps(shop: DemoShop) -> None:
         for run_step in SEED_STEPS:
             await run_step(shop)
     except BaseException:
-        # After a failure or Ctrl-C, the next start must not take half a shop for a whole one.
+        # After a failure or Ctrl-C, a partial business would make the next start skip seeding.
         async with shop.container.database.begin() as session:
             await session.execute(delete(Business).where(Business.id == shop.business.id))
         raise

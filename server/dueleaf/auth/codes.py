@@ -68,7 +68,7 @@ async def _store_code(
     container: Container, request: CodeRequest, code: str, ip_address: str
 ) -> int:
     contact = request.contact
-    # The first check spares a refused request the cost of bcrypt; the second one decides.
+    # This check only saves a refused request the cost of bcrypt. It is repeated at the insert.
     async with container.database.begin() as session:
         await _check_rate_limits(container, session, contact, ip_address)
     code_hash = await asyncio.to_thread(bcrypt.hashpw, code.encode(), bcrypt.gensalt(BCRYPT_COST))

@@ -23,7 +23,7 @@ class BackupState(BusinessOwned):
 
     # The row is replaced when this is no longer the business's `backup_email`.
     recipient: Mapped[str]
-    # The last email, with or without a workbook. Its period needs no other.
+    # The last email, with or without a workbook. No other is sent in the same backup period.
     emailed_at: Mapped[datetime | None]
     # The last email that had the workbook.
     succeeded_at: Mapped[datetime | None]

@@ -14,7 +14,7 @@ from dueleaf.core.schemas import RequestSchema, ResponseSchema
 from dueleaf.tenancy.models import BackupFrequency, Role
 from dueleaf.tenancy.subscription import SubscriptionStatus
 
-# These two files of the system's database name no place, and phones do not know them.
+# `available_timezones` also lists these two names, which are no time zone on a phone.
 TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 
 

@@ -25,9 +25,9 @@ async def create_export_directory() -> AsyncIterator[Path]:
 def delete_orphaned_export_directories() -> None:
     """Delete this host's export directories whose process has exited."""
     for directory in Path(tempfile.gettempdir()).glob(f"{DIRECTORY_PREFIX}*"):
-        # It is locked, already deleted, or another user's.
+        # `OSError` means that `directory` is locked, already deleted, or another user's.
         with suppress(OSError):
-            # An empty one may be new, and not locked yet.
+            # An empty `directory` may be one that its process has created and not yet locked.
             if any(directory.iterdir()):
                 with _lock_directory(directory):
                     shutil.rmtree(directory)

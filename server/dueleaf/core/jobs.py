@@ -41,7 +41,7 @@ async def run_job(container: Container, job: Job) -> None:
 
 def create_scheduler(container: Container, jobs: Sequence[Job]) -> AsyncIOScheduler:
     """Schedule each job for now and then at its interval. Runs of one job never overlap."""
-    # It warns of each skipped run, which is normal for a job that outlasts a short interval.
+    # APScheduler warns of each skipped run, which is normal for a job that outlasts its interval.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
@@ -69,7 +69,7 @@ async def run_scheduler(container: Container, jobs: Sequence[Job]) -> AsyncItera
     try:
         yield
     finally:
-        # `shutdown` alone would cancel them, and a cancelled recognition fails its draft.
+        # `shutdown` alone would cancel running jobs, and a cancelled recognition fails its draft.
         scheduler.pause()
         container.stop_requested.set()
         with anyio.move_on_after(SHUTDOWN_TIMEOUT_SECONDS):

@@ -83,7 +83,7 @@ def _call_in_child(pickled_call: bytes) -> object:
 @cache
 def _configure_child() -> None:
     os.nice(CHILD_NICE_INCREMENT)
-    # anyio leaves none if the parent's main module has no file.
+    # anyio removes `__main__` from the child if the parent's main module has no file.
     sys.modules.setdefault("__main__", ModuleType("__main__"))
     # A supervisor signals the whole process group. The parent waits for the work in progress, and
     # the child exits when the parent closes its pipe.

@@ -14,7 +14,7 @@ from dueleaf.tenancy.models import Business
 
 
 async def purge_deleted_accounts(container: Container) -> None:
-    # A killed export may have left one of these ledgers on this host.
+    # A killed export may have left a deleted business's workbook on this host.
     await asyncio.to_thread(delete_orphaned_export_directories)
     businesses = select(Business).where(Business.deleted_at.is_not(None))
     await process_due_rows(

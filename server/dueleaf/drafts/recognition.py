@@ -87,7 +87,7 @@ async def _recognize_image(
         lines = build_page_lines(result)
         return RecognitionResult(lines=lines, document_type=DocumentType.NOTEBOOK)
     if isinstance(result, ChequeReading):
-        # The word makes the parser read the caption's bank, number and date as a cheque's.
+        # `prefix` makes the parser read the caption's bank, number and date as a cheque's.
         caption = await _parse_caption(container, draft, prefix="cheque, ")
         transaction = build_cheque_transaction(result, caption)
         return RecognitionResult(transaction=transaction, document_type=DocumentType.CHEQUE)
@@ -95,5 +95,5 @@ async def _recognize_image(
     caption = await _parse_caption(container, draft)
     if not caption.is_empty:
         return RecognitionResult(transaction=caption)
-    # The upload has refused unreadable and oversized images, which leaves one reason.
+    # No other error code applies, since the upload refuses unreadable and oversized images.
     raise RecognitionError(DraftErrorCode.DOCUMENT_NOT_RECOGNIZED)

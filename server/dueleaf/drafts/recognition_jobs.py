@@ -17,7 +17,7 @@ from dueleaf.imports.lines import save_lines
 from dueleaf.writes.service import lock_business
 
 POLL_INTERVAL_SECONDS = 0.5
-# Beyond the timeout, it covers the wait for a free process and for the media storage.
+# Added to `recognition_timeout_seconds`, for the wait for a free process and for the media storage.
 ABANDONMENT_MARGIN = timedelta(minutes=4)
 
 

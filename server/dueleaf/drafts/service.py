@@ -92,7 +92,7 @@ async def set_transaction(session: AsyncSession, draft: Draft, parsed: ParsedTra
     values = asdict(parsed)
     values["choices"] = [choice | {"value": str(choice["value"])} for choice in values["choices"]]
     if parsed.type == "balance_question":
-        # Only a text is answered. A file has its draft before it is read.
+        # A file's draft exists before recognition, so its question becomes a card without a type.
         values["type"] = None
     card = StoredCard.model_validate(values)
     if card.type in SETTLEMENT_TYPES and (

@@ -20,7 +20,7 @@ from dueleaf.imports.schemas import Line
 from dueleaf.ledger.models import Cheque
 from dueleaf.tenancy.models import Business
 
-# A line that is sent back with one of these was checked although the owner had seen the flag.
+# A checked line that is submitted with such a `review_reason` was confirmed by the owner.
 CONFIRMED_REASONS = (
     ReviewReason.HAS_BALANCE,
     ReviewReason.ALREADY_IMPORTED,
@@ -88,10 +88,10 @@ async def _flag_earlier_imports(
             line.imported_on = business.to_local_date(earlier.imported_at)
             line.flag_for_review(ReviewReason.ALREADY_IMPORTED)
         elif line.matched_customer_id is None and name_key in by_name:
-            # The owner once corrected this name.
+            # An earlier import recorded `name_key` for a customer with another name.
             line.suggest_customers([by_name[name_key].customer_id], ReviewReason.SIMILAR_NAME)
         elif is_same_file:
-            # The owner left this line out the first time.
+            # The owner unchecked this line in the earlier import of this file.
             line.checked = False
 
 

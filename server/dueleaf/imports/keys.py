@@ -18,7 +18,7 @@ def get_value_key(line: Line) -> str:
     amount_text = "" if line.amount is None else f"{line.amount + 0:.2f}"
     match line.kind:
         case LineKind.BALANCE:
-            # Its date may be that of the export, so it is left out.
+            # A balance's `occurred_on` may be the export date, so the key omits it.
             return amount_text
         case LineKind.TRANSACTION:
             return f"{amount_text} {line.occurred_on or ''}".rstrip()

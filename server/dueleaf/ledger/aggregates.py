@@ -31,7 +31,7 @@ BOUNCED_ON = (
     .scalar_subquery()
 )
 
-# A debt from whose date the balance ages. A matching debt is one only once its cheque has bounced.
+# The debts that ageing counts. An `already_deducted` debt counts only once its cheque has bounced.
 IS_AGEING_DEBT = (Entry.type == EntryType.DEBT) & (
     ~Entry.already_deducted | BOUNCED_ON.is_not(None)
 )

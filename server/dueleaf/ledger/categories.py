@@ -56,7 +56,7 @@ IS_OFFSET_ENTRY = Entry.already_deducted & (Entry.type != EntryType.CHEQUE_BOUNC
 # A value of `ReportGroup`, or NULL for an entry that is in no total.
 ENTRY_GROUP = case(
     (IS_OFFSET_ENTRY, null()),
-    # Such a cheque was never counted as collected, so its bounce takes nothing from that total.
+    # An `already_deducted` cheque never counted as collected, so its bounce is an adjustment.
     (Entry.already_deducted, ReportGroup.ADJUSTMENTS.value),
     *(
         (Entry.category == category, get_category_rule(category).group.value)

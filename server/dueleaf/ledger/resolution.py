@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dueleaf.core.errors import NotFoundError
 from dueleaf.ledger.models import Customer
 
-# It does not name `Business`, so `include_deleted` only saves a copy of the statement per run.
+# The query does not name `Business`, so `include_deleted` only saves copying it at each run.
 CUSTOMERS_QUERY = (
     select(Customer)
     .where(

@@ -13,7 +13,7 @@ async def purge_unused_media(container: Container) -> None:
 
 
 async def _purge_if_unused(container: Container, session: AsyncSession, media: Media) -> None:
-    # The foreign keys decide, so this job needs no list of the tables that use media.
+    # A foreign key refuses to delete referenced `media`, so no list of referring tables is needed.
     try:
         async with session.begin_nested():
             await session.delete(media)

@@ -16,7 +16,7 @@ from dueleaf.whatsapp.models import WhatsAppLink, WhatsAppLinkCode
 from dueleaf.whatsapp.schemas import LinkCode
 
 CODE_LIFETIME = timedelta(minutes=10)
-# No two of them look alike. Anyone can try a code against every business, so it has 49 bits.
+# No two characters look alike. A guess is tried against every business, so a code has 49 bits.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_PATTERN = re.compile(r"DL-[0-9A-Z]{5}-[0-9A-Z]{5}")
 

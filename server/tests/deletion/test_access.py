@@ -72,7 +72,7 @@ async def test_statement_link_is_not_found(owner, anonymous, customer_id):
     assert (await anonymous.get(url)).status_code == 404
 
 
-async def test_invitation_is_withdrawn(app, owner):
+async def test_invitation_is_revoked(app, owner):
     await create_invitation(owner)
     invitee = await create_user(app, INVITEE_EMAIL)
 

@@ -36,7 +36,7 @@ class Label(Enum):
     IDENTIFIER = auto()
     ITEM = auto()
     NOTE = auto()
-    # It cannot change a balance, as an address or a credit limit.
+    # A column that cannot affect a balance, such as an address or a credit limit.
     IRRELEVANT = auto()
 
 
@@ -136,7 +136,7 @@ _SUPPLIER = split_words(
     " مورد موردين موردون دائنون ספק ספקים זכאים"
 )
 
-# The first rule applies whose every set has a word in the header.
+# A rule matches if the header has a word from each of its sets. The first match gives the label.
 _RULES: list[tuple[Label, *tuple[frozenset[str], ...]]] = [
     (Label.PHONE, _PHONE),
     (Label.IRRELEVANT, _SETTING),

@@ -108,6 +108,6 @@ def fill_merged_cells(rows: list[Row], merged_ranges: Iterable[MergedRange]) -> 
 
 
 def _clean_cell(text: str) -> str:
-    # The first cut bounds the work on a huge cell, and leaves room for padding.
+    # The first slice bounds the work on a huge cell. Its factor allows for removed whitespace.
     words = _INVISIBLE_CHARACTER.sub("", text[: 4 * MAX_CELL_LENGTH]).split()
     return unicodedata.normalize("NFC", " ".join(words))[:MAX_CELL_LENGTH]

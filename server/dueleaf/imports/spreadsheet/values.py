@@ -13,7 +13,7 @@ _MAX_REMARK_WORD_COUNT = 4
 class Meaning(Enum):
     DEBIT = auto()
     CREDIT = auto()
-    # The row stands as it is.
+    # The row's amount is imported unchanged.
     OPEN = auto()
     VOID = auto()
     # Either an invoice that is settled or a payment.

@@ -40,7 +40,7 @@ from dueleaf.imports.spreadsheet.table import (
     fill_merged_cells,
 )
 
-# With empty cells, which are streamed. Ten formatted columns of 1,048,576 rows take 260 MB.
+# A sheet's XML, empty cells included. Ten formatted columns of 1,048,576 rows take 260 MB.
 MAX_STREAMED_BYTES = 400_000_000
 _CHUNK_BYTES = 1_000_000
 
@@ -145,7 +145,7 @@ def _read_filled_xml(archive: ZipFile, path: str) -> bytes:
         while chunk := part.read(_CHUNK_BYTES):
             sheet_xml += _EMPTY_ROW.sub(b"", _EMPTY_CELL.sub(b"", chunk))
             check_size(len(sheet_xml), MAX_XML_BYTES)
-    # Its position depended on the removed cells, so the sheet's size is unknown.
+    # A cell without a reference follows the previous one, which may have been removed as empty.
     if _CELL_WITHOUT_REFERENCE.search(sheet_xml):
         raise RecognitionError(DraftErrorCode.WORKBOOK_TOO_LARGE)
     return bytes(sheet_xml)

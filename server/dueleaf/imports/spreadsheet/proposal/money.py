@@ -40,7 +40,7 @@ _NOT_MONEY_LABELS = (
 class MoneyProposal:
     roles: dict[Column, ColumnRole]
     questions: list[MappingQuestion]
-    # Set when the arithmetic shows it.
+    # None unless the sums of the columns determine the `RowKind`.
     row_kind: RowKind | None = None
 
 

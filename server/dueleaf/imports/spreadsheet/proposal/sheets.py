@@ -73,7 +73,7 @@ def _find_best_sheet(workbook: Workbook, currency: str) -> Sheet:
             refusal = error
             continue
         relevance = _rate_sheet(sheet.table)
-        # As in a backup, whose other sheets hold the history of these balances.
+        # Such a sheet is complete: in a backup, the other sheets only hold its balances' history.
         if is_customer_title(sheet.name) and _has_closing_balances(sheet.table):
             return sheet
         if relevance >= _Relevance.POSSIBLE:

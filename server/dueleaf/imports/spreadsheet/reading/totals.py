@@ -23,7 +23,7 @@ class _RowsAbove:
     total: Decimal = Decimal(0)
     max_amount: Decimal = Decimal(0)
     amount_count: int = 0
-    # For each total that was reached, the number of amounts with which it first was.
+    # Maps each value of `total` to the `amount_count` at which it first occurred.
     counts_by_total: dict[Decimal, int] = field(default_factory=lambda: {Decimal(0): 0})
     # A section is the rows since the last total.
     section_total: Decimal = Decimal(0)
@@ -57,7 +57,7 @@ class _RowsAbove:
 
 @dataclass(frozen=True)
 class Totals:
-    # The rows that are no totals, and the flagged ones that may be.
+    # Excludes the total rows. A row that may be a total is included, and flagged for review.
     row_lines: list[RowLine]
     # The last total, if it is the sum of all rows above it.
     closing_row: Row | None
@@ -65,7 +65,7 @@ class Totals:
 
 
 def remove_totals(layout: Layout, row_lines: list[RowLine]) -> Totals:
-    # A customer can owe as much as those above. The file's own total shows that.
+    # If the lines add up to `file_total`, a named row that equals the sum above it is no subtotal.
     totals, suspects = _separate_totals(layout, row_lines, suspect_any_name=False)
     if totals.file_total != sum(item.line.amount or 0 for item in totals.row_lines):
         totals, suspects = _separate_totals(layout, row_lines, suspect_any_name=True)
@@ -109,7 +109,7 @@ def _list_outlying_totals(row_lines: list[RowLine]) -> list[RowLine]:
 
 
 def _find_group_headings(amounts: list[Decimal]) -> list[int]:
-    """Return their indexes if all of `amounts` are groups that each start with their own sum."""
+    """Return the headings' indexes if `amounts` is only groups that each start with their sum."""
     indexes = []
     remainder = Decimal(0)
     for index, amount in enumerate(amounts):
@@ -118,7 +118,7 @@ def _find_group_headings(amounts: list[Decimal]) -> list[int]:
             remainder = amount
         else:
             remainder -= amount
-    # Pairs of equal amounts are no evidence.
+    # Groups of one row each could also be pairs of customers with equal amounts.
     return indexes if remainder == 0 and len(amounts) > 2 * len(indexes) else []
 
 
