@@ -12,6 +12,7 @@ from dueleaf.drafts.answers import answer_questions
 from dueleaf.drafts.cards import CardEdits
 from dueleaf.drafts.context import parse_text
 from dueleaf.drafts.schemas import DraftApproval, DraftCreate, DraftList, DraftPage, DraftRead
+from dueleaf.imports import undo
 from dueleaf.imports.schemas import MappingChange
 from dueleaf.writes.dependencies import WriterDep
 from dueleaf.writes.schemas import WriteRequest, WriteResult
@@ -102,6 +103,17 @@ async def reject_draft(draft_id: PathId, body: WriteRequest, writer: WriterDep) 
     return await writer.apply_once(
         body.client_id,
         lambda transaction: service.reject_draft(transaction, draft_id),
+        record_id=draft_id,
+        owner_only=True,
+    )
+
+
+@router.post("/drafts/{id}/undo")
+async def undo_import(draft_id: PathId, body: WriteRequest, writer: WriterDep) -> WriteResult:
+    """Undo what remains of an import of the last 30 days, and archive its unused new customers."""
+    return await writer.apply_once(
+        body.client_id,
+        lambda transaction: undo.undo_import(transaction, draft_id),
         record_id=draft_id,
         owner_only=True,
     )
