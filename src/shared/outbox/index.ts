@@ -7,4 +7,5 @@ export * from './ledger';
 export type { LedgerState } from './ledgerStore';
 export * from './model';
 export type { LedgerReader } from './projection/types';
+export { listLostEntries } from './replica/lostEntries';
 export { isRefusal, type SyncFailure } from './syncLoop';

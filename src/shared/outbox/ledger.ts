@@ -28,7 +28,16 @@ export interface LedgerDependencies extends Pick<Services, 'database' | 'reportE
 /** One member's copy of the business's ledger on this device. */
 export interface Ledger
   extends
-    Pick<LedgerStore, 'state' | 'read' | 'retry' | 'dismiss' | 'discardUnreadableWrites' | 'close'>,
+    Pick<
+      LedgerStore,
+      | 'state'
+      | 'read'
+      | 'retry'
+      | 'dismiss'
+      | 'discardUnreadableWrites'
+      | 'dismissLostEntries'
+      | 'close'
+    >,
     Pick<SyncLoop, 'status' | 'syncNow' | 'skipBlockingWrite'> {
   /** Resolves once all the writes are in storage, or rejects with none of them there. */
   enqueue(...writes: Write[]): Promise<void>;
@@ -81,6 +90,7 @@ export async function openLedger(
     },
     dismiss: store.dismiss,
     discardUnreadableWrites: store.discardUnreadableWrites,
+    dismissLostEntries: store.dismissLostEntries,
     skipBlockingWrite: loop.skipBlockingWrite,
     syncNow: loop.syncNow,
     close() {

@@ -12,7 +12,7 @@ import type {
   Snapshot,
   Write,
 } from './model';
-import { findSupersededEdits } from './model/supersededEdits';
+import { findSupersededEdits, type SupersededEdits } from './model/supersededEdits';
 import {
   enqueueWrites,
   findObsoleteWrites,
@@ -61,6 +61,7 @@ export interface LedgerStore {
   /** Removes only these, so that a dependent which the user has not seen listed survives. */
   dismiss(clientIds: string[]): Promise<void>;
   discardUnreadableWrites(): Promise<void>;
+  dismissLostEntries(): Promise<void>;
   getNextWrite(): Promise<OutboxWrite | undefined>;
   acknowledge(write: OutboxWrite, revision: number): Promise<void>;
   refuse(write: OutboxWrite, refusal: Refusal): Promise<void>;
@@ -128,11 +129,14 @@ export async function openLedgerStore(
     outbox = getOutboxWithout(writes);
   }
 
-  /** Keeps a retry of a refused edit from overwriting a later edit of the same field. */
-  async function trimRefusedEdits(): Promise<void> {
-    const { trimmed, obsolete } = findSupersededEdits(outbox, isRefused);
+  async function trimEdits({ trimmed, obsolete }: SupersededEdits): Promise<void> {
     await saveWrites(trimmed);
     await removeWrites(obsolete);
+  }
+
+  /** Keeps a retry of a refused edit from overwriting a later edit of the same field. */
+  function trimRefusedEdits(): Promise<void> {
+    return trimEdits(findSupersededEdits(outbox, isRefused));
   }
 
   async function enqueue(writes: Write[]): Promise<void> {
@@ -165,7 +169,7 @@ export async function openLedgerStore(
   async function prepareReload(base: Snapshot | null): Promise<void> {
     // The restored server may have an unpulled edit already, which an earlier one would overwrite.
     const isUnpulled = (write: OutboxWrite) => isUnpulledAt(write, base?.revision ?? 0);
-    await removeWrites(findSupersededEdits(outbox, isAcknowledged, isUnpulled).obsolete);
+    await trimEdits(findSupersededEdits(outbox, isAcknowledged, isUnpulled));
     // Without `base`, a replica that failed to open can contain any of the writes.
     await saveWrites(requeueAcknowledgedWrites(outbox, base?.revision ?? Infinity));
     // This comes last, since the restore is not detected again without the checkpoint.
@@ -207,10 +211,13 @@ export async function openLedgerStore(
         await storage.remove(unreadableKeys);
         unreadableKeys = [];
       }),
+    dismissLostEntries: () => runOperation(replica.dismissLostEntries),
     getNextWrite: () => runOperation(async () => outbox.find(isQueued)),
     acknowledge: (write, revision) => runOperation(() => acknowledge(write, revision)),
     refuse: (write, refusal) =>
       runOperation(async () => {
+        // The server has the edit with all of its fields.
+        if (write.isTrimmed && refusal.code === 'client_id_reused') return removeWrites([write]);
         await saveWrites(refuseWrite(outbox, write, refusal));
         await trimRefusedEdits();
       }),

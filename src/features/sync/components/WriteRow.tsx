@@ -1,51 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
-import { joinDetails, useLanguage } from '@/shared/i18n';
-import { formatDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
-import { describeWrite, type OutboxWrite } from '@/shared/outbox';
+import type { OutboxWrite } from '@/shared/outbox';
 import type { Business } from '@/shared/session';
-import { spacing } from '@/shared/theme';
-import { AmountRow, IconBadge, Text } from '@/shared/ui';
+
+import { ChangeRow } from './ChangeRow';
+import { convertWrite } from '../model/listedChange';
 
 interface WriteRowProps {
   write: OutboxWrite;
   business: Pick<Business, 'currency' | 'timezone'>;
 }
 
-export function WriteRow({ write, business: { currency, timezone } }: WriteRowProps) {
-  const { t } = useTranslation(['sync', 'common']);
-  const language = useLanguage();
-  const { label, icon, tone, amount, details } = describeWrite(write, currency);
-  const createdOn = getCalendarDate(write.createdAt, timezone);
-  const date = formatDate(createdOn, language, 'dayMonth');
-  // An entry's own date is shown only where it differs from the day of recording.
-  const shownDetails = details.filter((detail) => detail !== formatDate(createdOn, language));
-
-  return (
-    <View accessible>
-      <AmountRow
-        leading={<IconBadge icon={icon} tone={tone} />}
-        title={write.customerName || label}
-        subtitle={write.customerName ? label : undefined}
-        amount={amount ?? null}
-        currency={currency}
-        amountColor={tone}
-        trailing={
-          <Text variant="secondary" color="textSecondary" align="end">
-            {t('common:dateTime', { date, time: formatTime(write.createdAt, timezone) })}
-          </Text>
-        }
-      />
-      {shownDetails.length > 0 && (
-        <Text variant="secondary" color="textSecondary" style={styles.details}>
-          {joinDetails(shownDetails)}
-        </Text>
-      )}
-    </View>
-  );
+export function WriteRow({ write, business }: WriteRowProps) {
+  return <ChangeRow change={convertWrite(write, business.currency)} business={business} />;
 }
-
-const styles = StyleSheet.create({
-  details: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-});

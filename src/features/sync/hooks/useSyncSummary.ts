@@ -1,5 +1,6 @@
 import {
   useHistoryStatus,
+  useLostEntryCount,
   usePendingWrites,
   useRefusedWrites,
   useSyncStatus,
@@ -24,6 +25,10 @@ export function useSyncSummary(): SyncSummary {
     historyProgress: history.isComplete ? null : history.progress,
     waitingWriteCount: usePendingWrites().length,
     waitingUploadCount: useUploadCount(({ status }) => status !== 'refused'),
-    notSavedCount: useRefusedWrites().length + useUnreadableWriteCount() + refusedUploadCount,
+    notSavedCount:
+      useRefusedWrites().length +
+      useUnreadableWriteCount() +
+      refusedUploadCount +
+      useLostEntryCount(),
   };
 }

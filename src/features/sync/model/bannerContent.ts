@@ -16,7 +16,7 @@ export interface SyncSummary {
   failure: SyncFailure | null;
   waitingWriteCount: number;
   waitingUploadCount: number;
-  /** Refused and unreadable writes, and refused uploads. */
+  /** Refused and unreadable writes, refused uploads and lost entries. */
   notSavedCount: number;
   /** From 0 to 1, or null when there is no download to report. */
   historyProgress: number | null;

@@ -18,7 +18,7 @@ import {
 
 import { UnsentItemRows } from '../components/UnsentItemRows';
 import { WriteRow } from '../components/WriteRow';
-import { formatWriteList } from '../model/formatWriteList';
+import { convertWrite, formatChangeList } from '../model/listedChange';
 
 export function RemovalNoticeScreen({ membership }: { membership: EndedMembership }) {
   const { business, unsentWrites, unsentUploads, editCount } = membership;
@@ -26,8 +26,9 @@ export function RemovalNoticeScreen({ membership }: { membership: EndedMembershi
   const { sharing } = useServices();
   const listContentStyle = useListContentStyle();
   const dismissal = useMutation({ mutationFn: useSessionActions().dismissEndedMembership });
+  const changes = unsentWrites.map((write) => convertWrite(write, business.currency));
   const sharedLines = [
-    formatWriteList(unsentWrites, business.currency),
+    formatChangeList(changes, business.currency),
     ...unsentUploads.map((content) => content.kind === 'text' && content.text),
   ].filter(Boolean);
   const share = useMutation({ mutationFn: () => sharing.shareText(sharedLines.join('\n')) });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { QueryErrorBanner } from '@/shared/lists';
 import type { StackScreenProps } from '@/shared/navigation';
 import {
   usePendingWrites,
@@ -8,6 +9,7 @@ import {
   useUnreadableWriteCount,
   type OutboxWrite,
 } from '@/shared/outbox';
+import { useBusiness } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import {
   Banner,
@@ -20,21 +22,32 @@ import {
   useListContentStyle,
 } from '@/shared/ui';
 
+import { ChangeRow } from '../components/ChangeRow';
+import { LostEntriesNotice } from '../components/LostEntriesNotice';
 import { QueuedWriteRow } from '../components/QueuedWriteRow';
 import { RefusedGroupCard } from '../components/RefusedGroupCard';
 import { SyncStatusCard } from '../components/SyncStatusCard';
 import { UploadList } from '../components/UploadList';
+import { useLostChanges } from '../hooks/useLostChanges';
 import { useRefusalContext } from '../hooks/useRefusalContext';
 import { useRefusedWriteActions } from '../hooks/useRefusedWriteActions';
 import { useSyncSummary } from '../hooks/useSyncSummary';
+import type { ListedChange } from '../model/listedChange';
 import { canRetry } from '../model/refusalRules';
 import { groupRefusedWrites, type RefusedGroup } from '../model/refusedGroups';
+
+type Item = RefusedGroup | OutboxWrite | ListedChange;
 
 interface Section {
   key: string;
   title: string;
   hasRetryAll?: boolean;
-  data: (RefusedGroup | OutboxWrite)[];
+  data: Item[];
+}
+
+function getItemKey(item: Item): string {
+  if ('dependents' in item) return item.write.clientId;
+  return 'clientId' in item ? item.clientId : item.id;
 }
 
 export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
@@ -42,6 +55,8 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
   const listContentStyle = useListContentStyle();
   const pendingWrites = usePendingWrites();
   const groups = groupRefusedWrites(useRefusedWrites());
+  const business = useBusiness();
+  const { changes: lostChanges, query: lostQuery } = useLostChanges();
   const unreadableCount = useUnreadableWriteCount();
   const { failure, historyProgress, waitingWriteCount, waitingUploadCount, notSavedCount } =
     useSyncSummary();
@@ -59,6 +74,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
       data: groups,
     },
     { key: 'queued', title: t('waiting'), data: pendingWrites },
+    { key: 'lost', title: t('lost.title'), data: lostChanges },
   ];
 
   return (
@@ -66,7 +82,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
       <ScreenHeader title={t('title')} onBack={navigation.goBack} />
       <SectionList
         sections={sections.filter((section) => section.data.length > 0)}
-        keyExtractor={(item) => ('dependents' in item ? item.write : item).clientId}
+        keyExtractor={getItemKey}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={
@@ -89,6 +105,9 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
                 }}
               />
             )}
+            {lostQuery.error && (
+              <QueryErrorBanner error={lostQuery.error} onRetry={lostQuery.refetch} />
+            )}
           </View>
         }
         ListFooterComponent={UploadList}
@@ -103,24 +122,31 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
           )
         }
         renderSectionHeader={({ section }) => (
-          <SectionHeader
-            title={section.title}
-            trailing={
-              section.hasRetryAll && (
-                <TextLink
-                  label={t('refused.retryAll')}
-                  onPress={() => retryGroups(retryableGroups)}
-                />
-              )
-            }
-          />
+          <>
+            <SectionHeader
+              title={section.title}
+              trailing={
+                section.hasRetryAll && (
+                  <TextLink
+                    label={t('refused.retryAll')}
+                    onPress={() => retryGroups(retryableGroups)}
+                  />
+                )
+              }
+            />
+            {section.key === 'lost' && <LostEntriesNotice changes={lostChanges} />}
+          </>
         )}
-        renderItem={({ item, index }) =>
+        renderItem={({ item, index, section }) =>
           'dependents' in item ? (
             <RefusedGroupCard group={item} />
           ) : (
-            <CardRow index={index} rowCount={pendingWrites.length} dividerInset="icon">
-              <QueuedWriteRow write={item} onSkip={skipBlockingWrite} />
+            <CardRow index={index} rowCount={section.data.length} dividerInset="icon">
+              {'clientId' in item ? (
+                <QueuedWriteRow write={item} onSkip={skipBlockingWrite} />
+              ) : (
+                <ChangeRow change={item} business={business} />
+              )}
             </CardRow>
           )
         }

@@ -1,10 +1,13 @@
 import {
+  buildChequeWrite,
   buildCustomerUpdate,
   buildCustomerWrite,
   buildEntryWrite,
   buildUndoWrite,
 } from '@/shared/testing/builders';
 import { NETWORK_FAULTS, startDevice, TestDevice } from '@/shared/testing/simulation/testDevice';
+
+import { listLostEntries } from '..';
 
 /** The backup has the first customer and nothing else. */
 const BACKUP_REVISION = 1;
@@ -75,6 +78,24 @@ test('a discarded rename does not overwrite one that reached the restored server
 
   expect(server.ledger.getCustomer(customerId).name).toBe('Newer');
 });
+
+test.each([
+  ['discarded', BACKUP_REVISION],
+  ['kept', BACKUP_REVISION + 1],
+])(
+  'a %s edit of two fields yields one to an edit on the restored server',
+  async (_name, revision) => {
+    const { server, device, customerId } = await startDevice();
+    await device.record(buildCustomerUpdate(customerId, { name: 'Older', tone: 'formal' }));
+    await device.record(buildEntryWrite(customerId));
+    server.restoreBackup(revision);
+
+    await device.record(buildCustomerUpdate(customerId, { name: 'Newer' }));
+
+    expect(server.ledger.getCustomer(customerId)).toMatchObject({ name: 'Newer', tone: 'formal' });
+    expect(device.listWriteIds('refused')).toEqual([]);
+  },
+);
 
 test.each([0, 60])(
   'a write that was discarded with its session is applied again, beside %d queued ones',
@@ -162,3 +183,70 @@ test.each([
     expect(entries).toMatchObject([{ id: debt.clientId, undoneAt: null }]);
   },
 );
+
+describe('an entry that the phone cannot send again', () => {
+  async function loseExternalDebt() {
+    const setup = await startDevice();
+    const { server, device, customerId } = setup;
+    const debt = buildEntryWrite(customerId);
+    server.applyExternalWrites(debt);
+    await device.record(buildEntryWrite(customerId));
+    server.restoreBackup(BACKUP_REVISION);
+    await device.sync();
+    return { ...setup, debt };
+  }
+
+  test('is listed as lost, unlike one that it has sent again', async () => {
+    const { device, debt } = await loseExternalDebt();
+
+    expect(await device.ledger.read(listLostEntries)).toMatchObject([
+      { id: debt.clientId, amount: 100_00, customerName: 'Samir Mansour', isUndone: 0 },
+    ]);
+  });
+
+  test('stays listed after a restart and a second restore', async () => {
+    const { server, device } = await loseExternalDebt();
+    server.restoreBackup(BACKUP_REVISION);
+
+    await device.restart();
+
+    expect(device.state.snapshot.lostEntryCount).toBe(1);
+  });
+
+  test('leaves the list when another phone sends it again', async () => {
+    const { server, device, debt } = await loseExternalDebt();
+    server.applyExternalWrites(debt);
+
+    await device.sync();
+
+    expect(device.state.snapshot.lostEntryCount).toBe(0);
+  });
+
+  test('is listed with the fields of its lost customer and cheque', async () => {
+    const { server, device } = await startDevice();
+    const customer = buildCustomerWrite('Lina');
+    server.applyExternalWrites(customer, buildChequeWrite(customer.clientId));
+    await device.sync();
+    server.restoreBackup(BACKUP_REVISION);
+
+    await device.sync();
+
+    expect(await device.ledger.read(listLostEntries)).toMatchObject([
+      { customerName: 'Lina', chequeNumber: '000417', bank: 'Arab Bank', dueDate: '2027-03-05' },
+    ]);
+  });
+
+  test('is listed as an undo if the restore has made it live again', async () => {
+    const { server, device, customerId } = await startDevice();
+    const debt = buildEntryWrite(customerId);
+    server.applyExternalWrites(debt, buildUndoWrite(debt));
+    await device.sync();
+    server.restoreBackup(BACKUP_REVISION + 1);
+
+    await device.sync();
+
+    expect(await device.ledger.read(listLostEntries)).toMatchObject([
+      { id: debt.clientId, isUndone: 1 },
+    ]);
+  });
+});

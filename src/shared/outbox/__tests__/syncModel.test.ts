@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { checkObservations, checkOutcome } from '@/shared/testing/simulation/checks';
+import {
+  checkLostEntries,
+  checkObservations,
+  checkOutcome,
+} from '@/shared/testing/simulation/checks';
 import { KIND_MODELS } from '@/shared/testing/simulation/kinds';
 import { ReferenceServer } from '@/shared/testing/simulation/referenceServer';
 import { RESOLUTIONS, SimulatedMember } from '@/shared/testing/simulation/simulatedMember';
@@ -127,6 +131,8 @@ async function runCommands(commands) {
   for (const member of members) {
     checkObservations(server, member);
     checkOutcome(server, member);
+    checkLostEntries(server, member);
+    await member.device.dispose();
   }
 }
 

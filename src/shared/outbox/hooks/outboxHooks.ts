@@ -40,9 +40,13 @@ export function useUnreadableWriteCount(): number {
   return useLedgerState((state) => state.unreadableKeys.length);
 }
 
+export function useLostEntryCount(): number {
+  return useLedgerState((state) => state.snapshot?.lostEntryCount ?? 0);
+}
+
 export function useOutboxActions(): Pick<
   Ledger,
-  'retry' | 'dismiss' | 'skipBlockingWrite' | 'discardUnreadableWrites'
+  'retry' | 'dismiss' | 'skipBlockingWrite' | 'discardUnreadableWrites' | 'dismissLostEntries'
 > {
   return useLedgerContext();
 }

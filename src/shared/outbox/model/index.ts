@@ -1,7 +1,9 @@
 export { buildCheque, type ChequeFields } from '../writes/chequeFields';
 export type { CustomerFields } from '../writes/customerFields';
+export type { WriteDescription } from '../writes/defineWrite';
 export type { ChequeChanges } from '../writes/updateCheque';
 export { canTakeStep, getChequeState } from './chequeTransitions';
+export { describeLostEntry, type LostEntry } from './lostEntry';
 export { buildMergedCustomer } from '../writes/mergeCustomers';
 export {
   CHEQUE_LOCATIONS,

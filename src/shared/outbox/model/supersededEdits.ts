@@ -3,7 +3,7 @@ import { getDefinition } from './writes';
 
 type Edit = Extract<OutboxWrite, { changes: object }>;
 
-interface SupersededEdits {
+export interface SupersededEdits {
   /** Edits without the fields that a later one sets. */
   trimmed: OutboxWrite[];
   /** Edits with no field left. */
@@ -27,8 +27,9 @@ export function findSupersededEdits(
     if (isProtected(write)) fields.forEach(([name]) => laterFieldPaths.add(`${editedId}/${name}`));
 
     if (!isCandidate(write) || remainingFields.length === fields.length) continue;
+    const changes = Object.fromEntries(remainingFields);
     if (remainingFields.length === 0) result.obsolete.push(write);
-    else result.trimmed.push({ ...write, changes: Object.fromEntries(remainingFields) } as Edit);
+    else result.trimmed.push({ ...write, changes, isTrimmed: true } as Edit);
   }
   return result;
 }

@@ -30,6 +30,8 @@ interface WriteMetadata {
   customerName: string;
   /** A pull may have stored the effect of an earlier attempt, so the write is not projected. */
   mayBeApplied: boolean;
+  /** The edit has lost fields to a later one, so its body differs from any earlier attempt's. */
+  isTrimmed?: boolean;
 }
 
 export type OutboxWrite = Write & WriteMetadata & Delivery;
@@ -72,6 +74,8 @@ export interface DownloadPage {
 export interface Snapshot extends Pick<LedgerChanges, 'revision' | 'checkpoint'> {
   /** What is still to be fetched, in order. With none, the history is complete at `revision`. */
   downloads: readonly Download[];
+  /** The entries that a restore has removed. Null from a reload until its history is complete. */
+  lostEntryCount: number | null;
   memberNamesById: ReadonlyMap<string, string>;
   customers: ReadonlyMap<string, Customer>;
   pendingCheques: ReadonlyMap<string, Cheque>;

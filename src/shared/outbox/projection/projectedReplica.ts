@@ -42,6 +42,7 @@ interface ProjectedReplica {
   /** Resolves to the stored snapshot. */
   applyChanges(base: Snapshot | null, changes: LedgerChanges): Promise<Snapshot | null>;
   applyPage(download: Download, page: DownloadPage): Promise<void>;
+  dismissLostEntries(): Promise<void>;
 }
 
 function startsWith(writes: OutboxWrite[], prefix: OutboxWrite[]): boolean {
@@ -68,8 +69,7 @@ export function createProjectedReplica(options: ProjectedReplicaOptions): Projec
   async function saveChanges(changes: LedgerChanges): Promise<void> {
     const merged = mergeChanges(changes.isFull ? null : snapshot, changes);
     const entries = changes.entries ?? [];
-    await replica.save(merged, { ...changes, entries, replacesAll: changes.isFull });
-    snapshot = merged;
+    snapshot = await replica.save(merged, { ...changes, entries, replacesAll: changes.isFull });
   }
 
   async function openReplica(): Promise<void> {
@@ -141,9 +141,13 @@ export function createProjectedReplica(options: ProjectedReplicaOptions): Projec
     applyPage: (download, page) =>
       runOnReplica(async () => {
         if (snapshot?.downloads[0] !== download) return;
-        const advanced = advanceDownload(snapshot, page);
-        await replica.save(advanced, page);
-        snapshot = advanced;
+        snapshot = await replica.save(advanceDownload(snapshot, page), page);
+      }),
+
+    dismissLostEntries: () =>
+      runOnReplica(async () => {
+        if (!snapshot?.lostEntryCount) return;
+        snapshot = await replica.save(snapshot, { clearsLostEntries: true });
       }),
   };
 }

@@ -2,6 +2,7 @@ import { ignoreError } from '@/shared/async';
 import type { Database } from '@/shared/services';
 import { StorageError } from '@/shared/storage';
 
+import { COPY_ENTRIES_SCRIPT, DELETE_RECOVERED_SCRIPT } from './lostEntries';
 import {
   CHEQUES,
   decodeRow,
@@ -39,12 +40,17 @@ interface RowBatch {
   entries?: readonly Entry[];
 }
 
+interface StoredBatch extends RowBatch {
+  customers?: readonly Customer[];
+  clearsLostEntries?: boolean;
+}
+
 /** The server's rows in SQLite. Calls must not overlap, and reject with `StorageError`. */
 export interface Replica extends Pick<Database, 'query' | 'erase'> {
   /** Prepares the database. Resolves to null, and empties it, unless it holds this member's rows. */
   open(): Promise<Snapshot | null>;
-  /** Stores `rows` and the state of `snapshot` in one transaction. */
-  save(snapshot: Snapshot, rows: RowBatch & { customers?: readonly Customer[] }): Promise<void>;
+  /** Stores `rows` and the state of `snapshot` in one transaction, and resolves to the latter. */
+  save(snapshot: Snapshot, rows: StoredBatch): Promise<Snapshot>;
   stagePendingRows(rows: RowBatch): Promise<void>;
   /** Stages each entry of the customer `sourceId` as an entry of `targetId`. */
   stageMovedEntries(sourceId: string, targetId: string): Promise<void>;
@@ -87,6 +93,7 @@ export function createReplica(database: Database, ownerKey: string): Replica {
     );
     const { memberNames, ...syncState } = JSON.parse(state.json);
     return {
+      lostEntryCount: 0,
       ...syncState,
       memberNamesById: new Map(memberNames),
       customers: indexById(JSON.parse(`[${customers?.json ?? ''}]`)),
@@ -121,6 +128,13 @@ export function createReplica(database: Database, ownerKey: string): Replica {
     await query('REPLACE INTO sync_state VALUES (?, ?)', [identity, json]);
   }
 
+  async function updateLostEntries(snapshot: Snapshot): Promise<Snapshot> {
+    if (snapshot.lostEntryCount === 0 || snapshot.downloads.length > 0) return snapshot;
+    await execute(DELETE_RECOVERED_SCRIPT);
+    const [row] = await query<{ count: number }>('SELECT count(*) AS count FROM lost_entries', []);
+    return { ...snapshot, lostEntryCount: row?.count ?? 0 };
+  }
+
   async function stageRows<Row>(table: Table<Row>, rows: readonly Row[] = []): Promise<void> {
     if (rows.length === 0) return;
     const sql = `REPLACE INTO pending_${table.name} ${selectEncodedRows(table)}`;
@@ -146,10 +160,12 @@ export function createReplica(database: Database, ownerKey: string): Replica {
       return snapshot;
     },
 
-    async save(snapshot, { replacesAll, customers, cheques, entries }) {
+    async save(snapshot, { replacesAll, clearsLostEntries, customers, cheques, entries }) {
       try {
         await execute('BEGIN');
+        if (clearsLostEntries) await execute('DELETE FROM lost_entries');
         if (replacesAll) {
+          await execute(COPY_ENTRIES_SCRIPT);
           await execute(
             'DELETE FROM synced_customers; DELETE FROM synced_cheques; DELETE FROM synced_entries',
           );
@@ -157,8 +173,10 @@ export function createReplica(database: Database, ownerKey: string): Replica {
         await saveCustomers(customers);
         await saveRows(CHEQUES, cheques);
         await saveRows(ENTRIES, entries);
-        await saveSyncState(snapshot);
+        const storedSnapshot = await updateLostEntries(snapshot);
+        await saveSyncState(storedSnapshot);
         await execute('COMMIT');
+        return storedSnapshot;
       } catch (error) {
         // After some errors, such as a full disk, SQLite has rolled back by itself.
         await execute('ROLLBACK').catch(ignoreError);

@@ -31,6 +31,7 @@ export function mergeChanges(base: Snapshot | null, changes: LedgerChanges): Sna
     revision: changes.revision,
     checkpoint: changes.checkpoint,
     downloads: [...(base?.downloads ?? []), ...listNewDownloads(base, changes)],
+    lostEntryCount: base ? base.lostEntryCount : null,
     memberNamesById: base && changes.members.length === 0 ? base.memberNamesById : memberNamesById,
     customers,
     pendingCheques,

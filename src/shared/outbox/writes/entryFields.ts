@@ -6,6 +6,7 @@ import { ENTRY_CATEGORIES, getCategoryName, PAYMENT_METHODS } from '@/shared/lib
 import { formatApiAmount } from '@/shared/lib/money';
 
 import { formatWriteDate } from './formatWriteDate';
+import type { Entry } from '../model/rows';
 
 export const entryFieldsSchema = z.object({
   customerId: z.string(),
@@ -33,7 +34,10 @@ export function buildEntryBody(fields: EntryFields) {
   return { customerId, type, amount, occurredOn, note, category, paymentMethod };
 }
 
-export function describeEntryFields(fields: EntryFields) {
+type DescribedFields = Pick<Entry, 'type' | 'amount' | 'occurredOn' | 'note'> &
+  Partial<Pick<Entry, 'category' | 'paymentMethod'>>;
+
+export function describeEntryFields(fields: DescribedFields) {
   const categoryName = getCategoryName(fields);
   return {
     ...CATEGORY_APPEARANCES[categoryName],

@@ -3,6 +3,7 @@ import {
   isPendingCheque,
   isRefused,
   type LedgerView,
+  type Snapshot,
   type Write,
 } from '@/shared/outbox/model';
 
@@ -89,6 +90,34 @@ export function checkObservations(server: ReferenceServer, member: SimulatedMemb
       .map((write) => convertToOperation(write, getMemberId(member.userId)))
       .reduce(applyUnlessRefused, ledger);
     checkLedger(view, isHistoryComplete ? history : undefined, expected);
+  }
+}
+
+/** A live entry that the present replica has held is on the server or listed, and never both. */
+export function checkLostEntries(server: ReferenceServer, member: SimulatedMember): void {
+  const { observations } = member;
+  const snapshots = observations
+    .slice(observations.findLastIndex(({ state }) => !state.snapshot) + 1)
+    .map(({ state }) => state.snapshot);
+  const listEntries = (snapshot: Snapshot | null) =>
+    snapshot?.checkpoint ? [...server.getCommit(snapshot.checkpoint).ledger.entries.values()] : [];
+  const heldEntries = snapshots
+    .filter((snapshot) => !snapshot?.downloads.length)
+    .flatMap(listEntries);
+  const undoneIds = new Set(
+    snapshots.flatMap(listEntries).flatMap(({ id, undoneBy }) => (undoneBy ? id : [])),
+  );
+  const serverEntries = server.ledger.entries;
+  const listedEntries = observations.at(-1)?.history?.lostEntries ?? [];
+
+  const unlistedEntries = heldEntries
+    .filter(({ type, alreadyDeducted }) => !(alreadyDeducted && type === 'debt'))
+    .filter(({ id }) => !undoneIds.has(id) && !serverEntries.has(id))
+    .filter(({ id }) => !listedEntries.some((entry) => entry.id === id));
+  expect(unlistedEntries).toEqual([]);
+  for (const { id, isUndone } of listedEntries) {
+    if (isUndone) expect(serverEntries.get(id)).toMatchObject({ undoneBy: null });
+    else expect(serverEntries.get(id)).toBeUndefined();
   }
 }
 

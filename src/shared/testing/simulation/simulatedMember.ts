@@ -8,9 +8,11 @@ import {
   isRefused,
   type Cheque,
   type Entry,
+  type LostEntry,
   type Write,
 } from '@/shared/outbox/model';
 import { getDefinition } from '@/shared/outbox/model/writes';
+import { listLostEntries } from '@/shared/outbox/replica/lostEntries';
 
 import { buildCustomerWrite } from '../builders';
 import { KIND_MODELS } from './kinds';
@@ -23,6 +25,7 @@ interface HistoryRows {
   cheques: Cheque[];
   /** In write order. */
   entries: Entry[];
+  lostEntries: LostEntry[];
 }
 
 export interface Observation {
@@ -60,7 +63,7 @@ export class SimulatedMember {
   /** The acknowledged writes that a sign-out has erased from the phone. */
   erasedIds = new Set<string>();
   private writes: Write[] = [];
-  private history: HistoryRows = { cheques: [], entries: [] };
+  private history: HistoryRows = { cheques: [], entries: [], lostEntries: [] };
   private readState: LedgerState | undefined;
 
   constructor(
@@ -105,7 +108,9 @@ export class SimulatedMember {
         // Ids are random. In the order of their entries, a seed picks the same cheques every time.
         const getIndex = (cheque: Cheque) => entries.findIndex(({ id }) => id === cheque.id);
         cheques.sort((first, second) => getIndex(first) - getIndex(second));
-        this.history = { cheques, entries };
+        const hasLostEntries = Boolean(ledger.state.getState().snapshot?.lostEntryCount);
+        const lostEntries = hasLostEntries ? await listLostEntries(reader) : [];
+        this.history = { cheques, entries, lostEntries };
         this.addObservation(ledger.state.getState(), this.history);
       })
       .catch(ignoreError);

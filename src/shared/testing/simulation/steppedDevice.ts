@@ -71,6 +71,11 @@ export class SteppedDevice {
     });
   }
 
+  /** Frees SQLite's memory, which the garbage collector does not. */
+  dispose(): Promise<void> {
+    return this.database.erase();
+  }
+
   private launch(): Session {
     const { store, database, waitingSteps } = this;
     const waitForStep = () => new Promise<Fault>((resolve) => waitingSteps.push(resolve));

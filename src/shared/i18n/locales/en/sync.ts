@@ -58,6 +58,16 @@ export default {
     message:
       'The data is kept on this phone as it is. Update the app to try again, or check Activity and record what is missing.',
   },
+  lost: {
+    title: 'Missing from the server',
+    cause: 'The server was restored from a backup without these entries',
+    ownerMessage:
+      'First connect your team’s phones: what they send again leaves this list. Then approve any card or import that is waiting again, and record only the rest.',
+    recorderMessage: 'Pass this list to the owner, who will record what is still missing.',
+    undo: 'Undone: {{category}}',
+    dismissTitle: 'Dismiss this list?',
+    dismissMessage: 'It is erased from this phone, and may be the only copy.',
+  },
   removal: {
     title: 'You no longer have access to {{business}}',
     message:
