@@ -21,7 +21,9 @@ type Outbox = readonly OutboxWrite[];
 
 function markRefused(write: OutboxWrite, { status, code }: Refusal): OutboxWrite {
   // The server looks up the client id before any rule, so only these two leave a commit possible.
-  const mayBeApplied = write.mayBeApplied || status >= 500 || code === 'client_id_reused';
+  const mayBeCommitted = status >= 500 || code === 'client_id_reused';
+  // A requeued write keeps its `revision`. A second restore can bring that commit back.
+  const mayBeApplied = write.mayBeApplied || mayBeCommitted || 'revision' in write;
   return { ...write, mayBeApplied, status: 'refused', refusal: { status, code } };
 }
 

@@ -128,7 +128,10 @@ export function checkOutcome(server: ReferenceServer, member: SimulatedMember): 
   const refusedWrites = state.outbox.filter(isRefused);
   const unsavedIds = [
     ...member.failedIds,
-    ...listClientIds(refusedWrites.filter((write) => !write.mayBeApplied)),
+    // A second restore can bring back a write that was refused after the first had discarded it.
+    ...listClientIds(refusedWrites.filter((write) => !write.mayBeApplied)).filter(
+      (id) => !server.lostClientIds.has(id),
+    ),
   ];
 
   expect(member.device.reportedErrors).toEqual([]);
