@@ -12,6 +12,6 @@ export function createTextPattern(language: Language, key: TranslationKey): RegE
     i18n.getResource(language, namespace, path) ??
     i18n.getResource(language, namespace, `${path}_one`);
   const source = template.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{\w+}}/g, '.+');
-  // In a right-to-left language, a translation that is interpolated has bidi isolates around it.
-  return new RegExp(`^\u2068?${source}($|[,،\\s\u2069])`);
+  // In a right-to-left language, a translation that is interpolated has bidi marks around it.
+  return new RegExp(`^[\u200f\u2068]*${source}($|[,،\\s\u2069])`);
 }

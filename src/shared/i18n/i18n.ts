@@ -1,15 +1,10 @@
 // Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { createInstance, type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import {
-  hasRightToLeftText,
-  isolateText,
-  LEFT_TO_RIGHT_MARK,
-  RIGHT_TO_LEFT_MARK,
-} from '@/shared/lib/bidi';
+import { hasRightToLeftText, isolateText, markDirection } from '@/shared/lib/bidi';
 
 import { isLanguage, isRightToLeft, LANGUAGES } from './languages';
 import { ar } from './locales/ar';
@@ -25,8 +20,8 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-function isLanguageRightToLeft(): boolean {
-  return isLanguage(i18n.language) && isRightToLeft(i18n.language);
+function isLanguageRightToLeft(language = i18n.language): boolean {
+  return isLanguage(language) && isRightToLeft(language);
 }
 
 /** Keeps an interpolated name, amount or date from reordering the sentence around it. */
@@ -40,18 +35,26 @@ function isolateValue(value: unknown): string {
 /** Joins the parts that are present into one line: `7 Jan · Rami`. */
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
   const line = parts.filter(Boolean).map(isolateValue).join(' · ');
-  // Isolated parts give the line no direction, so a mark sets the language's.
-  if (isLanguageRightToLeft()) return line && RIGHT_TO_LEFT_MARK + line;
-  return hasRightToLeftText(line) ? LEFT_TO_RIGHT_MARK + line : line;
+  return markDirection(line, isLanguageRightToLeft());
 }
 
-void i18n.use(initReactI18next).init({
-  resources: { en, ar, he },
-  lng: 'en',
-  fallbackLng: 'en',
-  supportedLngs: LANGUAGES,
-  defaultNS: 'common',
-  initAsync: false,
-  // `escape` runs on every interpolated value. React Native renders no HTML, so none is escaped.
-  interpolation: { escape: isolateValue, useRawValueToEscape: true },
-});
+const directionMarker: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'directionMarker',
+  process: (text, _key, { lng }) => markDirection(text, isLanguageRightToLeft(lng)),
+};
+
+void i18n
+  .use(initReactI18next)
+  .use(directionMarker)
+  .init({
+    resources: { en, ar, he },
+    lng: 'en',
+    fallbackLng: 'en',
+    supportedLngs: LANGUAGES,
+    defaultNS: 'common',
+    initAsync: false,
+    postProcess: directionMarker.name,
+    // `escape` runs on every interpolated value. React Native renders no HTML, so none is escaped.
+    interpolation: { escape: isolateValue, useRawValueToEscape: true },
+  });

@@ -1,6 +1,5 @@
-export const LEFT_TO_RIGHT_MARK = '\u200e';
-export const RIGHT_TO_LEFT_MARK = '\u200f';
-
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
@@ -20,6 +19,12 @@ export function isolateText(text: string): string {
 /** Keeps a leading sign at the left, and groups of digits in order, in a right-to-left layout. */
 export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
+/** Sets the direction of a `text` that starts with an isolated value, which gives it none. */
+export function markDirection(text: string, isRightToLeft: boolean): string {
+  if (!text.startsWith(FIRST_STRONG_ISOLATE)) return text;
+  return (isRightToLeft ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK) + text;
 }
 
 /** Removes the direction and zero-width marks that come with text pasted from other apps. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '@/shared/i18n';
+import { joinDetails, useLanguage } from '@/shared/i18n';
 import { addMonths, formatDate } from '@/shared/lib/dates';
 import { useCustomer, type Cheque } from '@/shared/outbox';
 import { useServices } from '@/shared/services';
@@ -88,10 +88,7 @@ export function ChequeMenu({ cheque, hasSettleActions, ...menuProps }: ChequeMen
       <ActionMenu
         {...menuProps}
         title={t('numberedCheque', { number: cheque.number })}
-        subtitle={t('nameAndAmount', {
-          name: customer?.name ?? '',
-          amount: formatAmount(cheque.amount),
-        })}
+        subtitle={joinDetails([customer?.name, formatAmount(cheque.amount)])}
         actions={[
           ...(hasSettleActions ? settleActions : []),
           ...(cheque.location === 'in_hand' ? inHandActions : [retrieveAction]),

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/shared/i18n';
 import { getChequeState, useLedger, type Cheque } from '@/shared/outbox';
 import { useBusiness, useToday } from '@/shared/session';
 import {
@@ -43,7 +44,7 @@ export function ChequeRow({ cheque, isDuplicate, accessory, onPress }: ChequeRow
       subtitle={
         <>
           <Text variant="secondary" color="textSecondary">
-            {t('bankAndNumber', { bank: cheque.bank, number: cheque.number })}
+            {joinDetails([cheque.bank, cheque.number])}
           </Text>
           {isDuplicate && <Tag tone="warning" icon="copy-outline" label={t('tags.duplicate')} />}
           {unsyncedIds.has(cheque.id) && <PendingSyncTag />}

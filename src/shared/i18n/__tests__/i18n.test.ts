@@ -10,11 +10,15 @@ describe('interpolation', () => {
   test('isolates an amount in a right-to-left sentence', async () => {
     await i18n.changeLanguage('he');
 
-    expect(i18n.t('creditAmount', { amount: '₪35.00' })).toBe('\u2068₪35.00\u2069 בזכות');
+    expect(i18n.t('creditAmount', { amount: '₪35.00' })).toBe('\u200f\u2068₪35.00\u2069 בזכות');
   });
 
   test('isolates right-to-left text in an English sentence', () => {
-    expect(i18n.t('creditAmount', { amount: '35 شيكل' })).toBe('\u206835 شيكل\u2069 credit');
+    expect(i18n.t('creditAmount', { amount: '35 شيكل' })).toBe('\u200e\u206835 شيكل\u2069 credit');
+  });
+
+  test("marks a sentence with its own language's direction", () => {
+    expect(i18n.getFixedT('he')('creditAmount', { amount: '35 ש״ח' })).toMatch(/^\u200f/);
   });
 
   test.each(['<b>Ali</b> & A/B', '$& {{amount}}', '$t(cancel)'])('shows %s as typed', (text) => {

@@ -2,8 +2,6 @@ export default {
   title: 'الشيكات',
   add: 'إضافة شيك',
   numberedCheque: 'شيك {{number}}',
-  bankAndNumber: '{{bank}} · {{number}}',
-  nameAndAmount: '{{name}} · {{amount}}',
   overLimit: 'مع الشيكات المعلّقة يتجاوز السقف بمبلغ {{excess}}',
   tabs: {
     label: 'حالة الشيك',

@@ -2,8 +2,6 @@ export default {
   title: 'Cheques',
   add: 'Add cheque',
   numberedCheque: 'Cheque {{number}}',
-  bankAndNumber: '{{bank}} · {{number}}',
-  nameAndAmount: '{{name}} · {{amount}}',
   overLimit: 'With pending cheques, {{excess}} over the limit',
   tabs: {
     label: 'Cheque status',

@@ -2,8 +2,6 @@ export default {
   title: 'צ׳קים',
   add: 'הוספת צ׳ק',
   numberedCheque: 'צ׳ק {{number}}',
-  bankAndNumber: '{{bank}} · {{number}}',
-  nameAndAmount: '{{name}} · {{amount}}',
   overLimit: 'עם הצ׳קים הממתינים, חריגה של {{excess}} מהמסגרת',
   tabs: {
     label: 'מצב הצ׳ק',
