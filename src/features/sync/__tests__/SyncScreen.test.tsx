@@ -193,6 +193,17 @@ test('lists a pending photo instead of reporting that everything is synced', asy
   expect(screen.queryByText('Everything is synced')).toBeNull();
 });
 
+test('a photo that waits for the daily quota is not reported as being sent', async () => {
+  const routes = {
+    'POST /media': respondWithError(429, 'rate_limited', { retryAfterSeconds: 3600 }),
+  };
+
+  await renderWrites([], routes, { storedValues: buildStoredUpload(buildAttachment(debt)) });
+
+  await screen.findByText(/daily limit/);
+  expect(screen.queryByText(/^Sending|Everything is synced/)).toBeNull();
+});
+
 test('shows the progress of the history instead of reporting that everything is synced', async () => {
   const stall = () => new Promise(jest.fn());
   const routes = { 'GET /entries': stall, 'GET /cheques': stall };

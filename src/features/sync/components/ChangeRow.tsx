@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinDetails, useLanguage } from '@/shared/i18n';
 import { formatDate, formatTime, getCalendarDate } from '@/shared/lib/dates';
 import type { Business } from '@/shared/session';
-import { spacing } from '@/shared/theme';
 import { AmountRow, IconBadge, Text } from '@/shared/ui';
 
 import type { ListedChange } from '../model/listedChange';
@@ -28,7 +27,7 @@ export function ChangeRow({ change, business: { currency, timezone } }: ChangeRo
       <AmountRow
         leading={<IconBadge icon={icon} tone={tone} />}
         title={customerName || label}
-        subtitle={customerName ? label : undefined}
+        subtitle={joinDetails([customerName && label, ...shownDetails]) || undefined}
         amount={amount ?? null}
         currency={currency}
         amountColor={tone}
@@ -38,15 +37,6 @@ export function ChangeRow({ change, business: { currency, timezone } }: ChangeRo
           </Text>
         }
       />
-      {shownDetails.length > 0 && (
-        <Text variant="secondary" color="textSecondary" style={styles.details}>
-          {joinDetails(shownDetails)}
-        </Text>
-      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-});

@@ -27,7 +27,13 @@ export function SyncBanner({ message, icon, tone }: BannerContent) {
       {({ pressed }) => (
         <View style={[styles.content, pressed && styles.pressed]}>
           <Icon name={icon} size={16} color={tone} />
-          <Text variant="label" color={tone} align="center" style={styles.message}>
+          <Text
+            variant="label"
+            color={tone}
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            style={styles.message}
+          >
             {message}
           </Text>
           <Icon name="chevron-forward" size={14} color={tone} />

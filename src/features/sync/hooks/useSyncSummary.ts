@@ -19,12 +19,16 @@ function useUploadCount(isCounted: (delivery: Delivery) => boolean): number {
 
 export function useSyncSummary(): SyncSummary {
   const refusedUploadCount = useUploadCount(({ status }) => status === 'refused');
+  const deferredUploadCount = useUploadCount(
+    (delivery) => delivery.status === 'interrupted' && delivery.quotaRenewsAtMs !== undefined,
+  );
   const history = useHistoryStatus();
   return {
     failure: useSyncStatus().failure ?? history.failure,
     historyProgress: history.isComplete ? null : history.progress,
     waitingWriteCount: usePendingWrites().length,
-    waitingUploadCount: useUploadCount(({ status }) => status !== 'refused'),
+    waitingUploadCount: useUploadCount(({ status }) => status !== 'refused') - deferredUploadCount,
+    deferredUploadCount,
     notSavedCount:
       useRefusedWrites().length +
       useUnreadableWriteCount() +

@@ -16,6 +16,8 @@ export interface SyncSummary {
   failure: SyncFailure | null;
   waitingWriteCount: number;
   waitingUploadCount: number;
+  /** The uploads that wait for the daily quota. `waitingUploadCount` excludes them. */
+  deferredUploadCount: number;
   /** Refused and unreadable writes, refused uploads and lost entries. */
   notSavedCount: number;
   /** From 0 to 1, or null when there is no download to report. */
@@ -35,15 +37,19 @@ export interface BannerContent {
 
 function getSendingContent(summary: BannerInput, t: TFunction<'sync'>): BannerContent | null {
   const { failure, showsSending } = summary;
-  const count = summary.waitingWriteCount + summary.waitingUploadCount;
+  const sendingCount = summary.waitingWriteCount + summary.waitingUploadCount;
+  const count = sendingCount + summary.deferredUploadCount;
   if (failure) {
     const cause = t(failure === 'connection' ? 'banner.offline' : `status.${failure}`);
     const message = count > 0 ? `${cause} · ${t('banner.waiting', { count })}` : cause;
     return { ...STATUS_APPEARANCES[failure], message };
   }
-  return showsSending && count > 0
-    ? { ...STATUS_APPEARANCES.sending, message: t('banner.sending', { count }) }
-    : null;
+  if (!showsSending || count === 0) return null;
+  const message =
+    sendingCount > 0
+      ? t('banner.sending', { count: sendingCount })
+      : t('banner.waiting', { count });
+  return { ...STATUS_APPEARANCES.sending, message };
 }
 
 function getHistoryContent(progress: number | null, t: TFunction<'sync'>): BannerContent | null {

@@ -58,8 +58,14 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
   const business = useBusiness();
   const { changes: lostChanges, query: lostQuery } = useLostChanges();
   const unreadableCount = useUnreadableWriteCount();
-  const { failure, historyProgress, waitingWriteCount, waitingUploadCount, notSavedCount } =
-    useSyncSummary();
+  const {
+    failure,
+    historyProgress,
+    waitingWriteCount,
+    waitingUploadCount,
+    deferredUploadCount,
+    notSavedCount,
+  } = useSyncSummary();
   const refusalContext = useRefusalContext();
   const { retryGroups, dismissUnreadableWrites, skipBlockingWrite } = useRefusedWriteActions();
 
@@ -112,7 +118,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
         }
         ListFooterComponent={UploadList}
         ListEmptyComponent={
-          isSyncing || notSavedCount > 0 ? null : (
+          isSyncing || notSavedCount + deferredUploadCount > 0 ? null : (
             <EmptyState
               icon="cloud-done-outline"
               title={t('status.synced')}
