@@ -43,10 +43,12 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      <View style={styles.actions}>
-        {action && <Button {...action} style={styles.button} />}
-        {secondaryAction && <Button {...secondaryAction} variant="plain" size="small" />}
-      </View>
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} style={styles.button} />}
+          {secondaryAction && <Button {...secondaryAction} variant="plain" size="small" />}
+        </View>
+      )}
     </View>
   );
 }
@@ -57,7 +59,6 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
   illustration: {
@@ -67,7 +68,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   },
   circle: { position: 'absolute', inset: 0, borderRadius: radii.full, opacity: 0.07 },
   innerCircle: { inset: '14%', opacity: 0.1 },
-  text: { width: '100%', maxWidth: 320 },
+  text: { width: '100%', maxWidth: 336, paddingHorizontal: spacing.xs },
   actions: { maxWidth: '100%', alignItems: 'center', gap: spacing.xxs, marginTop: spacing.sm },
   button: { minWidth: 160, paddingHorizontal: spacing.lg },
 }));

@@ -62,6 +62,6 @@ export function PeriodPicker({ value, onChange, today }: PeriodPickerProps) {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, minWidth: '48%' },
   dateField: { flexGrow: 1, flexBasis: 160 },
 });
