@@ -51,7 +51,6 @@ test.describe('books', () => {
     await app.selectOption('ledger:quickEntry.other');
     await app.captureScene('books-other');
     await app.tapButtons('entries:categories.return', 'ledger:quickEntry.save.return');
-    await app.waitForToastToClose();
     await app.tapButtons(/Invoice 20431/, 'ledger:entry.correct');
     await app.tapDigits('8262');
     await app.captureScene('books-correction');

@@ -47,7 +47,6 @@ test.describe('import', () => {
     await app.captureScene('import-file-total');
     await app.tapButtons('imports:review.import');
     await app.waitForText('imports:recent.title');
-    await app.waitForToastToClose();
     await app.captureScene('import-recent', { isScrolled: true });
     await uploadCsv(app, BALANCES[language]);
     await app.tapButtons(REVIEW_BUTTON);

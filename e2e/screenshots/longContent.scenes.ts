@@ -60,7 +60,6 @@ test.describe('long content', () => {
     await app.setNetworkState('offline');
     await app.tapDigits('300000000000');
     await app.tapButtons('ledger:quickEntry.save.sale', 'entries:limit.saveAnyway', 'common:back');
-    await app.waitForToastToClose();
     await app.captureScene('ledger-pending-sync', { isScrolled: true });
     await app.tapButtons('sync:banner.offline');
     await app.captureScene('sync-offline');
@@ -70,7 +69,6 @@ test.describe('long content', () => {
     await app.setNetworkState('online');
     await page.reload();
     await app.tapButtons('sync:banner.notSaved');
-    await app.waitForToastToClose();
     await app.captureScene('sync-refused');
     await app.tapButtons('common:dismiss', 'common:dismiss');
     await app.waitForText('sync:status.synced');

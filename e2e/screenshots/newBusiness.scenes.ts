@@ -64,7 +64,7 @@ test.describe('new business', () => {
     await app.tapButtons('common:back');
     const fileButton = app.getControl('button', 'imports:start.chooseFile');
     await chooseFixture(fileButton, 'spreadsheets/balances.csv');
-    await app.waitForText('imports:review.fileTitle');
+    await app.getControl('checkbox', /./).waitFor(RECOGNITION_TIMEOUT);
     await app.captureScene('import-file');
     await app.tapButtons(/Daniel Foster/);
     await app.captureScene('import-line');

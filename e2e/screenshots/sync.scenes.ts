@@ -54,7 +54,6 @@ test('interrupted upload', async ({ startApp, page, apiUrl, owner }) => {
   const app = await startApp(owner);
   await recordWithPhoto(app, 'debt', '250');
   await app.waitForText('sync:banner.sending');
-  await app.waitForToastToClose();
   await app.openTab('settings');
   await app.captureScene('settings-sync', { isScrolled: true });
   await app.tapButtons('sync:title');

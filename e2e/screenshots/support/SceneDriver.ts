@@ -79,10 +79,6 @@ export class SceneDriver {
     await this.getControl('progressbar', 'sync:status.downloading').waitFor({ state: 'hidden' });
   }
 
-  waitForToastToClose() {
-    return this.page.getByTestId('toast').waitFor({ state: 'hidden' });
-  }
-
   async setNetworkState(state: NetworkState | 'online') {
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
     if (state === 'online') return;
