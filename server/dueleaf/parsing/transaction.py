@@ -65,5 +65,7 @@ class ParsedTransaction:
 
     @property
     def is_empty(self) -> bool:
-        """Whether no known customer, type or amount was found, as in a greeting."""
-        return self.customer_id is None and self.type is None and self.amount is None
+        """Whether no known customer, type or amount is filled or offered, as in a greeting."""
+        choices = [choice for choice in self.choices if choice.field in ("type", "amount")]
+        has_customer = self.customer_id or self.suggested_customer_ids
+        return not (has_customer or self.type or self.amount or choices)

@@ -38,6 +38,14 @@ def test_unclear_amount_is_empty(amount_text):
     assert parse_transaction(f"Sam paid {amount_text}").amount is None
 
 
+@pytest.mark.parametrize(
+    "phone_number",
+    ["555 014 7782", "(555) 014-7782", "050 1234567", "+972 50 123 4567", "٠٥٩٩ ١٢٣ ٤٥٦"],
+)
+def test_spaced_phone_number_is_not_part_of_the_amount(phone_number):
+    assert parse_transaction(f"Sam took 200, phone {phone_number}").amount == 200
+
+
 def test_three_decimals_are_unclear_in_a_three_decimal_currency():
     assert parse_transaction("Sam paid 2,400", currency="JOD").amount is None
 

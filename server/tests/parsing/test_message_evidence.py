@@ -77,3 +77,24 @@ def test_date_without_evidence_is_only_offered(text):
 
 def test_method_among_goods_is_not_the_payment_method():
     assert parse_transaction("Sam paid 20 for a blorp card").payment_method is None
+
+
+def test_object_of_a_second_english_verb_is_goods():
+    _, debt = parse_transactions("Sam paid 40 and took blorps for 11")
+
+    assert (debt.customer_id, debt.type, debt.note) == (IDS["Sam"], "debt", "blorps")
+
+
+def test_customer_is_only_suggested_if_a_second_arabic_verb_may_have_its_own_subject():
+    _, debt = parse_transactions("سامي دفع 60 واخذ البلورب ب 25")
+
+    assert (debt.customer_id, debt.suggested_customer_ids[0]) == (None, IDS["سامي"])
+
+
+def test_meaning_of_an_earlier_clause_is_no_evidence():
+    assert parse_transactions("Sam took 40 and returned blorps for 11")[-1].type is None
+
+
+@pytest.mark.parametrize("text", ["Kevin 3 bags at 50", "Kevin's cheque bounced, blorp"])
+def test_transaction_with_only_choices_is_not_empty(text):
+    assert not parse_transaction(text).is_empty

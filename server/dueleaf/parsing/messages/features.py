@@ -11,14 +11,14 @@ from dueleaf.parsing.tokens import Token, tokenize
 from dueleaf.parsing.vocabulary import list_features, list_stems, match_phrase, split_prefix
 
 # A tag whose whole text matches a pattern has its key as a label.
-SHAPES = {
+_SHAPES = {
     "latin": re.compile(r"[ -~]+"),
     "short": re.compile(r"[A-Za-z]{1,2}"),
     "alphanumeric": re.compile(r"[A-Z]\d"),
     "definite": re.compile(r"ال.+"),
-    "dual": re.compile(r".{2,}ين"),
-    "phrase": re.compile(r".+ .+"),
-    "round": re.compile(r"\d+0"),
+    "dual_form": re.compile(r".{2,}ين"),
+    "multiword": re.compile(r".+ .+"),
+    "multiple_of_ten": re.compile(r"\d+0"),
     "digits": re.compile(r"\d+"),
     "identifier": re.compile(r"0\d[\d-]*|\d{9,}"),
     "serial": re.compile(r"\d{4,}(?!00)\d\d"),
@@ -40,12 +40,13 @@ _ADJACENT_KEYS = {*pairwise(_KEYBOARD), *pairwise(reversed(_KEYBOARD))}
 def list_labels(tag: Tag, today: date) -> set[str]:
     text = normalize_digits(tag.text)
     tokens = tokenize(text)
-    labels = {label for label, shape in SHAPES.items() if shape.fullmatch(text)}
+    labels = {label for label, shape in _SHAPES.items() if shape.fullmatch(text)}
     labels |= list_features(*(token.text for token in tokens))
     if not any(map(str.isalnum, tag.message[: tag.start])):
         labels.add("first")
+    # Unlike the kind, this label remains when the tag is merged into a name.
     if tag.kind is TagKind.RELATIVE:
-        labels.add("kin")
+        labels.add("relative_noun")
     if text.istitle():
         labels.add("capitalized")
     if match_phrase("dual_currencies", tokens, 0):

@@ -30,10 +30,10 @@ class Reading:
     defaults: _Defaults
     # The tags of `clause` after all rules, and any inherited name.
     tags: list[Tag]
-    role: str
     meaning: str
     # The results of the "evidence" rules that match.
     evidence: set[str]
+    next_defaults: _Defaults
 
 
 def read_lines(section: Section) -> Iterator[list[Reading]]:
@@ -49,16 +49,16 @@ def read_lines(section: Section) -> Iterator[list[Reading]]:
             previous = line.pop()
             reading = _read_clause(previous.clause + reading.clause, previous.defaults)
         line.append(reading)
-        meaning = reading.meaning if "type" in reading.evidence else "unclear"
-        defaults = _Defaults(select_tags(reading.tags, "name", "other_name"), reading.role, meaning)
+        defaults = reading.next_defaults
     yield line
 
 
 def _are_separate(first: Reading, second: Reading) -> bool:
     """A clause that is not understood may qualify its neighbour, so both become one card."""
-    is_too_long = len(first.clause + second.clause) > MAX_CLAUSE_TAG_COUNT
-    shared = first.evidence & second.evidence
-    return is_too_long or ("entry" in shared and ("type" in shared or "subject" in second.evidence))
+    if len(first.clause + second.clause) > MAX_CLAUSE_TAG_COUNT:
+        return True
+    required_evidence = {"entry"} if "subject" in second.evidence else {"entry", "type"}
+    return required_evidence <= first.evidence & second.evidence
 
 
 def _carry_to_next_line(defaults: _Defaults, clause: list[Tag], has_heading: bool) -> _Defaults:
@@ -70,13 +70,15 @@ def _carry_to_next_line(defaults: _Defaults, clause: list[Tag], has_heading: boo
 
 def _read_clause(clause: list[Tag], defaults: _Defaults) -> Reading:
     tags, remark = _label_fields(clause, defaults)
+    name_tags = select_tags(tags, "name", "other_name")
     role = find_result("roles", tags) or "subject"
     has_same_role = role in ("subject", defaults.role) or has_tag(tags, "inherited")
     meaning = find_meaning(tags, role, defaults.meaning if has_same_role else "unclear")
     labels = (role, f"means_{meaning}", f"after_{defaults.meaning}")
     tags = apply_rules("coverage", [tag.add_labels(*labels) for tag in tags + remark])
     evidence = {result for result, _ in find_matches("evidence", tags)}
-    return Reading(clause, defaults, tags, role, meaning, evidence)
+    next_defaults = _Defaults(name_tags, role, meaning if "type" in evidence else "unclear")
+    return Reading(clause, defaults, tags, meaning, evidence, next_defaults)
 
 
 def _label_fields(clause: list[Tag], defaults: _Defaults) -> tuple[list[Tag], list[Tag]]:
@@ -90,7 +92,7 @@ def _label_fields(clause: list[Tag], defaults: _Defaults) -> tuple[list[Tag], li
         result, span = name_match
         name = tags[span.start].add_labels("name")
         if result == "name_or_goods" and defaults.name_tags:
-            name = replace(name, alternative_name=defaults.name_tags[0].text)
+            name = replace(name.add_labels(result), alternative_name=defaults.name_tags[0].text)
         tags[span] = [name]
     else:
         tags = [*(tag.add_labels("inherited") for tag in defaults.name_tags), *tags]

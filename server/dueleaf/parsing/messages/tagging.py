@@ -14,13 +14,21 @@ from dueleaf.parsing.messages.offsets import match_date_offset
 from dueleaf.parsing.messages.tags import Tag, TagKind, select_tags
 from dueleaf.parsing.names import normalize_name
 from dueleaf.parsing.numbers import match_number
+from dueleaf.parsing.text import normalize_digits
 from dueleaf.parsing.tokens import Token, tokenize
 from dueleaf.parsing.vocabulary import list_features, match_phrase, split_prefix
 
 # No name, number or phrase is matched across more tokens than this.
 _WINDOW_SIZE = 16
 _PUNCTUATION_KINDS = {"\n": TagKind.NEWLINE} | dict.fromkeys(",;.!", TagKind.SEPARATOR)
-_TIME = re.compile(r"\d\d?:\d\d")
+_TIME_OR_PHONE_NUMBER = re.compile(
+    r"""( \d\d?:\d\d
+    | \+\d ([ ()-]{0,2}\d){9,13}        # +972 50 123 4567
+    | 0\d{1,4}[ -]\d{3,4}[ ]?\d{3,4}    # 050 123 4567
+    | \(?\d{3}\)?[ ]\d{3}[ -]\d{4}      # (555) 014-7782
+    ) (?![.,/:-]?\d)""",
+    re.VERBOSE,
+)
 _MINUS_SIGN = re.compile(r"(?:^|\s)[-−]\Z")
 _PARENTHESES = re.compile(r"\([^()]*\)")
 
@@ -121,8 +129,9 @@ class Tagger:
         return self._build_tag(TagKind(keyword.meaning), tokens[: keyword.end_index])
 
     def _match_value(self, tokens: list[Token]) -> Tag | None:
-        if _TIME.fullmatch(tokens[0].text):
-            return self._build_tag(TagKind.NUMERAL, tokens[:1])
+        start, end = tokens[0].start, tokens[-1].end
+        if match := _TIME_OR_PHONE_NUMBER.match(normalize_digits(self.message[start:end])):
+            return Tag(TagKind.NUMERAL, self.message, start, start + match.end())
         day = match_date(tokens, 0, self.today) or match_date_offset(
             tokens, self.currency, self.today
         )

@@ -160,4 +160,6 @@ def has_tag(tags: Sequence[Tag], *labels: str) -> bool:
 def merge_tags(tags: Sequence[Tag], kind: TagKind) -> Tag:
     """Return one tag for the consecutive `tags`, with the labels and the value of the first."""
     tag = replace(tags[0], kind=kind, end=tags[-1].end)
-    return tag.add_labels(*("merged", "long")[: len(tags) - 1])
+    if len(tags) > 2:
+        tag = tag.add_labels("many_words")
+    return tag.add_labels("merged") if len(tags) > 1 else tag
