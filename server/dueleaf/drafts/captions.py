@@ -7,10 +7,18 @@ from decimal import Decimal
 from typing import TypeVar
 
 from dueleaf.cheques.duplicates import build_number_key, is_same_bank
-from dueleaf.parsing.transaction import MAX_CHOICE_COUNT, Choice, ChoiceField, ParsedTransaction
+from dueleaf.parsing.transaction import (
+    MAX_CHOICE_COUNT,
+    Choice,
+    ChoiceField,
+    ParsedTransaction,
+    TransactionType,
+)
 from dueleaf.recognition.results import ChequeReading
 
 ValueT = TypeVar("ValueT", Decimal, date)
+
+_CHEQUE_TYPES = ("cheque_bounce", "cheque_clear", "cheque")
 
 
 def build_cheque_transaction(
@@ -29,10 +37,11 @@ def build_cheque_transaction(
         bank = None
     if number and caption.number and build_number_key(number) != build_number_key(caption.number):
         number = None
-    other_choices = [choice for choice in choices if choice.field not in ("amount", "due_date")]
+    cheque_type, type_choices = _find_type(caption)
+    other_choices = [choice for choice in choices if choice.field in ("customer_id", "occurred_on")]
     return replace(
         caption,
-        type=caption.type if caption.type in ("cheque_clear", "cheque_bounce") else "cheque",
+        type=cheque_type,
         category=None,
         payment_method=None,
         amount=amount,
@@ -40,8 +49,17 @@ def build_cheque_transaction(
         bank=bank,
         number=number,
         due_date=due_date,
-        choices=(*amount_choices, *date_choices, *other_choices),
+        choices=(*amount_choices, *date_choices, *type_choices, *other_choices),
     )
+
+
+def _find_type(caption: ParsedTransaction) -> tuple[TransactionType | None, list[Choice]]:
+    """A new cheque credits the customer, so it is the default only without a caption."""
+    if caption == ParsedTransaction():
+        return "cheque", []
+    if caption.type in _CHEQUE_TYPES:
+        return caption.type, []
+    return None, [Choice("type", cheque_type) for cheque_type in _CHEQUE_TYPES]
 
 
 def _combine_values(

@@ -2,6 +2,8 @@ from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 
+import pytest
+
 from dueleaf.core.geometry import BoundingBox
 from dueleaf.drafts.recognition_jobs import recognize_drafts
 from dueleaf.parsing.transaction import Choice
@@ -55,6 +57,31 @@ async def test_approve_button_attaches_the_cheque_photo(owner, chat, container, 
 
     [cheque] = await list_items(owner, "/cheques", status="pending")
     assert (await get_attachment(owner, cheque["id"]))["mediaKey"] == draft["media"]["mediaKey"]
+
+
+@pytest.mark.parametrize(
+    "caption", ["Sam bounced, will pay Thursday", "Sam cleared, blorp", "Sam cancelled"]
+)
+async def test_caption_that_is_not_understood_asks_for_the_type(
+    owner, chat, container, customer_id, caption
+):
+    await send_photo(chat, container, CHEQUE, caption=caption)
+
+    [draft] = await list_pending_drafts(owner)
+    types = [choice["value"] for choice in draft["choices"] if choice["field"] == "type"]
+    assert (draft["parsed"]["type"], types) == (None, ["cheque_bounce", "cheque_clear", "cheque"])
+
+
+@pytest.mark.parametrize(
+    ("caption", "expected"), [("Sam bounced", "cheque_bounce"), ("Sam cleared 200", "cheque_clear")]
+)
+async def test_caption_that_settles_a_cheque_is_not_a_new_cheque(
+    owner, chat, container, customer_id, caption, expected
+):
+    await send_photo(chat, container, CHEQUE, caption=caption)
+
+    [draft] = await list_pending_drafts(owner)
+    assert draft["parsed"]["type"] == expected
 
 
 async def test_caption_of_another_photo_is_its_card(owner, chat, container, customer_id):
