@@ -20,7 +20,7 @@ export function BlockerNotice({ blocker }: { blocker: ReminderBlocker }) {
   } as const;
 
   return (
-    <Card isPadded={false}>
+    <Card>
       <EmptyState
         {...appearances[blocker]}
         title={t(`blockers.${blocker}.title`)}
