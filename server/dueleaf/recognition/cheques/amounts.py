@@ -36,9 +36,11 @@ def list_amount_candidates(rows: list[Row], currency: str) -> list[Candidate[Dec
         for number in group_numbers(row, max_gap=0)
         if number.digit_count <= _MAX_DIGIT_COUNT and number.box.height >= _MIN_HEIGHT * text_height
     ]
-    is_doubtful = currency in _UNREADABLE_SIGN_CURRENCIES or _has_foreign_currency(rows, currency)
+    may_be_foreign = currency in _UNREADABLE_SIGN_CURRENCIES or _has_foreign_currency(
+        rows, currency
+    )
     candidates = [
-        Candidate(amount, probability, number.box, is_doubtful or not _is_whole(number, row))
+        Candidate(amount, probability, number.box, may_be_foreign or not _is_whole(number, row))
         for number, row in numbers
         if _is_marked_as_money(number, row, currency)
         for amount, probability in read_amounts(merge_into_number(number.words), currency).items()
