@@ -44,3 +44,9 @@ def test_optional_sound_may_be_left_out():
     assert (
         find_best_sentence("S M AA D AA R SH IY L M AA M EH AA", "סמדר", "he") == "סמדר שילמה מאה"
     )
+
+
+def test_hebrew_2000_with_two_separate_vowels_is_not_taken_for_40():
+    sentence = find_best_sentence("D AA N IY SH IY L EH M AA L P AA IY M", "דני", "he")
+
+    assert sentence == "דני שילם אלפיים"
