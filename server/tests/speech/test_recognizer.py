@@ -9,7 +9,8 @@ import pytest
 from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, decode_audio
-from dueleaf.recognition.speech.recognizer import recognize_voice_note
+from dueleaf.recognition.speech.language_data import load_language_data
+from dueleaf.recognition.speech.recognizer import Hypothesis, read_hypotheses, recognize_voice_note
 
 SAM = KnownCustomer(uuid4(), "Sam")
 MARIA = KnownCustomer(uuid4(), "Maria Lopez")
@@ -18,6 +19,12 @@ SAM_TOOK_250 = ParsedTransaction("Sam", SAM.id, "debt", Decimal(250))
 
 def recognize_content(content, customers=(SAM, MARIA), language="en"):
     return recognize_voice_note(content, language, customers, "ILS", date(2027, 2, 10))
+
+
+def read_only_hypothesis(text, language="en", network_cost=15):
+    hypothesis = Hypothesis(tuple(text.split()), network_cost, decoder_cost=0, phone_count=12)
+    language_data = load_language_data(language)
+    return read_hypotheses([hypothesis], language_data, [SAM], "ILS", date(2027, 2, 10))
 
 
 @pytest.fixture
@@ -81,6 +88,33 @@ def test_unknown_name_gives_no_transcript(sam_took_250):
 
 def test_denial_has_no_type(read_voice_note):
     assert recognize_content(read_voice_note("sam-never-took-50.ogg")).transaction.type is None
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("en", "Sam didn't pay fifty"),
+        ("en", "has Sam paid fifty"),
+        ("ar", "ما أخذ Sam خمسين"),
+        ("ar", "هل دفع Sam خمسين"),
+        ("he", "Sam לא שילם חמישים"),
+        ("he", "האם Sam שילם חמישים"),
+    ],
+)
+def test_denial_or_question_gives_an_empty_card(language, text):
+    assert read_only_hypothesis(text, language).transaction.is_empty
+
+
+def test_empty_card_has_no_transcript():
+    assert read_only_hypothesis("did we received fifty").transcript is None
+
+
+def test_amount_without_a_verb_is_filled():
+    assert read_only_hypothesis("Sam fifty").transaction.amount == 50
+
+
+def test_only_hypothesis_fills_no_field_if_it_fits_the_audio_poorly():
+    assert read_only_hypothesis("Sam took fifty", network_cost=35).transaction.is_empty
 
 
 def test_unknown_speech_after_the_currency_empties_the_amount(read_voice_note):

@@ -1,4 +1,4 @@
-"""Fills a field only if the likely sentences agree on it, and otherwise offers their values."""
+"""Fills a field if the likely sentences fit the audio and agree on it, or else offers choices."""
 
 import math
 from collections import defaultdict
@@ -16,6 +16,9 @@ _MIN_CHOICE_PROBABILITY = 0.001
 _MIN_SPEECH_PROBABILITY = 0.5
 # A card with no date is recorded today, so a less likely "yesterday" is not asked about.
 _MIN_DATE_CHOICE_PROBABILITY = 0.2
+# The phone network's cost at which a sentence is as likely misheard as not: a constant, and an
+# increment for each phone.
+_MISFIT_BASE_COST, _MISFIT_PHONE_COST = 5, 2.1
 
 Value = TypeVar("Value")
 
@@ -27,9 +30,25 @@ class Reading(NamedTuple):
     cost: float
 
 
+def compute_fit_probability(network_cost: float, phone_count: int) -> float:
+    """Return how likely a sentence is by its own cost, regardless of the other sentences.
+
+    If noise hides the words, the search misses the right sentence, and wrong ones may all agree.
+    """
+    excess_cost = network_cost - _MISFIT_BASE_COST - _MISFIT_PHONE_COST * phone_count
+    # The logistic function, in a form that cannot overflow.
+    return (1 - math.tanh(excess_cost / 2)) / 2
+
+
 def combine_readings(
-    readings: Sequence[Reading], scoring: Scoring, today: date
+    readings: Sequence[Reading], fit_probability: float, scoring: Scoring, today: date
 ) -> ParsedTransaction:
+    """A low `fit_probability`, that of the likeliest sentence, turns the fields into choices."""
+
+    def find_field_value(totals: Mapping[Value, float], min_probability: float) -> Value | None:
+        scaled_totals = {value: total * fit_probability for value, total in totals.items()}
+        return _find_likely_value(scaled_totals, min_probability)
+
     probabilities = _compute_probabilities(readings, scoring)
     # "Sam took the van" names a customer but is no entry, so the customer is only suggested.
     commands = {item: value for item, value in probabilities.items() if item.type and item.amount}
@@ -39,10 +58,10 @@ def combine_readings(
     methods = _sum_by_value(commands, lambda item: item.payment_method)
     days = _sum_by_value(commands, lambda item: item.occurred_on)
 
-    transaction_type = _find_likely_value(types, scoring.min_type_probability)
-    amount = _find_likely_value(amounts, scoring.min_amount_probability)
-    customer_id = _find_likely_value(customer_ids, scoring.min_customer_probability)
-    occurred_on = _find_likely_value(days, scoring.min_amount_probability)
+    transaction_type = find_field_value(types, scoring.min_type_probability)
+    amount = find_field_value(amounts, scoring.min_amount_probability)
+    customer_id = find_field_value(customer_ids, scoring.min_customer_probability)
+    occurred_on = find_field_value(days, scoring.min_amount_probability)
 
     choices = []
     if amount is None and sum(types.values()) + sum(amounts.values()) >= _MIN_SPEECH_PROBABILITY:
@@ -57,7 +76,7 @@ def combine_readings(
         customer_id=customer_id,
         type=transaction_type,
         amount=amount,
-        payment_method=_find_likely_value(methods, scoring.min_type_probability),
+        payment_method=find_field_value(methods, scoring.min_type_probability),
         occurred_on=occurred_on,
         suggested_customer_ids=tuple(suggested_ids[:MAX_SUGGESTION_COUNT]),
         choices=tuple(choices),

@@ -2,7 +2,7 @@
 
 The phone network narrows the grammar to a few sentences, among which pocketsphinx decodes. The two
 make different errors, so both scores count. The chat parser reads each sentence, and a field is
-filled if the likely ones agree on it.
+filled if the likely ones fit the audio and agree on it.
 """
 
 import math
@@ -16,12 +16,13 @@ import numpy as np
 
 from dueleaf.parsing.customers import KnownCustomer
 from dueleaf.parsing.messages import parse_message
+from dueleaf.parsing.messages.tags import TagKind
 from dueleaf.parsing.names import split_name
 from dueleaf.parsing.tokens import tokenize
 from dueleaf.parsing.transaction import ParsedTransaction
-from dueleaf.parsing.vocabulary import match_phrase
+from dueleaf.parsing.vocabulary import find_meaning, match_phrase
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, decode_audio
-from dueleaf.recognition.speech.confidence import Reading, combine_readings
+from dueleaf.recognition.speech.confidence import Reading, combine_readings, compute_fit_probability
 from dueleaf.recognition.speech.decoder import compute_decoder_costs
 from dueleaf.recognition.speech.grammar import Grammar
 from dueleaf.recognition.speech.language_data import LanguageData, Scoring, load_language_data
@@ -100,9 +101,13 @@ def read_hypotheses(
         Reading(_parse_phrases(phrases, named_customers, currency, today), costs[phrases])
         for phrases in sentences
     ]
-    transaction = combine_readings(readings, language.scoring, today)
+    likeliest = min(hypotheses, key=lambda item: _compute_cost(item, language.scoring))
+    fit_probability = compute_fit_probability(likeliest.network_cost, likeliest.phone_count)
+    transaction = combine_readings(readings, fit_probability, language.scoring, today)
     if set(sentences[0]).intersection(language.scoring.unreliable_verbs):
         transaction = replace(transaction, type=None, payment_method=None)
+    if transaction.is_empty:
+        return VoiceNoteResult(transaction, None)
     is_certain = _UNKNOWN_WORD not in sentences[0] and all(
         getattr(transaction, field) == getattr(readings[0].transaction, field)
         for field in _RECOGNIZED_FIELDS
@@ -111,14 +116,20 @@ def read_hypotheses(
     return VoiceNoteResult(transaction, transcript)
 
 
+def _compute_cost(hypothesis: Hypothesis, scoring: Scoring) -> float:
+    """Return the negative log-probability by both models, less a constant."""
+    return (
+        hypothesis.network_cost
+        + scoring.decoder_weight * hypothesis.decoder_cost
+        - scoring.phone_bonus * hypothesis.phone_count
+    ) / scoring.temperature
+
+
 def _combine_costs(hypotheses: Sequence[Hypothesis], scoring: Scoring) -> dict[Phrases, float]:
-    """Return the negative log-probability of each sentence, less a constant."""
+    """Add up the probabilities of hypotheses that differ only in their unknown words."""
     costs: dict[Phrases, float] = {}
-    for phrases, network_cost, decoder_cost, phone_count in hypotheses:
-        cost = (
-            network_cost + scoring.decoder_weight * decoder_cost - scoring.phone_bonus * phone_count
-        ) / scoring.temperature
-        # Sentences that differ only in their unknown words add up.
+    for hypothesis in hypotheses:
+        phrases, cost = hypothesis.phrases, _compute_cost(hypothesis, scoring)
         costs[phrases] = -np.logaddexp(-cost, -costs.get(phrases, math.inf))
     return costs
 
@@ -145,6 +156,8 @@ def _parse_phrases(
     transaction = parse_message(" ".join(phrases), customers, currency, today)[0]
     if transaction.type not in _RECOGNIZED_TYPES or transaction.category:
         transaction = replace(transaction, type=None)
+    if transaction.type is None and _is_denial_or_question(phrases):
+        return replace(transaction, amount=None)
     # Unknown speech next to an amount may be the rest of it, or may correct it.
     is_amount_unclear = any(
         match_phrase(section, tokenize(phrase), 0)
@@ -154,6 +167,12 @@ def _parse_phrases(
         for section in ("numbers", "currencies")
     )
     return replace(transaction, amount=None) if is_amount_unclear else transaction
+
+
+def _is_denial_or_question(phrases: Phrases) -> bool:
+    meanings = {find_meaning("keywords", phrase) for phrase in phrases}
+    meanings.add(find_meaning("opening_keywords", phrases[0]))
+    return TagKind.NEGATION in meanings or TagKind.QUESTION in meanings
 
 
 def _format_transcript(phrases: Phrases, language: LanguageData) -> str:
