@@ -107,7 +107,7 @@ def main() -> None:
     )
     parser.add_argument("--set", choices=["held-out", "tuning"], default="held-out")
     parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--business-count", type=int, default=1, help="English has three")
+    parser.add_argument("--business-count", type=int, default=1, help="the most to use of --set")
     parser.add_argument("--process-count", type=int)
     parser.add_argument(
         "--cache-directory",
