@@ -11,6 +11,7 @@ from dueleaf.parsing.transaction import ParsedTransaction
 from dueleaf.recognition.speech.audio import SAMPLE_RATE, decode_audio
 from dueleaf.recognition.speech.language_data import load_language_data
 from dueleaf.recognition.speech.recognizer import Hypothesis, read_hypotheses, recognize_voice_note
+from evaluation.outcomes import get_filled_fields
 
 SAM = KnownCustomer(uuid4(), "Sam")
 MARIA = KnownCustomer(uuid4(), "Maria Lopez")
@@ -56,8 +57,10 @@ def test_teen_and_ty_are_distinguished(read_voice_note, amount):
     assert recognize_content(read_voice_note(f"sam-took-{amount}.ogg")).transaction.amount == amount
 
 
-def test_unrelated_sentence_about_a_customer_gives_an_empty_card(read_voice_note):
-    assert recognize_content(read_voice_note("sam-is-coming-at-two.ogg")).transaction.is_empty
+def test_unrelated_sentence_about_a_customer_fills_no_field(read_voice_note):
+    result = recognize_content(read_voice_note("sam-is-coming-at-two.ogg"))
+
+    assert get_filled_fields(result.transaction) == {}
 
 
 def test_confident_result_has_a_transcript(sam_took_250):
@@ -101,8 +104,10 @@ def test_denial_has_no_type(read_voice_note):
         ("he", "האם Sam שילם חמישים"),
     ],
 )
-def test_denial_or_question_gives_an_empty_card(language, text):
-    assert read_only_hypothesis(text, language).transaction.is_empty
+def test_denial_or_question_fills_no_field(language, text):
+    result = read_only_hypothesis(text, language)
+
+    assert get_filled_fields(result.transaction) == {}
 
 
 def test_empty_card_has_no_transcript():
@@ -114,7 +119,9 @@ def test_amount_without_a_verb_is_filled():
 
 
 def test_only_hypothesis_fills_no_field_if_it_fits_the_audio_poorly():
-    assert read_only_hypothesis("Sam took fifty", network_cost=35).transaction.is_empty
+    result = read_only_hypothesis("Sam took fifty", network_cost=35)
+
+    assert get_filled_fields(result.transaction) == {}
 
 
 def test_unknown_speech_after_the_currency_empties_the_amount(read_voice_note):

@@ -106,7 +106,7 @@ def read_hypotheses(
     transaction = combine_readings(readings, fit_probability, language.scoring, today)
     if set(sentences[0]).intersection(language.scoring.unreliable_verbs):
         transaction = replace(transaction, type=None, payment_method=None)
-    if transaction.is_empty:
+    if not any(getattr(transaction, field) for field in _RECOGNIZED_FIELDS):
         return VoiceNoteResult(transaction, None)
     is_certain = _UNKNOWN_WORD not in sentences[0] and all(
         getattr(transaction, field) == getattr(readings[0].transaction, field)
