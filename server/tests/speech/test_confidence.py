@@ -32,6 +32,12 @@ def test_doubtful_yesterday_is_offered_beside_today():
     assert [choice.value for choice in transaction.choices] == [YESTERDAY, TODAY]
 
 
+def test_yesterday_of_a_sentence_without_a_type_is_offered():
+    transaction = combine_equally_likely(replace(SAM_TOOK_50, type=None, occurred_on=YESTERDAY))
+
+    assert [choice.value for choice in transaction.choices] == [YESTERDAY, TODAY]
+
+
 def test_equally_likely_customers_are_only_suggested():
     transaction = combine_equally_likely(SAM_TOOK_50, PAM_TOOK_50)
 

@@ -66,7 +66,9 @@ def combine_readings(
     choices = []
     if amount is None and sum(types.values()) + sum(amounts.values()) >= _MIN_SPEECH_PROBABILITY:
         choices = [Choice("amount", value) for value in amounts][:MAX_CHOICE_COUNT]
-    possible_day = _find_likely_value(days, _MIN_DATE_CHOICE_PROBABILITY)
+    # A sentence with no type also becomes an entry, once the owner chooses one.
+    spoken_days = _sum_by_value(probabilities, lambda item: item.occurred_on)
+    possible_day = _find_likely_value(spoken_days, _MIN_DATE_CHOICE_PROBABILITY)
     if occurred_on is None and possible_day and possible_day != today:
         choices += [Choice("occurred_on", possible_day), Choice("occurred_on", today)]
     names = {item.customer_id: item.customer_name for item in commands}
