@@ -20,7 +20,7 @@ export function ChartGrid({ maxAmount, children }: PropsWithChildren<{ maxAmount
 
   function formatLabel(amount: MinorUnits): string {
     const { value, magnitude } = abbreviateAmount(amount);
-    return t(`months.scale.${magnitude}`, { value: String(value) });
+    return t(`months.scale.${magnitude}`, { value });
   }
 
   return (
