@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { hasRightToLeftText } from '@/shared/lib/bidi';
 
 import type { FontName } from './fonts';
@@ -34,7 +36,7 @@ function createTypeface(
     fontSize,
     lineHeight: Math.max(lineHeight, Math.ceil(fontSize * minLineHeight)),
   });
-  const typography = {
+  const typography = StyleSheet.create({
     display: { ...createStyle('bold', 40, 50), letterSpacing },
     total: { ...createStyle('bold', 30, 38), letterSpacing },
     title: { ...createStyle('bold', 22, 28), letterSpacing },
@@ -46,7 +48,7 @@ function createTypeface(
     secondary: createStyle('regular', 13, 18),
     tag: createStyle('semibold', 12, 16),
     caption: createStyle('semibold', 11, 16),
-  };
+  });
   return { fonts, typography };
 }
 

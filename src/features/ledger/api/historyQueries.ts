@@ -30,7 +30,7 @@ interface HistoryRequest {
   cursor: HistoryCursor | null;
 }
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 25;
 
 /** Running balances count backwards from the customer's, so a page never reads older entries. */
 export async function readHistoryPage(

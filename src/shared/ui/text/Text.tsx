@@ -1,6 +1,7 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
+  createStyles,
   MAX_FONT_SCALE,
   selectTypeface,
   useTheme,
@@ -31,6 +32,7 @@ export function Text({
   ...textProps
 }: TextProps) {
   const theme = useTheme();
+  const colorStyles = useColorStyles();
   const strings = [children].flat().filter((child) => typeof child === 'string');
   const { fonts, typography } = selectTypeface(strings.join(''), theme);
 
@@ -40,7 +42,8 @@ export function Text({
       {...textProps}
       style={[
         typography[variant],
-        { color: theme.colors[color], textAlign: resolveTextAlign(align, theme.isRtl) },
+        colorStyles[color],
+        alignmentStyles[resolveTextAlign(align, theme.isRtl)],
         weight && { fontFamily: fonts[weight] },
         isStruckThrough && { textDecorationLine: 'line-through' },
         style,
@@ -50,3 +53,13 @@ export function Text({
     </NativeText>
   );
 }
+
+const useColorStyles = createStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const alignmentStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
