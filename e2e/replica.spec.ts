@@ -15,12 +15,15 @@ const RETRY_TIMEOUT = { timeout: 60_000 };
 
 test('a new phone downloads a long history, works on it offline and converges', async ({
   page,
+  request,
   apiUrl,
   devServer,
   openApp,
 }) => {
   test.slow();
   const owner = await createLargeBusiness(devServer, SIZE);
+  // The notification job changes cheques, which it could otherwise do after the last pull.
+  await request.post(`${apiUrl}/dev/jobs/run`, { failOnStatusCode: true });
   const resumeHistory = await pauseHistory(page, apiUrl);
   const progressBar = page.getByRole('progressbar', {
     name: 'Downloading the history…',
