@@ -48,6 +48,16 @@ test('a row shows the days since the last payment and the stale badge', async ()
   expect(getRow(/Samir/)).toHaveTextContent(/Paid 74 days ago.*Stale/);
 });
 
+test('a row with a limit tag and an unsent write omits the stale badge', async () => {
+  await renderScreen(LedgerScreen, {
+    customers: [{ ...SAMIR, limitAmount: '50.00' }],
+    writes: [buildEntryWrite(SAMIR.id)],
+    isOffline: true,
+  });
+
+  expect(getRow(/Samir/)).toHaveTextContent(/Paid 74 days agoOver limit.*Pending sync/);
+});
+
 test('two customers of one name show what tells them apart', async () => {
   const namesake = buildCustomerRow({ name: 'Samir', phoneE164: '+972523456789' });
 

@@ -17,12 +17,16 @@ interface CustomerTagsProps {
 export function CustomerTags({ customer, today, isPendingSync, isWrapping }: CustomerTagsProps) {
   const { t } = useTranslation(['ledger', 'common']);
   const limitStatus = getLimitStatus(customer);
+  // One line has no room for three tags, and its row already shows the last payment.
+  const hasRoomForStale = isWrapping || !limitStatus || !isPendingSync;
 
   return (
     <Row gap="xxs" isWrapping={isWrapping} style={styles.tags}>
       {customer.archived && <Tag label={t('tags.archived')} />}
       {customer.balance < 0 && <Tag tone="payment" label={t('common:credit')} />}
-      {isStale(customer, today) && <Tag tone="warning" label={t('tags.stale')} />}
+      {hasRoomForStale && isStale(customer, today) && (
+        <Tag tone="warning" label={t('tags.stale')} />
+      )}
       {limitStatus && (
         <Tag
           tone={limitStatus === 'near' ? 'neutral' : 'debt'}

@@ -21,7 +21,7 @@ export function CreditSummary({ customer }: { customer: Customer }) {
   const limitStatus = getLimitStatus(customer);
   const amountDue = useAmountsDue([customer])(customer);
   // Without terms, the amount due is the balance.
-  const hasAmountDue = customer.termDays !== null && balance > 0 && amountDue !== null;
+  const hasAmountDue = customer.termDays !== null && balance > 0;
 
   if (!hasAmountDue && limitAmount === null && chequeTotal === 0 && bouncedChequeCount === 0)
     return null;
