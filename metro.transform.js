@@ -4,7 +4,7 @@ exports.getTransformOptions = async () => ({
   transform: {
     experimentalImportSupport: true,
     inlineRequires: true,
-    // Metro's defaults, and `expo`, which installs globals that other modules use.
+    // Every screen needs React, and `expo` installs globals that other modules use.
     nonInlinedRequires: [
       'react',
       'react/jsx-runtime',
