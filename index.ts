@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { createNativeServices } from '@/adapters';
@@ -22,5 +23,6 @@ if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
 
 const services = { ...createNativeServices(apiUrl), reportError };
 
+void preventAutoHideAsync();
 scheduleBackgroundTask(() => runBackgroundTask(services));
 registerRootComponent(() => createElement(App, { services }));

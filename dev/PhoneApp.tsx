@@ -1,3 +1,5 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
 import { createNativeServices } from '@/adapters';
 import { scheduleBackgroundTask } from '@/adapters/backgroundTask';
 import { App } from '@/app/App';
@@ -15,6 +17,7 @@ const services = {
   push: withFakePushService(nativeServices.push, apiUrl),
 };
 
+void preventAutoHideAsync();
 scheduleBackgroundTask(() => runBackgroundTask(services));
 
 export default function PhoneApp() {

@@ -1,4 +1,3 @@
-import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -11,8 +10,6 @@ import { ThemeProvider, useAppFonts, WindowInsetProvider } from '@/shared/theme'
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
-
-void preventAutoHideAsync();
 
 /** The splash screen stays until the fonts and the stored data are loaded, with no network. */
 export function App({ services }: { services: Services }) {
