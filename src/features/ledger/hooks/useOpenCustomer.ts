@@ -14,6 +14,7 @@ export function useOpenCustomer(): (customerId: string) => Promise<void> {
 
   return async (customerId) => {
     await waitWithTimeout(prefetchHistory(customerId), PREFETCH_TIMEOUT_MS);
-    navigation.navigate('CustomerDetail', { customerId });
+    // Another tap may have opened a screen meanwhile.
+    if (navigation.isFocused()) navigation.navigate('CustomerDetail', { customerId });
   };
 }
