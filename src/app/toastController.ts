@@ -40,7 +40,9 @@ export function createToastController(toast: Toast): ToastController {
         toast.show({ ...options, marginBottom: placement.marginBottom, onClose: releaseSpace });
       }, SHOW_DELAY_MS);
       // Until the new toast appears, the earlier Undo would seem to belong to the new action.
-      dismissVisible();
+      // On iOS this also clears the timer of a toast that was dismissed while it appeared.
+      toast.dismiss();
+      releaseSpace();
     },
     dismiss() {
       lastRequestId += 1;

@@ -1,4 +1,4 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { removeInvisibleMarks } from '@/shared/lib/bidi';
 import type { ToastOptions } from '@/shared/services';
@@ -13,7 +13,9 @@ const VERTICAL_SPACE = 44;
 
 /** Returns the height of a toast with its margins. A native toast cannot be measured. */
 export function estimateToastHeight({ message, action }: ToastOptions): number {
-  const { width, fontScale } = Dimensions.get('window');
+  const { width, fontScale: systemFontScale } = Dimensions.get('window');
+  // The iOS snackbar has a fixed font size.
+  const fontScale = Platform.OS === 'ios' ? 1 : systemFontScale;
   const estimateWidth = (text = '') =>
     removeInvisibleMarks(text).length * CHARACTER_WIDTH * fontScale;
   const lineWidth = Math.max(width - HORIZONTAL_SPACE - estimateWidth(action?.label), 1);

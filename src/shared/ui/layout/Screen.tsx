@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '@/shared/theme';
 
 import { ScreenBackground } from './ScreenBackground';
+import { useDragHandlers } from './useDragHandlers';
 import { notifyControlMovement } from '../feedback/toastAnchors';
 import { ToastSlot } from '../feedback/ToastSlot';
 
@@ -17,9 +18,10 @@ export function Screen({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasRaisedTab = use(BottomTabBarHeightContext) !== undefined;
+  const dragHandlers = useDragHandlers(notifyControlMovement);
 
   return (
-    <View onTouchMove={notifyControlMovement} style={[styles.screen, { paddingTop: insets.top }]}>
+    <View {...dragHandlers} style={[styles.screen, { paddingTop: insets.top }]}>
       <ScreenBackground />
       {children}
       <ToastSlot bottomInset={hasRaisedTab ? spacing.lg : insets.bottom + spacing.xs} />
