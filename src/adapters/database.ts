@@ -5,8 +5,16 @@ import type { Database } from '@/shared/services';
 
 const FILE_NAME = 'replica.db';
 
+// A commit that a power cut loses is downloaded again, so none has to wait for the disk.
+// The cache of 16 MB holds the index pages that a page of history changes.
+const CONNECTION_SCRIPT = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = NORMAL;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;`;
+
 /** `pageSize` is in bytes, and applies to a new file. */
-export function createDatabase(pageSize?: number): Database {
+export function createDatabase(pageSize = 4096): Database {
   // Concurrent statements on one connection can crash expo-sqlite's native code.
   const runExclusive = createMutex();
   let connection: SQLiteDatabase | undefined;
@@ -15,7 +23,7 @@ export function createDatabase(pageSize?: number): Database {
     return runExclusive(async () => {
       if (!connection) {
         connection = await openDatabaseAsync(FILE_NAME);
-        if (pageSize) await connection.execAsync(`PRAGMA page_size = ${pageSize}`);
+        await connection.execAsync(`PRAGMA page_size = ${pageSize}; ${CONNECTION_SCRIPT}`);
       }
       return task(connection);
     });

@@ -52,8 +52,10 @@ export async function openLedger(
   { keyPrefix, memberId }: { keyPrefix: string; memberId: string },
 ): Promise<Ledger> {
   const { queryClient } = dependencies;
-  const store = await openLedgerStore({ ...dependencies, keyPrefix, memberId });
-  const stopPersistingQueries = await persistQueries(dependencies, `${keyPrefix}cache/queries`);
+  const [store, stopPersistingQueries] = await Promise.all([
+    openLedgerStore({ ...dependencies, keyPrefix, memberId }),
+    persistQueries(dependencies, `${keyPrefix}cache/queries`),
+  ]);
   const loop = createSyncLoop(store, { ...dependencies, api });
 
   store.state.subscribe(({ snapshot, rowVersion }, previous) => {

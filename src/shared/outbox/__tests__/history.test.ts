@@ -1,4 +1,4 @@
-import { buildEntryWrite, buildUndoWrite } from '@/shared/testing/builders';
+import { buildChequeWrite, buildEntryWrite, buildUndoWrite } from '@/shared/testing/builders';
 import { NETWORK_FAULTS, startDevice, TestDevice } from '@/shared/testing/simulation/testDevice';
 
 /** The reference server sends these in three pages. */
@@ -147,6 +147,18 @@ describe('a corrupt replica', () => {
 
     expect(await listEntries(device)).toHaveLength(ENTRY_COUNT);
   });
+});
+
+test('a pending cheque has the same fields after a restart', async () => {
+  const { device, customerId } = await startDevice();
+  await device.record(buildChequeWrite(customerId, { bank: 'בנק "לאומי" \\ 10' }));
+  const getCheques = () => device.ledger.state.getState().view.pendingCheques;
+  const [cheque] = getCheques();
+  device.fault = NETWORK_FAULTS.lostRequest;
+
+  await device.restart();
+
+  expect(getCheques()).toEqual([cheque]);
 });
 
 test('a write is saved and sent while the database cannot be opened', async () => {

@@ -20,14 +20,16 @@ import type { Cheque, Customer, Entry, Snapshot } from '../model';
 /** SQLite's messages for `SQLITE_CORRUPT` and `SQLITE_NOTADB`. */
 const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|not a database/;
 
-// A commit that a power cut loses is downloaded again, so none has to wait for the disk.
-// The cache of 16 MB holds the index pages that a page of history changes.
-const OPENING_SCRIPT = `
-  PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = NORMAL;
-  PRAGMA cache_size = -16000;
-  PRAGMA temp_store = MEMORY;
-  CREATE TABLE IF NOT EXISTS sync_state (identity TEXT PRIMARY KEY, json TEXT);`;
+const STATE_SCHEMA =
+  'CREATE TABLE IF NOT EXISTS sync_state (identity TEXT PRIMARY KEY, json TEXT);';
+
+const CHEQUE_PROPERTIES = Object.keys(CHEQUES.fields).map((name) => `'${name}', ${name}`);
+
+// A launch waits for these rows, and two JSON texts leave SQLite faster than thousands of values.
+const SNAPSHOT_ROWS_SQL = `SELECT
+  (SELECT group_concat(json) FROM synced_customers) AS customers,
+  (SELECT json_group_array(json_object(${CHEQUE_PROPERTIES.join()})) FROM synced_cheques
+   WHERE status = 'pending' AND NOT isCancelled) AS cheques`;
 
 export class CorruptReplicaError extends StorageError {
   override name = 'CorruptReplicaError';
@@ -82,21 +84,17 @@ export function createReplica(database: Database, ownerKey: string): Replica {
       [identity],
     );
     if (!state) return null;
-    const [customers] = await query<{ json: string | null }>(
-      'SELECT group_concat(json) AS json FROM synced_customers',
+    const [rows] = await query<{ customers: string | null; cheques: string }>(
+      SNAPSHOT_ROWS_SQL,
       [],
     );
-    const cheques = await query<Record<string, unknown>>(
-      `SELECT ${Object.keys(CHEQUES.fields).join(', ')} FROM synced_cheques
-       WHERE status = 'pending' AND NOT isCancelled`,
-      [],
-    );
+    const cheques: Record<string, unknown>[] = JSON.parse(rows?.cheques ?? '[]');
     const { memberNames, ...syncState } = JSON.parse(state.json);
     return {
       lostEntryCount: 0,
       ...syncState,
       memberNamesById: new Map(memberNames),
-      customers: indexById(JSON.parse(`[${customers?.json ?? ''}]`)),
+      customers: indexById(JSON.parse(`[${rows?.customers ?? ''}]`)),
       pendingCheques: indexById(cheques.map((row) => decodeRow(CHEQUES, row))),
     };
   }
@@ -146,7 +144,7 @@ export function createReplica(database: Database, ownerKey: string): Replica {
     erase,
 
     async open() {
-      const snapshot = await execute(OPENING_SCRIPT)
+      const snapshot = await execute(STATE_SCHEMA)
         .then(readSnapshot)
         .catch((error: unknown) => {
           if (error instanceof CorruptReplicaError || error instanceof SyntaxError) return null;
@@ -154,7 +152,7 @@ export function createReplica(database: Database, ownerKey: string): Replica {
         });
       if (!snapshot) {
         await erase();
-        await execute(OPENING_SCRIPT + STORED_SCHEMA);
+        await execute(STATE_SCHEMA + STORED_SCHEMA);
       }
       hasPendingTables = false;
       return snapshot;
