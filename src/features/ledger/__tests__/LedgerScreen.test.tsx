@@ -10,6 +10,7 @@ import {
   buildCustomerRow,
   buildEntryRow,
   buildEntryWrite,
+  flushUpdates,
   pressButton,
   renderScreen,
   respondWithError,
@@ -155,6 +156,19 @@ test('the last row opens the archived customers', async () => {
   await pressButton(/Archived/);
 
   expect(screen.getByText('Nour')).toBeOnTheScreen();
+});
+
+test('a touch reads the history, and the tap that follows does not read it again', async () => {
+  const { services, getCurrentRoute } = await renderScreen(LedgerScreen, { customers });
+  const query = jest.spyOn(services.database, 'query');
+  fireEvent(getRow(/Samir/), 'touchStart');
+  await flushUpdates();
+  expect(query).toHaveBeenCalledTimes(1);
+
+  await pressButton(/Samir/);
+
+  expect(query).toHaveBeenCalledTimes(1);
+  expect(getCurrentRoute()).toEqual({ name: 'CustomerDetail', params: { customerId: SAMIR.id } });
 });
 
 test('a search scrolls the list to its top', async () => {

@@ -77,6 +77,31 @@ test('a list whose first page was prefetched has it in its first render', async 
   expect(onRender).toHaveBeenNthCalledWith(1, 1);
 });
 
+test.each([
+  { buttonNames: ['Prefetch', 'Prefetch'], expectedReadCount: 1 },
+  { buttonNames: ['Prefetch', 'Add', 'Prefetch'], expectedReadCount: 2 },
+])(
+  'after $buttonNames, a page was read $expectedReadCount times',
+  async ({ buttonNames, expectedReadCount }) => {
+    const readPage = jest.fn(async () => ({ items: [], nextCursor: null }));
+    function PrefetchButtons() {
+      const prefetchPages = usePrefetchLedgerPages();
+      const enqueue = useEnqueue();
+      return (
+        <>
+          <Button title="Prefetch" onPress={() => prefetchPages(['entries'], readPage)} />
+          <Button title="Add" onPress={() => enqueue(buildEntryWrite(customer.id))} />
+        </>
+      );
+    }
+    await renderScreen(PrefetchButtons, { customers: [customer], isOffline: true });
+
+    for (const name of buttonNames) await pressButton(name);
+
+    expect(readPage).toHaveBeenCalledTimes(expectedReadCount);
+  },
+);
+
 test('the status of the history has the share of revisions that are downloaded', async () => {
   const firstPage = { items: [buildEntryRow({ revision: 3 })], nextCursor: 'second' };
 

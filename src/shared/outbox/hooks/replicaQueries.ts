@@ -109,6 +109,7 @@ export function usePrefetchLedgerPages() {
   return <Item, Cursor>(queryKey: QueryKey, readPage: ReadPage<Item, Cursor>): Promise<void> =>
     queryClient.prefetchInfiniteQuery<Page<Item, Cursor>>({
       queryKey: [REPLICA_QUERY_KEY, ...queryKey],
+      staleTime: Infinity,
       gcTime: PREFETCH_RETENTION_MS,
       ...createPageOptions(read, readPage),
     });

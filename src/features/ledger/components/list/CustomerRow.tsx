@@ -46,7 +46,7 @@ export const CustomerRow = memo(function CustomerRow({
 }: CustomerRowProps) {
   const { t } = useTranslation('ledger');
   const { openQuickEntry } = useLedgerNavigation();
-  const openCustomer = useOpenCustomer();
+  const pressHandlers = useOpenCustomer(customer.id);
   const formatIdentity = useFormatIdentity();
   const height = useCustomerRowHeight();
   const layout = useRowLayout();
@@ -67,7 +67,7 @@ export const CustomerRow = memo(function CustomerRow({
 
   return (
     <SwipeableRow
-      onPress={() => openCustomer(customer.id)}
+      {...pressHandlers}
       onSwipe={(type) => {
         dismissSwipeHint();
         openQuickEntry(customer.id, type);

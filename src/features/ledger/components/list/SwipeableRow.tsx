@@ -12,12 +12,13 @@ import { useSwipeGesture } from '../../hooks/useSwipeGesture';
 import { ENTRY_TYPES, type EntryType } from '../../model/entryForm';
 
 interface SwipeableRowProps extends PropsWithChildren {
+  onTouchStart: () => void;
   onPress: () => void;
   onSwipe: (type: EntryType) => void;
 }
 
 /** A swipe in the reading direction records a payment, and one against it a debt. */
-export function SwipeableRow({ onPress, onSwipe, children }: SwipeableRowProps) {
+export function SwipeableRow({ onTouchStart, onPress, onSwipe, children }: SwipeableRowProps) {
   const { t } = useTranslation('ledger');
   const styles = useStyles();
   const { gesture, contentStyle, isSwiping } = useSwipeGesture(onSwipe);
@@ -44,6 +45,7 @@ export function SwipeableRow({ onPress, onSwipe, children }: SwipeableRowProps) 
               label: t(`addEntry.${type}`),
             }))}
             onAccessibilityAction={handleAccessibilityAction}
+            onTouchStart={onTouchStart}
             onPress={isSwiping ? undefined : onPress}
             style={({ pressed }) => pressed && !isSwiping && styles.pressed}
           >
