@@ -10,7 +10,7 @@ import { ChequeNotifications } from '@/features/notifications';
 import { SettingsScreen } from '@/features/settings';
 import type { TabParamList } from '@/shared/navigation';
 import { useIsOwner } from '@/shared/session';
-import { TabBar } from '@/shared/ui';
+import { AfterPaint, TabBar } from '@/shared/ui';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -29,7 +29,9 @@ export function TabNavigator() {
 
   return (
     <>
-      <ChequeNotifications />
+      <AfterPaint>
+        <ChequeNotifications />
+      </AfterPaint>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} tabs={TAB_APPEARANCES} />}

@@ -38,6 +38,11 @@ function removeArticles(text: string): string {
   return removeInvisibleMarks(text).replace(DIACRITICS, '').replace(ARTICLE, '$1');
 }
 
+/** Like `normalizeSearchText`, but without definite articles. */
+export function buildBareKey(text: string): string {
+  return normalizeSearchText(removeArticles(text));
+}
+
 function splitWords(text: string): string[] {
   return text.split(WORD_BOUNDARY).map(normalizeSearchText).filter(Boolean);
 }

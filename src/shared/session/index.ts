@@ -3,7 +3,7 @@ export type { Business, Member, Profile } from './profile';
 export type { Session } from './session';
 export * from './sessionHooks';
 export { SessionProvider } from './SessionProvider';
-export { deviceStorage, syncInBackground } from './sharedSession';
+export { deviceStorage, prepareSession, syncInBackground } from './sharedSession';
 export { useEditStorage } from './useEditStorage';
 export { useCountUnsentChanges, useSignOut } from './useSignOut';
 export { useToday } from './useToday';

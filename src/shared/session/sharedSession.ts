@@ -19,6 +19,8 @@ export const deviceStorage = createRecordStorage(AsyncStorage);
 interface SharedSession {
   session: Session;
   queryClient: QueryClient;
+  /** Restores the session ahead of its first holder. */
+  prepare(): Promise<void>;
   /** Resolves once the session is restored. */
   acquire(): Promise<void>;
   /** Closes the session unless it has another holder. */
@@ -40,19 +42,29 @@ function createSharedSession(services: Services): SharedSession {
   });
   const runExclusive = createMutex();
   let holderCount = 0;
+  let isOpen = false;
+
+  async function openSession(): Promise<void> {
+    if (isOpen) return;
+    isOpen = true;
+    await session.restore();
+  }
 
   return {
     session,
     queryClient,
+    prepare: () => runExclusive(openSession),
     acquire: () =>
       runExclusive(async () => {
         holderCount += 1;
-        if (holderCount === 1) await session.restore();
+        await openSession();
       }),
     release: () =>
       runExclusive(async () => {
         holderCount -= 1;
-        if (holderCount === 0) await session.close();
+        if (holderCount > 0) return;
+        isOpen = false;
+        await session.close();
       }),
   };
 }
@@ -61,6 +73,11 @@ export function getSharedSession(services: Services): SharedSession {
   const sharedSession = sharedSessions.get(services) ?? createSharedSession(services);
   sharedSessions.set(services, sharedSession);
   return sharedSession;
+}
+
+/** Starts to restore the session, so that SessionProvider waits less once it mounts. */
+export function prepareSession(services: Services): void {
+  void getSharedSession(services).prepare();
 }
 
 /**

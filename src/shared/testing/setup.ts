@@ -27,6 +27,8 @@ jest.mock('expo-audio', () => ({
   useAudioPlayer: jest.fn().mockReturnValue({ play: jest.fn(), seekTo: jest.fn() }),
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0 }),
 }));
+// Jest's stand-in for a frame is a timer, which can fire outside `act`.
+jest.mock('@/shared/lib/useHasPainted', () => ({ useHasPainted: () => true }));
 // Jest has no layout, so a list's next batch adds no rows, and its 50 ms timer fires outside `act`.
 jest.mock('@react-native/virtualized-lists', () => {
   const lists = jest.requireActual('@react-native/virtualized-lists');

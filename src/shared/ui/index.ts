@@ -44,6 +44,7 @@ export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
 export { TextInput } from './fields/TextInput';
+export { AfterPaint } from './layout/AfterPaint';
 export { AmountRow } from './layout/AmountRow';
 export { Card } from './layout/Card';
 export { CardRow } from './layout/CardRow';

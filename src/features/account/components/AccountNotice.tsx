@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ignoreError } from '@/shared/async';
 import { updatePreferences, usePreferences } from '@/shared/preferences';
 import { useBusiness, useIsOwner, useSession } from '@/shared/session';
-import { Banner } from '@/shared/ui';
+import { AfterPaint, Banner } from '@/shared/ui';
 
 import { SafetyNotice } from './SafetyNotice';
 import { useDismissContactChanges } from '../api/contactQueries';
@@ -53,5 +53,9 @@ export const AccountNotice = memo(function AccountNotice() {
     );
   }
   if (!isOwner || dismissedIds.includes(business.id)) return null;
-  return <SafetyNotice onDismiss={() => dismissNotice(business.id)} />;
+  return (
+    <AfterPaint>
+      <SafetyNotice onDismiss={() => dismissNotice(business.id)} />
+    </AfterPaint>
+  );
 });

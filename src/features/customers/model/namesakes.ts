@@ -1,7 +1,7 @@
 import { memoizeByObject } from '@/shared/lib/memoizeByObject';
 import type { Customer } from '@/shared/outbox/model';
 
-import { analyzeName } from './similarCustomers';
+import { getBareKey } from './similarCustomers';
 
 export interface DuplicatePair {
   older: Customer;
@@ -34,7 +34,7 @@ function pairByKey(
 }
 
 const pairNamesakes = memoizeByObject((customers: readonly Customer[]) =>
-  pairByKey(customers, (customer) => analyzeName(customer).bareKey),
+  pairByKey(customers, getBareKey),
 );
 
 /** Returns the ids of the customers who share their name with another. */

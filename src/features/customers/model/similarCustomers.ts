@@ -1,5 +1,5 @@
 import { memoizeByObject } from '@/shared/lib/memoizeByObject';
-import { listSearchWords, normalizeSearchText } from '@/shared/lib/search';
+import { buildBareKey, listSearchWords, normalizeSearchText } from '@/shared/lib/search';
 
 export interface CustomerIdentity {
   readonly name: string;
@@ -18,10 +18,13 @@ export interface SimilarCustomer<Item> {
 /** One changed letter makes a shorter word into another name: Sam and Pam. */
 const MIN_MISSPELLED_LENGTH = 4;
 
-export const analyzeName = memoizeByObject(({ name }: CustomerIdentity) => {
-  const words = listSearchWords(name);
-  return { words, key: normalizeSearchText(name), bareKey: words.join('') };
-});
+export const getBareKey = memoizeByObject(({ name }: CustomerIdentity) => buildBareKey(name));
+
+const analyzeName = memoizeByObject((customer: CustomerIdentity) => ({
+  words: listSearchWords(customer.name),
+  key: normalizeSearchText(customer.name),
+  bareKey: getBareKey(customer),
+}));
 
 /** Whether inserting, deleting or replacing one letter, or swapping two, makes the words equal. */
 function isOneEditApart(first: string, second: string): boolean {

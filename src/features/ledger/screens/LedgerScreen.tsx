@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { findNamesakeIds } from '@/features/customers';
 import { getPhoneQuery } from '@/shared/lib/customerSearch';
+import { useHasPainted } from '@/shared/lib/useHasPainted';
 import { useRefreshControl } from '@/shared/lists';
 import { useLedger, type Customer } from '@/shared/outbox';
 import { useToday } from '@/shared/session';
@@ -19,6 +20,9 @@ import { RecordResults } from '../components/search/RecordResults';
 import { useCustomerList } from '../hooks/useCustomerList';
 import { useCustomerRowHeight } from '../hooks/useCustomerRowHeight';
 import { summarizeLedger } from '../model/ledgerSummary';
+
+/** In points: the system's bars, the tab bar, and the list's header outside a search. */
+const MIN_HEIGHT_AROUND_ROWS = 340;
 
 export function LedgerScreen() {
   const { t } = useTranslation(['ledger', 'common']);
@@ -35,13 +39,17 @@ export function LedgerScreen() {
   } = useCustomerList(customers, today);
   const summary = useMemo(() => summarizeLedger(customers, today), [customers, today]);
   const phoneQuery = getPhoneQuery(query);
-  const namesakeIds = findNamesakeIds(customers);
+  // Comparing every name takes longer than rendering the first rows, so a launch shows them first.
+  const comparesNames = useHasPainted();
+  const namesakeIds = comparesNames ? findNamesakeIds(customers) : null;
 
   const listRef = useRef<FlatList<Customer>>(null);
   useScrollToTop(listRef);
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl();
   const rowHeight = useCustomerRowHeight();
+  const listHeight = useWindowDimensions().height - MIN_HEIGHT_AROUND_ROWS;
+  const initialRowCount = Math.max(Math.ceil(listHeight / rowHeight), 1);
   const headerHeight = useRef(0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
@@ -66,7 +74,7 @@ export function LedgerScreen() {
             customer={item}
             today={today}
             isPendingSync={unsyncedIds.has(item.id)}
-            hasNamesake={namesakeIds.has(item.id)}
+            hasNamesake={namesakeIds?.has(item.id) ?? false}
             phoneQuery={phoneQuery}
             matchLabel={describeMatch(item)}
           />
@@ -82,7 +90,12 @@ export function LedgerScreen() {
             onFocus={() => setIsSearchFocused(true)}
             onBlur={() => setIsSearchFocused(false)}
           >
-            <LedgerHeader summary={summary} options={options} onChangeOptions={updateOptions} />
+            <LedgerHeader
+              summary={summary}
+              offersMerge={comparesNames}
+              options={options}
+              onChangeOptions={updateOptions}
+            />
             {searchesRecords && visibleCustomers.length > 0 && (
               <View style={styles.sectionHeader}>
                 <SectionHeader title={t('search.customers')} />
@@ -113,6 +126,7 @@ export function LedgerScreen() {
           </>
         }
         refreshControl={refreshControl}
+        initialNumToRender={options.query === '' ? initialRowCount : undefined}
         // A keystroke renders every mounted row. A drag blurs the search and restores the window.
         windowSize={isSearchFocused ? 1 : 3}
         keyboardDismissMode="on-drag"

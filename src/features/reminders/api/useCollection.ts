@@ -8,7 +8,7 @@ import { useBusiness, useToday } from '@/shared/session';
 import { buildCollection } from '../model/collection';
 
 /** Promises come from the phone's ledger, so they are listed even if `query` fails. */
-export function useCollection() {
+export function useCollection({ isEnabled = true } = {}) {
   const api = useApi();
   const today = useToday();
   const timeZone = useBusiness().timezone;
@@ -18,11 +18,11 @@ export function useCollection() {
   const query = useQuery({
     queryKey: [LEDGER_QUERY_KEY, 'collection'],
     queryFn: () => unwrapResponse(api.GET('/reminders')),
-    enabled: ledger.isLoaded,
+    enabled: isEnabled && ledger.isLoaded,
   });
   const collection = useMemo(
-    () => buildCollection(customers, query.data, { today, timeZone }),
-    [customers, query.data, today, timeZone],
+    () => buildCollection(isEnabled ? customers : [], query.data, { today, timeZone }),
+    [isEnabled, customers, query.data, today, timeZone],
   );
   return { ...collection, query };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useHasPainted } from '@/shared/lib/useHasPainted';
 import { IconButton } from '@/shared/ui';
 
 import { useCollection } from '../api/useCollection';
@@ -8,7 +9,8 @@ import { useCollection } from '../api/useCollection';
 export function ReminderBell() {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
-  const { items } = useCollection();
+  // The count takes a request and a pass over every customer, for which a launch does not wait.
+  const { items } = useCollection({ isEnabled: useHasPainted() });
 
   return (
     <IconButton

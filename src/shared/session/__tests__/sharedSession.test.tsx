@@ -16,12 +16,22 @@ import {
   respondWithError,
 } from '@/shared/testing';
 
-import { SessionProvider, syncInBackground } from '..';
+import { prepareSession, SessionProvider, syncInBackground } from '..';
 
 const CUSTOMER = buildCustomerRow();
 const DEBT = buildEntryWrite(CUSTOMER.id);
 const WRITE_RESULT = { id: DEBT.clientId, revision: 2 };
 const QUEUED_DEBT = { customers: [CUSTOMER], writes: [DEBT] };
+
+function renderProvider(services) {
+  render(
+    <ServicesContext value={services}>
+      <SessionProvider>
+        <Text>Open</Text>
+      </SessionProvider>
+    </ServicesContext>,
+  );
+}
 
 test('with no React tree, the task sends a queued write and then its photo', async () => {
   const { server, services } = await prepareDevice({
@@ -83,17 +93,37 @@ test('an app that opens during the task does not send its write again', async ()
   server.routes['POST /entries'] = () => new Promise(jest.fn());
   void syncInBackground(services);
 
-  render(
-    <ServicesContext value={services}>
-      <SessionProvider>
-        <Text>Open</Text>
-      </SessionProvider>
-    </ServicesContext>,
-  );
+  renderProvider(services);
 
   await screen.findByText('Open');
   await flushUpdates();
   expect(server.getRequests('POST /entries')).toHaveLength(1);
+});
+
+test('a provider takes over a prepared session, and does not restore it again', async () => {
+  const { services } = await prepareDevice(QUEUED_DEBT);
+  prepareSession(services);
+  await flushUpdates();
+  const readSecret = jest.spyOn(services.secureStorage, 'getItem');
+
+  renderProvider(services);
+
+  await screen.findByText('Open');
+  expect(readSecret).not.toHaveBeenCalled();
+});
+
+test('a prepared session closes with its provider, and the next one restores it', async () => {
+  const { services } = await prepareDevice(QUEUED_DEBT);
+  prepareSession(services);
+  renderProvider(services);
+  await screen.findByText('Open');
+  screen.unmount();
+  const readSecret = jest.spyOn(services.secureStorage, 'getItem');
+
+  renderProvider(services);
+
+  await screen.findByText('Open');
+  expect(readSecret).toHaveBeenCalledWith('sessionToken');
 });
 
 test("a live app's ledger stays open after the task", async () => {

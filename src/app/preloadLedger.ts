@@ -1,0 +1,29 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { Animated, FlatList, TextInput } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedStyle } from 'react-native-reanimated';
+
+import { LedgerScreen } from '@/features/ledger';
+import { scheduleTimeout } from '@/shared/async';
+import { getToday } from '@/shared/lib/dates';
+import { Screen } from '@/shared/ui';
+
+import { Stack } from './navigation/stack';
+import { TabNavigator } from './navigation/TabNavigator';
+
+// With inline requires, reading an import runs its module.
+const MODULE_LOADERS = [
+  () => [NavigationContainer, Stack, TabNavigator],
+  () => getToday,
+  () => [LedgerScreen, Screen, FlatList, TextInput, Animated],
+  () => [GestureDetector, useAnimatedStyle],
+];
+
+/**
+ * Runs the Ledger's largest modules while a launch waits for storage, each group in a task of its
+ * own so that a reply is not held up. Returns a function that cancels the rest.
+ */
+export function preloadLedger(): () => void {
+  const cancellers = MODULE_LOADERS.map((loadModules) => scheduleTimeout(loadModules, 0));
+  return () => cancellers.forEach((cancelTimeout) => cancelTimeout());
+}
