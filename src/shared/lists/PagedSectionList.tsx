@@ -1,13 +1,23 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  SectionList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { spacing, useTheme } from '@/shared/theme';
 import { CardRow, SectionHeader, SkeletonRows, useListContentStyle } from '@/shared/ui';
 
+import { countVisibleCells } from './countVisibleCells';
 import { groupIntoSections } from './groupIntoSections';
 import { QueryErrorBanner } from './QueryErrorBanner';
 import { useRefreshControl } from './useRefreshControl';
+
+/** In points: the system's bars and a screen's header. */
+const MIN_RESERVED_HEIGHT = 120;
 
 interface PagedSectionListProps<Item> {
   query: UseInfiniteQueryResult;
@@ -19,8 +29,8 @@ interface PagedSectionListProps<Item> {
   header: ReactNode;
   emptyState: ReactElement | null;
   offlineMessage?: string;
-  /** How many rows fill the screen below `header`. */
-  initialRowCount?: number;
+  /** In points, the least that `header` and the screen's bars take. The first frame fills the rest. */
+  reservedHeight?: number;
 }
 
 /** A paged list in titled cards, with its loading, empty, offline and error states. */
@@ -33,14 +43,18 @@ export function PagedSectionList<Item extends { id: string }>({
   header,
   emptyState,
   offlineMessage,
-  initialRowCount = 9,
+  reservedHeight = MIN_RESERVED_HEIGHT,
 }: PagedSectionListProps<Item>) {
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
   // Read while rendering, because a query reports changes only of the fields that were read.
   const { isRefetching } = query;
-  const initialSectionCount = groupIntoSections(items.slice(0, initialRowCount), getGroup).length;
+  const sections = groupIntoSections(items, getGroup);
+  const visibleCellCount = countVisibleCells(
+    sections,
+    useWindowDimensions().height - reservedHeight,
+  );
 
   async function handleEndReached() {
     if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
@@ -70,7 +84,7 @@ export function PagedSectionList<Item extends { id: string }>({
 
   return (
     <SectionList
-      sections={groupIntoSections(items, getGroup)}
+      sections={sections}
       keyExtractor={(item) => item.id}
       renderSectionHeader={({ section }) => (
         <SectionHeader title={formatGroupTitle(section.group)} />
@@ -100,8 +114,7 @@ export function PagedSectionList<Item extends { id: string }>({
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      // Each section's header and footer count as items.
-      initialNumToRender={initialRowCount + 2 * initialSectionCount}
+      initialNumToRender={Math.max(visibleCellCount, 1)}
       windowSize={5}
       contentContainerStyle={contentStyle}
     />

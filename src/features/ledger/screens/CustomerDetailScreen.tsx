@@ -21,7 +21,8 @@ import { HistoryRow } from '../components/detail/HistoryRow';
 import { OwnerActions } from '../components/detail/OwnerActions';
 import { MissingCustomer } from '../components/MissingCustomer';
 
-const ROW_COUNT_BELOW_CARD = 5;
+/** In points: the header, the smallest card, its actions and the footer. */
+const MIN_HEIGHT_AROUND_ROWS = 404;
 
 export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'CustomerDetail'>) {
   const { customerId } = route.params;
@@ -98,7 +99,7 @@ export function CustomerDetailScreen({ navigation, route }: StackScreenProps<'Cu
           </View>
         }
         emptyState={renderEmptyState()}
-        initialRowCount={searchText === null ? ROW_COUNT_BELOW_CARD : undefined}
+        reservedHeight={searchText === null ? MIN_HEIGHT_AROUND_ROWS : undefined}
       />
       {searchText === null && <AddEntryFooter customerId={customer.id} />}
     </Screen>

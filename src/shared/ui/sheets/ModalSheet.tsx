@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Modal } from 'react-native';
 
 import { Sheet, type SheetProps } from './Sheet';
@@ -9,6 +10,11 @@ interface ModalSheetProps extends SheetProps {
 
 /** A Sheet that is opened by component state instead of a route. */
 export function ModalSheet({ isVisible, animationType = 'fade', ...sheetProps }: ModalSheetProps) {
+  // Most sheets are never opened, so their screen renders without them.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (isVisible && !wasOpened) setWasOpened(true);
+
+  if (!wasOpened) return null;
   return (
     <Modal
       transparent
