@@ -18,13 +18,14 @@ export function createDatabase(pageSize = 4096): Database {
   // Concurrent statements on one connection can crash expo-sqlite's native code.
   const runExclusive = createMutex();
   let connection: SQLiteDatabase | undefined;
+  let isConfigured = false;
 
   function runOnConnection<Result>(task: (opened: SQLiteDatabase) => Promise<Result>) {
     return runExclusive(async () => {
-      if (!connection) {
-        connection = await openDatabaseAsync(FILE_NAME);
+      connection ??= await openDatabaseAsync(FILE_NAME);
+      if (!isConfigured)
         await connection.execAsync(`PRAGMA page_size = ${pageSize}; ${CONNECTION_SCRIPT}`);
-      }
+      isConfigured = true;
       return task(connection);
     });
   }
@@ -35,9 +36,12 @@ export function createDatabase(pageSize = 4096): Database {
   return {
     execute: (script) => runOnConnection((opened) => opened.execAsync(script)),
     query: (sql, parameters) => runOnConnection((opened) => opened.getAllAsync(sql, parameters)),
+    // A corrupt file cannot be configured, and must still be deleted.
     erase: () =>
-      runOnConnection(async (opened) => {
+      runExclusive(async () => {
+        const opened = connection ?? (await openDatabaseAsync(FILE_NAME));
         connection = undefined;
+        isConfigured = false;
         await opened.closeAsync();
         await deleteDatabaseAsync(FILE_NAME);
       }),

@@ -24,6 +24,18 @@ const MODULE_LOADERS = [
  * own so that a reply is not held up. Returns a function that cancels the rest.
  */
 export function preloadLedger(): () => void {
-  const cancellers = MODULE_LOADERS.map((loadModules) => scheduleTimeout(loadModules, 0));
-  return () => cancellers.forEach((cancelTimeout) => cancelTimeout());
+  let cancelTimeout: (() => void) | undefined;
+
+  // Timers that are set together would fire together.
+  function scheduleGroup(index: number): void {
+    const loadModules = MODULE_LOADERS[index];
+    if (!loadModules) return;
+    cancelTimeout = scheduleTimeout(() => {
+      loadModules();
+      scheduleGroup(index + 1);
+    }, 0);
+  }
+
+  scheduleGroup(0);
+  return () => cancelTimeout?.();
 }

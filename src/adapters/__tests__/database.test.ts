@@ -32,6 +32,14 @@ test('the connection that follows an erasure is configured before its first stat
   ]);
 });
 
+test('a call after a failure to configure the connection tries again', async () => {
+  connection.execAsync.mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await createDatabase().query('SELECT 1', []);
+
+  expect(connection.execAsync).toHaveBeenCalledTimes(2);
+});
+
 test('a corrupt file, which cannot be configured, can be erased', async () => {
   connection.execAsync.mockRejectedValue(new Error('file is not a database'));
 

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 
 import { addDays } from '@/shared/lib/dates';
-import { useLedger } from '@/shared/outbox';
+import { useLedger, type Customer } from '@/shared/outbox';
 import { usePreferences } from '@/shared/preferences';
 import { useToday } from '@/shared/session';
 
@@ -15,9 +15,12 @@ export function useMergeOffer(customerId?: string): DuplicatePair | undefined {
   const customers = useDeferredValue(useLedger().customers);
   const recentDate = addDays(useToday(), -RECENT_DAY_COUNT);
   const distinctIds = usePreferences((preferences) => preferences.distinctCustomerIds);
+  const isRecent = (customer: Customer) => customer.createdAt >= recentDate;
 
+  // This spares the Ledger's first frame the comparison of every name.
+  if (!customerId && !customers.some(isRecent)) return undefined;
   return findDuplicatePairs(customers).find(({ older, newer }) => {
     if (distinctIds.includes(newer.id)) return false;
-    return customerId ? [older.id, newer.id].includes(customerId) : newer.createdAt >= recentDate;
+    return customerId ? [older.id, newer.id].includes(customerId) : isRecent(newer);
   });
 }

@@ -40,8 +40,7 @@ export function LedgerScreen() {
   const summary = useMemo(() => summarizeLedger(customers, today), [customers, today]);
   const phoneQuery = getPhoneQuery(query);
   // Comparing every name takes longer than rendering the first rows, so a launch shows them first.
-  const comparesNames = useHasPainted();
-  const namesakeIds = comparesNames ? findNamesakeIds(customers) : null;
+  const namesakeIds = useHasPainted() ? findNamesakeIds(customers) : null;
 
   const listRef = useRef<FlatList<Customer>>(null);
   useScrollToTop(listRef);
@@ -90,12 +89,7 @@ export function LedgerScreen() {
             onFocus={() => setIsSearchFocused(true)}
             onBlur={() => setIsSearchFocused(false)}
           >
-            <LedgerHeader
-              summary={summary}
-              offersMerge={comparesNames}
-              options={options}
-              onChangeOptions={updateOptions}
-            />
+            <LedgerHeader summary={summary} options={options} onChangeOptions={updateOptions} />
             {searchesRecords && visibleCustomers.length > 0 && (
               <View style={styles.sectionHeader}>
                 <SectionHeader title={t('search.customers')} />

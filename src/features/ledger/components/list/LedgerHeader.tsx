@@ -17,16 +17,10 @@ import type { LedgerSummary } from '../../model/ledgerSummary';
 
 interface LedgerHeaderProps extends ListOptionsProps {
   summary: LedgerSummary;
-  offersMerge: boolean;
 }
 
 /** Renders after every write, so its parts that show no balance are memoised. */
-export function LedgerHeader({
-  summary,
-  offersMerge,
-  options,
-  onChangeOptions,
-}: LedgerHeaderProps) {
+export function LedgerHeader({ summary, options, onChangeOptions }: LedgerHeaderProps) {
   const { t } = useTranslation('ledger');
   const { currency } = useBusiness();
   const isOwner = useIsOwner();
@@ -62,7 +56,7 @@ export function LedgerHeader({
             )}
           </TotalCard>
         )}
-        {!isSearching && isOwner && offersMerge && <MergeOffer />}
+        {!isSearching && isOwner && <MergeOffer />}
         {!isSearching && <AccountNotice />}
         {hasCustomers && <SearchBar options={options} onChangeOptions={onChangeOptions} />}
         {hasCustomers && !isSearching && <SwipeHint />}
