@@ -7,23 +7,28 @@ import { createStyles, spacing } from '@/shared/theme';
 import { SurfaceContext } from './SurfaceContext';
 import { ToastSlot } from '../feedback/ToastSlot';
 
-/** The pinned actions of a stack screen. Covers the bottom safe area and follows the keyboard. */
-export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>) {
+interface ScreenFooterProps extends Pick<ViewProps, 'children' | 'onLayout'> {
+  /** Pass false on a screen with no text field, which then mounts no animated view. */
+  followsKeyboard?: boolean;
+}
+
+/** The pinned actions of a stack screen. Covers the bottom safe area. */
+export function ScreenFooter({ children, onLayout, followsKeyboard = true }: ScreenFooterProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-
-  return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <ToastSlot>
-        <View
-          onLayout={onLayout}
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
-        >
-          <SurfaceContext value="card">{children}</SurfaceContext>
-        </View>
-      </ToastSlot>
-    </KeyboardStickyView>
+  const footer = (
+    <ToastSlot>
+      <View
+        onLayout={onLayout}
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
+        <SurfaceContext value="card">{children}</SurfaceContext>
+      </View>
+    </ToastSlot>
   );
+
+  if (!followsKeyboard) return <View>{footer}</View>;
+  return <KeyboardStickyView offset={{ opened: insets.bottom }}>{footer}</KeyboardStickyView>;
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({

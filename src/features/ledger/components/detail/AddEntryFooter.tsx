@@ -11,7 +11,7 @@ export function AddEntryFooter({ customerId }: { customerId: string }) {
   const { openQuickEntry } = useLedgerNavigation();
 
   return (
-    <ScreenFooter>
+    <ScreenFooter followsKeyboard={false}>
       <ButtonRow>
         {ENTRY_TYPES.map((type) => (
           <Button
